@@ -1,0 +1,83 @@
+const expoConfig = require('eslint-config-expo/flat')
+const { defineConfig } = require('eslint/config')
+const globals = require('globals')
+
+const TEST_FILES = ['**/*.test.js', 'test/**']
+
+// A directory may import from its own layer and from the layers after it.
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components', 'hooks'],
+  ['context'],
+  ['store'],
+  ['database', 'api', 'services'],
+]
+
+const layerZones = LAYERS.slice(1).map((directories, index) => ({
+  target: directories.map(directory => `./app/${directory}`),
+  from: LAYERS.slice(0, index + 1)
+    .flat()
+    .map(directory => `./app/${directory}`),
+  message: 'Imports run one way: screens, components and hooks, store, database and api, domain.',
+}))
+
+const HERMES_MESSAGE = 'Hermes does not implement this.'
+const HERMES_MISSING_PROPERTIES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'RegExp', property: 'escape' },
+  { object: 'Iterator' },
+  ...['Segmenter', 'PluralRules', 'ListFormat', 'RelativeTimeFormat'].map(property => ({ object: 'Intl', property })),
+]
+const HERMES_MISSING_SYNTAX = [
+  'Literal[regex.flags=/v/]',
+  // Iterator helpers, such as map.values().filter().
+  'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
+    ':not([object.callee.object.name="Object"])' +
+    '[property.name=/^(map|filter|flatMap|reduce|some|every|find|forEach|take|drop|toArray)$/]',
+]
+
+module.exports = defineConfig([
+  // The server has its own linter, which parses decorators.
+  { ignores: ['server/', '**/dist/', '**/.expo/', 'app/api/types.d.ts'] },
+  expoConfig,
+  { rules: { 'no-unused-vars': ['error', { ignoreRestSiblings: true }], 'prefer-const': 'error' } },
+  {
+    files: ['app/**', 'App.js', 'index.js'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-console': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...layerZones,
+            { target: './app/domain', from: './app', except: ['./domain'], message: 'app/domain is self-contained.' },
+            { target: '.', from: ['./dev', './test'], message: 'Production code never imports dev/ or test/.' },
+          ],
+        },
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...HERMES_MISSING_PROPERTIES.map(entry => ({ ...entry, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        ...HERMES_MISSING_SYNTAX.map(selector => ({ selector, message: HERMES_MESSAGE })),
+      ],
+    },
+  },
+  {
+    files: ['app/domain/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^@?(react|expo|mobx)', message: 'app/domain holds pure functions only.' }] },
+      ],
+    },
+  },
+  { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+  { files: ['**/*.mjs', '**/*.config.js', 'e2e/**', 'bench/**'], languageOptions: { globals: globals.node } },
+])

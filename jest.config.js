@@ -1,0 +1,9 @@
+module.exports = {
+  projects: [
+    {
+      displayName: 'domain',
+      testEnvironment: 'node',
+      roots: ['<rootDir>/app/domain'],
+    },
+  ],
+}
