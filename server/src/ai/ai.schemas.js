@@ -1,0 +1,147 @@
+import { z } from 'zod'
+
+import * as limits from './limits.js'
+
+export const REGISTERS = ['weeknight', 'sunday_supper', 'backyard_fire', 'diner', 'bistro', 'chefs_table']
+export const EFFORTS = ['quick', 'standard', 'project', 'multi_day']
+export const RECIPE_KINDS = ['food', 'drink']
+export const DRINK_METHODS = ['shake', 'stir', 'build', 'blend']
+export const CHAT_TASKS = ['chat', 'rebuild', 'elevate', 'regenerate_part', 'fix_finding', 'fill_week']
+
+const LEFTOVER_IDEA_COUNT = 3
+
+const createListSchema = (itemSchema, maxLength = limits.MAX_LIST_LENGTH) => z.array(itemSchema).max(maxLength)
+
+const idSchema = z.string().max(limits.MAX_ID_LENGTH)
+const titleSchema = z.string().max(limits.MAX_TITLE_LENGTH)
+const subjectSchema = z.string().min(1).max(limits.MAX_SUBJECT_LENGTH)
+const messageTextSchema = z.string().max(limits.MAX_MESSAGE_LENGTH)
+const diagnosticSchema = z.string().max(limits.MAX_DIAGNOSTIC_LENGTH)
+const changesSchema = createListSchema(z.string().min(1).max(limits.MAX_CHANGE_LENGTH))
+const lineSchema = z.string().max(limits.MAX_LINE_LENGTH)
+const linesSchema = createListSchema(lineSchema, limits.MAX_LINE_COUNT)
+const styleShape = { register: z.enum(REGISTERS).nullish(), effort: z.enum(EFFORTS).nullish() }
+
+const partSchema = z.object({
+  name: titleSchema,
+  leadTimeMinutes: z.int().min(0),
+  ingredients: linesSchema,
+  steps: linesSchema,
+})
+
+const ladderEntrySchema = z.object({ ingredient: lineSchema, options: createListSchema(lineSchema) })
+
+export const recipeTextSchema = z
+  .object({
+    title: titleSchema,
+    kind: z.enum(RECIPE_KINDS),
+    servings: z.number().min(1).max(limits.MAX_SERVINGS),
+    parts: createListSchema(partSchema, limits.MAX_PART_COUNT).min(1),
+    ...styleShape,
+    drinkSpec: z
+      .object({ glass: titleSchema, method: z.enum(DRINK_METHODS), dilutionPct: z.number().min(0) })
+      .nullish(),
+    techniqueSummary: lineSchema.nullish(),
+    substitutionLadder: createListSchema(ladderEntrySchema).nullish(),
+    sourceUrl: lineSchema.nullish(),
+  })
+  .meta({ id: 'RecipeText' })
+
+const ruleSchema = z
+  .object({
+    id: idSchema.optional(),
+    kind: z.enum(['allergy', 'diet']),
+    subject: subjectSchema,
+    member: titleSchema.nullish(),
+    endsOn: z.iso.date().nullish(),
+    active: z.boolean().optional(),
+  })
+  .meta({ id: 'Rule' })
+
+export const rulesSchema = createListSchema(ruleSchema, limits.MAX_RULE_COUNT)
+
+const preferenceSchema = z.object({
+  id: idSchema,
+  kind: z.enum(['like', 'dislike']),
+  subject: subjectSchema,
+  confidence: z.number().min(0).max(1),
+  source: z.enum(['learned', 'stated']),
+})
+
+const savedRecipeSchema = z.object({ id: idSchema, title: titleSchema, ...styleShape })
+
+const weekSchema = z.object({
+  dates: createListSchema(z.iso.date(), limits.MAX_PLAN_DATE_COUNT).min(1),
+  plannedTitles: createListSchema(titleSchema),
+  savedRecipes: createListSchema(savedRecipeSchema, limits.MAX_SAVED_RECIPE_COUNT),
+})
+
+const contextSchema = z.object({
+  units: z.enum(['imperial', 'metric']),
+  recipe: recipeTextSchema.nullish(),
+  messages: createListSchema(z.object({ role: z.enum(['user', 'assistant']), text: messageTextSchema })).default([]),
+  recentDinners: createListSchema(z.object({ title: titleSchema, date: z.iso.date() })).default([]),
+  preferences: createListSchema(preferenceSchema, limits.MAX_PREFERENCE_COUNT).default([]),
+  changes: changesSchema.default([]),
+  partIndex: z.int().min(0).nullish(),
+  finding: z.object({ type: titleSchema, message: diagnosticSchema, lineText: lineSchema.nullish() }).nullish(),
+  week: weekSchema.nullish(),
+})
+
+const TASK_REQUIREMENTS = [
+  { tasks: ['chat'], path: ['input'], isMet: ({ input }) => input.trim() !== '' },
+  {
+    tasks: ['rebuild', 'elevate', 'regenerate_part', 'fix_finding'],
+    path: ['context', 'recipe'],
+    isMet: ({ context }) => Boolean(context.recipe),
+  },
+  { tasks: ['rebuild'], path: ['context', 'changes'], isMet: ({ context }) => context.changes.length > 0 },
+  {
+    tasks: ['regenerate_part'],
+    path: ['context', 'partIndex'],
+    isMet: ({ context }) => Boolean(context.recipe?.parts[context.partIndex]),
+  },
+  { tasks: ['fix_finding'], path: ['context', 'finding'], isMet: ({ context }) => Boolean(context.finding) },
+  { tasks: ['fill_week'], path: ['context', 'week'], isMet: ({ context }) => Boolean(context.week) },
+]
+
+function checkTaskRequirements(request, refinement) {
+  for (const { tasks, path, isMet } of TASK_REQUIREMENTS) {
+    if (tasks.includes(request.task) && !isMet(request)) {
+      refinement.addIssue({ code: 'custom', path, message: `Missing, empty or out of range for task ${request.task}` })
+    }
+  }
+}
+
+export const aiRequestSchema = z
+  .object({
+    task: z.enum(CHAT_TASKS),
+    input: messageTextSchema,
+    style: z.object(styleShape),
+    avoidList: createListSchema(titleSchema, limits.MAX_CONVENTION_COUNT),
+    // No default: a client that omits the rules gets an error instead of a reply that ignores them.
+    rules: rulesSchema,
+    violations: createListSchema(diagnosticSchema).default([]),
+    context: contextSchema,
+  })
+  .superRefine(checkTaskRequirements)
+  .meta({ id: 'AiRequest' })
+
+export const aiReplySchema = z
+  .object({
+    text: messageTextSchema.min(1),
+    recipe: recipeTextSchema.nullable(),
+    variantLabel: titleSchema.nullable(),
+    changeSummary: lineSchema.nullable(),
+    suggestedChanges: changesSchema,
+    agreedChanges: changesSchema,
+    ideas: z
+      .array(z.object({ title: titleSchema.min(1), description: lineSchema }))
+      .refine(ideas => [0, LEFTOVER_IDEA_COUNT].includes(ideas.length))
+      .describe(`Empty, or exactly ${LEFTOVER_IDEA_COUNT} ideas for leftovers.`),
+    planSuggestions: z.array(
+      z.object({ date: z.iso.date(), recipeId: idSchema.nullable(), title: titleSchema.min(1) }),
+    ),
+    usedPreferenceIds: z.array(idSchema),
+  })
+  .meta({ id: 'AiReply' })
