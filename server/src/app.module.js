@@ -1,0 +1,32 @@
+import { Module } from '@nestjs/common'
+import { ConfigModule } from '@nestjs/config'
+import { AccountsModule } from './accounts/accounts.module.js'
+import { AuthModule } from './auth/auth.module.js'
+import { DatabaseModule } from './database/database.module.js'
+import { EntitlementsModule } from './entitlements/entitlements.module.js'
+import { HttpModule } from './http/http.module.js'
+import { RateLimitsModule } from './rateLimits/rateLimits.module.js'
+
+@Module({
+  imports: [
+    // Infrastructure
+    DatabaseModule,
+    HttpModule,
+    RateLimitsModule,
+    // Routes
+    AccountsModule,
+    AuthModule,
+    EntitlementsModule,
+  ],
+})
+export class AppModule {
+  static register(settings) {
+    const configModule = ConfigModule.forRoot({
+      isGlobal: true,
+      ignoreEnvFile: true,
+      skipProcessEnv: true,
+      load: [() => settings],
+    })
+    return { module: AppModule, imports: [configModule] }
+  }
+}

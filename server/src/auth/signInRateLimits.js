@@ -1,0 +1,35 @@
+import ipaddr from 'ipaddr.js'
+import { MAX_CODE_ATTEMPTS } from './auth.constants.js'
+
+const HOUR_SECONDS = 3600
+
+export function createSignInPolicies(config) {
+  const limitPerAddress = config.get('SIGN_IN_HOURLY_LIMIT_PER_ADDRESS')
+  return {
+    codesPerEmail: {
+      name: 'codes_per_email',
+      limit: config.get('SIGN_IN_HOURLY_LIMIT_PER_EMAIL'),
+      windowSeconds: HOUR_SECONDS,
+      message: "We've sent several codes to this email. Use the latest one, or try again in an hour.",
+    },
+    codesPerAddress: {
+      name: 'codes_per_address',
+      limit: limitPerAddress,
+      windowSeconds: HOUR_SECONDS,
+      message: 'Too many codes were requested from this network. Try again in an hour.',
+    },
+    attemptsPerAddress: {
+      name: 'attempts_per_address',
+      limit: limitPerAddress * MAX_CODE_ATTEMPTS,
+      windowSeconds: HOUR_SECONDS,
+      message: 'Too many codes were tried from this network. Try again in an hour.',
+    },
+  }
+}
+
+/** Identifies a client for rate limiting. An IPv6 subscriber controls a whole /64, so that counts as one address. */
+export function getNetworkId(ipAddress) {
+  if (!ipaddr.isValid(ipAddress)) return 'unknown'
+  const address = ipaddr.process(ipAddress)
+  return address.kind() === 'ipv6' ? address.parts.slice(0, 4).join(':') : address.toString()
+}

@@ -1,0 +1,42 @@
+import { Dependencies, Global, Logger, Module } from '@nestjs/common'
+import { ConfigService } from '@nestjs/config'
+import { drizzle } from 'drizzle-orm/node-postgres'
+import pg from 'pg'
+
+/** Injection token of the Drizzle database. */
+export const DATABASE = Symbol('DATABASE')
+
+const POOL_SIZE = 10
+const TIMEOUT_MS = 10_000
+
+function createDatabase(config) {
+  const logger = new Logger('Database')
+  const pool = new pg.Pool({
+    connectionString: config.get('DATABASE_URL'),
+    max: POOL_SIZE,
+    connectionTimeoutMillis: TIMEOUT_MS,
+    statement_timeout: TIMEOUT_MS,
+    keepAlive: true,
+  })
+  // An 'error' event without a listener ends the process. A dropped connection emits one on its client and,
+  // if the client was idle, a duplicate on the pool.
+  pool.on('connect', client => client.on('error', error => logger.warn(error)))
+  pool.on('error', () => {})
+  return drizzle(pool)
+}
+
+@Global()
+@Module({
+  providers: [{ provide: DATABASE, inject: [ConfigService], useFactory: createDatabase }],
+  exports: [DATABASE],
+})
+@Dependencies(DATABASE)
+export class DatabaseModule {
+  constructor(database) {
+    this.database = database
+  }
+
+  async onApplicationShutdown() {
+    await this.database.$client.end()
+  }
+}

@@ -1,0 +1,35 @@
+import { Catch, HttpException, HttpStatus } from '@nestjs/common'
+import { isDatabaseUnavailableError } from '../database/databaseErrors.js'
+import { ApiError } from './apiError.js'
+
+// The framework's own messages quote the request, so they are replaced.
+function createClientError(status) {
+  if (status === HttpStatus.NOT_FOUND) return new ApiError('not_found', "We couldn't find that.")
+  if (status === HttpStatus.PAYLOAD_TOO_LARGE) return new ApiError('too_large', "That's too large to send.")
+  return new ApiError('invalid_request', "We couldn't read that request.")
+}
+
+function convertToApiError(error) {
+  if (error instanceof ApiError) return error
+  if (error instanceof HttpException && error.getStatus() < 500) return createClientError(error.getStatus())
+  if (isDatabaseUnavailableError(error)) {
+    return new ApiError('database_unavailable', "We can't reach our database right now. Try again in a moment.")
+  }
+  return new ApiError('internal_error', 'Something went wrong on our side. Try again in a moment.')
+}
+
+@Catch()
+export class ApiErrorFilter {
+  catch(error, host) {
+    const response = host.switchToHttp().getResponse()
+    const { status, code, message, retryAfterSeconds } = convertToApiError(error)
+
+    // The request logger reads these.
+    response.locals.errorCode = code
+    if (status >= 500) response.locals.error = error
+
+    if (response.headersSent) return response.destroy()
+    if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds))
+    response.status(status).json({ code, message })
+  }
+}
