@@ -1,0 +1,95 @@
+import { escapeText } from 'entities'
+
+import { getIdentifierWords, listElements } from '../html/elements.js'
+import { readOpenGraph } from '../html/readOpenGraph.js'
+import { renderLines } from '../html/renderLines.js'
+import { isHeading } from '../html/textLines.js'
+import { readPageTitle } from './pageTitle.js'
+import { getFieldForLabel, getLabelledField } from './sectionLabels.js'
+import { selectContent } from './selectContent.js'
+
+const MIN_ENTRY_COUNT = 2
+const LOWEST_HEADING_LEVEL = 6
+
+function getHeadingLevel(node) {
+  return /^h[1-6]$/.test(node.name) ? Number(node.name[1]) : null
+}
+
+function listSubtree(node) {
+  return node.attribs ? [node, ...listElements(node)] : []
+}
+
+function isLabel(element) {
+  return getLabelledField(element) !== null && renderLines(element).length === 1
+}
+
+/** Returns the siblings after `start`, up to the next label or the next heading of at least the same rank. */
+function listSectionNodes(start, headingLevel) {
+  const endsSection = element => isLabel(element) || (getHeadingLevel(element) ?? Infinity) <= headingLevel
+  const nodes = []
+  for (let node = start.next; node && !listSubtree(node).some(endsSection); node = node.next) nodes.push(node)
+  return nodes
+}
+
+function findOutermost(nodes, predicate) {
+  return nodes
+    .filter(node => node.attribs)
+    .flatMap(node => (predicate(node) ? node : findOutermost(node.children, predicate)))
+}
+
+/** Where a section has list items, the text around them is controls and notes. Returns null if it has no entries. */
+function readEntries(nodes) {
+  const listNodes = findOutermost(nodes, element => element.name === 'li' || getHeadingLevel(element))
+  return (
+    [listNodes, nodes]
+      .map(candidates => candidates.flatMap(node => renderLines(node)))
+      .find(lines => lines.filter(line => !isHeading(line) && line.includes(' ')).length >= MIN_ENTRY_COUNT) ?? null
+  )
+}
+
+/** The section follows the label itself, or the wrapper that holds the label and its controls. */
+function* listLabelledSections(content, field) {
+  for (const label of listElements(content).filter(
+    element => getLabelledField(element) === field && isLabel(element),
+  )) {
+    const headingLevel = getHeadingLevel(label) ?? getHeadingLevel(label.parent) ?? LOWEST_HEADING_LEVEL
+    for (let node = label; node.parent && !readEntries([node]); node = node.parent) {
+      yield listSectionNodes(node, headingLevel)
+    }
+  }
+}
+
+function* listNamedSections(content, field) {
+  const getFields = element => getIdentifierWords(element).map(getFieldForLabel).filter(Boolean)
+  const isNamed = element =>
+    getFields(element).includes(field) &&
+    listSubtree(element)
+      .flatMap(getFields)
+      .every(name => name === field)
+  const containers = findOutermost(content.children, isNamed)
+  for (const { parent } of containers) yield containers.filter(container => container.parent === parent)
+}
+
+function readList(content, field) {
+  for (const listSections of [listLabelledSections, listNamedSections]) {
+    for (const nodes of listSections(content, field)) {
+      const entries = readEntries(nodes)
+      if (entries) return entries.map(escapeText)
+    }
+  }
+  return []
+}
+
+/**
+ * Builds a schema.org Recipe node from what the page displays, for markup that declares a recipe and omits its lists.
+ * Each list is found under its label ("Ingredients", "Method"), else by its class name.
+ */
+export function readVisibleRecipe($) {
+  const content = selectContent($)
+  return {
+    name: readPageTitle($),
+    image: readOpenGraph($, 'image'),
+    recipeIngredient: readList(content, 'ingredients'),
+    recipeInstructions: readList(content, 'steps'),
+  }
+}
