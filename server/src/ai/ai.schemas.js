@@ -1,5 +1,4 @@
 import { z } from 'zod'
-
 import * as limits from './limits.js'
 
 export const REGISTERS = ['weeknight', 'sunday_supper', 'backyard_fire', 'diner', 'bistro', 'chefs_table']
@@ -46,6 +45,11 @@ export const recipeTextSchema = z
     sourceUrl: lineSchema.nullish(),
   })
   .meta({ id: 'RecipeText' })
+
+export const extractedRecipeSchema = recipeTextSchema.extend({
+  servings: recipeTextSchema.shape.servings.nullable(),
+  yieldText: titleSchema.nullable(),
+})
 
 const ruleSchema = z
   .object({

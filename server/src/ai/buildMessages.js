@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs'
-
 import { CHAT_TASKS, EFFORTS, REGISTERS } from './ai.schemas.js'
 
 function readPrompt(name) {

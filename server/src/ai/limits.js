@@ -1,5 +1,6 @@
 // Lengths are in UTF-16 code units. A request past any limit is refused, never truncated.
 
+export const MAX_BODY_MEGABYTES = 4
 export const MAX_MESSAGE_LENGTH = 10_000
 export const MAX_CHANGE_LENGTH = 2000
 /** Applies to violations and audit findings, which quote a whole recipe line. */

@@ -2,7 +2,6 @@
 // these schemas emit only types and enums. Refinements stay out of the JSON Schema and run on the model's output.
 
 import { z } from 'zod'
-
 import { DRINK_METHODS, EFFORTS, RECIPE_KINDS, REGISTERS } from './ai.schemas.js'
 
 const hasItems = items => items.length > 0
