@@ -2,14 +2,18 @@ import { Module } from '@nestjs/common'
 import { ConfigModule } from '@nestjs/config'
 import { AccountsModule } from './accounts/accounts.module.js'
 import { AuthModule } from './auth/auth.module.js'
+import { CleanupModule } from './cleanup/cleanup.module.js'
 import { DatabaseModule } from './database/database.module.js'
 import { EntitlementsModule } from './entitlements/entitlements.module.js'
+import { HealthModule } from './health/health.module.js'
 import { HttpModule } from './http/http.module.js'
+import { MediaModule } from './media/media.module.js'
 import { RateLimitsModule } from './rateLimits/rateLimits.module.js'
 
 @Module({
   imports: [
     // Infrastructure
+    CleanupModule,
     DatabaseModule,
     HttpModule,
     RateLimitsModule,
@@ -17,6 +21,8 @@ import { RateLimitsModule } from './rateLimits/rateLimits.module.js'
     AccountsModule,
     AuthModule,
     EntitlementsModule,
+    HealthModule,
+    MediaModule,
   ],
 })
 export class AppModule {

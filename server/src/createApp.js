@@ -13,7 +13,7 @@ export async function createApp(settings, logDestination) {
   const app = await NestFactory.create(AppModule.register(settings), {
     logger: createNestLogger(logger),
     abortOnError: false,
-    // JsonBodyInterceptor parses bodies after the guards have run.
+    // RequestBodyInterceptor parses bodies after the guards have run.
     bodyParser: false,
   })
   app.set('trust proxy', settings.TRUST_PROXY_HOPS)

@@ -1,11 +1,10 @@
+import { describeDatabaseError } from './database/databaseErrors.js'
 import { migrateDatabase } from './database/migrateDatabase.js'
 import { databaseSettingsSchema, parseSettings } from './settings/settings.js'
 
 try {
   await migrateDatabase(parseSettings(process.env, databaseSettingsSchema).DATABASE_URL)
 } catch (error) {
-  // Drizzle wraps the driver's error, and a refused dual-stack connection has a code but no message.
-  const { message, code } = error.cause ?? error
-  console.error(`Cannot migrate the database at DATABASE_URL. ${message || code}`)
+  console.error(`Cannot migrate the database at DATABASE_URL: ${describeDatabaseError(error)}`)
   process.exitCode = 1
 }

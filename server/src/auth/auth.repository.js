@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common'
 import { and, eq, gt, lt } from 'drizzle-orm'
 import { DATABASE } from '../database/database.module.js'
+import { runTransaction } from '../database/runTransaction.js'
 import { accounts, sessions, signInCodes } from '../database/schema.js'
 import { MAX_CODE_ATTEMPTS } from './auth.constants.js'
 
@@ -54,7 +55,7 @@ export class AuthRepository {
 
   /** Returns the account's row, or null if the code is invalid. A failure midway leaves the code usable. */
   exchangeCodeForSession({ email, emailHash, codeHash }, { tokenHash, expiresAt }) {
-    return this.database.transaction(async transaction => {
+    return runTransaction(this.database, async transaction => {
       if (!(await consumeCode(transaction, { emailHash, codeHash }))) return null
       const account = await findOrCreateAccount(transaction, email)
       await transaction.insert(sessions).values({ tokenHash, accountId: account.id, expiresAt })

@@ -2,6 +2,8 @@ import { Dependencies, Global, Logger, Module } from '@nestjs/common'
 import { ConfigService } from '@nestjs/config'
 import { drizzle } from 'drizzle-orm/node-postgres'
 import pg from 'pg'
+import { describeDatabaseError } from './databaseErrors.js'
+import { accounts } from './schema.js'
 
 /** Injection token of the Drizzle database. */
 export const DATABASE = Symbol('DATABASE')
@@ -16,6 +18,8 @@ function createDatabase(config) {
     max: POOL_SIZE,
     connectionTimeoutMillis: TIMEOUT_MS,
     statement_timeout: TIMEOUT_MS,
+    // Also bounds a query on a connection that has gone silent.
+    query_timeout: TIMEOUT_MS + 1000,
     keepAlive: true,
   })
   // An 'error' event without a listener ends the process. A dropped connection emits one on its client and,
@@ -34,6 +38,16 @@ function createDatabase(config) {
 export class DatabaseModule {
   constructor(database) {
     this.database = database
+  }
+
+  async onModuleInit() {
+    try {
+      await this.database.select().from(accounts).limit(0)
+    } catch (cause) {
+      throw new Error(`DATABASE_URL must name a reachable, migrated database: ${describeDatabaseError(cause)}`, {
+        cause,
+      })
+    }
   }
 
   async onApplicationShutdown() {

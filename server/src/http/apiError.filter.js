@@ -5,7 +5,6 @@ import { ApiError } from './apiError.js'
 // The framework's own messages quote the request, so they are replaced.
 function createClientError(status) {
   if (status === HttpStatus.NOT_FOUND) return new ApiError('not_found', "We couldn't find that.")
-  if (status === HttpStatus.PAYLOAD_TOO_LARGE) return new ApiError('too_large', "That's too large to send.")
   return new ApiError('invalid_request', "We couldn't read that request.")
 }
 

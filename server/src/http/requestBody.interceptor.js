@@ -1,7 +1,8 @@
 import { promisify } from 'node:util'
-import { Dependencies, Injectable } from '@nestjs/common'
+import { Dependencies, Injectable, PayloadTooLargeException } from '@nestjs/common'
 import { Reflector } from '@nestjs/core'
 import express from 'express'
+import { catchError } from 'rxjs'
 import { ApiError } from './apiError.js'
 import { BodyLimit } from './bodyLimit.decorator.js'
 
@@ -13,7 +14,7 @@ const DEFAULT_BODY_LIMIT = { bytes: 4 * 1024, message: "That's too much to send.
  */
 @Injectable()
 @Dependencies(Reflector)
-export class JsonBodyInterceptor {
+export class RequestBodyInterceptor {
   constructor(reflector) {
     this.reflector = reflector
   }
@@ -22,15 +23,23 @@ export class JsonBodyInterceptor {
     const http = context.switchToHttp()
     const request = http.getRequest()
     const { bytes, message } = this.reflector.get(BodyLimit, context.getHandler()) ?? DEFAULT_BODY_LIMIT
+    const createLimitError = () => new ApiError('too_large', message)
 
-    // The parser drains an oversized body before it reports the error, which can take as long as the upload.
-    if (Number(request.get('Content-Length')) > bytes) throw new ApiError('too_large', message)
+    // The parsers drain an oversized body before they report it, which takes as long as the upload.
+    if (Number(request.get('Content-Length')) > bytes) throw createLimitError()
+
     try {
-      await promisify(express.json({ limit: bytes }))(request, http.getResponse())
+      await promisify(express.json({ limit: bytes, inflate: false }))(request, http.getResponse())
     } catch (error) {
-      if (error.type === 'entity.too.large') throw new ApiError('too_large', message)
+      if (error.type === 'entity.too.large') throw createLimitError()
       throw new ApiError('invalid_request', "We couldn't read that request: it isn't valid JSON.")
     }
-    return next.handle()
+
+    // A multipart body is parsed later, by the route's own interceptor.
+    return next.handle().pipe(
+      catchError(error => {
+        throw error instanceof PayloadTooLargeException ? createLimitError() : error
+      }),
+    )
   }
 }

@@ -1,0 +1,31 @@
+import { Dependencies, Injectable, Logger } from '@nestjs/common'
+import { CleanupRepository } from './cleanup.repository.js'
+
+const CLEANUP_INTERVAL_MS = 15 * 60_000
+
+/** Deletes expired rows at start-up and periodically. The deletion is idempotent, so every instance runs it. */
+@Injectable()
+@Dependencies(CleanupRepository)
+export class CleanupService {
+  constructor(cleanupRepository) {
+    this.cleanupRepository = cleanupRepository
+    this.logger = new Logger(CleanupService.name)
+  }
+
+  async onApplicationBootstrap() {
+    await this.runCleanup()
+    this.timer = setInterval(() => this.runCleanup(), CLEANUP_INTERVAL_MS)
+  }
+
+  onModuleDestroy() {
+    clearInterval(this.timer)
+  }
+
+  async runCleanup() {
+    try {
+      await this.cleanupRepository.deleteExpiredRows()
+    } catch (error) {
+      this.logger.warn(error)
+    }
+  }
+}

@@ -1,0 +1,4 @@
+import { ApiError } from '../http/apiError.js'
+
+/** One response for a malformed ID, a deleted photo and another account's photo. */
+export const createPhotoNotFoundError = () => new ApiError('not_found', "We couldn't find that photo.")
