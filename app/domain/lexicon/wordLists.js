@@ -1,0 +1,8 @@
+/** Splits a delimited word list. Lists are strings so that a data module holds many names on a line. */
+export function splitList(list, delimiter = ',') {
+  return list ? list.split(delimiter).map(item => item.trim()) : []
+}
+
+export function createWordSet(list) {
+  return new Set(splitList(list))
+}

@@ -1,0 +1,88 @@
+import { createWordSet, splitList } from '../lexicon/wordLists'
+
+/** Words of a typed subject that do not say what is ruled out: "severe allergy to peanuts". */
+export const SUBJECT_FILLER_WORDS = createWordSet(`allergy, allergies, allergic, allergen, allergens, alergy, alergic,
+  intolerance, intolerances, intolerant, sensitivity, sensitive, anaphylaxis, anaphylactic, reaction, disease, syndrome,
+  diet, dietary, free, no, non, not, never, without, avoid, avoids, avoiding, zero, cant, cannot, can, dont, doesnt,
+  eat, eats, eating, have, has, is, am, are, i, im, he, she, we, they, my, to, of, from, a, an, the, all, any, anything,
+  every, kind, kinds, type, types, form, forms, other, product, products, food, foods, protein, proteins, containing,
+  with, including, especially, severe, severely, mild, serious, strict, strictly, very, only, please, keep, keeps`)
+
+export const SUBJECT_SEPARATOR_WORDS = createWordSet('and, or, nor, plus, also, but')
+
+/** Adjectives that rule a subject out of the food after them, each with the subject. "X-free" is handled apart. */
+export const SUBJECT_BY_QUALIFIER = {
+  vegan: 'vegan',
+  'plant based': 'vegan',
+  vegetarian: 'vegetarian',
+  meatless: 'vegetarian',
+  mock: 'vegetarian',
+  'non dairy': 'dairy',
+  nondairy: 'dairy',
+  dairyfree: 'dairy',
+  eggless: 'egg',
+  flourless: 'gluten',
+  gf: 'gluten',
+  glutenfree: 'gluten',
+  'non alcoholic': 'alcohol',
+  nonalcoholic: 'alcohol',
+  'zero proof': 'alcohol',
+}
+
+/** After "free", these show that it is no "X-free" claim: "eggs free range", "mussels free of grit". */
+export const NON_CLAIM_WORDS = createWordSet('range, run, roaming, of, from, form')
+
+/** A qualifier does not reach a food across one of these: "dairy-free or regular milk". */
+export const QUALIFIER_BOUNDARY_WORDS =
+  createWordSet(`or, and, but, with, without, if, unless, for, in, on, of, as, plus,
+  then, so, than, not, the, a, an, is, are, use, uses, using, add, try, like, love, need, needs, regular, normal, real,
+  ordinary, otherwise, version, option`)
+
+/** Phrases that negate the food after them in any text. */
+export const NEGATION_PHRASES = splitList(`no, not, non, nor, neither, without, instead of, in place of, in lieu of,
+  rather than, free of, free from, substitute for, replacement for, alternative to, stand in for, size of, resemble,
+  resembling, consistency of, texture of, thickness of, color of, colour of, look like, thick as`)
+
+/** Phrases that also negate in conversation. In a recipe's steps they handle the food: "remove the shrimp". */
+export const PROSE_NEGATION_PHRASES = splitList(`skip, skipped, skipping, omit, omitted, omitting, avoid, avoided,
+  avoiding, leave out, left out, leaving out, take out, took out, taken out, remove, removed, removing, drop, dropped,
+  ditch, ditched, exclude, excluded, excluding, replace, replaced, replacing, swap out, swapped out, swapping out,
+  allergic to, allergy to, intolerant to, sensitive to, clear of, away from, rule out, ruled out, zero, never, mimic,
+  not use, not using, not contain, not include, not have, not eat, not add, not need, dont use, dont need, dont add,
+  doesnt use, doesnt contain, doesnt have, doesnt include, doesnt need, doesnt eat, didnt use, wont use, wont need,
+  wont add, wont include, wont miss, cant use, cant have, cant eat, cant add, cant include, cannot use, cannot have,
+  cannot eat, never use, no need for`)
+
+/** Verbs whose object is the replaced food only in "swap X for Y" and "substitute X with Y". */
+export const PREPOSITIONS_BY_SWAP_VERB = new Map([
+  ...splitList('swap, swaps, swapped, swapping, switch, switched, trade, traded').map(verb => [verb, ['for', 'with']]),
+  ...splitList('substitute, substituted, substituting, sub, subbed').map(verb => [verb, ['with']]),
+])
+
+/** Phrases that, in conversation, negate the food before them: "her peanut allergy". */
+export const PROSE_NEGATION_SUFFIXES = splitList(`allergy, allergic, intolerance, intolerant, sensitivity, rule,
+  restriction, is out, are out, is off, are off, is gone, are gone, is left out, are left out, is replaced, are replaced,
+  was replaced, were replaced, is omitted, are omitted, was removed, were removed, is ruled out, are ruled out`)
+
+/** Before a negation, these cancel it: "don't skip the peanuts", "with or without peanuts", "why not peanuts". */
+export const NEGATION_CANCEL_PHRASES = splitList('dont, not, never, wouldnt, cant, why, with or, same, complete')
+
+/** Words that may stand between a negation and its food: "without any of the usual peanuts". */
+export const DETERMINER_WORDS = createWordSet(`the, a, an, any, all, of, more, added, actual, real, usual, traditional,
+  regular, those, these, that, your, her, his, their, fine, coarse, large, small, thick, soft, fresh, whole, chopped,
+  crushed, toasted, roasted, grated, ground`)
+
+/** A food after one of these prepositions, in a sentence with one of these verbs, is served with the dish. */
+export const SERVING_VERBS = createWordSet('serve, served, serving, enjoy, eat, accompany, accompanied, garnish, pair')
+export const SERVING_PREPOSITIONS = createWordSet('with, on, over, in, alongside, atop')
+
+/** Food names that are verbs before an object and add none of that food. "Butter the pan" does add butter. */
+export const FOOD_VERBS = createWordSet('cream, fish, bread, milk, toast, roll, wrap, chop, mince, sandwich, crumble')
+export const OBJECT_WORDS = createWordSet('the, your, each, it, them, together, softened, vegan')
+export const CLAUSE_OPENING_WORDS = createWordSet(
+  'and, then, to, first, next, now, just, you, lightly, finely, roughly',
+)
+
+/** After a food, these leave it open whether the product has any: "egg substitute", "butter-flavored". */
+export const IMITATION_SUFFIXES = createWordSet(`substitute, alternative, replacement, replacer, style, flavor, flavour,
+  flavored, flavoured, flavoring, flavouring, seasoning, rub`)

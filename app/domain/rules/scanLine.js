@@ -1,0 +1,92 @@
+import { findFoods, isFoodName } from '../lexicon/findFoods'
+import { skipHyphen } from '../lexicon/phraseIndex'
+import { tokenizeText } from '../text/tokenizeText'
+import { findQualifiers, listExcludedIds } from './findQualifiers'
+import { getComposition } from './getComposition'
+import { selectNegatedRanges } from './negation'
+import { IMITATION_SUFFIXES } from './ruleWords'
+
+/**
+ * @typedef {object} ScannedFood
+ * @property {string} id
+ * @property {string} [name] The text that names the food, where it differs from `id`.
+ * @property {string[]} [excludedIds] Foods that a claim such as "vegan" removes from it.
+ * @property {true} [isImitation] Set for "egg substitute" or "chicken-style", which may have none of the food.
+ */
+
+/**
+ * @typedef {object} ScannedLine
+ * @property {string} text
+ * @property {import('../recipe/types').LineLocation | null} location
+ * @property {ScannedFood[]} foods
+ * @property {string} words Lemmas for literal matching, with a space on each side. OMITTED_WORD replaces any that
+ *   must not match.
+ */
+
+const OMITTED_WORD = '_'
+const MAX_QUALIFIER_GAP_WORD_COUNTS = { ingredient: 3, step: 1, prose: 1 }
+
+/** In these families a food's name inside a longer one is only a likeness: cherry tomato, oyster mushroom. */
+const WHOLE_FOOD_FAMILIES = new Set(['vegetable', 'mushroom', 'fruit', 'herb', 'legume', 'fish'])
+
+/**
+ * Finds the foods that `text` says are present.
+ * @param {'ingredient' | 'step' | 'prose'} textType
+ * @returns The tokens, the food matches with their `excludedIds`, and the token ranges that name absent foods.
+ */
+export function analyzeLine(text, textType) {
+  const tokens = tokenizeText(text)
+  const foodMatches = findFoods(tokens)
+  const qualifiers = findQualifiers(tokens, foodMatches)
+  const absentRanges = [...qualifiers, ...selectNegatedRanges(tokens, foodMatches, textType === 'prose')]
+  if (absentRanges.length === 0) return { text, tokens, matches: foodMatches, absentRanges }
+
+  const matches = foodMatches.filter(
+    match => !absentRanges.some(range => range.startIndex <= match.startIndex && match.endIndex <= range.endIndex),
+  )
+  const maxGapWordCount = MAX_QUALIFIER_GAP_WORD_COUNTS[textType]
+  const qualifiedMatches = matches.map(match => {
+    const excludedIds = listExcludedIds({ tokens, qualifiers, matches, match, maxGapWordCount })
+    return excludedIds.length > 0 ? { ...match, excludedIds } : match
+  })
+  return { text, tokens, matches: qualifiedMatches, absentRanges }
+}
+
+function createScannedFood({ text, tokens }, { food, startIndex, endIndex, excludedIds }) {
+  const scannedFood = { id: food.id }
+  const name = text.slice(tokens[startIndex].start, tokens[endIndex - 1].end)
+  if (name !== food.id) scannedFood.name = name
+  if (excludedIds) scannedFood.excludedIds = excludedIds
+  if (IMITATION_SUFFIXES.has(tokens[skipHyphen(tokens, endIndex)]?.lemma)) scannedFood.isImitation = true
+  return scannedFood
+}
+
+function omitMisleadingWords(words, { food, startIndex, endIndex, excludedIds }) {
+  const isLikeness = endIndex - startIndex > 1 && WHOLE_FOOD_FAMILIES.has(food.family)
+  const isExcluded = excludedIds && !getComposition(food.id, excludedIds).contains.has(food.id)
+  if (!isLikeness && !isExcluded) return
+  for (let index = startIndex; index < endIndex; index++) {
+    if (isFoodName(words[index])) words[index] = OMITTED_WORD
+  }
+}
+
+function joinWords(tokens, matches, omittedRanges) {
+  const words = tokens.map(token => token.lemma)
+  for (const { startIndex, endIndex } of omittedRanges) words.fill(OMITTED_WORD, startIndex, endIndex)
+  for (const match of matches) omitMisleadingWords(words, match)
+  return ` ${words.filter((word, index) => tokens[index].type !== 'symbol').join(' ')} `
+}
+
+/**
+ * Converts the result of `analyzeLine` to its stored form, leaving out `ignoredMatches`.
+ * @returns {ScannedLine}
+ */
+export function createScannedLine(line, location, ignoredMatches = []) {
+  const matches = line.matches.filter(match => !ignoredMatches.includes(match))
+  return {
+    text: line.text,
+    location,
+    foods: matches.map(match => createScannedFood(line, match)),
+    words: joinWords(line.tokens, matches, line.absentRanges.concat(ignoredMatches)),
+  }
+}
