@@ -12,11 +12,7 @@ import { toArray } from './schemaOrg.js'
 import { readVisibleRecipe } from './visibleRecipe.js'
 
 // In order of cost. Each returns schema.org Recipe nodes, and supplies only the fields that earlier ones left empty.
-const STRATEGIES = [
-  ({ html }) => findJsonLdRecipes(html),
-  ({ loadDocument }) => findMicrodataRecipes(loadDocument()),
-  ({ loadDocument, hasMarkup }) => (hasMarkup ? [readVisibleRecipe(loadDocument())] : []),
-]
+const MARKUP_STRATEGIES = [page => findJsonLdRecipes(page.html), page => findMicrodataRecipes(page.loadDocument())]
 
 function isEmpty(value) {
   return toArray(value).length === 0
@@ -40,10 +36,10 @@ function fillEmptyFields(fields, fallbackFields) {
   return { ...fallbackFields, ...Object.fromEntries(Object.entries(fields).filter(([, value]) => !isEmpty(value))) }
 }
 
-function findFields(page) {
+function readMarkupFields(page) {
   let fields = null
-  for (const findRecipeNodes of STRATEGIES) {
-    const candidates = findRecipeNodes({ ...page, hasMarkup: fields !== null }).map(normalizeFields)
+  for (const findRecipeNodes of MARKUP_STRATEGIES) {
+    const candidates = findRecipeNodes(page).map(normalizeFields)
     if (candidates.length === 0) continue
     fields = fillEmptyFields(fields ?? {}, candidates.find(hasRequiredFields) ?? candidates[0])
     if (hasRequiredFields(fields)) break
@@ -52,14 +48,20 @@ function findFields(page) {
 }
 
 /**
- * Returns the RecipeText that a page's schema.org markup describes, plus `yieldText` and `imageUrl`, or null if the
- * markup yields neither ingredients nor steps. Sections stay in one part, as "# " headings. The device derives
- * `servings` and `kind`.
+ * Returns the RecipeText of a page with schema.org Recipe markup, plus `yieldText`, `imageUrl` and `hasCompleteMarkup`.
+ * What the page displays fills the gaps of incomplete markup. Returns null if there is no markup, or neither ingredients
+ * nor steps. Sections stay in one part, as "# " headings. The device derives `servings` and `kind`.
  */
 export function extractRecipe(html, loadDocument = createDocumentLoader(html)) {
-  const fields = findFields({ html, loadDocument })
-  if (!fields || isEmpty([fields.ingredients, fields.steps])) return null
-  const { title, ingredients, steps, yieldText, imageUrl } = fields
+  const markupFields = readMarkupFields({ html, loadDocument })
+  if (!markupFields) return null
+
+  const hasCompleteMarkup = hasRequiredFields(markupFields)
+  const { title, ingredients, steps, yieldText, imageUrl } = hasCompleteMarkup
+    ? markupFields
+    : fillEmptyFields(markupFields, normalizeFields(readVisibleRecipe(loadDocument())))
+  if (isEmpty(ingredients) && isEmpty(steps)) return null
+
   const parts = [{ name: '', leadTimeMinutes: 0, ingredients, steps }]
-  return { title: title ?? '', kind: 'food', servings: null, yieldText, imageUrl, parts }
+  return { title: title ?? '', kind: 'food', servings: null, parts, yieldText, imageUrl, hasCompleteMarkup }
 }

@@ -1,20 +1,14 @@
 import { jsonrepair } from 'jsonrepair'
 
+import { parseJson } from '../parseJson.js'
 import { isRecipeType, toArray } from './schemaOrg.js'
 
 const SCRIPT_ELEMENT = /<script\b[^<>]*?ld(?:\+|&#x2b;|&#43;)json[^<>]*>([^]*?)(?:<\/script|$)/gi
 const REFERENCE_PROPERTIES = ['image', 'recipeIngredient', 'recipeInstructions']
 
-/** Templates often emit raw line breaks, trailing commas, comments or a final semicolon. Returns null if unrepairable. */
+/** Templates often emit raw line breaks, trailing commas, comments or a final semicolon. */
 function parseLenientJson(source) {
-  for (const repair of [text => text, text => jsonrepair(text.trim().replace(/;$/, ''))]) {
-    try {
-      return JSON.parse(repair(source))
-    } catch {
-      continue
-    }
-  }
-  return null
+  return parseJson(source) ?? parseJson(source.trim().replace(/;$/, ''), jsonrepair)
 }
 
 /** Breadth first, so that the page's own recipe precedes those nested in lists of related recipes. */

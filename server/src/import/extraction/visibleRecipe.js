@@ -10,6 +10,13 @@ import { selectContent } from './selectContent.js'
 
 const MIN_ENTRY_COUNT = 2
 const LOWEST_HEADING_LEVEL = 6
+const MAX_HEADER_LENGTH = 100
+const MIN_STEP_LENGTH = 30
+// Labels also head tabs, tables of contents and prose about the ingredients.
+const IS_TYPICAL_ENTRY = {
+  ingredients: line => /^.{0,30}\p{N}/u.test(line),
+  steps: line => line.length >= MIN_STEP_LENGTH,
+}
 
 function getHeadingLevel(node) {
   return /^h[1-6]$/.test(node.name) ? Number(node.name[1]) : null
@@ -37,14 +44,16 @@ function findOutermost(nodes, predicate) {
     .flatMap(node => (predicate(node) ? node : findOutermost(node.children, predicate)))
 }
 
-/** Where a section has list items, the text around them is controls and notes. Returns null if it has no entries. */
-function readEntries(nodes) {
+function isListOf(field, lines) {
+  const entries = lines.filter(line => !isHeading(line))
+  return entries.filter(IS_TYPICAL_ENTRY[field]).length >= Math.max(MIN_ENTRY_COUNT, entries.length / 2)
+}
+
+/** Where a section has list items, the text around them is controls and notes. Returns null if it holds no list. */
+function readEntries(nodes, field) {
   const listNodes = findOutermost(nodes, element => element.name === 'li' || getHeadingLevel(element))
-  return (
-    [listNodes, nodes]
-      .map(candidates => candidates.flatMap(node => renderLines(node)))
-      .find(lines => lines.filter(line => !isHeading(line) && line.includes(' ')).length >= MIN_ENTRY_COUNT) ?? null
-  )
+  const candidates = [listNodes, nodes].map(entryNodes => entryNodes.flatMap(node => renderLines(node)))
+  return candidates.find(lines => isListOf(field, lines)) ?? null
 }
 
 /** The section follows the label itself, or the wrapper that holds the label and its controls. */
@@ -53,7 +62,7 @@ function* listLabelledSections(content, field) {
     element => getLabelledField(element) === field && isLabel(element),
   )) {
     const headingLevel = getHeadingLevel(label) ?? getHeadingLevel(label.parent) ?? LOWEST_HEADING_LEVEL
-    for (let node = label; node.parent && !readEntries([node]); node = node.parent) {
+    for (let node = label; node.parent && renderLines(node).join('').length <= MAX_HEADER_LENGTH; node = node.parent) {
       yield listSectionNodes(node, headingLevel)
     }
   }
@@ -73,7 +82,7 @@ function* listNamedSections(content, field) {
 function readList(content, field) {
   for (const listSections of [listLabelledSections, listNamedSections]) {
     for (const nodes of listSections(content, field)) {
-      const entries = readEntries(nodes)
+      const entries = readEntries(nodes, field)
       if (entries) return entries.map(escapeText)
     }
   }

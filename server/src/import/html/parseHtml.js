@@ -23,8 +23,13 @@ export function parseHtml(html) {
   return handler.root
 }
 
+/** Returns the cheerio document of a page. */
+export function parseDocument(html) {
+  return load(parseHtml(html))
+}
+
 /** Returns a function that parses `html` on its first call and returns the same cheerio document on every call. */
 export function createDocumentLoader(html) {
   let $
-  return () => ($ ??= load(parseHtml(html)))
+  return () => ($ ??= parseDocument(html))
 }
