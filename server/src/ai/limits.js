@@ -26,3 +26,6 @@ export const MAX_SERVINGS = 100
 export const MAX_PART_COUNT = 20
 export const MAX_LINE_COUNT = 400
 export const MAX_LINE_LENGTH = 5000
+
+/** Failed model calls per account and day that don't count towards the quota. */
+export const MAX_DAILY_REFUND_COUNT = 100
