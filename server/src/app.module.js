@@ -7,6 +7,7 @@ import { DatabaseModule } from './database/database.module.js'
 import { EntitlementsModule } from './entitlements/entitlements.module.js'
 import { HealthModule } from './health/health.module.js'
 import { HttpModule } from './http/http.module.js'
+import { ImportModule } from './import/import.module.js'
 import { MediaModule } from './media/media.module.js'
 import { RateLimitsModule } from './rateLimits/rateLimits.module.js'
 
@@ -22,6 +23,7 @@ import { RateLimitsModule } from './rateLimits/rateLimits.module.js'
     AuthModule,
     EntitlementsModule,
     HealthModule,
+    ImportModule,
     MediaModule,
   ],
 })
