@@ -7,6 +7,8 @@ module.exports = context => {
   return {
     ...config,
     name: `${config.name} Dev`,
+    slug: `${config.slug}-dev`,
+    scheme: `${config.scheme}-dev`,
     platforms: [...config.platforms, 'web'],
     ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
     android: { ...config.android, package: `${config.android.package}.dev` },
