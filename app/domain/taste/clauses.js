@@ -1,0 +1,84 @@
+import { buildPhraseIndex, findPhrases } from '../lexicon/findPhrases'
+import { tokenizeText } from '../text/tokenizeText'
+import * as words from './clauseWords'
+
+/**
+ * @typedef {object} Clause
+ * @property {import('../text/tokenizeText').Token[]} tokens
+ * @property {boolean} isQuestion
+ * @property {boolean} hasOccasion Whether it is about one meal: "tonight".
+ * @property {boolean} hasCircumstance Whether it gives a reason other than taste: "I'm out of".
+ */
+
+const SENTENCE = /(?:[^.!?;\r\n]|\.(?=\d))+[.!?]*/g
+
+const openerIndex = buildPhraseIndex([
+  [words.CLAUSE_OPENERS, 'clause'],
+  [words.QUESTION_OPENERS, 'question'],
+  [words.EXCEPTION_PHRASES, 'exception'],
+])
+const occasionIndex = buildPhraseIndex([[words.OCCASION_PHRASES]])
+const circumstanceIndex = buildPhraseIndex([[words.CIRCUMSTANCE_PHRASES]])
+
+/** Without a question word, a question mark covers what follows the last comma: "I hate dill, thoughts?" */
+function findQuestionIndex(tokens, openers) {
+  const opener = openers.find(({ value }) => value === 'question')
+  if (opener) return opener.startIndex
+  const texts = tokens.map(token => token.text)
+  return texts.includes('?') ? texts.lastIndexOf(',') + 1 : tokens.length
+}
+
+function hasCircumstance(tokens) {
+  const isRemainder = tokens.some(
+    (token, index) => token.normalized === 'left' && tokens[index + 1]?.normalized !== 'out',
+  )
+  const isShortage = tokens[0].normalized === 'out' && tokens[1]?.normalized === 'of'
+  return isRemainder || isShortage || findPhrases(circumstanceIndex, tokens).length > 0
+}
+
+function splitSentence(sentence) {
+  const sentenceTokens = tokenizeText(sentence)
+  const openers = findPhrases(openerIndex, sentenceTokens).filter(({ value }) => value !== 'exception')
+  const questionIndex = findQuestionIndex(sentenceTokens, openers)
+  const boundaries = [
+    ...new Set([0, questionIndex, sentenceTokens.length, ...openers.map(opener => opener.startIndex)]),
+  ]
+  boundaries.sort((first, second) => first - second)
+  return boundaries.slice(0, -1).map((startIndex, index) => {
+    const tokens = sentenceTokens.slice(startIndex, boundaries[index + 1])
+    return {
+      tokens,
+      isQuestion: startIndex >= questionIndex,
+      hasOccasion: findPhrases(occasionIndex, tokens).length > 0,
+      hasCircumstance: hasCircumstance(tokens),
+    }
+  })
+}
+
+/** @returns {Clause[]} */
+export function splitClauses(text) {
+  return (text.match(SENTENCE) ?? []).flatMap(splitSentence)
+}
+
+export function isPersonToken({ normalized, lemma }) {
+  return (
+    words.FIRST_PERSON_WORDS.has(normalized) ||
+    words.OTHER_PERSON_WORDS.has(normalized) ||
+    words.RELATIVE_WORDS.has(lemma)
+  )
+}
+
+/**
+ * Reads backwards from the predicate at `startIndex`, over auxiliaries, adverbs and negations.
+ * @returns {{ personIndex: number, isNegated: boolean }} `personIndex` is the token before them, or -1.
+ */
+export function readPredicatePrefix(tokens, startIndex) {
+  let isNegated = false
+  let personIndex = startIndex - 1
+  for (; personIndex >= 0; personIndex--) {
+    const word = tokens[personIndex].normalized
+    if (words.NEGATION_WORDS.has(word)) isNegated = true
+    else if (!words.AUXILIARY_WORDS.has(word)) break
+  }
+  return { personIndex, isNegated }
+}

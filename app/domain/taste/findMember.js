@@ -1,0 +1,29 @@
+import { isFoodName } from '../lexicon/findFoods'
+import { createWordSet } from '../lexicon/wordLists'
+import { RELATIVE_WORDS } from './clauseWords'
+import { isPersonToken } from './clauses'
+import { NON_SUBJECT_WORDS } from './ruleHintWords'
+
+const CAPITALIZED_WORD = /^\p{Lu}\p{M}*\p{Ll}/u
+const POSSESSIVE_SUFFIX = /['’]s$/i
+const THIRD_PERSON_VERBS = createWordSet('is, has, does, doesnt, cant, cannot, gets, keeps, went, who')
+/** Words between a person and the remark about them: "my son, who is", "our guest tonight is". */
+const SKIPPED_WORDS = new Set([',', 'who', 'whos', 'tonight', 'tomorrow', 'gets'])
+
+/** A capital letter marks a name, except on the first word, which also needs a verb or a possessive after it. */
+export function isNameToken(tokens, index) {
+  const token = tokens[index]
+  const word = token.text.replace(POSSESSIVE_SUFFIX, '').toLowerCase()
+  const isCommonWord = isPersonToken(token) || NON_SUBJECT_WORDS.has(word) || isFoodName(token.lemma)
+  if (isCommonWord || !CAPITALIZED_WORD.test(token.text)) return false
+  return index > 0 || POSSESSIVE_SUFFIX.test(token.text) || THIRD_PERSON_VERBS.has(tokens[1]?.normalized)
+}
+
+/** Returns the name ("Maya") or relation ("Daughter") that ends at `personIndex`, or null for the user or nobody. */
+export function findMember(tokens, personIndex) {
+  let index = personIndex
+  while (SKIPPED_WORDS.has(tokens[index]?.normalized)) index--
+  if (index < 0 || !(RELATIVE_WORDS.has(tokens[index].lemma) || isNameToken(tokens, index))) return null
+  const member = tokens[index].text.replace(POSSESSIVE_SUFFIX, '')
+  return member.charAt(0).toUpperCase() + member.slice(1)
+}

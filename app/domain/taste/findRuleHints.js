@@ -1,0 +1,124 @@
+import { findFoods } from '../lexicon/findFoods'
+import { buildPhraseIndex, findPhrases } from '../lexicon/findPhrases'
+import { splitList } from '../lexicon/wordLists'
+import { matchSubjectTerm } from '../rules/parseSubject'
+import { COMMON_RULES } from '../rules/ruleSubjects'
+import { isPersonToken, readPredicatePrefix, splitClauses } from './clauses'
+import { findMember, isNameToken } from './findMember'
+import { DIETS_BY_FOOD_NAME, NON_SUBJECT_WORDS, RULE_CUES, RULE_LIST_WORDS } from './ruleHintWords'
+
+/** @typedef {{ kind: 'allergy' | 'diet', subject: string, member: string | null }} RuleHint */
+
+const LIST_SYMBOLS = new Set([',', '/', '&'])
+const SUFFIX_JOINERS = new Set(['and', 'or', '-', '/', '&', ','])
+
+const cueIndex = buildPhraseIndex(RULE_CUES.map(cue => [splitList(cue.phrases), cue]))
+
+/** Names a term as the rule picker does where it can ("peanuts" is "peanut"), and otherwise as the user wrote it. */
+function formatTerm(tokens) {
+  const words = tokens.filter(token => token.type === 'word')
+  const singularName = words.map(word => word.lemma).join(' ')
+  const commonRule = COMMON_RULES.find(({ subject }) => subject === singularName || subject === `${singularName}s`)
+  return commonRule?.subject ?? words.map(word => word.text.toLowerCase()).join(' ')
+}
+
+/** Finds the foods and allergen groups in `tokens`. */
+function findTerms(tokens) {
+  const foodMatches = findFoods(tokens)
+  const terms = []
+  for (let startIndex = 0; startIndex < tokens.length;) {
+    const term = matchSubjectTerm(tokens, startIndex, foodMatches)
+    if (term) terms.push({ ...term, startIndex, name: formatTerm(tokens.slice(startIndex, term.endIndex)) })
+    startIndex = term?.endIndex ?? startIndex + 1
+  }
+  return terms
+}
+
+function isListToken(token) {
+  return LIST_SYMBOLS.has(token.text) || RULE_LIST_WORDS.has(token.normalized)
+}
+
+function isSubjectWord(token) {
+  return (
+    token?.type === 'word' && !isListToken(token) && !isPersonToken(token) && !NON_SUBJECT_WORDS.has(token.normalized)
+  )
+}
+
+/** Accepts a single word that the lexicon lacks as a list item: "allergic to annatto". */
+function matchUnknownTerm(tokens, index) {
+  const isSingleWord = isSubjectWord(tokens[index]) && !isSubjectWord(tokens[index + 1])
+  return isSingleWord ? { name: formatTerm([tokens[index]]), endIndex: index + 1 } : null
+}
+
+function readTermsAfter(tokens, terms, { value: cue, endIndex }) {
+  const listedTerms = []
+  for (let index = endIndex; index < tokens.length;) {
+    const acceptsUnknownTerm = cue.acceptsUnknownFood && listedTerms.at(-1)?.endIndex !== index
+    const term =
+      terms.find(candidate => candidate.startIndex === index) ??
+      (acceptsUnknownTerm ? matchUnknownTerm(tokens, index) : null)
+    if (term) listedTerms.push(term)
+    else if (!isListToken(tokens[index])) break
+    index = term?.endIndex ?? index + 1
+  }
+  return listedTerms
+}
+
+function readTermsBefore(tokens, terms, { startIndex }) {
+  const listedTerms = []
+  for (let index = startIndex; index > 0;) {
+    const term = terms.find(candidate => candidate.endIndex === index)
+    if (term) listedTerms.unshift(term)
+    else if (!SUFFIX_JOINERS.has(tokens[index - 1].normalized)) break
+    index = term?.startIndex ?? index - 1
+  }
+  return listedTerms
+}
+
+/** Whether a diet word describes a person ("Sam is vegan") and not a dish ("make it vegan", "I have vegan butter"). */
+function describesPerson(tokens, terms, { startIndex, endIndex }) {
+  const { personIndex } = readPredicatePrefix(tokens, startIndex)
+  const modifiesFood = terms.some(term => term.startIndex <= endIndex && term.endIndex > endIndex)
+  return personIndex >= 0 && !modifiesFood && (isPersonToken(tokens[personIndex]) || isNameToken(tokens, personIndex))
+}
+
+function readSubjects(tokens, terms, match) {
+  const cue = match.value
+  if (cue.type === 'identity') return describesPerson(tokens, terms, match) ? [cue.subject] : []
+  if (cue.type === 'suffix') return readTermsBefore(tokens, terms, match).map(term => term.name)
+  return readTermsAfter(tokens, terms, match)
+    .filter(term => cue.type !== 'abstention' || term.groupKey || DIETS_BY_FOOD_NAME.has(term.name))
+    .map(({ name }) => (cue.kind === 'diet' && DIETS_BY_FOOD_NAME.get(name)) || name)
+}
+
+function readCue(clause, terms, match) {
+  const { tokens } = clause
+  const { type, kind } = match.value
+  const { startIndex } = (type === 'suffix' && readTermsBefore(tokens, terms, match)[0]) || match
+  const { personIndex, isNegated } = readPredicatePrefix(tokens, startIndex)
+  const member = findMember(tokens, personIndex)
+  const isOwnMealChoice = kind === 'diet' && clause.hasOccasion && member === null
+  if (isNegated || isOwnMealChoice) return []
+  return readSubjects(tokens, terms, match).map(subject => ({ kind, subject, member }))
+}
+
+/**
+ * @param {import('./clauses').Clause} clause
+ * @returns {RuleHint[]}
+ */
+export function findClauseRuleHints(clause) {
+  const matches = findPhrases(cueIndex, clause.tokens)
+  if (matches.length === 0) return []
+  const terms = findTerms(clause.tokens)
+  return matches.flatMap(match => readCue(clause, terms, match))
+}
+
+/**
+ * Finds the remarks in a user's message that sound like an allergy or a diet. A hint only prefills the rule
+ * confirmation; it is never a rule.
+ * @returns {RuleHint[]}
+ */
+export function findRuleHints(text) {
+  const hints = splitClauses(text).flatMap(findClauseRuleHints)
+  return [...new Map(hints.map(hint => [JSON.stringify(hint), hint])).values()]
+}

@@ -1,0 +1,93 @@
+import { buildPhraseIndex, findPhrases } from '../lexicon/findPhrases'
+import { matchPhrase } from '../lexicon/phraseIndex'
+import { splitList } from '../lexicon/wordLists'
+import { selectNegatedRanges } from '../rules/negation'
+import { EXCEPTION_PHRASES } from './clauseWords'
+import { isPersonToken, readPredicatePrefix } from './clauses'
+import { findTasteSubjects } from './tasteSubjects'
+import { COPULA_WORDS, LIST_FILLER_WORDS, TASTE_CUES, WEIGHTS } from './tasteWords'
+
+const OPPOSITE_KINDS = { like: 'dislike', dislike: 'like' }
+const LIST_SYMBOLS = new Set([',', '/', '&'])
+const CONJUNCTIONS = new Set(['and', 'but', ','])
+/** With no person before them, these are prepositions: "like pad thai". */
+const PREPOSITION_CUES = new Set(['like', 'into'])
+
+const cueIndex = buildPhraseIndex(TASTE_CUES.map(cue => [splitList(cue.phrases), cue]))
+const exceptionIndex = buildPhraseIndex([[EXCEPTION_PHRASES]])
+
+function isListFiller(token) {
+  return token.type === 'number' || LIST_SYMBOLS.has(token.text) || LIST_FILLER_WORDS.has(token.lemma)
+}
+
+/** "I don't love it" is a plain dislike, while "I don't hate it" is barely a like. */
+function negateOpinion({ kind, weight }) {
+  const maxWeight = kind === 'like' ? WEIGHTS.opinion : WEIGHTS.request
+  return { kind: OPPOSITE_KINDS[kind], weight: Math.min(weight, maxWeight) }
+}
+
+function readListAfter({ tokens, ranges }, startIndex, { kind, weight }) {
+  const signals = []
+  let currentKind = kind
+  for (let index = startIndex; index < tokens.length;) {
+    const range = ranges.find(candidate => candidate.startIndex === index)
+    const exception = matchPhrase(exceptionIndex, tokens, index)
+    if (range && COPULA_WORDS.has(tokens[range.endIndex]?.normalized)) break
+    if (range) signals.push({ kind: currentKind, subject: range.subject, weight })
+    else if (exception) currentKind = OPPOSITE_KINDS[kind]
+    else if (!isListFiller(tokens[index])) break
+    index = (range ?? exception)?.endIndex ?? index + 1
+  }
+  return signals
+}
+
+function readListBefore({ tokens, ranges }, endIndex, { kind, weight }) {
+  const signals = []
+  for (let index = endIndex; index > 0;) {
+    const range = ranges.find(candidate => candidate.endIndex === index)
+    if (range) signals.unshift({ kind, subject: range.subject, weight })
+    else if (tokens[index - 1].normalized !== 'and') break
+    index = range?.startIndex ?? index - 1
+  }
+  return signals
+}
+
+/** Whether the verb at `startIndex` is said of somebody: "we like", "Maya likes", "not a fan of", but not "tastes like". */
+function hasPerson(tokens, startIndex, { personIndex, isNegated }) {
+  const person = tokens[personIndex]
+  const verb = tokens[startIndex].normalized
+  if (!person || CONJUNCTIONS.has(person.normalized)) return isNegated || !PREPOSITION_CUES.has(verb)
+  const isThirdPerson = verb.endsWith('s') || /^(does|doesnt|cant|wont)$/.test(tokens[personIndex + 1].normalized)
+  return isPersonToken(person) || isThirdPerson
+}
+
+function readSwap({ tokens, ranges }) {
+  const removedRanges = selectNegatedRanges(tokens, ranges, true)
+  const replacement = removedRanges.length > 0 && ranges.find(range => !removedRanges.includes(range))
+  return [
+    ...removedRanges.map(({ subject }) => ({ kind: 'dislike', subject, weight: WEIGHTS.request })),
+    ...(replacement ? [{ kind: 'like', subject: replacement.subject, weight: WEIGHTS.incidental }] : []),
+  ]
+}
+
+function readCue(clause, { value: cue, startIndex, endIndex }) {
+  if (cue.type === 'swap') return readSwap(clause)
+  const prefix = readPredicatePrefix(clause.tokens, startIndex)
+  const opinion = prefix.isNegated ? negateOpinion(cue) : cue
+  if (cue.type === 'predicate') return readListBefore(clause, prefix.personIndex + 1, opinion)
+  if (cue.type === 'verb' && !hasPerson(clause.tokens, startIndex, prefix)) return []
+  return readListAfter(clause, endIndex, opinion)
+}
+
+/**
+ * Reads each phrase of TASTE_CUES in one clause, in order.
+ * @returns {{ isOpinion: boolean, signals: import('./findTasteSignals').TasteSignal[] }[]} `isOpinion` is false for a
+ *   request or a swap, which may have reasons other than taste.
+ */
+export function readTasteCues(tokens) {
+  const clause = { tokens, ranges: findTasteSubjects(tokens) }
+  return findPhrases(cueIndex, tokens).map(match => ({
+    isOpinion: match.value.type === 'verb' || match.value.type === 'predicate',
+    signals: readCue(clause, match),
+  }))
+}

@@ -1,0 +1,72 @@
+import { createWordSet } from '../lexicon/wordLists'
+
+/**
+ * Phrases that suggest a rule, by `type`:
+ * - `prefix` takes the foods after it: "allergic to sesame".
+ * - `suffix` takes the foods before it: "a sesame allergy".
+ * - `abstention` takes the foods after it, but only allergens and meats. Not eating mushrooms is a dislike.
+ * - `identity` is said of a person and has its own subject: "I'm vegan".
+ */
+export const RULE_CUES = [
+  {
+    type: 'prefix',
+    kind: 'allergy',
+    phrases: `allergic to, alergic to, allergy to, allergy :, intolerant to, intolerant of, intolerance to, anaphylactic to`,
+    acceptsUnknownFood: true,
+  },
+  {
+    type: 'prefix',
+    kind: 'allergy',
+    phrases: 'sensitive to, reaction to, react to, react badly to, hive from, rash from, anaphylaxis from, epipen for',
+  },
+  {
+    type: 'prefix',
+    kind: 'diet',
+    phrases: 'cant eat, cannot eat, can not eat, cant have, cannot have, cant drink, mustnt eat, cant tolerate',
+  },
+  {
+    type: 'suffix',
+    kind: 'allergy',
+    phrases: `allergy, alergy, allergic, intolerance, intolerant, sensitivity, give me hive, give her hive, give him hive,
+      give me a rash, make me sick, make me ill, make her sick, make him sick, make my throat`,
+  },
+  {
+    type: 'abstention',
+    kind: 'diet',
+    phrases: 'dont eat, doesnt eat, do not eat, does not eat, never eat, stopped eating, gave up, given up',
+  },
+  { type: 'identity', kind: 'diet', subject: 'vegetarian', phrases: 'vegetarian' },
+  { type: 'identity', kind: 'diet', subject: 'vegan', phrases: 'vegan, plant based' },
+  { type: 'identity', kind: 'diet', subject: 'pescatarian', phrases: 'pescatarian, pescetarian' },
+  { type: 'identity', kind: 'diet', subject: 'gluten-free', phrases: 'gluten free, celiac, coeliac' },
+  { type: 'identity', kind: 'diet', subject: 'dairy-free', phrases: 'dairy free' },
+  { type: 'identity', kind: 'diet', subject: 'halal', phrases: 'halal, keep halal, eat halal, only eat halal' },
+  { type: 'identity', kind: 'diet', subject: 'kosher', phrases: 'kosher, keep kosher, eat kosher, only eat kosher' },
+  {
+    type: 'identity',
+    kind: 'diet',
+    subject: 'no alcohol',
+    phrases: `sober, teetotal, dont drink, doesnt drink, do not drink, does not drink, dont drink alcohol,
+      doesnt drink alcohol, do not drink alcohol, does not drink alcohol`,
+  },
+]
+
+/** The usual name of the diet that goes without a food. */
+export const DIETS_BY_FOOD_NAME = new Map([
+  ['meat', 'vegetarian'],
+  ['gluten', 'gluten-free'],
+  ['dairy', 'dairy-free'],
+  ['pork', 'no pork'],
+  ['beef', 'no beef'],
+  ['alcohol', 'no alcohol'],
+])
+
+/** Words that may stand before or between the foods of a list. */
+export const RULE_LIST_WORDS = createWordSet('and, or, nor, all, any, most, some, both, also, the, raw, fresh')
+
+/** After "allergic to", none of these is the name of a food that the lexicon lacks. */
+export const NON_SUBJECT_WORDS =
+  createWordSet(`it, that, this, there, here, what, them, those, these, anything, everything, nothing,
+  something, a, an, my, our, his, her, their, so, too, as, in, on, at, for, with, from, which, is, are, has, have, can,
+  cant, need, needs, please, now, though, lots, many, several, other, stuff, things, cats, dogs, pollen, dust, bees,
+  penicillin, cooking, washing, doing`)

@@ -1,0 +1,50 @@
+import { findFoods } from '../lexicon/findFoods'
+import { buildPhraseIndex, findPhrases } from '../lexicon/findPhrases'
+import { splitList } from '../lexicon/wordLists'
+import { PHRASES_BY_FLAVOR, PREPARATION_WORDS } from './tasteWords'
+
+/** @typedef {{ subject: string, startIndex: number, endIndex: number }} SubjectRange */
+
+const FLAVORLESS_FOOD_IDS = new Set(['water', 'ice'])
+const COMPOUND_PREPOSITIONS = new Set(['on', 'in'])
+
+const flavorIndex = buildPhraseIndex(
+  Object.entries(PHRASES_BY_FLAVOR).map(([flavor, phrases]) => [splitList(phrases), flavor]),
+)
+
+function findSimpleSubjects(tokens) {
+  const foods = findFoods(tokens).filter(match => !FLAVORLESS_FOOD_IDS.has(match.food.id))
+  const flavors = findPhrases(flavorIndex, tokens).filter(
+    flavor => !foods.some(food => food.startIndex < flavor.endIndex && flavor.startIndex < food.endIndex),
+  )
+  return [...foods, ...flavors]
+    .map(({ food, value, startIndex, endIndex }) => ({ subject: food?.id ?? value, startIndex, endIndex }))
+    .sort((first, second) => first.startIndex - second.startIndex)
+}
+
+/** Whether two subjects form one: "chicken curry", "pineapple on pizza". */
+function isCompound(tokens, first, second) {
+  const gapLength = second.startIndex - first.endIndex
+  return gapLength === 0 || (gapLength === 1 && COMPOUND_PREPOSITIONS.has(tokens[first.endIndex].normalized))
+}
+
+/**
+ * Finds the foods and flavors in `tokens`. A food is named by its lexicon id, so that synonyms share one taste.
+ * @returns {SubjectRange[]}
+ */
+export function findTasteSubjects(tokens) {
+  const ranges = []
+  for (const range of findSimpleSubjects(tokens)) {
+    const previous = ranges.at(-1)
+    const previousWord = tokens[range.startIndex - 1]?.normalized
+    if (previous && isCompound(tokens, previous, range)) {
+      const compoundWords = tokens.slice(previous.startIndex, range.endIndex).map(token => token.normalized)
+      Object.assign(previous, { subject: compoundWords.join(' '), endIndex: range.endIndex })
+    } else if (PREPARATION_WORDS.has(previousWord)) {
+      ranges.push({ ...range, subject: `${previousWord} ${range.subject}`, startIndex: range.startIndex - 1 })
+    } else {
+      ranges.push(range)
+    }
+  }
+  return ranges
+}
