@@ -1,0 +1,61 @@
+import { MAIN_FOODS, VEGETABLES } from './foods.mjs'
+import { listIngredients } from './recipeLines.mjs'
+import { BAKES } from './recipes/bakes.mjs'
+import { DINNERS } from './recipes/dinners.mjs'
+import { DRINKS } from './recipes/drinks.mjs'
+import { createTemplateDishes } from './recipes/templates.mjs'
+import { applyRules, isRecipeAllowed } from './rules.mjs'
+import { containsPhrase } from './text.mjs'
+
+/** @typedef {{ keywords: string[], introduction: string, recipe: object, isAdapted?: boolean }} Dish */
+
+// On a tie between keywords the earlier dish wins, so "a drink with lemon" is a drink.
+const DISHES = [...DRINKS, ...BAKES, ...DINNERS, ...MAIN_FOODS.flatMap(createTemplateDishes)]
+
+/** Adapts `dishes` to `rules`, and drops those that cannot be adapted. */
+export function adaptDishes(dishes, rules) {
+  return dishes
+    .map(dish => ({ ...dish, recipe: applyRules(dish.recipe, rules), isAdapted: !isRecipeAllowed(dish.recipe, rules) }))
+    .filter(dish => isRecipeAllowed(dish.recipe, rules))
+}
+
+/** Sorts `items` so that those in the register come first, then those at the effort level. */
+export function sortByStyle(items, style, getItemStyle = item => item) {
+  const getScore = item => {
+    const { register, effort } = getItemStyle(item)
+    return (register && register === style.register ? 2 : 0) + (effort && effort === style.effort ? 1 : 0)
+  }
+  return items.toSorted((first, second) => getScore(second) - getScore(first))
+}
+
+function hasDislikedFood({ recipe }, preferences) {
+  const ingredientText = listIngredients(recipe).join('\n')
+  return preferences.some(({ kind, subject }) => kind === 'dislike' && containsPhrase(ingredientText, subject))
+}
+
+/** Returns the dinners that keep the rules and were not cooked recently, closest to the style first. */
+export function listDinners({ style, rules, context }) {
+  const recentTitles = context.recentDinners.map(({ title }) => title)
+  const vegetableDinners = VEGETABLES.map(createTemplateDishes).map((dishes, index) => dishes[index % dishes.length])
+  const dinners = [...sortByStyle(DINNERS, style, dish => dish.recipe), ...vegetableDinners]
+  return adaptDishes(dinners, rules).filter(dish => !recentTitles.includes(dish.recipe.title))
+}
+
+/** Returns the dish whose whole title is in `input`, as after a tap on an idea or a plan suggestion. */
+export function findDishByTitle({ input, rules }) {
+  const hasTitle = ({ recipe }) => input.toLowerCase().includes(recipe.title.toLowerCase())
+  const [dish] = adaptDishes(DISHES.filter(hasTitle), rules)
+  return dish ?? adaptDishes(DINNERS, rules).find(hasTitle)
+}
+
+/** Returns the dish that best answers `request`, or undefined if the rules exclude every dish. */
+export function selectDish(request) {
+  const { input, style, rules, context } = request
+  const keywordMatches = DISHES.filter(dish => dish.keywords.some(keyword => containsPhrase(input, keyword)))
+  const multiDayDishes = style.effort === 'multi_day' ? BAKES.filter(dish => dish.recipe.effort === 'multi_day') : []
+  const dish = findDishByTitle(request) ?? adaptDishes([...keywordMatches, ...multiDayDishes], rules)[0]
+  if (dish) return dish
+
+  const dinners = listDinners(request)
+  return dinners.find(dinner => !hasDislikedFood(dinner, context.preferences)) ?? dinners[0]
+}
