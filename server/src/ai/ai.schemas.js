@@ -111,9 +111,7 @@ const TASK_REQUIREMENTS = [
 
 function checkTaskRequirements(request, refinement) {
   for (const { tasks, path, isMet } of TASK_REQUIREMENTS) {
-    if (tasks.includes(request.task) && !isMet(request)) {
-      refinement.addIssue({ code: 'custom', path, message: `Missing, empty or out of range for task ${request.task}` })
-    }
+    if (tasks.includes(request.task) && !isMet(request)) refinement.addIssue({ code: 'custom', path })
   }
 }
 
