@@ -29,7 +29,7 @@ function isBoilerplate(element) {
   )
 }
 
-/** Layout wrappers have classes such as "has-sidebar", and ingredients often sit in an <aside>. */
+/** Layout wrappers have classes such as "sidebar-layout", and ingredients often sit in an <aside>. */
 function findProtectedElements(elements) {
   const protectedElements = new Set()
   for (const element of elements.filter(isContentLandmark)) {

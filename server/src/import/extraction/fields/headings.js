@@ -1,22 +1,20 @@
-import { formatHeading, isHeading } from '../../html/textLines.js'
+import { formatHeading } from '../../html/textLines.js'
 import { getFieldForLabel } from '../sectionLabels.js'
 
-const MAX_HEADING_LENGTH = 50
 const HEADING_PATTERNS = [
-  // "Sauce:", "To serve:"
-  /^[^\p{N}.,:]+:$/u,
-  // "For the sauce"
-  /^for the [^\p{N}.,:\s]+( [^\p{N}.,:\s]+){0,2}$/iu,
+  // Up to four words and a colon: "Sauce:", "To serve:"
+  /^[^\p{N}.,:\s]+( [^\p{N}.,:\s]+){0,3} ?:$/u,
+  // "For the sauce", "For the brown butter icing:"
+  /^for the( [^\p{N}.,:\s]+){1,4} ?:?$/iu,
 ]
 
 function isUnmarkedHeading(line) {
-  return line.length <= MAX_HEADING_LENGTH && HEADING_PATTERNS.some(pattern => pattern.test(line))
+  return HEADING_PATTERNS.some(pattern => pattern.test(line))
 }
 
-/** Marks section headings with "# ". Drops the list's own label ("Ingredients") and headings that end the list. */
+/** Marks section headings with "# ", and drops the list's own label ("Ingredients"). */
 export function normalizeHeadings(lines) {
-  const markedLines = lines
-    .map(line => (isHeading(line) || isUnmarkedHeading(line) ? formatHeading(line) : line))
+  return lines
     .filter((line, index) => index > 0 || getFieldForLabel(line) === null)
-  return markedLines.slice(0, markedLines.findLastIndex(line => !isHeading(line)) + 1)
+    .map((line, index, { length }) => (index < length - 1 && isUnmarkedHeading(line) ? formatHeading(line) : line))
 }

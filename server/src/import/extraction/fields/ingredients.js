@@ -25,7 +25,16 @@ function splitJoinedEntries(lines) {
   return candidates.find(entries => entries.length >= MIN_JOINED_ENTRY_COUNT) ?? lines
 }
 
+/** Plugins put parentheses around an author's note even if it has its own, or starts with a comma. */
+function normalizeNotePunctuation(line) {
+  return line
+    .replace(/\( ?\(([^()]*)\) ?\)/g, '($1)')
+    .replace(/ ?\((,[^()]*)\)/g, '$1')
+    .replaceAll(' ,', ',')
+}
+
 /** Returns one line per ingredient, from strings, an ItemList or PropertyValue nodes. */
 export function normalizeIngredients(value) {
-  return normalizeHeadings(splitJoinedEntries(toArray(value).flatMap(readEntry)).map(removeBullet))
+  const lines = splitJoinedEntries(toArray(value).flatMap(readEntry))
+  return normalizeHeadings(lines.map(removeBullet).map(normalizeNotePunctuation))
 }

@@ -10,6 +10,8 @@ const STEP_NUMBER_LABEL = /^(?:(?:step|stap|steg|schritt|étape|paso|passo) ?)?\
 // A name that only identifies the step: "soup step 2"
 const STEP_IDENTIFIER = /\bstep ?\d+$/i
 const INLINE_STEP_NUMBER = /(?<=[.!?]) ?(?=\d{1,2}[.)] \p{Lu})/u
+// Sentences with nothing or only a comma between them, where the site stripped tags or joined an array.
+const STRIPPED_LINE_BREAK = /(?<=\p{Ll}{2}[.!]),?(?=\p{Lu}\p{Ll})/u
 const COMPARED_PREFIX_LENGTH = 30
 
 function removeNumbering(line) {
@@ -23,13 +25,14 @@ function getComparisonKey(text) {
     .slice(0, COMPARED_PREFIX_LENGTH)
 }
 
-/** Most plugins fill a step's name with its text, whole or truncated. Any other name is a heading. */
+/** Most plugins fill a step's name with its text, whole or truncated. Any other is a title or a first sentence. */
 function readStep(step) {
   const lines = readFirstLines(step.text, step.description, step.name, step.textContent)
   const name = step.name === step.text ? '' : removeNumbering(readLines(step.name).join(' '))
   if (!name || STEP_IDENTIFIER.test(name)) return lines
   const repeatsText = getComparisonKey(removeNumbering(lines.join(' '))).startsWith(getComparisonKey(name))
-  return repeatsText ? lines : [formatHeading(name), ...lines]
+  if (repeatsText) return lines
+  return [name.endsWith('.') ? name : formatHeading(name), ...lines]
 }
 
 function readSection(section) {
@@ -43,13 +46,14 @@ function readInstruction(instruction) {
   return instruction.itemListElement ? readSection(instruction) : readStep(instruction)
 }
 
-/** "1. Mix. 2. Bake." holds two steps. */
-function splitNumberedSteps(line) {
-  return STEP_NUMBER.test(line) ? line.split(INLINE_STEP_NUMBER) : line
+/** "1. Mix. 2. Bake." and "Mix.Bake." each hold two steps. */
+function splitJoinedSteps(line) {
+  const numberedSteps = STEP_NUMBER.test(line) ? line.split(INLINE_STEP_NUMBER) : [line]
+  return numberedSteps.flatMap(step => step.split(STRIPPED_LINE_BREAK))
 }
 
 /** Returns one unnumbered line per step, from strings or HowToStep, HowToSection and ItemList nodes. */
 export function normalizeSteps(value) {
-  const lines = toArray(value).flatMap(readInstruction).flatMap(splitNumberedSteps)
+  const lines = toArray(value).flatMap(readInstruction).flatMap(splitJoinedSteps)
   return normalizeHeadings(lines.map(removeNumbering).filter(hasWords))
 }
