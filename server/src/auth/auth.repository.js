@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common'
-import { and, eq, gt, lt } from 'drizzle-orm'
+import { and, eq, gt, lt, sql } from 'drizzle-orm'
 import { DATABASE } from '../database/database.module.js'
 import { runTransaction } from '../database/runTransaction.js'
 import { accounts, sessions, signInCodes } from '../database/schema.js'
@@ -20,7 +20,7 @@ async function consumeCode(transaction, { emailHash, codeHash }) {
   if (storedCode.codeHash !== codeHash) {
     await transaction
       .update(signInCodes)
-      .set({ failedAttemptCount: storedCode.failedAttemptCount + 1 })
+      .set({ failedAttemptCount: sql`${signInCodes.failedAttemptCount} + 1` })
       .where(matchesEmail)
     return false
   }

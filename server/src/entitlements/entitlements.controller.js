@@ -6,8 +6,14 @@ import { AccountsService } from '../accounts/accounts.service.js'
 import { SkipSessionGuard } from '../auth/auth.decorators.js'
 import { WebhookSecretGuard } from './webhookSecret.guard.js'
 
+// Years outside this range do not survive the round trip through PostgreSQL's text format.
+const timestampSchema = z.iso.datetime({ offset: true }).refine(timestamp => {
+  const year = new Date(timestamp).getUTCFullYear()
+  return year >= 1970 && year <= 9999
+})
+
 const entitlementRequestSchema = z
-  .object({ email: emailSchema, plan: planSchema, expiresAt: z.iso.datetime({ offset: true }).nullable() })
+  .object({ email: emailSchema, plan: planSchema, expiresAt: timestampSchema.nullable() })
   .meta({ id: 'EntitlementRequest', description: 'A null `expiresAt` never expires.' })
 
 @Controller('entitlements')

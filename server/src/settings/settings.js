@@ -1,13 +1,17 @@
 import { z } from 'zod'
 
 const MIN_SECRET_LENGTH = 32
+const HTTP_PROTOCOL = /^https?$/
 
 const text = z.string()
 const secret = text.min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`)
-const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
+const logLevel = z.enum(['silent', 'error', 'warn', 'info', 'debug'], 'must be silent, error, warn, info or debug')
+const origin = z
+  .url({ protocol: HTTP_PROTOCOL, error: 'must be a comma-separated list of http:// or https:// origins' })
+  .transform(url => new URL(url).origin)
 const originList = text
   .transform(list => list.split(/[\s,]+/).filter(Boolean))
-  .pipe(z.array(httpUrl.transform(url => new URL(url).origin)))
+  .pipe(z.array(origin))
   .default([])
 
 function createIntegerSchema(min, max = 2 ** 31 - 1) {
@@ -24,15 +28,13 @@ const settingsSchema = databaseSettingsSchema.extend({
   MAIL_FROM: text.includes('@', 'must contain an email address'),
   AUTH_SECRET: secret,
   BILLING_WEBHOOK_SECRET: secret,
-  MODEL_BASE_URL: httpUrl,
+  MODEL_BASE_URL: z.url({ protocol: HTTP_PROTOCOL, error: 'must be an http:// or https:// URL' }),
   MODEL_API_KEY: text,
   MODEL_NAME: text,
   CORS_ORIGINS: originList,
   TRUST_PROXY_HOPS: createIntegerSchema(0, 10).default(0),
   IMPORT_ALLOWED_ORIGINS: originList,
-  LOG_LEVEL: z
-    .enum(['silent', 'error', 'warn', 'info', 'debug'], 'must be silent, error, warn, info or debug')
-    .default('info'),
+  LOG_LEVEL: text.toLowerCase().pipe(logLevel).default('info'),
   AI_DAILY_QUOTA: createIntegerSchema(1).default(200),
   IMPORT_HOURLY_LIMIT: createIntegerSchema(1).default(120),
   SIGN_IN_HOURLY_LIMIT_PER_EMAIL: createIntegerSchema(1).default(5),

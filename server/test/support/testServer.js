@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import supertest from 'supertest'
+import { onTestFinished } from 'vitest'
 import { createApp } from '../../src/createApp.js'
 import { parseSettings } from '../../src/settings/settings.js'
 import { prepareDatabase, TEST_DATABASE_URL } from './testDatabase.js'
@@ -76,6 +77,14 @@ class TestServer {
  */
 export async function startTestServer(environment) {
   const server = new TestServer()
+  await server.start(environment)
+  return server
+}
+
+/** Like `startTestServer`, and closes the server when the current test finishes. */
+export async function startScopedServer(environment) {
+  const server = new TestServer()
+  onTestFinished(() => server.close())
   await server.start(environment)
   return server
 }
