@@ -1,0 +1,56 @@
+import { findReferences } from '../mentions/findReferences'
+import { ABBREVIATIONS } from './auditWords'
+
+/**
+ * @typedef {object} Sentence
+ * @property {import('../recipe/types').Step} step
+ * @property {import('../recipe/types').LineLocation} location
+ * @property {string} lineLabel
+ * @property {import('../text/tokenizeText').Token[]} tokens
+ * @property {import('../mentions/findReferences').Reference[]} references
+ */
+
+const SENTENCE_END_SYMBOLS = new Set(['.', '!', '?'])
+
+function splitSentences(tokens) {
+  const sentences = []
+  let startIndex = 0
+  tokens.forEach((token, index) => {
+    const isBoundary = SENTENCE_END_SYMBOLS.has(token.text) && !ABBREVIATIONS.has(tokens[index - 1]?.lemma)
+    if (isBoundary || index === tokens.length - 1) {
+      sentences.push(tokens.slice(startIndex, isBoundary ? index : index + 1))
+      startIndex = index + 1
+    }
+  })
+  return sentences.filter(sentence => sentence.length > 0)
+}
+
+/**
+ * Splits the steps of one part into sentences, each with its references. Headings are not numbered or analysed.
+ * @returns {Sentence[]}
+ */
+export function analyzeSteps(recipe, partIndex) {
+  const part = recipe.parts[partIndex]
+  const labelPrefix = recipe.parts.length > 1 && part.name ? `${part.name}, step` : 'Step'
+  let stepNumber = 0
+  return part.steps.flatMap((step, lineIndex) => {
+    if (step.isHeading) return []
+    stepNumber += 1
+    const location = { partIndex, field: 'steps', lineIndex }
+    return splitSentences(step.tokens).map(tokens => ({
+      step,
+      location,
+      lineLabel: `${labelPrefix} ${stepNumber}`,
+      tokens,
+      references: findReferences(recipe, partIndex, tokens),
+    }))
+  })
+}
+
+export function hasWord(tokens, words) {
+  return tokens.some(token => words.has(token.lemma))
+}
+
+export function getSourceText({ step, tokens }, { startIndex, endIndex }) {
+  return step.text.slice(tokens[startIndex].start, tokens[endIndex - 1].end)
+}

@@ -1,0 +1,68 @@
+import { selectNegatedRanges } from '../rules/negation'
+import { tokenizeText } from '../text/tokenizeText'
+import { findReferences } from './findReferences'
+import { listHeadingWords } from './indexIngredients'
+import { SEASONING_WORDS } from './mentionWords'
+
+const SEASONING_WORD_DISTANCE = 4
+
+/** Keeps the entries that satisfy `predicate`, or all of them if none does. */
+function narrowEntries(entries, predicate) {
+  const matchingEntries = entries.filter(predicate)
+  return matchingEntries.length > 0 ? matchingEntries : entries
+}
+
+/** "Pepper" alone is the spice in "salt and pepper" and the vegetable in "slice the peppers". */
+function selectEntries(tokens, { startIndex, endIndex, resolution }) {
+  const { lemma, normalized } = tokens[startIndex]
+  if (lemma !== 'pepper' || endIndex - startIndex > 1) return resolution.entries
+  const nearbyTokens = tokens.slice(
+    Math.max(0, startIndex - SEASONING_WORD_DISTANCE),
+    endIndex + SEASONING_WORD_DISTANCE,
+  )
+  const isSpice = normalized === lemma && nearbyTokens.some(token => SEASONING_WORDS.has(token.lemma))
+  const isExpectedSense = entry => entry.foods.some(food => food.family === 'spice') === isSpice
+  return isSpice ? resolution.entries.filter(isExpectedSense) : narrowEntries(resolution.candidates, isExpectedSense)
+}
+
+function listStepSectionWords(steps, stepIndex) {
+  const heading = steps.slice(0, stepIndex).findLast(step => step.isHeading)
+  return heading ? listHeadingWords(heading.tokens) : []
+}
+
+/** Joins consecutive words that refer to one line, such as "broccoli" and "florets". */
+function mergeAdjacentMentions(mentions) {
+  const mergedMentions = []
+  for (const mention of mentions) {
+    const previous = mergedMentions.at(-1)
+    const isAdjacent = previous?.endIndex === mention.startIndex
+    const entries = isAdjacent ? previous.entries.filter(entry => mention.entries.includes(entry)) : []
+    if (entries.length > 0) Object.assign(previous, { endIndex: mention.endIndex, entries })
+    else mergedMentions.push(mention)
+  }
+  return mergedMentions
+}
+
+/**
+ * Finds the character ranges of `stepText` that refer to listed ingredients.
+ * @param {import('../recipe/types').ParsedRecipe} recipe
+ * @param {string} stepText A step of the part at `partIndex`, as written or as scaled for display.
+ * @param {number} [stepIndex] With it, a food that is listed under several headings resolves to the step's own.
+ * @returns {{ start: number, end: number, locations: import('../recipe/types').LineLocation[] }[]}
+ */
+export function findIngredientMentions(recipe, partIndex, stepText, stepIndex = 0) {
+  const tokens = tokenizeText(stepText)
+  const references = findReferences(recipe, partIndex, tokens)
+  const negatedReferences = new Set(selectNegatedRanges(tokens, references, false))
+  const sectionWords = listStepSectionWords(recipe.parts[partIndex].steps, stepIndex)
+  const isInSection = entry => entry.sectionWords.some(word => sectionWords.includes(word))
+  const mentions = references
+    .filter(reference => !negatedReferences.has(reference) && tokens[reference.endIndex]?.lemma !== 'mixture')
+    .map(reference => ({ ...reference, entries: narrowEntries(selectEntries(tokens, reference), isInSection) }))
+    .filter(mention => mention.entries.length > 0)
+  return mergeAdjacentMentions(mentions).map(({ startIndex, endIndex, entries }) => ({
+    start: tokens[startIndex].start,
+    end: tokens[endIndex - 1].end,
+    locations: entries.map(entry => entry.location),
+  }))
+}

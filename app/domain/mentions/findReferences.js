@@ -1,0 +1,54 @@
+import { findFoods, isFoodName } from '../lexicon/findFoods'
+import { isVerb } from '../rules/wordSenses'
+import { indexIngredients } from './indexIngredients'
+import { NOUN_MARKERS, VERB_HOMONYMS } from './mentionWords'
+import { resolvePhrase } from './resolvePhrase'
+
+/**
+ * A phrase of a step that names a food or shares a keyword with an ingredient line.
+ * @typedef {object} Reference
+ * @property {import('../lexicon/findFoods').Food | null} food
+ * @property {number} startIndex
+ * @property {number} endIndex
+ * @property {boolean} isAmbiguous
+ * @property {import('./resolvePhrase').Resolution} resolution Has no candidates for a food that is not listed.
+ */
+
+function isVerbHomonym(tokens, { startIndex, endIndex }) {
+  const isHomonym = endIndex - startIndex === 1 && VERB_HOMONYMS.has(tokens[startIndex].normalized)
+  return isHomonym && !NOUN_MARKERS.has(tokens[startIndex - 1]?.normalized)
+}
+
+/** A food name outside every match is one that the lexicon rejected, as in "butter knife". */
+function findKeywords(scope, tokens, foodMatches) {
+  const isInFood = new Array(tokens.length).fill(false)
+  for (const { startIndex, endIndex } of foodMatches) isInFood.fill(true, startIndex, endIndex)
+  const matches = []
+  tokens.forEach(({ lemma }, index) => {
+    if (scope.entriesByKeyword.has(lemma) && !isInFood[index] && !isFoodName(lemma)) {
+      matches.push({ food: null, startIndex: index, endIndex: index + 1, isAmbiguous: false })
+    }
+  })
+  return matches
+}
+
+/**
+ * Finds the references in a step of the part at `partIndex`. Other parts' lines count only where that part has none.
+ * @param {import('../recipe/types').ParsedRecipe} recipe
+ * @returns {Reference[]} In text order.
+ */
+export function findReferences(recipe, partIndex, tokens) {
+  const { partScopes, recipeScope } = indexIngredients(recipe)
+  const foodMatches = findFoods(tokens)
+  const nounMatches = foodMatches.filter(
+    (match, index) => !isVerb(tokens, match, foodMatches[index + 1]) && !isVerbHomonym(tokens, match),
+  )
+  return [...nounMatches, ...findKeywords(recipeScope, tokens, foodMatches)]
+    .sort((first, second) => first.startIndex - second.startIndex)
+    .map(match => {
+      const phraseTokens = tokens.slice(match.startIndex, match.endIndex)
+      const partResolution = resolvePhrase(partScopes[partIndex], match.food, phraseTokens)
+      const isInPart = partResolution.candidates.length > 0
+      return { ...match, resolution: isInPart ? partResolution : resolvePhrase(recipeScope, match.food, phraseTokens) }
+    })
+}

@@ -1,0 +1,36 @@
+import { createWordSet } from '../lexicon/wordLists'
+
+/** Words of an ingredient's name that never identify it. Participles and adverbs are recognised by their suffix. */
+export const DESCRIPTOR_WORDS = createWordSet(`a, an, the, and, or, of, for, to, in, into, on, at, as, by, with, from,
+  if, is, it, not, no, non, plus, more, about, any, all, each, your, you, i, my, we, our, some, few, such, like, other,
+  see, note, recipe, use, optional, choice, favorite, favourite, taste, good, best, quality, homemade, store, bought,
+  large, medium, small, big, little, mini, baby, jumbo, extra, size, long, short, thick, thin, whole, half, quarter,
+  one, two, three, four, fine, coarse, light, dark, heavy, double, single, full, low, high, free, fat, sodium, lean,
+  fresh, frozen, dry, raw, ripe, hot, warm, lukewarm, cold, cool, room, temperature, soft, hard, firm, tender, smooth,
+  creamy, crunchy, crispy, plain, regular, pure, natural, organic, virgin, purpose, instant, quick, active, ready, mild,
+  sweet, sour, spicy, sharp, strong, neutral, kosher, boneless, skinless, seedless, ground, cut, torn, beaten, leftover,
+  red, green, yellow, white, black, brown, golden, purple, pink, blue, flat, round, top, side, well, very, up, out, off,
+  cup, tablespoon, tbsp, teaspoon, tsp, ounce, oz, pound, lb, gram, g, kg, ml, l, inch, cm, pinch, dash, drop, handful,
+  can, tin, jar, bottle, box, bag, pack, packet, package, bunch, piece, slice, cube, stick, sheet, block, scoop, batch,
+  pan, pot, oven, bowl, table, cook, bake, boil, fry, stir, mix, blend, whip, spread, rise, food, liquid, style, skin`)
+
+/** Words for a part or a cut of a food. A step's "lemon zest" or "bacon fat" comes from the listed lemon or bacon. */
+export const PART_WORDS = createWordSet(`juice, zest, peel, rind, wedge, wheel, twist, segment, pulp, flesh, puree,
+  leaf, sprig, stem, stalk, root, floret, kernel, seed, pod, clove, bulb, flake, chip, chunk, crumb, shaving, curl,
+  yolk, wash, meat, breast, thigh, leg, wing, drumstick, fillet, steak, chop, rib, bone, grease, dripping, shell, water,
+  brine`)
+
+/** A product in these families is never called by the food it is made from: chicken stock is not "the chicken". */
+export const PRODUCT_FAMILIES = createWordSet('stock, oil, vinegar, flour, pasta, spread, plant_dairy')
+
+/** Food names that, in the singular, are verbs unless one of NOUN_MARKERS comes before them. */
+export const VERB_HOMONYMS = createWordSet(
+  'roll, wrap, toast, chop, mince, sprinkle, crumble, crisp, pulse, char, preserve, roast, rub, spread, dip',
+)
+export const NOUN_MARKERS = createWordSet('the, a, an, each, every, one, your, this, that, of, with, on, per')
+
+/** Near "pepper", these show that it is the spice. */
+export const SEASONING_WORDS = createWordSet('salt, season, seasoning, pinch, grind, ground, cracked, taste')
+
+/** Words of a heading that do not say which section it is: "To make the sauce". */
+export const HEADING_FILLER_WORDS = createWordSet('a, the, and, for, to, of, make, making, prepare, ingredient')

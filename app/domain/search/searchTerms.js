@@ -1,0 +1,70 @@
+import { findFoods, getFoodLineage } from '../lexicon/findFoods'
+import { singularizeWord } from '../text/inflection'
+import { tokenizeText } from '../text/tokenizeText'
+
+/** Ignored in a query that has other words, so that "mac and cheese" finds "Mac & cheese". */
+const STOP_WORDS = new Set(['a', 'an', 'and', 'for', 'in', 'n', 'of', 'on', 'or', 'recipe', 'the', 'with'])
+
+/** Suffixes that complete a partly typed plural: "anchovies", "anchovie", "anchovi". */
+const PLURAL_COMPLETIONS = ['', 's', 'es']
+
+function isSearchable(token) {
+  return token.type !== 'symbol'
+}
+
+function getFoodTerm(food) {
+  return food.id.replaceAll(' ', '_')
+}
+
+/** A food is also indexed under its ancestors, so that "cheese" finds cheddar. */
+function collectTerms(text) {
+  const tokens = tokenizeText(text)
+  const foodTerms = findFoods(tokens).flatMap(({ food }) => getFoodLineage(food).map(getFoodTerm))
+  return [...tokens.filter(isSearchable).map(token => token.lemma), ...foodTerms]
+}
+
+/** Every term has a space on each side, so a substring can be anchored to the start or the end of a term. */
+function joinTerms(terms) {
+  return ` ${[...new Set(terms)].join(' ')} `
+}
+
+/**
+ * Builds the strings that `parseSearchQuery`'s substrings are matched against.
+ * @param {import('../recipe/types').ParsedRecipe} recipe
+ * @param {string[]} tags
+ * @returns {{ titleTerms: string, terms: string }} `terms` covers the title, the ingredient names and `tags`.
+ */
+export function buildSearchTerms(recipe, tags) {
+  const ingredients = recipe.parts.flatMap(part => part.ingredients).filter(ingredient => !ingredient.isHeading)
+  const titleTerms = collectTerms(recipe.title)
+  const otherTerms = [...ingredients.map(ingredient => ingredient.name), ...tags].flatMap(collectTerms)
+  return { titleTerms: joinTerms(titleTerms), terms: joinTerms([...titleTerms, ...otherTerms]) }
+}
+
+function listWordAlternatives({ normalized }, food, isComplete) {
+  const singulars = PLURAL_COMPLETIONS.map(suffix => singularizeWord(normalized + suffix))
+  const wholeTerms = food ? [...singulars, getFoodTerm(food)] : singulars
+  // A food name that is typed in full is no prefix: "pea soup" must not find peanut soup.
+  const typedSubstring = food && isComplete ? ` ${normalized} ` : ` ${normalized}`
+  const otherSubstrings = wholeTerms.map(term => ` ${term} `).filter(term => !term.startsWith(typedSubstring))
+  return [typedSubstring, ...new Set(otherSubstrings)]
+}
+
+/**
+ * Returns one list of alternative substrings for each word of `query`. A recipe matches when its terms contain an
+ * alternative of every word. A query with no word gives an empty list.
+ * @returns {string[][]}
+ */
+export function parseSearchQuery(query) {
+  const tokens = tokenizeText(query)
+  const foodByToken = new Map(
+    findFoods(tokens).flatMap(({ food, startIndex, endIndex }) =>
+      tokens.slice(startIndex, endIndex).map(token => [token, food]),
+    ),
+  )
+  const words = tokens.filter(isSearchable)
+  const keywords = words.filter(token => !STOP_WORDS.has(token.lemma))
+  return (keywords.length > 0 ? keywords : words).map(token =>
+    listWordAlternatives(token, foodByToken.get(token), token.end < query.length),
+  )
+}
