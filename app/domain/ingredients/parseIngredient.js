@@ -1,40 +1,121 @@
-import Fraction from 'fraction.js'
-
+import { readCountedItem } from '../amounts/readCountedItem'
+import { findTemperatures } from '../steps/findTemperatures'
 import { getHeadingTitle } from '../text/headings'
 import { tokenizeText } from '../text/tokenizeText'
+import { getTerm, isAttached, skipTerm, skipTerms } from '../text/tokenQueries'
+import { createWordSet } from '../text/wordSet'
+import { findIngredientAmounts } from './findIngredientAmounts'
+import { LEAD_IN_TERMS, SOURCE_PREPOSITIONS, VAGUE_QUANTIFIERS } from './ingredientWords'
+import { splitNameAndNote } from './splitNameAndNote'
 
-const UNITS = {
-  cup: 'cup',
-  tbsp: 'tablespoon',
-  tablespoon: 'tablespoon',
-  tsp: 'teaspoon',
-  teaspoon: 'teaspoon',
-  g: 'gram',
-  ml: 'milliliter',
-  oz: 'ounce',
-  ounce: 'ounce',
-  lb: 'pound',
-  pound: 'pound',
-  can: 'can',
-  clove: 'clove',
+const LIST_NUMBER_SUFFIXES = createWordSet('. )')
+const MAX_HEADING_TOKENS = 8
+const EMPTY_AMOUNT_FIELDS = { quantity: null, quantityMax: null, unit: null }
+
+/** Returns the title of "# Sauce" or "For the sauce:", or null for any other line. */
+function findHeadingTitle({ text, tokens }) {
+  const isLabel =
+    tokens.length > 1 &&
+    tokens.length <= MAX_HEADING_TOKENS &&
+    tokens.at(-1).text === ':' &&
+    tokens.every(token => token.type !== 'number')
+  return getHeadingTitle(text) ?? (isLabel ? text.slice(0, tokens.at(-1).start).trim() : null)
 }
-const LINE = new RegExp(
-  `^(?:(\\d+ \\d/[1-9]|\\d/[1-9]|\\d+(?:\\.\\d+)?)\\s*(?:(${Object.keys(UNITS).join('|')})s?\\s)?)?([^,]*),?([^]*)$`,
-)
 
-export function parseIngredient(text) {
-  const [, number, unit, name, note] = LINE.exec(text.trim())
-  const value = number && new Fraction(number)
-  const quantity = value ? { num: Number(value.n), den: Number(value.d) } : null
-  const isHeading = getHeadingTitle(text) !== null
+function isBullet(tokens, index) {
+  const isDecimalPoint = getTerm(tokens, index) === '.' && isAttached(tokens, index + 1)
+  return tokens[index]?.type === 'symbol' && tokens[index].text !== '(' && !isDecimalPoint
+}
+
+/** Returns the index after a leading bullet, check box or list number. */
+function skipListMarker(tokens) {
+  const isListNumber =
+    tokens[0]?.type === 'number' && LIST_NUMBER_SUFFIXES.has(getTerm(tokens, 1)) && isAttached(tokens, 1)
+  let index = isListNumber ? 2 : 0
+  while (isBullet(tokens, index)) index++
+  return index
+}
+
+function toRational(fraction) {
+  return fraction ? { num: Number(fraction.n), den: Number(fraction.d) } : null
+}
+
+function isImplicit({ measure }) {
+  return measure.start === measure.end
+}
+
+function getAmountFields({ measure, unit }) {
+  return { quantity: toRational(measure.value), quantityMax: toRational(measure.maxValue), unit: unit?.name ?? null }
+}
+
+/** Describes the food that `item` counts. In "6 cloves" the unit word is itself the food. */
+function describeCountedFood(line, item, itemIndex) {
+  const { tokens } = line
+  const isUnitTheFood =
+    item.unit?.countType === 'piece' &&
+    item.unitIndex < item.foodIndex &&
+    (item.foodIndex >= tokens.length || getTerm(tokens, item.foodIndex) === ',')
+  if (isUnitTheFood)
+    return { unit: null, ...splitNameAndNote(line, { startIndex: Math.min(itemIndex, item.unitIndex) }) }
   return {
-    text,
-    tokens: tokenizeText(text),
-    isHeading,
-    quantity,
-    quantityMax: null,
-    unit: UNITS[unit] ?? null,
-    name: name.trim(),
-    note: note.trim() || null,
+    unit: item.unit?.name ?? null,
+    ...splitNameAndNote(line, { startIndex: item.foodIndex, unitIndex: item.unitIndex }),
   }
+}
+
+/** Describes a line with no quantity, which may still have a unit: "Pinch of salt". */
+function describeUnquantifiedLine(line, leadIndex) {
+  const itemIndex = skipTerm(line.tokens, skipTerms(line.tokens, leadIndex, VAGUE_QUANTIFIERS), 'of')
+  return { ...EMPTY_AMOUNT_FIELDS, ...describeCountedFood(line, readCountedItem(line, itemIndex), itemIndex) }
+}
+
+function describeFood(line, amount, leadIndex) {
+  const { startIndex } = amount.measure
+  const isAfterFood = startIndex > leadIndex && !SOURCE_PREPOSITIONS.has(getTerm(line.tokens, startIndex - 1))
+  const food = amount.item
+    ? describeCountedFood(line, amount.item, amount.endIndex)
+    : splitNameAndNote(line, { startIndex: amount.endIndex })
+  // "Topping: 2 tbsp sugar" names its food after the amount, and "Sugar: 2 tbsp" before it.
+  const isAfterLabel = getTerm(line.tokens, startIndex - 1) === ':' && line.tokens[amount.endIndex]?.type === 'word'
+  return isAfterFood && !isAfterLabel ? splitNameAndNote(line, { startIndex: leadIndex, endIndex: startIndex }) : food
+}
+
+function describeLine(line, amounts, leadIndex) {
+  const mainAmount = amounts.find(amount => !amount.isFixed)
+  if (!mainAmount) return describeUnquantifiedLine(line, leadIndex)
+  const food = describeFood(line, mainAmount, leadIndex)
+  if (!isImplicit(mainAmount)) return { ...getAmountFields(mainAmount), ...food }
+  // "400g tin tomatoes" states a weight and no count.
+  const size = amounts.find(amount => amount.isFixed && amount.measure.start === mainAmount.measure.start)
+  return { ...EMPTY_AMOUNT_FIELDS, ...food, ...(size && getAmountFields(size)) }
+}
+
+/**
+ * Parses one ingredient line. It accepts any text: a line without a readable amount has a null quantity.
+ * @param {string} text
+ * @param {{ isDrink?: boolean }} [options] In a drink, an ounce of liquid is a fluid ounce.
+ * @returns {import('../recipe/types').Ingredient}
+ */
+export function parseIngredient(text, { isDrink = false } = {}) {
+  const tokens = tokenizeText(text)
+  const line = { text, tokens, isDrink }
+  const headingTitle = findHeadingTitle(line)
+  if (headingTitle !== null) {
+    return {
+      text,
+      tokens,
+      isHeading: true,
+      ...EMPTY_AMOUNT_FIELDS,
+      name: headingTitle,
+      note: null,
+      noteStart: null,
+      amounts: [],
+      temperatures: [],
+    }
+  }
+  const startIndex = skipListMarker(tokens)
+  const leadIndex = skipTerms(tokens, startIndex, LEAD_IN_TERMS)
+  const amounts = findIngredientAmounts(line, { startIndex, leadIndex })
+  const temperatures = findTemperatures(tokens, null)
+  return { text, tokens, isHeading: false, ...describeLine(line, amounts, leadIndex), amounts, temperatures }
 }

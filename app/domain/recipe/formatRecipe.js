@@ -1,22 +1,54 @@
-import { formatHeading, getHeadingTitle } from '../text/headings'
+import Fraction from 'fraction.js'
 
-function mapLines(recipe, mapLine) {
-  return recipe.parts.map(part => ({
-    ...part,
-    ingredients: part.ingredients.map(mapLine),
-    steps: part.steps.map(mapLine),
-  }))
+import { buildIngredientLine, buildStepLine } from './buildDisplayLine'
+import { MAX_SERVINGS, MIN_SERVINGS } from './limits'
+
+/**
+ * @import { DisplayRecipe, ParsedRecipe, RecipeText } from './types'
+ * @typedef {{ servings: number, units: 'imperial' | 'metric' }} FormatOptions
+ */
+
+function assertServings(name, value) {
+  if (!(value >= MIN_SERVINGS && value <= MAX_SERVINGS)) {
+    throw new RangeError(`${name} must be between ${MIN_SERVINGS} and ${MAX_SERVINGS}, received ${value}`)
+  }
 }
 
-export function buildDisplayRecipe(recipe, { servings }) {
-  const parts = mapLines(recipe, line => {
-    const text = getHeadingTitle(line.text) ?? line.text
-    return { text, isHeading: line.isHeading, segments: [{ type: 'text', text }] }
-  })
+/**
+ * Scales and converts every line of `recipe`, as segments that screens style separately.
+ * @param {ParsedRecipe} recipe
+ * @param {FormatOptions} options
+ * @returns {DisplayRecipe}
+ * @throws {RangeError} If `servings` or `recipe.servings` is outside 1 to 100.
+ */
+export function buildDisplayRecipe(recipe, { servings, units }) {
+  assertServings('servings', servings)
+  assertServings('recipe.servings', recipe.servings)
+  const options = { factor: new Fraction(servings).div(recipe.servings), units, isDrink: recipe.kind === 'drink' }
+  const parts = recipe.parts.map(part => ({
+    ...part,
+    ingredients: part.ingredients.map(ingredient => buildIngredientLine(ingredient, options)),
+    steps: part.steps.map(step => buildStepLine(step, options)),
+  }))
   return { ...recipe, servings, parts }
 }
 
+function getLineTexts(displayLines, parsedLines) {
+  return displayLines.map((line, index) => (line.isHeading ? parsedLines[index].text : line.text))
+}
+
+/**
+ * Scales and converts every line of `recipe`, as plain text. Headings stay as written.
+ * @param {ParsedRecipe} recipe
+ * @param {FormatOptions} options
+ * @returns {RecipeText}
+ */
 export function formatRecipe(recipe, options) {
-  const display = buildDisplayRecipe(recipe, options)
-  return { ...display, parts: mapLines(display, line => (line.isHeading ? formatHeading(line.text) : line.text)) }
+  const displayRecipe = buildDisplayRecipe(recipe, options)
+  const parts = displayRecipe.parts.map((part, partIndex) => ({
+    ...part,
+    ingredients: getLineTexts(part.ingredients, recipe.parts[partIndex].ingredients),
+    steps: getLineTexts(part.steps, recipe.parts[partIndex].steps),
+  }))
+  return { ...displayRecipe, parts }
 }

@@ -34,8 +34,12 @@
  * @property {{ num: number, den: number } | null} quantity
  * @property {{ num: number, den: number } | null} quantityMax Upper bound of a range.
  * @property {string | null} unit Singular US name, such as "tablespoon".
- * @property {string} name
+ * @property {string} name The food without amount, unit or note: "large eggs", "garlic". The title of a heading.
  * @property {string | null} note
+ * @property {number | null} noteStart Offset in `text` at which the note starts.
+ * @property {import('../text/tokenizeText').Token[]} tokens
+ * @property {import('../amounts/findAmounts').Amount[]} amounts Every amount that scales or converts.
+ * @property {import('../steps/findTemperatures').Temperature[]} temperatures
  */
 
 /**
@@ -45,6 +49,9 @@
  * @property {number | null} ovenTempC
  * @property {{ seconds: number, minSeconds: number | null, label: string }[]} timers `minSeconds` is the lower bound
  *   of a range.
+ * @property {import('../text/tokenizeText').Token[]} tokens
+ * @property {import('../amounts/findAmounts').Amount[]} amounts Every amount that scales or converts.
+ * @property {import('../steps/findTemperatures').Temperature[]} temperatures
  */
 
 /**

@@ -5,14 +5,20 @@ import { singularizeWord } from './inflection'
  * @property {'word' | 'number' | 'symbol'} type
  * @property {string} text The source characters.
  * @property {string} normalized Lower case, without accents or apostrophes: "Jalapeños" is "jalapenos".
+ *   Variants of the hyphen, slash and degree sign become "-", "/" and "°".
  * @property {string} lemma The singular of `normalized`: "jalapeno".
  * @property {number} start Offset of the first character in the source.
  * @property {number} end Offset after the last character.
  */
 
-const WORD = /\p{L}[\p{L}\p{M}]*(?:['’]\p{L}[\p{L}\p{M}]*)*/u
-const NUMBER = /\d+(?:[.,]\d+)*|[¼-¾⅐-⅞]/u
-const TOKEN = new RegExp(`(${WORD.source})|(${NUMBER.source})|\\S`, 'gu')
+// Unicode classes the ordinal indicator as a letter, but authors type it for a degree sign.
+const WORD = /(?!º)\p{L}[\p{L}\p{M}\u00ad]*(?:['’]\p{L}[\p{L}\p{M}]*)*/u
+const NUMBER = /\d+(?:[.,]\d+)*|[¼-¾⅐-⅞]|[０-９]+|[⁰¹²³⁴-⁹]+(?=[⁄/])|[₀-₉]+/u
+const SYMBOL = /[^\s\u00ad\u200b-\u200f\u2060\ufe0f]/u
+const TOKEN = new RegExp(`(${WORD.source})|(${NUMBER.source})|${SYMBOL.source}`, 'gu')
+
+const SYMBOL_VARIANTS = { '‐': '-', '‑': '-', '−': '-', '⁄': '/', '∕': '/', º: '°', '˚': '°' }
+const MAX_CACHE_SIZE = 20000
 
 const wordFormCache = new Map()
 
@@ -21,24 +27,31 @@ function getWordForms(word) {
   if (!forms) {
     const normalized = word
       .normalize('NFKD')
-      .replace(/[\p{M}'’]/gu, '')
+      .replace(/[\p{M}'’\u00ad]/gu, '')
       .toLowerCase()
     forms = { normalized, lemma: singularizeWord(normalized) }
+    if (wordFormCache.size >= MAX_CACHE_SIZE) wordFormCache.clear()
     wordFormCache.set(word, forms)
   }
   return forms
 }
 
+function createToken(match) {
+  const text = match[0]
+  const start = match.index
+  const end = start + text.length
+  if (match[1]) {
+    const { normalized, lemma } = getWordForms(text)
+    return { type: 'word', text, normalized, lemma, start, end }
+  }
+  const normalized = SYMBOL_VARIANTS[text] ?? text
+  return { type: match[2] ? 'number' : 'symbol', text, normalized, lemma: normalized, start, end }
+}
+
 /**
- * Splits `source` into words, numbers and single symbols. Whitespace produces no token.
+ * Splits `source` into words, numbers and single symbols. Whitespace and zero-width characters produce no token.
  * @returns {Token[]}
  */
 export function tokenizeText(source) {
-  return Array.from(source.matchAll(TOKEN), match => {
-    const [text, word, number] = match
-    const start = match.index
-    const end = start + text.length
-    if (word) return { type: 'word', text, ...getWordForms(word), start, end }
-    return { type: number ? 'number' : 'symbol', text, normalized: text, lemma: text, start, end }
-  })
+  return Array.from(source.matchAll(TOKEN), createToken)
 }

@@ -1,0 +1,109 @@
+import { ONE } from '../quantities/readQuantity'
+import { inflectWord } from '../text/inflection'
+import { formatMeasure } from '../units/formatMeasure'
+import { needsConversion, roundMeasure } from '../units/roundMeasure'
+import { convertValue, isUnitAbbreviation } from '../units/units'
+
+/**
+ * @typedef {import('../units/roundMeasure').UnitOptions & { factor: import('fraction.js').default }} DisplayOptions
+ * @typedef {{ start: number, end: number, text: string, type: 'amount' | 'text' }} TextEdit Replaces a character range.
+ */
+
+function scaleMeasure({ value, maxValue, unit, addend }, options) {
+  const total = addend ? value.add(convertValue(addend.value, addend.unit, unit)) : value
+  return roundMeasure({ value: total.mul(options.factor), maxValue: maxValue?.mul(options.factor), unit }, options)
+}
+
+/** Keeps the two parts of "1/2 cup plus 1 tbsp" where they still read well after scaling, else returns null. */
+function formatTwoPartMeasure(measure, options) {
+  const { addend, addendSeparator } = measure
+  const first = scaleMeasure({ value: measure.value, unit: measure.unit }, options)
+  const overflows = convertValue(addend.value.mul(options.factor), addend.unit, measure.unit).gte(ONE)
+  // "1/2 lb 1 oz" has no connector to make a fractional first part readable.
+  const isReadable = addendSeparator.trim() !== '' || Number.isInteger(first.value)
+  if (first.unit !== measure.unit || overflows || !isReadable) return null
+  return formatMeasure(first, measure) + addendSeparator + formatMeasure(scaleMeasure(addend, options), addend)
+}
+
+function formatSourceMeasure(text, measure, options) {
+  if (options.factor.equals(ONE) && !needsConversion(measure.unit, options.units)) {
+    return text.slice(measure.start, measure.end)
+  }
+  const twoPartText = measure.addend && formatTwoPartMeasure(measure, options)
+  return twoPartText || formatMeasure(scaleMeasure(measure, options), measure)
+}
+
+/** Returns the author's figures in the system `units` or, without any, the first measure of each dimension. */
+function selectMeasures(measures, units) {
+  const ownMeasures = measures.filter(measure => measure.unit.system === units)
+  if (ownMeasures.length > 0) return ownMeasures
+  return measures.filter(measure => measure === measures.find(other => other.unit.dimension === measure.unit.dimension))
+}
+
+function formatEquivalents(text, { measures, start, end }, shownMeasures, options) {
+  if (shownMeasures.length === 0) return ''
+  const separator = measures.length > 1 ? text.slice(measures[0].end, measures[1].start) : ''
+  const list = shownMeasures.map(measure => formatSourceMeasure(text, measure, options)).join(separator)
+  return text.slice(start, measures[0].start) + list + text.slice(measures.at(-1).end, end)
+}
+
+function createMeasureEdit({ measure, isFixed }, text) {
+  return { start: measure.start, end: measure.end, text, type: isFixed ? 'text' : 'amount' }
+}
+
+function buildMeasuredEdits({ text }, amount, options) {
+  const { measure, equivalents } = amount
+  if (!equivalents) return [createMeasureEdit(amount, formatSourceMeasure(text, measure, options))]
+  const [firstMeasure, ...otherMeasures] = selectMeasures([measure, ...equivalents.measures], options.units)
+  const equivalentsText = formatEquivalents(text, equivalents, otherMeasures, options)
+  return [
+    createMeasureEdit(amount, formatSourceMeasure(text, firstMeasure, options)),
+    { start: equivalents.start, end: equivalents.end, text: equivalentsText, type: 'text' },
+  ]
+}
+
+function buildNounEdits(tokens, { measure, item }, count) {
+  const sourceCount = (measure.maxValue ?? measure.value).valueOf()
+  const wasPlural = sourceCount > 1
+  const isPlural = count > 1
+  if (wasPlural === isPlural) return []
+  return item.nounIndexes
+    .map(index => tokens[index])
+    .filter(token => token.start >= measure.end && !isUnitAbbreviation(token.normalized))
+    .map(({ start, end, text }) => ({ start, end, text: inflectWord(text, count), type: 'text' }))
+}
+
+/** Returns the sign that keeps a count apart from a size in digits: "2 x 400g tins", "1 1/2 x 14-ounce cans". */
+function getSizeSeparator(tokens, measure, count) {
+  if (measure.start === measure.end) return ' x '
+  return tokens[measure.endIndex]?.type === 'number' && !measure.unit && !Number.isInteger(count) ? ' x' : ''
+}
+
+function buildCountEdits({ tokens }, amount, options) {
+  const { measure } = amount
+  const scaled = scaleMeasure({ ...measure, unit: amount.unit }, options)
+  const count = scaled.maxValue ?? scaled.value
+  const text = formatMeasure({ ...scaled, unit: measure.unit }, measure) + getSizeSeparator(tokens, measure, count)
+  return [createMeasureEdit(amount, text), ...buildNounEdits(tokens, amount, count)]
+}
+
+/**
+ * Returns the edit that marks `amount` for styling and leaves its text as written.
+ * @returns {TextEdit}
+ */
+export function createIdentityEdit({ text }, amount) {
+  return createMeasureEdit(amount, text.slice(amount.measure.start, amount.measure.end))
+}
+
+/**
+ * Returns the edits that scale and convert `amount` in `line`.
+ * @param {import('./findAmounts').Amount} amount
+ * @param {DisplayOptions} displayOptions
+ * @returns {TextEdit[]}
+ */
+export function buildAmountEdits(line, amount, displayOptions) {
+  const options = amount.isFixed ? { ...displayOptions, factor: ONE } : displayOptions
+  const isOwnSystem = amount.item !== null || amount.unit.system === options.units
+  if (isOwnSystem && options.factor.equals(ONE)) return [createIdentityEdit(line, amount)]
+  return amount.item ? buildCountEdits(line, amount, options) : buildMeasuredEdits(line, amount, options)
+}

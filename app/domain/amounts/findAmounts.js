@@ -1,0 +1,97 @@
+import { canStartNumber } from '../quantities/readNumber'
+import { readQuantity } from '../quantities/readQuantity'
+import { getTerm, isAttached, isCompoundHyphen, isDash } from '../text/tokenQueries'
+import { readUnit } from '../units/units'
+import { MULTIPLICATION_TERMS, NON_AMOUNT_UNITS } from './amountWords'
+import { readCountedItem } from './readCountedItem'
+import { readAdjacentEquivalents, readTrailingEquivalents } from './readEquivalents'
+import { attachUnit, createUnitlessMeasure, readMeasure } from './readMeasure'
+import { skipLength } from './skipSize'
+
+/**
+ * A weight, volume or count in a line.
+ * @typedef {object} Amount
+ * @property {import('./readMeasure').SourceMeasure} measure
+ * @property {import('../units/units').Unit | null} unit Also set if it stands apart from the number: "2 garlic cloves".
+ * @property {import('./readEquivalents').Equivalents | null} equivalents
+ * @property {import('./readCountedItem').CountedItem | null} item Null for a weight or volume.
+ * @property {number} endIndex Index after the measure and the equivalents that directly follow it.
+ * @property {boolean} [isFixed] Whether it is a size or a per-piece amount, which converts but never scales.
+ */
+
+// Longer than the letters in codes such as "7UP", "10X" and "2nd".
+const MIN_ATTACHED_FOOD_LENGTH = 4
+
+function readMeasuredAmount(line, index) {
+  const measure = readMeasure(line, index)
+  if (!measure) return null
+  const adjacentEquivalents = readAdjacentEquivalents(line, measure)
+  const equivalents = adjacentEquivalents ?? readTrailingEquivalents(line, measure)
+  return { measure, unit: measure.unit, equivalents, item: null, endIndex: (adjacentEquivalents ?? measure).endIndex }
+}
+
+/** Rules out times, temperatures, percentages and the digits in names such as "5-spice" and "V8". */
+function canBeCount(tokens, { startIndex, endIndex }) {
+  const previousTerm = getTerm(tokens, startIndex - 1)
+  const followsLetter = isAttached(tokens, startIndex) && tokens[startIndex - 1].type === 'word'
+  if (previousTerm === '#' || previousTerm === '$' || (followsLetter && previousTerm !== 'x')) return false
+  const nextToken = tokens[endIndex]
+  if (!nextToken) return true
+  if (NON_AMOUNT_UNITS.has(nextToken.lemma)) return false
+  if (isCompoundHyphen(tokens, endIndex)) return tokens[endIndex + 1].type === 'number'
+  if (nextToken.type !== 'word' || !isAttached(tokens, endIndex)) return true
+  return (
+    nextToken.text === 'x' || nextToken.text.length >= MIN_ATTACHED_FOOD_LENGTH || Boolean(readUnit(tokens, endIndex))
+  )
+}
+
+/**
+ * Returns the amount that `quantity` forms with the unit or food after it.
+ * @returns {Amount}
+ */
+export function createCountAmount(line, quantity) {
+  const { tokens } = line
+  const hasSeparator = MULTIPLICATION_TERMS.has(getTerm(tokens, quantity.endIndex)) || isDash(tokens, quantity.endIndex)
+  const item = readCountedItem(line, hasSeparator ? quantity.endIndex + 1 : quantity.endIndex)
+  const measure =
+    item.unitIndex === quantity.endIndex
+      ? attachUnit(line, quantity, item.unitIndex)
+      : createUnitlessMeasure(line, quantity)
+  return { measure, unit: item.unit, equivalents: null, item, endIndex: measure.endIndex }
+}
+
+/** Returns the amount that starts at token `index`, if any, and the index at which the scan continues. */
+function scanAmount(line, index) {
+  const { tokens } = line
+  const measuredAmount = readMeasuredAmount(line, index)
+  if (measuredAmount)
+    return { amount: measuredAmount, nextIndex: (measuredAmount.equivalents ?? measuredAmount).endIndex }
+  const quantity = readQuantity(tokens, index)
+  if (!quantity) return { amount: null, nextIndex: index + 1 }
+  const lengthEndIndex = skipLength(tokens, index)
+  if (lengthEndIndex > index) return { amount: null, nextIndex: lengthEndIndex }
+  return {
+    amount: canBeCount(tokens, quantity) ? createCountAmount(line, quantity) : null,
+    nextIndex: quantity.endIndex,
+  }
+}
+
+/**
+ * Finds every weight, volume and count in `line`, in order. The caller decides which of them scale.
+ * @param {import('./readMeasure').SourceLine} line
+ * @returns {Amount[]}
+ */
+export function findAmounts(line, startIndex = 0) {
+  const amounts = []
+  let index = startIndex
+  while (index < line.tokens.length) {
+    if (canStartNumber(line.tokens[index])) {
+      const { amount, nextIndex } = scanAmount(line, index)
+      if (amount) amounts.push(amount)
+      index = nextIndex
+    } else {
+      index++
+    }
+  }
+  return amounts
+}

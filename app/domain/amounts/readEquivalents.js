@@ -1,0 +1,94 @@
+import { findClosingBracket, getTerm, getTermsFrom, skipTerms } from '../text/tokenQueries'
+import { createWordSet } from '../text/wordSet'
+import { getUnit } from '../units/units'
+import { APPROXIMATION_TERMS, EQUIVALENT_SEPARATORS } from './amountWords'
+import { readMeasure } from './readMeasure'
+
+/**
+ * The author's restatements of a measure, such as "/8oz" or " (1/2 stick/56 g)". `start` and `end` include the
+ * punctuation and the leading space, so removing the range leaves a clean line.
+ * @typedef {object} Equivalents
+ * @property {import('./readMeasure').SourceMeasure[]} measures
+ * @property {number} start
+ * @property {number} end
+ * @property {number} startIndex
+ * @property {number} endIndex
+ */
+
+const INLINE_SEPARATORS = createWordSet('/ |')
+// After one of these, a bracketed amount may belong to another food.
+const FOOD_SEPARATORS = createWordSet('and or plus with from in into to for )')
+
+function readMeasureList(line, startIndex, separators) {
+  const measures = []
+  let index = startIndex
+  do {
+    const measure = readMeasure(line, skipTerms(line.tokens, index + 1, APPROXIMATION_TERMS))
+    if (!measure) break
+    measures.push(measure)
+    index = measure.endIndex
+  } while (separators.has(getTerm(line.tokens, index)))
+  return measures
+}
+
+function createEquivalents({ tokens }, measures, startIndex, endIndex) {
+  return { measures, start: tokens[startIndex - 1].end, end: tokens[endIndex - 1].end, startIndex, endIndex }
+}
+
+function readInlineEquivalents(line, measure) {
+  const index = measure.endIndex
+  const term = getTerm(line.tokens, index)
+  if (INLINE_SEPARATORS.has(term)) {
+    const measures = readMeasureList(line, index, INLINE_SEPARATORS)
+    return measures.length > 0 ? createEquivalents(line, measures, index, measures.at(-1).endIndex) : null
+  }
+  const other = readMeasure(line, term === 'or' ? index + 1 : index)
+  return other && other.unit.system !== measure.unit.system
+    ? createEquivalents(line, [other], index, other.endIndex)
+    : null
+}
+
+function readBracketedEquivalents(line, index) {
+  const closingIndex = findClosingBracket(line.tokens, index)
+  if (closingIndex < 0) return null
+  const measures = readMeasureList(line, index, EQUIVALENT_SEPARATORS)
+  return measures.at(-1)?.endIndex === closingIndex ? createEquivalents(line, measures, index, closingIndex + 1) : null
+}
+
+/** Reads a measure that ends an ingredient line: "2 tbsp soy sauce 30 mL". */
+function readFinalEquivalent(line, index) {
+  const measure = readMeasure(line, index)
+  if (measure?.endIndex !== line.tokens.length) return null
+  const startIndex = line.tokens[index - 1].type === 'symbol' ? index - 1 : index
+  return createEquivalents(line, [measure], startIndex, measure.endIndex)
+}
+
+/** Reads an exact restatement that follows the food: "1 cup peas (250 ml)". */
+function readDetachedEquivalents(line, measure) {
+  const { tokens } = line
+  const limit = measure.endIndex + getTermsFrom(tokens, measure.endIndex).length
+  for (let index = measure.endIndex; index < limit; index++) {
+    const { type, normalized, lemma } = tokens[index]
+    if (FOOD_SEPARATORS.has(normalized) || APPROXIMATION_TERMS.has(normalized)) return null
+    if (getUnit(lemma)?.countType === 'package') return null
+    if (type === 'number') return readBracketedEquivalents(line, index - 1) ?? readFinalEquivalent(line, index)
+  }
+  return null
+}
+
+/**
+ * Reads the restatements that directly follow `measure`.
+ * @returns {Equivalents | null}
+ */
+export function readAdjacentEquivalents(line, measure) {
+  return readInlineEquivalents(line, measure) ?? readBracketedEquivalents(line, measure.endIndex)
+}
+
+/**
+ * Reads the restatements of `measure` in the other unit system that follow its food.
+ * @returns {Equivalents | null}
+ */
+export function readTrailingEquivalents(line, measure) {
+  const equivalents = readDetachedEquivalents(line, measure)
+  return equivalents?.measures.some(other => other.unit.system !== measure.unit.system) ? equivalents : null
+}

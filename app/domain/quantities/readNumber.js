@@ -1,0 +1,104 @@
+import Fraction from 'fraction.js'
+
+import { getTerm, isAttached, skipTerm } from '../text/tokenQueries'
+import { ARTICLES, CARDINAL_VALUES, DENOMINATOR_VALUES, FRACTION_CONNECTORS } from './numberWords'
+
+const THOUSANDS_GROUPED = /^[1-9]\d{0,2},\d{3}(\.\d{1,6})?$/
+const DECIMAL = /^\d{1,6}([.,]\d{1,17})?$/
+const VULGAR_FRACTION = /^[¼-¾⅐-⅞]$/
+const SHORT_INTEGER = /^[1-9]\d?$/
+const MAX_DENOMINATOR = 32
+// Exports from other apps write 1/3 as 0.33 or 0.33333334.
+const ROUNDED_THIRD = /^\d\.(33|66|67|667|333\d*|666\d*)$/
+const MAX_DECIMAL_PLACES = 6
+
+function parseDecimal(text) {
+  if (THOUSANDS_GROUPED.test(text)) return new Fraction(text.replace(',', ''))
+  if (!DECIMAL.test(text)) return null
+  const decimalText = text.replace(',', '.')
+  if (!decimalText.includes('.')) return new Fraction(Number(decimalText))
+  const value = new Fraction(decimalText)
+  return ROUNDED_THIRD.test(decimalText) ? value.roundTo('1/3') : value.round(MAX_DECIMAL_PLACES)
+}
+
+function readDecimal(tokens, index) {
+  const hasLeadingPoint = getTerm(tokens, index) === '.' && isAttached(tokens, index + 1)
+  if (hasLeadingPoint && isAttached(tokens, index) && tokens[index - 1].text !== '(') return null
+  const digitsIndex = hasLeadingPoint ? index + 1 : index
+  if (tokens[digitsIndex]?.type !== 'number') return null
+  const digits = tokens[digitsIndex].text.normalize('NFKC')
+  const value = parseDecimal(hasLeadingPoint ? `0.${digits}` : digits)
+  return value && { value, endIndex: digitsIndex + 1 }
+}
+
+function parseFractionTerm(token) {
+  const digits = token?.text.normalize('NFKC') ?? ''
+  return SHORT_INTEGER.test(digits) ? Number(digits) : null
+}
+
+/** Reads "3/4" or "¾". A ratio such as "80/20" is no fraction. */
+function readNumericFraction(tokens, index) {
+  if (tokens[index]?.type !== 'number') return null
+  const { text } = tokens[index]
+  if (VULGAR_FRACTION.test(text)) {
+    return { value: new Fraction(text.normalize('NFKC').replace('⁄', '/')), endIndex: index + 1 }
+  }
+  if (getTerm(tokens, index + 1) !== '/') return null
+  const numerator = parseFractionTerm(tokens[index])
+  const denominator = parseFractionTerm(tokens[index + 2])
+  if (!numerator || !denominator || numerator >= denominator || denominator > MAX_DENOMINATOR) return null
+  return { value: new Fraction(numerator, denominator), endIndex: index + 3 }
+}
+
+/** Reads "five" or "forty-five". */
+function readCardinal(tokens, index) {
+  const value = CARDINAL_VALUES.get(getTerm(tokens, index))
+  if (!value) return null
+  const onesIndex = skipTerm(tokens, index + 1, '-')
+  const ones = CARDINAL_VALUES.get(getTerm(tokens, onesIndex))
+  if (value >= 20 && ones < 10) return { value: new Fraction(value + ones), endIndex: onesIndex + 1 }
+  return { value: new Fraction(value), endIndex: index + 1 }
+}
+
+function isHalfAndHalf(tokens, index) {
+  return [-4, -2, 2, 4].some(offset => {
+    const connector = getTerm(tokens, index + offset / 2)
+    return getTerm(tokens, index + offset) === 'half' && (connector === 'and' || connector === '&')
+  })
+}
+
+/** Reads "half", "a quarter" or "two-thirds". */
+function readWordedFraction(tokens, index) {
+  const term = getTerm(tokens, index)
+  const numerator = ARTICLES.has(term) ? 1 : CARDINAL_VALUES.get(term)
+  if (!numerator && term !== 'half' && term !== 'quarter') return null
+  const denominatorIndex = numerator ? skipTerm(tokens, index + 1, '-') : index
+  const denominator = DENOMINATOR_VALUES.get(tokens[denominatorIndex]?.lemma)
+  if (!denominator || numerator >= denominator || isHalfAndHalf(tokens, denominatorIndex)) return null
+  return { value: new Fraction(numerator ?? 1, denominator), endIndex: denominatorIndex + 1 }
+}
+
+/** Reads the fraction that completes a mixed number whose whole part ends at `index`. */
+export function readFractionalPart(tokens, index) {
+  if (!FRACTION_CONNECTORS.has(getTerm(tokens, index))) return readNumericFraction(tokens, index)
+  return readNumericFraction(tokens, index + 1) ?? readWordedFraction(tokens, index + 1)
+}
+
+/** A cheap test that lets a scan skip the tokens at which no number or article can start. */
+export function canStartNumber({ type, normalized }) {
+  if (type !== 'word') return type === 'number' || normalized === '.'
+  return CARDINAL_VALUES.has(normalized) || DENOMINATOR_VALUES.has(normalized) || ARTICLES.has(normalized)
+}
+
+/**
+ * Reads the whole, decimal, fractional, mixed or worded number that starts at token `index`.
+ * @returns {{ value: Fraction, endIndex: number } | null}
+ */
+export function readNumber(tokens, index) {
+  const fraction = readNumericFraction(tokens, index) ?? readWordedFraction(tokens, index)
+  if (fraction) return fraction
+  const whole = readDecimal(tokens, index) ?? readCardinal(tokens, index)
+  if (!whole) return null
+  const fractionalPart = readFractionalPart(tokens, whole.endIndex)
+  return fractionalPart ? { value: whole.value.add(fractionalPart.value), endIndex: fractionalPart.endIndex } : whole
+}

@@ -1,0 +1,67 @@
+import { buildAmountEdits, createIdentityEdit } from '../amounts/buildAmountEdits'
+import { ONE } from '../quantities/readQuantity'
+import { buildTemperatureEdits } from '../steps/buildTemperatureEdits'
+import { getHeadingTitle } from '../text/headings'
+
+/**
+ * @import { DisplayOptions } from '../amounts/buildAmountEdits'
+ * @import { DisplayLine, Ingredient, Step } from './types'
+ */
+
+function appendSegment(segments, type, text) {
+  if (text === '') return
+  const lastSegment = segments.at(-1)
+  if (lastSegment?.type === type) lastSegment.text += text
+  else segments.push({ type, text })
+}
+
+/** Applies `edits` to the text of `line`. Everything from the line's `noteStart` on becomes one note segment. */
+function applyEdits(line, edits) {
+  const noteStart = line.noteStart ?? line.text.length
+  const segments = []
+  let offset = 0
+  const appendSourceUpTo = end => {
+    appendSegment(segments, 'text', line.text.slice(offset, Math.min(end, noteStart)))
+    appendSegment(segments, 'note', line.text.slice(Math.max(offset, noteStart), end))
+  }
+  for (const edit of edits.sort((first, second) => first.start - second.start)) {
+    // Two readings can claim the same characters, as in "1/25 C"; the first one wins.
+    if (edit.start < offset) continue
+    appendSourceUpTo(edit.start)
+    appendSegment(segments, edit.start < noteStart ? edit.type : 'note', edit.text)
+    offset = edit.end
+  }
+  appendSourceUpTo(line.text.length)
+  return { text: segments.map(segment => segment.text).join(''), isHeading: false, segments }
+}
+
+function createHeadingLine(title) {
+  return { text: title, isHeading: true, segments: [{ type: 'text', text: title }] }
+}
+
+function buildEditedLine(line, options) {
+  const amountEdits = line.amounts.flatMap(amount => buildAmountEdits(line, amount, options))
+  return applyEdits(line, [...amountEdits, ...buildTemperatureEdits(line, options.units)])
+}
+
+/**
+ * @param {Ingredient} ingredient
+ * @param {DisplayOptions} options
+ * @returns {DisplayLine}
+ */
+export function buildIngredientLine(ingredient, options) {
+  if (ingredient.isHeading) return createHeadingLine(ingredient.name)
+  const isAsWritten = options.factor.equals(ONE) && ingredient.amounts[0]?.unit?.system === options.units
+  if (!isAsWritten) return buildEditedLine(ingredient, options)
+  const edits = ingredient.amounts.map(amount => createIdentityEdit(ingredient, amount))
+  return applyEdits(ingredient, edits)
+}
+
+/**
+ * @param {Step} step
+ * @param {DisplayOptions} options
+ * @returns {DisplayLine}
+ */
+export function buildStepLine(step, options) {
+  return step.isHeading ? createHeadingLine(getHeadingTitle(step.text)) : buildEditedLine(step, options)
+}

@@ -1,0 +1,58 @@
+import { getTerm, isAttached, skipTerm, skipTerms } from '../text/tokenQueries'
+import { createWordSet } from '../text/wordSet'
+
+const DEGREE_TERMS = createWordSet('° deg degree degrees')
+const RANGE_CONNECTORS = createWordSet('- – — to and')
+const SCALES_BY_TERM = new Map(
+  Object.entries({
+    f: 'F',
+    '℉': 'F',
+    fahrenheit: 'F',
+    farenheit: 'F',
+    c: 'C',
+    '℃': 'C',
+    celsius: 'C',
+    celcius: 'C',
+    centigrade: 'C',
+  }),
+)
+const DEGREES = /^\d{1,3}(\.\d{1,2})?$/
+// Below this, "C" without a degree sign means cups.
+const MIN_UNMARKED_DEGREES = 21
+
+function readFigure(tokens, startIndex) {
+  const followsValue =
+    isAttached(tokens, startIndex) && tokens[startIndex - 1].text !== '(' && tokens[startIndex - 1].text !== '/'
+  const isNegative = getTerm(tokens, startIndex) === '-' && isAttached(tokens, startIndex + 1) && !followsValue
+  const numberIndex = isNegative ? startIndex + 1 : startIndex
+  if (!DEGREES.test(getTerm(tokens, numberIndex))) return null
+  const degrees = Number(tokens[numberIndex].text) * (isNegative ? -1 : 1)
+  const markIndex = skipTerm(tokens, numberIndex + 1, '-')
+  const hasDegreeMark = DEGREE_TERMS.has(getTerm(tokens, markIndex))
+  const scaleIndex = hasDegreeMark ? skipTerms(tokens, markIndex, DEGREE_TERMS) : numberIndex + 1
+  const scaleTerm = getTerm(tokens, scaleIndex)
+  const isCups = scaleTerm === 'c' && !hasDegreeMark && !isNegative && degrees < MIN_UNMARKED_DEGREES
+  const scale = isCups ? null : (SCALES_BY_TERM.get(scaleTerm) ?? null)
+  const endIndex = scale ? skipTerms(tokens, scaleIndex + 1, DEGREE_TERMS) : scaleIndex
+  return { degrees, scale, hasDegreeMark, endIndex }
+}
+
+/**
+ * Reads the figure or range that starts at token `startIndex`, with any degree sign and scale: "350°F", "125-130
+ * degrees", "400". The caller decides whether a figure without a scale is a temperature.
+ */
+export function readTemperature(tokens, startIndex) {
+  const lower = readFigure(tokens, startIndex)
+  if (!lower) return null
+  const connector = tokens[lower.endIndex]
+  const upper = RANGE_CONNECTORS.has(connector?.normalized) ? readFigure(tokens, lower.endIndex + 1) : null
+  const isRange = upper !== null && upper.degrees > lower.degrees && (!lower.scale || lower.scale === upper.scale)
+  if (!isRange) return { ...lower, maxDegrees: null, rangeSeparator: null, startIndex }
+  return {
+    ...upper,
+    degrees: lower.degrees,
+    maxDegrees: upper.degrees,
+    rangeSeparator: connector.type === 'word' ? ` ${connector.text} ` : connector.text,
+    startIndex,
+  }
+}

@@ -1,0 +1,35 @@
+import { createWordSet } from '../text/wordSet'
+
+/** Appliances that are set to a temperature. */
+export const OVEN_NOUNS = createWordSet('airfryer barbecue bbq broiler convection dehydrator fan gas grill oven smoker')
+
+export const OVEN_VERBS = createWordSet('bake baked baking broil preheat preheated reheat roast roasted roasting smoke')
+
+/** Mark a temperature in the oven's range as that of frying fat or boiling sugar. */
+export const STOVETOP_TERMS = createWordSet(`
+  ball boil candy caramel crack fat fry fryer frying lard mixture oil shortening sugar syrup thermometer
+`)
+
+/** Mark a temperature below the oven's usual range as that of the food. */
+export const DONENESS_TERMS = createWordSet(`
+  center centre cool cooled inside internal internally probe reach reached reaches read reads register registers thermometer thickest until
+`)
+
+/** Before a number of degrees, these make it an angle. */
+export const ROTATION_VERBS = createWordSet('rotate rotated rotating turn turning')
+
+/** Next to a number of degrees, these make it an angle or a difference. */
+export const NON_TEMPERATURE_TERMS = createWordSet(
+  'angle angles another by cooler higher hotter less lower turn warmer',
+)
+
+/** May stand between the settings in "200C/180C fan/gas 6 (400F)". */
+export const SETTING_CONNECTORS = createWordSet(`
+  / | ( ) [ ] , ; * = . - – about approx conventional convection degrees fan for forced gas mark or
+`)
+
+/** Before a count, these make it a number of pieces or a reference: "cut into 8 slices", "step 2". */
+export const PIECE_COUNT_INTRODUCERS = createWordSet('every form have into make makes mark step steps yield yields')
+
+/** After "each", these name an occasion and not a piece of food: "on each side". */
+export const NON_PORTION_NOUNS = createWordSet('addition other side time')

@@ -1,0 +1,4 @@
+/** Builds a set from a whitespace-delimited word list. */
+export function createWordSet(words) {
+  return new Set(words.trim().split(/\s+/))
+}

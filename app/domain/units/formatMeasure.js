@@ -1,0 +1,44 @@
+import { formatDecimal, formatFraction } from '../quantities/rounding'
+import { inflectWord } from '../text/inflection'
+import { isUnitAbbreviation } from './units'
+
+/**
+ * How the author wrote a measure.
+ * @typedef {object} MeasureStyle
+ * @property {import('./units').Unit | null} [unit]
+ * @property {string} [unitText] The author's spelling of `unit`.
+ * @property {boolean} [isAbbreviated]
+ * @property {string} [infix] The text between the number and the unit: "", " ", "-" or " heaping ".
+ * @property {string | null} [rangeSeparator]
+ */
+
+function formatBounds({ value, maxValue, unit }, rangeSeparator) {
+  const formatValue = unit?.system === 'metric' ? formatDecimal : formatFraction
+  if (maxValue === null || maxValue <= value) return formatValue(value)
+  // "1 or 2" tripled is "3 to 6".
+  const separator = rangeSeparator === ' or ' && maxValue - value > 1 ? ' to ' : rangeSeparator
+  return `${formatValue(value)}${separator ?? '–'}${formatValue(maxValue)}`
+}
+
+function formatUnit({ value, maxValue, unit }, style) {
+  const count = maxValue ?? value
+  if (unit === style.unit) {
+    return (
+      style.infix +
+      (style.isAbbreviated || style.infix.includes('-') ? style.unitText : inflectWord(style.unitText, count))
+    )
+  }
+  const label = isUnitAbbreviation(unit.label) ? unit.label : inflectWord(unit.label, count)
+  const modifier = style.infix?.replace('-', ' ').trim()
+  return modifier ? ` ${label} (${modifier})` : ` ${label}`
+}
+
+/**
+ * Formats a result of roundMeasure, in the author's `style` where the unit is still the author's.
+ * @param {import('./roundMeasure').RoundedMeasure} measure
+ * @param {MeasureStyle} [style]
+ */
+export function formatMeasure(measure, style = {}) {
+  const bounds = formatBounds(measure, style.rangeSeparator)
+  return measure.unit ? bounds + formatUnit(measure, style) : bounds
+}
