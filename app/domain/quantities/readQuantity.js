@@ -1,4 +1,4 @@
-import Fraction from 'fraction.js'
+import { Fraction } from 'fraction.js'
 
 import { getTerm, skipTerm, skipTerms } from '../text/tokenQueries'
 import { ARTICLES, RANGE_CONNECTORS } from './numberWords'

@@ -1,4 +1,4 @@
-import Fraction from 'fraction.js'
+import { Fraction } from 'fraction.js'
 
 import { buildIngredientLine, buildStepLine } from './buildDisplayLine'
 import { MAX_SERVINGS, MIN_SERVINGS } from './limits'

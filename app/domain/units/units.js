@@ -1,4 +1,4 @@
-import Fraction from 'fraction.js'
+import { Fraction } from 'fraction.js'
 
 import { getTerm, skipTerms } from '../text/tokenQueries'
 import { createWordSet } from '../text/wordSet'
