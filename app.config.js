@@ -95,6 +95,7 @@ module.exports = ({ projectRoot }) => {
           iosActivationRules: {
             NSExtensionActivationSupportsText: true,
             NSExtensionActivationSupportsWebURLWithMaxCount: 1,
+            NSExtensionActivationSupportsWebPageWithMaxCount: 1,
           },
           androidIntentFilters: ['text/*'],
         },
