@@ -1,4 +1,4 @@
-import { createWordSet, splitList } from '../lexicon/wordLists'
+import { createWordSet } from '../lexicon/wordLists'
 
 export const WEIGHTS = { strongOpinion: 0.6, opinion: 0.45, request: 0.2, incidental: 0.1 }
 

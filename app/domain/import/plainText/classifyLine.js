@@ -1,0 +1,103 @@
+import { findFoods } from '../../lexicon/findFoods'
+import { buildPhraseIndex, findPhrases } from '../../lexicon/findPhrases'
+import { matchPhrase, skipHyphen } from '../../lexicon/phraseIndex'
+import { tokenizeText } from '../../text/tokenizeText'
+import { readUnit } from '../../units/units'
+import { cleanLine, splitSentences } from './cleanText'
+import { findYieldText } from './findYieldText'
+import { hasInstruction, isCookingVerb } from './instructions'
+import { parseLabel } from './labels'
+import { CONTROL_LINES, METADATA_LABELS, NON_AMOUNT_WORDS, PROMOTION_PHRASES } from './sectionWords'
+
+/**
+ * A line's type depends on its words alone, never on letter case, bullets or numbering.
+ * - `label`: starts a section. `heading`: starts a group within one.
+ * - `measured`: a food with its amount. `food`: a short line that names one. `amount`: a number alone.
+ * - `instruction`: gives an order. `prose`: any other sentence. `fragment`: any other short line.
+ * - `noise`: metadata, a control, a comment or a promotion.
+ * @typedef {object} Line
+ * @property {string} text
+ * @property {'label'|'heading'|'measured'|'food'|'amount'|'instruction'|'prose'|'fragment'|'noise'} type
+ * @property {ReturnType<typeof parseLabel>} label
+ * @property {string | null} yieldText
+ */
+
+const MAX_HEADING_WORD_COUNT = 8
+const MAX_SHORT_WORD_COUNT = 12
+const MAX_MEASURED_WORD_COUNT = 40
+const SENTENCE_END = /[.!?…]["”')]?$/
+const GROUP_HEADING = /^(?:for (?:the )?[\p{L} &'’-]+|to (?:serve|finish|garnish|assemble)|optional)$/iu
+const TIME_OR_TEMPERATURE = /\d ?(?:min|hour|hr|sec|°|degree)/i
+const TIMING_LINE = /^(?:(?:prep|cook|total):? ?)?(?:\d+ ?(?:hours?|hrs?|h|minutes?|mins?|m)\b ?)+$/i
+const COMMENT = /^@[\w.]+/
+
+const promotionIndex = buildPhraseIndex([[PROMOTION_PHRASES]])
+const metadataIndex = buildPhraseIndex([[METADATA_LABELS]])
+
+function isPromotion(tokens) {
+  return findPhrases(promotionIndex, tokens).length > 0
+}
+
+function removePromotions(text) {
+  return splitSentences(text)
+    .filter(sentence => !isPromotion(tokenizeText(sentence)))
+    .join(' ')
+}
+
+function isMetadata(text, tokens) {
+  const valueToken = tokens[matchPhrase(metadataIndex, tokens, 0)?.endIndex]
+  return valueToken?.type === 'number' || valueToken?.text === ':' || TIMING_LINE.test(text)
+}
+
+function isControl(words) {
+  return words.length <= 3 && CONTROL_LINES.has(words.map(word => word.normalized).join(' '))
+}
+
+function isAmountAt(tokens, index) {
+  return tokens[index].type === 'number' && !NON_AMOUNT_WORDS.has(tokens[skipHyphen(tokens, index + 1)]?.lemma)
+}
+
+function hasUnit(tokens) {
+  return tokens.some((token, index) => token.type === 'number' && readUnit(tokens, index + 1))
+}
+
+/** "3 Serve warm" is a step whose number has no full stop. */
+function isNumberedInstruction(tokens, foodMatches) {
+  return tokens.length > 2 && isCookingVerb(tokens, foodMatches, 1) && !readUnit(tokens, 1)
+}
+
+function classifyContent(text, tokens, wordCount) {
+  const foodMatches = findFoods(tokens)
+  const hasFood = foodMatches.length > 0
+  const startsWithAmount = isAmountAt(tokens, 0) && wordCount <= MAX_MEASURED_WORD_COUNT
+  if (startsWithAmount && SENTENCE_END.test(text) && isNumberedInstruction(tokens, foodMatches)) return 'instruction'
+  if (startsWithAmount && (hasFood || hasUnit(tokens))) return 'measured'
+  if (hasInstruction(tokens, foodMatches)) return 'instruction'
+  if (wordCount > MAX_SHORT_WORD_COUNT || (SENTENCE_END.test(text) && wordCount > 5)) return 'prose'
+  if (hasFood) return tokens.some((_, index) => isAmountAt(tokens, index)) ? 'measured' : 'food'
+  if (TIME_OR_TEMPERATURE.test(text)) return 'prose'
+  return startsWithAmount ? 'food' : 'fragment'
+}
+
+function classifyText(text, isMarkedHeading) {
+  const tokens = tokenizeText(text)
+  if (isPromotion(tokens)) return classifyText(removePromotions(text), isMarkedHeading)
+
+  const words = tokens.filter(token => token.type === 'word')
+  const isShort = words.length <= MAX_HEADING_WORD_COUNT
+  const isHeading = isMarkedHeading || (isShort && (text.endsWith(':') || GROUP_HEADING.test(text)))
+  const line = { text, label: parseLabel(tokens, isHeading), yieldText: findYieldText(text, tokens) }
+
+  if (line.label) return { ...line, type: 'label' }
+  if (words.length === 0) return { ...line, type: tokens[0]?.type === 'number' ? 'amount' : 'noise' }
+  if (isMetadata(text, tokens) || isControl(words) || COMMENT.test(text)) return { ...line, type: 'noise' }
+  const type = isHeading ? 'heading' : classifyContent(text, tokens, words.length)
+  const isYieldLine = line.yieldText !== null && isShort && (text.startsWith(line.yieldText) || type === 'fragment')
+  return { ...line, type: isYieldLine ? 'noise' : type }
+}
+
+/** @returns {Line} */
+export function classifyLine(rawLine) {
+  const { text, isHeading } = cleanLine(rawLine)
+  return classifyText(text, isHeading)
+}

@@ -1,0 +1,61 @@
+import { ABBREVIATIONS } from './methodWords'
+
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200c\u200e\u200f\u2060-\u2063\ufeff]|\u200d|\ufe0e|\ufe0f/g
+const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g
+// U+2800, the blank braille cell, is how Instagram captions keep an empty line.
+const SPACE = /[^\S\n]|\u2800/g
+const KEYCAP_NUMBER = /(\d)\u20e3/g
+
+/** Arrows, shapes, dingbats and the emoji planes. Hermes may lack the Extended_Pictographic property. */
+export const PICTOGRAPHS = /[\u2190-\u21ff\u2300-\u23ff\u2460-\u27bf\u2900-\u297f\u2b00-\u2bff\u{1f000}-\u{1faff}]+/gu
+
+const LINK = /(?:https?:\/\/|www\.)\S+/gi
+const HASHTAG = /#\d*\p{L}[\p{L}\p{N}_]*/gu
+const HEADING_MARKUP = /^#{1,6} |^(\*\*|__)[^*_]+\1:?$/
+const EMPHASIS_MARKUP = /^#{1,6} |\*\*|__/g
+const BULLET = /^(?:[-–—•·‣⁃*+>] ?|\[[ x]?\] ?)+/i
+const LIST_NUMBER = /^(?:step ?\d{1,2}\b ?[-–—.:)]?|\(?\d{1,2}(?:\.?\)|[.:](?!\d)| [-–—] (?!\d))) ?/i
+const SENTENCE_END = /[.!?…]+ /g
+
+/** Gives text one form whatever saved it: line ends, spaces, composed accents, and "1." for a keycap emoji. */
+export function normalizeText(text) {
+  return text
+    .normalize('NFC')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(LINE_BREAK, '\n')
+    .replace(SPACE, ' ')
+    .replace(KEYCAP_NUMBER, ' $1. ')
+}
+
+/**
+ * Removes a line's emoji, links, hashtags, Markdown, bullet and list number.
+ * @returns {{ text: string, isHeading: boolean }} `isHeading` is true for a Markdown heading or a wholly bold line.
+ */
+export function cleanLine(line) {
+  const plainLine = line.replace(PICTOGRAPHS, ' ').replace(LINK, '').replace(HASHTAG, '').replace(/ +/g, ' ').trim()
+  return {
+    text: plainLine.replace(EMPHASIS_MARKUP, '').replace(BULLET, '').replace(LIST_NUMBER, '').trim(),
+    isHeading: HEADING_MARKUP.test(plainLine),
+  }
+}
+
+export function hasListNumber(line) {
+  return LIST_NUMBER.test(line)
+}
+
+/** Cuts `text` at each of the ascending `offsets`, and drops the blank pieces. */
+export function splitAtOffsets(text, offsets) {
+  return [0, ...offsets].map((offset, index) => text.slice(offset, offsets[index]).trim()).filter(Boolean)
+}
+
+export function splitSentences(text) {
+  const sentenceEnds = Array.from(text.matchAll(SENTENCE_END)).filter(({ index }) => {
+    const lastWord = /[a-z]*$/.exec(text.slice(Math.max(0, index - 8), index).toLowerCase())[0]
+    const isCelsius = lastWord === 'c' && /(\d\d|°) ?c$/i.test(text.slice(Math.max(0, index - 4), index))
+    return isCelsius || !ABBREVIATIONS.has(lastWord)
+  })
+  return splitAtOffsets(
+    text,
+    sentenceEnds.map(match => match.index + match[0].length),
+  )
+}

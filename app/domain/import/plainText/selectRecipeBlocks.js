@@ -1,0 +1,88 @@
+const LABEL_SCORE = 6
+/** A site's menu is a long list of foods too, so foods without amounts count only up to this many. */
+const MAX_UNMEASURED_SCORE = 3
+const MIN_INGREDIENTS_SCORE = 3
+/** A method loses one point for this many lines between it and the ingredients. */
+const LINES_PER_POINT = 5
+const MAX_INSTRUCTION_SCORE = 5
+
+function countLines(block, type) {
+  return block.lines.filter(line => line.type === type).length
+}
+
+function scoreLabel(block) {
+  return block.isLabelled && block.lines.length > 1 ? LABEL_SCORE : 0
+}
+
+function scoreIngredients(block) {
+  return (
+    scoreLabel(block) + 2 * countLines(block, 'measured') + Math.min(countLines(block, 'food'), MAX_UNMEASURED_SCORE)
+  )
+}
+
+function scoreSteps(block, ingredients) {
+  const isAfter = block.startIndex >= ingredients.endIndex
+  if (!isAfter && !block.isLabelled && countLines(block, 'instruction') < 2) return -Infinity
+  const distance = isAfter ? block.startIndex - ingredients.endIndex : 2 * (ingredients.startIndex - block.startIndex)
+  return (
+    scoreLabel(block) + Math.min(countLines(block, 'instruction'), MAX_INSTRUCTION_SCORE) - distance / LINES_PER_POINT
+  )
+}
+
+function findBestBlock(blocks, field, computeScore) {
+  let best = { block: null, score: -Infinity }
+  for (const block of blocks.filter(candidate => candidate.field === field)) {
+    const score = computeScore(block)
+    if (score > best.score) best = { block, score }
+  }
+  return best
+}
+
+/** Whether nothing but headings and short lines stands between two blocks. */
+function areAdjacent(lines, first, second) {
+  const gap = lines.slice(first.endIndex, second.startIndex)
+  return gap.length <= 2 && gap.every(line => ['heading', 'fragment', 'prose'].includes(line.type))
+}
+
+/** Returns the unbroken sequence of blocks around `block`. A recipe in components has several lists and methods. */
+function listAdjacentBlocks(lines, blocks, block) {
+  let firstIndex = blocks.indexOf(block)
+  let lastIndex = firstIndex
+  while (firstIndex > 0 && areAdjacent(lines, blocks[firstIndex - 1], blocks[firstIndex])) firstIndex--
+  while (lastIndex + 1 < blocks.length && areAdjacent(lines, blocks[lastIndex], blocks[lastIndex + 1])) lastIndex++
+  return blocks.slice(firstIndex, lastIndex + 1)
+}
+
+/** Pages often print their recipe twice, for two screen sizes. */
+function removeRepeatedBlocks(blocks) {
+  const seenTexts = new Set()
+  return blocks.filter(block => {
+    const texts = block.lines.filter(line => !line.label).map(line => line.text.toLowerCase())
+    const isRepeated = texts.every(text => seenTexts.has(text))
+    texts.forEach(text => seenTexts.add(text))
+    return !isRepeated
+  })
+}
+
+/**
+ * Selects the blocks that form the recipe: the best ingredient list, the best method near it, and those that continue
+ * either.
+ * @returns {import('./findBlocks').Block[]} In text order. Empty when no block is a credible ingredient list.
+ */
+export function selectRecipeBlocks(lines, blocks) {
+  const { block: ingredients, score } = findBestBlock(blocks, 'ingredients', scoreIngredients)
+  if (score < MIN_INGREDIENTS_SCORE) return []
+  const { block: steps } = findBestBlock(blocks, 'steps', block => scoreSteps(block, ingredients))
+
+  const neighbors = new Set(
+    [ingredients, steps].filter(Boolean).flatMap(block => listAdjacentBlocks(lines, blocks, block)),
+  )
+  const isIngredientList = block =>
+    block === ingredients ||
+    (block.field === 'ingredients' && countLines(block, 'measured') >= (block.isLabelled ? 1 : 2))
+  const candidates = blocks.filter(
+    block => neighbors.has(block) && (block.field === 'steps' || isIngredientList(block)),
+  )
+  const firstIndex = candidates.findIndex(block => block === steps || block.field === 'ingredients')
+  return removeRepeatedBlocks(candidates.slice(firstIndex))
+}
