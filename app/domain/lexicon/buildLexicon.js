@@ -6,7 +6,7 @@ import { splitList } from './wordLists'
  * @typedef {object} FoodEntry
  * @property {string} names The foods, each as "id | synonym | synonym".
  * @property {string} [parent] The id of the food that these are kinds of. They inherit its ingredients.
- * @property {string} [substituteFor] Like `parent`, but nothing is inherited: oat milk has no milk.
+ * @property {string} [nominalParent] A parent in name only, from which nothing is inherited: oat milk has no milk.
  * @property {string} [contains] Ids of foods that these are always made with.
  * @property {string} [mayContain] Ids of foods that bought versions often include.
  * @property {string} [bases] Ids that each replace the "*" in `names`, giving one food that contains that base.
@@ -18,7 +18,7 @@ import { splitList } from './wordLists'
  * @property {string} id The singular US name.
  * @property {string | null} parentId
  * @property {string} family One of FOOD_FAMILIES.
- * @property {boolean} isSubstitute Whether the food only stands in for its parent.
+ * @property {boolean} hasNominalParent Whether the food shares only the name of its parent.
  * @property {boolean} isDish
  * @property {string[]} containsIds
  * @property {string[]} mayContainIds
@@ -28,9 +28,9 @@ const DISH_FAMILIES = new Set(['bread', 'dessert', 'dish', 'pasta', 'pastry'])
 
 function createFoodTemplate(entry, family) {
   return {
-    parentId: entry.parent ?? entry.substituteFor ?? null,
+    parentId: entry.parent ?? entry.nominalParent ?? null,
     family,
-    isSubstitute: entry.substituteFor !== undefined,
+    hasNominalParent: entry.nominalParent !== undefined,
     isDish: entry.isDish ?? DISH_FAMILIES.has(family),
     containsIds: splitList(entry.contains),
     mayContainIds: splitList(entry.mayContain),

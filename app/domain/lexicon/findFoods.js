@@ -45,7 +45,7 @@ export function getFoodLineage(food) {
 /** Whether `food` is `ancestorId` or a true kind of it. Brown rice is a kind of rice; oat milk is no kind of milk. */
 export function isKindOf(food, ancestorId) {
   if (food.id === ancestorId) return true
-  return food.parentId !== null && !food.isSubstitute && isKindOf(getFood(food.parentId), ancestorId)
+  return food.parentId !== null && !food.hasNominalParent && isKindOf(getFood(food.parentId), ancestorId)
 }
 
 /** Whether `nextFood` only classifies the `food` before it: "cheddar cheese", "salmon steak", "crab meat". */
@@ -62,6 +62,16 @@ function sharesLastWord(nameIndex, tokens, startIndex, { value: food, endIndex }
   if (!lastWordFood || !isKindOf(food, lastWordFood.id)) return false
   const nextMatch = matchPhrase(nameIndex, tokens, lastIndex)
   return nextMatch.value !== null && nextMatch.endIndex > endIndex
+}
+
+/** Reads the first food of "kidney or pinto beans" with the last word of the second. Returns null if that is no name. */
+function findEllipticalFood(nameIndex, tokens, first, second) {
+  const isAlternative = tokens[first.endIndex].normalized === 'or' && second.startIndex === first.endIndex + 1
+  // "Sherry or rice vinegar" may well mean the wine.
+  if (!isAlternative || second.endIndex - second.startIndex === 1 || first.food.family === 'wine') return null
+  const nameTokens = [...tokens.slice(first.startIndex, first.endIndex), tokens[second.endIndex - 1]]
+  const match = matchPhrase(nameIndex, nameTokens, 0)
+  return match?.endIndex === nameTokens.length ? match.value : null
 }
 
 function appendMatch(matches, tokens, match) {
@@ -93,6 +103,10 @@ export function findFoods(tokens) {
       appendMatch(matches, tokens, { food: match.value, startIndex, endIndex, isAmbiguous })
     }
     startIndex = endIndex
+  }
+  for (let index = 1; index < matches.length; index++) {
+    const previous = matches[index - 1]
+    previous.food = findEllipticalFood(nameIndex, tokens, previous, matches[index]) ?? previous.food
   }
   return matches
 }

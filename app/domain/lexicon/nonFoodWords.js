@@ -27,11 +27,12 @@ export const NON_FOOD_SUFFIXES = createWordSet(`masher, ricer, peeler, grater, z
  * Names that, in running text, are more often a verb, a part of another food or whatever the recipe is making:
  * "toast the spices", "remove the ribs", "pour in the batter".
  */
-export const AMBIGUOUS_NAMES = createWordSet(`roll, wrap, toast, chop, mince, rib, breast, leg, wing, thigh, shank,
-  loin, fillet, filet, cutlet, steak, bone, marrow, tongue, meat, dripping, crackling, game, joint, sole, char, perch,
-  dab, ray, drum, pike, skate, fluke, smelt, curd, crumb, crumble, crust, dough, batter, loaf, cake, cupcake, cookie,
-  biscuit, muffin, brownie, pancake, waffle, crepe, pie, tart, pastry, bun, scone, doughnut, donut, dumpling, fritter,
-  pizza, sandwich, burger, patty, meatball, taco, frosting, icing, custard, pudding, mousse, caramel, ganache, roux,
-  gravy, sauce, dressing, soup, salad, curry, starter, sponge, streusel, fudge, truffle, candy, brittle, crisp, chip,
-  squash, juice, zest, spice, seasoning, herb, vegetable, veggie, veg, fruit, seed, grain, green, greens, syrup,
-  sprinkle, preserve, pickle, date, rose, pulse, ice, flatbread, cracker, breading, stuffing, fries, sprout`)
+export const AMBIGUOUS_NAMES = createWordSet(`roll, wrap, toast, chops, mince, rib, breast, wing, thigh, shank, loin,
+  fillet, filet, cutlet, steak, marrow, tongue, meat, dripping, crackling, game, sole, char, perch, ray, pike, skate,
+  fluke, smelt, frank, chuck, flank, blood, curd, crumb, crumble, crust, dough, batter, battered, loaf, cake, cupcake,
+  cookie, biscuit, muffin, brownie, pancake, waffle, crepe, pie, tart, pastry, bun, scone, doughnut, donut, dumpling,
+  fritter, nugget, pizza, sandwich, burger, patty, meatball, kebab, taco, frosting, icing, custard, pudding, mousse,
+  caramel, ganache, roux, gravy, sauce, dressing, vinaigrette, slaw, soup, broth, salad, curry, starter, sponge,
+  streusel, fudge, truffle, candy, brittle, chip, squash, juice, spice, seasoning, herb, vegetable, veggie, veg, fruit,
+  seed, grain, greens, syrup, pickle, date, rose, pulse, ice, flatbread, cracker, breading, breaded, stuffing, fries,
+  sprout, cheesy, alcohol, spirit, liquor`)

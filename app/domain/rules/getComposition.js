@@ -20,7 +20,7 @@ function addFood(composition, foodId, isCertain, excludedIds) {
   // A scan stored under an earlier LEXICON_VERSION can name an id that no longer exists.
   if (!food || foodIds.has(foodId) || excludedIds.some(excludedId => isKindOf(food, excludedId))) return
   foodIds.add(foodId)
-  if (food.parentId && !food.isSubstitute) addFood(composition, food.parentId, isCertain, excludedIds)
+  if (food.parentId && !food.hasNominalParent) addFood(composition, food.parentId, isCertain, excludedIds)
   for (const id of food.containsIds) addFood(composition, id, isCertain, excludedIds)
   for (const id of food.mayContainIds) addFood(composition, id, false, excludedIds)
 }

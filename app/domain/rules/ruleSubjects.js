@@ -32,7 +32,7 @@ export const COMMON_RULES = [
 /** Lists kinds and products of a food, those whose names don't reveal it first: porcini before mushroom soup. */
 function listFoodExamples(foodId) {
   const ids = listFoods()
-    .filter(food => (food.parentId === foodId && !food.isSubstitute) || food.containsIds.includes(foodId))
+    .filter(food => (food.parentId === foodId && !food.hasNominalParent) || food.containsIds.includes(foodId))
     .map(food => food.id)
   return [...ids.filter(id => !id.includes(foodId)), ...ids.filter(id => id.includes(foodId))].slice(0, EXAMPLE_COUNT)
 }

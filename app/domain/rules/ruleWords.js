@@ -86,3 +86,6 @@ export const CLAUSE_OPENING_WORDS = createWordSet(
 /** After a food, these leave it open whether the product has any: "egg substitute", "butter-flavored". */
 export const IMITATION_SUFFIXES = createWordSet(`substitute, alternative, replacement, replacer, style, flavor, flavour,
   flavored, flavoured, flavoring, flavouring, seasoning, rub`)
+
+/** Before a food in a step, these set it apart from a listed substitute: "or use regular milk". */
+export const CONTRAST_WORDS = createWordSet('regular, real, normal, ordinary, standard, dairy, traditional')

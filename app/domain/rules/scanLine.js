@@ -34,8 +34,7 @@ const WHOLE_FOOD_FAMILIES = new Set(['vegetable', 'mushroom', 'fruit', 'herb', '
  * @param {'ingredient' | 'step' | 'prose'} textType
  * @returns The tokens, the food matches with their `excludedIds`, and the token ranges that name absent foods.
  */
-export function analyzeLine(text, textType) {
-  const tokens = tokenizeText(text)
+export function analyzeLine(text, textType, tokens = tokenizeText(text)) {
   const foodMatches = findFoods(tokens)
   const qualifiers = findQualifiers(tokens, foodMatches)
   const absentRanges = [...qualifiers, ...selectNegatedRanges(tokens, foodMatches, textType === 'prose')]

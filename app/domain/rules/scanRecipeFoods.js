@@ -1,12 +1,15 @@
 import { getFoodLineage } from '../lexicon/findFoods'
+import { CONTRAST_WORDS } from './ruleWords'
 import { analyzeLine, createScannedLine } from './scanLine'
 import { isAccompaniment, isVerb } from './wordSenses'
 
 /** @typedef {{ lines: import('./scanLine').ScannedLine[] }} FoodScan */
 
+const SUBSTITUTE_FAMILIES = new Set(['plant_dairy', 'plant_protein'])
+
 /** Whether a title or heading names something that the recipe makes ("Satay", "Vegan feta") and not a raw food. */
-function isRecipeResult(match) {
-  return match.food.isDish || match.food.isSubstitute || match.excludedIds !== undefined
+function isRecipeResult({ food, excludedIds }) {
+  return food.isDish || excludedIds !== undefined || (food.hasNominalParent && SUBSTITUTE_FAMILIES.has(food.family))
 }
 
 /** Adds what a step may call `match`: "oat milk" or "milk"; "vegan cheddar", "cheddar" or "cheese". */
@@ -30,8 +33,11 @@ function collectReferents(parsed, ingredientLines) {
 }
 
 function isReference(referents, tokens, { food, startIndex, endIndex }) {
-  const isSingleWord = endIndex - startIndex === 1
-  return referents.foodIds.has(food.id) || (isSingleWord && referents.headWords.has(tokens[startIndex].lemma))
+  const previousWord = tokens[startIndex - 1]?.normalized
+  if (CONTRAST_WORDS.has(previousWord)) return false
+  // With only peanut butter listed, "the butter" is that line, but "grease with butter" adds a food.
+  const isShortName = previousWord === 'the' && endIndex - startIndex === 1
+  return referents.foodIds.has(food.id) || (isShortName && referents.headWords.has(tokens[startIndex].lemma))
 }
 
 /** Keeps only the foods that running text adds to the recipe. A listed ingredient is reported on its own line. */
@@ -48,8 +54,8 @@ function scanRunningText(line, location, referents) {
 
 function analyzeField(parsed, field, textType) {
   return parsed.parts.flatMap((part, partIndex) =>
-    part[field].flatMap(({ text, isHeading }, lineIndex) =>
-      isHeading ? [] : { line: analyzeLine(text, textType), location: { partIndex, field, lineIndex } },
+    part[field].flatMap(({ text, tokens, isHeading }, lineIndex) =>
+      isHeading ? [] : { line: analyzeLine(text, textType, tokens), location: { partIndex, field, lineIndex } },
     ),
   )
 }

@@ -1,48 +1,72 @@
+import { ASIAN_SAUCES } from './asianSauces'
+import { BAKING_SUPPLIES, SWEETENERS } from './baking'
+import { BREADS, PASTRIES, SNACKS } from './breads'
+import { CHEESES } from './cheeses'
+import { DAIRY, EGGS, PLANT_DAIRY } from './dairy'
+import { DISHES } from './dishes'
+import { BEERS, BEVERAGES, LIQUEURS, SPIRITS, WATERS, WINES } from './drinks'
+import { DRIED_FRUITS, FRUITS } from './fruits'
+import { FLOURS, GRAINS } from './grains'
+import { HERBS } from './herbs'
+import { LEGUMES, PLANT_PROTEINS } from './legumes'
+import { BEEF, GAME, LAMB, MEATS, PORK, POULTRY } from './meats'
+import { NUTS, SEEDS } from './nutsAndSeeds'
+import { OILS, VINEGARS } from './oilsAndVinegars'
+import { PASTAS } from './pastas'
+import { SAUCES } from './sauces'
+import { FISH, SHELLFISH } from './seafood'
+import { SPICES } from './spices'
+import { PICKLES, SPREADS } from './spreadsAndPickles'
+import { STOCKS } from './stocks'
+import { CANDIES, DESSERTS } from './sweets'
+import { MUSHROOMS, SEAWEEDS, VEGETABLES } from './vegetables'
+
+/** @type {Record<string, import('../buildLexicon').FoodEntry[]>} */
 export const ENTRIES_BY_FAMILY = {
-  vegetable: [{ names: 'onion, garlic, carrot, potato, tomato, celery, spinach, eggplant' }],
-  mushroom: [{ names: 'mushroom' }],
-  seaweed: [],
-  fruit: [{ names: 'lemon, lime, apple, coconut' }],
-  dried_fruit: [],
-  herb: [{ names: 'parsley, basil, thyme, cilantro | coriander leaf' }],
-  spice: [{ names: 'salt, black pepper | pepper, mustard, cumin' }],
-  nut: [{ names: 'tree nut, peanut' }, { names: 'almond, walnut, cashew', parent: 'tree nut' }],
-  seed: [{ names: 'sesame' }],
-  legume: [{ names: 'soy, lupin, chickpea' }],
-  plant_protein: [],
-  plant_dairy: [],
-  grain: [{ names: 'rice, gluten' }, { names: 'wheat, barley, rye', contains: 'gluten' }],
-  flour: [{ names: 'flour', contains: 'wheat' }],
-  pasta: [{ names: 'pasta, spaghetti', contains: 'wheat' }],
-  bread: [{ names: 'bread', contains: 'wheat' }],
-  pastry: [],
-  snack: [],
-  dessert: [],
-  candy: [],
-  sweetener: [{ names: 'sugar, honey' }],
-  baking: [{ names: 'sulfite, animal product, slaughter product' }],
-  oil: [{ names: 'oil' }, { names: 'olive oil', parent: 'oil' }],
-  vinegar: [],
-  sauce: [{ names: 'tahini', contains: 'sesame' }],
-  spread: [{ names: 'peanut butter', contains: 'peanut' }],
-  pickle: [],
-  stock: [],
-  dish: [],
-  dairy: [{ names: 'milk, lactose' }, { names: 'butter, cream, yogurt', contains: 'milk' }],
-  cheese: [{ names: 'cheese', contains: 'milk' }],
-  egg: [{ names: 'egg' }],
-  meat: [{ names: 'meat' }],
-  beef: [{ names: 'beef', parent: 'meat' }],
-  pork: [{ names: 'pork', parent: 'meat' }],
-  lamb: [{ names: 'lamb', parent: 'meat' }],
-  poultry: [{ names: 'chicken', parent: 'meat' }],
-  game: [],
-  fish: [{ names: 'fish' }],
-  shellfish: [{ names: 'crustacean, mollusk' }],
-  spirit: [{ names: 'alcohol' }],
-  liqueur: [],
-  wine: [],
-  beer: [],
-  beverage: [],
-  water: [{ names: 'water, ice' }],
+  vegetable: VEGETABLES,
+  mushroom: MUSHROOMS,
+  seaweed: SEAWEEDS,
+  fruit: FRUITS,
+  dried_fruit: DRIED_FRUITS,
+  herb: HERBS,
+  spice: SPICES,
+  nut: NUTS,
+  seed: SEEDS,
+  legume: LEGUMES,
+  plant_protein: PLANT_PROTEINS,
+  plant_dairy: PLANT_DAIRY,
+  grain: GRAINS,
+  flour: FLOURS,
+  pasta: PASTAS,
+  bread: BREADS,
+  pastry: PASTRIES,
+  snack: SNACKS,
+  dessert: DESSERTS,
+  candy: CANDIES,
+  sweetener: SWEETENERS,
+  baking: BAKING_SUPPLIES,
+  oil: OILS,
+  vinegar: VINEGARS,
+  sauce: [...SAUCES, ...ASIAN_SAUCES],
+  spread: SPREADS,
+  pickle: PICKLES,
+  stock: STOCKS,
+  dish: DISHES,
+  dairy: DAIRY,
+  cheese: CHEESES,
+  egg: EGGS,
+  meat: MEATS,
+  beef: BEEF,
+  pork: PORK,
+  lamb: LAMB,
+  poultry: POULTRY,
+  game: GAME,
+  fish: FISH,
+  shellfish: SHELLFISH,
+  spirit: SPIRITS,
+  liqueur: LIQUEURS,
+  wine: WINES,
+  beer: BEERS,
+  beverage: BEVERAGES,
+  water: WATERS,
 }

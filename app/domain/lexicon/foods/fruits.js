@@ -1,0 +1,75 @@
+export const FRUITS = [
+  { names: 'fruit' },
+  { names: 'citrus, berry | mixed berry, stone fruit, melon', parent: 'fruit' },
+  {
+    names: `lemon | limon | nimbu, lime, orange, grapefruit, pomelo, kumquat | cumquat, yuzu, citron, bergamot, sudachi,
+      calamansi | kalamansi, mandarin | mandarin orange | tangerine | clementine | satsuma | tangelo`,
+    parent: 'citrus',
+  },
+  { names: 'meyer lemon', parent: 'lemon' },
+  { names: 'key lime, finger lime, makrut lime | kaffir lime', parent: 'lime' },
+  { names: 'blood orange, navel orange, seville orange | bitter orange | sour orange, cara cara', parent: 'orange' },
+  { names: '* zest | * peel | * rind | * twist', bases: 'lemon, lime, orange, grapefruit, citrus, mandarin' },
+  { names: '* juice', bases: 'lemon, lime, citrus, yuzu, key lime' },
+  {
+    names: `strawberry, raspberry, blueberry, blackberry | bramble, cranberry, gooseberry, boysenberry, loganberry,
+      mulberry, elderberry, huckleberry, bilberry, lingonberry, cloudberry, marionberry, acai, aronia | chokeberry,
+      blackcurrant | black currant, redcurrant | red currant, white currant, sea buckthorn`,
+    parent: 'berry',
+  },
+  { names: 'peach, nectarine, apricot, plum, cherry', parent: 'stone fruit' },
+  { names: 'damson, greengage, mirabelle, pluot, sloe, ume', parent: 'plum' },
+  { names: 'sour cherry | tart cherry | morello, sweet cherry | bing cherry | black cherry', parent: 'cherry' },
+  { names: 'flat peach | donut peach | doughnut peach', parent: 'peach' },
+  {
+    names: 'watermelon | water melon, cantaloupe | rockmelon | rock melon | muskmelon, honeydew | honey dew, galia',
+    parent: 'melon',
+  },
+  {
+    names: `apple, pear, quince, grape, banana, pineapple | pine apple | ananas, mango, papaya | pawpaw, guava, fig,
+      kiwi | kiwifruit | kiwi fruit | chinese gooseberry, passion fruit | passionfruit | maracuya | granadilla | lilikoi,
+      pomegranate | anar, persimmon | sharon fruit | kaki | fuyu | hachiya, lychee | litchi, longan, rambutan,
+      mangosteen, dragon fruit | dragonfruit | pitaya, star fruit | starfruit | carambola, jackfruit | jack fruit, durian,
+      custard apple | cherimoya | sugar apple, soursop | guanabana, sapodilla | chikoo, mamey | sapote, feijoa, loquat,
+      medlar, tamarillo, prickly pear | cactus pear, physalis | cape gooseberry | ground cherry | goldenberry, acerola,
+      avocado | avocado pear | aguacate | hass, tamarind | imli, amla, rosehip | rose hip, jujube, lucuma, baobab`,
+    parent: 'fruit',
+  },
+  {
+    names: `granny smith | green apple, honeycrisp | honey crisp, golden delicious, red delicious, fuji, gala, braeburn,
+      pink lady, mcintosh, bramley | cooking apple, cox, crab apple | crabapple`,
+    parent: 'apple',
+  },
+  { names: 'bosc, bartlett, anjou, comice, asian pear | nashi', parent: 'pear' },
+  { names: 'concord grape, champagne grape, muscat grape, muscadine', parent: 'grape' },
+  { names: 'pomegranate seed | pomegranate aril', parent: 'pomegranate' },
+  { names: 'coconut | coconut meat | coconut flesh | coco nut | nariyal' },
+]
+
+export const DRIED_FRUITS = [
+  { names: 'dried fruit | mixed dried fruit | mixed fruit', mayContain: 'sulfite' },
+  { names: 'raisin | kishmish, currant | zante currant', parent: 'dried fruit', contains: 'grape' },
+  { names: 'golden raisin | sultana', parent: 'raisin' },
+  { names: 'prune | dried plum', parent: 'dried fruit', contains: 'plum' },
+  { names: 'craisin', parent: 'dried fruit', contains: 'cranberry' },
+  { names: 'date | medjool | deglet noor | khajur, goji berry | goji | wolfberry, barberry | zereshk, kokum' },
+  {
+    names: 'dried *',
+    parent: 'dried fruit',
+    bases: 'apricot, apple, cranberry, cherry, fig, mango, pineapple, peach, pear, blueberry, papaya',
+  },
+  {
+    names: `shredded coconut | desiccated coconut | dessicated coconut | flaked coconut | coconut flake | coconut chip |
+      dried coconut`,
+    parent: 'coconut',
+    mayContain: 'sulfite',
+  },
+  { names: 'candied peel | mixed peel', contains: 'citrus, sugar', mayContain: 'sulfite' },
+  {
+    names: 'maraschino cherry | cocktail cherry | amarena cherry | luxardo cherry, candied cherry | glace cherry',
+    parent: 'cherry',
+    mayContain: 'sulfite',
+  },
+  { names: 'brandied cherry', parent: 'cherry', contains: 'brandy' },
+  { names: 'candied ginger | crystallized ginger | crystallised ginger | stem ginger', parent: 'ginger' },
+]

@@ -1,0 +1,101 @@
+export const GRAINS = [
+  { names: 'grain | whole grain, gluten, rice | arroz | chawal' },
+  { names: 'wheat | whole wheat | wholewheat | wholemeal, barley | jau, rye', parent: 'grain', contains: 'gluten' },
+  {
+    names: `wheat berry | wheatberry, bulgur | bulghur | bulgar | burghul | cracked wheat | dalia, farro | emmer,
+      spelt | dinkel, einkorn, kamut | khorasan, durum, freekeh | frikeh | farik, wheat germ | wheatgerm, wheat bran,
+      semolina | sooji | suji | rava | rawa | semola, farina | cream of wheat, couscous | cous cous, trahana | tarhana`,
+    parent: 'wheat',
+  },
+  { names: 'pearl couscous | israeli couscous | giant couscous | ptitim | moghrabieh | maftoul', parent: 'couscous' },
+  { names: 'triticale', contains: 'wheat, rye' },
+  { names: 'bran', contains: 'wheat' },
+  { names: '* bran', nominalParent: 'bran', bases: 'oat, rice, corn' },
+  { names: '* semolina', nominalParent: 'semolina', bases: 'corn, rice' },
+  { names: 'pearl barley | pearled barley | pot barley | scotch barley', parent: 'barley' },
+  { names: 'rye berry', parent: 'rye' },
+  // Oats have no gluten of their own, but most are milled with wheat or barley.
+  { names: 'oat | oatmeal | porridge', parent: 'grain', mayContain: 'gluten' },
+  {
+    names: `rolled oat | old fashioned oat | porridge oat | oat flake | jumbo oat, quick oat | instant oat |
+      quick cooking oat, steel cut oat | pinhead oat | irish oat | oat groat`,
+    parent: 'oat',
+  },
+  {
+    names: `white rice, brown rice, basmati rice | basmati, jasmine rice, long grain rice, short grain rice, sushi rice,
+      arborio rice | arborio | risotto rice | carnaroli | vialone nano, paella rice | bomba | calasparra, pudding rice,
+      sticky rice | glutinous rice | sweet rice, black rice | forbidden rice, red rice, poha | flattened rice,
+      puffed rice | murmura, cream of rice, idli rice | idli rava`,
+    parent: 'rice',
+  },
+  {
+    names: `wild rice, quinoa, millet | bajra | ragi, buckwheat | buck wheat | kasha | kuttu, amaranth | rajgira, teff,
+      sorghum | jowar, fonio, jobs tear`,
+    parent: 'grain',
+  },
+  { names: 'polenta, grits | corn grits | hominy grits, samp', contains: 'corn' },
+  { names: 'cereal | breakfast cereal | multigrain', mayContain: 'wheat, barley' },
+  { names: 'cornflake | corn flake | frosted flake', nominalParent: 'cereal', contains: 'corn', mayContain: 'barley' },
+  {
+    names: 'crisp rice cereal | rice krispies | rice bubble | rice cereal | crispy rice cereal | rice crispies',
+    nominalParent: 'cereal',
+    contains: 'rice',
+    mayContain: 'barley',
+  },
+  { names: 'cheerios', parent: 'cereal', contains: 'oat' },
+  { names: 'chex', parent: 'cereal' },
+  {
+    names: 'weetabix | weet bix, shredded wheat, bran flake | all bran, wheaties, grape nuts',
+    parent: 'cereal',
+    contains: 'wheat',
+  },
+  {
+    names: 'granola, muesli',
+    parent: 'cereal',
+    contains: 'oat',
+    mayContain: 'almond, pecan, hazelnut, peanut, sesame, honey, milk, coconut',
+    isDish: true,
+  },
+]
+
+export const FLOURS = [
+  { names: 'flour | floured', contains: 'wheat' },
+  {
+    names: `all purpose flour | plain flour | ap flour | white flour | maida, wheat flour,
+      bread flour | strong flour | strong white flour | bakers flour | high gluten flour, cake flour, pastry flour,
+      self rising flour | self raising flour, whole wheat flour | wholemeal flour | wholewheat flour | graham flour,
+      00 flour | tipo 00 | pizza flour | pasta flour, atta | chapati flour, instant flour | wondra,
+      vital wheat gluten | wheat gluten | gluten flour`,
+    parent: 'flour',
+  },
+  {
+    names: '* flour | * meal',
+    nominalParent: 'flour',
+    bases: `rye, barley, spelt, semolina, durum, einkorn, kamut, oat, rice, brown rice, white rice, sticky rice, buckwheat,
+      millet, sorghum, teff, quinoa, amaranth, coconut, cassava, potato, sweet potato, tapioca, arrowroot, plantain, banana,
+      soy, lupin, lentil, pea, bean, fava bean, mung bean, urad dal, peanut, hazelnut, chestnut, cashew, walnut, pecan,
+      pistachio, nut, tiger nut, water chestnut, flaxseed, hemp seed, sesame, sunflower seed, pumpkin seed, chia seed,
+      carob, konjac, yam, taro`,
+  },
+  { names: 'almond flour | almond meal | ground almond | almond powder', nominalParent: 'flour', contains: 'almond' },
+  {
+    names: 'chickpea flour | besan | gram flour | garbanzo flour | garbanzo bean flour | chick pea flour',
+    nominalParent: 'flour',
+    contains: 'chickpea',
+  },
+  { names: 'mochiko | shiratamako', nominalParent: 'flour', contains: 'rice' },
+  {
+    names: `cornstarch | corn starch | cornflour | maizena | maize starch, corn flour | maize flour,
+      cornmeal | corn meal | maize meal | mealie meal, masa harina | masa | maseca, masarepa | arepa flour`,
+    nominalParent: 'flour',
+    contains: 'corn',
+  },
+  { names: 'starch | modified starch', mayContain: 'corn' },
+  {
+    names: '* starch',
+    nominalParent: 'starch',
+    bases: 'potato, tapioca, arrowroot, wheat, rice, sweet potato, mung bean',
+  },
+  { names: 'tapioca | tapioca pearl | boba | sabudana, farofa | garri | polvilho', contains: 'cassava' },
+  { names: 'arrowroot | arrowroot powder, sago, kudzu | kuzu' },
+]

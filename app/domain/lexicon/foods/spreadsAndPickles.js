@@ -1,0 +1,101 @@
+export const SPREADS = [
+  {
+    names: 'tahini | tahina | tehina | sesame paste | sesame butter | sesame seed paste | neri goma',
+    contains: 'sesame',
+  },
+  { names: 'nut butter', contains: 'tree nut', mayContain: 'peanut' },
+  { names: 'seed butter', mayContain: 'sesame, sunflower seed' },
+  {
+    names: '* butter | * nut butter',
+    nominalParent: 'nut butter',
+    bases:
+      'peanut, almond, cashew, hazelnut, walnut, pecan, pistachio, macadamia, sunflower seed, pumpkin seed, hemp seed, soy',
+  },
+  { names: 'pb | pbfit | peanutbutter', parent: 'peanut butter' },
+  { names: 'sunbutter | sun butter', parent: 'sunflower seed butter' },
+  { names: 'wowbutter | wow butter', parent: 'soy butter' },
+  { names: '* butter', bases: 'apple, coconut, pumpkin, pear, plum' },
+  { names: 'cookie butter | biscoff spread | speculoos spread', contains: 'speculoos' },
+  { names: 'nutella | chocolate hazelnut spread | hazelnut spread', contains: 'hazelnut, milk, cocoa, soy' },
+  { names: 'chocolate spread', contains: 'milk chocolate', mayContain: 'hazelnut' },
+  { names: 'dulce de leche | cajeta | arequipe | manjar', contains: 'milk, sugar', isDish: true },
+  { names: 'kaya', contains: 'coconut, egg' },
+  { names: 'jam | preserves | conserve | confiture, jelly, compote | coulis', contains: 'sugar', isDish: true },
+  {
+    names: '* jam | * preserves | * jelly',
+    parent: 'jam',
+    bases:
+      'strawberry, raspberry, apricot, fig, cherry, blueberry, blackberry, blackcurrant, redcurrant, grape, peach, plum',
+  },
+  { names: 'marmalade | orange marmalade', parent: 'jam', contains: 'orange' },
+  { names: 'membrillo | quince paste | quince cheese', contains: 'quince' },
+  { names: 'yeast extract | marmite | vegemite | promite', contains: 'yeast', mayContain: 'barley, wheat, celery' },
+  {
+    names: 'hummus | houmous | hommus | humous | hummous | humus',
+    contains: 'chickpea, tahini, garlic, lemon',
+    isDish: true,
+  },
+  {
+    names: 'baba ghanoush | baba ganoush | baba ghanouj | babaganoush | moutabal | mutabal | mutabbal',
+    contains: 'eggplant, tahini, garlic',
+    mayContain: 'yogurt',
+    isDish: true,
+  },
+  { names: 'muhammara', contains: 'walnut, bell pepper, wheat', isDish: true },
+  { names: 'tzatziki | cacik | tsatsiki, raita', contains: 'yogurt, cucumber', isDish: true },
+  { names: 'taramasalata | taramosalata', contains: 'roe', mayContain: 'wheat', isDish: true },
+  { names: 'skordalia', contains: 'garlic', mayContain: 'potato, almond, walnut, wheat', isDish: true },
+  { names: 'tapenade', contains: 'olive, caper', mayContain: 'anchovy', isDish: true },
+  { names: 'guacamole | guac', contains: 'avocado, lime', mayContain: 'cilantro, onion, chile, tomato', isDish: true },
+  { names: 'ajvar | lutenitsa', contains: 'bell pepper', mayContain: 'eggplant' },
+]
+
+export const PICKLES = [
+  { names: 'olive | aceituna, caper | caperberry | caper berry' },
+  {
+    names:
+      'kalamata | kalamata olive | calamata, black olive | nicoise olive, green olive | castelvetrano | manzanilla olive',
+    parent: 'olive',
+  },
+  { names: 'pickle', mayContain: 'cucumber, mustard, sulfite' },
+  {
+    names: 'dill pickle, gherkin | cornichon, bread and butter pickle | sweet pickle, pickle relish | sweet relish',
+    parent: 'pickle',
+    contains: 'cucumber',
+  },
+  { names: 'relish, chutney', mayContain: 'mustard, sulfite', isDish: true },
+  { names: 'mango chutney', parent: 'chutney', contains: 'mango' },
+  {
+    names: 'piccalilli | chow chow, achar | achaar | lime pickle | mango pickle',
+    nominalParent: 'pickle',
+    contains: 'mustard',
+    mayContain: 'wheat',
+  },
+  { names: 'branston pickle | branston | ploughmans pickle', parent: 'pickle', contains: 'barley' },
+  { names: 'giardiniera', contains: 'celery, cauliflower, carrot' },
+  { names: 'sauerkraut | kraut | choucroute, curtido', contains: 'cabbage' },
+  {
+    names: 'kimchi | kimchee | kkakdugi',
+    contains: 'cabbage, chile, garlic',
+    mayContain: 'fish sauce, shrimp',
+    isDish: true,
+  },
+  { names: 'pepperoncini | peperoncini, peppadew, calabrian chile | calabrian chili, guindilla', parent: 'chile' },
+  { names: 'roasted red pepper', parent: 'red bell pepper' },
+  {
+    names: 'sun dried tomato | sundried tomato | semi dried tomato | sunblush tomato',
+    parent: 'tomato',
+    mayContain: 'sulfite',
+  },
+  { names: 'pickled ginger | sushi ginger | beni shoga', parent: 'ginger' },
+  { names: 'pickled onion | cocktail onion', parent: 'onion', mayContain: 'sulfite' },
+  {
+    names: 'french fried onion | crispy fried onion | crispy onion | fried shallot',
+    parent: 'onion',
+    mayContain: 'wheat',
+  },
+  { names: 'preserved lemon', parent: 'lemon' },
+  { names: 'umeboshi', parent: 'plum' },
+  { names: 'takuan | danmuji', parent: 'daikon' },
+  { names: 'zha cai | ya cai | suan cai', contains: 'mustard greens' },
+]
