@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common'
 import { ConfigModule } from '@nestjs/config'
 import { AccountsModule } from './accounts/accounts.module.js'
+import { AiModule } from './ai/ai.module.js'
 import { AuthModule } from './auth/auth.module.js'
 import { CleanupModule } from './cleanup/cleanup.module.js'
 import { DatabaseModule } from './database/database.module.js'
@@ -20,6 +21,7 @@ import { RateLimitsModule } from './rateLimits/rateLimits.module.js'
     RateLimitsModule,
     // Routes
     AccountsModule,
+    AiModule,
     AuthModule,
     EntitlementsModule,
     HealthModule,

@@ -71,6 +71,37 @@ describe('the default limit', () => {
   })
 })
 
+test('an oversized chunked body is refused before it ends', async () => {
+  const request = openRequest({ method: 'post', path: '/auth/codes' })
+  request.write(' '.repeat(5000))
+
+  expect((await readResponseBody(request)).code).toBe('too_large')
+})
+
+test('a refused client can finish its upload before the connection closes', async () => {
+  const request = openRequest({ method: 'post', path: '/media' }, { Connection: 'close', 'Content-Length': 20e6 })
+  const [response] = await once(request, 'response')
+
+  await once(request.end(Buffer.alloc(20e6)), 'finish')
+
+  expect((await json(response)).code).toBe('too_large')
+})
+
+test('a JSON body may start with a byte-order mark', async () => {
+  const text = `\ufeff${JSON.stringify({ email: generateEmail() })}`
+
+  expect((await server.client.post('/auth/codes').type('json').send(text)).status).toBe(204)
+})
+
+test.each(['/import', '/ai/chat'])('POST %s refuses a million empty rules', async path => {
+  const { body } = await session.client
+    .post(path)
+    .type('json')
+    .send(`{"rules":[${'{},'.repeat(1e6)}{}]}`)
+
+  expect(body).toEqual({ code: 'too_large', message: expect.stringContaining('items') })
+})
+
 test('an unauthorized upload is refused before its body is sent', async () => {
   const request = openRequest({ method: 'post', path: '/media' }, { Authorization: '', 'Content-Length': 5e6 })
 

@@ -1,3 +1,4 @@
+import { finished } from 'node:stream'
 import { Catch, HttpException, HttpStatus } from '@nestjs/common'
 import { isDatabaseUnavailableError } from '../database/databaseErrors.js'
 import { ApiError } from './apiError.js'
@@ -17,6 +18,16 @@ function convertToApiError(error) {
   return new ApiError('internal_error', 'Something went wrong on our side. Try again in a moment.')
 }
 
+/**
+ * Sends the whole response at once, and ends it when the request has been drained. Ending it earlier can close the
+ * socket under a client that is still uploading, which then reports a broken pipe instead of this response.
+ */
+function sendJsonAndDrain(response, body) {
+  const content = Buffer.from(JSON.stringify(body))
+  response.type('json').set('Content-Length', content.length).write(content)
+  finished(response.req.resume(), () => response.end())
+}
+
 @Catch()
 export class ApiErrorFilter {
   catch(error, host) {
@@ -29,6 +40,6 @@ export class ApiErrorFilter {
 
     if (response.headersSent) return response.destroy()
     if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds))
-    response.status(status).json({ code, message })
+    sendJsonAndDrain(response.status(status), { code, message })
   }
 }

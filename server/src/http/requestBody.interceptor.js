@@ -1,12 +1,23 @@
-import { promisify } from 'node:util'
 import { Dependencies, Injectable, PayloadTooLargeException } from '@nestjs/common'
 import { Reflector } from '@nestjs/core'
-import express from 'express'
+import getRawBody from 'raw-body'
 import { catchError } from 'rxjs'
 import { ApiError } from './apiError.js'
 import { BodyLimit } from './bodyLimit.decorator.js'
+import { parseJsonBody } from './parseJsonBody.js'
 
 const DEFAULT_BODY_LIMIT = { bytes: 4 * 1024, message: "That's too much to send. The limit is 4 KB." }
+
+const createLimitError = limit => new ApiError('too_large', limit.message)
+
+async function readBodyText(request, limit) {
+  try {
+    return await getRawBody(request, { limit: limit.bytes, encoding: 'utf-8' })
+  } catch (error) {
+    if (error.type === 'entity.too.large') throw createLimitError(limit)
+    throw new ApiError('invalid_request', "That request didn't arrive in full. Try again.")
+  }
+}
 
 /**
  * Enforces the route's body limit and parses a JSON body. Interceptors run after guards, so the body of an
@@ -20,25 +31,20 @@ export class RequestBodyInterceptor {
   }
 
   async intercept(context, next) {
-    const http = context.switchToHttp()
-    const request = http.getRequest()
-    const { bytes, message } = this.reflector.get(BodyLimit, context.getHandler()) ?? DEFAULT_BODY_LIMIT
-    const createLimitError = () => new ApiError('too_large', message)
+    const request = context.switchToHttp().getRequest()
+    const limit = this.reflector.get(BodyLimit, context.getHandler()) ?? DEFAULT_BODY_LIMIT
 
-    // The parsers drain an oversized body before they report it, which takes as long as the upload.
-    if (Number(request.get('Content-Length')) > bytes) throw createLimitError()
-
-    try {
-      await promisify(express.json({ limit: bytes, inflate: false }))(request, http.getResponse())
-    } catch (error) {
-      if (error.type === 'entity.too.large') throw createLimitError()
-      throw new ApiError('invalid_request', "We couldn't read that request: it isn't valid JSON.")
+    if (Number(request.get('Content-Length')) > limit.bytes) throw createLimitError(limit)
+    if (request.is('json')) {
+      const text = await readBodyText(request, limit)
+      // Some clients declare JSON on requests that have no body.
+      if (text) request.body = parseJsonBody(text)
     }
 
     // A multipart body is parsed later, by the route's own interceptor.
     return next.handle().pipe(
       catchError(error => {
-        throw error instanceof PayloadTooLargeException ? createLimitError() : error
+        throw error instanceof PayloadTooLargeException ? createLimitError(limit) : error
       }),
     )
   }
