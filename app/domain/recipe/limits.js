@@ -2,6 +2,7 @@ export const MIN_SERVINGS = 1
 export const MAX_SERVINGS = 100
 export const MAX_TITLE_LENGTH = 200
 export const MAX_PART_COUNT = 20
+export const MAX_LEAD_TIME_HOURS = 365 * 24
 /** Applies separately to the ingredients and to the steps of each part. */
 export const MAX_LINE_COUNT = 400
 export const MAX_LINE_LENGTH = 5000

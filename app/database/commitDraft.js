@@ -1,0 +1,43 @@
+import { isSameRecipeText } from '../domain/drafts/recipeForm'
+import { addTags } from '../domain/library/tagEdits'
+import { createChildVariant, createFirstVariant } from '../domain/library/variant'
+import { markChangesApplied } from './chatRepository'
+import { deleteDraft } from './draftRepository'
+import { saveFindings } from './findingRepository'
+import { appendVariant, insertRecipes, setCurrentVariant, updateRecipe } from './recipeRepository'
+import { findVariant } from './variantRepository'
+
+async function saveNewRecipe(transaction, variantFields, tagEdits) {
+  const variant = createFirstVariant(variantFields)
+  await insertRecipes(transaction, [{ variant, tagEdits }])
+  return variant
+}
+
+async function saveNextVariant(transaction, variantFields, tagEdits) {
+  const parentVariant = await findVariant(transaction, variantFields.parentVariantId)
+  // Tags and dismissals create no variant.
+  if (isSameRecipeText(parentVariant.recipeText, variantFields.recipeText)) {
+    await setCurrentVariant(transaction, parentVariant, tagEdits)
+    return parentVariant
+  }
+
+  const variant = createChildVariant(parentVariant, variantFields)
+  await appendVariant(transaction, variant, tagEdits)
+  if (variant.recipeText.servings !== parentVariant.recipeText.servings) {
+    await updateRecipe(transaction, variant.recipeId, { selectedServings: null })
+  }
+  return variant
+}
+
+/** Turns a reviewed draft into the current variant of `recipeId` and removes the draft, in one transaction. */
+export function commitDraft(database, draft, { recipeId, recipeText, findings }) {
+  const variantFields = { ...draft, recipeId, recipeText, createdAt: new Date().toISOString() }
+  const tagEdits = addTags(draft.tagEdits, draft.tagInput)
+  const saveVariant = draft.recipeId ? saveNextVariant : saveNewRecipe
+  return database.runTransaction(async transaction => {
+    const variant = await saveVariant(transaction, variantFields, tagEdits)
+    await saveFindings(transaction, { recipeId, variantId: variant.id, findings })
+    await markChangesApplied(transaction, draft.agreedChangeIds)
+    await deleteDraft(transaction, draft.id)
+  })
+}

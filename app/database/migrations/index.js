@@ -1,0 +1,10 @@
+import recipes from './01-recipes'
+import preferences from './02-preferences'
+import chats from './03-chats'
+import kitchen from './04-kitchen'
+import photos from './05-photos'
+import imports from './06-imports'
+import plans from './07-plans'
+
+/** SQL scripts in order. `PRAGMA user_version` counts those applied, so append; never edit a released one. */
+export const MIGRATIONS = [recipes, preferences, chats, kitchen, photos, imports, plans]

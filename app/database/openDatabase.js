@@ -1,0 +1,21 @@
+import { UserFacingError } from '../domain/errors'
+import { Database } from './Database'
+import { MIGRATIONS } from './migrations'
+
+/** Configures `connection` and applies the migrations that it lacks, each in its own transaction. */
+export async function openDatabase(connection, migrations = MIGRATIONS) {
+  const database = new Database(connection)
+  await database.runScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON')
+
+  const { user_version: schemaVersion } = await database.getFirst('PRAGMA user_version')
+  if (schemaVersion > migrations.length) {
+    throw new UserFacingError('Your recipes were saved by a newer Saltbox. Update the app to open them.')
+  }
+  for (let index = schemaVersion; index < migrations.length; index++) {
+    await database.runTransaction(async transaction => {
+      await transaction.runScript(migrations[index])
+      await transaction.runScript(`PRAGMA user_version = ${index + 1}`)
+    })
+  }
+  return database
+}

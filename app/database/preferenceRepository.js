@@ -1,0 +1,17 @@
+import { deleteRow, insertRows } from './rows'
+
+export async function listPreferences(database, kinds) {
+  const rows = await database.getAll(
+    'SELECT * FROM preferences WHERE kind IN (SELECT value FROM json_each(?)) ORDER BY createdAt',
+    [JSON.stringify(kinds)],
+  )
+  return rows.map(row => ({ ...row, active: row.active === 1 }))
+}
+
+export function savePreference(database, preference) {
+  return insertRows(database, 'preferences', [preference], { onConflict: 'REPLACE' })
+}
+
+export function deletePreference(database, preferenceId) {
+  return deleteRow(database, 'preferences', preferenceId)
+}

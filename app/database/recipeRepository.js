@@ -1,0 +1,79 @@
+import { buildRecipeSummary } from '../domain/library/recipeSummary'
+import { listDismissedFindingKeys } from './findingRepository'
+import { deleteRow, insertRows, parseJsonColumns, updateRow } from './rows'
+import { findVariant, insertVariants, listVariantSummaries } from './variantRepository'
+
+/** @import { TagEdits } from '../domain/library/tagEdits' */
+/** @import { Variant } from '../domain/library/variant' */
+
+/**
+ * @typedef {object} Recipe
+ * @property {string} id
+ * @property {Variant} variant The current variant.
+ * @property {Pick<Variant, 'id' | 'label' | 'changeSummary' | 'createdAt'>[]} variantSummaries Oldest first.
+ * @property {string[]} tags
+ * @property {TagEdits} tagEdits
+ * @property {number | null} selectedServings
+ * @property {string | null} photoId
+ * @property {string} notes
+ * @property {string[]} dismissedFindingKeys
+ */
+
+/** @returns {Promise<Recipe | null>} Null for a recipe that is unknown or deleted. */
+export async function findRecipe(database, recipeId) {
+  const row = await database.getFirst(
+    `SELECT id, currentVariantId, tags, tagEdits, selectedServings, photoId, notes
+     FROM recipes WHERE id = ? AND deletedAt IS NULL`,
+    [recipeId],
+  )
+  if (!row) return null
+  const { currentVariantId, ...recipe } = parseJsonColumns(row, ['tags', 'tagEdits'])
+  return {
+    ...recipe,
+    variant: await findVariant(database, currentVariantId),
+    variantSummaries: await listVariantSummaries(database, recipeId),
+    dismissedFindingKeys: await listDismissedFindingKeys(database, recipeId),
+  }
+}
+
+/**
+ * Creates a recipe for each entry, with `variant` as its first variant.
+ * @param {{ variant: Variant, tagEdits: TagEdits, notes?: string }[]} entries
+ */
+export async function insertRecipes(transaction, entries) {
+  const rows = entries.map(({ variant, tagEdits, notes = '' }) => ({
+    id: variant.recipeId,
+    createdAt: variant.createdAt,
+    updatedAt: variant.createdAt,
+    notes,
+    ...buildRecipeSummary(variant, tagEdits),
+  }))
+  const variants = entries.map(entry => entry.variant)
+  await insertRows(transaction, 'recipes', rows)
+  await insertVariants(transaction, variants)
+}
+
+/** Adds `variant` to its recipe as the current variant. */
+export async function appendVariant(transaction, variant, tagEdits) {
+  await insertVariants(transaction, [variant])
+  await setCurrentVariant(transaction, variant, tagEdits)
+  await updateRecipe(transaction, variant.recipeId, { updatedAt: variant.createdAt })
+}
+
+export function setCurrentVariant(database, variant, tagEdits) {
+  return updateRecipe(database, variant.recipeId, buildRecipeSummary(variant, tagEdits))
+}
+
+export function updateRecipe(database, recipeId, fields) {
+  return updateRow(database, 'recipes', recipeId, fields)
+}
+
+export async function listDeletedRecipeIds(database) {
+  const rows = await database.getAll('SELECT id FROM recipes WHERE deletedAt IS NOT NULL')
+  return rows.map(row => row.id)
+}
+
+/** Removes the recipe and, through foreign keys, every row that refers to it. */
+export function purgeRecipe(database, recipeId) {
+  return deleteRow(database, 'recipes', recipeId)
+}

@@ -1,0 +1,82 @@
+import { parseRecipe } from '../domain/recipe/parseRecipe'
+import { insertRows, parseJsonColumns } from './rows'
+
+/** @import { Variant } from '../domain/library/variant' */
+
+function toVariantRow({ id, recipeId, parentVariantId, createdAt, label, changeSummary, shapedBy, recipeText }) {
+  const { title, kind, servings, register, effort, sourceUrl, drinkSpec, techniqueSummary, substitutionLadder } =
+    recipeText
+  const content = {
+    title,
+    kind,
+    servings,
+    register,
+    effort,
+    sourceUrl,
+    drinkSpec,
+    techniqueSummary,
+    substitutionLadder,
+  }
+  return { id, recipeId, parentVariantId, createdAt, label, changeSummary, shapedBy, ...content }
+}
+
+function toPartRow({ id, variantId, position, name, leadTimeMinutes }) {
+  return { id, variantId, position, name, leadTimeMinutes }
+}
+
+function toIngredientRows({ id: partId, ingredients }) {
+  return ingredients.map(({ text, quantity, unit, name, note }, position) => {
+    return { partId, position, text, quantity, unit, name, note }
+  })
+}
+
+function toStepRows({ id: partId, steps }) {
+  return steps.map(({ text, ovenTempC, timers }, position) => ({ partId, position, text, ovenTempC, timers }))
+}
+
+/** @param {Variant[]} variants */
+export async function insertVariants(transaction, variants) {
+  const parts = variants.flatMap(({ id: variantId, parsedRecipe }) =>
+    parsedRecipe.parts.map((part, position) => ({ ...part, id: `${variantId}/${position}`, variantId, position })),
+  )
+  await insertRows(transaction, 'variants', variants.map(toVariantRow))
+  await insertRows(transaction, 'parts', parts.map(toPartRow))
+  await insertRows(transaction, 'ingredients', parts.flatMap(toIngredientRows))
+  await insertRows(transaction, 'steps', parts.flatMap(toStepRows))
+}
+
+const SELECT_VARIANTS = `
+  SELECT variants.*, (
+    SELECT json_group_array(json_object(
+      'name', name,
+      'leadTimeMinutes', leadTimeMinutes,
+      'ingredients', json((SELECT json_group_array(text ORDER BY position) FROM ingredients WHERE partId = parts.id)),
+      'steps', json((SELECT json_group_array(text ORDER BY position) FROM steps WHERE partId = parts.id))
+    ) ORDER BY position) FROM parts WHERE variantId = variants.id
+  ) AS parts FROM variants`
+
+function fromVariantRow(row) {
+  const { id, recipeId, parentVariantId, createdAt, label, changeSummary, shapedBy, ...recipeText } = parseJsonColumns(
+    row,
+    ['shapedBy', 'drinkSpec', 'substitutionLadder', 'parts'],
+  )
+  return { id, recipeId, parentVariantId, createdAt, label, changeSummary, shapedBy, recipeText }
+}
+
+/**
+ * Parses the stored text again rather than reading the parsed columns, so that parser fixes reach saved recipes.
+ * @returns {Promise<Variant | null>}
+ */
+export async function findVariant(database, variantId) {
+  const row = await database.getFirst(`${SELECT_VARIANTS} WHERE id = ?`, [variantId])
+  if (!row) return null
+  const variant = fromVariantRow(row)
+  return { ...variant, parsedRecipe: parseRecipe(variant.recipeText) }
+}
+
+export function listVariantSummaries(database, recipeId) {
+  return database.getAll(
+    'SELECT id, label, changeSummary, createdAt FROM variants WHERE recipeId = ? ORDER BY createdAt, rowid',
+    [recipeId],
+  )
+}

@@ -1,0 +1,55 @@
+import { EMPTY_TAG_EDITS } from '../library/tagEdits'
+import { createRecipeForm } from './recipeForm'
+
+/** @import { TagEdits } from '../library/tagEdits' */
+/** @import { PreferenceRef } from '../library/variant' */
+/** @import { RecipeForm } from './recipeForm' */
+
+/**
+ * A recipe on its way to becoming a variant.
+ * @typedef {object} Draft
+ * @property {string} id Becomes the id of the variant, so a draft can be saved only once.
+ * @property {'editor' | 'check' | 'import' | 'assistant'} origin
+ * @property {RecipeForm} form
+ * @property {string | null} recipeId Null for a new recipe.
+ * @property {string | null} parentVariantId
+ * @property {string} label
+ * @property {string} changeSummary
+ * @property {PreferenceRef[]} shapedBy
+ * @property {TagEdits} tagEdits
+ * @property {string} tagInput Tags that are typed but not yet submitted. A save includes them.
+ * @property {string[]} dismissedFindingKeys
+ * @property {string[] | null} userLines The lines that the assistant did not write, or null if it wrote none.
+ * @property {string[]} agreedChangeIds The agreed changes that the draft applies.
+ * @property {{ text: string, imageUrl: string | null, isExtractedByModel: boolean } | null} source What was imported.
+ */
+
+const EMPTY_RECIPE_TEXT = {
+  title: '',
+  kind: 'food',
+  servings: 4,
+  parts: [{ name: '', leadTimeMinutes: 0, ingredients: [], steps: [] }],
+}
+
+/**
+ * @param {Partial<Draft> & { recipe?: object, recipeText?: object }} fields With `recipe`, the draft is the next
+ *   variant of that saved recipe, and `recipeText` defaults to the text of its current variant.
+ * @returns {Draft}
+ */
+export function createDraft({ recipe, recipeText = recipe?.variant.recipeText ?? EMPTY_RECIPE_TEXT, ...fields }) {
+  return {
+    form: createRecipeForm(recipeText),
+    recipeId: recipe?.id ?? null,
+    parentVariantId: recipe?.variant.id ?? null,
+    label: '',
+    changeSummary: '',
+    shapedBy: recipe?.variant.shapedBy ?? [],
+    tagEdits: recipe?.tagEdits ?? EMPTY_TAG_EDITS,
+    tagInput: '',
+    dismissedFindingKeys: recipe?.dismissedFindingKeys ?? [],
+    userLines: fields.origin === 'assistant' ? [] : null,
+    agreedChangeIds: [],
+    source: null,
+    ...fields,
+  }
+}

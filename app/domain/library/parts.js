@@ -1,0 +1,3 @@
+export function getPartName(part, partIndex) {
+  return part.name || `Part ${partIndex + 1}`
+}
