@@ -1,0 +1,3 @@
+// Expo inlines EXPO_PUBLIC_* variables when it bundles the app.
+export const API_URL = process.env.EXPO_PUBLIC_API_URL
+export const SENTRY_DSN = process.env.EXPO_PUBLIC_SENTRY_DSN

@@ -1,0 +1,14 @@
+import { getCalendars, getLocales } from 'expo-localization'
+
+/** British kitchens weigh in grams, so only the US system counts as imperial. */
+export function getDefaultUnits() {
+  const [{ measurementSystem, regionCode }] = getLocales()
+  const isUsSystem = measurementSystem ? measurementSystem === 'us' : regionCode === 'US'
+  return isUsSystem ? 'imperial' : 'metric'
+}
+
+/** Returns 0 for Sunday to 6 for Saturday, as Date does; expo-localization counts from 1. Defaults to Monday. */
+export function getFirstWeekday() {
+  const [{ firstWeekday }] = getCalendars()
+  return firstWeekday ? firstWeekday - 1 : 1
+}

@@ -1,0 +1,3 @@
+export class ArchiveStore {
+  async load() {}
+}

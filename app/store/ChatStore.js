@@ -1,0 +1,3 @@
+export class ChatStore {
+  async load() {}
+}

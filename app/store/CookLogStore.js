@@ -1,0 +1,5 @@
+export class CookLogStore {
+  recentDinners = []
+
+  async load() {}
+}

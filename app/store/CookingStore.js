@@ -1,0 +1,3 @@
+export class CookingStore {
+  async load() {}
+}

@@ -1,0 +1,3 @@
+export class ImportStore {
+  async load() {}
+}

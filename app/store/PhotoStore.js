@@ -1,0 +1,5 @@
+export class PhotoStore {
+  async importPhoto() {}
+
+  async releaseRecipe() {}
+}

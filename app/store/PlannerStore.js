@@ -1,0 +1,3 @@
+export class PlannerStore {
+  async load() {}
+}

@@ -1,0 +1,73 @@
+import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx'
+
+import { searchRecipes } from '../database/libraryRepository'
+
+export const PAGE_SIZE = 30
+
+const EMPTY_FILTER = { query: '', register: null, effort: null, hidesViolations: false }
+
+/** One searchable, paged list of saved recipes. Each screen that lists recipes has its own instance. */
+export class RecipeSearchStore {
+  filter = EMPTY_FILTER
+  /** Null until the first page arrives. */
+  recipes = null
+  /** Whether `recipes` is a filtered list. It trails `filter` while a search runs. */
+  isFiltered = false
+  error = null
+
+  #database
+  #recipeStore
+  #ruleStore
+  #hasNextPage = false
+  #latestSearchId = 0
+
+  constructor({ database, recipeStore, ruleStore }) {
+    this.#database = database
+    this.#recipeStore = recipeStore
+    this.#ruleStore = ruleStore
+    makeAutoObservable(this, { filter: observableRef, recipes: observableRef, error: observableRef })
+  }
+
+  /** Loads the list and reloads it whenever recipes or rules change. Returns a function that stops this. */
+  watchRecipes() {
+    const getDependencies = () => [this.#recipeStore.revision, this.#ruleStore.rulesInForce]
+    return reaction(getDependencies, () => this.reloadRecipes(), { fireImmediately: true })
+  }
+
+  updateFilter(changes) {
+    this.filter = { ...this.filter, ...changes }
+    return this.#loadRecipes([], PAGE_SIZE)
+  }
+
+  clearFilter() {
+    return this.updateFilter(EMPTY_FILTER)
+  }
+
+  /** Reloads as many rows as are showing, so that the list keeps its scroll position. */
+  reloadRecipes() {
+    return this.#loadRecipes([], Math.max(this.recipes?.length ?? 0, PAGE_SIZE))
+  }
+
+  async loadNextPage() {
+    if (this.#hasNextPage) await this.#loadRecipes(this.recipes, PAGE_SIZE)
+  }
+
+  async #loadRecipes(precedingRecipes, limit) {
+    const searchId = ++this.#latestSearchId
+    this.#hasNextPage = false
+    const { hidesViolations, ...filter } = this.filter
+    const rules = hidesViolations ? this.#ruleStore.rulesInForce : []
+    try {
+      const page = await searchRecipes(this.#database, { ...filter, rules }, { limit, offset: precedingRecipes.length })
+      if (searchId !== this.#latestSearchId) return
+      this.#hasNextPage = page.length === limit
+      runInAction(() => {
+        this.recipes = [...precedingRecipes, ...page]
+        this.isFiltered = Object.values(filter).some(Boolean) || rules.length > 0
+        this.error = null
+      })
+    } catch (error) {
+      runInAction(() => (this.error = error))
+    }
+  }
+}

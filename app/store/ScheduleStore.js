@@ -1,0 +1,5 @@
+export class ScheduleStore {
+  async load() {}
+
+  async releaseRecipe() {}
+}

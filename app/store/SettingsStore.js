@@ -1,0 +1,43 @@
+import { makeAutoObservable, observableRef, runInAction } from 'mobx'
+
+import { getSettings, saveSettings } from '../database/settingsRepository'
+
+/** Each field is stored under its own name. */
+export class SettingsStore {
+  /** @type {'imperial' | 'metric'} */
+  units
+  isOnboarded = false
+  /** When the cook agreed to AI requests. Null while unanswered or declined. */
+  aiConsentAt = null
+  isAiConsentAnswered = false
+  /** Null until the cook is asked. */
+  isPhotoUploadAllowed = null
+  /** The account as last fetched, so that its entitlement holds offline. */
+  account = null
+
+  #database
+
+  constructor({ database, services }) {
+    this.#database = database
+    this.units = services.locale.getDefaultUnits()
+    makeAutoObservable(this, { account: observableRef })
+  }
+
+  async load() {
+    const settings = await getSettings(this.#database)
+    runInAction(() => Object.assign(this, settings))
+  }
+
+  async updateSettings(settings) {
+    await saveSettings(this.#database, settings)
+    runInAction(() => Object.assign(this, settings))
+  }
+
+  get hasAiConsent() {
+    return this.aiConsentAt !== null
+  }
+
+  setAiConsent(isGranted) {
+    return this.updateSettings({ isAiConsentAnswered: true, aiConsentAt: isGranted ? new Date().toISOString() : null })
+  }
+}

@@ -1,0 +1,3 @@
+export class ShoppingStore {
+  async load() {}
+}

@@ -1,0 +1,5 @@
+export class TasteStore {
+  tastes = []
+
+  async load() {}
+}

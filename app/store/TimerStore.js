@@ -1,0 +1,5 @@
+export class TimerStore {
+  async load() {}
+
+  async releaseRecipe() {}
+}

@@ -1,0 +1,3 @@
+export function createFakePhotoFiles() {
+  return {}
+}

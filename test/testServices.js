@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto'
+
+import { createAccountBilling } from '../app/services/billing'
+import { createFakeCalendar } from './fakes/calendar'
+import { createFakeClipboard } from './fakes/clipboard'
+import { createFakeDocuments } from './fakes/documents'
+import { createFakeNotifications } from './fakes/notifications'
+import { createFakePhotoFiles } from './fakes/photoFiles'
+import { createFakeShareIntake } from './fakes/shareIntake'
+import { createSqliteConnection } from './sqliteConnection'
+
+function createFakeTokenStorage() {
+  let storedToken = null
+  return {
+    getToken: async () => storedToken,
+    saveToken: async token => (storedToken = token),
+    deleteToken: async () => (storedToken = null),
+  }
+}
+
+function createFakeErrorReporter() {
+  const errors = []
+  return { errors, reportError: error => errors.push(error) }
+}
+
+/** The services of one in-memory phone. Opening stores on them a second time simulates a relaunch. */
+export async function createTestServices(overrides) {
+  const connection = await createSqliteConnection()
+  return {
+    apiUrl: undefined,
+    calendar: createFakeCalendar(),
+    clipboard: createFakeClipboard(),
+    connectDatabase: async () => connection,
+    createBilling: createAccountBilling,
+    createId: randomUUID,
+    documents: createFakeDocuments(),
+    errorReporter: createFakeErrorReporter(),
+    locale: { getDefaultUnits: () => 'imperial', getFirstWeekday: () => 0 },
+    // Offline, so that no request leaves a test that has not mocked the API.
+    network: { isConnected: async () => false, addReconnectListener: () => ({ remove() {} }) },
+    notifications: createFakeNotifications(),
+    photoFiles: createFakePhotoFiles(),
+    shareIntake: createFakeShareIntake(),
+    tokenStorage: createFakeTokenStorage(),
+    ...overrides,
+  }
+}
