@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native'
+
+import { colors, radii, sizes, spacing } from '../../style/tokens'
+import Icon from './Icon'
+import Text from './Text'
+import Touchable from './Touchable'
+
+/** `trailing` is part of the row's touch target; `action` is a separate control beside it. */
+export default function ListRow({ icon, title, description, color, trailing, action, onPress, ...contentProps }) {
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={color} />}
+      <View style={styles.texts}>
+        <Text color={color}>{title}</Text>
+        {Boolean(description) && (
+          <Text variant='caption' color='textMuted'>
+            {description}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </>
+  )
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.content} {...contentProps}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {action && <View style={styles.action}>{action}</View>}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.surface,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  content: {
+    flex: 1,
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1 },
+  action: { marginRight: spacing.xs },
+})

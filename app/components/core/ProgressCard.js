@@ -1,0 +1,21 @@
+import { ActivityIndicator, StyleSheet } from 'react-native'
+
+import { colors, spacing } from '../../style/tokens'
+import Button from './Button'
+import Card from './Card'
+import Text from './Text'
+
+export default function ProgressCard({ message, onCancel }) {
+  return (
+    <Card aria-live='polite' style={styles.card}>
+      <ActivityIndicator aria-hidden color={colors.accent} />
+      <Text style={styles.message}>{message}</Text>
+      {onCancel && <Button variant='text' label='Cancel' onPress={onCancel} />}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
+  message: { flex: 1, paddingVertical: spacing.md },
+})

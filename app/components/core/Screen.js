@@ -1,0 +1,58 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
+import { useNavigation } from '@react-navigation/native'
+import { use } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { KeyboardStickyView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { colors, spacing } from '../../style/tokens'
+import TimerBar from '../timers/TimerBar'
+import Header from './Header'
+import IconButton from './IconButton'
+
+/**
+ * The frame of every screen: header, body, running timers, and a footer that stays above the keyboard.
+ * `isModal` shows Close in place of Back. A tab screen has neither, and the tab bar covers its bottom inset.
+ */
+export default function Screen({
+  title,
+  actions,
+  pinnedContent,
+  footer,
+  timerBar = <TimerBar />,
+  isModal = false,
+  children,
+}) {
+  const navigation = useNavigation()
+  const insets = useSafeAreaInsets()
+  const isTab = use(BottomTabBarHeightContext) !== undefined
+  const bottomInset = isTab ? 0 : insets.bottom
+  const backButtonProps = isModal ? { icon: 'close', label: 'Close' } : { icon: 'arrow-left', label: 'Back' }
+  const backButton = !isTab && <IconButton color='text' onPress={navigation.goBack} {...backButtonProps} />
+
+  return (
+    <View style={[styles.screen, { paddingBottom: bottomInset }]}>
+      <Header title={title} leading={backButton} actions={actions}>
+        {pinnedContent}
+      </Header>
+      <View style={styles.body}>{children}</View>
+      {timerBar}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: bottomInset }} style={styles.footer}>
+          {footer}
+        </KeyboardStickyView>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.background,
+  },
+})

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native'
+
+import { colors, radii, sizes, spacing } from '../../style/tokens'
+import Text from './Text'
+import Touchable from './Touchable'
+
+/** @param {{ label: string, options: { value: string, label: string }[], value: string }} props */
+export default function SegmentedControl({ label, options, value, onChange, style }) {
+  return (
+    <View role='radiogroup' aria-label={label} style={[styles.control, style]}>
+      {options.map(option => {
+        const isSelected = option.value === value
+        return (
+          <Touchable
+            key={option.value}
+            role='radio'
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.touchTarget}
+          >
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <Text color={isSelected ? 'textInverse' : 'text'}>{option.label}</Text>
+            </View>
+          </Touchable>
+        )
+      })}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  control: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.surface, backgroundColor: colors.surface },
+  touchTarget: { flexGrow: 1, minHeight: sizes.control, padding: spacing.xs, borderRadius: radii.surface },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.surface - spacing.xs,
+  },
+  selectedSegment: { backgroundColor: colors.text },
+})

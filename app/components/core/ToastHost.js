@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import Toast from 'react-native-toast-message'
+
+import { colors, radii, shadows, sizes, spacing } from '../../style/tokens'
+import Text from './Text'
+import Touchable from './Touchable'
+
+function renderNotice({ isVisible, text1: message, props: { action }, hide }) {
+  if (!isVisible) return null
+
+  function handleActionPress() {
+    hide()
+    action.onPress()
+  }
+
+  return (
+    <View role='status' style={styles.toast}>
+      <Text color='textInverse' style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable onPress={handleActionPress} style={styles.action}>
+          <Text isBold color='accentLight'>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  )
+}
+
+const TOAST_CONFIG = { notice: renderNotice }
+
+/** Shows toasts above the tab bar or a screen's footer. */
+export default function ToastHost() {
+  const insets = useSafeAreaInsets()
+  return <Toast config={TOAST_CONFIG} position='bottom' bottomOffset={insets.bottom + sizes.tabBar + spacing.xxl} />
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    marginHorizontal: spacing.lg,
+    borderRadius: radii.surface,
+    backgroundColor: colors.text,
+    boxShadow: shadows.floating,
+    pointerEvents: 'box-none',
+  },
+  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md, pointerEvents: 'none' },
+  action: { justifyContent: 'center', paddingHorizontal: spacing.lg, borderRadius: radii.surface },
+})

@@ -1,0 +1,52 @@
+export const colors = {
+  background: '#fafaf7',
+  surface: '#efede3',
+  raised: '#ffffff',
+  text: '#292521',
+  textMuted: '#706b57',
+  textInverse: '#ffffff',
+  accent: '#b34b29',
+  /** Too light for text on `background`. For decoration, and for links on `text`. */
+  accentLight: '#d97757',
+  error: '#cb2f26',
+  errorSurface: '#fdf0ee',
+  divider: '#dcd8c8',
+  transparent: 'transparent',
+}
+
+export const registerColors = {
+  weeknight: '#4f6b3a',
+  sunday_supper: '#8a5a1f',
+  backyard_fire: '#a8381f',
+  diner: '#1f6b73',
+  bistro: '#7a2f45',
+  chefs_table: '#34384f',
+}
+
+export const fonts = {
+  title: 'EBGaramond_500Medium',
+  regular: 'AtkinsonHyperlegible_400Regular',
+  bold: 'AtkinsonHyperlegible_700Bold',
+}
+
+export const typography = {
+  display: { fontFamily: fonts.title, fontSize: 32, lineHeight: 38 },
+  title: { fontFamily: fonts.title, fontSize: 25, lineHeight: 32 },
+  heading: { fontFamily: fonts.title, fontSize: 22, lineHeight: 28 },
+  step: { fontFamily: fonts.regular, fontSize: 28, lineHeight: 38 },
+  body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 23 },
+  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+}
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 }
+
+export const radii = { button: 5, thumbnail: 8, surface: 12, pill: 999 }
+
+export const sizes = { touchTarget: 44, control: 48, cookTouchTarget: 64, tabBar: 64, thumbnail: 52, icon: 22 }
+
+export const shadows = { floating: '0 2px 10px rgba(41, 37, 33, 0.22)' }
+
+export const durations = { fade: 250 }
+
+/** The limit for text in bars of fixed width or height. All other text follows the system size without one. */
+export const MAX_BAR_FONT_SCALE = 1.3
