@@ -1,0 +1,3 @@
+export default function ElevateButton() {
+  return null
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native'
+import { StyleSheet } from 'react-native'
+
+import { useSheet } from '../../context/SheetContext'
+import { useNewRecipe } from '../../hooks/useNewRecipe'
+import { colors } from '../../style/tokens'
+import ChoiceSheet from '../core/ChoiceSheet'
+import IconButton from '../core/IconButton'
+
+export default function AddRecipeButton({ style }) {
+  const navigation = useNavigation()
+  const openSheet = useSheet()
+  const openNewRecipe = useNewRecipe()
+
+  async function openMenu() {
+    const options = [
+      { icon: 'pencil-outline', title: 'New recipe', description: 'Write or paste your own', value: openNewRecipe },
+      {
+        icon: 'link-variant',
+        title: 'Import',
+        description: 'From a web page, a video or text',
+        value: () => navigation.navigate('Import'),
+      },
+    ]
+    const runChoice = await openSheet(ChoiceSheet, { title: 'Add a recipe', options })
+    runChoice?.()
+  }
+
+  return (
+    <IconButton
+      icon='plus'
+      label='Add a recipe'
+      color='textInverse'
+      iconSize={28}
+      onPress={openMenu}
+      style={[styles.button, style]}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  button: { width: 52, height: 52, backgroundColor: colors.accent },
+})

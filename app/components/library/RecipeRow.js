@@ -1,0 +1,41 @@
+import { observer } from 'mobx-react-lite'
+import { StyleSheet, View } from 'react-native'
+
+import { useStores } from '../../context/StoresContext'
+import { matchRules } from '../../domain/rules/findRuleViolations'
+import { colors, radii, spacing } from '../../style/tokens'
+import Text from '../core/Text'
+import Touchable from '../core/Touchable'
+import RecipeThumbnail from '../photos/RecipeThumbnail'
+import RecipeLabels from '../recipe/RecipeLabels'
+import ViolationSummary from '../rules/ViolationSummary'
+
+/** `recipe` is a row from searchRecipes. */
+function RecipeRow({ recipe, onSelect }) {
+  const { ruleStore } = useStores()
+  return (
+    <Touchable onPress={() => onSelect(recipe)} style={styles.row}>
+      <RecipeThumbnail recipe={recipe} />
+      <View style={styles.texts}>
+        <Text numberOfLines={2}>{recipe.title}</Text>
+        <RecipeLabels register={recipe.register} effort={recipe.effort} tags={recipe.tags} numberOfLines={1} />
+        <ViolationSummary violations={matchRules(recipe.foodScan, ruleStore.rulesInForce)} />
+      </View>
+    </Touchable>
+  )
+}
+
+export default observer(RecipeRow)
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginBottom: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.surface,
+    backgroundColor: colors.surface,
+  },
+  texts: { flex: 1, gap: spacing.xs },
+})

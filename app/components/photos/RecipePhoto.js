@@ -1,0 +1,3 @@
+export default function RecipePhoto({ children }) {
+  return children
+}

@@ -1,0 +1,3 @@
+export default function ScheduleRow() {
+  return null
+}

@@ -1,0 +1,20 @@
+import { StyleSheet, View } from 'react-native'
+
+import { REGISTER_LABELS } from '../../domain/recipe/styles'
+import { radii, registerColors, spacing } from '../../style/tokens'
+import Text from '../core/Text'
+
+export default function RegisterBadge({ register }) {
+  if (!register) return null
+  return (
+    <View style={[styles.badge, { backgroundColor: registerColors[register] }]}>
+      <Text variant='caption' color='textInverse'>
+        {REGISTER_LABELS[register]}
+      </Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  badge: { paddingHorizontal: spacing.sm, paddingVertical: 1, borderRadius: radii.pill },
+})

@@ -1,0 +1,7 @@
+import { useAiGate } from '../useAiGate'
+import { useRequest } from './useRequest'
+
+/** useRequest behind the AI gate. */
+export function useAiRequest(sendRequest) {
+  return useRequest(sendRequest, { passGate: useAiGate() })
+}

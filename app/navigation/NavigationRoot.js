@@ -1,0 +1,28 @@
+import { NavigationContainer } from '@react-navigation/native'
+import { QueryClientProvider } from '@tanstack/react-query'
+
+import { queryClient } from '../api/queryClient'
+import ToastHost from '../components/core/ToastHost'
+import { ServicesContext } from '../context/ServicesContext'
+import { SheetProvider } from '../context/SheetContext'
+import { StoresContext } from '../context/StoresContext'
+import { navigationTheme } from '../style/themes'
+import StackNavigator from './StackNavigator'
+
+export default function NavigationRoot({ services, stores, children }) {
+  return (
+    <ServicesContext value={services}>
+      <StoresContext value={stores}>
+        <QueryClientProvider client={queryClient}>
+          <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+            <SheetProvider>
+              <StackNavigator />
+              {children}
+            </SheetProvider>
+            <ToastHost />
+          </NavigationContainer>
+        </QueryClientProvider>
+      </StoresContext>
+    </ServicesContext>
+  )
+}

@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+
+import { useNotificationTaps } from '../hooks/useNotificationTaps'
+import { useShareIntake } from '../hooks/useShareIntake'
+import AskScreen from '../screens/assistant/AskScreen'
+import LibraryScreen from '../screens/library/LibraryScreen'
+import PlannerScreen from '../screens/planner/PlannerScreen'
+import PreferencesScreen from '../screens/preferences/PreferencesScreen'
+import TabBar from './TabBar'
+
+const Tabs = createBottomTabNavigator()
+
+export default function TabNavigator() {
+  // Both open a screen, so they start once onboarding is over.
+  useShareIntake()
+  useNotificationTaps()
+
+  return (
+    <Tabs.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name='Library' component={LibraryScreen} />
+      <Tabs.Screen name='Ask' component={AskScreen} />
+      <Tabs.Screen name='Planner' component={PlannerScreen} />
+      <Tabs.Screen name='Preferences' component={PreferencesScreen} />
+    </Tabs.Navigator>
+  )
+}

@@ -1,0 +1,51 @@
+import { Image } from 'expo-image'
+import { StyleSheet, View } from 'react-native'
+import { SafeAreaView } from 'react-native-safe-area-context'
+
+import saltBoxImage from '../../assets/splash.png'
+import Button from '../components/core/Button'
+import Logo from '../components/core/Logo'
+import ScrollBody from '../components/core/ScrollBody'
+import Section from '../components/core/Section'
+import Text from '../components/core/Text'
+import UnitsToggle from '../components/recipe/UnitsToggle'
+import RuleList from '../components/rules/RuleList'
+import { useStores } from '../context/StoresContext'
+import { useAction } from '../hooks/useAction'
+import { spacing } from '../style/tokens'
+
+export default function OnboardingScreen() {
+  const { settingsStore } = useStores()
+  // Storing the default units keeps them when the phone's region changes.
+  const finish = useAction(() => settingsStore.updateSettings({ units: settingsStore.units, isOnboarded: true }))
+
+  return (
+    <SafeAreaView style={styles.screen}>
+      <ScrollBody>
+        <View style={styles.introduction}>
+          <Image source={saltBoxImage} alt='' style={styles.image} />
+          <Logo variant='display' />
+          <Text color='textMuted' style={styles.tagline}>
+            Keep your recipes, get the amounts right, and never forget an allergy.
+          </Text>
+        </View>
+        <Section title='How do you measure?'>
+          <UnitsToggle />
+        </Section>
+        <Section title='Any allergies or diets?'>
+          <Text color='textMuted'>Optional. You can add them later in Preferences.</Text>
+          <RuleList />
+        </Section>
+      </ScrollBody>
+      <Button label='Get started' onPress={finish.run} style={styles.finishButton} />
+    </SafeAreaView>
+  )
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  introduction: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  image: { width: 112, height: 112 },
+  tagline: { textAlign: 'center', paddingHorizontal: spacing.xl },
+  finishButton: { marginHorizontal: spacing.lg, marginVertical: spacing.md },
+})

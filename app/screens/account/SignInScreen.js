@@ -1,0 +1,91 @@
+import { useState } from 'react'
+
+import Button from '../../components/core/Button'
+import ErrorCard from '../../components/core/ErrorCard'
+import Screen from '../../components/core/Screen'
+import ScrollBody from '../../components/core/ScrollBody'
+import Text from '../../components/core/Text'
+import TextField from '../../components/core/TextField'
+import { showToast } from '../../components/core/toasts'
+import { useStores } from '../../context/StoresContext'
+import { useRequest } from '../../hooks/api/useRequest'
+
+/** One step of the form. The server validates the input, and its 400 shows beside the field. */
+function SignInStep({ introduction, fieldProps, submitLabel, request, children }) {
+  const isFieldError = request.error?.status === 400
+  const isEmpty = fieldProps.value.trim() === ''
+  const submit = () => request.start()
+  return (
+    <Screen
+      isModal
+      title='Sign in'
+      footer={<Button label={submitLabel} isDisabled={isEmpty} isBusy={request.isPending} onPress={submit} />}
+    >
+      <ScrollBody>
+        <Text>{introduction}</Text>
+        <TextField
+          autoFocus
+          autoCapitalize='none'
+          autoCorrect={false}
+          error={isFieldError ? request.error.message : undefined}
+          onSubmitEditing={submit}
+          {...fieldProps}
+        />
+        {request.error && !isFieldError && <ErrorCard error={request.error} onRetry={submit} />}
+        {children}
+      </ScrollBody>
+    </Screen>
+  )
+}
+
+export default function SignInScreen({ navigation }) {
+  const { accountStore } = useStores()
+  const [email, setEmail] = useState(accountStore.account?.email ?? '')
+  const [code, setCode] = useState('')
+  const [isCodeSent, setIsCodeSent] = useState(false)
+
+  const codeRequest = useRequest(async () => {
+    await accountStore.requestCode(email)
+    setIsCodeSent(true)
+  })
+  const sessionRequest = useRequest(async () => {
+    await accountStore.signIn({ email, code })
+    showToast(`Signed in as ${accountStore.account.email}`)
+    if (navigation.isFocused()) navigation.goBack()
+  })
+
+  function startOver() {
+    setCode('')
+    setIsCodeSent(false)
+    sessionRequest.clearError()
+  }
+
+  if (!isCodeSent) {
+    return (
+      <SignInStep
+        key='email'
+        introduction="We'll email you a one-time code. There's no password, and your recipes stay on this phone."
+        fieldProps={{ label: 'Email', inputMode: 'email', autoComplete: 'email', value: email, onChangeText: setEmail }}
+        submitLabel='Email me a code'
+        request={codeRequest}
+      />
+    )
+  }
+  return (
+    <SignInStep
+      key='code'
+      introduction={`Enter the 6-digit code that we sent to ${email.trim()}. It works for 10 minutes.`}
+      fieldProps={{
+        label: 'Code',
+        inputMode: 'numeric',
+        autoComplete: 'one-time-code',
+        value: code,
+        onChangeText: setCode,
+      }}
+      submitLabel='Sign in'
+      request={sessionRequest}
+    >
+      <Button variant='text' label='Get a new code, or change email' onPress={startOver} />
+    </SignInStep>
+  )
+}

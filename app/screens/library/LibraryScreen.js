@@ -1,0 +1,46 @@
+import DishesInProgress from '../../components/cooking/DishesInProgress'
+import Button from '../../components/core/Button'
+import ButtonRow from '../../components/core/ButtonRow'
+import EmptyState from '../../components/core/EmptyState'
+import Logo from '../../components/core/Logo'
+import Screen from '../../components/core/Screen'
+import PendingImports from '../../components/import/PendingImports'
+import RecipeBrowser from '../../components/library/RecipeBrowser'
+import UnfinishedDrafts from '../../components/library/UnfinishedDrafts'
+import ShoppingListButton from '../../components/shopping/ShoppingListButton'
+import { useNewRecipe } from '../../hooks/useNewRecipe'
+
+export default function LibraryScreen({ navigation }) {
+  const openNewRecipe = useNewRecipe()
+
+  const banners = (
+    <>
+      <DishesInProgress />
+      <PendingImports />
+      <UnfinishedDrafts />
+    </>
+  )
+  const emptyState = (
+    <EmptyState
+      icon='book-open-page-variant-outline'
+      title='No recipes yet'
+      message='Write one down, bring one in from the web, or ask for an idea.'
+    >
+      <ButtonRow>
+        <Button icon='pencil-outline' label='New' onPress={openNewRecipe} />
+        <Button variant='secondary' icon='link-variant' label='Import' onPress={() => navigation.navigate('Import')} />
+        <Button variant='secondary' icon='chat-outline' label='Ask' onPress={() => navigation.navigate('Ask')} />
+      </ButtonRow>
+    </EmptyState>
+  )
+
+  return (
+    <Screen title={<Logo />} actions={<ShoppingListButton />}>
+      <RecipeBrowser
+        header={banners}
+        emptyState={emptyState}
+        onSelect={recipe => navigation.navigate('RecipeDetail', { recipeId: recipe.id })}
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,86 @@
+import { useState } from 'react'
+
+import Button from '../../components/core/Button'
+import Chip from '../../components/core/Chip'
+import ChipRow from '../../components/core/ChipRow'
+import Screen from '../../components/core/Screen'
+import ScrollBody from '../../components/core/ScrollBody'
+import SegmentedControl from '../../components/core/SegmentedControl'
+import TextField from '../../components/core/TextField'
+import EndDateField from '../../components/rules/EndDateField'
+import RuleConfirmationSheet from '../../components/rules/RuleConfirmationSheet'
+import { useSheet } from '../../context/SheetContext'
+import { useStores } from '../../context/StoresContext'
+import { COMMON_RULES } from '../../domain/rules/ruleSubjects'
+import { MAX_MEMBER_LENGTH, validateRuleForm } from '../../domain/rules/validateRuleForm'
+
+const KIND_OPTIONS = [
+  { value: 'allergy', label: 'Allergy' },
+  { value: 'diet', label: 'Diet' },
+]
+
+function createRuleForm({ id, kind = 'allergy', subject = '', member, endsOn = null } = {}) {
+  return { id, kind, subject, member: member ?? '', endsOn }
+}
+
+export default function EditRuleScreen({ navigation, route }) {
+  const { ruleStore } = useStores()
+  const openSheet = useSheet()
+  const [form, setForm] = useState(() => createRuleForm(ruleStore.getRule(route.params.ruleId)))
+  const [subjectError, setSubjectError] = useState(null)
+
+  function changeForm(changes) {
+    setForm({ ...form, ...changes })
+    setSubjectError(null)
+  }
+
+  async function submitForm() {
+    const { rule, error } = validateRuleForm(form, ruleStore.rules)
+    setSubjectError(error)
+    if (!error && (await openSheet(RuleConfirmationSheet, { rule }))) navigation.goBack()
+  }
+
+  return (
+    <Screen
+      isModal
+      title={form.id ? 'Change rule' : 'New rule'}
+      footer={<Button label='Continue' onPress={submitForm} />}
+    >
+      <ScrollBody>
+        <SegmentedControl
+          label='Kind of rule'
+          options={KIND_OPTIONS}
+          value={form.kind}
+          onChange={kind => changeForm({ kind })}
+        />
+        <ChipRow>
+          {COMMON_RULES.filter(({ kind }) => kind === form.kind).map(({ subject, label }) => (
+            <Chip
+              key={subject}
+              label={label}
+              isSelected={subject === form.subject}
+              onPress={() => changeForm({ subject: subject === form.subject ? '' : subject })}
+            />
+          ))}
+        </ChipRow>
+        <TextField
+          label={form.kind === 'allergy' ? 'Allergic to' : 'Diet'}
+          placeholder={form.kind === 'allergy' ? 'Or type any food, like kiwi' : 'Or type your own, like no beef'}
+          autoCapitalize='none'
+          value={form.subject}
+          error={subjectError}
+          onChangeText={subject => changeForm({ subject })}
+        />
+        <TextField
+          label='Who is it for?'
+          placeholder='Everyone'
+          autoCapitalize='words'
+          maxLength={MAX_MEMBER_LENGTH}
+          value={form.member}
+          onChangeText={member => changeForm({ member })}
+        />
+        <EndDateField value={form.endsOn} onChange={endsOn => changeForm({ endsOn })} />
+      </ScrollBody>
+    </Screen>
+  )
+}

@@ -1,0 +1,91 @@
+import { observer } from 'mobx-react-lite'
+import { useMemo } from 'react'
+
+import DraftChanges from '../../components/assistant/DraftChanges'
+import DraftPreview from '../../components/audit/DraftPreview'
+import FindingList from '../../components/audit/FindingList'
+import Button from '../../components/core/Button'
+import ButtonRow from '../../components/core/ButtonRow'
+import IconButton from '../../components/core/IconButton'
+import Screen from '../../components/core/Screen'
+import ScrollBody from '../../components/core/ScrollBody'
+import Text from '../../components/core/Text'
+import SourceTextRow from '../../components/import/SourceTextRow'
+import LabelReminder from '../../components/rules/LabelReminder'
+import RuleWarnings from '../../components/rules/RuleWarnings'
+import { useStores } from '../../context/StoresContext'
+import { reviewDraft } from '../../domain/drafts/reviewDraft'
+import { formatViolation } from '../../domain/rules/ruleText'
+import { useDraftActions } from '../../hooks/useDraftActions'
+
+function summarizeReview({ recipeText, openFindings, violations }) {
+  const count = openFindings.length + violations.length
+  if (count === 0) return `Nothing to fix in ${recipeText.title}.`
+  return `${count} ${count === 1 ? 'thing' : 'things'} to look at in ${recipeText.title}.`
+}
+
+function AuditScreen({ navigation, route }) {
+  const { draftStore, ruleStore } = useStores()
+  const { draftId } = route.params
+  const draft = draftStore.getDraft(draftId)
+  const { rulesInForce } = ruleStore
+  const review = useMemo(() => reviewDraft(draft, rulesInForce), [draft, rulesInForce])
+  const { save, discard } = useDraftActions(draft)
+  const { hasBlockingFinding, isBlockedByRule } = review
+  const [firstViolation] = review.certainViolations
+  const showsPreview = draft.origin === 'import' || draft.origin === 'assistant'
+
+  /** The editor takes this screen's place, so Audit never shows a half-typed form. */
+  function openEditor({ location, message } = {}) {
+    draftStore.normalizeForm(draftId)
+    const target = location ? { location, message, requestedAt: Date.now() } : undefined
+    navigation.popTo('EditRecipe', { draftId, target })
+  }
+
+  const actions = (
+    <>
+      <IconButton icon='pencil-outline' label='Edit recipe' onPress={openEditor} />
+      {draftStore.isStored(draftId) && (
+        <IconButton icon='trash-can-outline' label='Discard draft' onPress={discard.run} />
+      )}
+    </>
+  )
+  const footer = (
+    <ButtonRow>
+      <Button label='Save' isDisabled={hasBlockingFinding || isBlockedByRule} onPress={() => save.run(review)} />
+      {hasBlockingFinding && !isBlockedByRule && (
+        <Button variant='secondary' label='Save anyway' onPress={() => save.run(review)} />
+      )}
+    </ButtonRow>
+  )
+  const hasNothingToSave = draft.origin === 'check' && !draftStore.isStored(draftId)
+
+  return (
+    <Screen
+      title={draft.origin === 'check' ? 'Check' : 'Before you save'}
+      actions={actions}
+      footer={hasNothingToSave ? <Button label='Done' onPress={navigation.goBack} /> : footer}
+    >
+      <ScrollBody>
+        <Text color='textMuted'>{summarizeReview(review)}</Text>
+        <RuleWarnings violations={review.violations}>
+          {isBlockedByRule && <Text isBold>The assistant wrote this, so it can’t be saved until it’s edited out.</Text>}
+          {firstViolation && (
+            <Button
+              variant='raised'
+              label='Edit it out'
+              onPress={() => openEditor({ ...firstViolation, message: formatViolation(firstViolation) })}
+            />
+          )}
+        </RuleWarnings>
+        <FindingList draftId={draftId} findings={review.findings} onEdit={openEditor} />
+        <LabelReminder />
+        <SourceTextRow draft={draft} />
+        {showsPreview && <DraftChanges draft={draft} recipeText={review.recipeText} />}
+        {showsPreview && <DraftPreview parsedRecipe={review.parsedRecipe} />}
+      </ScrollBody>
+    </Screen>
+  )
+}
+
+export default observer(AuditScreen)

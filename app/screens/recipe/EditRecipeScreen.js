@@ -1,0 +1,84 @@
+import { observer } from 'mobx-react-lite'
+import { useState } from 'react'
+import { Keyboard } from 'react-native'
+
+import Button from '../../components/core/Button'
+import IconButton from '../../components/core/IconButton'
+import Notice from '../../components/core/Notice'
+import Screen from '../../components/core/Screen'
+import ScrollBody from '../../components/core/ScrollBody'
+import RecipeFields from '../../components/editor/RecipeFields'
+import SourceTextRow from '../../components/import/SourceTextRow'
+import StyleBar from '../../components/style/StyleBar'
+import { useStores } from '../../context/StoresContext'
+import { reviewDraft } from '../../domain/drafts/reviewDraft'
+import { validateRecipeForm } from '../../domain/drafts/validateRecipeForm'
+import { useDraftActions } from '../../hooks/useDraftActions'
+import { useErrorHandler } from '../../hooks/useErrorHandler'
+
+/** An import always stops at Audit, which also shows what will be saved. */
+function needsAudit(draft, { openFindings, certainViolations }) {
+  return draft.origin === 'import' || openFindings.length > 0 || certainViolations.length > 0
+}
+
+function EditRecipeScreen({ navigation, route }) {
+  const { draftStore, ruleStore } = useStores()
+  const { draftId, target } = route.params
+  const draft = draftStore.getDraft(draftId)
+  const { save, discard } = useDraftActions(draft)
+  const handleError = useErrorHandler()
+  // An import shows at once what it lacks; a cook who is still typing sees no error before the first Save.
+  const [showsErrors, setShowsErrors] = useState(draft.origin !== 'editor')
+  const errors = showsErrors ? validateRecipeForm(draft.form).errors : {}
+  const errorCount = Object.keys(errors).length
+  const isNewRecipe = draft.origin === 'editor' && !draft.recipeId
+
+  const changeForm = changes => draftStore.updateForm(draftId, changes).catch(handleError)
+  const changeDraft = changes => draftStore.updateDraft(draftId, changes).catch(handleError)
+
+  function submitForm() {
+    Keyboard.dismiss()
+    const review = reviewDraft(draft, ruleStore.rulesInForce)
+    if (!review) setShowsErrors(true)
+    else if (needsAudit(draft, review)) navigation.navigate('Audit', { draftId })
+    else save.run(review)
+  }
+
+  const footer = (
+    <>
+      {errorCount > 0 && (
+        <Notice icon='alert-circle-outline' color='error'>
+          {errorCount === 1 ? 'One field needs' : `${errorCount} fields need`} another look before you can save.
+        </Notice>
+      )}
+      <Button label='Save' isBusy={save.isRunning} onPress={submitForm} />
+    </>
+  )
+
+  return (
+    <Screen
+      isModal
+      title={isNewRecipe ? 'New recipe' : 'Edit recipe'}
+      actions={
+        draftStore.isStored(draftId) && (
+          <IconButton icon='trash-can-outline' label='Discard draft' onPress={discard.run} />
+        )
+      }
+      pinnedContent={<StyleBar value={draft.form} onChange={changeForm} isInitiallyExpanded={isNewRecipe} />}
+      footer={footer}
+    >
+      <ScrollBody>
+        <SourceTextRow draft={draft} />
+        <RecipeFields
+          draft={draft}
+          errors={errors}
+          target={target}
+          onChangeForm={changeForm}
+          onChangeDraft={changeDraft}
+        />
+      </ScrollBody>
+    </Screen>
+  )
+}
+
+export default observer(EditRecipeScreen)

@@ -1,0 +1,47 @@
+import { observer } from 'mobx-react-lite'
+
+import ElevateButton from '../../components/assistant/ElevateButton'
+import ChatButton from '../../components/chat/ChatButton'
+import CookButton from '../../components/cooking/CookButton'
+import ButtonRow from '../../components/core/ButtonRow'
+import IconButton from '../../components/core/IconButton'
+import Screen from '../../components/core/Screen'
+import MissingRecipe from '../../components/recipe/MissingRecipe'
+import RecipeMenuButton from '../../components/recipe/RecipeMenuButton'
+import RecipeOverview from '../../components/recipe/RecipeOverview'
+import ShareActions from '../../components/sharing/ShareActions'
+import { useStores } from '../../context/StoresContext'
+import { useRecipe } from '../../hooks/useRecipe'
+
+function RecipeDetailScreen({ navigation, route }) {
+  const { draftStore } = useStores()
+  const recipe = useRecipe(route.params.recipeId)
+  if (!recipe) return <MissingRecipe isLoading={recipe === undefined} />
+
+  function openEditor() {
+    navigation.navigate('EditRecipe', { draftId: draftStore.startEditing(recipe) })
+  }
+
+  const actions = (
+    <>
+      <IconButton icon='pencil-outline' label='Edit' onPress={openEditor} />
+      <ShareActions recipe={recipe} />
+      <RecipeMenuButton recipe={recipe} />
+    </>
+  )
+  const footer = (
+    <ButtonRow>
+      <ChatButton recipe={recipe} />
+      <ElevateButton recipe={recipe} />
+      <CookButton recipe={recipe} />
+    </ButtonRow>
+  )
+
+  return (
+    <Screen actions={actions} footer={footer}>
+      <RecipeOverview recipe={recipe} />
+    </Screen>
+  )
+}
+
+export default observer(RecipeDetailScreen)

@@ -1,0 +1,7 @@
+/** The browser's counterpart of the share sheet. */
+export function downloadFile(fileName, blob) {
+  const link = document.createElement('a')
+  link.href = URL.createObjectURL(blob)
+  link.download = fileName
+  link.click()
+}
