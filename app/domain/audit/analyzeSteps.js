@@ -10,6 +10,7 @@ import { ABBREVIATIONS } from './auditWords'
  * @property {import('../mentions/findReferences').Reference[]} references
  */
 
+const MAX_LABEL_TOKEN_COUNT = 6
 const SENTENCE_END_SYMBOLS = new Set(['.', '!', '?'])
 
 function splitSentences(tokens) {
@@ -53,4 +54,15 @@ export function hasWord(tokens, words) {
 
 export function getSourceText({ step, tokens }, { startIndex, endIndex }) {
   return step.text.slice(tokens[startIndex].start, tokens[endIndex - 1].end)
+}
+
+export function getTokensBefore(tokens, index, count) {
+  return tokens.slice(Math.max(0, index - count), index)
+}
+
+/** Returns the tokens of a heading, or of a label at the start of a step: "For the pesto: blend…". */
+export function getStepLabel({ tokens, isHeading }) {
+  if (isHeading) return tokens
+  const colonIndex = tokens.slice(0, MAX_LABEL_TOKEN_COUNT + 1).findIndex(token => token.text === ':')
+  return tokens.slice(0, Math.max(0, colonIndex))
 }

@@ -1,6 +1,12 @@
 import { indexIngredients } from '../mentions/indexIngredients'
 import { hasWord } from './analyzeSteps'
-import { DONENESS_WORDS, GROUND_MEAT_WORDS, HEATED_MEDIUM_WORDS, PRECOOKED_MEAT_WORDS } from './auditWords'
+import {
+  CARRYOVER_WORDS,
+  DONENESS_WORDS,
+  GROUND_MEAT_WORDS,
+  HEATED_MEDIUM_WORDS,
+  PRECOOKED_MEAT_WORDS,
+} from './auditWords'
 import { createStepFinding } from './findings'
 
 /** The USDA's safe minimum internal temperatures. */
@@ -17,6 +23,8 @@ const MINIMUM_BY_FAMILY = new Map([
 
 /** A lower temperature is for chilling or proofing. */
 const MIN_DONENESS_CELSIUS = 40
+/** Two figures this close are one temperature in both scales. */
+const CONVERSION_TOLERANCE_CELSIUS = 2
 
 function getMinimum({ food, ingredient }) {
   const minimum = MINIMUM_BY_FAMILY.get(food?.family)
@@ -42,6 +50,12 @@ function findMeasuredMinimum(recipe, { tokens, references, location }, temperatu
   return findMinimum(partScopes[location.partIndex].entries) ?? findMinimum(recipeScope.entries)
 }
 
+function selectFinalTemperature(tokens, temperatures) {
+  const values = temperatures.map(temperature => temperature.celsius)
+  const finalCelsius = hasWord(tokens, CARRYOVER_WORDS) ? Math.max(...values) : Math.min(...values)
+  return temperatures.find(({ celsius }) => Math.abs(celsius - finalCelsius) <= CONVERSION_TOLERANCE_CELSIUS)
+}
+
 function listReadings(recipe, sentence) {
   const { step, tokens } = sentence
   const temperatures = step.temperatures.filter(
@@ -49,10 +63,9 @@ function listReadings(recipe, sentence) {
       !isOven && celsius >= MIN_DONENESS_CELSIUS && start >= tokens[0].start && start < tokens.at(-1).end,
   )
   if (temperatures.length === 0 || !hasWord(tokens, DONENESS_WORDS)) return []
-  return temperatures.flatMap(temperature => {
-    const minimum = findMeasuredMinimum(recipe, sentence, temperature)
-    return minimum ? { sentence, temperature, minimum } : []
-  })
+  const temperature = selectFinalTemperature(tokens, temperatures)
+  const minimum = findMeasuredMinimum(recipe, sentence, temperature)
+  return minimum ? [{ sentence, temperature, minimum }] : []
 }
 
 function createFinding({ sentence, temperature, minimum }) {

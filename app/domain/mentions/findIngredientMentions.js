@@ -2,7 +2,7 @@ import { selectNegatedRanges } from '../rules/negation'
 import { tokenizeText } from '../text/tokenizeText'
 import { findReferences } from './findReferences'
 import { listHeadingWords } from './indexIngredients'
-import { SEASONING_WORDS } from './mentionWords'
+import { RESULT_WORDS, SEASONING_WORDS } from './mentionWords'
 
 const SEASONING_WORD_DISTANCE = 4
 
@@ -13,9 +13,8 @@ function narrowEntries(entries, predicate) {
 }
 
 /** "Pepper" alone is the spice in "salt and pepper" and the vegetable in "slice the peppers". */
-function selectEntries(tokens, { startIndex, endIndex, resolution }) {
+function selectPepperEntries(tokens, { startIndex, endIndex, resolution }) {
   const { lemma, normalized } = tokens[startIndex]
-  if (lemma !== 'pepper' || endIndex - startIndex > 1) return resolution.entries
   const nearbyTokens = tokens.slice(
     Math.max(0, startIndex - SEASONING_WORD_DISTANCE),
     endIndex + SEASONING_WORD_DISTANCE,
@@ -23,6 +22,16 @@ function selectEntries(tokens, { startIndex, endIndex, resolution }) {
   const isSpice = normalized === lemma && nearbyTokens.some(token => SEASONING_WORDS.has(token.lemma))
   const isExpectedSense = entry => entry.foods.some(food => food.family === 'spice') === isSpice
   return isSpice ? resolution.entries.filter(isExpectedSense) : narrowEntries(resolution.candidates, isExpectedSense)
+}
+
+function selectEntries(tokens, reference) {
+  const { startIndex, endIndex, isAmbiguous, resolution } = reference
+  if (endIndex - startIndex > 1) return resolution.entries
+  const { lemma } = tokens[startIndex]
+  if (lemma === 'pepper') return selectPepperEntries(tokens, reference)
+  if (RESULT_WORDS.has(lemma)) return resolution.entries.filter(entry => entry.food?.id === lemma)
+  const isModifier = entry => entry.keywords.has(lemma) && !entry.headWords.has(lemma)
+  return isAmbiguous ? resolution.entries.filter(entry => !isModifier(entry)) : resolution.entries
 }
 
 function listStepSectionWords(steps, stepIndex) {

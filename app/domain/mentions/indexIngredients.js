@@ -1,6 +1,6 @@
 import { findFoods, getFoodLineage } from '../lexicon/findFoods'
 import { tokenizeText } from '../text/tokenizeText'
-import { DESCRIPTOR_WORDS, HEADING_FILLER_WORDS } from './mentionWords'
+import { DESCRIPTOR_WORDS, HEADING_FILLER_WORDS, MEAT_FAMILIES, NAMED_FAMILIES } from './mentionWords'
 
 /**
  * One ingredient line with the words and foods by which a step can refer to it.
@@ -15,11 +15,12 @@ import { DESCRIPTOR_WORDS, HEADING_FILLER_WORDS } from './mentionWords'
  */
 
 const DESCRIPTOR_SUFFIX = /(?:[^e]ed|ly|...ing)$/
+const REMARK_OPENERS = new Set(['for', 'not'])
 
 const indexByRecipe = new WeakMap()
 
 /** Whether `token` can identify an ingredient, as "Dijon" can and "chopped" cannot. */
-export function isKeyword(token) {
+function isKeyword(token) {
   return token.type === 'word' && !DESCRIPTOR_WORDS.has(token.lemma) && !DESCRIPTOR_SUFFIX.test(token.lemma)
 }
 
@@ -36,14 +37,29 @@ function selectMainFood(matches) {
   return matches.find((match, index) => matches[index + 1]?.startIndex !== match.endIndex)?.food ?? null
 }
 
+/** Leaves out the foods in a remark such as "for frying the chicken" or "not pie filling". */
+function findSuppliedFoods(tokens) {
+  const matches = findFoods(tokens)
+  const remarkIndex = tokens.findIndex(({ lemma }, index) => index >= matches[0]?.endIndex && REMARK_OPENERS.has(lemma))
+  return remarkIndex === -1 ? matches : matches.filter(match => match.startIndex < remarkIndex)
+}
+
+function listLineageIds(food) {
+  const ids = getFoodLineage(food).map(({ id }) => id)
+  if (NAMED_FAMILIES.has(food.family)) ids.push(food.family)
+  if (MEAT_FAMILIES.has(food.family)) ids.push('meat')
+  return ids
+}
+
 function createEntry(ingredient, location, sectionWords) {
   const { tokens } = ingredient
-  const matches = findFoods(tokens)
+  const matches = findSuppliedFoods(tokens)
   const nameWords = tokenizeText(ingredient.name).filter(token => token.type === 'word')
   const foodWords = matches.flatMap(match => tokens.slice(match.startIndex, match.endIndex))
   const lastWords = [...nameWords.slice(-1), ...matches.map(match => tokens[match.endIndex - 1])]
   const headWords = new Set(lastWords.map(getLemma).filter(word => !DESCRIPTOR_WORDS.has(word)))
   const keywords = new Set([...headWords, ...[...nameWords, ...foodWords].filter(isKeyword).map(getLemma)])
+  if (headWords.has('garlic')) keywords.add('clove')
   const foods = matches.map(match => match.food)
   return { ingredient, location, sectionWords, food: selectMainFood(matches), foods, keywords, headWords }
 }
@@ -74,7 +90,7 @@ function createScope(entries) {
   return {
     entries,
     entriesByFoodId: groupEntries(entries, entry => entry.foods.map(food => food.id)),
-    entriesByLineageId: groupEntries(entries, entry => entry.foods.flatMap(getFoodLineage).map(food => food.id)),
+    entriesByLineageId: groupEntries(entries, entry => entry.foods.flatMap(listLineageIds)),
     entriesByKeyword: groupEntries(entries, entry => entry.keywords),
     resolutionCache: new Map(),
   }

@@ -18,7 +18,20 @@ export const DESCRIPTOR_WORDS = createWordSet(`a, an, the, and, or, of, for, to,
 export const PART_WORDS = createWordSet(`juice, zest, peel, rind, wedge, wheel, twist, segment, pulp, flesh, puree,
   leaf, sprig, stem, stalk, root, floret, kernel, seed, pod, clove, bulb, flake, chip, chunk, crumb, shaving, curl,
   yolk, wash, meat, breast, thigh, leg, wing, drumstick, fillet, steak, chop, rib, bone, grease, dripping, shell, water,
-  brine`)
+  brine, fat`)
+
+/** Words for what a cook does to a food. A step's "whipped cream" is the listed cream. */
+export const STATE_WORDS = createWordSet(`fresh, frozen, dried, raw, whole, ground, minced, crushed, shredded, flaked,
+  mashed, whipped, roast, roasted, toasted, browned, fried, boiled, hard, scrambled, pickled, pulled, candied`)
+
+/** A step can call any food of these families by the family's name: flank steak is "the beef". */
+export const MEAT_FAMILIES = createWordSet('meat, beef, pork, lamb, poultry, game')
+export const NAMED_FAMILIES = new Set([...MEAT_FAMILIES, 'fish', 'cheese', 'pasta'])
+
+/** Alone, these more often mean what the recipe makes than a listed product: "the sauce" is not the soy sauce. */
+export const RESULT_WORDS =
+  createWordSet(`sauce, dressing, glaze, gravy, syrup, paste, puree, soup, salad, curry, batter,
+  cake, pie, frosting, icing, topping, filling, mix, rub, marinade`)
 
 /** A product in these families is never called by the food it is made from: chicken stock is not "the chicken". */
 export const PRODUCT_FAMILIES = createWordSet('stock, oil, vinegar, flour, pasta, spread, plant_dairy')

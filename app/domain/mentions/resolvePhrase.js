@@ -1,6 +1,5 @@
 import { getFoodLineage } from '../lexicon/findFoods'
-import { isKeyword } from './indexIngredients'
-import { PART_WORDS, PRODUCT_FAMILIES } from './mentionWords'
+import { PART_WORDS, PRODUCT_FAMILIES, STATE_WORDS } from './mentionWords'
 
 /**
  * The ingredient lines that a phrase in a step refers to.
@@ -15,7 +14,7 @@ function getEntries(entriesByKey, key) {
 
 /** Matches a step's "olive oil" to the listed "oil". */
 function findByAncestor(scope, food) {
-  if (food.isSubstitute) return []
+  if (food.hasNominalParent) return []
   const ancestor = getFoodLineage(food).find(({ id }) => scope.entriesByFoodId.has(id))
   return ancestor ? scope.entriesByFoodId.get(ancestor.id) : []
 }
@@ -25,34 +24,39 @@ function isProductOf(entry, food, word) {
   return PRODUCT_FAMILIES.has(family) && family !== food.family && !entry.headWords.has(word)
 }
 
+/** Returns the words that name the food itself: "lemon" for "lemon zest", "cream" for "whipped cream". */
+function listCoreWords(tokens) {
+  const words = tokens.filter(token => token.type === 'word').map(token => token.lemma)
+  const coreWords = words.filter(word => !PART_WORDS.has(word) && !STATE_WORDS.has(word))
+  return coreWords.length > 0 ? coreWords : words.slice(-1)
+}
+
 /** Matches a step's "vanilla" to the listed "vanilla extract", and "lemon zest" to "2 lemons". */
-function findByKeywords(scope, food, tokens) {
-  const keywords = tokens.filter((token, index) => isKeyword(token) || index === tokens.length - 1)
-  const wholeFoodWords = keywords.filter(token => !PART_WORDS.has(token.lemma))
-  const words = (wholeFoodWords.length > 0 ? wholeFoodWords : keywords).map(token => token.lemma)
-  return getEntries(scope.entriesByKeyword, words[0]).filter(
-    entry => words.every(word => entry.keywords.has(word)) && !isProductOf(entry, food, words.at(-1)),
+function findByCoreWords(scope, food, tokens) {
+  const words = listCoreWords(tokens)
+  const hasWord = (entry, word) => entry.ingredient.tokens.some(token => token.lemma === word)
+  const entries = getEntries(scope.entriesByKeyword, words.at(-1)).filter(
+    entry => words.slice(0, -1).every(word => hasWord(entry, word)) && !isProductOf(entry, food, words.at(-1)),
   )
+  return entries.length > 0 ? entries : getEntries(scope.entriesByLineageId, words.join(' '))
 }
 
-function findByHeadWord(scope, word) {
-  return getEntries(scope.entriesByKeyword, word).filter(entry => entry.headWords.has(word))
-}
-
-function findBestEntries(scope, food, tokens) {
+function findBestEntries(scope, food, tokens, coreWordEntries) {
   const { lemma, normalized } = tokens.at(-1)
   const isPlural = lemma !== normalized
   // "The sugar" is the line that says only "sugar"; "the sugars" also takes in the brown sugar.
   if (!isPlural && scope.entriesByFoodId.has(food.id)) return scope.entriesByFoodId.get(food.id)
   if (scope.entriesByLineageId.has(food.id)) return scope.entriesByLineageId.get(food.id)
-  const keywordEntries = findByKeywords(scope, food, tokens)
-  return keywordEntries.length > 0 ? keywordEntries : findByAncestor(scope, food)
+  return coreWordEntries.length > 0 ? coreWordEntries : findByAncestor(scope, food)
 }
 
 function resolveFood(scope, food, tokens) {
-  const entries = findBestEntries(scope, food, tokens)
-  const headWordEntries = tokens.length === 1 ? findByHeadWord(scope, tokens[0].lemma) : []
-  const candidates = new Set([...entries, ...getEntries(scope.entriesByLineageId, food.id), ...headWordEntries])
+  const coreWordEntries = findByCoreWords(scope, food, tokens)
+  const entries = findBestEntries(scope, food, tokens, coreWordEntries)
+  // Beside a better match, "the lemon" may still mean the lemon juice, but "the garlic" is not the garlic powder.
+  const isSameFood = word => PART_WORDS.has(word) || tokens.some(token => token.lemma === word)
+  const sameFoodEntries = coreWordEntries.filter(entry => [...entry.headWords].some(isSameFood))
+  const candidates = new Set([...entries, ...getEntries(scope.entriesByLineageId, food.id), ...sameFoodEntries])
   return { entries, candidates: [...candidates] }
 }
 

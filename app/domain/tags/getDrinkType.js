@@ -13,7 +13,7 @@ const findDrinkTypes = createTagFinder(DRINK_TYPE_PHRASES)
  * @returns {string} "cocktail", "mocktail" or a key of DRINK_TYPE_PHRASES.
  */
 export function getDrinkType({ dishTokens, entries, steps }) {
-  const namedType = findDrinkTypes(dishTokens).at(-1)
+  const namedType = findDrinkTypes(dishTokens).at(-1)?.tag
   if (!entries.some(entry => ALCOHOL_FAMILIES.includes(entry.food.family))) return namedType ?? 'mocktail'
   // Brandied cherries are a garnish, but a drink named "Oliver's Twist" is mixed with ice.
   const isMixed = steps.some(step => step.tokens.some(token => MIXING_WORDS.has(token.lemma)))

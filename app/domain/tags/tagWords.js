@@ -112,5 +112,10 @@ export const REGISTER_PHRASES = {
   chefs_table: 'chefs table, tasting menu, espuma, veloute, consomme, gelee, crudo, ballotine',
 }
 
-/** Techniques that take hours of attention whatever the steps' stated times. Matched against the title and steps. */
-export const PROJECT_PHRASES = 'laminate, lamination, temper the chocolate, pasta machine, smoker, bulk ferment'
+/** The least effort that a phrase in the title or the steps implies, whatever times the steps state. */
+export const EFFORT_PHRASES = {
+  standard: 'overnight, slow cooker, doubled in size, double in size, until doubled, several hours, few hours',
+  project: 'laminate, lamination, temper the chocolate, pasta machine, smoker, bulk ferment, bulk fermentation',
+}
+
+export const NON_EFFORT_PHRASES = 'or overnight, to overnight, even overnight'

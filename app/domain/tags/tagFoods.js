@@ -1,0 +1,35 @@
+import { createWordSet, splitList } from '../lexicon/wordLists'
+
+export const PROTEIN_FAMILIES = createWordSet('beef, pork, lamb, poultry, game, fish, shellfish, plant_protein')
+
+/** Families whose foods become the main ingredient when the title names one and the dish has no protein. */
+export const FEATURED_FAMILIES = createWordSet(
+  'vegetable, mushroom, fruit, dried_fruit, legume, grain, nut, cheese, egg',
+)
+
+/** A protein with one of these on its line only flavours the dish, unless the title names it. */
+export const ACCENT_MEAT_WORDS = createWordSet('bacon, pancetta, prosciutto, anchovy, bonito, lard, dripping, optional')
+
+/** Every kind of one of these foods takes its tag: bourbon is tagged "whiskey". */
+export const TAG_BY_FOOD_ID = new Map([
+  ...splitList(`chicken, turkey, duck, sausage, tofu, rice, potato, tomato, chocolate, gin, vodka, rum, tequila, mezcal,
+    whiskey, brandy, sherry, vermouth`).map(id => [id, id]),
+  ['noodle', 'noodles'],
+  ['bean', 'beans'],
+  ['lentil', 'lentils'],
+  ['chickpea', 'chickpeas'],
+  ['oat', 'oats'],
+])
+
+export const TAG_BY_FAMILY = new Map([
+  ...splitList('beef, pork, lamb, game, fish, pasta, cheese, mushroom, wine, beer').map(family => [family, family]),
+  ['shellfish', 'seafood'],
+  ['egg', 'eggs'],
+])
+
+export const SWEET_FAMILIES = createWordSet('sweetener, candy, dessert')
+
+/** A recipe with one of these foods, or with a protein, is no dessert. */
+export const SAVORY_FOOD_IDS = splitList(
+  'onion, garlic, shallot, scallion, leek, black pepper, soy sauce, stock, mustard',
+)
