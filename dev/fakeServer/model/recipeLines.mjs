@@ -10,9 +10,10 @@ export const mapParts = (recipe, mapPart) => ({ ...recipe, parts: recipe.parts.m
 export const mapRecipeLines = (recipe, mapLine) =>
   mapParts(recipe, part => ({ ...part, ingredients: part.ingredients.map(mapLine), steps: part.steps.map(mapLine) }))
 
-/** Updates the first part that `isTarget` accepts, or the last part if it accepts none. */
-export function updatePart(recipe, isTarget, mapPart) {
-  const targetPart = recipe.parts.find(isTarget) ?? recipe.parts.at(-1)
+/** Updates the first part that has the line `lineText`, or the last part if none has it. */
+export function updatePartWithLine(recipe, lineText, mapPart) {
+  const hasLine = part => [...part.ingredients, ...part.steps].includes(lineText)
+  const targetPart = recipe.parts.find(hasLine) ?? recipe.parts.at(-1)
   return mapParts(recipe, part => (part === targetPart ? mapPart(part) : part))
 }
 

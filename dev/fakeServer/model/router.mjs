@@ -44,13 +44,13 @@ export function createModelRouter() {
     response.once('close', () => clearTimeout(timer))
   })
 
-  router.get('/mode', (request, response) => response.json({ mode: settings.mode }))
+  router.get('/mode', (request, response) => response.json({ mode: settings.mode, modes: MODES }))
 
   router.put('/mode', (request, response) => {
     const { data, error } = settingsSchema.safeParse(request.body)
     if (error) return response.status(400).json({ code: 'invalid_request', message: z.prettifyError(error) })
     settings = data
-    response.json({ mode: settings.mode })
+    response.json({ mode: settings.mode, modes: MODES })
   })
 
   router.get('/requests', (request, response) => response.json(recordedRequests))

@@ -3,7 +3,7 @@ import { createRecipe } from './createRecipe.mjs'
 export const BAKES = [
   {
     keywords: ['pizza', 'dough', 'multi-day'],
-    introduction: 'Three days in the refrigerator do the kneading for you. **Start the dough 72 hours ahead.**',
+    introduction: 'Three days in the refrigerator do the kneading for you. **Start 72 hours ahead.**',
     recipe: createRecipe({
       title: 'Three-day pan pizza',
       effort: 'multi_day',

@@ -4,7 +4,7 @@ export const DINNERS = [
   {
     keywords: ['satay', 'skewer'],
     introduction:
-      'Thighs stay juicy over high heat. **Let the skewers char before you turn them**: that is the flavor.',
+      'Sweet, smoky and made for dipping. **Let the edges blacken before you turn the skewers**: that is the flavor.',
     recipe: createRecipe({
       title: 'Chicken satay',
       effort: 'standard',
@@ -113,7 +113,7 @@ export const DINNERS = [
   },
   {
     keywords: ['burger', 'cheeseburger', 'hamburger', 'ground beef', 'cheesy', 'crispy'],
-    introduction: 'Thin patties, hot iron, lacy edges. **Smash once, hard**, then leave them alone.',
+    introduction: 'Hot iron and lacy edges. **Smash once, hard**, then leave them alone.',
     recipe: createRecipe({
       title: 'Smash burgers',
       register: 'diner',
@@ -165,7 +165,7 @@ export const DINNERS = [
   },
   {
     keywords: ['scallop', 'shellfish', 'seafood', 'cauliflower', 'impress'],
-    introduction: 'Three elements: sweet, smooth and sharp. **A dry surface is the whole secret** of the crust.',
+    introduction: 'Three elements: sweet, smooth and sharp. **A dry surface is the whole secret** of a good sear.',
     recipe: createRecipe({
       title: 'Scallops with cauliflower and capers',
       register: 'chefs_table',

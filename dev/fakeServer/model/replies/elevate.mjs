@@ -1,4 +1,4 @@
-import { appendToLastPart, getIngredientName, listIngredients, updatePart } from '../recipeLines.mjs'
+import { appendToLastPart, getIngredientName, listIngredients, updatePartWithLine } from '../recipeLines.mjs'
 import { isTextAllowed } from '../rules.mjs'
 import { containsPhrase } from '../text.mjs'
 import { createVariantOutput } from './createVariantOutput.mjs'
@@ -43,11 +43,7 @@ function selectFinish(recipe) {
 
 function addDryingStep(recipe, cutLine) {
   const step = `Pat the ${getIngredientName(cutLine)} dry and chill uncovered on a rack for 45 minutes.`
-  return updatePart(
-    recipe,
-    part => part.ingredients.includes(cutLine),
-    part => ({ ...part, steps: [step, ...part.steps] }),
-  )
+  return updatePartWithLine(recipe, cutLine, part => ({ ...part, steps: [step, ...part.steps] }))
 }
 
 function filterLadder(ladder, rules) {
@@ -67,7 +63,7 @@ export function createElevateOutput({ rules, context: { recipe } }) {
     rules,
     variantLabel: 'Elevated',
     changeSummary: cutLine
-      ? 'Added an air-dry for a deeper crust, and an aromatic finish.'
+      ? 'Added an air-dry for deeper browning, and an aromatic finish.'
       : 'Added an aromatic finish.',
   })
 }
