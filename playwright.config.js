@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test'
 
 import { findChromium } from './e2e/support/findChromium'
-import { APP_URL, FAKE_SERVER_URL, HOST_RESOLVER_RULES, SETTINGS } from './e2e/support/settings.mjs'
+import { APP_URL, FAKE_SERVER_URL, HOST_RESOLVER_RULES, SERVER_URL, SETTINGS } from './e2e/support/settings.mjs'
 
 const COLD_START_TIMEOUT_MS = 600_000
 
@@ -30,7 +30,7 @@ export default defineConfig({
       name: 'server',
       command: 'node ../e2e/support/recreateDatabase.mjs && npm run build && npm run migrate && npm start',
       cwd: 'server',
-      port: Number(SETTINGS.PORT),
+      url: `${SERVER_URL}/health`,
     },
     { name: 'fake', command: 'node dev/fakeServer/main.mjs', url: `${FAKE_SERVER_URL}/pages/` },
     { name: 'app', command: 'node e2e/support/serveApp.mjs', url: APP_URL },
