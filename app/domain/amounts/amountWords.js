@@ -3,11 +3,11 @@ import { createWordSet } from '../text/wordSet'
 /** May stand between a number and its unit: "2 heaping cups". */
 export const UNIT_MODIFIERS = createWordSet(`
   additional extra firmly full generous good heaped heaping large level lightly loosely more packed rounded scant
-  slightly small tightly us well
+  slightly small tightly us very well
 `)
 
 /** May precede an amount without changing it. */
-export const APPROXIMATION_TERMS = createWordSet('about approx approximately around ca roughly ~ ≈ .')
+export const APPROXIMATION_TERMS = createWordSet('about approx approximately around ca generous roughly scant ~ ≈ .')
 
 /** Join the two parts of "1/2 cup plus 1 tbsp". */
 export const ADDITION_TERMS = createWordSet('plus + and &')
@@ -21,8 +21,8 @@ export const LENGTH_UNITS = createWordSet('inch cm mm centimeter centimetre mill
 
 /** Lemmas after a number that make it something other than an amount of food. */
 export const NON_AMOUNT_UNITS = createWordSet(`
-  % ° ℃ ℉ : / abv am c calorie count ct day deg degree f hour hr kcal min minute month nd people percent person pm proof rd
-  sec second serving st th time week year
+  % ° ℃ ℉ : / abv am c calorie count ct day deg degree f grain hour hr kcal min minute month nd people percent person pm proof rd
+  sec second serving spice st th time up week year
 `)
 
 /** The foods that US packages divide into 4 oz sticks. */
@@ -41,8 +41,7 @@ export const UNIT_COMPOUND_HEADS = createWordSet('chop eye pan roast steak tin')
 /** Lemmas of equipment, whose capacity is neither scaled nor converted. */
 export const EQUIPMENT_NOUNS = createWordSet(`
   baker basin blender bowl bundt capacity casserole cooker coupe crock crockpot dish fryer glass jigger jug ladle measure
-  mold mould mug oven pan pitcher plate pot processor ramekin saucepan scoop scooper shaker skillet
-  stockpot tray wok
+  mold mould mug oven pan pitcher plate pot processor ramekin saucepan scoop scooper shaker skillet spoon stockpot tray wok
 `)
 
 /** Lemmas of the pieces that food is divided into; a weight before one is the size of each. */

@@ -3,25 +3,36 @@ import { inflectWord } from '../text/inflection'
 import { formatMeasure } from '../units/formatMeasure'
 import { needsConversion, roundMeasure } from '../units/roundMeasure'
 import { convertValue, isUnitAbbreviation } from '../units/units'
+import { readMeasure } from './readMeasure'
 
 /**
  * @typedef {import('../units/roundMeasure').UnitOptions & { factor: import('fraction.js').default }} DisplayOptions
  * @typedef {{ start: number, end: number, text: string, type: 'amount' | 'text' }} TextEdit Replaces a character range.
  */
 
-function scaleMeasure({ value, maxValue, unit, addend }, options) {
-  const total = addend ? value.add(convertValue(addend.value, addend.unit, unit)) : value
-  return roundMeasure({ value: total.mul(options.factor), maxValue: maxValue?.mul(options.factor), unit }, options)
+function scaleMeasure({ value, maxValue, unit }, options) {
+  return roundMeasure({ value: value.mul(options.factor), maxValue: maxValue?.mul(options.factor), unit }, options)
 }
 
-/** Keeps the two parts of "1/2 cup plus 1 tbsp" where they still read well after scaling, else returns null. */
+/** Formats the sum of a two-part measure, in the smaller of its units if it is under one of the larger. */
+function formatSum(measure, options) {
+  const { addend } = measure
+  const total = measure.value.add(convertValue(addend.value, addend.unit, measure.unit))
+  const style = total.mul(options.factor).lt(ONE) && !needsConversion(measure.unit, options.units) ? addend : measure
+  return formatMeasure(
+    scaleMeasure({ value: convertValue(total, measure.unit, style.unit), unit: style.unit }, options),
+    style,
+  )
+}
+
+/** Keeps the two parts of "1/2 cup plus 1 tbsp" where they still read well after scaling. */
 function formatTwoPartMeasure(measure, options) {
   const { addend, addendSeparator } = measure
-  const first = scaleMeasure({ value: measure.value, unit: measure.unit }, options)
+  const first = scaleMeasure(measure, options)
   const overflows = convertValue(addend.value.mul(options.factor), addend.unit, measure.unit).gte(ONE)
   // "1/2 lb 1 oz" has no connector to make a fractional first part readable.
   const isReadable = addendSeparator.trim() !== '' || Number.isInteger(first.value)
-  if (first.unit !== measure.unit || overflows || !isReadable) return null
+  if (first.unit !== measure.unit || overflows || !isReadable) return formatSum(measure, options)
   return formatMeasure(first, measure) + addendSeparator + formatMeasure(scaleMeasure(addend, options), addend)
 }
 
@@ -29,8 +40,9 @@ function formatSourceMeasure(text, measure, options) {
   if (options.factor.equals(ONE) && !needsConversion(measure.unit, options.units)) {
     return text.slice(measure.start, measure.end)
   }
-  const twoPartText = measure.addend && formatTwoPartMeasure(measure, options)
-  return twoPartText || formatMeasure(scaleMeasure(measure, options), measure)
+  return measure.addend
+    ? formatTwoPartMeasure(measure, options)
+    : formatMeasure(scaleMeasure(measure, options), measure)
 }
 
 /** Returns the author's figures in the system `units` or, without any, the first measure of each dimension. */
@@ -74,17 +86,20 @@ function buildNounEdits(tokens, { measure, item }, count) {
 }
 
 /** Returns the sign that keeps a count apart from a size in digits: "2 x 400g tins", "1 1/2 x 14-ounce cans". */
-function getSizeSeparator(tokens, measure, count) {
+function getSizeSeparator(line, measure, count, units) {
   if (measure.start === measure.end) return ' x '
-  return tokens[measure.endIndex]?.type === 'number' && !measure.unit && !Number.isInteger(count) ? ' x' : ''
+  if (measure.unit || line.tokens[measure.endIndex]?.type !== 'number') return ''
+  const isSizeConverted = needsConversion(readMeasure(line, measure.endIndex)?.unit, units)
+  return isSizeConverted || !Number.isInteger(count) ? ' x' : ''
 }
 
-function buildCountEdits({ tokens }, amount, options) {
+function buildCountEdits(line, amount, options) {
   const { measure } = amount
   const scaled = scaleMeasure({ ...measure, unit: amount.unit }, options)
   const count = scaled.maxValue ?? scaled.value
-  const text = formatMeasure({ ...scaled, unit: measure.unit }, measure) + getSizeSeparator(tokens, measure, count)
-  return [createMeasureEdit(amount, text), ...buildNounEdits(tokens, amount, count)]
+  const text =
+    formatMeasure({ ...scaled, unit: measure.unit }, measure) + getSizeSeparator(line, measure, count, options.units)
+  return [createMeasureEdit(amount, text), ...buildNounEdits(line.tokens, amount, count)]
 }
 
 /**

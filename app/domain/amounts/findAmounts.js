@@ -1,7 +1,8 @@
-import { canStartNumber } from '../quantities/readNumber'
+import { canStartNumber, readNumber } from '../quantities/readNumber'
 import { readQuantity } from '../quantities/readQuantity'
 import { getTerm, isAttached, isCompoundHyphen, isDash } from '../text/tokenQueries'
 import { readUnit } from '../units/units'
+import { isPackageSize } from './amountRoles'
 import { MULTIPLICATION_TERMS, NON_AMOUNT_UNITS } from './amountWords'
 import { readCountedItem } from './readCountedItem'
 import { readAdjacentEquivalents, readTrailingEquivalents } from './readEquivalents'
@@ -21,6 +22,7 @@ import { skipLength } from './skipSize'
 
 // Longer than the letters in codes such as "7UP", "10X" and "2nd".
 const MIN_ATTACHED_FOOD_LENGTH = 4
+const MAX_PACKAGE_RANGE_RATIO = 2
 
 function readMeasuredAmount(line, index) {
   const measure = readMeasure(line, index)
@@ -34,7 +36,8 @@ function readMeasuredAmount(line, index) {
 function canBeCount(tokens, { startIndex, endIndex }) {
   const previousTerm = getTerm(tokens, startIndex - 1)
   const followsLetter = isAttached(tokens, startIndex) && tokens[startIndex - 1].type === 'word'
-  if (previousTerm === '#' || previousTerm === '$' || (followsLetter && previousTerm !== 'x')) return false
+  const endsRatio = (previousTerm === '/' || previousTerm === ':') && tokens[startIndex - 2]?.type === 'number'
+  if (previousTerm === '#' || previousTerm === '$' || endsRatio || (followsLetter && previousTerm !== 'x')) return false
   const nextToken = tokens[endIndex]
   if (!nextToken) return true
   if (NON_AMOUNT_UNITS.has(nextToken.lemma)) return false
@@ -60,10 +63,23 @@ export function createCountAmount(line, quantity) {
   return { measure, unit: item.unit, equivalents: null, item, endIndex: measure.endIndex }
 }
 
+/** Whether an apparent range is a count and a size: "2-15 oz cans". */
+function isCountAndPackageSize(tokens, amount) {
+  const { value, maxValue } = amount.measure
+  return maxValue !== null && maxValue.gt(value.mul(MAX_PACKAGE_RANGE_RATIO)) && isPackageSize(tokens, amount)
+}
+
 /** Returns the amount that starts at token `index`, if any, and the index at which the scan continues. */
 function scanAmount(line, index) {
   const { tokens } = line
   const measuredAmount = readMeasuredAmount(line, index)
+  if (measuredAmount && isCountAndPackageSize(tokens, measuredAmount)) {
+    const { value, endIndex } = readNumber(tokens, index)
+    return {
+      amount: createCountAmount(line, { value, maxValue: null, startIndex: index, endIndex }),
+      nextIndex: endIndex,
+    }
+  }
   if (measuredAmount)
     return { amount: measuredAmount, nextIndex: (measuredAmount.equivalents ?? measuredAmount).endIndex }
   const quantity = readQuantity(tokens, index)

@@ -3,9 +3,9 @@ import { createWordSet } from '../text/wordSet'
 /** Describe a food without naming it. Words that end in "ed", "ly", "less" or "wise" need no entry. */
 export const DESCRIPTORS = createWordSet(`
   additional average baby beaten big black blanched brown coarse cold crisp crusty cut dark decent dry extra fat fine firm free
-  fresh frozen full generous giant golden good green ground hard healthy hearty heaping heavy hot huge jumbo large lean level lg
-  lengthways light little long md med medium mini more nice optional organic other plain plump purple quality range raw red
-  regular remaining ripe rough scant short size slender slim sm small soft sour stale sweet tart tender thick thin thumb tiny torn very
+  fresh frozen full generous giant golden good green ground hard healthy hearty heaping heavy hot huge jumbo large larger lean level lg
+  lengthways light little long lrg md med medium mini more natural nice optional organic other plain plump purple quality range raw red
+  regular remaining ripe rough scant short size slender slim sm small smaller soft sour stale sweet tart tender thick thin thumb tiny torn very
   warm well white whole wide yellow young
 `)
 
@@ -14,7 +14,7 @@ export const DESCRIPTOR_EXCEPTIONS = createWordSet('aniseed belly flaxseed jelly
 
 /** End the noun phrase after an amount. */
 export const PHRASE_BOUNDARIES = createWordSet(`
-  a about according after along an and any approx approximately are around as at back before between but by depending
+  a about according after along an and any approx approximately are around as at back before between but by de depending
   each for from if in inside into is like of off on onto or out over per plus preferably room so such that the then
   through to together total until up using very weighing when which while will with without you your
 `)

@@ -1,7 +1,7 @@
 import { getTerm, skipTerm } from '../text/tokenQueries'
 import { getUnit, readUnit } from '../units/units'
 import { UNIT_COMPOUND_HEADS } from './amountWords'
-import { TRAILING_UNIT_NAMES } from './phraseWords'
+import { FRUIT_PARTS, TRAILING_UNIT_NAMES } from './phraseWords'
 import { isPlural, readNounPhrase, skipDescriptors } from './readNounPhrase'
 import { skipSize } from './skipSize'
 
@@ -23,6 +23,7 @@ function readLeadingUnit(tokens, index) {
 /** Returns the heads of "lemon or lime", but only the last of "chicken or beef stock cube". */
 function findAgreeingNouns(tokens, { headIndex, endIndex }) {
   if (headIndex < 0) return []
+  if (FRUIT_PARTS.has(getTerm(tokens, headIndex))) return tokens[headIndex - 1]?.type === 'word' ? [headIndex - 1] : []
   if (getTerm(tokens, endIndex) !== 'or') return [headIndex]
   const otherIndex = readNounPhrase(tokens, endIndex + 1).headIndex
   if (otherIndex < 0) return [headIndex]

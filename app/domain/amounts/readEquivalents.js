@@ -1,6 +1,6 @@
 import { findClosingBracket, getTerm, getTermsFrom, skipTerms } from '../text/tokenQueries'
 import { createWordSet } from '../text/wordSet'
-import { getUnit } from '../units/units'
+import { getBaseValue, getUnit } from '../units/units'
 import { APPROXIMATION_TERMS, EQUIVALENT_SEPARATORS } from './amountWords'
 import { readMeasure } from './readMeasure'
 
@@ -15,6 +15,9 @@ import { readMeasure } from './readMeasure'
  * @property {number} endIndex
  */
 
+const MAX_ROUNDING_RATIO = 2
+// Milliliters per gram of the lightest foods, such as herb leaves and popcorn.
+const MAX_DENSITY_RATIO = 30
 const INLINE_SEPARATORS = createWordSet('/ |')
 // After one of these, a bracketed amount may belong to another food.
 const FOOD_SEPARATORS = createWordSet('and or plus with from in into to for )')
@@ -32,7 +35,18 @@ function readMeasureList(line, startIndex, separators) {
 }
 
 function createEquivalents({ tokens }, measures, startIndex, endIndex) {
-  return { measures, start: tokens[startIndex - 1].end, end: tokens[endIndex - 1].end, startIndex, endIndex }
+  // In "((300 ml) or oat milk)" the space to remove is the one after.
+  const opensBracket = getTerm(tokens, startIndex - 1) === '(' && endIndex < tokens.length
+  const end = opensBracket ? tokens[endIndex].start : tokens[endIndex - 1].end
+  return { measures, start: tokens[startIndex - 1].end, end, startIndex, endIndex }
+}
+
+/** Whether `other` can be the same amount as `measure` in the other unit system. */
+function isPlausibleConversion(measure, other) {
+  if (other.unit.system === measure.unit.system) return false
+  const ratio = getBaseValue(other.value, other.unit) / getBaseValue(measure.value, measure.unit)
+  const maxRatio = other.unit.dimension === measure.unit.dimension ? MAX_ROUNDING_RATIO : MAX_DENSITY_RATIO
+  return Math.max(ratio, 1 / ratio) <= maxRatio
 }
 
 function readInlineEquivalents(line, measure) {
@@ -43,16 +57,16 @@ function readInlineEquivalents(line, measure) {
     return measures.length > 0 ? createEquivalents(line, measures, index, measures.at(-1).endIndex) : null
   }
   const other = readMeasure(line, term === 'or' ? index + 1 : index)
-  return other && other.unit.system !== measure.unit.system
-    ? createEquivalents(line, [other], index, other.endIndex)
-    : null
+  return other && isPlausibleConversion(measure, other) ? createEquivalents(line, [other], index, other.endIndex) : null
 }
 
 function readBracketedEquivalents(line, index) {
   const closingIndex = findClosingBracket(line.tokens, index)
   if (closingIndex < 0) return null
   const measures = readMeasureList(line, index, EQUIVALENT_SEPARATORS)
-  return measures.at(-1)?.endIndex === closingIndex ? createEquivalents(line, measures, index, closingIndex + 1) : null
+  if (measures.at(-1)?.endIndex !== closingIndex) return null
+  const outerBracketCount = findClosingBracket(line.tokens, index - 1) === closingIndex + 1 ? 1 : 0
+  return createEquivalents(line, measures, index - outerBracketCount, closingIndex + 1 + outerBracketCount)
 }
 
 /** Reads a measure that ends an ingredient line: "2 tbsp soy sauce 30 mL". */
@@ -90,5 +104,5 @@ export function readAdjacentEquivalents(line, measure) {
  */
 export function readTrailingEquivalents(line, measure) {
   const equivalents = readDetachedEquivalents(line, measure)
-  return equivalents?.measures.some(other => other.unit.system !== measure.unit.system) ? equivalents : null
+  return equivalents?.measures.some(other => isPlausibleConversion(measure, other)) ? equivalents : null
 }

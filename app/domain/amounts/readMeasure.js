@@ -34,6 +34,7 @@ import { readNounPhrase } from './readNounPhrase'
 // "2 C flour" is in cups and "180 C" is a temperature.
 const MAX_ABBREVIATED_CUPS = 20
 const STICK_CONTEXT_LENGTH = 12
+const POINT_GROUPED_NUMBER = /^[1-9]\.\d{3}$/
 
 function isDrinkSolid(tokens, index) {
   const { headIndex } = readNounPhrase(tokens, skipTerm(tokens, index, 'of'))
@@ -88,6 +89,14 @@ export function attachUnit(line, quantity, unitIndex) {
   }
 }
 
+/** Nobody weighs to a thousandth of a gram, so the point in "1.500 g" separates thousands. */
+function applyThousandsPoint(tokens, measure) {
+  const isGrouped = measure.unit.baseSize.equals(1) && POINT_GROUPED_NUMBER.test(tokens[measure.startIndex].text)
+  return isGrouped
+    ? { ...measure, value: measure.value.mul(1000), maxValue: measure.maxValue?.mul(1000) ?? null }
+    : measure
+}
+
 function readSimpleMeasure(line, index) {
   const { tokens } = line
   const number = readQuantity(tokens, index)
@@ -105,7 +114,23 @@ function readSimpleMeasure(line, index) {
     !number &&
     index > 0 &&
     getTerm(tokens, Math.max(measure.endIndex, findClosingBracket(tokens, measure.endIndex) + 1)) !== 'of'
-  return isTemperature || isCompoundWord || isUtensil ? null : measure
+  return isTemperature || isCompoundWord || isUtensil ? null : applyThousandsPoint(tokens, measure)
+}
+
+/** Extends `measure` over an upper bound that repeats its unit: "500g-600g". */
+function extendToRange(line, measure) {
+  const isRange = !measure.maxValue && isDash(line.tokens, measure.endIndex)
+  const upper = isRange ? readSimpleMeasure(line, measure.endIndex + 1) : null
+  if (upper?.unit !== measure.unit || !upper.value.gt(measure.value)) return measure
+  const { value, start, startIndex } = measure
+  return {
+    ...upper,
+    value,
+    maxValue: upper.value,
+    rangeSeparator: line.tokens[measure.endIndex].text,
+    start,
+    startIndex,
+  }
 }
 
 function readAddend(line, { unit, endIndex, maxValue }) {
@@ -124,8 +149,9 @@ function readAddend(line, { unit, endIndex, maxValue }) {
  */
 export function readMeasure(line, index) {
   const measure = readSimpleMeasure(line, index)
-  const addend = measure && readAddend(line, measure)
-  if (!addend) return measure
+  if (!measure) return null
+  const addend = readAddend(line, measure)
+  if (!addend) return extendToRange(line, measure)
   const addendSeparator = line.text.slice(measure.end, addend.start)
   return { ...measure, addend, addendSeparator, end: addend.end, endIndex: addend.endIndex }
 }

@@ -1,25 +1,33 @@
-import { findClosingBracket, getTerm, isCompoundHyphen, MAX_CONTEXT_TOKENS } from '../text/tokenQueries'
-import { createWordSet } from '../text/wordSet'
 import {
-  DESCRIPTOR_CONNECTORS,
-  DESCRIPTOR_EXCEPTIONS,
-  DESCRIPTORS,
-  FRUIT_PARTS,
-  PHRASE_BOUNDARIES,
-} from './phraseWords'
+  findClosingBracket,
+  getTerm,
+  isAttached,
+  isCapitalized,
+  isCompoundHyphen,
+  MAX_CONTEXT_TOKENS,
+} from '../text/tokenQueries'
+import { createWordSet } from '../text/wordSet'
+import { DESCRIPTOR_CONNECTORS, DESCRIPTOR_EXCEPTIONS, DESCRIPTORS, PHRASE_BOUNDARIES } from './phraseWords'
 
 const DESCRIPTOR_SUFFIX = /(ed|ly|less|wise)$/
+const APOSTROPHE = /['’]/
 const NAME_SYMBOLS = createWordSet(`® ™ % " “ ” ' ‘ ’`)
 
 export function isPlural(token) {
   return token.lemma !== token.normalized
 }
 
+function isPossessive(tokens, index) {
+  return (
+    APOSTROPHE.test(tokens[index].text) || (isAttached(tokens, index + 1) && APOSTROPHE.test(tokens[index + 1].text))
+  )
+}
+
 /** Whether the word at `index` describes a food ("large", "chopped", "bone-in") and does not name one. */
-export function isDescriptor(tokens, index) {
+function isDescriptor(tokens, index) {
   const term = getTerm(tokens, index)
   if (term === 'white' && getTerm(tokens, index - 1) === 'egg') return false
-  if (isCompoundHyphen(tokens, index + 1)) return true
+  if (isCompoundHyphen(tokens, index + 1) || isPossessive(tokens, index)) return true
   if (isCompoundHyphen(tokens, index - 1) && PHRASE_BOUNDARIES.has(term)) return true
   return DESCRIPTORS.has(term) || (DESCRIPTOR_SUFFIX.test(term) && !DESCRIPTOR_EXCEPTIONS.has(term))
 }
@@ -33,8 +41,9 @@ function isBoundary(tokens, index) {
   )
 }
 
+/** A plural ends the name ("2 lemons zest only"), unless it belongs to a proper noun ("Brussels sprout"). */
 function canReplaceHead(head, token) {
-  return !FRUIT_PARTS.has(token.normalized) && (isPlural(token) || !isPlural(head))
+  return !isPlural(head) || isPlural(token) || isCapitalized(head)
 }
 
 /**

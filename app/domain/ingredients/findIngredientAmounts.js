@@ -81,7 +81,7 @@ function isSizeOfCountedItem(tokens, amount, count) {
   const introducer = getPreviousTerm(tokens, amount.measure.startIndex, APPROXIMATION_TERMS)
   if (introducer === 'or' || introducer === 'plus') return false
   if (count.unit?.countType === 'package') return !KITCHEN_UNIT_NAMES.includes(amount.unit.name)
-  return isPortionWeight(tokens, amount, count)
+  return isEquipmentAmount(tokens, count) || isPortionWeight(tokens, amount, count)
 }
 
 function isFixedMeasure(tokens, amount, previousCount) {

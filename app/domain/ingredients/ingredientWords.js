@@ -20,3 +20,6 @@ export const VAGUE_QUANTIFIERS = createWordSet('bit couple few little lot touch'
 
 /** Lemmas of cuts sold by the portion, whose bracketed weight is often that of one piece. */
 export const PORTION_CUTS = createWordSet('breast chop cutlet filet fillet shank steak thigh')
+
+/** Join measures of the same food: "1 cup, plus 2 tbsp", "1 cup minus 2 tbsp". */
+export const MEASURE_CONNECTORS = createWordSet(', + - – / and less minus or plus to')

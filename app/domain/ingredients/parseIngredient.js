@@ -5,7 +5,7 @@ import { tokenizeText } from '../text/tokenizeText'
 import { getTerm, isAttached, skipTerm, skipTerms } from '../text/tokenQueries'
 import { createWordSet } from '../text/wordSet'
 import { findIngredientAmounts } from './findIngredientAmounts'
-import { LEAD_IN_TERMS, SOURCE_PREPOSITIONS, VAGUE_QUANTIFIERS } from './ingredientWords'
+import { LEAD_IN_TERMS, MEASURE_CONNECTORS, SOURCE_PREPOSITIONS, VAGUE_QUANTIFIERS } from './ingredientWords'
 import { splitNameAndNote } from './splitNameAndNote'
 
 const LIST_NUMBER_SUFFIXES = createWordSet('. )')
@@ -52,7 +52,7 @@ function getAmountFields({ measure, unit }) {
 function describeCountedFood(line, item, itemIndex) {
   const { tokens } = line
   const isUnitTheFood =
-    item.unit?.countType === 'piece' &&
+    item.unit !== null &&
     item.unitIndex < item.foodIndex &&
     (item.foodIndex >= tokens.length || getTerm(tokens, item.foodIndex) === ',')
   if (isUnitTheFood)
@@ -69,12 +69,20 @@ function describeUnquantifiedLine(line, leadIndex) {
   return { ...EMPTY_AMOUNT_FIELDS, ...describeCountedFood(line, readCountedItem(line, itemIndex), itemIndex) }
 }
 
-function describeFood(line, amount, leadIndex) {
+/** Returns the index after `amount` and any measures chained to it: "1 cup minus 2 tbsp". */
+function skipChainedMeasures(tokens, amount, amounts) {
+  return amounts.reduce((endIndex, other) => {
+    const isChained = !other.item && other.measure.startIndex === skipTerms(tokens, endIndex, MEASURE_CONNECTORS)
+    return isChained ? other.endIndex : endIndex
+  }, amount.endIndex)
+}
+
+function describeFood(line, amount, { amounts, leadIndex }) {
   const { startIndex } = amount.measure
   const isAfterFood = startIndex > leadIndex && !SOURCE_PREPOSITIONS.has(getTerm(line.tokens, startIndex - 1))
   const food = amount.item
     ? describeCountedFood(line, amount.item, amount.endIndex)
-    : splitNameAndNote(line, { startIndex: amount.endIndex })
+    : splitNameAndNote(line, { startIndex: skipChainedMeasures(line.tokens, amount, amounts) })
   // "Topping: 2 tbsp sugar" names its food after the amount, and "Sugar: 2 tbsp" before it.
   const isAfterLabel = getTerm(line.tokens, startIndex - 1) === ':' && line.tokens[amount.endIndex]?.type === 'word'
   return isAfterFood && !isAfterLabel ? splitNameAndNote(line, { startIndex: leadIndex, endIndex: startIndex }) : food
@@ -83,7 +91,7 @@ function describeFood(line, amount, leadIndex) {
 function describeLine(line, amounts, leadIndex) {
   const mainAmount = amounts.find(amount => !amount.isFixed)
   if (!mainAmount) return describeUnquantifiedLine(line, leadIndex)
-  const food = describeFood(line, mainAmount, leadIndex)
+  const food = describeFood(line, mainAmount, { amounts, leadIndex })
   if (!isImplicit(mainAmount)) return { ...getAmountFields(mainAmount), ...food }
   // "400g tin tomatoes" states a weight and no count.
   const size = amounts.find(amount => amount.isFixed && amount.measure.start === mainAmount.measure.start)

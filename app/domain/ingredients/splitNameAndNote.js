@@ -3,7 +3,7 @@ import { findClosingBracket, getTerm, isCompoundHyphen, skipTerms } from '../tex
 import { createWordSet } from '../text/wordSet'
 
 const NAME_PREFIXES = createWordSet('of the each , : . - – — )')
-const NOTE_STARTERS = createWordSet(', ( [ ; : - – — * about as at for from if optional plus preferably such to')
+const NOTE_STARTERS = createWordSet(', ( [ ; : - – — * + × about as at for from if optional plus preferably such to x')
 const LEADING_SEPARATORS = /^[\s,;:–—-]+/
 
 function findNoteIndex(tokens, nameIndex, limit) {

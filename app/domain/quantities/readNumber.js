@@ -7,7 +7,7 @@ const THOUSANDS_GROUPED = /^[1-9]\d{0,2},\d{3}(\.\d{1,6})?$/
 const DECIMAL = /^\d{1,6}([.,]\d{1,17})?$/
 const VULGAR_FRACTION = /^[¼-¾⅐-⅞]$/
 const SHORT_INTEGER = /^[1-9]\d?$/
-const MAX_DENOMINATOR = 32
+const DENOMINATORS = [2, 3, 4, 5, 6, 8, 10, 16, 32]
 // Exports from other apps write 1/3 as 0.33 or 0.33333334.
 const ROUNDED_THIRD = /^\d\.(33|66|67|667|333\d*|666\d*)$/
 const MAX_DECIMAL_PLACES = 6
@@ -36,6 +36,14 @@ function parseFractionTerm(token) {
   return SHORT_INTEGER.test(digits) ? Number(digits) : null
 }
 
+/** Pasted text often loses the space of a mixed number, so "11/2" is 1 1/2. */
+function createFraction(numerator, denominator) {
+  if (numerator < 10 || numerator < denominator) return new Fraction(numerator, denominator)
+  const lastDigit = numerator % 10
+  const isMixedNumber = lastDigit > 0 && lastDigit < denominator && denominator < 10
+  return isMixedNumber ? new Fraction(lastDigit, denominator).add(Math.floor(numerator / 10)) : null
+}
+
 /** Reads "3/4" or "¾". A ratio such as "80/20" is no fraction. */
 function readNumericFraction(tokens, index) {
   if (tokens[index]?.type !== 'number') return null
@@ -46,8 +54,8 @@ function readNumericFraction(tokens, index) {
   if (getTerm(tokens, index + 1) !== '/') return null
   const numerator = parseFractionTerm(tokens[index])
   const denominator = parseFractionTerm(tokens[index + 2])
-  if (!numerator || !denominator || numerator >= denominator || denominator > MAX_DENOMINATOR) return null
-  return { value: new Fraction(numerator, denominator), endIndex: index + 3 }
+  const value = numerator && DENOMINATORS.includes(denominator) ? createFraction(numerator, denominator) : null
+  return value && { value, endIndex: index + 3 }
 }
 
 /** Reads "five" or "forty-five". */

@@ -31,7 +31,7 @@
  * @typedef {object} Ingredient
  * @property {string} text The line as written.
  * @property {boolean} isHeading
- * @property {{ num: number, den: number } | null} quantity
+ * @property {{ num: number, den: number } | null} quantity The first figure. `amounts` holds the rest of "1 lb 2 oz".
  * @property {{ num: number, den: number } | null} quantityMax Upper bound of a range.
  * @property {string | null} unit Singular US name, such as "tablespoon".
  * @property {string} name The food without amount, unit or note: "large eggs", "garlic". The title of a heading.

@@ -3,28 +3,56 @@ import { APPROXIMATION_TERMS } from '../amounts/amountWords'
 import { findAmounts } from '../amounts/findAmounts'
 import { readNounPhrase } from '../amounts/readNounPhrase'
 import { ONE } from '../quantities/readQuantity'
-import { getPreviousTerm, getTerm, getTermsBefore, skipTerms } from '../text/tokenQueries'
+import { getPreviousTerm, getTerm, getTermsBefore, getTermsFrom, skipTerms } from '../text/tokenQueries'
 import { createWordSet } from '../text/wordSet'
-import { readUnit } from '../units/units'
-import { NON_PORTION_NOUNS, PIECE_COUNT_INTRODUCERS } from './stepWords'
+import { getBaseValue, getUnit, readUnit } from '../units/units'
+import {
+  NON_PORTION_NOUNS,
+  PIECE_COUNT_INTRODUCERS,
+  PORTIONED_FOODS,
+  PORTIONING_VERBS,
+  SHAPING_VERBS,
+} from './stepWords'
 
 const PARTITIVE_TERMS = createWordSet('of the your')
-
-/** Whether the sentence gives `amount` for each piece: "Top each with 1 tbsp", "Spoon 1/4 cup into each shell". */
-function isPerPiece(tokens, amount) {
-  if (isRate(tokens, amount)) return true
-  const termsAfter = getClauseTerms(tokens, amount)
-  const eachIndex = termsAfter.findIndex(term => term === 'each' || term === 'every')
-  if (eachIndex > 0 && !NON_PORTION_NOUNS.has(termsAfter[eachIndex + 1])) return true
-  const { startIndex } = amount.measure
-  return getTermsBefore(tokens, startIndex).some(
-    (term, offset) => term === 'each' && isDistributiveEach(tokens, startIndex - 1 - offset),
-  )
-}
+// In milliliters or grams: enough batter for one large pancake.
+const MAX_PORTION_SIZE = 125
 
 /** Rules out "on each side" and "1 tsp each salt and pepper". */
 function isDistributiveEach(tokens, index) {
-  return !NON_PORTION_NOUNS.has(getTerm(tokens, index + 1)) && !readUnit(tokens, index - 1)?.unit.system
+  if (getTerm(tokens, index) !== 'each') return false
+  const unitIndex = getTerm(tokens, index - 1) === '.' ? index - 2 : index - 1
+  return !NON_PORTION_NOUNS.has(getTerm(tokens, index + 1)) && !readUnit(tokens, unitIndex)?.unit.system
+}
+
+/** Whether the sentence gives `amount` for each piece: "Top each with 1 tbsp", "Spoon 1/4 cup into each shell". */
+function isPerPiece(tokens, amount) {
+  const { startIndex } = amount.measure
+  const termsAfter = amount.item ? getTermsFrom(tokens, amount.endIndex) : getClauseTerms(tokens, amount)
+  return (
+    isRate(tokens, amount) ||
+    getTerm(tokens, startIndex - 1) === 'every' ||
+    termsAfter.some((_, offset) => offset > 0 && isDistributiveEach(tokens, amount.endIndex + offset)) ||
+    getTermsBefore(tokens, startIndex).some((_, offset) => isDistributiveEach(tokens, startIndex - 1 - offset))
+  )
+}
+
+/** Whether a weight or volume is one portion: "Drop 2 tbsp of dough onto the tray", "Divide into 60 g lumps". */
+function isPortion(tokens, { measure, endIndex }) {
+  const termsBefore = getTermsBefore(tokens, measure.startIndex)
+  if (termsBefore[0] === 'into') return termsBefore.some(term => SHAPING_VERBS.has(term))
+  const { headIndex } = readNounPhrase(tokens, skipTerms(tokens, endIndex, PARTITIVE_TERMS))
+  if (!PORTIONED_FOODS.has(getTerm(tokens, headIndex))) return false
+  return (
+    getBaseValue(measure.value, measure.unit) <= MAX_PORTION_SIZE &&
+    termsBefore.some(term => PORTIONING_VERBS.has(term))
+  )
+}
+
+/** Whether a weight or volume is the size inside a count: "2 (6 oz) fillets", "1 can (14 oz) tomatoes". */
+function isSizeOfCountedItem({ measure }, item) {
+  if (!item) return false
+  return measure.startIndex < (item.unit?.countType === 'package' ? item.foodIndex : item.nounIndexes[0])
 }
 
 /** Returns the listed ingredient that a count refers to, or undefined. */
@@ -35,16 +63,22 @@ function findCountedIngredient(tokens, { item }, ingredientsByNoun) {
   return ingredientsByNoun.get(noun?.lemma)
 }
 
+/** Whether a count is a proportion: "2 parts gin", or "1/3 milk" of a measured ingredient. */
+function isProportion({ unit, measure }, ingredient) {
+  return unit ? unit.name === 'part' : measure.value.lt(ONE) && Boolean(getUnit(ingredient.unit)?.system)
+}
+
 function isFoodCount(tokens, amount, { ingredientsByNoun, isRepeated }) {
   const { value, startIndex } = amount.measure
   const ingredient = findCountedIngredient(tokens, amount, ingredientsByNoun)
-  if (!ingredient || isPerPiece(tokens, amount)) return false
-  if (PIECE_COUNT_INTRODUCERS.has(getPreviousTerm(tokens, startIndex, APPROXIMATION_TERMS))) return false
+  if (!ingredient || isProportion(amount, ingredient) || isRate(tokens, amount)) return false
+  const introducer = getPreviousTerm(tokens, startIndex, APPROXIMATION_TERMS)
+  if (PIECE_COUNT_INTRODUCERS.has(introducer)) return false
   const { quantity } = ingredient
   if (quantity && value.equals(quantity.num, quantity.den)) return true
   // "Place one tortilla in the pan" and "Dip 2 slices ... Repeat" describe one round of work.
-  const isWordedSingle = tokens[startIndex].type === 'word' && value.lte(ONE)
-  return !isWordedSingle && !isRepeated
+  const isSinglePiece = value.lte(ONE) && (tokens[startIndex].type === 'word' || PORTIONING_VERBS.has(introducer))
+  return !isSinglePiece && !isRepeated && !isPerPiece(tokens, amount)
 }
 
 /**
@@ -59,11 +93,7 @@ export function findStepAmounts(line, ingredientsByNoun) {
   const isRepeated = candidates.length > 0 && tokens.some(token => token.normalized === 'repeat')
   return candidates.flatMap((amount, index) => {
     if (amount.item) return isFoodCount(tokens, amount, { ingredientsByNoun, isRepeated }) ? [amount] : []
-    const previousItem = candidates[index - 1]?.item
-    const isPackageContent =
-      previousItem?.unit?.countType === 'package' && amount.measure.startIndex < previousItem.foodIndex
-    const isInsideCount = amount.measure.startIndex < previousItem?.nounIndexes[0]
-    const isFixed = isPackageContent || isInsideCount || isItemSize(tokens, amount) || isPerPiece(tokens, amount)
-    return [{ ...amount, isFixed }]
+    const isSize = isSizeOfCountedItem(amount, candidates[index - 1]?.item) || isItemSize(tokens, amount)
+    return [{ ...amount, isFixed: isSize || isPerPiece(tokens, amount) || isPortion(tokens, amount) }]
   })
 }

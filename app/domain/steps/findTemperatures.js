@@ -4,11 +4,13 @@ import { convertTemperature } from '../units/temperature'
 import { readTemperature } from './readTemperature'
 import {
   DONENESS_TERMS,
+  FRYING_TERMS,
   NON_TEMPERATURE_TERMS,
   OVEN_NOUNS,
   OVEN_VERBS,
   ROTATION_VERBS,
   STOVETOP_TERMS,
+  SUGAR_TERMS,
 } from './stepWords'
 
 /**
@@ -27,7 +29,10 @@ import {
 
 const MIN_USUAL_OVEN_CELSIUS = 105
 const MAX_OVEN_CELSIUS = 290
-const MIN_OVEN_FAHRENHEIT = 200
+const MIN_USUAL_OVEN_FAHRENHEIT = 250
+const BOILING_POINT_CELSIUS = 100
+// Boiling sugar stays below this, so a hotter figure with no other clue is an oven setting.
+const MIN_PRESUMED_OVEN_CELSIUS = 135
 const UNMARKED_SETTING_RANGE = { min: 100, max: 550 }
 const ROTATION_DEGREES = [45, 90, 180, 360]
 // With no scale, a smaller number of degrees is a difference: "it will rise 5 degrees".
@@ -56,7 +61,10 @@ function isOvenTemperature(celsius, { termsBefore, termsAfter }) {
   if (OVEN_NOUNS.has(termsAfter[0])) return true
   if (celsius >= MIN_USUAL_OVEN_CELSIUS) {
     const cue = findNearestCue(termsBefore, STOVETOP_TERMS)
-    return cue ? cue === 'oven' : !termsAfter.some(term => STOVETOP_TERMS.has(term))
+    if (cue) return cue === 'oven'
+    const isReading =
+      termsBefore.some(term => DONENESS_TERMS.has(term)) || termsAfter.some(term => STOVETOP_TERMS.has(term))
+    return !isReading && celsius >= MIN_PRESUMED_OVEN_CELSIUS
   }
   if (termsAfter.some(term => DONENESS_TERMS.has(term))) return false
   // "Roast at 200°F" and "oven to 200°F" set the oven, and "roast to 130°F" does not.
@@ -85,13 +93,16 @@ function isTemperature(figure, context) {
   return !isRotation && figure.degrees >= MIN_UNSCALED_DEGREES
 }
 
+/** Returns the scale of a figure that names none, or null where a wrong guess would spoil the dish. */
 function inferScale({ degrees }, { termsBefore }, defaultScale) {
   if (degrees > MAX_OVEN_CELSIUS) return 'F'
+  if (degrees >= MIN_USUAL_OVEN_FAHRENHEIT) return defaultScale
   const cue = findNearestCue(termsBefore, DONENESS_TERMS)
-  if (cue === 'oven' && degrees < MIN_OVEN_FAHRENHEIT) return defaultScale ?? 'C'
-  // Only fat and sugar get hotter than 100°C.
-  const isMoistFood = cue === 'food' && !termsBefore.some(term => term !== 'thermometer' && STOVETOP_TERMS.has(term))
-  return isMoistFood && degrees > 100 ? 'F' : defaultScale
+  const isDryHeat = cue === 'oven' || termsBefore.some(term => FRYING_TERMS.has(term))
+  // Cups are no proof of Fahrenheit here: an Australian recipe has cups and bakes at 180 degrees.
+  if (isDryHeat || degrees <= BOILING_POINT_CELSIUS) return defaultScale === 'C' ? 'C' : null
+  const isSugarWork = termsBefore.some(term => SUGAR_TERMS.has(term))
+  return cue === 'food' && !isSugarWork ? 'F' : defaultScale
 }
 
 function createTemperature(tokens, figure, defaultScale) {

@@ -1,4 +1,4 @@
-import { getTerm, isAttached, skipTerm, skipTerms } from '../text/tokenQueries'
+import { getTerm, isAttached, isCapitalized, skipTerm, skipTerms } from '../text/tokenQueries'
 import { createWordSet } from '../text/wordSet'
 
 const DEGREE_TERMS = createWordSet('° deg degree degrees')
@@ -20,6 +20,13 @@ const DEGREES = /^\d{1,3}(\.\d{1,2})?$/
 // Below this, "C" without a degree sign means cups.
 const MIN_UNMARKED_DEGREES = 21
 
+/** Skips the extra word in "375F degrees" and the mid-sentence period in "350 F. and". */
+function skipScaleSuffix(tokens, index) {
+  const nextToken = tokens[index + 1]
+  const isAbbreviationPeriod = getTerm(tokens, index) === '.' && nextToken?.type === 'word' && !isCapitalized(nextToken)
+  return isAbbreviationPeriod ? index + 1 : skipTerms(tokens, index, DEGREE_TERMS)
+}
+
 function readFigure(tokens, startIndex) {
   const followsValue =
     isAttached(tokens, startIndex) && tokens[startIndex - 1].text !== '(' && tokens[startIndex - 1].text !== '/'
@@ -33,7 +40,7 @@ function readFigure(tokens, startIndex) {
   const scaleTerm = getTerm(tokens, scaleIndex)
   const isCups = scaleTerm === 'c' && !hasDegreeMark && !isNegative && degrees < MIN_UNMARKED_DEGREES
   const scale = isCups ? null : (SCALES_BY_TERM.get(scaleTerm) ?? null)
-  const endIndex = scale ? skipTerms(tokens, scaleIndex + 1, DEGREE_TERMS) : scaleIndex
+  const endIndex = scale ? skipScaleSuffix(tokens, scaleIndex + 1) : scaleIndex
   return { degrees, scale, hasDegreeMark, endIndex }
 }
 

@@ -5,10 +5,12 @@ export const OVEN_NOUNS = createWordSet('airfryer barbecue bbq broiler convectio
 
 export const OVEN_VERBS = createWordSet('bake baked baking broil preheat preheated reheat roast roasted roasting smoke')
 
+export const FRYING_TERMS = createWordSet('fat fry fryer frying lard oil shortening')
+
+export const SUGAR_TERMS = createWordSet('ball boil candy caramel crack mixture sugar syrup')
+
 /** Mark a temperature in the oven's range as that of frying fat or boiling sugar. */
-export const STOVETOP_TERMS = createWordSet(`
-  ball boil candy caramel crack fat fry fryer frying lard mixture oil shortening sugar syrup thermometer
-`)
+export const STOVETOP_TERMS = new Set([...FRYING_TERMS, ...SUGAR_TERMS, 'thermometer'])
 
 /** Mark a temperature below the oven's usual range as that of the food. */
 export const DONENESS_TERMS = createWordSet(`
@@ -29,7 +31,18 @@ export const SETTING_CONNECTORS = createWordSet(`
 `)
 
 /** Before a count, these make it a number of pieces or a reference: "cut into 8 slices", "step 2". */
-export const PIECE_COUNT_INTRODUCERS = createWordSet('every form have into make makes mark step steps yield yields')
+export const PIECE_COUNT_INTRODUCERS = createWordSet(
+  'every fit form have into make makes mark serve step steps yield yields',
+)
 
 /** After "each", these name an occasion and not a piece of food: "on each side". */
 export const NON_PORTION_NOUNS = createWordSet('addition other side time')
+
+/** Handle one piece at a time: "Lay 1 sheet on the counter", "Scoop 1/4 cup of batter onto the griddle". */
+export const PORTIONING_VERBS = createWordSet('dip dollop drop ladle lay pipe place pour put roll scoop spoon take')
+
+/** What a recipe makes and then divides into pieces. */
+export const PORTIONED_FOODS = createWordSet('batter dough filling mixture stuffing')
+
+/** With "into", these give the size of each piece: "Shape into 2 tbsp rounds". */
+export const SHAPING_VERBS = createWordSet('cut divide form portion roll scoop shape')

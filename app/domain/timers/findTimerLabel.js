@@ -1,3 +1,4 @@
+import { getTermsBefore } from '../text/tokenQueries'
 import {
   CLAUSE_STARTERS,
   COOKING_VERBS,
@@ -8,16 +9,18 @@ import {
 } from './timerWords'
 
 const DEFAULT_LABEL = 'Timer'
+const VERB_SUFFIX = /(ing|ed|s)$/
+// In order of preference.
+const MATCHERS = [matchMainVerb, matchLocation, matchClauseVerb, matchInflectedProcess]
 
 function isVerb(term) {
   return PROCESS_VERBS.has(term) || COOKING_VERBS.has(term) || HANDLING_VERBS.has(term)
 }
 
-/** Returns "bake" for "baking" and "stir" for "stirring", or undefined. */
-function findGerundVerb(term) {
-  if (!term.endsWith('ing')) return undefined
-  const stem = term.slice(0, -'ing'.length)
-  return [stem, `${stem}e`, stem.slice(0, -1)].find(isVerb)
+/** Returns "bake" for "baking", "baked" and "bakes", or undefined. */
+function findBaseVerb(term) {
+  const stem = term.replace(VERB_SUFFIX, '')
+  return stem === term ? undefined : [stem, `${stem}e`, stem.slice(0, -1)].find(isVerb)
 }
 
 function startsClause(previousTerm) {
@@ -25,9 +28,8 @@ function startsClause(previousTerm) {
 }
 
 function matchMainVerb(term, previousTerm, nextTerm) {
-  if (previousTerm === 'continue' || previousTerm === 'keep') return findGerundVerb(term)
+  if (previousTerm === 'continue' || previousTerm === 'keep') return findBaseVerb(term)
   if (PROCESS_VERBS.has(term)) return previousTerm === 'the' ? undefined : term
-  if (term === 'boil') return term
   return COOKING_VERBS.has(term) && startsClause(previousTerm) && !NOUN_FOLLOWERS.has(nextTerm) ? term : undefined
 }
 
@@ -35,9 +37,14 @@ function matchLocation(term) {
   return LABEL_OVERRIDES.has(term) ? term : undefined
 }
 
-function matchAnyVerb(term, previousTerm) {
+function matchClauseVerb(term, previousTerm) {
   if (!startsClause(previousTerm)) return undefined
-  return HANDLING_VERBS.has(term) ? term : findGerundVerb(term)
+  return HANDLING_VERBS.has(term) ? term : findBaseVerb(term)
+}
+
+function matchInflectedProcess(term) {
+  const verb = findBaseVerb(term)
+  return PROCESS_VERBS.has(verb) ? verb : undefined
 }
 
 function findNearestMatch(termsBefore, matchTerm) {
@@ -48,17 +55,21 @@ function findNearestMatch(termsBefore, matchTerm) {
   return undefined
 }
 
-/**
- * Returns the label of a timer, such as "Simmer".
- * @param {string[]} termsBefore The terms of the sentence before the duration, nearest first.
- */
-export function findTimerLabel(termsBefore) {
+function findVerb(termsBefore) {
   // In "simmer, stirring every 10 minutes" the interval belongs to the nearest verb.
-  const matchers =
-    termsBefore[0] === 'every' ? [matchAnyVerb, matchMainVerb] : [matchMainVerb, matchLocation, matchAnyVerb]
+  const matchers = termsBefore[0] === 'every' ? [matchClauseVerb, ...MATCHERS] : MATCHERS
   for (const matchTerm of matchers) {
-    const term = findNearestMatch(termsBefore, matchTerm)
-    if (term) return LABEL_OVERRIDES.get(term) ?? term[0].toUpperCase() + term.slice(1)
+    const verb = findNearestMatch(termsBefore, matchTerm)
+    if (verb) return verb
   }
-  return DEFAULT_LABEL
+  return undefined
+}
+
+/** Returns the label, such as "Simmer", of the timer whose duration starts at token `index`. */
+export function findTimerLabel(tokens, index) {
+  const termsBefore = getTermsBefore(tokens, index)
+  // "This takes about 10 minutes" refers to the previous sentence.
+  const verb = findVerb(termsBefore) ?? findVerb(getTermsBefore(tokens, index - termsBefore.length - 1))
+  if (!verb) return DEFAULT_LABEL
+  return LABEL_OVERRIDES.get(verb) ?? verb[0].toUpperCase() + verb.slice(1)
 }

@@ -3,7 +3,7 @@ import { getTerm, getTermsBefore, skipTerm } from '../text/tokenQueries'
 import { createWordSet } from '../text/wordSet'
 import { findTimerLabel } from './findTimerLabel'
 import { readDuration } from './readDuration'
-import { NON_TIMER_FOLLOWERS, NON_TIMER_INTRODUCERS, STORAGE_TERMS } from './timerWords'
+import { NON_TIMER_FOLLOWERS, STORAGE_TERMS } from './timerWords'
 
 const MIN_STORAGE_SECONDS = 24 * 3600
 const MIN_HOLDING_SECONDS = 3600
@@ -11,29 +11,29 @@ const LEAD_IN_TERMS = createWordSet('about approximately around at least roughly
 
 /** Whether a duration says how long food keeps ("keeps 3 days") or may wait ("or up to 8 hours"). */
 function isStorageAdvice({ max }, termsBefore) {
-  const isLimit = termsBefore[0] === 'to' && termsBefore[1] === 'up'
+  if (max < MIN_HOLDING_SECONDS) return false
+  if (termsBefore[0] === 'within' || termsBefore.includes('keeps')) return true
+  const isLimit = termsBefore.slice(0, 2).includes('up')
   const mentionsStorage = termsBefore.some(term => STORAGE_TERMS.has(term))
   if (max >= MIN_STORAGE_SECONDS) return isLimit || mentionsStorage
-  if (max < MIN_HOLDING_SECONDS) return false
-  const isSecondBound =
-    termsBefore.slice(2, 4).some(term => term === 'or' || term === 'and') || termsBefore.includes('least')
-  return isLimit ? mentionsStorage || isSecondBound : termsBefore.includes('keeps')
+  const isSecondBound = termsBefore.slice(2, 4).includes('or') || termsBefore.includes('least')
+  return isLimit && (mentionsStorage || isSecondBound)
 }
 
-/** Whether a duration places the step in time: "2 hours ahead", "30 minutes before serving, ...". */
+/** Whether a duration places the step in time: "2 hours ahead", "the last 5 minutes", "30 minutes before serving, ...". */
 function isScheduleAdvice(tokens, { endIndex }, termsBefore) {
-  if (NON_TIMER_INTRODUCERS.has(termsBefore[0])) return true
+  if (termsBefore[0] === 'last' && termsBefore[1] === 'the') return true
   const nextTerm = getTerm(tokens, skipTerm(tokens, skipTerm(tokens, endIndex, 'in'), '-'))
   if (nextTerm === 'before' || nextTerm === 'prior') return termsBefore.every(term => LEAD_IN_TERMS.has(term))
   return NON_TIMER_FOLLOWERS.has(nextTerm)
 }
 
-function createTimer({ min, max }, termsBefore) {
+function createTimer({ min, max }, label) {
   const roundSeconds = seconds => Math.max(1, Math.round(seconds))
   return {
     seconds: roundSeconds(max),
     minSeconds: min < max ? roundSeconds(min) : null,
-    label: findTimerLabel(termsBefore),
+    label,
   }
 }
 
@@ -49,7 +49,7 @@ export function findTimers(tokens) {
     if (!duration) continue
     const termsBefore = getTermsBefore(tokens, index)
     if (!isStorageAdvice(duration, termsBefore) && !isScheduleAdvice(tokens, duration, termsBefore)) {
-      timers.push(createTimer(duration, termsBefore))
+      timers.push(createTimer(duration, findTimerLabel(tokens, index)))
     }
     index = duration.endIndex - 1
   }

@@ -9,25 +9,22 @@ export const SECONDS_BY_UNIT = new Map(
 export const DURATION_MODIFIERS = createWordSet('- + additional extra full further good more whole')
 
 export const STORAGE_TERMS = createWordSet(`
-  airtight consume freezer fresh keep keeps kept last lasts leftover leftovers stay stays storage store stored stores storing
+  consume keep keeps kept last lasts leftover leftovers stay stays store stored stores storing
 `)
 
 /** After a duration, these make it advice or an age: "2 hours ahead", "3 days old". */
 export const NON_TIMER_FOLLOWERS = createWordSet('advance ago ahead beforehand earlier old')
 
-/** Before a duration, these make it a part of another or a deadline: "the last 5 minutes", "within 2 hours". */
-export const NON_TIMER_INTRODUCERS = createWordSet('last within')
-
 /** Verbs that name a timed process wherever they stand: "let the dough rise". */
 export const PROCESS_VERBS = createWordSet(`
-  bake blanch braise broil chill cook cool cure ferment freeze fry infuse knead macerate marinate poach proof prove
-  refrigerate reheat rest rise saute sear simmer sit soak stand steep thaw
+  bake blanch boil braise broil chill cook cool cure ferment freeze fry infuse knead macerate marinate muddle poach proof prove
+  refrigerate reheat rest rise saute sear shake simmer sit soak stand steep thaw
 `)
 
 /** Verbs that are also nouns or adjectives ("golden brown"), so they label a timer only at the start of a clause. */
 export const COOKING_VERBS = createWordSet(`
-  barbecue beat blend blitz bloom boil brine brown caramelise caramelize char churn cream dehydrate drain dry grill heat
-  melt microwave mix parboil pickle preheat press process pulse puree reduce render roast scramble shake sizzle smoke soften
+  barbecue beat blend blitz bloom brine brown caramelise caramelize char churn cream dehydrate drain dry grill heat
+  melt microwave mix parboil pickle preheat press process pulse puree reduce render roast scramble sizzle smoke soften
   steam stew sweat toast warm whip whisk wilt
 `)
 
@@ -48,6 +45,7 @@ export const LABEL_OVERRIDES = new Map(
     fridge: 'Chill',
     refrigerator: 'Chill',
     freezer: 'Freeze',
+    microwave: 'Microwave',
   }),
 )
 

@@ -12,6 +12,9 @@ import { isUnitAbbreviation } from './units'
  * @property {string | null} [rangeSeparator]
  */
 
+// These still read well after a new unit ("15 ml more"). Any other goes in brackets: "30 ml (heaped)".
+const FOOD_MODIFIER = /(additional|extra|more|packed)$/
+
 function formatBounds({ value, maxValue, unit }, rangeSeparator) {
   const formatValue = unit?.system === 'metric' ? formatDecimal : formatFraction
   if (maxValue === null || maxValue <= value) return formatValue(value)
@@ -30,7 +33,8 @@ function formatUnit({ value, maxValue, unit }, style) {
   }
   const label = isUnitAbbreviation(unit.label) ? unit.label : inflectWord(unit.label, count)
   const modifier = style.infix?.replace('-', ' ').trim()
-  return modifier ? ` ${label} (${modifier})` : ` ${label}`
+  if (!modifier) return ` ${label}`
+  return FOOD_MODIFIER.test(modifier) ? ` ${label} ${modifier}` : ` ${label} (${modifier})`
 }
 
 /**

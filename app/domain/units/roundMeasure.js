@@ -1,5 +1,5 @@
 import { getRelativeError, roundToFraction, roundToStep, SMALLEST_FRACTION } from '../quantities/rounding'
-import { convertValue, getUnit } from './units'
+import { convertValue, getBaseValue, getUnit } from './units'
 
 /**
  * @import Fraction from 'fraction.js'
@@ -16,7 +16,7 @@ const METRIC_STEPS = [5, 0.5, 0.1]
 const DRINK_VOLUME_STEPS = [2.5, 0.5, 0.1]
 const LARGE_METRIC_UNIT_SIZE = 1000
 const PINCHES_PER_TEASPOON = 16
-const INDIVISIBLE_UNIT_NAMES = ['dash', 'drop', 'pinch', 'splash']
+const INDIVISIBLE_UNIT_NAMES = ['dash', 'drop', 'pinch', 'rinse', 'splash', 'topup']
 
 const METRIC_UNIT_NAMES = {
   volume: { small: 'milliliter', large: 'liter' },
@@ -47,10 +47,6 @@ const IMPERIAL_TARGETS = {
 
 function mapBounds({ value, maxValue }, unit, roundValue) {
   return { value: roundValue(value), maxValue: maxValue ? roundValue(maxValue) : null, unit }
-}
-
-function getBaseValue(value, unit) {
-  return value.mul(unit.baseSize).valueOf()
 }
 
 function selectMetricUnit(sourceUnit, baseValue) {

@@ -40,17 +40,17 @@ export const METRIC_MASS_UNITS = [
 
 /** Counted units whose stated weight or volume is the size of one. */
 export const PACKAGE_UNIT_NAMES = `
-  bag bar block bottle box can carton container envelope jar pack package packet pouch punnet sachet tin tub tube
+  bag bar block bottle box brick can carton container envelope jar pack package packet pouch punnet sachet tin tub tube
 `
 
 /** Counted units that are judged by eye, so "a pinch" states no quantity. */
 export const APPROXIMATE_UNIT_NAMES = `
-  bunch dash dollop drizzle drop glug grind handful knob pinch shake splash sprig sprinkle squeeze
+  bunch dash dollop drizzle drop glug grind handful knob pinch rinse shake splash sprig sprinkle squeeze topup
 `
 
 export const PIECE_UNIT_NAMES = `
-  ball barspoon branch bulb bundle chunk clove cube dessertspoon dozen ear fillet glass head ladle leaf link loaf
-  milligram mug part piece rasher recipe rib scoop sheet shot slab slice spear spoonful square stalk stem stick strip twist wedge
+  ball barspoon batch branch bulb bundle capsule chunk clove cube dessertspoon dozen ear fillet glass head ladle leaf link loaf
+  milligram mug part piece rack rasher recipe rib scoop sheet shot slab slice spear spoonful square stalk stem stick strip twist wedge
   wheel
 `
 
@@ -58,6 +58,8 @@ export const COUNT_UNIT_ABBREVIATIONS = {
   pkg: 'package',
   pkgs: 'package',
   pkt: 'packet',
+  pc: 'piece',
+  pcs: 'piece',
   dsp: 'dessertspoon',
   bsp: 'barspoon',
   doz: 'dozen',

@@ -95,3 +95,8 @@ export function readUnit(tokens, index) {
 export function convertValue(value, sourceUnit, targetUnit) {
   return sourceUnit === targetUnit ? value : value.mul(sourceUnit.baseSize).div(targetUnit.baseSize)
 }
+
+/** Returns the Fraction `value` of a weight or volume `unit` as a number of grams or milliliters. */
+export function getBaseValue(value, unit) {
+  return value.mul(unit.baseSize).valueOf()
+}

@@ -1,0 +1,44 @@
+import { parseTestRecipe } from '../../../test/parseTestRecipe'
+import { buildDisplayRecipe, formatRecipe } from './formatRecipe'
+
+const DOUBLED = { servings: 8, units: 'imperial' }
+
+test('splits an ingredient line into amount, text and note segments', () => {
+  const recipe = parseTestRecipe({ ingredients: ['1 cup spelt, plus 1 tbsp for dusting'] })
+  expect(buildDisplayRecipe(recipe, DOUBLED).parts[0].ingredients[0].segments).toEqual([
+    { type: 'amount', text: '2 cups' },
+    { type: 'text', text: ' spelt' },
+    { type: 'note', text: ', plus 2 tbsp for dusting' },
+  ])
+})
+
+test('displays a heading without its marker', () => {
+  const [part] = buildDisplayRecipe(parseTestRecipe({ ingredients: ['# Brine'], steps: ['# Day 2'] }), DOUBLED).parts
+  expect([...part.ingredients, ...part.steps]).toMatchObject([
+    { text: 'Brine', isHeading: true },
+    { text: 'Day 2', isHeading: true },
+  ])
+})
+
+test('returns RecipeText with the new servings and headings as written', () => {
+  const recipe = parseTestRecipe({ ingredients: ['# Brine', '1 cup whey'], steps: ['# Day 2'] })
+  expect(formatRecipe(recipe, DOUBLED)).toEqual({
+    title: 'Test recipe',
+    kind: 'food',
+    servings: 8,
+    parts: [{ name: '', leadTimeMinutes: 0, ingredients: ['# Brine', '2 cups whey'], steps: ['# Day 2'] }],
+  })
+})
+
+test.each([
+  [1, 100, '200 cups whey'],
+  [100, 1, '1/3 tbsp whey'],
+])('scales from %d to %d servings', (baseServings, servings, expected) => {
+  const recipe = parseTestRecipe({ baseServings, ingredients: ['2 cups whey'] })
+  expect(formatRecipe(recipe, { servings, units: 'imperial' }).parts[0].ingredients).toEqual([expected])
+})
+
+test.each([0, 101, NaN, null])('rejects %s servings', servings => {
+  expect(() => formatRecipe(parseTestRecipe({}), { servings, units: 'metric' })).toThrow(RangeError)
+  expect(() => formatRecipe(parseTestRecipe({ baseServings: servings }), DOUBLED)).toThrow(RangeError)
+})

@@ -1,0 +1,7 @@
+import { parseRecipe } from '../app/domain/recipe/parseRecipe'
+
+/** Parses a one-part recipe made of the given lines. */
+export function parseTestRecipe({ kind = 'food', baseServings = 4, ingredients = [], steps = [] }) {
+  const parts = [{ name: '', leadTimeMinutes: 0, ingredients, steps }]
+  return parseRecipe({ title: 'Test recipe', kind, servings: baseServings, parts })
+}
