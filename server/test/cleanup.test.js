@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest'
-import { advanceClock, DAY_MS, MINUTE_MS } from './support/helpers.js'
+import { advanceClock, DAY_MS, MINUTE_MS } from './support/testClock.js'
 import { queryDatabase } from './support/testDatabase.js'
 import { generateEmail, startScopedServer } from './support/testServer.js'
 

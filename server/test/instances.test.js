@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest'
-import { countConcurrentStatuses } from './support/helpers.js'
+import { countConcurrentStatuses } from './support/countConcurrentStatuses.js'
 import { createJpeg, createNoiseJpeg, uploadPhoto } from './support/testImages.js'
 import { generateEmail, startTestServer } from './support/testServer.js'
 

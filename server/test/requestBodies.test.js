@@ -82,8 +82,10 @@ test('a refused client can finish its upload before the connection closes', asyn
   const request = openRequest({ method: 'post', path: '/media' }, { Connection: 'close', 'Content-Length': 20e6 })
   const [response] = await once(request, 'response')
 
-  await once(request.end(Buffer.alloc(20e6)), 'finish')
+  const writeError = await new Promise(resolve => request.write(Buffer.alloc(20e6), resolve))
 
+  expect(writeError).toBeFalsy()
+  expect(response.socket.destroyed).toBe(false)
   expect((await json(response)).code).toBe('too_large')
 })
 

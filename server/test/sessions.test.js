@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest'
-import { advanceClock, DAY_MS } from './support/helpers.js'
+import { advanceClock, DAY_MS } from './support/testClock.js'
 import { dumpDatabase } from './support/testDatabase.js'
 import { startTestServer } from './support/testServer.js'
 

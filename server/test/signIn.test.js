@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
-import { advanceClock, countConcurrentStatuses, getWrongCode, MINUTE_MS } from './support/helpers.js'
+import { countConcurrentStatuses } from './support/countConcurrentStatuses.js'
+import { advanceClock, MINUTE_MS } from './support/testClock.js'
 import { dumpDatabase, queryDatabase } from './support/testDatabase.js'
 import { generateEmail, startTestServer } from './support/testServer.js'
 
@@ -8,6 +9,8 @@ beforeAll(async () => {
   server = await startTestServer()
 })
 afterAll(() => server.close())
+
+const getWrongCode = code => (code === '000000' ? '000001' : '000000')
 
 async function requestCodeForNewEmail() {
   const email = generateEmail()

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest'
-import { advanceClock, countConcurrentStatuses, MINUTE_MS } from './support/helpers.js'
+import { countConcurrentStatuses } from './support/countConcurrentStatuses.js'
+import { advanceClock, MINUTE_MS } from './support/testClock.js'
 import { dumpDatabase, prepareDatabase, queryDatabase } from './support/testDatabase.js'
 import { generateEmail, startScopedServer } from './support/testServer.js'
 

@@ -3,7 +3,7 @@ import { ApiError } from './apiError.js'
 export const MAX_JSON_VALUE_COUNT = 50_000
 
 /** Counts the array elements and object members in JSON text without parsing it. An empty container counts as one. */
-function countJsonValues(text) {
+function hasTooManyValues(text) {
   let valueCount = 0
   let isInString = false
   for (let index = 0; index < text.length; index++) {
@@ -11,8 +11,9 @@ function countJsonValues(text) {
     if (character === '\\') index++
     else if (character === '"') isInString = !isInString
     else if (!isInString && (character === ',' || character === '[' || character === '{')) valueCount++
+    if (valueCount > MAX_JSON_VALUE_COUNT) return true
   }
-  return valueCount
+  return false
 }
 
 /**
@@ -20,7 +21,7 @@ function countJsonValues(text) {
  * in JSON.parse and exhaust the heap in validation. The values are therefore counted first.
  */
 export function parseJsonBody(text) {
-  if (countJsonValues(text) > MAX_JSON_VALUE_COUNT) {
+  if (hasTooManyValues(text)) {
     throw new ApiError('too_large', `That's too much to send. The limit is ${MAX_JSON_VALUE_COUNT} items.`)
   }
   try {
