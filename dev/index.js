@@ -10,11 +10,19 @@ import { createFakeBilling } from './fakeBilling'
 import DevMenuButton from './menu/DevMenuButton'
 import * as browserStandIns from './standIns'
 
+const deviceServices = createDeviceServices()
+
+function reportError(error) {
+  console.warn(error, error.cause ?? '')
+  deviceServices.errorReporter.reportError(error)
+}
+
 const services = {
-  ...createDeviceServices(),
+  ...deviceServices,
   ...(Platform.OS === 'web' && browserStandIns),
   apiUrl: API_URL,
   createBilling: createFakeBilling,
+  errorReporter: { reportError },
 }
 
 registerRootComponent(() => (
