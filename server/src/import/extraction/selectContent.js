@@ -43,7 +43,10 @@ export function selectContent($) {
   const content = $.root().clone()[0]
   const elements = listElements(content)
   const protectedElements = findProtectedElements(elements)
-  elements.filter(element => !protectedElements.has(element) && isBoilerplate(element)).forEach(DomUtils.removeElement)
+  for (const element of elements) {
+    // Emptied rather than removed, since each removal scans the element's siblings.
+    if (!protectedElements.has(element) && isBoilerplate(element)) element.children = []
+  }
   const main = listElements(content).find(isMain)
   return main && DomUtils.innerText(main).trim().length >= MIN_MAIN_TEXT_LENGTH ? main : content
 }

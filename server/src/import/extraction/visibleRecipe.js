@@ -8,6 +8,7 @@ import { readPageTitle } from './pageTitle.js'
 import { getFieldForLabel, getLabelledField } from './sectionLabels.js'
 import { selectContent } from './selectContent.js'
 
+const MAX_CANDIDATE_COUNT = 20
 const MIN_ENTRY_COUNT = 2
 const LOWEST_HEADING_LEVEL = 6
 const MAX_HEADER_LENGTH = 100
@@ -58,9 +59,8 @@ function readEntries(nodes, field) {
 
 /** The section follows the label itself, or the wrapper that holds the label and its controls. */
 function* listLabelledSections(content, field) {
-  for (const label of listElements(content).filter(
-    element => getLabelledField(element) === field && isLabel(element),
-  )) {
+  const labels = listElements(content).filter(element => getLabelledField(element) === field)
+  for (const label of labels.slice(0, MAX_CANDIDATE_COUNT).filter(isLabel)) {
     const headingLevel = getHeadingLevel(label) ?? getHeadingLevel(label.parent) ?? LOWEST_HEADING_LEVEL
     for (let node = label; node.parent && renderLines(node).join('').length <= MAX_HEADER_LENGTH; node = node.parent) {
       yield listSectionNodes(node, headingLevel)
@@ -68,7 +68,8 @@ function* listLabelledSections(content, field) {
   }
 }
 
-function* listNamedSections(content, field) {
+/** Returns groups of sibling elements whose class names mention `field` and not the other list. */
+function listNamedSections(content, field) {
   const getFields = element => getIdentifierWords(element).map(getFieldForLabel).filter(Boolean)
   const isNamed = element =>
     getFields(element).includes(field) &&
@@ -76,7 +77,8 @@ function* listNamedSections(content, field) {
       .flatMap(getFields)
       .every(name => name === field)
   const containers = findOutermost(content.children, isNamed)
-  for (const { parent } of containers) yield containers.filter(container => container.parent === parent)
+  const parents = [...new Set(containers.map(container => container.parent))].slice(0, MAX_CANDIDATE_COUNT)
+  return parents.map(parent => containers.filter(container => container.parent === parent))
 }
 
 function readList(content, field) {

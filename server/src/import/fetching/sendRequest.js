@@ -49,7 +49,11 @@ export async function sendRequest(url, { allowedOrigins, signal }) {
     const { status, headers, data, request } = await client.get(url.href, { ...agents, signal })
     const { mediaType, charset } = parseContentType(headers['content-type'])
     const body = status < 300 && TEXT_MEDIA_TYPES.has(mediaType) ? await buffer(data) : null
-    if (!body) request.destroy()
+    if (!body) {
+      // Destroying the unread stream releases its abort listener but leaves the socket open.
+      data.destroy()
+      request.destroy()
+    }
     return { status, location: headers.location, mediaType, charset, body }
   } catch (error) {
     throw createImportError(getFailureReason(error, signal), error)

@@ -1,13 +1,20 @@
 import { load } from 'cheerio/slim'
 import { DomHandler, Parser } from 'htmlparser2'
 
-export const MAX_ELEMENT_DEPTH = 1000
-
 /** Parsing time is quadratic in the nesting depth, and every tree walk recurses on it. */
-class DepthLimitedHandler extends DomHandler {
+export const MAX_ELEMENT_DEPTH = 1000
+/** Bounds the memory of a tree: 5 MB of markup can hold a million elements. */
+export const MAX_ELEMENT_COUNT = 100_000
+
+class LimitedDomHandler extends DomHandler {
+  elementCount = 0
+
   onopentag(name, attributes) {
     if (this.tagStack.length > MAX_ELEMENT_DEPTH) {
       throw new RangeError(`Element depth exceeds MAX_ELEMENT_DEPTH (${MAX_ELEMENT_DEPTH})`)
+    }
+    if (++this.elementCount > MAX_ELEMENT_COUNT) {
+      throw new RangeError(`Element count exceeds MAX_ELEMENT_COUNT (${MAX_ELEMENT_COUNT})`)
     }
     super.onopentag(name, attributes)
   }
@@ -15,10 +22,10 @@ class DepthLimitedHandler extends DomHandler {
 
 /**
  * Returns the root node of a page or fragment.
- * @throws {RangeError} If elements nest deeper than MAX_ELEMENT_DEPTH.
+ * @throws {RangeError} If `html` exceeds MAX_ELEMENT_DEPTH or MAX_ELEMENT_COUNT.
  */
 export function parseHtml(html) {
-  const handler = new DepthLimitedHandler()
+  const handler = new LimitedDomHandler()
   new Parser(handler).end(html)
   return handler.root
 }
