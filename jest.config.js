@@ -24,6 +24,13 @@ module.exports = {
       testMatch: ['<rootDir>/app/{api,database,domain,store}/**/*.test.js'],
     },
     {
+      displayName: 'dev',
+      testEnvironment: 'node',
+      roots: ['<rootDir>/dev'],
+      modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
+      transform: { '\\.m?js$': 'babel-jest' },
+    },
+    {
       displayName: 'native',
       preset: 'jest-expo',
       roots: ['<rootDir>/app'],

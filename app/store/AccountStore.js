@@ -10,27 +10,22 @@ function ignoreApiError(error) {
 export class AccountStore {
   token = null
 
-  #apiClient
-  #tokenStorage
-  #clockStore
-  #settingsStore
-
   constructor({ apiClient, services, clockStore, settingsStore }) {
-    this.#apiClient = apiClient
-    this.#tokenStorage = services.tokenStorage
-    this.#clockStore = clockStore
-    this.#settingsStore = settingsStore
     makeAutoObservable(this)
+    this.apiClient = apiClient
+    this.tokenStorage = services.tokenStorage
+    this.clockStore = clockStore
+    this.settingsStore = settingsStore
   }
 
   async load() {
     // The iOS keychain outlives an uninstall, so a token counts only with the account that was stored beside it.
-    const token = this.account && (await this.#tokenStorage.getToken())
+    const token = this.account && (await this.tokenStorage.getToken())
     runInAction(() => (this.token = token))
   }
 
   get account() {
-    return this.#settingsStore.account
+    return this.settingsStore.account
   }
 
   get isSignedIn() {
@@ -44,20 +39,20 @@ export class AccountStore {
   get isPremium() {
     if (this.account?.entitlement.plan !== 'premium') return false
     const { expiresAt } = this.account.entitlement
-    return expiresAt === null || Date.parse(expiresAt) > this.#clockStore.now
+    return expiresAt === null || Date.parse(expiresAt) > this.clockStore.now
   }
 
   requestCode(email) {
-    return accountApi.requestSignInCode(this.#apiClient, email)
+    return accountApi.requestSignInCode(this.apiClient, email)
   }
 
   async signIn({ email, code }) {
-    await this.startSession(await accountApi.createSession(this.#apiClient, { email, code }))
+    await this.startSession(await accountApi.createSession(this.apiClient, { email, code }))
   }
 
   async startSession({ token, account }) {
-    await this.#tokenStorage.saveToken(token)
-    await this.#settingsStore.updateSettings({ account })
+    await this.tokenStorage.saveToken(token)
+    await this.settingsStore.updateSettings({ account })
     runInAction(() => (this.token = token))
   }
 
@@ -65,34 +60,34 @@ export class AccountStore {
   async refreshAccount() {
     const { token } = this
     if (token === null) return
-    const account = await accountApi.fetchAccount(this.#apiClient).catch(ignoreApiError)
-    if (account && token === this.token) await this.#settingsStore.updateSettings({ account })
+    const account = await accountApi.fetchAccount(this.apiClient).catch(ignoreApiError)
+    if (account && token === this.token) await this.settingsStore.updateSettings({ account })
   }
 
   setEntitlement(entitlement) {
-    return this.#settingsStore.updateSettings({ account: { ...this.account, entitlement } })
+    return this.settingsStore.updateSettings({ account: { ...this.account, entitlement } })
   }
 
   /** Ignores a late refusal of a `token` that a newer sign-in has replaced. */
   async expireSession(token) {
     if (token !== this.token) return
     this.token = null
-    await this.#tokenStorage.deleteToken()
+    await this.tokenStorage.deleteToken()
   }
 
   /** Signs this phone out even when the server cannot be reached. */
   async signOut() {
-    await accountApi.deleteSession(this.#apiClient).catch(ignoreApiError)
-    await this.#clearSession()
+    await accountApi.deleteSession(this.apiClient).catch(ignoreApiError)
+    await this.clearSession()
   }
 
   async deleteAccount() {
-    await accountApi.deleteAccount(this.#apiClient)
-    await this.#clearSession()
+    await accountApi.deleteAccount(this.apiClient)
+    await this.clearSession()
   }
 
-  async #clearSession() {
+  async clearSession() {
     await this.expireSession(this.token)
-    await this.#settingsStore.updateSettings({ account: null })
+    await this.settingsStore.updateSettings({ account: null })
   }
 }

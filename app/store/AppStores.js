@@ -22,7 +22,10 @@ import { ShoppingStore } from './ShoppingStore'
 import { TasteStore } from './TasteStore'
 import { TimerStore } from './TimerStore'
 
-/** Creates every store. Each constructor destructures its dependencies from the fields assigned before it. */
+/**
+ * Creates every store. Each constructor destructures its dependencies from the fields assigned before it, and keeps
+ * them after calling makeAutoObservable, so that only its class fields are observable.
+ */
 export class AppStores {
   constructor(services, database) {
     this.services = services

@@ -6,18 +6,12 @@ import { EMPTY_STYLE, REGISTER_LABELS } from '../domain/recipe/styles'
 
 /** Sends AI requests and checks their replies against the register and the household's rules. */
 export class AssistantStore {
-  #apiClient
-  #settingsStore
-  #ruleStore
-  #tasteStore
-  #cookLogStore
-
   constructor({ apiClient, settingsStore, ruleStore, tasteStore, cookLogStore }) {
-    this.#apiClient = apiClient
-    this.#settingsStore = settingsStore
-    this.#ruleStore = ruleStore
-    this.#tasteStore = tasteStore
-    this.#cookLogStore = cookLogStore
+    this.apiClient = apiClient
+    this.settingsStore = settingsStore
+    this.ruleStore = ruleStore
+    this.tasteStore = tasteStore
+    this.cookLogStore = cookLogStore
   }
 
   /** Adds the rules in force and the household's context to a task. Throws without the cook's consent. */
@@ -26,14 +20,14 @@ export class AssistantStore {
     input = '',
     style = EMPTY_STYLE,
     context,
-    rules = this.#ruleStore.rulesInForce,
+    rules = this.ruleStore.rulesInForce,
     violations = [],
   }) {
-    if (!this.#settingsStore.hasAiConsent) throw new UserFacingError('The assistant is off. Turn it on in Settings.')
+    if (!this.settingsStore.hasAiConsent) throw new UserFacingError('The assistant is off. Turn it on in Settings.')
     const householdContext = {
-      units: this.#settingsStore.units,
-      preferences: this.#tasteStore.tastes,
-      recentDinners: this.#cookLogStore.recentDinners.map(({ title, date }) => ({ title, date })),
+      units: this.settingsStore.units,
+      preferences: this.tasteStore.tastes,
+      recentDinners: this.cookLogStore.recentDinners.map(({ title, date }) => ({ title, date })),
     }
     return buildAiRequest({ task, input, style, rules, violations, context: { ...householdContext, ...context } })
   }
@@ -44,9 +38,9 @@ export class AssistantStore {
    * @param options As for buildRequest.
    */
   async requestReply(options, signal) {
-    let attempt = await this.#sendAndCheck(options, signal)
+    let attempt = await this.sendAndCheck(options, signal)
     const violations = describeViolations(attempt.violations)
-    if (violations.length > 0) attempt = await this.#sendAndCheck({ ...options, violations }, signal)
+    if (violations.length > 0) attempt = await this.sendAndCheck({ ...options, violations }, signal)
 
     const { conventions, rules: ruleViolations } = attempt.violations
     if (conventions.length > 0) {
@@ -56,9 +50,9 @@ export class AssistantStore {
     return { ...attempt.reply, ruleViolations, shapedBy: listShapingPreferences(attempt.request, attempt.reply) }
   }
 
-  async #sendAndCheck(options, signal) {
+  async sendAndCheck(options, signal) {
     const request = this.buildRequest(options)
-    const reply = await sendAiRequest(this.#apiClient, request, signal)
+    const reply = await sendAiRequest(this.apiClient, request, signal)
     return { request, reply, violations: findReplyViolations(reply, request) }
   }
 }

@@ -1,30 +1,27 @@
 /** Keeps the cached entitlement in step with the Billing service. Every method needs a signed-in account. */
 export class BillingStore {
-  #billing
-  #accountStore
-
   constructor({ apiClient, services, accountStore }) {
-    this.#billing = services.createBilling(apiClient)
-    this.#accountStore = accountStore
+    this.billing = services.createBilling(apiClient)
+    this.accountStore = accountStore
   }
 
   get plans() {
-    return this.#billing.plans
+    return this.billing.plans
   }
 
   get canPurchase() {
-    return this.#billing.canPurchase
+    return this.billing.canPurchase
   }
 
   async refreshEntitlement() {
-    await this.#accountStore.setEntitlement(await this.#billing.getEntitlement())
+    await this.accountStore.setEntitlement(await this.billing.getEntitlement())
   }
 
   async purchasePlan(planId) {
-    await this.#accountStore.setEntitlement(await this.#billing.purchase(planId))
+    await this.accountStore.setEntitlement(await this.billing.purchase(planId))
   }
 
   async restorePurchase() {
-    await this.#accountStore.setEntitlement(await this.#billing.restore())
+    await this.accountStore.setEntitlement(await this.billing.restore())
   }
 }

@@ -16,30 +16,24 @@ export class DraftStore {
   /** @type {Map<string, 'untouched' | 'stored' | 'closed'>} */
   statusById = new Map()
 
-  #database
-  #createId
-  #photoStore
-  #recipeStore
-  #ruleStore
-
   constructor({ database, services, photoStore, recipeStore, ruleStore }) {
-    this.#database = database
-    this.#createId = services.createId
-    this.#photoStore = photoStore
-    this.#recipeStore = recipeStore
-    this.#ruleStore = ruleStore
     makeAutoObservable(this, { draftsById: observableShallow })
+    this.database = database
+    this.createId = services.createId
+    this.photoStore = photoStore
+    this.recipeStore = recipeStore
+    this.ruleStore = ruleStore
   }
 
   async load() {
-    const drafts = await listDrafts(this.#database)
-    runInAction(() => drafts.forEach(draft => this.#setDraft(draft, 'stored')))
+    const drafts = await listDrafts(this.database)
+    runInAction(() => drafts.forEach(draft => this.setDraft(draft, 'stored')))
   }
 
   /** The drafts that await Save or Discard, without those of a recipe that was just deleted. */
   get storedDrafts() {
     return [...this.draftsById.values()].filter(
-      draft => this.isStored(draft.id) && this.#recipeStore.recipesById.get(draft.recipeId) !== null,
+      draft => this.isStored(draft.id) && this.recipeStore.recipesById.get(draft.recipeId) !== null,
     )
   }
 
@@ -53,8 +47,8 @@ export class DraftStore {
 
   /** Starts a draft that is stored from its first change. `fields` are those of createDraft. Returns its id. */
   startDraft(fields) {
-    const draft = createDraft({ id: this.#createId(), ...fields })
-    this.#setDraft(draft, 'untouched')
+    const draft = createDraft({ id: this.createId(), ...fields })
+    this.setDraft(draft, 'untouched')
     return draft.id
   }
 
@@ -76,8 +70,8 @@ export class DraftStore {
   async updateDraft(draftId, changes) {
     if (this.statusById.get(draftId) === 'closed') return
     const draft = { ...this.getDraft(draftId), ...changes }
-    this.#setDraft(draft, 'stored')
-    await upsertDraft(this.#database, draft)
+    this.setDraft(draft, 'stored')
+    await upsertDraft(this.database, draft)
   }
 
   updateForm(draftId, changes) {
@@ -98,22 +92,22 @@ export class DraftStore {
   /** Saves a draft whose form is valid. Resolves to the id of its recipe. */
   async saveDraft(draftId) {
     const draft = this.getDraft(draftId)
-    const { recipeText, findings, isBlockedByRule } = reviewDraft(draft, this.#ruleStore.rulesInForce)
+    const { recipeText, findings, isBlockedByRule } = reviewDraft(draft, this.ruleStore.rulesInForce)
     if (isBlockedByRule) throw new UserFacingError('This recipe breaks one of your rules. Edit that line out first.')
 
-    const recipeId = draft.recipeId ?? this.#createId()
-    await this.#closeDraft(draftId, () => commitDraft(this.#database, draft, { recipeId, recipeText, findings }))
-    await this.#recipeStore.publishChanges([recipeId])
-    if (draft.source?.imageUrl) await this.#photoStore.importPhoto(recipeId, draft.source.imageUrl)
+    const recipeId = draft.recipeId ?? this.createId()
+    await this.closeDraft(draftId, () => commitDraft(this.database, draft, { recipeId, recipeText, findings }))
+    await this.recipeStore.publishChanges([recipeId])
+    if (draft.source?.imageUrl) await this.photoStore.importPhoto(recipeId, draft.source.imageUrl)
     return recipeId
   }
 
   discardDraft(draftId) {
-    return this.#closeDraft(draftId, () => deleteDraft(this.#database, draftId))
+    return this.closeDraft(draftId, () => deleteDraft(this.database, draftId))
   }
 
   /** Closes the draft before `write` starts, so that a late keystroke cannot store it again. */
-  async #closeDraft(draftId, write) {
+  async closeDraft(draftId, write) {
     const previousStatus = this.statusById.get(draftId)
     if (previousStatus === 'closed') throw new UserFacingError('This draft has already been saved or discarded.')
     this.statusById.set(draftId, 'closed')
@@ -125,7 +119,7 @@ export class DraftStore {
     }
   }
 
-  #setDraft(draft, status) {
+  setDraft(draft, status) {
     this.draftsById.set(draft.id, draft)
     this.statusById.set(draft.id, status)
   }

@@ -15,28 +15,25 @@ export class RecipeSearchStore {
   isFiltered = false
   error = null
 
-  #database
-  #recipeStore
-  #ruleStore
-  #hasNextPage = false
-  #latestSearchId = 0
+  hasNextPage = false
+  latestSearchId = 0
 
   constructor({ database, recipeStore, ruleStore }) {
-    this.#database = database
-    this.#recipeStore = recipeStore
-    this.#ruleStore = ruleStore
     makeAutoObservable(this, { filter: observableRef, recipes: observableRef, error: observableRef })
+    this.database = database
+    this.recipeStore = recipeStore
+    this.ruleStore = ruleStore
   }
 
   /** Loads the list and reloads it whenever recipes or rules change. Returns a function that stops this. */
   watchRecipes() {
-    const getDependencies = () => [this.#recipeStore.revision, this.#ruleStore.rulesInForce]
+    const getDependencies = () => [this.recipeStore.revision, this.ruleStore.rulesInForce]
     return reaction(getDependencies, () => this.reloadRecipes(), { fireImmediately: true })
   }
 
   updateFilter(changes) {
     this.filter = { ...this.filter, ...changes }
-    return this.#loadRecipes([], PAGE_SIZE)
+    return this.loadRecipes([], PAGE_SIZE)
   }
 
   clearFilter() {
@@ -45,23 +42,23 @@ export class RecipeSearchStore {
 
   /** Reloads as many rows as are showing, so that the list keeps its scroll position. */
   reloadRecipes() {
-    return this.#loadRecipes([], Math.max(this.recipes?.length ?? 0, PAGE_SIZE))
+    return this.loadRecipes([], Math.max(this.recipes?.length ?? 0, PAGE_SIZE))
   }
 
   async loadNextPage() {
-    if (this.#hasNextPage) await this.#loadRecipes(this.recipes, PAGE_SIZE)
+    if (this.hasNextPage) await this.loadRecipes(this.recipes, PAGE_SIZE)
   }
 
-  async #loadRecipes(precedingRecipes, limit) {
-    const searchId = ++this.#latestSearchId
-    this.#hasNextPage = false
+  async loadRecipes(precedingRecipes, limit) {
+    const searchId = ++this.latestSearchId
+    this.hasNextPage = false
     const { hidesViolations, ...filter } = this.filter
-    const rules = hidesViolations ? this.#ruleStore.rulesInForce : []
+    const rules = hidesViolations ? this.ruleStore.rulesInForce : []
     try {
-      const page = await searchRecipes(this.#database, { ...filter, rules }, { limit, offset: precedingRecipes.length })
-      if (searchId !== this.#latestSearchId) return
-      this.#hasNextPage = page.length === limit
+      const page = await searchRecipes(this.database, { ...filter, rules }, { limit, offset: precedingRecipes.length })
+      if (searchId !== this.latestSearchId) return
       runInAction(() => {
+        this.hasNextPage = page.length === limit
         this.recipes = [...precedingRecipes, ...page]
         this.isFiltered = Object.values(filter).some(Boolean) || rules.length > 0
         this.error = null

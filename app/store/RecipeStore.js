@@ -16,15 +16,13 @@ export class RecipeStore {
   /** Increases after every write that a list of recipes may need to show. */
   revision = 0
 
-  #database
-
   constructor({ database }) {
-    this.#database = database
     makeAutoObservable(this, { recipesById: observableShallow })
+    this.database = database
   }
 
   async loadRecipe(recipeId) {
-    const recipe = await findRecipe(this.#database, recipeId)
+    const recipe = await findRecipe(this.database, recipeId)
     runInAction(() => this.recipesById.set(recipeId, recipe))
     return recipe
   }
@@ -39,26 +37,26 @@ export class RecipeStore {
   async reindexRecipes() {
     const reindexBatch = transaction => reindexStaleRecipes(transaction, REINDEX_BATCH_SIZE)
     let batchCount = 0
-    while ((await this.#database.runTransaction(reindexBatch)) > 0) batchCount++
+    while ((await this.database.runTransaction(reindexBatch)) > 0) batchCount++
     if (batchCount > 0) await this.publishChanges([])
   }
 
   async selectVariant(recipeId, variantId) {
-    const variant = await findVariant(this.#database, variantId)
-    await setCurrentVariant(this.#database, variant, this.recipesById.get(recipeId).tagEdits)
+    const variant = await findVariant(this.database, variantId)
+    await setCurrentVariant(this.database, variant, this.recipesById.get(recipeId).tagEdits)
     await this.publishChanges([recipeId])
   }
 
   selectServings(recipeId, selectedServings) {
-    return this.#updateOptimistically(recipeId, { selectedServings })
+    return this.updateOptimistically(recipeId, { selectedServings })
   }
 
   saveNotes(recipeId, notes) {
-    return this.#updateOptimistically(recipeId, { notes })
+    return this.updateOptimistically(recipeId, { notes })
   }
 
-  #updateOptimistically(recipeId, fields) {
+  updateOptimistically(recipeId, fields) {
     this.recipesById.set(recipeId, { ...this.recipesById.get(recipeId), ...fields })
-    return updateRecipe(this.#database, recipeId, fields)
+    return updateRecipe(this.database, recipeId, fields)
   }
 }

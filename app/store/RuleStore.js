@@ -8,24 +8,20 @@ export class RuleStore {
   /** Every rule, ended ones included. */
   rules = []
 
-  #database
-  #createId
-  #clockStore
-
   constructor({ database, services, clockStore }) {
-    this.#database = database
-    this.#createId = services.createId
-    this.#clockStore = clockStore
     makeAutoObservable(this, { rules: observableRef })
+    this.database = database
+    this.createId = services.createId
+    this.clockStore = clockStore
   }
 
   async load() {
-    const rules = await listPreferences(this.#database, ['allergy', 'diet'])
+    const rules = await listPreferences(this.database, ['allergy', 'diet'])
     runInAction(() => (this.rules = rules))
   }
 
   get rulesInForce() {
-    return selectRulesInForce(this.rules, this.#clockStore.today)
+    return selectRulesInForce(this.rules, this.clockStore.today)
   }
 
   getRule(ruleId) {
@@ -33,15 +29,15 @@ export class RuleStore {
   }
 
   /** Creates a rule, or replaces the rule `id`. Only the rule confirmation may call this. */
-  async saveConfirmedRule({ id = this.#createId(), kind, subject, member = null, endsOn = null }) {
+  async saveConfirmedRule({ id = this.createId(), kind, subject, member = null, endsOn = null }) {
     const createdAt = this.getRule(id)?.createdAt ?? new Date().toISOString()
     const rule = { id, kind, subject, member, endsOn, confidence: 1, source: 'stated', active: true, createdAt }
-    await savePreference(this.#database, rule)
+    await savePreference(this.database, rule)
     await this.load()
   }
 
   async removeRule(ruleId) {
-    await deletePreference(this.#database, ruleId)
+    await deletePreference(this.database, ruleId)
     await this.load()
   }
 }

@@ -15,21 +15,19 @@ export class SettingsStore {
   /** The account as last fetched, so that its entitlement holds offline. */
   account = null
 
-  #database
-
   constructor({ database, services }) {
-    this.#database = database
-    this.units = services.locale.getDefaultUnits()
     makeAutoObservable(this, { account: observableRef })
+    this.database = database
+    this.units = services.locale.getDefaultUnits()
   }
 
   async load() {
-    const settings = await getSettings(this.#database)
+    const settings = await getSettings(this.database)
     runInAction(() => Object.assign(this, settings))
   }
 
   async updateSettings(settings) {
-    await saveSettings(this.#database, settings)
+    await saveSettings(this.database, settings)
     runInAction(() => Object.assign(this, settings))
   }
 
