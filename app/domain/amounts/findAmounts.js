@@ -33,7 +33,8 @@ function readMeasuredAmount(line, index) {
 }
 
 /** Rules out times, temperatures, percentages and the digits in names such as "5-spice" and "V8". */
-function canBeCount(tokens, { startIndex, endIndex }) {
+function canBeCount(line, { startIndex, endIndex }) {
+  const { tokens } = line
   const previousTerm = getTerm(tokens, startIndex - 1)
   const followsLetter = isAttached(tokens, startIndex) && tokens[startIndex - 1].type === 'word'
   const endsRatio = (previousTerm === '/' || previousTerm === ':') && tokens[startIndex - 2]?.type === 'number'
@@ -41,7 +42,7 @@ function canBeCount(tokens, { startIndex, endIndex }) {
   const nextToken = tokens[endIndex]
   if (!nextToken) return true
   if (NON_AMOUNT_UNITS.has(nextToken.lemma)) return false
-  if (isCompoundHyphen(tokens, endIndex)) return tokens[endIndex + 1].type === 'number'
+  if (isCompoundHyphen(tokens, endIndex)) return readMeasure(line, endIndex + 1) !== null
   if (nextToken.type !== 'word' || !isAttached(tokens, endIndex)) return true
   return (
     nextToken.text === 'x' || nextToken.text.length >= MIN_ATTACHED_FOOD_LENGTH || Boolean(readUnit(tokens, endIndex))
@@ -87,7 +88,7 @@ function scanAmount(line, index) {
   const lengthEndIndex = skipLength(tokens, index)
   if (lengthEndIndex > index) return { amount: null, nextIndex: lengthEndIndex }
   return {
-    amount: canBeCount(tokens, quantity) ? createCountAmount(line, quantity) : null,
+    amount: canBeCount(line, quantity) ? createCountAmount(line, quantity) : null,
     nextIndex: quantity.endIndex,
   }
 }

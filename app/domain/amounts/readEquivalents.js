@@ -56,8 +56,10 @@ function readInlineEquivalents(line, measure) {
     const measures = readMeasureList(line, index, INLINE_SEPARATORS)
     return measures.length > 0 ? createEquivalents(line, measures, index, measures.at(-1).endIndex) : null
   }
-  const other = readMeasure(line, term === 'or' ? index + 1 : index)
-  return other && isPlausibleConversion(measure, other) ? createEquivalents(line, [other], index, other.endIndex) : null
+  const other = readMeasure(line, EQUIVALENT_SEPARATORS.has(term) ? index + 1 : index)
+  // A comma joins equivalents in "(8 oz, 225 g)", and separate foods in "add 1 cup, 200 g sugar and the eggs".
+  if (!other || (term === ',' && line.tokens[other.endIndex]?.type === 'word')) return null
+  return isPlausibleConversion(measure, other) ? createEquivalents(line, [other], index, other.endIndex) : null
 }
 
 function readBracketedEquivalents(line, index) {

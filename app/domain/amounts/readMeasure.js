@@ -65,8 +65,9 @@ function isAbbreviationPeriod({ tokens, ingredientTerms }, index) {
 }
 
 /** Returns `quantity` as a measure with no unit. */
-export function createUnitlessMeasure({ tokens }, quantity) {
-  return { ...quantity, unit: null, start: tokens[quantity.startIndex].start, end: tokens[quantity.endIndex - 1].end }
+export function createUnitlessMeasure({ tokens }, { value, maxValue, rangeSeparator, startIndex, endIndex }) {
+  const { start } = tokens[startIndex]
+  return { value, maxValue, rangeSeparator, unit: null, start, end: tokens[endIndex - 1].end, startIndex, endIndex }
 }
 
 /** Returns `quantity` extended to the unit that starts at token `unitIndex`, or null if none starts there. */
@@ -78,13 +79,16 @@ export function attachUnit(line, quantity, unitIndex) {
   const endIndex = isAbbreviated && isAbbreviationPeriod(line, match.endIndex) ? match.endIndex + 1 : match.endIndex
   const { end } = tokens[endIndex - 1]
   return {
-    ...quantity,
+    value: quantity.value,
+    maxValue: quantity.maxValue,
+    rangeSeparator: quantity.rangeSeparator,
     unit: resolveUnit(line, match.unit, endIndex),
     unitText: text.slice(tokens[unitIndex].start, end),
     isAbbreviated,
     infix: text.slice(tokens[quantity.endIndex - 1].end, tokens[unitIndex].start),
     start: tokens[quantity.startIndex].start,
     end,
+    startIndex: quantity.startIndex,
     endIndex,
   }
 }

@@ -4,8 +4,8 @@ import { getTerm, isAttached, skipTerm } from '../text/tokenQueries'
 import { ARTICLES, CARDINAL_VALUES, DENOMINATOR_VALUES, FRACTION_CONNECTORS } from './numberWords'
 
 const THOUSANDS_GROUPED = /^[1-9]\d{0,2},\d{3}(\.\d{1,6})?$/
-const DECIMAL = /^\d{1,6}([.,]\d{1,17})?$/
-const VULGAR_FRACTION = /^[¼-¾⅐-⅞]$/
+const INTEGER = /^\d{1,6}$/
+const DECIMAL = /^\d{1,6}[.,]\d{1,17}$/
 const SHORT_INTEGER = /^[1-9]\d?$/
 const DENOMINATORS = [2, 3, 4, 5, 6, 8, 10, 16, 32]
 // Exports from other apps write 1/3 as 0.33 or 0.33333334.
@@ -13,10 +13,10 @@ const ROUNDED_THIRD = /^\d\.(33|66|67|667|333\d*|666\d*)$/
 const MAX_DECIMAL_PLACES = 6
 
 function parseDecimal(text) {
+  if (INTEGER.test(text)) return new Fraction(Number(text))
   if (THOUSANDS_GROUPED.test(text)) return new Fraction(text.replace(',', ''))
   if (!DECIMAL.test(text)) return null
   const decimalText = text.replace(',', '.')
-  if (!decimalText.includes('.')) return new Fraction(Number(decimalText))
   const value = new Fraction(decimalText)
   return ROUNDED_THIRD.test(decimalText) ? value.roundTo('1/3') : value.round(MAX_DECIMAL_PLACES)
 }
@@ -26,13 +26,13 @@ function readDecimal(tokens, index) {
   if (hasLeadingPoint && isAttached(tokens, index) && tokens[index - 1].text !== '(') return null
   const digitsIndex = hasLeadingPoint ? index + 1 : index
   if (tokens[digitsIndex]?.type !== 'number') return null
-  const digits = tokens[digitsIndex].text.normalize('NFKC')
+  const digits = tokens[digitsIndex].normalized
   const value = parseDecimal(hasLeadingPoint ? `0.${digits}` : digits)
   return value && { value, endIndex: digitsIndex + 1 }
 }
 
 function parseFractionTerm(token) {
-  const digits = token?.text.normalize('NFKC') ?? ''
+  const digits = token?.normalized ?? ''
   return SHORT_INTEGER.test(digits) ? Number(digits) : null
 }
 
@@ -47,10 +47,8 @@ function createFraction(numerator, denominator) {
 /** Reads "3/4" or "¾". A ratio such as "80/20" is no fraction. */
 function readNumericFraction(tokens, index) {
   if (tokens[index]?.type !== 'number') return null
-  const { text } = tokens[index]
-  if (VULGAR_FRACTION.test(text)) {
-    return { value: new Fraction(text.normalize('NFKC').replace('⁄', '/')), endIndex: index + 1 }
-  }
+  const { normalized } = tokens[index]
+  if (normalized.includes('/')) return { value: new Fraction(normalized), endIndex: index + 1 }
   if (getTerm(tokens, index + 1) !== '/') return null
   const numerator = parseFractionTerm(tokens[index])
   const denominator = parseFractionTerm(tokens[index + 2])

@@ -51,7 +51,8 @@ function buildEditedLine(line, options) {
  */
 export function buildIngredientLine(ingredient, options) {
   if (ingredient.isHeading) return createHeadingLine(ingredient.name)
-  const isAsWritten = options.factor.equals(ONE) && ingredient.amounts[0]?.unit?.system === options.units
+  const ownSystem = ingredient.amounts.find(amount => amount.unit?.system)?.unit.system
+  const isAsWritten = options.factor.equals(ONE) && ownSystem === options.units
   if (!isAsWritten) return buildEditedLine(ingredient, options)
   const edits = ingredient.amounts.map(amount => createIdentityEdit(ingredient, amount))
   return applyEdits(ingredient, edits)

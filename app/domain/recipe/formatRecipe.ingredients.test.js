@@ -114,6 +114,7 @@ describe.each([
       ['1 cup (120 g) spelt', 8, 'imperial', '2 cups spelt'],
       ['1 cup spelt (120 g), sifted', 8, 'metric', '240 g spelt, sifted'],
       ['1 cup spelt ((120 g) or rye)', 8, 'metric', '240 g spelt (or rye)'],
+      ['2 quinces (8 ounces; 225 g)', 8, 'metric', '4 quinces (450 g)'],
       ['175g/6oz samphire', 4, 'imperial', '6oz samphire'],
       ['4 tbsp (1/2 stick/56 g) butter', 8, 'imperial', '8 tbsp (1 stick) butter'],
     ],

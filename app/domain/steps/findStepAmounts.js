@@ -20,7 +20,6 @@ const MAX_PORTION_SIZE = 125
 
 /** Rules out "on each side" and "1 tsp each salt and pepper". */
 function isDistributiveEach(tokens, index) {
-  if (getTerm(tokens, index) !== 'each') return false
   const unitIndex = getTerm(tokens, index - 1) === '.' ? index - 2 : index - 1
   return !NON_PORTION_NOUNS.has(getTerm(tokens, index + 1)) && !readUnit(tokens, unitIndex)?.unit.system
 }
@@ -29,11 +28,13 @@ function isDistributiveEach(tokens, index) {
 function isPerPiece(tokens, amount) {
   const { startIndex } = amount.measure
   const termsAfter = amount.item ? getTermsFrom(tokens, amount.endIndex) : getClauseTerms(tokens, amount)
+  const offsetAfter = termsAfter.indexOf('each')
+  const offsetBefore = getTermsBefore(tokens, startIndex).indexOf('each')
   return (
     isRate(tokens, amount) ||
     getTerm(tokens, startIndex - 1) === 'every' ||
-    termsAfter.some((_, offset) => offset > 0 && isDistributiveEach(tokens, amount.endIndex + offset)) ||
-    getTermsBefore(tokens, startIndex).some((_, offset) => isDistributiveEach(tokens, startIndex - 1 - offset))
+    (offsetAfter > 0 && isDistributiveEach(tokens, amount.endIndex + offsetAfter)) ||
+    (offsetBefore >= 0 && isDistributiveEach(tokens, startIndex - 1 - offsetBefore))
   )
 }
 

@@ -106,8 +106,7 @@ function inferScale({ degrees }, { termsBefore }, defaultScale) {
 }
 
 function createTemperature(tokens, figure, defaultScale) {
-  const { hasDegreeMark, ...fields } = figure
-  if (!figure.scale && !hasDegreeMark && figure.degrees < UNMARKED_SETTING_RANGE.min) return null
+  if (!figure.scale && !figure.hasDegreeMark && figure.degrees < UNMARKED_SETTING_RANGE.min) return null
   const termsAfter = getTermsFrom(tokens, figure.endIndex).slice(0, FOLLOWING_CONTEXT_LENGTH)
   const context = { termsBefore: getTermsBefore(tokens, figure.startIndex), termsAfter }
   if (!isTemperature(figure, context)) return null
@@ -115,7 +114,7 @@ function createTemperature(tokens, figure, defaultScale) {
   const celsius = convertTemperature(figure.degrees, scale ?? 'C', 'C')
   const { start } = tokens[figure.startIndex]
   const { end } = tokens[figure.endIndex - 1]
-  return { ...fields, scale, celsius, isOven: isOvenTemperature(celsius, context), start, end }
+  return { ...figure, scale, celsius, isOven: isOvenTemperature(celsius, context), start, end }
 }
 
 /**

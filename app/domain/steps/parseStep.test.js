@@ -8,6 +8,7 @@ test.each([
   ['Set the oven to 200C/180C fan.', 200],
   ['Set the oven to gas mark 6.', 205],
   ['Bake at 375 until set.', 190],
+  ['Set the oven to 350*F.', 175],
   ['Dry in a 200℉ oven.', 95],
   ['Raise the heat to 450 degrees.', 230],
 ])('reads the oven temperature of %j as %d°C', (text, expected) => {

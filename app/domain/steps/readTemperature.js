@@ -2,6 +2,8 @@ import { getTerm, isAttached, isCapitalized, skipTerm, skipTerms } from '../text
 import { createWordSet } from '../text/wordSet'
 
 const DEGREE_TERMS = createWordSet('° deg degree degrees')
+// Typed on keyboards without a degree sign: 350*F.
+const DEGREE_SUBSTITUTES = createWordSet(`* ' ’ " ” ^`)
 const RANGE_CONNECTORS = createWordSet('- – — to and')
 const SCALES_BY_TERM = new Map(
   Object.entries({
@@ -27,6 +29,11 @@ function skipScaleSuffix(tokens, index) {
   return isAbbreviationPeriod ? index + 1 : skipTerms(tokens, index, DEGREE_TERMS)
 }
 
+function isDegreeMark(tokens, index) {
+  const term = getTerm(tokens, index)
+  return DEGREE_TERMS.has(term) || (DEGREE_SUBSTITUTES.has(term) && SCALES_BY_TERM.has(getTerm(tokens, index + 1)))
+}
+
 function readFigure(tokens, startIndex) {
   const followsValue =
     isAttached(tokens, startIndex) && tokens[startIndex - 1].text !== '(' && tokens[startIndex - 1].text !== '/'
@@ -35,13 +42,13 @@ function readFigure(tokens, startIndex) {
   if (!DEGREES.test(getTerm(tokens, numberIndex))) return null
   const degrees = Number(tokens[numberIndex].text) * (isNegative ? -1 : 1)
   const markIndex = skipTerm(tokens, numberIndex + 1, '-')
-  const hasDegreeMark = DEGREE_TERMS.has(getTerm(tokens, markIndex))
-  const scaleIndex = hasDegreeMark ? skipTerms(tokens, markIndex, DEGREE_TERMS) : numberIndex + 1
+  const hasDegreeMark = isDegreeMark(tokens, markIndex)
+  const scaleIndex = hasDegreeMark ? skipTerms(tokens, markIndex + 1, DEGREE_TERMS) : numberIndex + 1
   const scaleTerm = getTerm(tokens, scaleIndex)
   const isCups = scaleTerm === 'c' && !hasDegreeMark && !isNegative && degrees < MIN_UNMARKED_DEGREES
   const scale = isCups ? null : (SCALES_BY_TERM.get(scaleTerm) ?? null)
   const endIndex = scale ? skipScaleSuffix(tokens, scaleIndex + 1) : scaleIndex
-  return { degrees, scale, hasDegreeMark, endIndex }
+  return { degrees, maxDegrees: null, rangeSeparator: null, scale, hasDegreeMark, startIndex, endIndex }
 }
 
 /**
@@ -54,7 +61,7 @@ export function readTemperature(tokens, startIndex) {
   const connector = tokens[lower.endIndex]
   const upper = RANGE_CONNECTORS.has(connector?.normalized) ? readFigure(tokens, lower.endIndex + 1) : null
   const isRange = upper !== null && upper.degrees > lower.degrees && (!lower.scale || lower.scale === upper.scale)
-  if (!isRange) return { ...lower, maxDegrees: null, rangeSeparator: null, startIndex }
+  if (!isRange) return lower
   return {
     ...upper,
     degrees: lower.degrees,

@@ -67,7 +67,8 @@ export function findClosingBracket(tokens, index) {
   return -1
 }
 
-function isSentenceEnd(tokens, index) {
+/** Whether the token at `index` ends a sentence. The period in "1 tsp. salt" does not. */
+export function isSentenceEnd(tokens, index) {
   const term = tokens[index].normalized
   if (!SENTENCE_TERMINATORS.has(term)) return false
   const isAbbreviation = term === '.' && ABBREVIATIONS.has(getTerm(tokens, index - 1))

@@ -5,7 +5,7 @@ import { singularizeWord } from './inflection'
  * @property {'word' | 'number' | 'symbol'} type
  * @property {string} text The source characters.
  * @property {string} normalized Lower case, without accents or apostrophes: "Jalapeños" is "jalapenos".
- *   Variants of the hyphen, slash and degree sign become "-", "/" and "°".
+ *   Variants of the hyphen, slash and degree sign become "-", "/" and "°", and "½" is "1/2".
  * @property {string} lemma The singular of `normalized`: "jalapeno".
  * @property {number} start Offset of the first character in the source.
  * @property {number} end Offset after the last character.
@@ -36,6 +36,10 @@ function getWordForms(word) {
   return forms
 }
 
+function normalizeNumber(text) {
+  return text[0] <= '9' ? text : text.normalize('NFKC').replace('⁄', '/')
+}
+
 function createToken(match) {
   const text = match[0]
   const start = match.index
@@ -44,7 +48,7 @@ function createToken(match) {
     const { normalized, lemma } = getWordForms(text)
     return { type: 'word', text, normalized, lemma, start, end }
   }
-  const normalized = SYMBOL_VARIANTS[text] ?? text
+  const normalized = match[2] ? normalizeNumber(text) : (SYMBOL_VARIANTS[text] ?? text)
   return { type: match[2] ? 'number' : 'symbol', text, normalized, lemma: normalized, start, end }
 }
 
