@@ -5,6 +5,7 @@ import { formatRule } from '../rules/ruleText'
 import { tokenizeText } from '../text/tokenizeText'
 
 const MAX_QUOTE_LENGTH = 200
+const MIN_EXCERPT_WORD_COUNT = 4
 
 function indexSource(sourceText) {
   const tokens = tokenizeText(sourceText)
@@ -51,12 +52,27 @@ function findAddedIngredients(parsed, sourceText) {
   )
 }
 
+/**
+ * Whether the recipe has `sentence` word for word, as it has a title or a step such as "Frost the cake". A shorter
+ * sentence has to be a whole line, since "milk" is not copied by "oat milk".
+ */
+function isCopied(recipeLines, sentence) {
+  const words = joinLemmas(tokenizeText(sentence))
+  const isShort = words.trim().split(' ').length < MIN_EXCERPT_WORD_COUNT
+  return recipeLines.some(line => (isShort ? line === words : line.includes(words)))
+}
+
 function findDroppedFoods(parsed, sourceText, rules) {
+  const recipeLines = [
+    { text: parsed.title },
+    ...parsed.parts.flatMap(part => [...part.ingredients, ...part.steps]),
+  ].map(line => joinLemmas(tokenizeText(line.text)))
   const recipeViolations = findRuleViolations(parsed, rules).filter(({ severity }) => severity === 'contains')
   const isInRecipe = ({ rule, sourceName }) =>
     recipeViolations.some(violation => violation.rule === rule && violation.sourceName === sourceName)
   return findTextViolations(sourceText, rules)
     .filter(violation => violation.severity === 'contains' && !isInRecipe(violation))
+    .filter(violation => !isCopied(recipeLines, violation.lineText))
     .map(({ rule, foodName, sourceName, lineText }) => ({
       type: 'other',
       key: `other:not_in_result:${formatRule(rule)}:${sourceName}`,

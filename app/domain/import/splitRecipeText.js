@@ -4,17 +4,24 @@ import { completeImportedRecipe } from './completeImportedRecipe'
 import { classifyLine } from './plainText/classifyLine'
 import { cleanLine, normalizeText } from './plainText/cleanText'
 import { findBlocks } from './plainText/findBlocks'
-import { findTitle } from './plainText/findTitle'
+import { findTitle, isTitleLine } from './plainText/findTitle'
 import { formatBlock } from './plainText/formatBlock'
 import { selectRecipeBlocks } from './plainText/selectRecipeBlocks'
 import { splitLines } from './plainText/splitLines'
 
 export const MAX_TEXT_LENGTH = 100_000
 
+/** A table puts "Servings" and its figure on separate lines. */
+function getYieldText(lines, index) {
+  const [line, nextLine] = [lines[index], lines[index + 1]]
+  const isSplit = /^(serves|servings|makes|yields?):?$/i.test(line.text) && nextLine
+  return isSplit ? `${line.text} ${nextLine.text}` : line.yieldText
+}
+
 /** Of several yields, the one nearest the recipe's first line is the recipe's own. */
 function findNearestYield(lines, recipeIndex) {
   const [nearest] = lines
-    .map(({ yieldText }, index) => ({ yieldText, distance: Math.abs(index - recipeIndex) }))
+    .map((_, index) => ({ yieldText: getYieldText(lines, index), distance: Math.abs(index - recipeIndex) }))
     .filter(({ yieldText }) => yieldText !== null && parseServings(yieldText) !== null)
     .sort((first, second) => first.distance - second.distance)
   return nearest?.yieldText ?? null
@@ -23,6 +30,10 @@ function findNearestYield(lines, recipeIndex) {
 function cleanTitle(title) {
   const { text } = cleanLine(normalizeText(title ?? '').replace(/\n/g, ' '))
   return text.length <= MAX_TITLE_LENGTH ? text : ''
+}
+
+function removeFirstLine(block) {
+  return { ...block, lines: block.lines.slice(1), startIndex: block.startIndex + 1 }
 }
 
 function formatField(blocks, field) {
@@ -51,12 +62,15 @@ export function splitRecipeText(text, { title } = {}) {
   const normalizedText = normalizeText(text)
   const lines = splitLines(normalizedText).map(classifyLine)
   const blocks = selectRecipeBlocks(lines, findBlocks(lines))
-  const recipeIndex = blocks[0]?.startIndex ?? 1
-  const steps = blocks.length > 0 ? formatField(blocks, 'steps') : listWrittenLines(normalizedText)
+  const knownTitle = cleanTitle(title)
+  if (blocks.length > 0 && isTitleLine(lines, blocks[0].startIndex, knownTitle)) blocks[0] = removeFirstLine(blocks[0])
 
+  const recipeIndex = blocks[0]?.startIndex ?? 1
+  const ingredients = formatField(blocks, 'ingredients')
+  const steps = ingredients.length > 0 ? formatField(blocks, 'steps') : listWrittenLines(normalizedText)
   return completeImportedRecipe({
-    title: cleanTitle(title) || findTitle(lines.slice(0, recipeIndex)),
+    title: knownTitle || findTitle(lines.slice(0, recipeIndex)),
     yieldText: findNearestYield(lines, recipeIndex),
-    parts: [{ name: '', leadTimeMinutes: 0, ingredients: formatField(blocks, 'ingredients'), steps }],
+    parts: [{ name: '', leadTimeMinutes: 0, ingredients, steps }],
   })
 }

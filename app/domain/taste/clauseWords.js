@@ -12,7 +12,7 @@ export const QUESTION_OPENERS =
   splitList(`what, whats, how, why, if, whether, can you, can i, can we, could you, could i,
   could we, would you, would i, would we, would it, would my, would the, should i, should we, shall we, will it, will my,
   will the, do you, do i, do we, do kid, does it, does this, does that, does anyone, is it, is this, is that, is there,
-  are there, are these, any idea, any suggestion`)
+  are there, are these, any idea, any suggestion, maybe, not sure, dont think, not that i, not that we`)
 
 /** Each ties a clause to one meal. */
 export const OCCASION_PHRASES = splitList(`tonight, tonite, today, tomorrow, this time, this once, just once,
@@ -36,7 +36,7 @@ export const AUXILIARY_WORDS = createWordSet(`do, does, did, am, is, are, was, h
   always, generally, usually, definitely, kinda, big, huge, massive, longer, one, now, super, pretty, severe, severely,
   mild, mildly, serious, seriously, deathly, highly, slightly, bad, strict, strictly, gone, going, went, became`)
 
-export const FIRST_PERSON_WORDS = createWordSet('i, im, ive, me, we, were, weve, us')
+export const FIRST_PERSON_WORDS = createWordSet('i, im, ive, we, were, weve')
 
 export const RELATIVE_WORDS = createWordSet(`wife, husband, partner, girlfriend, boyfriend, son, daughter, kid, child,
   toddler, baby, boy, girl, mom, mum, mother, dad, father, sister, brother, grandma, grandpa, niece, nephew, roommate,

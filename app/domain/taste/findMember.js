@@ -10,13 +10,14 @@ const THIRD_PERSON_VERBS = createWordSet('is, has, does, doesnt, cant, cannot, g
 /** Words between a person and the remark about them: "my son, who is", "our guest tonight is". */
 const SKIPPED_WORDS = new Set([',', 'who', 'whos', 'tonight', 'tomorrow', 'gets'])
 
-/** A capital letter marks a name, except on the first word, which also needs a verb or a possessive after it. */
+/** A name is a capitalized word with a possessive or a verb after it, which "a Thai vegan dinner" lacks. */
 export function isNameToken(tokens, index) {
   const token = tokens[index]
   const word = token.text.replace(POSSESSIVE_SUFFIX, '').toLowerCase()
   const isCommonWord = isPersonToken(token) || NON_SUBJECT_WORDS.has(word) || isFoodName(token.lemma)
   if (isCommonWord || !CAPITALIZED_WORD.test(token.text)) return false
-  return index > 0 || POSSESSIVE_SUFFIX.test(token.text) || THIRD_PERSON_VERBS.has(tokens[1]?.normalized)
+  const nextWord = tokens.slice(index + 1).find(({ type }) => type === 'word')
+  return POSSESSIVE_SUFFIX.test(token.text) || THIRD_PERSON_VERBS.has(nextWord?.normalized)
 }
 
 /** Returns the name ("Maya") or relation ("Daughter") that ends at `personIndex`, or null for the user or nobody. */

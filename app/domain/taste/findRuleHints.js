@@ -10,7 +10,7 @@ import { DIETS_BY_FOOD_NAME, NON_SUBJECT_WORDS, RULE_CUES, RULE_LIST_WORDS } fro
 /** @typedef {{ kind: 'allergy' | 'diet', subject: string, member: string | null }} RuleHint */
 
 const LIST_SYMBOLS = new Set([',', '/', '&'])
-const SUFFIX_JOINERS = new Set(['and', 'or', '-', '/', '&', ','])
+const SUFFIX_JOINERS = new Set(['and', 'or', '-', '/', '&'])
 
 const cueIndex = buildPhraseIndex(RULE_CUES.map(cue => [splitList(cue.phrases), cue]))
 
@@ -64,12 +64,14 @@ function readTermsAfter(tokens, terms, { value: cue, endIndex }) {
   return listedTerms
 }
 
+/** A comma continues the list only in "milk, soy and egg allergies", not in "chicken, peanut allergy". */
 function readTermsBefore(tokens, terms, { startIndex }) {
   const listedTerms = []
   for (let index = startIndex; index > 0;) {
     const term = terms.find(candidate => candidate.endIndex === index)
+    const word = tokens[index - 1].normalized
     if (term) listedTerms.unshift(term)
-    else if (!SUFFIX_JOINERS.has(tokens[index - 1].normalized)) break
+    else if (word === ',' ? listedTerms.length < 2 : !SUFFIX_JOINERS.has(word)) break
     index = term?.startIndex ?? index - 1
   }
   return listedTerms
@@ -98,7 +100,10 @@ function readCue(clause, terms, match) {
   const { personIndex, isNegated } = readPredicatePrefix(tokens, startIndex)
   const member = findMember(tokens, personIndex)
   const isOwnMealChoice = kind === 'diet' && clause.hasOccasion && member === null
-  if (isNegated || isOwnMealChoice) return []
+  const isPast = tokens
+    .slice(0, startIndex)
+    .some((token, index) => token.normalized === 'used' && tokens[index + 1].normalized === 'to')
+  if (isNegated || isPast || isOwnMealChoice) return []
   return readSubjects(tokens, terms, match).map(subject => ({ kind, subject, member }))
 }
 

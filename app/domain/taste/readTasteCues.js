@@ -9,6 +9,7 @@ import { COPULA_WORDS, LIST_FILLER_WORDS, TASTE_CUES, WEIGHTS } from './tasteWor
 
 const OPPOSITE_KINDS = { like: 'dislike', dislike: 'like' }
 const LIST_SYMBOLS = new Set([',', '/', '&'])
+const THIRD_PERSON_AUXILIARIES = new Set(['does', 'doesnt', 'cant', 'wont'])
 const CONJUNCTIONS = new Set(['and', 'but', ','])
 /** With no person before them, these are prepositions: "like pad thai". */
 const PREPOSITION_CUES = new Set(['like', 'into'])
@@ -57,7 +58,7 @@ function hasPerson(tokens, startIndex, { personIndex, isNegated }) {
   const person = tokens[personIndex]
   const verb = tokens[startIndex].normalized
   if (!person || CONJUNCTIONS.has(person.normalized)) return isNegated || !PREPOSITION_CUES.has(verb)
-  const isThirdPerson = verb.endsWith('s') || /^(does|doesnt|cant|wont)$/.test(tokens[personIndex + 1].normalized)
+  const isThirdPerson = verb.endsWith('s') || THIRD_PERSON_AUXILIARIES.has(tokens[personIndex + 1].normalized)
   return isPersonToken(person) || isThirdPerson
 }
 

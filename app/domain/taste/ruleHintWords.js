@@ -68,5 +68,6 @@ export const RULE_LIST_WORDS = createWordSet('and, or, nor, all, any, most, some
 export const NON_SUBJECT_WORDS =
   createWordSet(`it, that, this, there, here, what, them, those, these, anything, everything, nothing,
   something, a, an, my, our, his, her, their, so, too, as, in, on, at, for, with, from, which, is, are, has, have, can,
-  cant, need, needs, please, now, though, lots, many, several, other, stuff, things, cats, dogs, pollen, dust, bees,
+  cant, need, needs, please, thanks, sorry, sadly, unfortunately, btw,
+  now, though, lots, many, several, other, stuff, things, cats, dogs, pollen, dust, bees,
   penicillin, cooking, washing, doing`)

@@ -5,14 +5,21 @@ import { tokenizeText } from '../../text/tokenizeText'
 import { readUnit } from '../../units/units'
 import { cleanLine, splitSentences } from './cleanText'
 import { findYieldText } from './findYieldText'
-import { hasInstruction, isCookingVerb } from './instructions'
+import { hasInstruction } from './instructions'
 import { parseLabel } from './labels'
-import { CONTROL_LINES, METADATA_LABELS, NON_AMOUNT_WORDS, PROMOTION_PHRASES } from './sectionWords'
+import {
+  CONTROL_LINES,
+  CONVERSATION_WORDS,
+  METADATA_LABELS,
+  NON_AMOUNT_WORDS,
+  NUTRIENT_LABELS,
+  PROMOTION_PHRASES,
+} from './sectionWords'
 
 /**
  * A line's type depends on its words alone, never on letter case, bullets or numbering.
  * - `label`: starts a section. `heading`: starts a group within one.
- * - `measured`: a food with its amount. `food`: a short line that names one. `amount`: a number alone.
+ * - `measured`: a food with its amount. `food`: a short line that names one. `amount`: an amount alone.
  * - `instruction`: gives an order. `prose`: any other sentence. `fragment`: any other short line.
  * - `noise`: metadata, a control, a comment or a promotion.
  * @typedef {object} Line
@@ -23,6 +30,7 @@ import { CONTROL_LINES, METADATA_LABELS, NON_AMOUNT_WORDS, PROMOTION_PHRASES } f
  */
 
 const MAX_HEADING_WORD_COUNT = 8
+const MAX_PUNCTUATED_WORD_COUNT = 5
 const MAX_SHORT_WORD_COUNT = 12
 const MAX_MEASURED_WORD_COUNT = 40
 const SENTENCE_END = /[.!?…]["”')]?$/
@@ -32,7 +40,10 @@ const TIMING_LINE = /^(?:(?:prep|cook|total):? ?)?(?:\d+ ?(?:hours?|hrs?|h|minut
 const COMMENT = /^@[\w.]+/
 
 const promotionIndex = buildPhraseIndex([[PROMOTION_PHRASES]])
-const metadataIndex = buildPhraseIndex([[METADATA_LABELS]])
+const metadataIndex = buildPhraseIndex([
+  [METADATA_LABELS, 'metadata'],
+  [NUTRIENT_LABELS, 'nutrient'],
+])
 
 function isPromotion(tokens) {
   return findPhrases(promotionIndex, tokens).length > 0
@@ -45,8 +56,11 @@ function removePromotions(text) {
 }
 
 function isMetadata(text, tokens) {
-  const valueToken = tokens[matchPhrase(metadataIndex, tokens, 0)?.endIndex]
-  return valueToken?.type === 'number' || valueToken?.text === ':' || TIMING_LINE.test(text)
+  const label = matchPhrase(metadataIndex, tokens, 0)
+  if (!label) return TIMING_LINE.test(text)
+  const valueTokens = tokens.slice(label.endIndex)
+  const hasValue = valueTokens[0]?.type === 'number' || valueTokens[0]?.text === ':'
+  return hasValue && (label.value === 'metadata' || findFoods(valueTokens).length === 0)
 }
 
 function isControl(words) {
@@ -62,18 +76,30 @@ function hasUnit(tokens) {
 }
 
 /** "3 Serve warm" is a step whose number has no full stop. */
-function isNumberedInstruction(tokens, foodMatches) {
-  return tokens.length > 2 && isCookingVerb(tokens, foodMatches, 1) && !readUnit(tokens, 1)
+function isNumberedInstruction(text, tokens) {
+  if (!SENTENCE_END.test(text) || tokens[1].type !== 'word' || readUnit(tokens, 1)) return false
+  const stepTokens = tokens.slice(1)
+  return hasInstruction(stepTokens, findFoods(stepTokens))
+}
+
+function isAmountOnly(tokens) {
+  const hasOnlyUnits = tokens.every((token, index) => token.type !== 'word' || readUnit(tokens, index))
+  return tokens[0]?.type === 'number' && hasOnlyUnits && findFoods(tokens).length === 0
+}
+
+function isSentence(text, tokens, wordCount) {
+  const maxWordCount = SENTENCE_END.test(text) ? MAX_PUNCTUATED_WORD_COUNT : MAX_SHORT_WORD_COUNT
+  return wordCount > maxWordCount || CONVERSATION_WORDS.has(tokens[0].normalized)
 }
 
 function classifyContent(text, tokens, wordCount) {
   const foodMatches = findFoods(tokens)
   const hasFood = foodMatches.length > 0
   const startsWithAmount = isAmountAt(tokens, 0) && wordCount <= MAX_MEASURED_WORD_COUNT
-  if (startsWithAmount && SENTENCE_END.test(text) && isNumberedInstruction(tokens, foodMatches)) return 'instruction'
+  if (startsWithAmount && isNumberedInstruction(text, tokens)) return 'instruction'
   if (startsWithAmount && (hasFood || hasUnit(tokens))) return 'measured'
   if (hasInstruction(tokens, foodMatches)) return 'instruction'
-  if (wordCount > MAX_SHORT_WORD_COUNT || (SENTENCE_END.test(text) && wordCount > 5)) return 'prose'
+  if (isSentence(text, tokens, wordCount)) return 'prose'
   if (hasFood) return tokens.some((_, index) => isAmountAt(tokens, index)) ? 'measured' : 'food'
   if (TIME_OR_TEMPERATURE.test(text)) return 'prose'
   return startsWithAmount ? 'food' : 'fragment'
@@ -89,8 +115,9 @@ function classifyText(text, isMarkedHeading) {
   const line = { text, label: parseLabel(tokens, isHeading), yieldText: findYieldText(text, tokens) }
 
   if (line.label) return { ...line, type: 'label' }
-  if (words.length === 0) return { ...line, type: tokens[0]?.type === 'number' ? 'amount' : 'noise' }
-  if (isMetadata(text, tokens) || isControl(words) || COMMENT.test(text)) return { ...line, type: 'noise' }
+  if (isAmountOnly(tokens)) return { ...line, type: 'amount' }
+  if (words.length === 0 || isMetadata(text, tokens) || isControl(words) || COMMENT.test(text))
+    return { ...line, type: 'noise' }
   const type = isHeading ? 'heading' : classifyContent(text, tokens, words.length)
   const isYieldLine = line.yieldText !== null && isShort && (text.startsWith(line.yieldText) || type === 'fragment')
   return { ...line, type: isYieldLine ? 'noise' : type }

@@ -45,6 +45,7 @@ function findPeakIndex(lines, field, startIndex, isLabelled) {
   let peakIndex = startIndex
   let drop = 0
   for (let index = startIndex; index < lines.length && !lines[index].label && drop <= maxDrop; index++) {
+    if (field === 'steps' && lines[index].type === 'measured' && lines[index + 1]?.type === 'measured') break
     const score = LINE_SCORES[field][lines[index].type]
     drop -= score
     if (score > 0 && (drop <= 0 || peakIndex === startIndex)) {
@@ -63,11 +64,12 @@ function skipTypes(lines, startIndex, types) {
 
 function findEndIndex(lines, field, startIndex, isLabelled) {
   const peakIndex = findPeakIndex(lines, field, startIndex, isLabelled)
-  const contentEndIndex = skipTypes(lines, peakIndex, ['prose', 'food', 'fragment', 'measured', 'amount'])
+  const contentEndIndex = skipTypes(lines, peakIndex, ['prose', 'food', 'fragment', 'amount'])
   const isClosedByLabel = lines[contentEndIndex]?.label?.section === 'steps'
   if (isLabelled && (peakIndex === startIndex || isClosedByLabel)) return contentEndIndex
 
-  const proseEndIndex = isLabelled && field === 'steps' ? skipTypes(lines, peakIndex, ['prose']) : peakIndex
+  const takesProse = field === 'steps' && (isLabelled || peakIndex === startIndex)
+  const proseEndIndex = takesProse ? skipTypes(lines, peakIndex, ['prose']) : peakIndex
   const trailingEndIndex = skipTypes(lines, proseEndIndex, TRAILING_TYPES[field])
   return trailingEndIndex - proseEndIndex <= MAX_TRAILING_LINE_COUNT ? trailingEndIndex : proseEndIndex
 }
@@ -90,7 +92,9 @@ export function findBlocks(lines) {
   for (let index = 0; index < lines.length;) {
     const { label, type } = lines[index]
     if (label || type === 'heading') isInOtherSection = label?.section === 'other'
-    const field = label?.section ?? OPENING_FIELDS[type]
+    // A method may be narrated, with no instruction in it: "I fry the onion first".
+    const isNarration = type === 'prose' && blocks.at(-1)?.field === 'ingredients' && blocks.at(-1).endIndex === index
+    const field = label?.section ?? (isNarration ? 'steps' : OPENING_FIELDS[type])
     const startsBlock = field === 'ingredients' || (field === 'steps' && !isInOtherSection)
     if (startsBlock) blocks.push(readBlock(lines, index, field))
     index = startsBlock ? blocks.at(-1).endIndex : index + 1

@@ -1,17 +1,13 @@
 import { findFoods } from '../../lexicon/findFoods'
-import { createWordSet } from '../../lexicon/wordLists'
 import { tokenizeText } from '../../text/tokenizeText'
 import { splitSentences } from './cleanText'
+import { CONVERSATION_WORDS } from './sectionWords'
 
-const MAX_NAME_LENGTH = 70
-/** A line with one of these talks to the reader and is no name of a dish. */
-const CONVERSATION_WORDS =
-  createWordSet(`i, im, ive, me, we, you, youll, youre, this, these, it, its, is, are, was, hi, hey,
-  hello, omg, guys, heres, pov`)
+const MAX_NAME_LENGTH = 90
 /** "This lemon pasta is…", "you have to try my lemon pasta", "how to make lemon pasta". */
 const NAME_IN_SENTENCE =
   /\b(?:this|these|my|our|make|making|made|recipe for) (?:is |are )?(?:(?:this|these|my|our|a|an|the|some) )?(.{3,60}?)(?= (?:is|are|was|were|will|has|have|that|which|for|i|you|because|today|tonight|every)\b|[.!?,:…]|$)/gi
-const NAME_DECORATION = /^(?:recipe|title) ?: ?|(?: recipe)?[ .!:…-]*$/gi
+const NAME_DECORATION = /^(?:recipe|title) ?: ?|^how to (?:make|cook) |(?: recipe)?[ .!:…-]*$/gi
 
 function hasFood(text) {
   return findFoods(tokenizeText(text)).length > 0
@@ -35,7 +31,7 @@ function findNameInSentences(sentences) {
  */
 export function findTitle(lines) {
   const sentences = lines
-    .filter(line => !['noise', 'label', 'amount'].includes(line.type))
+    .filter(line => !['noise', 'label', 'amount'].includes(line.type) || /^how to (make|cook) (?!it)/i.test(line.text))
     .flatMap(line =>
       splitSentences(line.yieldText ? line.text.replace(line.yieldText, '').replace(/ ?\(\)/, '') : line.text),
     )
@@ -44,4 +40,26 @@ export function findTitle(lines) {
   const title = (startsWithName ? names[0] : (names.find(hasFood) ?? findNameInSentences(sentences) ?? names[0])) ?? ''
   const name = title.replace(NAME_DECORATION, '')
   return name.charAt(0).toUpperCase() + name.slice(1)
+}
+
+function isBasicFood(text) {
+  const tokens = tokenizeText(text)
+  const [match] = findFoods(tokens)
+  return (
+    match?.startIndex === 0 &&
+    match.endIndex === tokens.length &&
+    !match.food.isDish &&
+    match.food.containsIds.length === 0
+  )
+}
+
+/**
+ * Whether the first line of an ingredient list is really the title above it. Both may be a short line that names a food.
+ * @param {string} knownTitle The page's own title, or empty.
+ */
+export function isTitleLine(lines, lineIndex, knownTitle) {
+  const { type, text } = lines[lineIndex]
+  if (type !== 'food' || isBasicFood(text)) return false
+  if (knownTitle) return knownTitle.toLowerCase().includes(text.toLowerCase())
+  return findTitle(lines.slice(0, lineIndex + 1)) !== findTitle(lines.slice(0, lineIndex))
 }

@@ -6,7 +6,7 @@ export const COOKING_VERBS =
   coat, combine, continue, cook, cool, cover, crack, cream, crumble, crush, cut, deglaze, dice, dip, discard, dissolve,
   divide, dollop, drain, dredge, dress, drizzle, drop, dump, dust, enjoy, fill, finish, flatten, flip, fluff, fold, form,
   freeze, fry, garnish, gather, glaze, grate, grease, grill, grind, halve, heat, insert, keep, knead, ladle, lay, layer,
-  leave, let, lift, line, lower, marinate, mash, massage, measure, melt, microwave, mince, mix, muddle, pack, pat, peel,
+  leave, let, lift, line, lower, make, marinate, mash, massage, measure, melt, microwave, mince, mix, muddle, pack, pat, peel,
   pipe, place, poach, pop, pour, preheat, prepare, press, prick, process, proof, prove, pulse, puree, put, reduce,
   refrigerate, reheat, remove, repeat, rest, return, rinse, roast, roll, rub, saute, scatter, scoop, score, scramble,
   scrape, seal, sear, season, separate, serve, set, shake, shape, shred, sieve, sift, simmer, skim, slice, smash, smoke,

@@ -4,9 +4,8 @@ export const INGREDIENT_LABELS =
   splitList(`ingredient, ingredient list, youll need, you need, you will need, what you need,
   what youll need, what you will need, thing youll need, what i used, ingrediente, ingredienti, ingredienten, zutaten`)
 
-export const STEP_LABELS =
-  splitList(`instruction, direction, method, steps, step by step, preparation, procedure, how to,
-  how to make, how to make it, how to cook, what to do, to make, lets get started, instrucciones, preparacion, elaboracion,
+export const STEP_LABELS = splitList(`instruction, direction, method, steps, step by step, preparation, procedure, 
+  how to make, how to make it, how to cook, how to prepare, what to do, to make, lets get started, instrucciones, preparacion, elaboracion,
   preparazione, procedimento, modo de preparo, zubereitung, bereiding`)
 
 /** Labels of sections that are no part of the ingredients or the method. */
@@ -35,8 +34,12 @@ export const YIELD_UNITS = createWordSet('serving, portion, person, persona, per
 export const METADATA_LABELS =
   splitList(`time, prep time, preparation time, cook time, cooking time, bake time, baking time,
   total time, active time, rest time, resting time, chill time, total, total weight, ready in, difficulty, course, cuisine,
-  keyword, author, source, serving size, per serving, nutrition per serving, calorie, kcal, energy, protein, carb,
-  carbohydrate, fat, total fat, saturated fat, cholesterol, sodium, fiber, fibre, potassium, calcium, iron`)
+  keyword, tag, category, equipment, tool, allergen, nutrition, nutrition fact, macro,
+  author, source, serving size, per serving, nutrition per serving, calorie, kcal, energy`)
+
+/** These are metadata too, unless a food follows: "Protein: 200 g shrimp". */
+export const NUTRIENT_LABELS = splitList(`protein, carb, carbohydrate, fat, total fat, saturated fat, cholesterol,
+  sodium, fiber, fibre, total fiber, potassium, calcium, iron`)
 
 /** After a number, these show that it is no ingredient amount: "15-minute noodles", "3 comments". */
 export const NON_AMOUNT_WORDS =
@@ -50,7 +53,12 @@ export const PROMOTION_PHRASES = splitList(`follow me, follow us, follow for, fo
   drop a comment, let me know, let us know, dm me, ill dm, ill send you, double tap, full recipe, on my blog, on the blog,
   my website, my cookbook, my ebook, newsletter, use code, discount code, affiliate, sponsored, hashtag, tried this recipe,
   did you make this, rate this recipe, print recipe, print this, pin recipe, pin this, save recipe, jump to, written by,
-  all rights reserved, view all, see translation, original audio, screen from going dark, edit source, shopping list`)
+  all rights reserved, copyright, ©, trademark,
+  view all, see translation, original audio, screen from going dark, edit source, shopping list`)
+
+/** A line with one of these talks to the reader, and so names no dish or ingredient. */
+export const CONVERSATION_WORDS = createWordSet(`i, im, ive, we, you, youll, youre, this, these, it, its, is, are,
+  was, hi, hey, hello, omg, guys, heres, pov`)
 
 /** Whole lines that are a page's or an app's controls. */
 export const CONTROL_LINES =

@@ -1,0 +1,69 @@
+import { buildAiRequest } from './buildAiRequest'
+import { describeViolations, findReplyViolations } from './findReplyViolations'
+import { MAX_VIOLATION_COUNT } from './limits'
+
+const PEANUT_RULE = { kind: 'allergy', subject: 'peanut', member: 'Maya', active: true }
+const EMPTY_REPLY = { text: '', recipe: null, suggestedChanges: [], agreedChanges: [], ideas: [], planSuggestions: [] }
+const NO_VIOLATIONS = { conventions: [], rules: [] }
+
+function createRecipe({ ingredients = ['1 lb chicken'], steps = ['Fry the chicken.'], ...fields }) {
+  const parts = [{ name: '', leadTimeMinutes: 0, ingredients, steps }]
+  return { title: 'Chicken', kind: 'food', servings: 4, parts, ...fields }
+}
+
+function checkReply(fields, task = 'chat') {
+  const request = buildAiRequest({ task, input: 'Chicken', style: { register: 'diner' }, rules: [PEANUT_RULE] })
+  return findReplyViolations({ ...EMPTY_REPLY, ...fields }, request)
+}
+
+describe.each([
+  ['an ingredient', name => ({ recipe: createRecipe({ ingredients: [`1 cup ${name}`] }) })],
+  ['a step', name => ({ recipe: createRecipe({ steps: [`Top with ${name}.`] }) })],
+  ['the technique summary', name => ({ recipe: createRecipe({ techniqueSummary: `Finished with ${name}.` }) })],
+  ['a ladder', name => ({ recipe: createRecipe({ substitutionLadder: [{ ingredient: 'chives', options: [name] }] }) })],
+  ['a suggested change', name => ({ suggestedChanges: [`Add ${name}`] })],
+  ['an agreed change', name => ({ agreedChanges: [`Replace the parsley with ${name}`] })],
+  ['an idea’s title', name => ({ ideas: [{ title: `Noodles with ${name}`, description: '' }] })],
+  ['an idea’s description', name => ({ ideas: [{ title: 'Noodles', description: `Toss with ${name}.` }] })],
+  ['a plan suggestion', name => ({ planSuggestions: [{ date: '2027-01-11', title: `Salad with ${name}` }] })],
+])('%s', (_, createReply) => {
+  test('is checked against the rules', () => {
+    expect(checkReply(createReply('peanuts')).rules).toMatchObject([{ severity: 'contains', rule: PEANUT_RULE }])
+  })
+
+  test('is checked against the avoid-list', () => {
+    expect(checkReply(createReply('microgreens'))).toEqual({ conventions: ['microgreens'], rules: [] })
+  })
+})
+
+test.each([
+  ['the recipe’s title', { recipe: createRecipe({ title: 'Peanut-style chicken on brioche' }) }],
+  ['chat prose', { text: 'Satay is usually made with peanuts, and a bistro would use brioche.' }],
+  ['a change that removes the food', { agreedChanges: ['Replace the peanuts with sunflower seeds'] }],
+  ['a product that only needs its label checked', { recipe: createRecipe({ ingredients: ['2 tbsp curry paste'] }) }],
+])('%s is no violation', (_, reply) => {
+  expect(checkReply(reply)).toEqual(NO_VIOLATIONS)
+})
+
+test('an import is never rejected', () => {
+  expect(checkReply({ recipe: createRecipe({ ingredients: ['1 cup peanuts'] }) }, 'import')).toEqual(NO_VIOLATIONS)
+})
+
+describe('describeViolations', () => {
+  test('names the line and the rule, then the convention', () => {
+    const violations = checkReply({ recipe: createRecipe({ ingredients: ['4 brioche buns', '1 cup peanuts'] }) })
+    expect(describeViolations(violations)).toEqual([
+      expect.stringMatching(/1 cup peanuts.*Peanut allergy \(Maya\)/),
+      'Uses brioche, which belongs to another register.',
+    ])
+  })
+
+  test('is empty for an acceptable reply', () => {
+    expect(describeViolations(NO_VIOLATIONS)).toEqual([])
+  })
+
+  test('stays within the number that the server accepts', () => {
+    const ingredients = Array.from({ length: MAX_VIOLATION_COUNT + 1 }, (_, index) => `${index + 1} g peanuts`)
+    expect(describeViolations(checkReply({ recipe: createRecipe({ ingredients }) }))).toHaveLength(MAX_VIOLATION_COUNT)
+  })
+})
