@@ -1,5 +1,5 @@
 import { findReferences } from '../mentions/findReferences'
-import { ABBREVIATIONS } from './auditWords'
+import { getTermsFrom, isCapitalized, MAX_CONTEXT_TOKENS } from '../text/tokenQueries'
 
 /**
  * @typedef {object} Sentence
@@ -11,19 +11,21 @@ import { ABBREVIATIONS } from './auditWords'
  */
 
 const MAX_LABEL_TOKEN_COUNT = 6
-const SENTENCE_END_SYMBOLS = new Set(['.', '!', '?'])
+
+function findSentenceEnd(tokens, startIndex) {
+  const { length } = getTermsFrom(tokens, startIndex)
+  return length < MAX_CONTEXT_TOKENS ? startIndex + length : findSentenceEnd(tokens, startIndex + length)
+}
 
 function splitSentences(tokens) {
   const sentences = []
   let startIndex = 0
-  tokens.forEach((token, index) => {
-    const isBoundary = SENTENCE_END_SYMBOLS.has(token.text) && !ABBREVIATIONS.has(tokens[index - 1]?.lemma)
-    if (isBoundary || index === tokens.length - 1) {
-      sentences.push(tokens.slice(startIndex, isBoundary ? index : index + 1))
-      startIndex = index + 1
-    }
-  })
-  return sentences.filter(sentence => sentence.length > 0)
+  while (startIndex < tokens.length) {
+    const endIndex = findSentenceEnd(tokens, startIndex)
+    if (endIndex > startIndex) sentences.push(tokens.slice(startIndex, endIndex))
+    startIndex = endIndex + 1
+  }
+  return sentences
 }
 
 /**
@@ -62,7 +64,8 @@ export function getTokensBefore(tokens, index, count) {
 
 /** Returns the tokens of a heading, or of a label at the start of a step: "For the pesto: blend…". */
 export function getStepLabel({ tokens, isHeading }) {
-  if (isHeading) return tokens
+  const isTitleCase = token => isCapitalized(token) && token.text !== token.text.toUpperCase()
+  if (isHeading || (tokens.length <= MAX_LABEL_TOKEN_COUNT && tokens.every(isTitleCase))) return tokens
   const colonIndex = tokens.slice(0, MAX_LABEL_TOKEN_COUNT + 1).findIndex(token => token.text === ':')
   return tokens.slice(0, Math.max(0, colonIndex))
 }

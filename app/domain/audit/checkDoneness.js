@@ -6,7 +6,7 @@ import {
   GROUND_MEAT_WORDS,
   HEATED_MEDIUM_WORDS,
   PRECOOKED_MEAT_WORDS,
-} from './auditWords'
+} from './words/temperatureWords'
 import { createStepFinding } from './findings'
 
 /** The USDA's safe minimum internal temperatures. */

@@ -4,6 +4,7 @@ import { selectNegatedRanges } from '../rules/negation'
 import { getSourceText, getStepLabel, getTokensBefore, hasWord } from './analyzeSteps'
 import {
   DESCRIPTION_SUFFIXES,
+  DRINK_GARNISH_WORDS,
   GREASE_FOOD_IDS,
   GREASING_WORDS,
   NOTE_WORDS,
@@ -12,14 +13,20 @@ import {
   STAPLE_FOOD_IDS,
   SUGGESTION_PHRASES,
   TOPPING_PHRASES,
-} from './auditWords'
+} from './words/missingWords'
 import { createResultMatcher } from './createResultMatcher'
 import { createStepFinding } from './findings'
-import { createPhraseFinder } from './phraseLists'
+import { createPhraseFinder } from './createPhraseFinder'
 
-/** How many tokens away from a food a word such as "grease" or "optional" still applies to it. */
-const CUE_DISTANCE = 14
+// How many tokens away from a food a word such as "grease", "optional" or "little" still applies to it.
+const GREASING_DISTANCE = 15
+const OPTION_DISTANCE = 10
 const AMOUNT_DISTANCE = 5
+const GARNISH_DISTANCE = 2
+
+const ALTERNATIVE_JOINERS = new Set(['or', '/'])
+const DETERMINERS = new Set(['a', 'an', 'the', 'your'])
+const PARTICIPLE_SUFFIX = /[^e]ed$/
 
 const findOptionPhrase = createPhraseFinder(OPTION_PHRASES)
 const findSuggestionPhrase = createPhraseFinder(SUGGESTION_PHRASES)
@@ -33,51 +40,82 @@ function isUnlisted({ food, resolution }) {
   return food !== null && resolution.candidates.length === 0 && !isKindOfAny(food, STAPLE_FOOD_IDS)
 }
 
+function getTokensAround(tokens, { startIndex, endIndex }, distance) {
+  return tokens.slice(Math.max(0, startIndex - distance), endIndex + distance)
+}
+
+function isDrinkGarnish({ tokens }, reference) {
+  return hasWord(getTokensAround(tokens, reference, GARNISH_DISTANCE), DRINK_GARNISH_WORDS)
+}
+
 function isPanGrease(tokens, { food, startIndex, endIndex }) {
   if (!isKindOfAny(food, GREASE_FOOD_IDS)) return false
-  const word = tokens[startIndex].normalized
-  const isVerb = startIndex === 0 || word.endsWith('ed') || ['a', 'an', 'the', 'your'].includes(tokens[endIndex]?.lemma)
-  const isCoating =
-    food.family === 'oil' && hasWord(getTokensBefore(tokens, startIndex, AMOUNT_DISTANCE), SMALL_AMOUNT_WORDS)
-  return (
-    isVerb || isCoating || hasWord(getTokensBefore(tokens, endIndex + CUE_DISTANCE, 2 * CUE_DISTANCE), GREASING_WORDS)
-  )
+  const isVerb = DETERMINERS.has(tokens[endIndex]?.lemma)
+  const hasSmallAmount = hasWord(getTokensBefore(tokens, startIndex, AMOUNT_DISTANCE), SMALL_AMOUNT_WORDS)
+  const nearbyTokens = getTokensAround(tokens, { startIndex, endIndex }, GREASING_DISTANCE)
+  return isVerb || (food.family === 'oil' && hasSmallAmount) || hasWord(nearbyTokens, GREASING_WORDS)
 }
 
-function isOptional(tokens, { startIndex, endIndex }) {
-  const isAlternative = tokens[startIndex - 1]?.lemma === 'or' || tokens[endIndex]?.lemma === 'or'
-  return isAlternative || findOptionPhrase(tokens.slice(endIndex, endIndex + CUE_DISTANCE)) !== -1
+/** In "butter or oil" one listed food is enough. With neither listed, both are reported. */
+function isAlternative(tokens, references, index) {
+  const { startIndex, endIndex } = references[index]
+  const isJoined = (token, neighbor) => ALTERNATIVE_JOINERS.has(token?.lemma) && !(neighbor && isUnlisted(neighbor))
+  return isJoined(tokens[startIndex - 1], references[index - 1]) || isJoined(tokens[endIndex], references[index + 1])
 }
 
-/** Whether the food only describes the next word: "chocolate custard", "breadcrumb-like". */
-function isDescription(tokens, { endIndex }, nextReference) {
+/** In "flour, sugar and nuts, if using", the option does not reach back past a listed food. */
+function isOptional(tokens, references, index) {
+  const { startIndex, endIndex } = references[index]
+  const nextListed = references.slice(index + 1, index + OPTION_DISTANCE).find(reference => !isUnlisted(reference))
+  const limit = Math.min(endIndex + OPTION_DISTANCE, nextListed?.startIndex ?? Infinity)
+  const isConditional = tokens[startIndex - 2]?.lemma === 'if' && tokens[startIndex - 1].lemma === 'using'
+  return isConditional || findOptionPhrase(tokens.slice(endIndex, limit)) !== -1
+}
+
+/** Whether the food only describes the next word: "chocolate custard", "breadcrumb-like", "crumbed chicken". */
+function isDescription(tokens, references, index) {
+  const { endIndex } = references[index]
+  const nextReference = references[index + 1]
   const precedesDish = nextReference?.startIndex === endIndex && Boolean(nextReference.food?.isDish)
-  return precedesDish || DESCRIPTION_SUFFIXES.has(tokens[skipHyphen(tokens, endIndex)]?.lemma)
+  const isParticiple = PARTICIPLE_SUFFIX.test(tokens[endIndex - 1].lemma)
+  return precedesDish || isParticiple || DESCRIPTION_SUFFIXES.has(tokens[skipHyphen(tokens, endIndex)]?.lemma)
 }
 
-function listRequiredReferences({ step, tokens, references }, isLastStep) {
-  if (!references.some(isUnlisted) || hasWord(getStepLabel(step), NOTE_WORDS)) return []
+function listRequiredReferences({ tokens, references }, isLastStep) {
+  if (!references.some(isUnlisted)) return []
   const suggestionIndex = isLastStep ? findLastStepSuggestionPhrase(tokens) : findSuggestionPhrase(tokens)
   const negatedReferences = new Set(selectNegatedRanges(tokens, references, false))
   return references.filter(
     (reference, index) =>
       isUnlisted(reference) &&
+      // An instruction starts with its verb, so a food in that position is a label or the subject of a remark.
+      reference.startIndex > 0 &&
       (suggestionIndex === -1 || reference.startIndex < suggestionIndex) &&
       !negatedReferences.has(reference) &&
-      !isDescription(tokens, reference, references[index + 1]) &&
-      !isOptional(tokens, reference) &&
-      !isPanGrease(tokens, reference),
+      !isPanGrease(tokens, reference) &&
+      ![isDescription, isAlternative, isOptional].some(isExempt => isExempt(tokens, references, index)),
   )
+}
+
+/** Returns the steps labelled as notes ("Tip: …"), and every step after a "Notes" heading. */
+function listNoteSteps({ steps }) {
+  const isNote = step => hasWord(getStepLabel(step), NOTE_WORDS)
+  const isNotesHeading = step => isNote(step) && step.tokens.length <= getStepLabel(step).length + 1
+  const headingIndex = steps.findIndex((step, index) => index > 0 && isNotesHeading(step))
+  return steps.filter((step, index) => isNote(step) || (headingIndex !== -1 && index > headingIndex))
 }
 
 /** Reports each food that the steps need and the ingredients lack, at its first mention. */
 export function checkMissingIngredients(recipe, sentences) {
   const isRecipeResult = createResultMatcher(recipe, sentences)
+  const noteSteps = new Set(recipe.parts.flatMap(listNoteSteps))
+  const instructions = sentences.filter(sentence => !noteSteps.has(sentence.step))
   const findingsByFood = new Map()
-  for (const sentence of sentences) {
-    for (const reference of listRequiredReferences(sentence, sentence.step === sentences.at(-1).step)) {
+  for (const sentence of instructions) {
+    for (const reference of listRequiredReferences(sentence, sentence.step === instructions.at(-1).step)) {
       const { food } = reference
       if (findingsByFood.has(food) || isRecipeResult(sentence, reference)) continue
+      if (recipe.kind === 'drink' && isDrinkGarnish(sentence, reference)) continue
       const message = `The ingredients don’t list ${getSourceText(sentence, reference)}.`
       findingsByFood.set(food, createStepFinding(sentence, { type: 'missing_ingredient', subject: food.id, message }))
     }

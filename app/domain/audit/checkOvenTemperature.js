@@ -1,35 +1,55 @@
+import { isCompoundHyphen } from '../text/tokenQueries'
 import { getSourceText } from './analyzeSteps'
-import { BAKING_VERBS, INSTRUCTION_OPENERS, NON_OVEN_BAKING_PHRASES, NON_OVEN_ROASTING_PHRASES } from './auditWords'
+import {
+  APPLIANCE_PHRASES,
+  BAKING_VERBS,
+  INSTRUCTION_OPENERS,
+  NON_OVEN_BAKING_PHRASES,
+  NON_OVEN_ROASTING_PHRASES,
+} from './words/temperatureWords'
 import { createStepFinding } from './findings'
-import { createPhraseFinder } from './phraseLists'
+import { createPhraseFinder } from './createPhraseFinder'
 
+const OVEN_FIGURE_RANGE = { min: 100, max: 550 }
+const OVEN_FIGURE_DISTANCE = 3
 const MAX_QUOTED_TOKEN_COUNT = 10
 const CLAUSE_BOUNDARIES = new Set([',', ';', ':', '(', ')', 'or', 'and', 'then'])
 
-const NON_OVEN_FINDERS = {
-  bake: createPhraseFinder(NON_OVEN_BAKING_PHRASES),
-  roast: createPhraseFinder([...NON_OVEN_BAKING_PHRASES, ...NON_OVEN_ROASTING_PHRASES]),
-}
+const findAppliance = createPhraseFinder(APPLIANCE_PHRASES)
+const findNonOvenBaking = createPhraseFinder(NON_OVEN_BAKING_PHRASES)
+const findNonOvenRoasting = createPhraseFinder([...NON_OVEN_BAKING_PHRASES, ...NON_OVEN_ROASTING_PHRASES])
 
 /** Tells "cover and roast" and "blind-bake" from "the roast" and "no-bake". */
 function isBakingInstruction(token, index, tokens) {
   if (!BAKING_VERBS.has(token.normalized)) return false
-  const isHyphenated = tokens[index - 1]?.text === '-' && tokens[index - 1].end === token.start
-  const previousToken = tokens[index - (isHyphenated ? 2 : 1)]
+  if (isCompoundHyphen(tokens, index - 1)) return INSTRUCTION_OPENERS.has(tokens[index - 2].normalized)
+  const previousToken = tokens[index - 1]
   return previousToken?.type !== 'word' || INSTRUCTION_OPENERS.has(previousToken.normalized) || token.text === 'Bake'
 }
 
-/** Returns the index of the verb that puts the food in the oven, or -1. */
-function findOvenVerb({ tokens }) {
-  const verbIndex = tokens.findIndex(isBakingInstruction)
-  if (verbIndex === -1 || tokens.some(token => token.lemma === 'oven')) return verbIndex
-  const findNonOvenPhrase = NON_OVEN_FINDERS[tokens[verbIndex].normalized === 'roast' ? 'roast' : 'bake']
-  return findNonOvenPhrase(tokens) === -1 ? verbIndex : -1
+function findOvenWord(tokens) {
+  return tokens.findIndex(({ lemma }, index) => lemma === 'oven' && tokens[index - 1]?.lemma !== 'dutch')
+}
+
+/** Accepts a setting whose unit is mistyped or left out: "oven on 350*". */
+function hasOvenFigure({ tokens }) {
+  const ovenIndex = findOvenWord(tokens)
+  const followingTokens = ovenIndex === -1 ? [] : tokens.slice(ovenIndex + 1, ovenIndex + 1 + OVEN_FIGURE_DISTANCE)
+  return followingTokens.some(
+    ({ text }) => Number(text) >= OVEN_FIGURE_RANGE.min && Number(text) <= OVEN_FIGURE_RANGE.max,
+  )
+}
+
+function needsOven({ tokens }, partNamesOven) {
+  const verb = tokens.find(isBakingInstruction)
+  if (!verb) return false
+  if (verb.normalized !== 'roast') return partNamesOven || findNonOvenBaking(tokens) === -1
+  return findOvenWord(tokens) !== -1 || findNonOvenRoasting(tokens) === -1
 }
 
 function quoteInstruction(sentence) {
   const { tokens } = sentence
-  const startIndex = findOvenVerb(sentence)
+  const startIndex = tokens.findIndex(isBakingInstruction)
   const boundaryIndex = tokens.findIndex((token, index) => index > startIndex && CLAUSE_BOUNDARIES.has(token.lemma))
   const clauseEndIndex = boundaryIndex === -1 ? tokens.length : boundaryIndex
   const endIndex = Math.min(clauseEndIndex, startIndex + MAX_QUOTED_TOKEN_COUNT)
@@ -39,10 +59,12 @@ function quoteInstruction(sentence) {
 
 /** Reports a part that bakes or roasts and gives no oven temperature in any of its steps. */
 export function checkOvenTemperature(part, sentences) {
-  if (part.steps.some(step => step.ovenTempC !== null)) return []
-  const bakingSentences = sentences.filter(sentence => findOvenVerb(sentence) !== -1)
+  if (part.steps.some(step => step.ovenTempC !== null) || sentences.some(hasOvenFigure)) return []
+  const namesOven = sentences.some(({ tokens }) => findOvenWord(tokens) !== -1)
+  const bakingSentences = sentences.filter(sentence => needsOven(sentence, namesOven))
+  if (bakingSentences.length === 0) return []
+  if (!namesOven && sentences.some(({ tokens }) => findAppliance(tokens) !== -1)) return []
   const sentence = bakingSentences.find(({ step }) => step.timers.length > 0) ?? bakingSentences[0]
-  if (!sentence) return []
   const message = `${quoteInstruction(sentence)} doesn’t say how hot.`
   return [createStepFinding(sentence, { type: 'no_oven_temp', subject: part.name.trim().toLowerCase(), message })]
 }

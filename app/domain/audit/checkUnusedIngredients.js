@@ -1,10 +1,11 @@
 import { indexIngredients } from '../mentions/indexIngredients'
-import { OPTIONAL_LINE_PHRASES, OPTIONAL_SECTION_WORDS } from './auditWords'
-import { findGroupReferences, isInGroup } from './findGroupReferences'
-import { createPhraseFinder } from './phraseLists'
+import { OPTIONAL_LINE_PHRASES, OPTIONAL_SECTION_WORDS } from './words/unusedWords'
+import { createGroupMatcher } from './createGroupMatcher'
+import { createPhraseFinder } from './createPhraseFinder'
 
-/** Where at least this share of the lines have an amount, a line without one is added to taste. */
-const MEASURED_LINE_SHARE = 0.6
+/** In a part with this many measured lines, a line with no amount is added to taste. A spice or an oil always is. */
+const MIN_MEASURED_LINE_COUNT = 4
+const TO_TASTE_FAMILIES = new Set(['spice', 'herb', 'oil', 'water'])
 
 const findOptionalPhrase = createPhraseFinder(OPTIONAL_LINE_PHRASES)
 
@@ -13,8 +14,12 @@ function collectMentionedEntries(sentences) {
   return new Set([...resolutions].flatMap(resolution => resolution.candidates))
 }
 
-function isOptional({ ingredient, sectionWords }) {
-  return findOptionalPhrase(ingredient.tokens) !== -1 || sectionWords.some(word => OPTIONAL_SECTION_WORDS.has(word))
+/** In "2 cups flour, plus more for dusting", only the extra amount is optional. */
+function isOptional({ ingredient: { tokens }, sectionWords }) {
+  const extraIndex = tokens.findIndex(token => token.normalized === 'plus')
+  const mainTokens = extraIndex === -1 ? tokens : tokens.slice(0, extraIndex)
+  const isMarked = findOptionalPhrase(mainTokens) !== -1 || tokens.some(token => token.lemma === 'optional')
+  return isMarked || sectionWords.some(word => OPTIONAL_SECTION_WORDS.has(word))
 }
 
 function hasAmount({ ingredient }) {
@@ -23,8 +28,8 @@ function hasAmount({ ingredient }) {
 
 function listCheckedEntries(entries) {
   const measuredEntries = entries.filter(hasAmount)
-  if (measuredEntries.length >= MEASURED_LINE_SHARE * entries.length) return measuredEntries
-  return entries.filter(entry => hasAmount(entry) || entry.food !== null)
+  if (measuredEntries.length >= MIN_MEASURED_LINE_COUNT) return measuredEntries
+  return entries.filter(entry => hasAmount(entry) || (entry.food && !TO_TASTE_FAMILIES.has(entry.food.family)))
 }
 
 function createFinding({ ingredient, location, food, keywords }) {
@@ -47,7 +52,7 @@ export function checkUnusedIngredients(recipe, sentences) {
     )
     if (unmentionedEntries.length === 0) return []
     const partSentences = sentences.filter(sentence => sentence.location.partIndex === partIndex)
-    const groups = findGroupReferences(entries, partSentences)
-    return unmentionedEntries.filter(entry => !isInGroup(groups, entry)).map(createFinding)
+    const isInGroup = createGroupMatcher(entries, partSentences, mentionedEntries)
+    return unmentionedEntries.filter(entry => !isInGroup(entry)).map(createFinding)
   })
 }

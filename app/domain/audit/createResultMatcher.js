@@ -1,10 +1,18 @@
 import { findFoods, getFoodLineage } from '../lexicon/findFoods'
 import { indexIngredients } from '../mentions/indexIngredients'
-import { RESULT_WORDS, STATE_WORDS } from '../mentions/mentionWords'
+import { RESULT_WORDS } from '../mentions/mentionWords'
 import { getComposition } from '../rules/getComposition'
 import { tokenizeText } from '../text/tokenizeText'
 import { getStepLabel, getTokensBefore, hasWord } from './analyzeSteps'
-import { RAW_FAMILIES, RESULT_VERBS, SOURCE_FAMILIES_BY_AMBIGUOUS_NAME } from './auditWords'
+import {
+  CARRIER_WORDS,
+  FLAVORED_FAMILIES,
+  PREPARED_FAMILIES,
+  RESULT_VERBS,
+  SOURCE_FAMILIES_BY_AMBIGUOUS_NAME,
+  SOURCE_IDS_BY_FOOD_ID,
+  TITLE_FAMILIES,
+} from './words/resultWords'
 
 const RESULT_VERB_DISTANCE = 3
 
@@ -12,18 +20,20 @@ function listFoodsIn(tokens) {
   return findFoods(tokens).map(match => match.food)
 }
 
-function isPrepared(food) {
-  return food.isDish || !RAW_FAMILIES.has(food.family)
+function isPrepared({ id, family, isDish }) {
+  return isDish || PREPARED_FAMILIES.has(family) || (FLAVORED_FAMILIES.has(family) && id.includes(' '))
 }
 
-/** The title's last food is the dish. An earlier one, or a pasta, is bought unless what it is made of is listed. */
-function listTitleResults(title, listedIds) {
+/** "Peanut butter cookies" makes the cookies and not the peanut butter; "Homemade ricotta" makes its last food. */
+function listTitleResults(title) {
   const foods = listFoodsIn(tokenizeText(title))
-  const isDishName = food =>
-    food === foods.at(-1) && food.family !== 'pasta' && (food.isDish || food.containsIds.length > 0)
-  const hasListedSource = food =>
-    getFoodLineage(food).some(({ containsIds }) => containsIds.some(id => listedIds.has(id)))
-  return foods.filter(food => isDishName(food) || (food.isDish && hasListedSource(food)))
+  const isMadeProduct = food => isPrepared(food) || (foods.length === 1 && TITLE_FAMILIES.has(food.family))
+  return foods.filter(food => food.isDish || (food === foods.at(-1) && isMadeProduct(food)))
+}
+
+/** A step can call a cupcake "the cake", but making meatballs does not make the meat. */
+function listResultIds(food) {
+  return [food, ...getFoodLineage(food).filter(isPrepared)].map(({ id }) => id)
 }
 
 function listHeadingResults({ name, ingredients, steps }) {
@@ -43,39 +53,55 @@ function listStatedResults({ tokens, references }) {
     .map(reference => reference.food)
 }
 
-/** Whether each word of a longer name is listed or names a preparation: "cinnamon sugar", "tomato sauce". */
-function isCombination(scope, tokens) {
-  const isHeadWord = word => scope.entriesByKeyword.get(word)?.some(entry => entry.headWords.has(word))
-  const isAvailable = word =>
-    RESULT_WORDS.has(word) || STATE_WORDS.has(word) || scope.entriesByLineageId.has(word) || isHeadWord(word)
+/** Whether a longer name is a listed food or a result, then a preparation: "tomato sauce", "brownie mix". */
+function isCombination({ scope, resultIds }, food, tokens) {
+  const isListed = word => scope.entriesByFoodId.has(word) || scope.headWords.has(word)
+  const lastWord = tokens.at(-1).lemma
+  const isMixture = CARRIER_WORDS.has(lastWord) && isListed(lastWord) && food.family !== 'spread'
+  const isPreparation = isMixture || (RESULT_WORDS.has(lastWord) && lastWord !== 'paste')
+  const firstWords = tokens.slice(0, -1).map(token => token.lemma)
+  return isPreparation && firstWords.some(word => isListed(word) || resultIds.has(word))
+}
+
+function isAmbiguousResult({ listedFamilies }, { lemma, normalized }) {
+  const families = SOURCE_FAMILIES_BY_AMBIGUOUS_NAME.get(normalized) ?? SOURCE_FAMILIES_BY_AMBIGUOUS_NAME.get(lemma)
+  return families?.some(family => listedFamilies.has(family)) ?? true
+}
+
+/** Whether a dessert or dish is a kind of one that the recipe names, or has a listed ingredient. */
+function isCookedDish({ resultIds, componentIds }, food) {
+  if (food.family !== 'dessert' && food.family !== 'dish') return false
   return (
-    tokens.length > 1 &&
-    tokens.at(-1).lemma !== 'paste' &&
-    tokens.every(token => token.type !== 'word' || isAvailable(token.lemma))
+    (food.parentId !== 'cookie' && resultIds.has(food.parentId)) || food.containsIds.some(id => componentIds.has(id))
+  )
+}
+
+function isResult(context, tokens, { food, isAmbiguous, startIndex, endIndex }) {
+  const { scope, resultIds, listedFamilies } = context
+  const isBoughtPasta = food.family === 'pasta' && food.id !== 'noodle' && !listedFamilies.has('flour')
+  if (resultIds.has(food.id)) return !isBoughtPasta
+  if (isAmbiguous) return isAmbiguousResult(context, tokens[startIndex])
+  return (
+    SOURCE_IDS_BY_FOOD_ID.get(food.id)?.some(id => scope.entriesByLineageId.has(id)) ||
+    isCookedDish(context, food) ||
+    isCombination(context, food, tokens.slice(startIndex, endIndex))
   )
 }
 
 /** Returns a predicate for whether a reference in a sentence names something that `recipe` itself makes. */
 export function createResultMatcher(recipe, sentences) {
-  const { recipeScope } = indexIngredients(recipe)
-  const listedFoods = [...new Set(recipeScope.entries.flatMap(entry => entry.foods))]
-  const listedFamilies = new Set(listedFoods.map(food => food.family))
-  const listedIds = new Set(listedFoods.flatMap(food => [...getComposition(food.id).contains]))
+  const scope = indexIngredients(recipe).recipeScope
+  const listedFoods = [...new Set(scope.entries.flatMap(entry => entry.foods))]
   const namedResults = [
-    ...listTitleResults(recipe.title, listedIds),
+    ...listTitleResults(recipe.title),
     ...recipe.parts.flatMap(listHeadingResults),
     ...sentences.flatMap(listStatedResults),
   ]
-  const resultIds = new Set(namedResults.flatMap(getFoodLineage).map(food => food.id))
-
-  return ({ tokens }, { food, isAmbiguous, startIndex, endIndex }) => {
-    if (resultIds.has(food.id)) return true
-    if (isAmbiguous) {
-      const sourceFamilies = SOURCE_FAMILIES_BY_AMBIGUOUS_NAME.get(tokens[startIndex].lemma)
-      return sourceFamilies?.some(family => listedFamilies.has(family)) ?? true
-    }
-    const isCookedHere = food.family === 'dessert' || food.family === 'dish'
-    if (isCookedHere && food.containsIds.some(id => listedIds.has(id))) return true
-    return isCombination(recipeScope, tokens.slice(startIndex, endIndex))
+  const context = {
+    scope,
+    resultIds: new Set(namedResults.flatMap(listResultIds)),
+    listedFamilies: new Set(listedFoods.map(food => food.family)),
+    componentIds: new Set(listedFoods.flatMap(food => [...getComposition(food.id).contains])),
   }
+  return (sentence, reference) => isResult(context, sentence.tokens, reference)
 }

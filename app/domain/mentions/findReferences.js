@@ -1,7 +1,7 @@
 import { findFoods, isFoodName } from '../lexicon/findFoods'
 import { isVerb } from '../rules/wordSenses'
 import { indexIngredients } from './indexIngredients'
-import { NOUN_MARKERS, VERB_HOMONYMS } from './mentionWords'
+import { CLAUSE_OPENERS, VERB_HOMONYMS } from './mentionWords'
 import { resolvePhrase } from './resolvePhrase'
 
 /**
@@ -15,8 +15,10 @@ import { resolvePhrase } from './resolvePhrase'
  */
 
 function isVerbHomonym(tokens, { startIndex, endIndex }) {
-  const isHomonym = endIndex - startIndex === 1 && VERB_HOMONYMS.has(tokens[startIndex].normalized)
-  return isHomonym && !NOUN_MARKERS.has(tokens[startIndex - 1]?.normalized)
+  if (endIndex - startIndex > 1 || !VERB_HOMONYMS.has(tokens[startIndex].normalized)) return false
+  const previousToken = tokens[startIndex - 1]
+  const isListItem = previousToken !== undefined && [',', 'and'].includes(tokens[endIndex]?.lemma)
+  return !isListItem && (previousToken?.type !== 'word' || CLAUSE_OPENERS.has(previousToken.lemma))
 }
 
 /** A food name outside every match is one that the lexicon rejected, as in "butter knife". */

@@ -92,6 +92,7 @@ function createScope(entries) {
     entriesByFoodId: groupEntries(entries, entry => entry.foods.map(food => food.id)),
     entriesByLineageId: groupEntries(entries, entry => entry.foods.flatMap(listLineageIds)),
     entriesByKeyword: groupEntries(entries, entry => entry.keywords),
+    headWords: new Set(entries.flatMap(entry => [...entry.headWords])),
     resolutionCache: new Map(),
   }
 }

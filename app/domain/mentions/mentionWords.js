@@ -21,12 +21,13 @@ export const PART_WORDS = createWordSet(`juice, zest, peel, rind, wedge, wheel, 
   brine, fat`)
 
 /** Words for what a cook does to a food. A step's "whipped cream" is the listed cream. */
-export const STATE_WORDS = createWordSet(`fresh, frozen, dried, raw, whole, ground, minced, crushed, shredded, flaked,
+export const STATE_WORDS =
+  createWordSet(`fresh, frozen, canned, dried, raw, chopped, mixed, whole, ground, minced, crushed, shredded, flaked,
   mashed, whipped, roast, roasted, toasted, browned, fried, boiled, hard, scrambled, pickled, pulled, candied`)
 
 /** A step can call any food of these families by the family's name: flank steak is "the beef". */
 export const MEAT_FAMILIES = createWordSet('meat, beef, pork, lamb, poultry, game')
-export const NAMED_FAMILIES = new Set([...MEAT_FAMILIES, 'fish', 'cheese', 'pasta'])
+export const NAMED_FAMILIES = new Set([...MEAT_FAMILIES, 'fish', 'cheese', 'pasta', 'bread'])
 
 /** Alone, these more often mean what the recipe makes than a listed product: "the sauce" is not the soy sauce. */
 export const RESULT_WORDS =
@@ -36,11 +37,13 @@ export const RESULT_WORDS =
 /** A product in these families is never called by the food it is made from: chicken stock is not "the chicken". */
 export const PRODUCT_FAMILIES = createWordSet('stock, oil, vinegar, flour, pasta, spread, plant_dairy')
 
-/** Food names that, in the singular, are verbs unless one of NOUN_MARKERS comes before them. */
-export const VERB_HOMONYMS = createWordSet(
-  'roll, wrap, toast, chop, mince, sprinkle, crumble, crisp, pulse, char, preserve, roast, rub, spread, dip',
-)
-export const NOUN_MARKERS = createWordSet('the, a, an, each, every, one, your, this, that, of, with, on, per')
+/** With no line of that name, these mean the listed meat or fish: sirloin is "the steak". */
+export const CUT_WORDS = createWordSet('steak, fillet, filet, cutlet, breast, thigh')
+
+/** Food names that are verbs when they are singular and open a clause: "and toast until golden". */
+export const VERB_HOMONYMS = createWordSet(`roll, wrap, toast, chop, mince, sprinkle, crumble, crisp, pulse, char,
+  preserve, roast, rub, spread, dip, squash`)
+export const CLAUSE_OPENERS = createWordSet('and, then, to, or, now, finely, roughly, lightly, gently, tightly, evenly')
 
 /** Near "pepper", these show that it is the spice. */
 export const SEASONING_WORDS = createWordSet('salt, season, seasoning, pinch, grind, ground, cracked, taste')

@@ -1,5 +1,5 @@
 import { getFoodLineage } from '../lexicon/findFoods'
-import { PART_WORDS, PRODUCT_FAMILIES, STATE_WORDS } from './mentionWords'
+import { CUT_WORDS, PART_WORDS, PRODUCT_FAMILIES, STATE_WORDS } from './mentionWords'
 
 /**
  * The ingredient lines that a phrase in a step refers to.
@@ -8,27 +8,34 @@ import { PART_WORDS, PRODUCT_FAMILIES, STATE_WORDS } from './mentionWords'
  * @property {import('./indexIngredients').IngredientEntry[]} candidates Every line that the phrase may mean.
  */
 
+/** Authors vary the earlier words of a long name: "cream of mushroom soup", "golden mushroom soup". */
+const MAX_CORE_WORD_COUNT = 2
+
 function getEntries(entriesByKey, key) {
   return entriesByKey.get(key) ?? []
 }
 
-/** Matches a step's "olive oil" to the listed "oil". */
+/** Matches a step's "olive oil" to the listed "oil", and "triple sec" to another orange liqueur. */
 function findByAncestor(scope, food) {
   if (food.hasNominalParent) return []
-  const ancestor = getFoodLineage(food).find(({ id }) => scope.entriesByFoodId.has(id))
+  if (food.family === 'liqueur' && food.parentId !== 'liqueur')
+    return getEntries(scope.entriesByLineageId, food.parentId)
+  const ancestor = getFoodLineage(food).find(
+    ({ id, family }) => family === food.family && scope.entriesByFoodId.has(id),
+  )
   return ancestor ? scope.entriesByFoodId.get(ancestor.id) : []
 }
 
 function isProductOf(entry, food, word) {
-  const family = entry.food?.family
-  return PRODUCT_FAMILIES.has(family) && family !== food.family && !entry.headWords.has(word)
+  const isProduct = ({ family }) => PRODUCT_FAMILIES.has(family) && family !== food.family
+  return !entry.headWords.has(word) && entry.foods.some(isProduct)
 }
 
 /** Returns the words that name the food itself: "lemon" for "lemon zest", "cream" for "whipped cream". */
 function listCoreWords(tokens) {
   const words = tokens.filter(token => token.type === 'word').map(token => token.lemma)
   const coreWords = words.filter(word => !PART_WORDS.has(word) && !STATE_WORDS.has(word))
-  return coreWords.length > 0 ? coreWords : words.slice(-1)
+  return coreWords.length > 0 ? coreWords.slice(-MAX_CORE_WORD_COUNT) : words.slice(-1)
 }
 
 /** Matches a step's "vanilla" to the listed "vanilla extract", and "lemon zest" to "2 lemons". */
@@ -47,7 +54,9 @@ function findBestEntries(scope, food, tokens, coreWordEntries) {
   // "The sugar" is the line that says only "sugar"; "the sugars" also takes in the brown sugar.
   if (!isPlural && scope.entriesByFoodId.has(food.id)) return scope.entriesByFoodId.get(food.id)
   if (scope.entriesByLineageId.has(food.id)) return scope.entriesByLineageId.get(food.id)
-  return coreWordEntries.length > 0 ? coreWordEntries : findByAncestor(scope, food)
+  if (coreWordEntries.length > 0) return coreWordEntries
+  if (tokens.length > 1 || !CUT_WORDS.has(lemma)) return findByAncestor(scope, food)
+  return ['meat', 'fish'].flatMap(id => getEntries(scope.entriesByLineageId, id))
 }
 
 function resolveFood(scope, food, tokens) {

@@ -1,0 +1,52 @@
+import { createWordSet } from '../../lexicon/wordLists'
+import { createListMap } from './createListMap'
+
+/** The food after one of these is made by the recipe: "to make the pesto". */
+export const RESULT_VERBS = createWordSet('make, making, form, create, prepare, become, assemble')
+
+/** Besides dishes, a recipe can make the foods of these families. */
+export const PREPARED_FAMILIES = createWordSet('sauce, spread, pickle, stock, candy, snack, beverage, plant_dairy')
+
+/** In these families it can make only foods with a longer name: whipped cream, but not cream. */
+export const FLAVORED_FAMILIES = createWordSet('dairy, sweetener, spice, oil, baking')
+
+/** In these it can make a food that is the only one in its title: "Homemade ricotta", "Sangria". */
+export const TITLE_FAMILIES = createWordSet('cheese, dairy, baking, wine, liqueur')
+
+/** With a listed food before it, one of these names a mixture of the two: "cinnamon sugar". */
+export const CARRIER_WORDS = createWordSet('sugar, butter, oil, cream, mayo, mayonnaise, yogurt')
+
+/** Foods that a cook makes in passing, each with the foods that it can be made from. */
+export const SOURCE_IDS_BY_FOOD_ID = createListMap({
+  'brown butter': 'butter',
+  ghee: 'butter',
+  'simple syrup': 'sugar',
+  'caramel sauce': 'sugar',
+  'coconut cream': 'coconut milk',
+  crouton: 'bread',
+  breadcrumb: 'bread',
+  aquafaba: 'chickpea',
+  gelatin: 'jello',
+})
+
+const PROTEIN_FAMILIES = 'meat, beef, pork, lamb, poultry, game, fish, plant_protein'
+
+/**
+ * Names that the lexicon marks as ambiguous, but that are a missing ingredient unless the recipe lists a food of one
+ * of these families to make them from.
+ */
+export const SOURCE_FAMILIES_BY_AMBIGUOUS_NAME = createListMap({
+  steak: PROTEIN_FAMILIES,
+  mince: PROTEIN_FAMILIES,
+  thigh: PROTEIN_FAMILIES,
+  breast: PROTEIN_FAMILIES,
+  fillet: PROTEIN_FAMILIES,
+  broth: 'water, stock',
+  stock: 'water, stock',
+  pastry: 'flour, pastry',
+  bun: 'flour, pastry, bread',
+  cracker: 'flour, snack',
+  pickle: 'vinegar, pickle',
+  squash: '',
+  dates: '',
+})
