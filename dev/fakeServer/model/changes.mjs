@@ -1,6 +1,6 @@
 import { Fraction } from 'fraction.js'
 
-import { appendToLastPart, mapParts, mapRecipeLines } from './recipeLines.mjs'
+import { appendToLastPart, getIngredientName, listIngredients, mapParts, mapRecipeLines } from './recipeLines.mjs'
 import { applyRules } from './rules.mjs'
 import { capitalize, containsPhrase, createPhrasePattern } from './text.mjs'
 
@@ -11,10 +11,10 @@ const CHANGE_PATTERNS = [
   ['replace', /\bsubstitute (?<replacement>.+?) for (?<food>.+)/],
   ['replace', /\bwhat .*(?:instead of|in place of) (?<food>.+)/],
   ['replace', /^(?:.*\b(?:use|try|about) )?(?<replacement>.+?) (?:instead of|in place of) (?<food>.+)/],
-  ['replace', /\b(?:substitute for|(?:i'm|i am|ran|we're) out of|don't have(?: any)?) (?<food>.+)/],
+  ['replace', /\b(?:substitute for|(?:i'm|i am|ran|we're) out of|(?:don't|do not) have(?: any)?) (?<food>.+)/],
   ['diet', /\bmake (?:it|this) (?<food>vegan|vegetarian|dairy-free|gluten-free)/],
   ['add', /\b(?:spicier|more heat|make (?:it|this) spicy)/, { food: '1/2 tsp chipotle powder' }],
-  ['remove', /\b(?:leave out|remove|skip|omit|drop|without) (?<food>.+)/],
+  ['remove', /\b(?:^no(?! thank)|leave out|remove|skip|omit|drop|without) (?<food>.+)/],
   ['double', /\b(?:double the|more|extra) (?<food>.+)/],
   ['halve', /\b(?:halve the|less|reduce) (?<food>.+)/],
   ['add', /\badd (?<food>.+)/],
@@ -39,26 +39,52 @@ export function parseChanges(text) {
   return text.toLowerCase().replaceAll('’', "'").split(CLAUSE_BOUNDARY).flatMap(parseClause)
 }
 
+const listIngredientNames = recipe =>
+  listIngredients(recipe)
+    .map(line => getIngredientName(line).toLowerCase())
+    .filter(Boolean)
+
+/** Replaces the whole name of one ingredient: "chicken" covers "chicken thighs", and leaves "chicken stock" alone. */
 function replaceFood(recipe, { food, replacement }) {
-  const replaceInLine = line => line.replace(createPhrasePattern([food]), () => replacement)
+  const names = listIngredientNames(recipe).filter(name => containsPhrase(name, food))
+  const targetName = names.includes(food) ? food : names[0]
+  const isOtherIngredient = match => names.some(name => name !== targetName && name === match.toLowerCase())
+  const replaceInLine = line =>
+    line.replace(createPhrasePattern([food, ...names]), match => (isOtherIngredient(match) ? match : replacement))
   return { ...mapRecipeLines(recipe, replaceInLine), title: capitalize(replaceInLine(recipe.title)) }
 }
 
-/** Takes `food` out of a list of foods in `step`, or else drops the sentence that names it. */
-function removeFromStep(step, food) {
-  const { source } = createPhrasePattern([food])
+function removeClauses(sentence, food) {
+  if (!containsPhrase(sentence, food)) return sentence
+  const clauses = sentence
+    .replace(/\.$/, '')
+    .split(', ')
+    .filter(clause => !containsPhrase(clause, food))
+  return clauses.length > 0 ? `${capitalize(clauses.join(', '))}.` : ''
+}
+
+/** Takes `food` out of a list of ingredients in `step`, or else drops the clause that names it. */
+function removeFromStep(step, food, ingredientWords) {
+  const foodSource = createPhrasePattern([food]).source
+  const neighborSource = createPhrasePattern(ingredientWords).source
+  const separatorSource = '(?:,| and) (?:the )?'
   return step
-    .replace(new RegExp(`(?:,| and) (?:the )?${source}|${source}(?:,| and) (?:the )?`, 'gi'), '')
+    .replace(
+      new RegExp(`${separatorSource}${foodSource}|${foodSource}${separatorSource}(?=${neighborSource})`, 'gi'),
+      '',
+    )
     .split(/(?<=\.) /)
-    .filter(sentence => !containsPhrase(sentence, food))
+    .map(sentence => removeClauses(sentence, food))
+    .filter(Boolean)
     .join(' ')
 }
 
 function removeFood(recipe, { food }) {
+  const ingredientWords = listIngredientNames(recipe).flatMap(name => name.split(' '))
   return mapParts(recipe, part => ({
     ...part,
     ingredients: part.ingredients.filter(line => !containsPhrase(line, food)),
-    steps: part.steps.map(step => removeFromStep(step, food)).filter(Boolean),
+    steps: part.steps.map(step => removeFromStep(step, food, ingredientWords)).filter(Boolean),
   }))
 }
 

@@ -36,7 +36,10 @@ function hasDislikedFood({ recipe }, preferences) {
 /** Returns the dinners that keep the rules and were not cooked recently, closest to the style first. */
 export function listDinners({ style, rules, context }) {
   const recentTitles = context.recentDinners.map(({ title }) => title)
-  const vegetableDinners = VEGETABLES.map(createTemplateDishes).map((dishes, index) => dishes[index % dishes.length])
+  // Each round offers every vegetable once, and neighbors use different templates.
+  const vegetableDinners = [0, 1, 2].flatMap(round =>
+    VEGETABLES.map(createTemplateDishes).map((dishes, index) => dishes[(index + round) % dishes.length]),
+  )
   const dinners = [...sortByStyle(DINNERS, style, dish => dish.recipe), ...vegetableDinners]
   return adaptDishes(dinners, rules).filter(dish => !recentTitles.includes(dish.recipe.title))
 }
@@ -51,11 +54,15 @@ export function findDishByTitle({ input, rules }) {
 /** Returns the dish that best answers `request`, or undefined if the rules exclude every dish. */
 export function selectDish(request) {
   const { input, style, rules, context } = request
-  const keywordMatches = DISHES.filter(dish => dish.keywords.some(keyword => containsPhrase(input, keyword)))
+  const countKeywords = dish => dish.keywords.filter(keyword => containsPhrase(input, keyword)).length
+  const keywordMatches = DISHES.filter(countKeywords).sort(
+    (first, second) => countKeywords(second) - countKeywords(first),
+  )
   const multiDayDishes = style.effort === 'multi_day' ? BAKES.filter(dish => dish.recipe.effort === 'multi_day') : []
   const dish = findDishByTitle(request) ?? adaptDishes([...keywordMatches, ...multiDayDishes], rules)[0]
   if (dish) return dish
 
   const dinners = listDinners(request)
-  return dinners.find(dinner => !hasDislikedFood(dinner, context.preferences)) ?? dinners[0]
+  const dinner = dinners.find(candidate => !hasDislikedFood(candidate, context.preferences)) ?? dinners[0]
+  return dinner && { ...dinner, introduction: `How about this instead? ${dinner.introduction}` }
 }

@@ -58,11 +58,11 @@ export const FOODS = [
   ['gluten-free spaghetti', [], []],
 ].map(([name, subjects, replacements]) => ({ name, subjects, replacements }))
 
-export const VEGETABLES = ['sweet potato', 'mushroom', 'zucchini', 'broccoli', 'squash', 'eggplant', 'kale']
+export const VEGETABLES = ['sweet potatoes', 'mushrooms', 'zucchini', 'broccoli', 'squash', 'eggplant', 'kale']
 
 /** What a template dish can be built on. */
 export const MAIN_FOODS = [
   ...['chicken', 'turkey', 'steak', 'beef', 'pork', 'ham', 'lamb', 'sausage', 'salmon', 'shrimp', 'tofu'],
-  ...['chickpea', 'lentil', 'cauliflower', 'rice'],
+  ...['chickpeas', 'lentils', 'cauliflower'],
   ...VEGETABLES,
 ]

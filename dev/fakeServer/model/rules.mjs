@@ -1,6 +1,6 @@
 import { FOODS } from './foods.mjs'
 import { listRecipeLines, mapRecipeLines } from './recipeLines.mjs'
-import { capitalize, containsPhrase, createPhrasePattern } from './text.mjs'
+import { capitalize, containsPhrase, createPhrasePattern, singularize } from './text.mjs'
 
 const FOODS_BY_NAME = new Map(FOODS.map(food => [food.name, food]))
 const FOOD_PATTERN = createPhrasePattern([...FOODS_BY_NAME.keys()])
@@ -28,12 +28,12 @@ export function isTextAllowed(text, rules) {
 
 export const isRecipeAllowed = (recipe, rules) => isTextAllowed(listRecipeLines(recipe).join('\n'), rules)
 
-function replaceExcludedFoods(text, rules) {
+function replaceExcludedFoods(text, rules, formatReplacement = name => name) {
   const subjects = rules.map(normalizeSubject)
   return text.replace(FOOD_PATTERN, (match, name) => {
     const food = FOODS_BY_NAME.get(name.toLowerCase())
     if (!subjects.some(subject => isFoodExcluded(food, subject))) return match
-    return food.replacements.find(replacement => isTextAllowed(replacement, rules)) ?? match
+    return formatReplacement(food.replacements.find(replacement => isTextAllowed(replacement, rules)) ?? match)
   })
 }
 
@@ -41,7 +41,7 @@ function replaceExcludedFoods(text, rules) {
 export function applyRules(recipe, rules) {
   return {
     ...mapRecipeLines(recipe, line => replaceExcludedFoods(line, rules)),
-    title: capitalize(replaceExcludedFoods(recipe.title, rules)),
+    title: capitalize(replaceExcludedFoods(recipe.title, rules, singularize)),
   }
 }
 

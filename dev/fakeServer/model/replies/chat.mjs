@@ -9,6 +9,8 @@ import { answerAboutRecipe } from './recipeChat.mjs'
 const EMPTY_OUTPUT = { recipe: null, ideas: [], suggestedChanges: [], agreedChanges: [], usedPreferenceIds: [] }
 
 const REMARK_PATTERN = /\b(?:not into|allergic|(?:i|we) (?:really )?(?:love|hate|like|don.t like|can.t stand))\b/i
+const REQUEST_PATTERN = /\?|\b(?:give|make|suggest|recipe|want)\b/i
+const RESTRICTION_PATTERN = /\b(?:\w+(?=-free)|vegan|vegetarian)/gi
 const ADAPTATION_NOTE = "I've written it around your household's rules. Check the labels on anything you buy."
 
 function answerLeftovers({ input, rules, context }) {
@@ -16,7 +18,7 @@ function answerLeftovers({ input, rules, context }) {
 
   const sources = [input, context.recipe?.title ?? '', ...context.recentDinners.map(({ title }) => title)]
   const foods = sources.flatMap(source => MAIN_FOODS.filter(food => containsPhrase(source, food)))
-  const food = foods.find(candidate => isTextAllowed(candidate, rules)) ?? 'vegetable'
+  const food = foods.find(candidate => isTextAllowed(candidate, rules)) ?? 'vegetables'
   const templateDishes = createTemplateDishes(food)
   const dishes = adaptDishes(templateDishes, rules)
   if (dishes.length < templateDishes.length) return undefined
@@ -27,7 +29,7 @@ function answerLeftovers({ input, rules, context }) {
 }
 
 function answerRemark({ input }) {
-  if (!REMARK_PATTERN.test(input)) return undefined
+  if (!REMARK_PATTERN.test(input) || REQUEST_PATTERN.test(input)) return undefined
   return { text: "Good to know. I'll keep that in mind here. **What would you like to cook?**" }
 }
 
@@ -56,6 +58,12 @@ function answerMessage(request) {
   return { text: `Ask me to **check** or **scale** ${context.recipe.title}, or tell me what you'd like to swap.` }
 }
 
+/** "Peanut-free satay" and "vegan brownies" restrict this reply as a rule would. */
+function listRestrictions(input) {
+  return [...input.matchAll(RESTRICTION_PATTERN)].map(([subject]) => ({ subject }))
+}
+
 export function createChatOutput(request) {
-  return { ...EMPTY_OUTPUT, ...answerMessage({ ...request, input: request.input.trim() }) }
+  const rules = [...request.rules, ...listRestrictions(request.input)]
+  return { ...EMPTY_OUTPUT, ...answerMessage({ ...request, rules, input: request.input.trim() }) }
 }

@@ -6,7 +6,10 @@ export function createPlanOutput(request) {
   const { dates, plannedTitles, savedRecipes } = context.week
   const candidates = [
     ...sortByStyle(savedRecipes, style).map(({ id, title }) => ({ recipeId: id, title })),
-    ...listDinners(request).map(({ recipe }) => ({ recipeId: null, title: recipe.title })),
+    // A title can't show that a dish was adapted to the rules.
+    ...listDinners(request)
+      .filter(dish => !dish.isAdapted)
+      .map(({ recipe }) => ({ recipeId: null, title: recipe.title })),
   ]
 
   const takenTitles = [...plannedTitles, ...context.recentDinners.map(({ title }) => title)]

@@ -43,8 +43,8 @@ export const SUBSTITUTION_NOTES = [
     foods: [],
     role: 'It is there for flavor more than structure.',
     effects: [
-      '**Strength:** start with half, taste, then add the rest.',
-      '**Timing:** anything tender goes in for the last 2 minutes.',
+      '**Flavor:** the change will show, so taste as you go.',
+      '**Timing:** unchanged, though anything tender goes in for the last 2 minutes.',
       '**Balance:** check the salt and acid before serving.',
     ],
   },
