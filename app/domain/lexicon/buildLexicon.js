@@ -11,6 +11,7 @@ import { splitList } from './wordLists'
  * @property {string} [mayContain] Ids of foods that bought versions often include.
  * @property {string} [bases] Ids that each replace the "*" in `names`, giving one food that contains that base.
  * @property {boolean} [isDish] Whether a recipe can have these as its result.
+ * @property {boolean} [isCut] Whether these only name a part when they follow an animal: "tuna steak" is tuna.
  */
 
 /**
@@ -20,6 +21,7 @@ import { splitList } from './wordLists'
  * @property {string} family One of FOOD_FAMILIES.
  * @property {boolean} hasNominalParent Whether the food shares only the name of its parent.
  * @property {boolean} isDish
+ * @property {boolean} isCut
  * @property {string[]} containsIds
  * @property {string[]} mayContainIds
  */
@@ -32,6 +34,7 @@ function createFoodTemplate(entry, family) {
     family,
     hasNominalParent: entry.nominalParent !== undefined,
     isDish: entry.isDish ?? DISH_FAMILIES.has(family),
+    isCut: entry.isCut ?? false,
     containsIds: splitList(entry.contains),
     mayContainIds: splitList(entry.mayContain),
   }

@@ -1,6 +1,6 @@
 import { buildLexicon } from './buildLexicon'
 import { ENTRIES_BY_FAMILY } from './foods'
-import { AMBIGUOUS_NAMES, NON_FOOD_PHRASES, NON_FOOD_SUFFIXES } from './nonFoodWords'
+import { AMBIGUOUS_NAMES, HYPHENATED_NON_FOOD_SUFFIXES, NON_FOOD_PHRASES, NON_FOOD_SUFFIXES } from './nonFoodWords'
 import { matchPhrase, skipHyphen } from './phraseIndex'
 
 /**
@@ -15,7 +15,13 @@ import { matchPhrase, skipHyphen } from './phraseIndex'
 /** Every value of `Food.family`. */
 export const FOOD_FAMILIES = Object.keys(ENTRIES_BY_FAMILY)
 
-const ANIMAL_FAMILIES = new Set(['beef', 'pork', 'lamb', 'poultry', 'game', 'fish', 'shellfish'])
+export const ANIMAL_FAMILIES = new Set(['beef', 'pork', 'lamb', 'poultry', 'game', 'fish', 'shellfish'])
+
+/** An unlisted compound is read as its last part, so "oarfish" is fish and "Teewurst" is sausage. */
+const COMPOUND_ENDING = /.{3}(fish|wurst|burger|cheese|milk|butter|bread|cake|flour|berry|nut)$/
+const MIN_COMPOUND_LENGTH = 6
+/** The longest first alternative with its hyphens, in tokens: "all-purpose" in "all-purpose or rice flour". */
+const MAX_ALTERNATIVE_TOKEN_COUNT = 3
 
 let lexicon = null
 
@@ -28,6 +34,11 @@ function getLexicon() {
 /** @returns {Food | null} */
 export function getFood(id) {
   return getLexicon().foodsById.get(id) ?? null
+}
+
+/** @returns {Food[]} */
+export function listFoods() {
+  return [...getLexicon().foodsById.values()]
 }
 
 /** Whether `name`, in lower case and singular, is the id or a synonym of a food. */
@@ -48,30 +59,72 @@ export function isKindOf(food, ancestorId) {
   return food.parentId !== null && !food.hasNominalParent && isKindOf(getFood(food.parentId), ancestorId)
 }
 
-/** Whether `nextFood` only classifies the `food` before it: "cheddar cheese", "salmon steak", "crab meat". */
-function isClassifier(food, nextFood) {
-  const isCut = nextFood.id === 'meat' || nextFood.parentId === 'meat cut'
-  return (isCut && ANIMAL_FAMILIES.has(food.family)) || getFoodLineage(food).includes(nextFood)
+function matchName(tokens, startIndex) {
+  return matchPhrase(getLexicon().nameIndex, tokens, startIndex)
 }
 
-/** In "brown rice flour", the last word of "brown rice" starts "rice flour" and has to be left for that match. */
-function sharesLastWord(nameIndex, tokens, startIndex, { value: food, endIndex }) {
+/** Returns the food whose name is the whole of `nameTokens`, or null. */
+function findFoodByName(nameTokens) {
+  const match = matchName(nameTokens, 0)
+  return match?.endIndex === nameTokens.length ? match.value : null
+}
+
+function matchCompound({ lemma }, tokenIndex) {
+  const ending = lemma.length >= MIN_COMPOUND_LENGTH && COMPOUND_ENDING.exec(lemma)?.[1]
+  return ending ? { value: getLexicon().nameIndex.values.get(ending), phrase: ending, endIndex: tokenIndex + 1 } : null
+}
+
+function hasNonFoodSuffix(tokens, endIndex) {
+  const suffixIndex = skipHyphen(tokens, endIndex)
+  const suffix = tokens[suffixIndex]?.lemma
+  if (NON_FOOD_SUFFIXES.has(suffix)) return true
+  const isHyphenated = suffixIndex > endIndex && tokens[endIndex].end === tokens[suffixIndex]?.start
+  return isHyphenated && HYPHENATED_NON_FOOD_SUFFIXES.has(suffix)
+}
+
+/** In "sushi rice vinegar", the last word of one name starts another, and has to be left for that match. */
+function sharesLastWord(tokens, { food, startIndex, endIndex }) {
   const lastIndex = endIndex - 1
   if (lastIndex === startIndex) return false
-  const lastWordFood = nameIndex.values.get(tokens[lastIndex].lemma)
+  const lastWordFood = getLexicon().nameIndex.values.get(tokens[lastIndex].lemma)
   if (!lastWordFood || !isKindOf(food, lastWordFood.id)) return false
-  const nextMatch = matchPhrase(nameIndex, tokens, lastIndex)
+  const nextMatch = matchName(tokens, lastIndex)
   return nextMatch.value !== null && nextMatch.endIndex > endIndex
 }
 
-/** Reads the first food of "kidney or pinto beans" with the last word of the second. Returns null if that is no name. */
-function findEllipticalFood(nameIndex, tokens, first, second) {
-  const isAlternative = tokens[first.endIndex].normalized === 'or' && second.startIndex === first.endIndex + 1
-  // "Sherry or rice vinegar" may well mean the wine.
-  if (!isAlternative || second.endIndex - second.startIndex === 1 || first.food.family === 'wine') return null
-  const nameTokens = [...tokens.slice(first.startIndex, first.endIndex), tokens[second.endIndex - 1]]
-  const match = matchPhrase(nameIndex, nameTokens, 0)
-  return match?.endIndex === nameTokens.length ? match.value : null
+function createFoodMatch(tokens, startIndex, { value, phrase, endIndex }) {
+  const match = { food: value, startIndex, endIndex, isAmbiguous: AMBIGUOUS_NAMES.has(phrase) }
+  if (sharesLastWord(tokens, match)) {
+    match.endIndex -= 1
+    match.food = findFoodByName(tokens.slice(startIndex, match.endIndex)) ?? value
+  }
+  return match
+}
+
+/** Whether `nextFood` only classifies the `food` before it: "cheddar cheese", "salmon steak", "crab meat". */
+function isClassifier(food, nextFood) {
+  return (nextFood.isCut && ANIMAL_FAMILIES.has(food.family)) || getFoodLineage(food).includes(nextFood)
+}
+
+/** Reads the first alternative of "whole or oat milk" and "kidney or pinto beans" with the last word of `match`. */
+function appendFirstAlternative(matches, tokens, match) {
+  const endIndex = match.startIndex - 1
+  const separator = tokens[endIndex]?.normalized
+  if ((separator !== 'or' && separator !== '/') || match.endIndex - match.startIndex === 1) return
+  const lastMatch = matches[matches.length - 1]
+  const readName = startIndex => findFoodByName([...tokens.slice(startIndex, endIndex), tokens[match.endIndex - 1]])
+  if (lastMatch?.endIndex === endIndex) {
+    // "Sherry or rice vinegar" may well mean the wine.
+    if (lastMatch.food.family !== 'wine') lastMatch.food = readName(lastMatch.startIndex) ?? lastMatch.food
+    return
+  }
+  const firstIndex = Math.max(lastMatch?.endIndex ?? 0, endIndex - MAX_ALTERNATIVE_TOKEN_COUNT)
+  for (let startIndex = firstIndex; startIndex < endIndex; startIndex++) {
+    const food = readName(startIndex)
+    if (!food) continue
+    matches.push({ food, startIndex, endIndex, isAmbiguous: false })
+    return
+  }
 }
 
 function appendMatch(matches, tokens, match) {
@@ -85,33 +138,30 @@ function appendMatch(matches, tokens, match) {
   }
 }
 
+function addFirstAlternatives(tokens, matches) {
+  const allMatches = []
+  for (const match of matches) {
+    appendFirstAlternative(allMatches, tokens, match)
+    allMatches.push(match)
+  }
+  return allMatches
+}
+
 /**
  * Finds the foods that `tokens` name, by whole words and longest phrase first. Matches are in order and never overlap.
  * @param {import('../text/tokenizeText').Token[]} tokens
  * @returns {FoodMatch[]}
  */
 export function findFoods(tokens) {
-  const { nameIndex } = getLexicon()
   const matches = []
-  let startIndex = 0
-  while (startIndex < tokens.length) {
-    const match = tokens[startIndex].type === 'symbol' ? null : matchPhrase(nameIndex, tokens, startIndex)
-    let endIndex = match ? match.endIndex : startIndex + 1
-    if (match?.value && !NON_FOOD_SUFFIXES.has(tokens[skipHyphen(tokens, endIndex)]?.lemma)) {
-      if (sharesLastWord(nameIndex, tokens, startIndex, match)) endIndex -= 1
-      const isAmbiguous = AMBIGUOUS_NAMES.has(match.phrase)
-      appendMatch(matches, tokens, { food: match.value, startIndex, endIndex, isAmbiguous })
-    }
-    startIndex = endIndex
+  let index = 0
+  while (index < tokens.length) {
+    const token = tokens[index]
+    const nameMatch = token.type === 'symbol' ? null : (matchName(tokens, index) ?? matchCompound(token, index))
+    const isFood = nameMatch?.value && !hasNonFoodSuffix(tokens, nameMatch.endIndex)
+    const match = isFood ? createFoodMatch(tokens, index, nameMatch) : null
+    if (match) appendMatch(matches, tokens, match)
+    index = (match ?? nameMatch)?.endIndex ?? index + 1
   }
-  for (let index = 1; index < matches.length; index++) {
-    const previous = matches[index - 1]
-    previous.food = findEllipticalFood(nameIndex, tokens, previous, matches[index]) ?? previous.food
-  }
-  return matches
-}
-
-/** @returns {Food[]} */
-export function listFoods() {
-  return [...getLexicon().foodsById.values()]
+  return addFirstAlternatives(tokens, matches)
 }

@@ -1,4 +1,4 @@
-const HYPHENS = new Set(['-', '‐', '‑', '–'])
+const HYPHENS = new Set(['-', '–'])
 
 /** @returns {{ values: Map<string, any>, prefixes: Set<string> }} An empty index for `addPhrase` and `matchPhrase`. */
 export function createPhraseIndex() {
@@ -16,7 +16,7 @@ export function addPhrase(index, phrase, value) {
 /** Returns `tokenIndex`, or the index after it if that token is a hyphen attached to the previous word. */
 export function skipHyphen(tokens, tokenIndex) {
   const token = tokens[tokenIndex]
-  const isJoiningHyphen = token && HYPHENS.has(token.text) && tokens[tokenIndex - 1]?.end === token.start
+  const isJoiningHyphen = token && HYPHENS.has(token.normalized) && tokens[tokenIndex - 1]?.end === token.start
   return isJoiningHyphen ? tokenIndex + 1 : tokenIndex
 }
 

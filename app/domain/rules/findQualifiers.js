@@ -1,19 +1,21 @@
-import { addPhrase, createPhraseIndex, matchPhrase, skipHyphen } from '../lexicon/phraseIndex'
+import { buildPhraseIndex } from '../lexicon/findPhrases'
+import { matchPhrase, skipHyphen } from '../lexicon/phraseIndex'
 import { matchSubjectTerm, parseSubject } from './parseSubject'
 import { NON_CLAIM_WORDS, QUALIFIER_BOUNDARY_WORDS, SUBJECT_BY_QUALIFIER } from './ruleWords'
 
 /**
- * A claim such as "vegan" or "gluten-free", with the foods that it excludes.
+ * A claim such as "vegan" or "gluten-free", or a run of them, with the foods that it excludes.
  * @typedef {{ startIndex: number, endIndex: number, foodIds: string[] }} Qualifier
  */
 
 /** The longest "X" of "X-free" with its hyphens, in tokens: "tree-nut-". */
 const MAX_CLAIM_TOKEN_COUNT = 4
 const CLAUSE_SYMBOLS = new Set([',', ';', '.', '(', '/', '!', '?', '&', '+', '—'])
+const RUN_JOINERS = new Set([',', 'and', '&'])
 
-const qualifierIndex = createPhraseIndex()
-for (const [phrase, subject] of Object.entries(SUBJECT_BY_QUALIFIER)) addPhrase(qualifierIndex, phrase, subject)
-const FIRST_WORDS = new Set(Object.keys(SUBJECT_BY_QUALIFIER).map(phrase => phrase.split(' ')[0]))
+const qualifierIndex = buildPhraseIndex(
+  Object.entries(SUBJECT_BY_QUALIFIER).map(([phrase, subject]) => [[phrase], subject]),
+)
 
 /** Finds the subject that ends directly before `endIndex`, with or without a hyphen. */
 function matchTermBefore(tokens, endIndex, foodMatches) {
@@ -21,7 +23,9 @@ function matchTermBefore(tokens, endIndex, foodMatches) {
     const term = matchSubjectTerm(tokens, startIndex, foodMatches)
     if (term && skipHyphen(tokens, term.endIndex) === endIndex) return { startIndex, foodIds: term.foodIds }
   }
-  return null
+  // A word outside the lexicon excludes nothing, but must not count as present.
+  const isHyphenated = skipHyphen(tokens, endIndex - 1) === endIndex
+  return isHyphenated ? { startIndex: endIndex - 2, foodIds: [] } : null
 }
 
 /** Matches "dairy-free", and "egg- and dairy-free", whose last word is at `freeIndex`. */
@@ -30,34 +34,54 @@ function matchFreeClaim(tokens, freeIndex, foodMatches) {
   const term = matchTermBefore(tokens, freeIndex, foodMatches)
   if (!term) return null
   const andIndex = term.startIndex - 1
-  const hasSuspendedHyphen = tokens[andIndex]?.normalized === 'and' && skipHyphen(tokens, andIndex - 1) === andIndex
-  const firstTerm = hasSuspendedHyphen ? matchTermBefore(tokens, andIndex, foodMatches) : null
+  // Without the hyphen, as in "eggs and dairy-free milk", the first word is an ingredient. Gluten never is.
+  const isSharedClaim =
+    RUN_JOINERS.has(tokens[andIndex]?.normalized) && ['-', 'gluten'].includes(tokens[andIndex - 1]?.normalized)
+  const firstTerm = isSharedClaim ? matchTermBefore(tokens, andIndex, foodMatches) : null
   const foodIds = firstTerm ? [...firstTerm.foodIds, ...term.foodIds] : term.foodIds
   return { startIndex: (firstTerm ?? term).startIndex, endIndex: freeIndex + 1, foodIds }
 }
 
-function matchAdjective(tokens, startIndex) {
-  const match = matchPhrase(qualifierIndex, tokens, startIndex)
-  return match && { startIndex, endIndex: match.endIndex, foodIds: parseSubject(match.value).foodIds }
+function matchQualifier(tokens, tokenIndex, foodMatches) {
+  const word = tokens[tokenIndex].normalized
+  if (word === 'free') return matchFreeClaim(tokens, tokenIndex, foodMatches)
+  if (!qualifierIndex.values.has(word) && !qualifierIndex.prefixes.has(word)) return null
+  const match = matchPhrase(qualifierIndex, tokens, tokenIndex)
+  return match && { startIndex: tokenIndex, endIndex: match.endIndex, foodIds: parseSubject(match.value).foodIds }
 }
 
-/** Whether the claim is denied ("non-vegan") or is one of two choices ("regular or gluten-free flour"). */
-function isWithdrawn(tokens, { startIndex }, foodMatches) {
+/**
+ * Whether the claim is denied ("non-vegan") or is one of two choices ("regular or gluten-free flour").
+ * @param {{ endIndex: number }[]} ranges The line's foods and its earlier qualifiers.
+ */
+function isWithdrawn(tokens, { startIndex }, ranges) {
   const previousIndex = skipHyphen(tokens, startIndex - 1) === startIndex ? startIndex - 2 : startIndex - 1
   const previousWord = tokens[previousIndex]?.normalized
-  if (previousWord === 'or') return !foodMatches.some(match => match.endIndex <= previousIndex)
-  return previousWord === 'non' || previousWord === 'not'
+  if (previousWord !== 'or' && previousWord !== '/') return previousWord === 'non' || previousWord === 'not'
+  return tokens[previousIndex - 1]?.type === 'word' && !ranges.some(range => range.endIndex === previousIndex)
+}
+
+/** Appends `qualifier`, or merges it into the previous one if they form a run: "vegan, nut-free and soy-free". */
+function appendQualifier(qualifiers, tokens, qualifier) {
+  const previous = qualifiers[qualifiers.length - 1]
+  const joinerCount = previous && RUN_JOINERS.has(tokens[previous.endIndex].normalized) ? 1 : 0
+  if (previous && previous.endIndex + joinerCount === qualifier.startIndex) {
+    previous.endIndex = qualifier.endIndex
+    previous.foodIds = [...new Set([...previous.foodIds, ...qualifier.foodIds])]
+  } else {
+    qualifiers.push(qualifier)
+  }
 }
 
 /** @returns {Qualifier[]} */
 export function findQualifiers(tokens, foodMatches) {
   const qualifiers = []
   for (let index = 0; index < tokens.length; index++) {
-    const word = tokens[index].normalized
-    if (word !== 'free' && !FIRST_WORDS.has(word)) continue
-    const qualifier = word === 'free' ? matchFreeClaim(tokens, index, foodMatches) : matchAdjective(tokens, index)
-    if (qualifier)
-      qualifiers.push(isWithdrawn(tokens, qualifier, foodMatches) ? { ...qualifier, foodIds: [] } : qualifier)
+    const qualifier = matchQualifier(tokens, index, foodMatches)
+    if (!qualifier) continue
+    if (isWithdrawn(tokens, qualifier, foodMatches.concat(qualifiers))) qualifier.foodIds = []
+    appendQualifier(qualifiers, tokens, qualifier)
+    index = qualifier.endIndex - 1
   }
   return qualifiers
 }
@@ -66,19 +90,11 @@ function isBoundary(token) {
   return CLAUSE_SYMBOLS.has(token.text) || QUALIFIER_BOUNDARY_WORDS.has(token.normalized)
 }
 
-/** Returns the index after the run of qualifiers that includes `qualifier`: "vegan, nut-free and soy-free". */
-function findRunEnd(tokens, qualifiers, qualifier) {
-  const { endIndex } = qualifier
-  const nextIndex = [',', 'and', '&'].includes(tokens[endIndex]?.normalized) ? endIndex + 1 : endIndex
-  const nextQualifier = qualifiers.find(other => other.startIndex === nextIndex)
-  return nextQualifier ? findRunEnd(tokens, qualifiers, nextQualifier) : endIndex
-}
-
-/** Returns the first food after `startIndex` and those joined to it: "vegan | chocolate chip cookies". */
-function selectFollowingMatches(tokens, matches, startIndex, maxGapWordCount) {
-  const followingMatches = matches.filter(match => match.startIndex >= startIndex)
+/** Returns the first food after `qualifier` and those joined to it, as in "vegan chocolate chip cookies". */
+function selectFollowingMatches(tokens, matches, qualifier, maxGapWordCount) {
+  const followingMatches = matches.filter(match => match.startIndex >= qualifier.endIndex)
   if (followingMatches.length === 0) return []
-  const gap = tokens.slice(startIndex, followingMatches[0].startIndex)
+  const gap = tokens.slice(qualifier.endIndex, followingMatches[0].startIndex)
   if (gap.some(isBoundary) || gap.filter(token => token.type === 'word').length > maxGapWordCount) return []
   const detachedIndex = followingMatches.findIndex(
     (match, index) => index > 0 && skipHyphen(tokens, followingMatches[index - 1].endIndex) !== match.startIndex,
@@ -87,24 +103,28 @@ function selectFollowingMatches(tokens, matches, startIndex, maxGapWordCount) {
 }
 
 /** Returns the food before a claim that stands alone: "pasta (gluten-free)", but not "(gluten-free if needed)". */
-function selectPrecedingMatches(tokens, matches, startIndex, endIndex) {
+function findPrecedingMatch(tokens, matches, { startIndex, endIndex }) {
   const isOpened = ['(', ','].includes(tokens[startIndex - 1]?.text)
   const isClosed = endIndex === tokens.length || tokens[endIndex].text === ')'
-  return isOpened && isClosed ? matches.filter(match => match.endIndex === startIndex - 1) : []
+  return isOpened && isClosed ? matches.find(match => match.endIndex === startIndex - 1) : undefined
 }
 
 /**
- * Lists the foods that `qualifiers` exclude from `match`, one of `matches`.
+ * Returns `matches`, with `excludedIds` on each one that a qualifier describes.
  * @param {number} maxGapWordCount How many other words may stand between a qualifier and its food.
  */
-export function listExcludedIds({ tokens, qualifiers, matches, match, maxGapWordCount }) {
-  return qualifiers.flatMap(qualifier => {
-    const endIndex = findRunEnd(tokens, qualifiers, qualifier)
-    const precedingMatches = selectPrecedingMatches(tokens, matches, qualifier.startIndex, endIndex)
-    const qualifiedMatches =
-      precedingMatches.length > 0
-        ? precedingMatches
-        : selectFollowingMatches(tokens, matches, endIndex, maxGapWordCount)
-    return qualifiedMatches.includes(match) ? qualifier.foodIds : []
-  })
+export function applyQualifiers(tokens, matches, qualifiers, maxGapWordCount) {
+  const excludedIdsByMatch = new Map()
+  for (const qualifier of qualifiers.filter(({ foodIds }) => foodIds.length > 0)) {
+    const precedingMatch = findPrecedingMatch(tokens, matches, qualifier)
+    const targets = precedingMatch
+      ? [precedingMatch]
+      : selectFollowingMatches(tokens, matches, qualifier, maxGapWordCount)
+    for (const match of targets) {
+      excludedIdsByMatch.set(match, [...new Set([...(excludedIdsByMatch.get(match) ?? []), ...qualifier.foodIds])])
+    }
+  }
+  return matches.map(match =>
+    excludedIdsByMatch.has(match) ? { ...match, excludedIds: excludedIdsByMatch.get(match) } : match,
+  )
 }

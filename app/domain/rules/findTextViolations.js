@@ -1,13 +1,40 @@
+import { HOMONYMS } from '../lexicon/nonFoodWords'
 import { matchRules } from './findRuleViolations'
+import { selectNegatedRanges } from './negation'
+import { SERVING_PREPOSITIONS } from './ruleWords'
 import { analyzeLine, createScannedLine } from './scanLine'
 import { isVerb } from './wordSenses'
 
+const MARKDOWN_EMPHASIS = /[*_]+/g
 const SENTENCE = /(?:[^.!?\r\n]|\.(?=\d))+[.!?]*/g
 
-function scanSentence(sentence) {
-  const line = analyzeLine(sentence.trim(), 'prose')
-  const verbMatches = line.matches.filter((match, index) => isVerb(line.tokens, match, line.matches[index + 1]))
-  return createScannedLine(line, null, verbMatches)
+/** A homonym is a food after another food or a preposition ("lemon tart", "on toast"), but not in "sweet and tart". */
+function isNonFoodHomonym(tokens, { startIndex, endIndex }, previousMatch) {
+  if (endIndex - startIndex > 1 || !HOMONYMS.has(tokens[startIndex].normalized)) return false
+  return previousMatch?.endIndex !== startIndex && !SERVING_PREPOSITIONS.has(tokens[startIndex - 1]?.normalized)
+}
+
+/** Finds negated words whether or not they are in the lexicon, for the subjects that are matched literally. */
+function findNegatedWords(tokens) {
+  return tokens.flatMap((token, index) =>
+    selectNegatedRanges(tokens, [{ startIndex: index, endIndex: index + 1 }], true),
+  )
+}
+
+/** A named dish is cooked to order, so "a satay with no peanuts" has none. A product such as hummus is unchanged. */
+function excludeFromDish(match, absentIds) {
+  if (match.food.family !== 'dish' || absentIds.length === 0) return match
+  return { ...match, excludedIds: absentIds }
+}
+
+function scanSentence(line, absentIds) {
+  const { tokens } = line
+  const matches = line.matches.map(match => excludeFromDish(match, absentIds))
+  const ignoredMatches = matches.filter(
+    (match, index) => isVerb(tokens, match, matches[index + 1]) || isNonFoodHomonym(tokens, match, matches[index - 1]),
+  )
+  const absentRanges = [...line.absentRanges, ...findNegatedWords(tokens)]
+  return createScannedLine({ ...line, matches, absentRanges }, null, ignoredMatches)
 }
 
 /**
@@ -18,5 +45,10 @@ function scanSentence(sentence) {
  */
 export function findTextViolations(text, rules) {
   if (rules.length === 0) return []
-  return matchRules({ lines: (text.match(SENTENCE) ?? []).map(scanSentence) }, rules)
+  const lines = (text.replace(MARKDOWN_EMPHASIS, '').match(SENTENCE) ?? []).map(sentence =>
+    analyzeLine(sentence.trim(), 'prose'),
+  )
+  const absentRanges = lines.flatMap(line => line.absentRanges)
+  const absentIds = [...new Set(absentRanges.flatMap(range => range.foodIds ?? range.food.id))]
+  return matchRules({ lines: lines.map(line => scanSentence(line, absentIds)) }, rules)
 }

@@ -2,7 +2,7 @@ import { getFood, isKindOf } from '../lexicon/findFoods'
 
 /** What a product is often made with when the key is left out of it: vegan butter may be made from cashews. */
 const REPLACEMENT_IDS = new Map([
-  ['milk', ['almond', 'cashew', 'soy', 'coconut', 'oat']],
+  ['milk', ['almond', 'cashew', 'soy', 'coconut']],
   ['egg', ['soy', 'chickpea']],
   ['meat', ['soy', 'wheat', 'pea', 'egg', 'milk']],
   ['fish', ['soy', 'wheat']],
@@ -18,8 +18,9 @@ function addFood(composition, foodId, isCertain, excludedIds) {
   const foodIds = isCertain ? composition.contains : composition.mayContain
   const food = getFood(foodId)
   // A scan stored under an earlier LEXICON_VERSION can name an id that no longer exists.
-  if (!food || foodIds.has(foodId) || excludedIds.some(excludedId => isKindOf(food, excludedId))) return
-  foodIds.add(foodId)
+  if (!food || foodIds.has(foodId) || excludedIds.includes(foodId)) return
+  // Alcohol-free beer is no alcoholic drink, but it is still made with barley.
+  if (!excludedIds.some(excludedId => isKindOf(food, excludedId))) foodIds.add(foodId)
   if (food.parentId && !food.hasNominalParent) addFood(composition, food.parentId, isCertain, excludedIds)
   for (const id of food.containsIds) addFood(composition, id, isCertain, excludedIds)
   for (const id of food.mayContainIds) addFood(composition, id, false, excludedIds)

@@ -1,5 +1,7 @@
-import { addPhrase, createPhraseIndex, matchPhrase, skipHyphen } from '../lexicon/phraseIndex'
+import { buildPhraseIndex } from '../lexicon/findPhrases'
+import { matchPhrase, skipHyphen } from '../lexicon/phraseIndex'
 import {
+  DESTINATION_PHRASES,
   DETERMINER_WORDS,
   NEGATION_CANCEL_PHRASES,
   NEGATION_PHRASES,
@@ -11,18 +13,14 @@ import {
 /** @typedef {{ startIndex: number, endIndex: number }} TokenRange */
 
 const MAX_PHRASE_WORD_COUNT = 3
+const MAX_DETERMINER_COUNT = 4
 const LIST_WORDS = new Set([',', '/', 'and', 'or', 'nor'])
 
-function indexPhrases(phrases) {
-  const index = createPhraseIndex()
-  for (const phrase of phrases) addPhrase(index, phrase, true)
-  return index
-}
-
-const recipeNegationIndex = indexPhrases(NEGATION_PHRASES)
-const proseNegationIndex = indexPhrases([...NEGATION_PHRASES, ...PROSE_NEGATION_PHRASES])
-const suffixIndex = indexPhrases(PROSE_NEGATION_SUFFIXES)
-const cancelIndex = indexPhrases(NEGATION_CANCEL_PHRASES)
+const recipeNegationIndex = buildPhraseIndex([[NEGATION_PHRASES]])
+const proseNegationIndex = buildPhraseIndex([[NEGATION_PHRASES], [PROSE_NEGATION_PHRASES]])
+const suffixIndex = buildPhraseIndex([[PROSE_NEGATION_SUFFIXES]])
+const destinationIndex = buildPhraseIndex([[DESTINATION_PHRASES]])
+const cancelIndex = buildPhraseIndex([[NEGATION_CANCEL_PHRASES]])
 
 /** Returns the start of the longest phrase of `index` that ends at `endIndex`, or -1. */
 function findPhraseBefore(index, tokens, endIndex) {
@@ -34,9 +32,12 @@ function findPhraseBefore(index, tokens, endIndex) {
 }
 
 function followsNegation(index, tokens, startIndex) {
-  const phraseIndex = findPhraseBefore(index, tokens, startIndex)
-  if (phraseIndex !== -1) return findPhraseBefore(cancelIndex, tokens, phraseIndex) === -1
-  return DETERMINER_WORDS.has(tokens[startIndex - 1]?.normalized) && followsNegation(index, tokens, startIndex - 1)
+  for (let endIndex = startIndex; endIndex > 0 && startIndex - endIndex <= MAX_DETERMINER_COUNT; endIndex--) {
+    const phraseIndex = findPhraseBefore(index, tokens, endIndex)
+    if (phraseIndex !== -1) return findPhraseBefore(cancelIndex, tokens, phraseIndex) === -1
+    if (!DETERMINER_WORDS.has(tokens[endIndex - 1].normalized)) break
+  }
+  return false
 }
 
 function findPreviousWordIndex(tokens, startIndex) {
@@ -66,9 +67,14 @@ function getListJoiner(tokens, first, second) {
   return joiner.length > 0 && joiner.every(word => LIST_WORDS.has(word)) ? joiner : null
 }
 
+function closesList(joiner, nextToken) {
+  const endsSentence = nextToken === undefined || nextToken.text === '.'
+  return joiner.includes('or') || joiner.includes('nor') || (joiner.includes('and') && endsSentence)
+}
+
 /**
  * Returns the items of the list that `ranges[firstIndex]` starts. A comma may instead end the clause ("no peanuts,
- * tahini and lime do the work"), so items after one count only when "or" closes the list.
+ * tahini and lime do the work"), so items after one count only when "or" or the end of the sentence closes the list.
  */
 function selectListItems(tokens, ranges, firstIndex) {
   let lastIndex = firstIndex
@@ -78,7 +84,7 @@ function selectListItems(tokens, ranges, firstIndex) {
     if (!joiner) break
     hasComma ||= joiner.includes(',')
     if (!hasComma) lastIndex = index
-    else if (joiner.includes('or') || joiner.includes('nor')) return ranges.slice(firstIndex, index + 1)
+    else if (closesList(joiner, tokens[ranges[index].endIndex])) return ranges.slice(firstIndex, index + 1)
   }
   return ranges.slice(firstIndex, lastIndex + 1)
 }
@@ -92,6 +98,13 @@ function selectNegatedItems(tokens, ranges, firstIndex) {
   return isReplacement && commaIndex !== -1 ? items.slice(0, commaIndex + 1) : items
 }
 
+/** Whether a negating phrase follows `range`, or the item that is paired with it: "peanut and sesame allergies". */
+function precedesNegation(tokens, range, nextRange) {
+  if (matchPhrase(suffixIndex, tokens, skipHyphen(tokens, range.endIndex))) return true
+  const isPaired = tokens[range.endIndex]?.normalized === 'and' && nextRange?.startIndex === range.endIndex + 1
+  return isPaired && precedesNegation(tokens, nextRange)
+}
+
 /**
  * Selects the ranges that the text says are absent or replaced.
  * @param {TokenRange[]} ranges In text order.
@@ -99,12 +112,11 @@ function selectNegatedItems(tokens, ranges, firstIndex) {
  * @returns {TokenRange[]}
  */
 export function selectNegatedRanges(tokens, ranges, isProse) {
-  const negationIndex = isProse ? proseNegationIndex : recipeNegationIndex
   return ranges.flatMap((range, index) => {
+    const isConversational = isProse && !matchPhrase(destinationIndex, tokens, range.endIndex)
+    const negationIndex = isConversational ? proseNegationIndex : recipeNegationIndex
     if (followsNegation(negationIndex, tokens, range.startIndex)) return selectNegatedItems(tokens, ranges, index)
-    if (!isProse) return []
-    return matchPhrase(suffixIndex, tokens, skipHyphen(tokens, range.endIndex)) || isSwappedOut(tokens, range)
-      ? [range]
-      : []
+    const isNegated = isProse && (precedesNegation(tokens, range, ranges[index + 1]) || isSwappedOut(tokens, range))
+    return isNegated ? [range] : []
   })
 }

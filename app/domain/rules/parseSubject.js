@@ -1,9 +1,10 @@
 import { findFoods } from '../lexicon/findFoods'
-import { addPhrase, createPhraseIndex, matchPhrase, skipHyphen } from '../lexicon/phraseIndex'
+import { buildPhraseIndex } from '../lexicon/findPhrases'
+import { matchPhrase, skipHyphen } from '../lexicon/phraseIndex'
 import { splitList } from '../lexicon/wordLists'
 import { tokenizeText } from '../text/tokenizeText'
 import { RULE_GROUPS } from './ruleGroups'
-import { SUBJECT_FILLER_WORDS, SUBJECT_SEPARATOR_WORDS } from './ruleWords'
+import { LIMIT_WORDS, SUBJECT_FILLER_WORDS, SUBJECT_SEPARATOR_WORDS } from './ruleWords'
 
 /**
  * @typedef {object} Subject
@@ -14,11 +15,7 @@ import { SUBJECT_FILLER_WORDS, SUBJECT_SEPARATOR_WORDS } from './ruleWords'
  * @property {boolean} isKnown Whether the lexicon accounts for every word.
  */
 
-const aliasIndex = createPhraseIndex()
-for (const [groupKey, { aliases }] of Object.entries(RULE_GROUPS)) {
-  for (const alias of splitList(aliases)) addPhrase(aliasIndex, alias, groupKey)
-}
-
+const aliasIndex = buildPhraseIndex(Object.entries(RULE_GROUPS).map(([key, group]) => [splitList(group.aliases), key]))
 const subjectCache = new Map()
 
 function joinLemmas(tokens) {
@@ -40,12 +37,14 @@ export function matchSubjectTerm(tokens, tokenIndex, foodMatches) {
   return { groupKey, foodIds: groupKey ? RULE_GROUPS[groupKey].foodIds : [foodMatch.food.id], endIndex }
 }
 
-/** Splits "peanuts, kiwi and sesame" into the tokens of each item. */
+/** Splits "peanuts, kiwi and sesame" into the tokens of each item. "Half and half" is one item. */
 function splitItems(tokens) {
+  const foodMatches = findFoods(tokens)
   const items = [[]]
   tokens.forEach((token, index) => {
     const isPunctuation = token.type === 'symbol' && skipHyphen(tokens, index) === index
-    if (isPunctuation || SUBJECT_SEPARATOR_WORDS.has(token.normalized)) items.push([])
+    const isInName = foodMatches.some(match => match.startIndex < index && index < match.endIndex)
+    if (!isInName && (isPunctuation || SUBJECT_SEPARATOR_WORDS.has(token.normalized))) items.push([])
     else items[items.length - 1].push(token)
   })
   return items
@@ -56,6 +55,7 @@ function isContentToken(token) {
 }
 
 function parseItem(tokens) {
+  if (LIMIT_WORDS.has(tokens[0]?.normalized)) return { terms: [], phrases: [joinLemmas(tokens)], isKnown: false }
   const foodMatches = findFoods(tokens)
   const item = { terms: [], phrases: [], isKnown: true }
   for (let index = 0; index < tokens.length;) {
@@ -73,13 +73,15 @@ function parseItem(tokens) {
 }
 
 function buildSubject(subjectText) {
-  const items = splitItems(tokenizeText(subjectText)).map(parseItem)
+  const tokens = tokenizeText(subjectText)
+  const items = splitItems(tokens).map(parseItem)
   const terms = items.flatMap(item => item.terms)
+  const isOnlyFiller = tokens.some(token => token.type === 'word') && !tokens.some(isContentToken)
   return {
     groupKeys: [...new Set(terms.flatMap(term => term.groupKey ?? []))],
     typedFoodIds: terms.flatMap(term => (term.groupKey ? [] : term.foodIds)),
     foodIds: [...new Set(terms.flatMap(term => term.foodIds))],
-    phrases: items.flatMap(item => item.phrases),
+    phrases: isOnlyFiller ? [joinLemmas(tokens)] : items.flatMap(item => item.phrases),
     isKnown: terms.length > 0 && items.every(item => item.isKnown),
   }
 }

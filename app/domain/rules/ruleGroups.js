@@ -1,16 +1,17 @@
 const SHELLFISH_IDS = ['crustacean', 'mollusk']
-const NON_PESCATARIAN_IDS = ['meat', 'slaughter product']
+const NON_PESCATARIAN_IDS = ['meat', 'gelatin', 'rennet', 'slaughter product']
 const NON_VEGETARIAN_IDS = [...NON_PESCATARIAN_IDS, 'fish', ...SHELLFISH_IDS]
 const RED_MEAT_IDS = ['beef', 'pork', 'lamb', 'goat', 'game']
 
 /**
  * The allergens and diets that a subject can name. A food breaks a group's rule when it is, or is made with, one of
- * `foodIds`. `aliases` are the ways of typing the subject, less the words in SUBJECT_FILLER_WORDS.
+ * `foodIds`, and a warning names the first that applies. `aliases` are the ways of typing the subject, less the
+ * words in SUBJECT_FILLER_WORDS.
  */
 export const RULE_GROUPS = {
   peanut: {
     foodIds: ['peanut'],
-    aliases: 'peanut, pea nut, penut, peanutt',
+    aliases: 'peanut, pea nut, penut, peanutt, peanut butter, peanut oil',
     examples: ['peanut butter', 'groundnut oil', 'satay sauce'],
   },
   tree_nut: { foodIds: ['tree nut'], aliases: 'tree nut, treenut', examples: ['almonds', 'marzipan', 'pesto'] },
@@ -27,11 +28,11 @@ export const RULE_GROUPS = {
     aliases: 'gluten, glutten, glutin, celiac, coeliac, celiacs, gf, ncgs',
     examples: ['flour', 'barley', 'soy sauce'],
   },
-  wheat: { foodIds: ['wheat'], aliases: 'wheat', examples: ['flour', 'couscous', 'panko'] },
+  wheat: { foodIds: ['wheat'], aliases: 'wheat, wheat flour', examples: ['flour', 'couscous', 'panko'] },
   soy: { foodIds: ['soy'], aliases: 'soy, soya, soja', examples: ['tofu', 'miso', 'edamame'] },
   sesame: {
     foodIds: ['sesame'],
-    aliases: 'sesame, seasame, sesami, sesamee',
+    aliases: 'sesame, seasame, sesami, sesamee, sesame oil',
     examples: ['tahini', 'hummus', 'za’atar'],
   },
   fish: { foodIds: ['fish'], aliases: 'fish, finfish, finned fish', examples: ['anchovies', 'fish sauce', 'dashi'] },

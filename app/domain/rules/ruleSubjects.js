@@ -29,7 +29,7 @@ export const COMMON_RULES = [
   { kind: 'diet', subject: 'no alcohol', label: 'No alcohol' },
 ]
 
-/** Lists kinds and products of a food, those whose names don't reveal it first: porcini before mushroom soup. */
+/** Lists kinds and products of a food. Those whose names don't reveal it come first: porcini, then mushroom stock. */
 function listFoodExamples(foodId) {
   const ids = listFoods()
     .filter(food => (food.parentId === foodId && !food.hasNominalParent) || food.containsIds.includes(foodId))

@@ -1,18 +1,15 @@
 import { singularizeWord } from '../text/inflection'
+import { tokenizeText } from '../text/tokenizeText'
 import { parseSubject } from './parseSubject'
-
-/** A subject with one of these already reads as a rule: "nut allergy", "lactose intolerant", "no pork". */
-const RULE_WORDING =
-  /allerg|intoleran|sensitiv|c(o?)eliac|\b(no|non|not|avoid|without|low|free|diet|vegan|veggie|halal|kosher|based)\b|[ae]rian\b/i
-
-/** Ids that group foods for a diet and would mean little to a cook. */
-const ABSTRACT_SOURCE_NAMES = new Set(['animal product', 'slaughter product', 'scaleless fish'])
+import { RULE_LABEL_WORDS } from './ruleWords'
 
 const SOURCE_LABELS = new Map([
   ['tree nut', 'tree nuts'],
   ['crustacean', 'shellfish'],
   ['mollusk', 'shellfish'],
   ['sulfite', 'sulfites'],
+  ['animal product', 'an animal product'],
+  ['slaughter product', 'an animal product'],
 ])
 
 function capitalizeText(text) {
@@ -21,14 +18,10 @@ function capitalizeText(text) {
 
 function formatSubject({ kind, subject }) {
   const text = subject.trim()
-  if (RULE_WORDING.test(text)) return text
+  if (tokenizeText(text).some(token => RULE_LABEL_WORDS.has(token.lemma))) return text
   const { isKnown } = parseSubject(subject)
   if (kind === 'diet') return isKnown ? `no ${text.toLowerCase()}` : text
   return `${isKnown ? text.replace(/\p{L}+/gu, word => singularizeWord(word)) : text} allergy`
-}
-
-function formatSource({ sourceName, foodName }) {
-  return ABSTRACT_SOURCE_NAMES.has(sourceName) ? foodName.toLowerCase() : (SOURCE_LABELS.get(sourceName) ?? sourceName)
 }
 
 /** "Sesame allergy (Maya)", "Vegetarian", "No pork". */
@@ -38,10 +31,9 @@ export function formatRule(rule) {
 }
 
 /** "Contains sesame", or "Check the label for sesame". */
-export function summarizeViolation(violation) {
-  if (violation.severity === 'contains') return `Contains ${formatSource(violation)}`
-  const isAbstract = ABSTRACT_SOURCE_NAMES.has(violation.sourceName)
-  return `Check the label ${isAbstract ? 'on the' : 'for'} ${formatSource(violation)}`
+export function summarizeViolation({ severity, sourceName }) {
+  const label = SOURCE_LABELS.get(sourceName) ?? sourceName
+  return severity === 'contains' ? `Contains ${label}` : `Check the label for ${label}`
 }
 
 /** "“3 tbsp tahini”: contains sesame. Sesame allergy (Maya)." */

@@ -41,7 +41,7 @@ export const QUALIFIER_BOUNDARY_WORDS =
 /** Phrases that negate the food after them in any text. */
 export const NEGATION_PHRASES = splitList(`no, not, non, nor, neither, without, instead of, in place of, in lieu of,
   rather than, free of, free from, substitute for, replacement for, alternative to, stand in for, size of, resemble,
-  resembling, consistency of, texture of, thickness of, color of, colour of, look like, thick as`)
+  resembling, consistency of, texture of, thickness of, color of, colour of, look like,   feel like, thick like, thick as`)
 
 /** Phrases that also negate in conversation. In a recipe's steps they handle the food: "remove the shrimp". */
 export const PROSE_NEGATION_PHRASES = splitList(`skip, skipped, skipping, omit, omitted, omitting, avoid, avoided,
@@ -62,7 +62,8 @@ export const PREPOSITIONS_BY_SWAP_VERB = new Map([
 /** Phrases that, in conversation, negate the food before them: "her peanut allergy". */
 export const PROSE_NEGATION_SUFFIXES = splitList(`allergy, allergic, intolerance, intolerant, sensitivity, rule,
   restriction, is out, are out, is off, are off, is gone, are gone, is left out, are left out, is replaced, are replaced,
-  was replaced, were replaced, is omitted, are omitted, was removed, were removed, is ruled out, are ruled out`)
+  was replaced, were replaced, is omitted, are omitted, was removed, were removed, is ruled out, are ruled out,
+  out of it, out of this, out entirely, out altogether`)
 
 /** Before a negation, these cancel it: "don't skip the peanuts", "with or without peanuts", "why not peanuts". */
 export const NEGATION_CANCEL_PHRASES = splitList('dont, not, never, wouldnt, cant, why, with or, same, complete')
@@ -78,7 +79,7 @@ export const SERVING_PREPOSITIONS = createWordSet('with, on, over, in, alongside
 
 /** Food names that are verbs before an object and add none of that food. "Butter the pan" does add butter. */
 export const FOOD_VERBS = createWordSet('cream, fish, bread, milk, toast, roll, wrap, chop, mince, sandwich, crumble')
-export const OBJECT_WORDS = createWordSet('the, your, each, it, them, together, softened, vegan')
+export const OBJECT_WORDS = createWordSet('the, your, each, it, them, together, out, softened, vegan, wet')
 export const CLAUSE_OPENING_WORDS = createWordSet(
   'and, then, to, first, next, now, just, you, lightly, finely, roughly',
 )
@@ -89,3 +90,24 @@ export const IMITATION_SUFFIXES = createWordSet(`substitute, alternative, replac
 
 /** Before a food in a step, these set it apart from a listed substitute: "or use regular milk". */
 export const CONTRAST_WORDS = createWordSet('regular, real, normal, ordinary, standard, dairy, traditional')
+
+export const DEFINITE_WORDS = createWordSet('the, each, your')
+
+/** Verbs whose object the recipe makes: "prepare the béchamel". */
+export const RESULT_WORDS = createWordSet('make, making, prepare, preparing, prep, assemble')
+
+/** In an ingredient line, these start a note on what the ingredient is for or how it is cut. */
+export const PURPOSE_WORDS = createWordSet('for, into, from, the')
+export const DISCARD_WORDS = createWordSet('removed, discarded, trimmed, cut, stripped')
+
+/** A subject with one of these limits an amount ("low sugar"), so the food's presence does not break it. */
+export const LIMIT_WORDS = createWordSet('low, lower, less, reduced, limited')
+
+/** A subject with one of these already reads as a rule: "nut allergy", "lactose intolerant", "no pork". */
+export const RULE_LABEL_WORDS = createWordSet(`allergy, allergic, intolerance, intolerant, sensitivity, sensitive,
+  celiac, coeliac, disease, syndrome, no, non, not, avoid, without, free, diet, based, vegan, vegetarian, veggie, veg,
+  pescatarian, pescetarian, eggetarian, meatless, halal, kosher, teetotal, sober, gf, cmpa`)
+
+/** After a food, these show that a verb such as "remove" or "drop" handles it: "remove the shrimp from the pan". */
+export const DESTINATION_PHRASES = splitList(`into, onto, to a, from the pan, from the pot, from the wok,
+  from the skillet, from the heat, from the oven, from the grill, from the marinade, from the water, from the fridge`)

@@ -1,7 +1,7 @@
 import { findFoods, isFoodName } from '../lexicon/findFoods'
 import { skipHyphen } from '../lexicon/phraseIndex'
 import { tokenizeText } from '../text/tokenizeText'
-import { findQualifiers, listExcludedIds } from './findQualifiers'
+import { applyQualifiers, findQualifiers } from './findQualifiers'
 import { getComposition } from './getComposition'
 import { selectNegatedRanges } from './negation'
 import { IMITATION_SUFFIXES } from './ruleWords'
@@ -43,11 +43,7 @@ export function analyzeLine(text, textType, tokens = tokenizeText(text)) {
   const matches = foodMatches.filter(
     match => !absentRanges.some(range => range.startIndex <= match.startIndex && match.endIndex <= range.endIndex),
   )
-  const maxGapWordCount = MAX_QUALIFIER_GAP_WORD_COUNTS[textType]
-  const qualifiedMatches = matches.map(match => {
-    const excludedIds = listExcludedIds({ tokens, qualifiers, matches, match, maxGapWordCount })
-    return excludedIds.length > 0 ? { ...match, excludedIds } : match
-  })
+  const qualifiedMatches = applyQualifiers(tokens, matches, qualifiers, MAX_QUALIFIER_GAP_WORD_COUNTS[textType])
   return { text, tokens, matches: qualifiedMatches, absentRanges }
 }
 

@@ -1,7 +1,28 @@
-import { CLAUSE_OPENING_WORDS, FOOD_VERBS, OBJECT_WORDS, SERVING_PREPOSITIONS, SERVING_VERBS } from './ruleWords'
+import {
+  CLAUSE_OPENING_WORDS,
+  DEFINITE_WORDS,
+  DISCARD_WORDS,
+  FOOD_VERBS,
+  OBJECT_WORDS,
+  PURPOSE_WORDS,
+  RESULT_WORDS,
+  SERVING_PREPOSITIONS,
+  SERVING_VERBS,
+} from './ruleWords'
 
 const SENTENCE_END_SYMBOLS = new Set(['.', '!', '?', ';'])
-const MAX_PREPOSITION_DISTANCE = 4
+const CONJUNCTIONS = new Set(['and', 'or', 'with', 'plus'])
+const MAX_CONTEXT_WORD_COUNT = 4
+
+/** Lists the few words before `match` in its own phrase, nearest first. */
+function listPrecedingWords(tokens, { startIndex }) {
+  const words = []
+  for (let index = startIndex - 1; index >= 0 && words.length < MAX_CONTEXT_WORD_COUNT; index--) {
+    if (tokens[index].type !== 'word' || CONJUNCTIONS.has(tokens[index].normalized)) break
+    words.push(tokens[index].normalized)
+  }
+  return words
+}
 
 /** Whether `match` is a verb: "cream the butter", or "Cream butter and sugar" at the start of a clause. */
 export function isVerb(tokens, match, nextMatch) {
@@ -9,8 +30,10 @@ export function isVerb(tokens, match, nextMatch) {
   if (endIndex - startIndex > 1 || !FOOD_VERBS.has(tokens[startIndex].normalized)) return false
   const previousToken = tokens[startIndex - 1]
   const startsClause = previousToken?.type !== 'word' || CLAUSE_OPENING_WORDS.has(previousToken.normalized)
-  const nextWord = tokens[endIndex]?.normalized
-  return startsClause && (OBJECT_WORDS.has(nextWord) || nextMatch?.startIndex === endIndex)
+  // "Cream butter" is an instruction, but "Fish tacos" and "Cream sauce" are dishes.
+  const hasFoodObject = nextMatch?.startIndex === endIndex && !nextMatch.isAmbiguous && !nextMatch.food?.isDish
+  const takesBareObject = tokens[startIndex].normalized !== 'fish'
+  return startsClause && (OBJECT_WORDS.has(tokens[endIndex]?.normalized) || (hasFoodObject && takesBareObject))
 }
 
 /** Whether `match` is a separate food to serve the dish with: "serve on toast", but not "serve over the cake". */
@@ -18,9 +41,37 @@ export function isAccompaniment(tokens, match) {
   let hasPreposition = false
   for (let index = match.startIndex - 1; index >= 0 && !SENTENCE_END_SYMBOLS.has(tokens[index].text); index--) {
     const word = tokens[index].normalized
-    if (!hasPreposition && (word === 'the' || word === 'each' || word === 'your')) return false
     if (SERVING_VERBS.has(word)) return hasPreposition
-    hasPreposition ||= SERVING_PREPOSITIONS.has(word) && match.startIndex - index <= MAX_PREPOSITION_DISTANCE
+    if (hasPreposition) continue
+    if (DEFINITE_WORDS.has(word) || match.startIndex - index > MAX_CONTEXT_WORD_COUNT) return false
+    hasPreposition = SERVING_PREPOSITIONS.has(word)
   }
   return false
+}
+
+/** Whether `match` follows "the" or the like, and so is something that the reader already has. */
+export function isDefinite(tokens, match) {
+  return DEFINITE_WORDS.has(tokens[match.startIndex - 1]?.normalized)
+}
+
+/** Whether a step says that the recipe makes this dish: "make the pesto", "For the lemon curd:". */
+export function isStatedResult(tokens, match) {
+  if (!match.food.isDish) return false
+  const words = listPrecedingWords(tokens, match)
+  const articleIndex = words.indexOf('the')
+  if (articleIndex !== 0 && articleIndex !== 1) return false
+  const isLabel = words[articleIndex + 1] === 'for' && match.startIndex === articleIndex + 2
+  return isLabel || RESULT_WORDS.has(words[articleIndex + 1])
+}
+
+/**
+ * Whether `match`, in an ingredient line, is part of a note rather than something to buy: "sugar, for the crust",
+ * "cauliflower, cut into steaks", "kale, ribs removed".
+ */
+export function isInNote(tokens, match) {
+  if (listPrecedingWords(tokens, match).some(word => PURPOSE_WORDS.has(word))) return !isAccompaniment(tokens, match)
+  if (match.food.id !== 'rib') return false
+  const nextTokens = tokens.slice(match.endIndex, match.endIndex + MAX_CONTEXT_WORD_COUNT)
+  const discardIndex = nextTokens.findIndex(token => token.type !== 'word' || DISCARD_WORDS.has(token.normalized))
+  return nextTokens[discardIndex]?.type === 'word'
 }

@@ -48,7 +48,7 @@ export const ASIAN_SAUCES = [
   { names: 'white miso | shiro miso, red miso | aka miso', parent: 'miso' },
   {
     names:
-      'gochujang | kochujang, doubanjiang | toban djan | chili bean paste | chilli bean paste | chili bean sauce | chilli bean sauce',
+      'gochujang | kochujang | gochuchang, doubanjiang | toban djan | chili bean paste | chilli bean paste | chili bean sauce | chilli bean sauce',
     contains: 'chile, soy',
     mayContain: 'wheat, barley',
   },

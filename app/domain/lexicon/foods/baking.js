@@ -39,7 +39,7 @@ export const SWEETENERS = [
 export const BAKING_SUPPLIES = [
   {
     names: `baking powder, baking soda | bicarbonate of soda | bicarb | bicarb soda | sodium bicarbonate | bread soda,
-      cream of tartar, yeast, xanthan gum | xanthan, guar gum, agar | agar agar | kanten, pectin | fruit pectin, carrageenan,
+      cream of tartar, yeast, xanthan gum | xanthan | xantham gum, guar gum, agar | agar agar | kanten, pectin | fruit pectin, carrageenan,
       citric acid, malic acid, ascorbic acid, lactic acid, lye | lye water | kansui, pickling lime | slaked lime,
       food coloring | food colouring | food color | food colour | food dye, glycerin | glycerine, koji, gold leaf,
       vegetable rennet | microbial rennet, rose water | rosewater, kewra, caramel color | caramel colour | caramel coloring`,
@@ -121,4 +121,5 @@ export const BAKING_SUPPLIES = [
   { names: 'gelatin | gelatine, aspic, collagen', parent: 'slaughter product', mayContain: 'pork, beef' },
   { names: '* gelatin | * gelatine | * collagen', nominalParent: 'gelatin', bases: 'beef, fish' },
   { names: 'isinglass', contains: 'fish' },
+  { names: 'bakers ammonia | baking ammonia | hartshorn, gum arabic, tragacanth | tylose, activated charcoal, hops' },
 ]

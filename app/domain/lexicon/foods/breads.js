@@ -84,6 +84,12 @@ export const BREADS = [
     contains: 'wheat',
   },
   { names: 'stuffing | stuffing mix', contains: 'bread', mayContain: 'celery, onion, chicken, egg' },
+  {
+    names: `cob loaf, farl, barm cake, stottie, bara brith, barmbrack, malt loaf, anadama, limpa, lefse, zwieback,
+      pane carasau | carta di musica, schiacciata, panino, friselle, mollete, marraqueta, broa, taftan, laffa, markook | saj,
+      bazlama, gozleme, lahmacun, thepla, rumali, shaobing, scallion pancake, banh mi, fry bread | frybread`,
+    parent: 'bread',
+  },
 ]
 
 export const PASTRIES = [
@@ -91,7 +97,7 @@ export const PASTRIES = [
   { names: 'pizza dough | pizza base | pizza crust, bread dough', parent: 'dough' },
   { names: 'batter | battered', contains: 'wheat', mayContain: 'egg, milk' },
   { names: 'tempura', parent: 'batter' },
-  { names: 'pastry | pastry dough | crust', parent: 'dough', mayContain: 'butter, egg, soy' },
+  { names: 'pastry | pastry dough', parent: 'dough', mayContain: 'butter, egg, soy' },
   {
     names: `puff pastry | rough puff | pate feuilletee | vol au vent | flaky pastry,
       crescent roll | crescent dough | crescent roll dough`,
@@ -135,6 +141,7 @@ export const PASTRIES = [
     parent: 'pastry',
     contains: 'frangipane',
   },
+  { names: 'crust', mayContain: 'wheat, butter' },
 ]
 
 export const SNACKS = [

@@ -14,7 +14,7 @@ export const CHEESES = [
   // Soft-ripened and washed-rind
   {
     names: `brie, camembert, coulommiers, brillat savarin, saint andre, chaource, taleggio, robiola, reblochon, epoisses,
-      muenster | munster, limburger, livarot, pont leveque, maroilles, langres, saint marcellin, saint felicien,
+      muenster | munster, limburger, livarot, pont leveque, maroilles | maroille, langres, saint marcellin, saint felicien,
       saint nectaire, port salut, morbier, vacherin | mont dor, crottin, valencay, bucheron, humboldt fog, bel paese`,
     parent: 'cheese',
   },
@@ -45,4 +45,15 @@ export const CHEESES = [
   },
   { names: 'gorgonzola, dolcelatte, roquefort', parent: 'blue cheese', mayContain: 'rennet' },
   { names: 'pimento cheese | pimiento cheese', parent: 'cheese', contains: 'pimiento, mayonnaise', isDish: true },
+  // Regional
+  {
+    names: `rocamadour, cabecou, chabichou, picodon, pelardon, banon, selles sur cher, sainte maure, saint paulin, salers,
+      laguiole, fourme, cancoillotte, brousse, etorki, tete de moine, fontal, bitto, castelmagno, toma, raschera, ragusano,
+      caciotta, provola, primo sale, squacquerone, quartirolo, fiore sardo, garrotxa, roncal, zamorano, torta del casar,
+      valdeon, serra da estrela, azeitao, catupiry, coalho, kefalograviera, tulum, kasar, beyaz peynir, jibneh, shanklish,
+      sulguni, telemea, oscypek, liptauer, obatzda, bergkase, harzer, esrom, danbo, samso, beemster, leyden, dubliner,
+      cashel blue, stinking bishop, cornish yarg | yarg, sage derby, crowdie, brick cheese, teleme, oka, bellavitano`,
+    parent: 'cheese',
+  },
+  { names: '* crumble', parent: 'cheese', bases: 'feta, blue cheese, goat cheese, gorgonzola, cheese' },
 ]

@@ -1,9 +1,9 @@
 export const DAIRY = [
-  { names: 'milk | dairy | leche | doodh', contains: 'lactose' },
+  { names: 'milk | leche | doodh', contains: 'lactose' },
   { names: 'lactose | milk sugar', contains: 'milk' },
   {
     names: `whole milk | full fat milk | full cream milk, skim milk | skimmed milk | nonfat milk | fat free milk,
-      low fat milk | semi skimmed milk | reduced fat milk | lowfat milk, cow milk | dairy milk, goat milk,
+      low fat milk | semi skimmed milk | reduced fat milk | lowfat milk, cow milk | regular milk, goat milk,
       sheep milk | ewe milk, buffalo milk, camel milk, evaporated milk, condensed milk | sweetened condensed milk,
       milk powder | powdered milk | dry milk | dried milk | milk solid, buttermilk | butter milk | chaas, kefir`,
     parent: 'milk',
@@ -11,12 +11,13 @@ export const DAIRY = [
   { names: 'malted milk | malted milk powder | horlicks | ovaltine | milo', contains: 'milk, barley, wheat' },
   {
     names: `butter | buttered | beurre | mantequilla | makhan, cream | creme | panna, yogurt | yoghurt | yogourt | dahi,
-      curd, whey | whey protein | lactoserum, casein | caseinate, lactalbumin | lactoglobulin | lactoferrin,
+      dairy, curd, whey | whey protein | lactoserum, casein | caseinate, lactalbumin | lactoglobulin | lactoferrin,
       butterfat | milkfat | butteroil, khoya | khoa | mawa, rabri | rabdi`,
     contains: 'milk',
   },
   {
     names: `unsalted butter | sweet butter | sweet cream butter, salted butter, cultured butter,
+      regular butter,
       brown butter | browned butter | beurre noisette, ghee | clarified butter | drawn butter, niter kibbeh, smen`,
     parent: 'butter',
   },
@@ -29,15 +30,19 @@ export const DAIRY = [
   },
   {
     names: `greek yogurt | greek yoghurt | greek style yogurt | greek style yoghurt | strained yogurt | hung curd,
-      plain yogurt | natural yogurt | natural yoghurt | plain yoghurt, skyr, labneh | labne | labna | lebneh,
+      plain yogurt | natural yogurt | natural yoghurt | plain yoghurt | regular yogurt,
+      skyr, labneh | labne | labna | lebneh,
       ayran | doogh | laban, lassi, kashk | jameed, filmjolk, amasi`,
     parent: 'yogurt',
   },
   { names: 'goat yogurt | goat yoghurt | sheep yogurt | sheep yoghurt', parent: 'yogurt' },
   { names: 'goat butter', parent: 'butter' },
-  { names: 'whipped topping | cool whip | dream whip, creamer | coffee creamer | coffee mate', contains: 'milk' },
   {
-    names: 'margarine | oleo | marg | buttery spread | baking spread',
+    names: 'whipped topping | dessert topping | cool whip | dream whip, creamer | coffee creamer | coffee mate',
+    contains: 'milk',
+  },
+  {
+    names: 'margarine | oleo | marg | buttery spread | buttery stick | baking spread',
     nominalParent: 'butter',
     mayContain: 'milk, soy',
   },
@@ -45,7 +50,8 @@ export const DAIRY = [
 
 export const PLANT_DAIRY = [
   {
-    names: 'plant milk | vegetable milk | alternative milk | alt milk',
+    names: `plant milk | plant based milk | non dairy milk | nondairy milk | dairy free milk | vegan milk |
+      alternative milk`,
     nominalParent: 'milk',
     mayContain: 'almond, cashew, soy, oat, coconut',
   },
@@ -57,9 +63,12 @@ export const PLANT_DAIRY = [
   },
   { names: 'soymilk', parent: 'soy milk' },
   { names: 'almondmilk', parent: 'almond milk' },
+  { names: 'coconutmilk', parent: 'coconut milk' },
+  { names: 'cashewmilk', parent: 'cashew milk' },
   { names: 'oatmilk', parent: 'oat milk' },
   {
-    names: '* cream | * creamer | * whipped cream | * whipping cream | * sour cream | * creme fraiche | * milk creamer',
+    names:
+      '* cream | * creamer | * whipped cream | * whip cream | * whipping cream | * sour cream | * creme fraiche | * milk creamer',
     nominalParent: 'cream',
     bases: 'coconut, oat, soy, cashew',
   },

@@ -61,7 +61,7 @@ export const DISHES = [
   { names: 'pakora | bhaji | bhajji', contains: 'chickpea', mayContain: 'wheat' },
   { names: 'latke | rosti | potato pancake', contains: 'potato', mayContain: 'egg, wheat' },
   {
-    names: 'french fries | fries | oven chip | steak fries, tater tot, hash brown | hashbrown',
+    names: 'french fries | french fried potato | fries | oven chip | steak fries, tater tot, hash brown | hashbrown',
     contains: 'potato',
     mayContain: 'wheat',
   },

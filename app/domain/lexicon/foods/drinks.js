@@ -37,6 +37,7 @@ export const LIQUEURS = [
   {
     names: `amaro | averna | montenegro | ramazzotti | nonino, campari, aperol, cynar, fernet | fernet branca, suze, picon,
       chartreuse, benedictine, galliano, strega, sambuca, pastis | pernod | ricard | anisette | herbsaint, jagermeister,
+      malort, gran classico,
       becherovka, kummel, pimms, southern comfort, licor 43, allspice dram | pimento dram, italicus, swedish punsch,
       elderflower liqueur | st germain | saint germain, creme de violette | creme yvette, creme de menthe, midori,
       creme de mure, creme de banane, creme de peche, creme de fraise, parfait amour`,

@@ -61,7 +61,7 @@ export const GRAINS = [
 export const FLOURS = [
   { names: 'flour | floured', contains: 'wheat' },
   {
-    names: `all purpose flour | plain flour | ap flour | white flour | maida, wheat flour,
+    names: `all purpose flour | plain flour | ap flour | white flour | regular flour | maida, wheat flour,
       bread flour | strong flour | strong white flour | bakers flour | high gluten flour, cake flour, pastry flour,
       self rising flour | self raising flour, whole wheat flour | wholemeal flour | wholewheat flour | graham flour,
       00 flour | tipo 00 | pizza flour | pasta flour, atta | chapati flour, instant flour | wondra,
@@ -96,6 +96,6 @@ export const FLOURS = [
     nominalParent: 'starch',
     bases: 'potato, tapioca, arrowroot, wheat, rice, sweet potato, mung bean',
   },
-  { names: 'tapioca | tapioca pearl | boba | sabudana, farofa | garri | polvilho', contains: 'cassava' },
-  { names: 'arrowroot | arrowroot powder, sago, kudzu | kuzu' },
+  { names: 'tapioca | tapioca pearl | boba | sabudana | sago, farofa | garri | polvilho', contains: 'cassava' },
+  { names: 'arrowroot | arrowroot powder, kudzu | kuzu' },
 ]

@@ -2,9 +2,7 @@ export const HERBS = [
   { names: 'herb | mixed herb' },
   {
     names: `parsley | prezzemolo, basil, thyme, rosemary, sage, oregano, marjoram, tarragon, dill | dill weed | dillweed,
-      cilantro | fresh coriander | coriander leaf | chinese parsley | coriander sprig | coriander stem | coriander stalk |
-      coriander root | chopped coriander | bunch coriander | bunch of coriander | handful coriander |
-      handful of coriander | hara dhania, mint | pudina, chive, chervil, lovage, summer savory | winter savory,
+      mint | pudina, chive, chervil, lovage, summer savory | winter savory | dried savory, salam leaf | daun salam,
       bay leaf | bay | laurel | tej patta, lemongrass | lemon grass, lemon balm, lemon verbena | verbena,
       curry leaf | kadi patta, makrut lime leaf | kaffir lime leaf | lime leaf, pandan | screwpine, shiso | perilla,
       epazote, culantro | recao, hoja santa, vietnamese coriander | rau ram | laksa leaf, hyssop, borage, angelica,
@@ -21,4 +19,11 @@ export const HERBS = [
   { names: 'fenugreek leaf | kasuri methi | kasoori methi | methi leaf', parent: 'fenugreek' },
   { names: 'bouquet garni', contains: 'thyme, bay leaf, parsley', mayContain: 'celery' },
   { names: 'fines herbes', contains: 'parsley, chive, tarragon, chervil' },
+  {
+    names: `cilantro | fresh coriander | coriander leaf | chinese parsley | coriander sprig | coriander stem | coriander stalk |
+      coriander root | chopped coriander | bunch coriander | bunch of coriander | handful coriander |
+      handful of coriander | hara dhania`,
+    parent: 'herb',
+    contains: 'coriander',
+  },
 ]

@@ -37,7 +37,8 @@ export const LEGUMES = [
 
 export const PLANT_PROTEINS = [
   {
-    names: `tofu | bean curd | beancurd | soybean curd | doufu, tempeh | tempe,
+    names: `tofu | bean curd | bean cake | tofu crumble | beancurd | soybean curd | doufu, 
+      tempeh | tempe | tempeh crumble,
       textured vegetable protein | tvp | textured soy protein | soy curl | soya chunk | soy chunk | soya mince | soy mince,
       soy protein | soya protein`,
     contains: 'soy',

@@ -1,14 +1,14 @@
 export const MEATS = [
-  { names: 'meat | carne | gosht' },
-  { names: 'meat cut', parent: 'meat', mayContain: 'pork, beef' },
-  // After an animal's name, a kind of "meat cut" joins that match: "lamb shank" is lamb.
+  { names: 'meat | carne | gosht', isCut: true },
   {
     names: `chops, rib, loin, tenderloin, shank, cutlet | escalope | scaloppine | scallopini, liver, kidney, tongue, tripe,
       ground meat | minced meat | mince | keema | qeema, stew meat | stewing meat, sweetbread, offal, soup bone,
       dripping | pan dripping, schnitzel, kebab meat | doner | gyro meat`,
-    parent: 'meat cut',
+    parent: 'meat',
+    mayContain: 'pork, beef',
+    isCut: true,
   },
-  { names: 'fillet | filet', nominalParent: 'meat cut', mayContain: 'fish, beef' },
+  { names: 'fillet | filet', mayContain: 'fish, beef', isCut: true },
   { names: 'red meat', parent: 'meat', contains: 'beef' },
   { names: 'blood', parent: 'slaughter product' },
   {
@@ -16,7 +16,7 @@ export const MEATS = [
     parent: 'meat',
     mayContain: 'pork',
   },
-  { names: 'jerky', nominalParent: 'meat cut', contains: 'meat', mayContain: 'beef, soy sauce' },
+  { names: 'jerky', parent: 'meat', mayContain: 'beef, soy sauce' },
   {
     names: 'pate | liver pate | terrine, rillettes',
     parent: 'meat',
@@ -45,14 +45,21 @@ export const MEATS = [
   },
   { names: '* bacon | * rasher', nominalParent: 'bacon', bases: 'turkey, beef, duck' },
   { names: '* ham | * pastrami | * prosciutto', nominalParent: 'ham', bases: 'turkey, duck' },
+  { names: 'brain, intestine | tripas, lengua, forcemeat, potted meat, tendon', parent: 'meat' },
+
+  {
+    names: 'insect, cricket | cricket flour, mealworm, grasshopper | chapulines',
+    parent: 'slaughter product',
+    mayContain: 'crustacean',
+  },
 ]
 
 export const BEEF = [
   { names: 'beef | ox | boeuf | wagyu', parent: 'meat' },
   {
     names: 'steak | beefsteak, sirloin, brisket, rump, burger | hamburger | patty | beefburger',
-    nominalParent: 'meat cut',
-    contains: 'beef',
+    parent: 'beef',
+    isCut: true,
   },
   {
     names: `ribeye | rib eye | rib steak | scotch fillet | entrecote | delmonico, strip steak | new york strip | striploin |
@@ -107,7 +114,7 @@ export const PORK = [
   {
     names: `italian sausage, breakfast sausage, sausage meat | sausagemeat, banger | snag, chipolata, cumberland sausage,
       bratwurst | brat, knockwurst | knackwurst, weisswurst, kielbasa | polish sausage | kabanos | kransky, andouille,
-      andouillette, boudin, linguica, longaniza | longganisa, butifarra, cotechino, saveloy, liverwurst | braunschweiger,
+      andouillette, boudin, linguica, longaniza | longganisa, butifarra | botifarra, cotechino, saveloy, liverwurst | braunschweiger,
       smoked sausage, cocktail sausage | little smokies | lil smokies, sausage casing | hog casing`,
     parent: 'sausage',
   },
@@ -139,6 +146,15 @@ export const PORK = [
     mayContain: 'barley',
   },
   { names: 'white pudding', parent: 'sausage', contains: 'oat' },
+  {
+    names: `toulouse sausage, lincolnshire sausage, lorne sausage, morteau, chistorra | txistorra, luganega, zampone,
+      boerewors, mettwurst, falukorv, sai ua, hot link, cabanossi | cabana, alheira, goetta`,
+    parent: 'sausage',
+  },
+  {
+    names: 'kassler, ventreche, jowl, pork roll | taylor ham, samgyeopsal, cha lua, lap yuk, sisig, salo',
+    parent: 'pork',
+  },
 ]
 
 export const LAMB = [
@@ -155,7 +171,8 @@ export const POULTRY = [
   { names: 'poultry | fowl', parent: 'meat' },
   {
     names: `chicken | pollo | poulet | murgh | hen, turkey, duck | duckling | canard, goose | geese, quail, pheasant, partridge,
-      grouse, guinea fowl | guinea hen, pigeon | squab, woodcock, ostrich, emu`,
+      grouse, guinea fowl | guinea hen | pintade, mallard, snipe, ptarmigan,
+      pigeon | squab, woodcock, ostrich, emu`,
     parent: 'poultry',
   },
   {
@@ -169,8 +186,8 @@ export const POULTRY = [
   { names: 'duck breast | magret, duck leg, duck confit | confit duck, foie gras', parent: 'duck' },
   {
     names: 'breast, thigh, wing, drumstick, giblet, gizzard',
-    nominalParent: 'meat cut',
-    contains: 'poultry',
+    parent: 'poultry',
+    isCut: true,
     mayContain: 'chicken',
   },
 ]
@@ -179,7 +196,8 @@ export const GAME = [
   { names: 'game', parent: 'meat' },
   {
     names: `venison | deer, elk, moose, reindeer | caribou, antelope, rabbit | lapin | hare, kangaroo, squirrel,
-      bison | buffalo meat | ground buffalo | buffalo steak, horse meat | horsemeat | horse, camel meat`,
+      bison | buffalo meat | ground buffalo | buffalo steak, horse meat | horsemeat | horse, camel meat, donkey, llama | alpaca,
+      yak, springbok, kudu, wallaby, bear meat`,
     parent: 'game',
   },
   { names: 'wild boar | boar | cinghiale', parent: 'game', contains: 'pork' },

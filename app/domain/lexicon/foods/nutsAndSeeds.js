@@ -22,7 +22,7 @@ export const SEEDS = [
   { names: 'seed' },
   { names: 'mixed seed | seed mix', parent: 'seed', mayContain: 'sesame, sunflower seed, pumpkin seed, flaxseed' },
   {
-    names: `sesame | sesame seed | benne | benne seed | til | gingelly | ajonjoli | goma | simsim,
+    names: `sesame | sesame seed | benne | benne seed | til seed | gingelly | ajonjoli | goma | simsim,
       sunflower seed | sunflower | sunflower kernel, flaxseed | flax | flax seed | linseed, chia seed | chia,
       hemp seed | hemp | hemp heart | hempseed, poppy seed | poppyseed | poppy | khus khus, melon seed | egusi | magaz,
       lotus seed | makhana | fox nut, basil seed | sabja, psyllium | psyllium husk | isabgol, kola nut | cola nut`,

@@ -12,9 +12,11 @@ export const OILS = [
   {
     names: '* oil',
     parent: 'oil',
-    bases: `sesame, peanut, coconut, sunflower seed, corn, soy, avocado, walnut, hazelnut, almond, macadamia, pistachio, pecan,
+    bases: `sesame, peanut, coconut, sunflower seed, corn, soy, avocado,
       nut, mustard, flaxseed, hemp seed, pumpkin seed, wheat germ, truffle, garlic, chile, lemon, orange, peppermint, shiso`,
   },
+  { names: '* oil', nominalParent: 'nut oil', bases: 'walnut, hazelnut, almond, macadamia, pistachio, pecan' },
+  { names: 'til oil', parent: 'sesame oil' },
   { names: 'rice bran oil', parent: 'oil', contains: 'rice' },
   { names: 'mct oil', parent: 'oil', mayContain: 'coconut' },
   { names: 'rayu | la yu', parent: 'oil', contains: 'sesame, chile' },

@@ -23,6 +23,7 @@ export const PASTAS = [
     parent: 'egg pasta',
     mayContain: 'cheese, pork, beef',
   },
+  { names: 'wheat pasta | regular pasta', parent: 'pasta' },
   { names: 'gnocchi', parent: 'pasta', contains: 'potato', mayContain: 'egg, milk' },
   {
     names: 'egg noodle | lo mein | chow mein | wonton noodle | hokkien noodle | lokshen',
@@ -74,5 +75,11 @@ export const PASTAS = [
   {
     names: 'rice paper | rice paper wrapper | rice paper roll | rice wrapper | banh trang, tteok | garaetteok',
     contains: 'rice',
+  },
+  {
+    names: `gnocchetti, busiate, cellentani, creste di gallo, gigli, fiori, lumaconi, mezze maniche, pennette, pipe rigate,
+      reginette, scialatielli, sedani, strangozzi, maltagliati, corzetti, fileja, quadretti, torchio, trottole, chifferi,
+      coquillette, crozet, hilopites, kritharaki, tarhonya, reshteh`,
+    parent: 'pasta',
   },
 ]

@@ -1,5 +1,5 @@
 export const FISH = [
-  { names: 'fish | pescado | pesce | poisson' },
+  { names: 'fish | pescado | pesce | poisson | machli', nominalParent: 'seafood' },
   { names: 'seafood | frutti di mare | marisco | marinara mix', contains: 'fish, crustacean, mollusk' },
   // Sea fish
   {
@@ -24,7 +24,8 @@ export const FISH = [
   },
   { names: 'scaleless fish', parent: 'fish' },
   {
-    names: `catfish | basa | swai | pangasius, monkfish | anglerfish | lotte, swordfish, eel | unagi | anago | conger | elver,
+    names: `catfish | basa | swai | pangasius | panga | bullhead,
+      monkfish | anglerfish | lotte, swordfish, eel | unagi | anago | conger | elver,
       shark | dogfish | huss | rock salmon, skate | skate wing | ray | stingray, sturgeon, lamprey, pufferfish | fugu`,
     parent: 'scaleless fish',
   },
@@ -57,11 +58,20 @@ export const FISH = [
     isDish: true,
   },
   { names: 'fish stick | fish finger', parent: 'fish', contains: 'wheat' },
+  // Regional catches
+  {
+    names: `sheepshead, snook, tarpon, menhaden, alewife, black drum, petrale, rex sole, opakapaka, onaga, tripletail,
+      tarakihi, warehou, kahawai, blue eye | trevalla, morwong, mulloway, luderick, kingklip, kabeljou, hammour, tambaqui,
+      pirarucu | arapaima, pacu, robalo, merluza, mojarra, rawas, bangda, katla, bhetki, karimeen, galunggong | scad,
+      lapu lapu, tinapa, saury | sanma, madai, hirame, shishamo, ayu, buri, cisco, vendace, gudgeon, barbel, chub, goby,
+      sculpin, alfonsino, dentex`,
+    parent: 'fish',
+  },
 ]
 
 export const SHELLFISH = [
   { names: 'shellfish | shell fish', nominalParent: 'seafood', contains: 'crustacean, mollusk' },
-  { names: 'crustacean, mollusk | mollusc | bivalve', nominalParent: 'shellfish' },
+  { names: 'crustacean, mollusk | mollusc | bivalve | cephalopod | gastropod', nominalParent: 'shellfish' },
   {
     names: `shrimp | prawn | gamba | camaron | camarones | crevette | gamberi | ebi | jhinga, crab | cangrejo, lobster | langosta,
       crayfish | crawfish | crawdad | yabby | marron, langoustine | scampi | langostino | dublin bay prawn, krill,
@@ -87,5 +97,12 @@ export const SHELLFISH = [
   { names: 'sea scallop | king scallop, bay scallop | queen scallop, conpoy', parent: 'scallop' },
   { names: 'squid ink | cuttlefish ink | nero di seppia', contains: 'squid' },
   // Not crustaceans or mollusks, but sold with them and often avoided with them.
-  { names: 'sea urchin | uni, sea cucumber, jellyfish', contains: 'slaughter product', mayContain: 'mollusk' },
+  {
+    names: 'sea urchin | uni, sea cucumber, sea squirt, jellyfish',
+    contains: 'slaughter product',
+    mayContain: 'mollusk',
+  },
+  { names: 'steamer clam, surf clam | hokkigai, palourde, tellina, tuatua, asari', parent: 'clam' },
+  { names: 'mantis shrimp, carabinero, spot prawn | amaebi', parent: 'shrimp' },
+  { names: 'spider crab, mud crab, brown crab, jonah crab | peekytoe', parent: 'crab' },
 ]

@@ -3,7 +3,7 @@ export const SPICES = [
   {
     names: `kosher salt, sea salt, table salt | fine salt, flaky salt | flaky sea salt | sea salt flake | maldon |
       fleur de sel, rock salt | coarse salt, himalayan salt | pink salt, black salt | kala namak, smoked salt,
-      curing salt | prague powder, pickling salt | canning salt`,
+      curing salt | prague powder, pickling salt | canning salt, saline solution | saline`,
     parent: 'salt',
   },
   { names: '* salt', parent: 'salt', bases: 'celery, garlic, onion, truffle' },

@@ -1,7 +1,7 @@
 export const STOCKS = [
   { names: 'stock | broth | brodo | caldo', mayContain: 'chicken, beef, celery, onion, wheat' },
   {
-    names: 'bouillon | bouillon cube | stock cube | stock powder | bouillon powder | oxo',
+    names: 'bouillon | boullion | bullion | bouillon cube | stock cube | stock powder | bouillon powder | oxo',
     parent: 'stock',
     mayContain: 'soy',
   },

@@ -87,6 +87,17 @@ export const DESSERTS = [
     mayContain: 'pistachio, almond, cashew',
   },
   { names: 'gulab jamun, jalebi', contains: 'milk, wheat', mayContain: 'pistachio' },
+  {
+    names: `torte, sachertorte, kuchen, kugelhopf | gugelhupf, savarin, parkin, eccles cake, welsh cake, castella, mooncake,
+      dutch baby, funnel cake, tarte tatin, crostata, banoffee, baked alaska, charlotte russe, petit four, hamantaschen`,
+    contains: 'wheat, butter',
+    mayContain: 'egg, tree nut',
+  },
+  {
+    names: 'basbousa | revani, maamoul, polvoron | polvorones, kourabiedes',
+    contains: 'wheat, butter',
+    mayContain: 'almond, walnut, pistachio',
+  },
 ]
 
 export const CANDIES = [

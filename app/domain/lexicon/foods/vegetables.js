@@ -25,7 +25,7 @@ export const VEGETABLES = [
   { names: 'baby carrot', parent: 'carrot' },
   {
     names: `parsnip, turnip | neep, rutabaga | swede, beet | beetroot | beet root, radish, kohlrabi, jicama | yam bean,
-      jerusalem artichoke | sunchoke, salsify | scorzonera | oyster plant, burdock | gobo, lotus root,
+      jerusalem artichoke | sunchoke, salsify | scorzonera | oyster plant | vegetable oyster, burdock | gobo, lotus root,
       taro | dasheen | eddo | arbi | malanga, cassava | yuca | manioc, parsley root, yacon, konjac | konnyaku,
       water chestnut | singhara, tiger nut | tigernut | chufa, bamboo shoot, heart of palm | palm heart | palmito`,
   },
@@ -34,7 +34,10 @@ export const VEGETABLES = [
   { names: 'celeriac | celery root, celery leaf, chinese celery', parent: 'celery' },
   { names: 'mirepoix | soffritto | soup greens', contains: 'celery, onion, carrot' },
   { names: 'holy trinity | cajun trinity', contains: 'celery, onion, bell pepper' },
-  { names: 'tomato | tomatoe | jitomate | tamatar, tomatillo, eggplant | aubergine | brinjal | baingan | egg plant' },
+  {
+    names:
+      'tomato | tomatoe | jitomate | tamatar, tomatillo | tomate verde, eggplant | aubergine | brinjal | baingan | egg plant',
+  },
   {
     names: `cherry tomato | sungold, grape tomato, plum tomato | roma tomato | roma | san marzano, heirloom tomato,
       beefsteak tomato | beef tomato | beef steak tomato, green tomato, vine tomato | truss tomato`,
@@ -67,7 +70,8 @@ export const VEGETABLES = [
     names: `zucchini | courgette | baby marrow | zoodle | courgetti, yellow squash | summer squash | crookneck,
       pattypan | patty pan | scallop squash, vegetable marrow, winter squash, pumpkin | pie pumpkin | calabaza,
       butternut squash | butternut | butter nut squash | butternut pumpkin, acorn squash, spaghetti squash, delicata,
-      kabocha, honeynut squash | honey nut squash, hubbard, red kuri, chayote | choko | christophine | mirliton,
+      kabocha | kabocha pumpkin | japanese pumpkin,
+      honeynut squash | honey nut squash, hubbard, red kuri, chayote | choko | christophine | mirliton,
       squash blossom | zucchini flower | zucchini blossom | courgette flower`,
     parent: 'squash',
   },
@@ -85,7 +89,7 @@ export const VEGETABLES = [
       pea shoot | pea tendril | pea sprout`,
     parent: 'pea',
   },
-  { names: 'green bean | string bean | french bean | snap bean | haricot vert | fine bean', nominalParent: 'bean' },
+  { names: 'green bean | string bean | french bean | snap bean | haricot vert | fine bean', parent: 'bean' },
   {
     names: 'runner bean, wax bean, romano bean | flat bean, long bean | snake bean | yardlong bean, winged bean',
     parent: 'green bean',

@@ -1,0 +1,64 @@
+import { createHash } from 'node:crypto'
+
+import { RULE_GROUPS } from '../rules/ruleGroups'
+import * as ruleWords from '../rules/ruleWords'
+import { tokenizeText } from '../text/tokenizeText'
+import { listFoodDefinitions } from './buildLexicon'
+import { findFoods, getFood, isFoodName } from './findFoods'
+import { ENTRIES_BY_FAMILY } from './foods'
+import * as nonFoodWords from './nonFoodWords'
+import { LEXICON_VERSION } from './version'
+
+const definitions = listFoodDefinitions(ENTRIES_BY_FAMILY)
+const allNames = definitions.flatMap(definition => definition.names)
+
+function findFoodIds(text) {
+  return findFoods(tokenizeText(text)).map(match => match.food.id)
+}
+
+function hashWordLists() {
+  const json = JSON.stringify([ENTRIES_BY_FAMILY, nonFoodWords, RULE_GROUPS, ruleWords], (key, value) => {
+    if (value instanceof Set || value instanceof Map) return [...value]
+    return typeof value === 'string' ? value.replace(/\s+/g, ' ') : value
+  })
+  return createHash('sha256').update(json).digest('hex').slice(0, 16)
+}
+
+test('every name is lower-case words without accents or punctuation', () => {
+  expect(allNames.filter(name => !/^[a-z\d]+( [a-z\d]+)*$/.test(name))).toEqual([])
+})
+
+test('no name is defined twice', () => {
+  const sortedNames = [...allNames].sort()
+  expect(sortedNames.filter((name, index) => name === sortedNames[index + 1])).toEqual([])
+})
+
+test('every name matches its own food and no other', () => {
+  const mismatchedNames = definitions.flatMap(({ food, names }) =>
+    names.filter(name => findFoodIds(name).join() !== food.id),
+  )
+  expect(mismatchedNames).toEqual([])
+})
+
+test('every id that a food or a rule group refers to exists', () => {
+  const referencedIds = [
+    ...definitions.flatMap(({ food }) => [food.parentId ?? food.id, ...food.containsIds, ...food.mayContainIds]),
+    ...Object.values(RULE_GROUPS).flatMap(group => group.foodIds),
+  ]
+  expect(referencedIds.filter(id => !getFood(id))).toEqual([])
+})
+
+test('no food is its own ancestor', () => {
+  const hasCycle = (food, visitedIds) =>
+    food !== null && (visitedIds.includes(food.id) || hasCycle(getFood(food.parentId), [...visitedIds, food.id]))
+  expect(definitions.filter(({ food }) => hasCycle(food, []))).toEqual([])
+})
+
+test('every ambiguous name is a food name', () => {
+  expect([...nonFoodWords.AMBIGUOUS_NAMES].filter(name => !isFoodName(name))).toEqual([])
+})
+
+// Saved recipes are rescanned only when the version changes. Increment it, then update both values here.
+test('LEXICON_VERSION was incremented with the last change to the word lists', () => {
+  expect({ version: LEXICON_VERSION, hash: hashWordLists() }).toEqual({ version: 2, hash: 'd986580a5c72946a' })
+})
