@@ -1,4 +1,5 @@
 import { findFoods, getFoodLineage } from '../lexicon/findFoods'
+import { skipHyphen } from '../lexicon/phraseIndex'
 import { tokenizeText } from '../text/tokenizeText'
 import { DESCRIPTOR_WORDS, HEADING_FILLER_WORDS, MEAT_FAMILIES, NAMED_FAMILIES } from './mentionWords'
 
@@ -37,9 +38,15 @@ function selectMainFood(matches) {
   return matches.find((match, index) => matches[index + 1]?.startIndex !== match.endIndex)?.food ?? null
 }
 
+/** Finds foods, leaving out the gluten of "gluten-free". */
+export function findPresentFoods(tokens) {
+  const isClaim = index => tokens[index]?.lemma === 'free' && tokens[skipHyphen(tokens, index + 1)]?.lemma !== 'range'
+  return findFoods(tokens).filter(match => !isClaim(skipHyphen(tokens, match.endIndex)))
+}
+
 /** Leaves out the foods in a remark such as "for frying the chicken" or "not pie filling". */
 function findSuppliedFoods(tokens) {
-  const matches = findFoods(tokens)
+  const matches = findPresentFoods(tokens)
   const remarkIndex = tokens.findIndex(({ lemma }, index) => index >= matches[0]?.endIndex && REMARK_OPENERS.has(lemma))
   return remarkIndex === -1 ? matches : matches.filter(match => match.startIndex < remarkIndex)
 }

@@ -1,18 +1,28 @@
 import { getFoodLineage, isKindOf } from '../lexicon/findFoods'
-import { ALCOHOL_FAMILIES } from './getDrinkType'
-import { ACCENT_MEAT_WORDS, FEATURED_FAMILIES, PROTEIN_FAMILIES, TAG_BY_FAMILY, TAG_BY_FOOD_ID } from './tagFoods'
+import {
+  ACCENT_MEAT_WORDS,
+  ACCENT_SPIRIT_WORDS,
+  ALCOHOL_FAMILIES,
+  FEATURED_FAMILIES,
+  IMITATION_MEAT_WORDS,
+  PROTEIN_FAMILIES,
+  TAG_BY_FAMILY,
+  TAG_BY_FOOD_ID,
+  UNFEATURED_FOOD_IDS,
+} from './tagFoods'
 
 function getFoodTag(food) {
   const taggedFood = getFoodLineage(food).find(({ id }) => TAG_BY_FOOD_ID.has(id) && isKindOf(food, id))
   return TAG_BY_FOOD_ID.get(taggedFood?.id) ?? TAG_BY_FAMILY.get(food.family) ?? food.id
 }
 
-function isProtein({ food }) {
-  return PROTEIN_FAMILIES.has(food.family)
+function hasLineWord({ ingredient }, words) {
+  return ingredient.tokens.some(token => words.has(token.lemma))
 }
 
-function isAccent({ ingredient }) {
-  return ingredient.tokens.some(token => ACCENT_MEAT_WORDS.has(token.lemma))
+function isProtein(entry) {
+  const { family } = entry.food
+  return family === 'plant_protein' || (PROTEIN_FAMILIES.has(family) && !hasLineWord(entry, IMITATION_MEAT_WORDS))
 }
 
 /** Returns the tag of the first food in the title that one of `entries` supplies. */
@@ -28,12 +38,14 @@ function getFirstTag(entries) {
 /** Returns the meat, seafood or plant protein that the dish is built on, or null. */
 export function getProteinTag(traits) {
   const proteins = traits.entries.filter(isProtein)
-  return findTitleTag(traits, proteins) ?? getFirstTag(proteins.filter(entry => !isAccent(entry)))
+  return findTitleTag(traits, proteins) ?? getFirstTag(proteins.filter(entry => !hasLineWord(entry, ACCENT_MEAT_WORDS)))
 }
 
 /** Returns "pasta", "noodles" or null. */
 export function getPastaTag({ entries }) {
-  return getFirstTag(entries.filter(entry => entry.food.family === 'pasta'))
+  const entry = entries.find(({ food }) => food.family === 'pasta')
+  if (!entry) return null
+  return getFoodLineage(entry.food).some(({ id }) => id === 'pasta') ? 'pasta' : 'noodles'
 }
 
 /** Returns the fruit, vegetable or flavour that the title features, or null. */
@@ -41,12 +53,15 @@ export function getFeaturedTag({ titleFoods, entries }) {
   const listedIds = new Set(
     entries.flatMap(({ food }) => [...getFoodLineage(food).map(({ id }) => id), ...food.containsIds]),
   )
-  const isFeatured = food => FEATURED_FAMILIES.has(food.family) && listedIds.has(food.id)
+  const isFeatured = food =>
+    FEATURED_FAMILIES.has(food.family) && listedIds.has(food.id) && !UNFEATURED_FOOD_IDS.has(food.id)
   const featuredFood = titleFoods.find(food => isFeatured(food) || isKindOf(food, 'chocolate'))
   return featuredFood ? getFoodTag(featuredFood) : null
 }
 
 /** Returns a drink's first spirit, or else its first wine, beer or liqueur, or null. */
 export function getBaseAlcoholTag({ entries }) {
-  return getFirstTag(ALCOHOL_FAMILIES.flatMap(family => entries.filter(entry => entry.food.family === family)))
+  const alcohols = entries.filter(entry => ALCOHOL_FAMILIES.has(entry.food.family))
+  const bases = alcohols.filter(entry => !hasLineWord(entry, ACCENT_SPIRIT_WORDS))
+  return getFirstTag([...bases.filter(entry => entry.food.family === 'spirit'), ...bases, ...alcohols])
 }

@@ -1,5 +1,4 @@
-import { findFoods } from '../lexicon/findFoods'
-import { indexIngredients } from '../mentions/indexIngredients'
+import { findPresentFoods, indexIngredients } from '../mentions/indexIngredients'
 import { tokenizeText } from '../text/tokenizeText'
 
 /**
@@ -21,7 +20,7 @@ export function getRecipeTraits(recipe) {
   return {
     titleTokens,
     dishTokens: boundaryIndex === -1 ? titleTokens : titleTokens.slice(0, boundaryIndex),
-    titleFoods: findFoods(titleTokens).map(match => match.food),
+    titleFoods: findPresentFoods(titleTokens).map(match => match.food),
     entries: indexIngredients(recipe).recipeScope.entries.filter(entry => entry.food !== null),
     steps: recipe.parts.flatMap(part => part.steps),
   }

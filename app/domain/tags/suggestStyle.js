@@ -3,9 +3,11 @@ import { createTagFinder } from './createTagFinder'
 import { getRecipeTraits } from './getRecipeTraits'
 import { EFFORT_PHRASES, NON_EFFORT_PHRASES, REGISTER_PHRASES } from './tagWords'
 
-const QUICK_LIMITS = { minutes: 30, ingredientCount: 15, tokenCount: 350 }
+const QUICK_LIMITS = { minutes: 40, tokenCount: 350 }
 const PROJECT_THRESHOLDS = { minutes: 180, tokenCount: 300, partCount: 3 }
-const MULTI_DAY_MINUTES = 18 * 60
+const MULTI_DAY_MINUTES = 20 * 60
+const PREPARATION_MINUTES_PER_INGREDIENT = 1
+const PREHEAT_MINUTES = 10
 
 const DINNER_COURSES = new Set(['main', 'soup', 'stew', 'curry'])
 const COMPONENT_COURSES = new Set(['sauce', 'bread', 'preserve'])
@@ -19,30 +21,33 @@ function sumValues(values) {
 }
 
 /** Counts the longest timer of each step, since the others are often alternatives or intervals within it. */
-function estimateMinutes(recipe, steps) {
+function estimateMinutes(recipe, { entries, steps }) {
   const stepSeconds = steps.map(step => Math.max(0, ...step.timers.map(timer => timer.minSeconds ?? timer.seconds)))
-  return Math.max(sumValues(stepSeconds) / 60, ...recipe.parts.map(part => part.leadTimeMinutes))
+  const preheatMinutes = steps.some(step => step.ovenTempC !== null) ? PREHEAT_MINUTES : 0
+  const minutes = sumValues(stepSeconds) / 60 + preheatMinutes + entries.length * PREPARATION_MINUTES_PER_INGREDIENT
+  return Math.max(minutes, ...recipe.parts.map(part => part.leadTimeMinutes))
 }
 
-function suggestEffort(recipe, { titleTokens, entries, steps }) {
-  const minutes = estimateMinutes(recipe, steps)
-  const tokenCount = sumValues(steps.map(step => step.tokens.length))
-  const statedEfforts = [titleTokens, ...steps.map(step => step.tokens)].flatMap(findEfforts).map(match => match.tag)
+function suggestEffort(recipe, traits, method) {
+  const minutes = estimateMinutes(recipe, traits)
+  const stepTokens = traits.steps.flatMap(step => step.tokens)
   if (minutes >= MULTI_DAY_MINUTES) return 'multi_day'
-  if (tokenCount === 0) return null
-  const isLongAndInvolved = minutes >= PROJECT_THRESHOLDS.minutes && tokenCount >= PROJECT_THRESHOLDS.tokenCount
+  if (stepTokens.length === 0) return null
+  if (method === 'slow cooker') return 'standard'
+  const statedEfforts = [traits.titleTokens, stepTokens].flatMap(findEfforts).map(match => match.tag)
+  const isLongAndInvolved = minutes >= PROJECT_THRESHOLDS.minutes && stepTokens.length >= PROJECT_THRESHOLDS.tokenCount
   const hasManyParts = recipe.parts.length >= PROJECT_THRESHOLDS.partCount
   if (isLongAndInvolved || hasManyParts || statedEfforts.includes('project')) return 'project'
-  const isShort = entries.length <= QUICK_LIMITS.ingredientCount && tokenCount <= QUICK_LIMITS.tokenCount
-  return minutes <= QUICK_LIMITS.minutes && isShort && !statedEfforts.includes('standard') ? 'quick' : 'standard'
+  const isQuick = minutes <= QUICK_LIMITS.minutes && stepTokens.length <= QUICK_LIMITS.tokenCount
+  return isQuick && !statedEfforts.includes('standard') ? 'quick' : 'standard'
 }
 
-function suggestRegister(recipe, traits, effort) {
+function suggestRegister(recipe, traits, method, effort) {
   const namedRegister = findRegisters(traits.dishTokens)[0]?.tag ?? null
   if (recipe.kind === 'drink') return namedRegister === 'diner' ? namedRegister : null
   const course = getCourse(traits)
   if (COMPONENT_COURSES.has(course)) return null
-  if (FIRE_METHODS.has(getMethod(traits))) return 'backyard_fire'
+  if (FIRE_METHODS.has(method)) return 'backyard_fire'
   return namedRegister ?? (effort === 'quick' && DINNER_COURSES.has(course) ? 'weeknight' : null)
 }
 
@@ -52,6 +57,7 @@ function suggestRegister(recipe, traits, effort) {
  */
 export function suggestStyle(recipe) {
   const traits = getRecipeTraits(recipe)
-  const effort = suggestEffort(recipe, traits)
-  return { register: suggestRegister(recipe, traits, effort), effort }
+  const method = getMethod(traits)
+  const effort = suggestEffort(recipe, traits, method)
+  return { register: suggestRegister(recipe, traits, method, effort), effort }
 }

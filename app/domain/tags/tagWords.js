@@ -6,11 +6,11 @@ export const COURSE_PHRASES = {
     granola, muesli, oatmeal, porridge, overnight oat, scrambled egg, benedict, shakshuka, huevo, hash brown, muffin,
     scone, cinnamon roll, sweet roll, chia pudding, yogurt bowl, smoothie bowl`,
   appetizer: `appetizer, canape, bruschetta, crostini, deviled egg, dip, hummus, guacamole, nacho, spring roll,
-    egg roll, pate, tapa, ceviche, crab cake`,
+    egg roll, pate, tapa, ceviche, crab cake, scallion pancake`,
   soup: `soup, chowder, bisque, broth, gazpacho, minestrone, ramen, pho, laksa, consomme, borscht, pozole`,
   stew: `stew, chili, chilli, con carne, goulash, gumbo, tagine, cassoulet, bourguignon, coq au vin, hot pot, birria`,
   curry: 'curry, masala, korma, vindaloo, dal, dhal, rendang, butter chicken',
-  salad: 'salad, slaw, coleslaw, tabbouleh, panzanella',
+  salad: 'salad, slaw, coleslaw, tabbouleh, panzanella, leek vinaigrette',
   sandwich: `sandwich, burger, cheeseburger, hamburger, slider, melt, panini, toastie, grilled cheese, blt, reuben,
     hoagie, banh mi, sloppy joe, croque`,
   pizza: 'pizza, calzone',
@@ -71,19 +71,23 @@ export const METHOD_PHRASES = {
   smoker: 'smoker',
   grill: 'grill, on the barbecue, charcoal, coals',
   griddle: 'griddle, flat top',
-  'stir-fry': 'stir fry, stir fried, wok',
+  'stir-fry': 'stir fry, stir fried',
   'deep-fry': 'deep fry, deep fried, deep fryer, deep frying, deep fat',
   braise: 'braise, braised',
   'no-bake': 'no bake',
   bake: 'bake',
   roast: 'roast for, roast until, roast in, roast at, roast the, and roast, to roast, oven roasted',
   'pan-fry': 'pan fry, pan fried, pan seared, shallow fry',
+  broil: 'broil, under the grill, under a grill, under a hot grill, under the hot grill',
   steam: 'steamer',
   poach: 'poach',
 }
 
-/** Phrases with a method's name that do not use the method. A British grill is a broiler. */
-export const NON_METHOD_PHRASES = 'under the grill, under a grill, under a hot grill, under the hot grill, dry roast'
+/** Matched against the title only: in a step, "roasted" more often describes an ingredient. */
+export const TITLE_METHOD_PHRASES = { bake: 'baked', roast: 'roasted', grill: 'grilled', steam: 'steamed' }
+
+/** Phrases with a method's name that do not use the method. */
+export const NON_METHOD_PHRASES = 'grill pan, grilled cheese, dry roast, pan roasted, skillet roasted'
 
 /** Matched against a drink's title. */
 export const DRINK_TYPE_PHRASES = {
@@ -114,7 +118,7 @@ export const REGISTER_PHRASES = {
 
 /** The least effort that a phrase in the title or the steps implies, whatever times the steps state. */
 export const EFFORT_PHRASES = {
-  standard: 'overnight, slow cooker, doubled in size, double in size, until doubled, several hours, few hours',
+  standard: 'overnight, knead, doubled in size, double in size, until doubled, several hours, few hours',
   project: 'laminate, lamination, temper the chocolate, pasta machine, smoker, bulk ferment, bulk fermentation',
 }
 
