@@ -32,7 +32,8 @@ export function parseHtml(html) {
 
 /** Returns the cheerio document of a page. */
 export function parseDocument(html) {
-  return load(parseHtml(html))
+  // A selector takes time quadratic in the number of top-level elements, so the page gets a single one.
+  return load(parseHtml(`<page-root>${html}`))
 }
 
 /** Returns a function that parses `html` on its first call and returns the same cheerio document on every call. */

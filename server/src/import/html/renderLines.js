@@ -47,7 +47,9 @@ function formatContent(tagName, text) {
 function renderNode(node, keepsNewlines) {
   if (node.type === 'text') return keepsNewlines ? node.data : node.data.replace(/\s+/g, ' ')
   if (!node.children || NON_TEXT_TAGS.has(node.name)) return ''
-  const text = node.children.map(child => renderNode(child, keepsNewlines || node.name === 'pre')).join('')
+  // Unlike join(), concatenation does not copy the text again at every level of nesting.
+  let text = ''
+  for (const child of node.children) text += renderNode(child, keepsNewlines || node.name === 'pre')
   if (!node.attribs) return text
   const separator = getSeparator(node.name)
   const gap = isStyledSeparately(node) || isNumerator(node, text) ? ' ' : ''

@@ -7,7 +7,8 @@ import { MAX_ELEMENT_COUNT, MAX_ELEMENT_DEPTH } from '../html/parseHtml.js'
 import { MAX_PAGE_BYTES } from '../import.constants.js'
 import { ParserPool } from './parserPool.js'
 
-const DEEPEST_BRANCH = `${'<div>'.repeat(MAX_ELEMENT_DEPTH)}Stir${'</div>'.repeat(MAX_ELEMENT_DEPTH)}`
+// The root element takes one level.
+const DEEPEST_BRANCH = `${'<div>'.repeat(MAX_ELEMENT_DEPTH - 1)}Stir${'</div>'.repeat(MAX_ELEMENT_DEPTH - 1)}`
 const LARGE_NESTED_PAGE = DEEPEST_BRANCH.repeat(MAX_PAGE_BYTES / DEEPEST_BRANCH.length)
 
 const pool = new ParserPool()
