@@ -33,7 +33,7 @@ function skipPartitive(tokens, index) {
  */
 export function readQuantity(tokens, startIndex) {
   const lower = readNumber(tokens, startIndex)
-  if (!lower || lower.value.equals(0)) return null
+  if (!lower || lower.value.valueOf() === 0) return null
   const { value } = lower
   const upperIndex = skipTerms(tokens, lower.endIndex, RANGE_CONNECTORS)
   const upper = upperIndex > lower.endIndex ? readNumber(tokens, upperIndex) : null
@@ -41,7 +41,7 @@ export function readQuantity(tokens, startIndex) {
     const rangeSeparator = formatRangeSeparator(tokens, lower.endIndex, upperIndex)
     return { value, maxValue: upper.value, rangeSeparator, startIndex, endIndex: upper.endIndex }
   }
-  const endIndex = value.lt(ONE) ? skipPartitive(tokens, lower.endIndex) : lower.endIndex
+  const endIndex = value.valueOf() < 1 ? skipPartitive(tokens, lower.endIndex) : lower.endIndex
   return { value, maxValue: null, rangeSeparator: null, startIndex, endIndex }
 }
 

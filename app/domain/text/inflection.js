@@ -25,12 +25,7 @@ export function singularizeWord(word) {
   return /(s|feet|geese)$/i.test(word) ? pluralize.singular(word) : word
 }
 
-/** Returns the plural of `word` in the same letter case. */
-export function pluralizeWord(word) {
-  return pluralize.plural(word)
-}
-
 /** Returns the form of `word` that agrees with `count`: "1/2 cup", "1 cup", "1 1/2 cups". */
 export function inflectWord(word, count) {
-  return count > 1 ? pluralizeWord(word) : singularizeWord(word)
+  return count > 1 ? pluralize.plural(word) : singularizeWord(word)
 }

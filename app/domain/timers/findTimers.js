@@ -3,7 +3,7 @@ import { getTerm, getTermsBefore, skipTerm } from '../text/tokenQueries'
 import { createWordSet } from '../text/wordSet'
 import { findTimerLabel } from './findTimerLabel'
 import { readDuration } from './readDuration'
-import { NON_TIMER_FOLLOWERS, STORAGE_TERMS } from './timerWords'
+import { NON_TIMER_FOLLOWERS, SECONDS_BY_UNIT, STORAGE_TERMS } from './timerWords'
 
 const MIN_STORAGE_SECONDS = 24 * 3600
 const MIN_HOLDING_SECONDS = 3600
@@ -43,7 +43,8 @@ function createTimer({ min, max }, label) {
  */
 export function findTimers(tokens) {
   const timers = []
-  for (let index = 0; index < tokens.length; index++) {
+  const lastUnitIndex = tokens.findLastIndex(token => SECONDS_BY_UNIT.has(token.lemma))
+  for (let index = 0; index < lastUnitIndex; index++) {
     if (!canStartNumber(tokens[index]) && tokens[index].normalized !== 'another') continue
     const duration = readDuration(tokens, index)
     if (!duration) continue
