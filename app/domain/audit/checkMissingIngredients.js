@@ -3,6 +3,7 @@ import { skipHyphen } from '../lexicon/phraseIndex'
 import { selectNegatedRanges } from '../rules/negation'
 import { getSourceText, getStepLabel, getTokensBefore, hasWord } from './analyzeSteps'
 import {
+  CLAUSE_STARTERS,
   DESCRIPTION_SUFFIXES,
   DRINK_GARNISH_WORDS,
   GREASE_FOOD_IDS,
@@ -81,6 +82,12 @@ function isDescription(tokens, references, index) {
   return precedesDish || isParticiple || DESCRIPTION_SUFFIXES.has(tokens[skipHyphen(tokens, endIndex)]?.lemma)
 }
 
+/** Finds the cream in "blend until it is a thick cream". */
+function isOutcome(tokens, references, index) {
+  const previousTokens = getTokensBefore(tokens, references[index].startIndex, OPTION_DISTANCE)
+  return previousTokens.findLast(({ lemma }) => lemma === 'until' || CLAUSE_STARTERS.has(lemma))?.lemma === 'until'
+}
+
 function listRequiredReferences({ tokens, references }, isLastStep) {
   if (!references.some(isUnlisted)) return []
   const suggestionIndex = isLastStep ? findLastStepSuggestionPhrase(tokens) : findSuggestionPhrase(tokens)
@@ -93,7 +100,7 @@ function listRequiredReferences({ tokens, references }, isLastStep) {
       (suggestionIndex === -1 || reference.startIndex < suggestionIndex) &&
       !negatedReferences.has(reference) &&
       !isPanGrease(tokens, reference) &&
-      ![isDescription, isAlternative, isOptional].some(isExempt => isExempt(tokens, references, index)),
+      ![isDescription, isAlternative, isOptional, isOutcome].some(isExempt => isExempt(tokens, references, index)),
   )
 }
 

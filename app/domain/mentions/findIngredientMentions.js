@@ -1,8 +1,9 @@
+import { getFoodLineage } from '../lexicon/findFoods'
 import { selectNegatedRanges } from '../rules/negation'
 import { tokenizeText } from '../text/tokenizeText'
 import { findReferences } from './findReferences'
 import { listHeadingWords } from './indexIngredients'
-import { RESULT_WORDS, SEASONING_WORDS } from './mentionWords'
+import { BY_PRODUCT_WORDS, RESULT_WORDS, SEASONING_WORDS } from './mentionWords'
 
 const SEASONING_WORD_DISTANCE = 4
 
@@ -13,25 +14,28 @@ function narrowEntries(entries, predicate) {
 }
 
 /** "Pepper" alone is the spice in "salt and pepper" and the vegetable in "slice the peppers". */
-function selectPepperEntries(tokens, { startIndex, endIndex, resolution }) {
+function selectPepperEntries(tokens, { food: spice, startIndex, endIndex, resolution }) {
   const { lemma, normalized } = tokens[startIndex]
   const nearbyTokens = tokens.slice(
     Math.max(0, startIndex - SEASONING_WORD_DISTANCE),
     endIndex + SEASONING_WORD_DISTANCE,
   )
   const isSpice = normalized === lemma && nearbyTokens.some(token => SEASONING_WORDS.has(token.lemma))
-  const isExpectedSense = entry => entry.foods.some(food => food.family === 'spice') === isSpice
-  return isSpice ? resolution.entries.filter(isExpectedSense) : narrowEntries(resolution.candidates, isExpectedSense)
+  if (isSpice) return resolution.entries.filter(entry => entry.foods.some(food => getFoodLineage(food).includes(spice)))
+  return narrowEntries(resolution.candidates, entry => entry.food?.family === 'vegetable')
 }
 
 function selectEntries(tokens, reference) {
-  const { startIndex, endIndex, isAmbiguous, resolution } = reference
-  if (endIndex - startIndex > 1) return resolution.entries
-  const { lemma } = tokens[startIndex]
+  const { food, startIndex, endIndex, isAmbiguous, resolution } = reference
+  // A line that is the food wins over one that offers it as an alternative.
+  const entries = narrowEntries(resolution.entries, entry => getFoodLineage(entry.food).includes(food))
+  if (endIndex - startIndex > 1) return entries
+  const { lemma, normalized } = tokens[startIndex]
   if (lemma === 'pepper') return selectPepperEntries(tokens, reference)
-  if (RESULT_WORDS.has(lemma)) return resolution.entries.filter(entry => entry.food?.id === lemma)
+  if (BY_PRODUCT_WORDS.has(normalized)) return []
+  if (RESULT_WORDS.has(lemma)) return entries.filter(entry => entry.food?.id === lemma)
   const isModifier = entry => entry.keywords.has(lemma) && !entry.headWords.has(lemma)
-  return isAmbiguous ? resolution.entries.filter(entry => !isModifier(entry)) : resolution.entries
+  return isAmbiguous ? entries.filter(entry => !isModifier(entry)) : entries
 }
 
 function listStepSectionWords(steps, stepIndex) {

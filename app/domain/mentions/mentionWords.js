@@ -12,7 +12,14 @@ export const DESCRIPTOR_WORDS = createWordSet(`a, an, the, and, or, of, for, to,
   red, green, yellow, white, black, brown, golden, purple, pink, blue, flat, round, top, side, well, very, up, out, off,
   cup, tablespoon, tbsp, teaspoon, tsp, ounce, oz, pound, lb, gram, g, kg, ml, l, inch, cm, pinch, dash, drop, handful,
   can, tin, jar, bottle, box, bag, pack, packet, package, bunch, piece, slice, cube, stick, sheet, block, scoop, batch,
-  pan, pot, oven, bowl, table, cook, bake, boil, fry, stir, mix, blend, whip, spread, rise, food, liquid, style, skin`)
+  pan, pot, oven, bowl, table, cook, bake, boil, fry, stir, mix, blend, whip, spread, rise, food, liquid, style, skin,
+  serve, garnish, dish, adjust`)
+
+/** After an ingredient's name, these start a remark, whose foods are not what the line supplies. */
+export const REMARK_OPENERS = createWordSet('for, to, from, into, on, if, not')
+
+/** These end a remark. */
+export const ALTERNATIVE_OPENERS = createWordSet('or, plus, sub, substitute, swap, replace')
 
 /** Words for a part or a cut of a food. A step's "lemon zest" or "bacon fat" comes from the listed lemon or bacon. */
 export const PART_WORDS = createWordSet(`juice, zest, peel, rind, wedge, wheel, twist, segment, pulp, flesh, puree,
@@ -34,8 +41,14 @@ export const RESULT_WORDS =
   createWordSet(`sauce, dressing, glaze, gravy, syrup, paste, puree, soup, salad, curry, batter,
   cake, pie, frosting, icing, topping, filling, mix, rub, marinade`)
 
+/** Alone, these are rarely a listed ingredient: "until the juices run clear", "cut into wedges". */
+export const BY_PRODUCT_WORDS = createWordSet('juices, oils, seeds, flake, wedge, wedges, chunks, peel')
+
 /** A product in these families is never called by the food it is made from: chicken stock is not "the chicken". */
 export const PRODUCT_FAMILIES = createWordSet('stock, oil, vinegar, flour, pasta, spread, plant_dairy')
+
+/** A food of these families is short only for a product that contains it: cherry tomatoes are not "the cherries". */
+export const WHOLE_FOOD_FAMILIES = createWordSet('vegetable, fruit, legume, nut, dairy, egg, sweetener')
 
 /** With no line of that name, these mean the listed meat or fish: sirloin is "the steak". */
 export const CUT_WORDS = createWordSet('steak, fillet, filet, cutlet, breast, thigh')

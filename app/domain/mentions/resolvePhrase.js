@@ -1,5 +1,6 @@
 import { getFoodLineage } from '../lexicon/findFoods'
-import { CUT_WORDS, PART_WORDS, PRODUCT_FAMILIES, STATE_WORDS } from './mentionWords'
+import { getComposition } from '../rules/getComposition'
+import { CUT_WORDS, PART_WORDS, PRODUCT_FAMILIES, STATE_WORDS, WHOLE_FOOD_FAMILIES } from './mentionWords'
 
 /**
  * The ingredient lines that a phrase in a step refers to.
@@ -26,9 +27,15 @@ function findByAncestor(scope, food) {
   return ancestor ? scope.entriesByFoodId.get(ancestor.id) : []
 }
 
-function isProductOf(entry, food, word) {
-  const isProduct = ({ family }) => PRODUCT_FAMILIES.has(family) && family !== food.family
-  return !entry.headWords.has(word) && entry.foods.some(isProduct)
+/**
+ * Whether a step's `food` can be short for a listed one. "Cumin" is short for cumin seeds, but "chicken" is not for
+ * chicken stock, nor "cream" for cream of tartar.
+ */
+function isShortName(food, listedFood) {
+  if (listedFood.family === food.family) return true
+  if (PRODUCT_FAMILIES.has(listedFood.family)) return false
+  const { contains } = getComposition(listedFood.id)
+  return !WHOLE_FOOD_FAMILIES.has(food.family) || contains.has(food.id) || contains.has(food.parentId)
 }
 
 /** Returns the words that name the food itself: "lemon" for "lemon zest", "cream" for "whipped cream". */
@@ -42,8 +49,13 @@ function listCoreWords(tokens) {
 function findByCoreWords(scope, food, tokens) {
   const words = listCoreWords(tokens)
   const hasWord = (entry, word) => entry.ingredient.tokens.some(token => token.lemma === word)
+  const isNamed = entry =>
+    entry.food === null ||
+    entry.headWords.has(words.at(-1)) ||
+    tokens.length > 1 ||
+    entry.foods.some(listedFood => isShortName(food, listedFood))
   const entries = getEntries(scope.entriesByKeyword, words.at(-1)).filter(
-    entry => words.slice(0, -1).every(word => hasWord(entry, word)) && !isProductOf(entry, food, words.at(-1)),
+    entry => words.slice(0, -1).every(word => hasWord(entry, word)) && isNamed(entry),
   )
   return entries.length > 0 ? entries : getEntries(scope.entriesByLineageId, words.join(' '))
 }

@@ -1,4 +1,5 @@
-import { findPresentFoods, indexIngredients } from '../mentions/indexIngredients'
+import { findPresentFoods } from '../mentions/describeIngredient'
+import { indexIngredients } from '../mentions/indexIngredients'
 import { tokenizeText } from '../text/tokenizeText'
 
 /**

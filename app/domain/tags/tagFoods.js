@@ -45,5 +45,5 @@ export const SWEET_FAMILIES = createWordSet('sweetener, candy, dessert')
 
 /** A recipe with one of these foods, or with a protein, is no dessert. */
 export const SAVORY_FOOD_IDS = splitList(
-  'onion, garlic, shallot, scallion, leek, black pepper, soy sauce, stock, mustard',
+  'onion, garlic, shallot, scallion, leek, tomato, mushroom, soy sauce, stock, mustard',
 )

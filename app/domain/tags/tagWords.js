@@ -19,7 +19,8 @@ export const COURSE_PHRASES = {
     sourdough, ciabatta, tortilla, dough`,
   dessert: `dessert, cake, cupcake, cheesecake, shortcake, cookie, shortbread, snickerdoodle, brownie, blondie, cobbler,
     crumble, mousse, custard, brulee, ice cream, gelato, sorbet, trifle, tiramisu, pavlova, meringue, macaron, macaroon,
-    fudge, brittle, toffee, donut, doughnut, panna cotta, posset, flan, baklava, frosting, icing, fondant, sundae`,
+    fudge, brittle, toffee, donut, doughnut, panna cotta, posset, flan, baklava, frosting, icing, fondant, sundae,
+    pie, tart, cake roll, cake loaf, swiss roll, smore`,
   sauce: 'sauce, dressing, vinaigrette, gravy, pesto, salsa, chutney, marinade, mayonnaise, aioli, chimichurri, glaze',
   preserve: 'jam, marmalade, pickle, pickled, sauerkraut',
   snack: 'snack, popcorn, energy bite, energy ball, trail mix, granola bar, cracker',
@@ -69,7 +70,8 @@ export const METHOD_PHRASES = {
   'pressure cooker': 'pressure cooker, instant pot, pressure cook',
   'air fryer': 'air fryer, airfryer, air fry',
   smoker: 'smoker',
-  grill: 'grill, on the barbecue, charcoal, coals',
+  grill: `the grill, a grill, your grill, preheat grill, heat grill, on grill, gas grill, hot grill, outdoor grill,
+    grill grate, grill over, grill for, grill until, the barbecue, a barbecue, charcoal, coals`,
   griddle: 'griddle, flat top',
   'stir-fry': 'stir fry, stir fried',
   'deep-fry': 'deep fry, deep fried, deep fryer, deep frying, deep fat',
@@ -78,7 +80,7 @@ export const METHOD_PHRASES = {
   bake: 'bake',
   roast: 'roast for, roast until, roast in, roast at, roast the, and roast, to roast, oven roasted',
   'pan-fry': 'pan fry, pan fried, pan seared, shallow fry',
-  broil: 'broil, under the grill, under a grill, under a hot grill, under the hot grill',
+  broil: 'broil, broiler, under the grill, under a grill, under a hot grill, under the hot grill',
   steam: 'steamer',
   poach: 'poach',
 }
@@ -87,7 +89,8 @@ export const METHOD_PHRASES = {
 export const TITLE_METHOD_PHRASES = { bake: 'baked', roast: 'roasted', grill: 'grilled', steam: 'steamed' }
 
 /** Phrases with a method's name that do not use the method. */
-export const NON_METHOD_PHRASES = 'grill pan, grilled cheese, dry roast, pan roasted, skillet roasted'
+export const NON_METHOD_PHRASES = `a grill pan, the grill pan, hot grill pan, or pressure cooker, or instant pot,
+  or slow cooker, or air fryer, grilled cheese, dry roast, pan roasted, skillet roasted`
 
 /** Matched against a drink's title. */
 export const DRINK_TYPE_PHRASES = {

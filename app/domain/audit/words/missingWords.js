@@ -17,7 +17,7 @@ export const SUGGESTION_PHRASES = splitList(`serve, served, serving with, servin
   you can, you could, you may, can also, can be, feel free, alternatively, substitute, such as, like, similar to,
   for example, eg, suggestion, favorite, favourite, toppings, try, delicious, great, recommend, prefer, for extra,
   for an extra, share, goes well, traditionally, usually, i, we, will, should, helps, allows, because, so that,
-  make sure, ensure, to release, to prevent, to avoid`)
+  make sure, ensure, to release, to prevent, to avoid, weights`)
 
 /** A food shortly before one of these is a suggestion. */
 export const OPTION_PHRASES = splitList(`if, optional, desired, as needed, instead, to serve, for serving, for garnish,
@@ -28,12 +28,15 @@ export const TOPPING_PHRASES =
   splitList(`top with, topped with, finish with, sprinkle with, sprinkled with, drizzle with,
   dust with, squeeze of, sprinkle of, dollop of, sprig of`)
 
+/** A food after "until" is an outcome, unless one of these has started a new clause. */
+export const CLAUSE_STARTERS = new Set([',', ':', ...splitList('then, add, adding, stir, pour, before, with')])
+
 /** A step whose label has one of these is commentary: "Tip: …". */
 export const NOTE_WORDS = createWordSet('note, tip, variation, substitution, suggestion, storage, leftover, optional')
 
 /** After a food's name, these show that it only describes something else: "the egg mixture", "ice cream scoop". */
 export const DESCRIPTION_SUFFIXES = createWordSet(`mixture, mix, batter, dough, filling, layer, base, flavor, flavour,
-  shape, shaped, like, style, color, colour, colored, coloured, consistency, texture, pan, tin, tray, dish, iron, scoop, glass, twist`)
+  size, shape, shaped, like, style, color, colour, colored, coloured, consistency, texture, pan, tin, tray, dish, iron, scoop, spray, glass, twist`)
 
 /** In a drink, a food with one of these beside it is the garnish. */
 export const DRINK_GARNISH_WORDS = createWordSet('twist, peel, zest, wheel, slice, wedge, sprig, grate, skewered, rim')
