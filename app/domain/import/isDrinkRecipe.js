@@ -3,16 +3,18 @@ import { createWordSet, splitList } from '../lexicon/wordLists'
 import { tokenizeText } from '../text/tokenizeText'
 
 const DRINK_NAMES =
-  splitList(`cocktail, mocktail, martini, margarita, mojito, daiquiri, negroni, spritz, spritzer, sangria,
-  punch, julep, fizz, collins, gimlet, mule, highball, toddy, mimosa, bellini, colada, eggnog, mulled wine, smoothie,
-  milkshake, shake, lassi, lemonade, limeade, latte, coffee, tea, chai, hot chocolate, hot cocoa, agua fresca, horchata, drink`)
+  splitList(`cocktail, mocktail, martini, margarita, mojito, daiquiri, negroni, spritz, spritzer, sangria, punch,
+    julep, fizz, collins, gimlet, mule, highball, toddy, mimosa, bellini, colada, eggnog, mulled wine, smoothie,
+    milkshake, shake, lassi, lemonade, limeade, latte, coffee, tea, chai, hot chocolate, hot cocoa, agua fresca,
+    horchata, drink`)
 const DISH_NAMES = splitList('shrimp cocktail, prawn cocktail, seafood cocktail, fruit cocktail')
 const TITLE_SUFFIX = / (?:with|in|for|recipe)\b.*$| ?[(|:].*$/i
 
 const BAR_PHRASES =
   splitList(`cocktail shaker, shaker tin, mixing glass, muddle, double strain, fine strain, shake with ice,
-  stir with ice, with ice and strain, pour over ice, serve over ice, filled with ice, ice filled, with ice cube, fresh ice,
-  coupe, highball, collins glass, rock glass, martini glass, cocktail glass, old fashioned glass, chilled glass, champagne flute`)
+    stir with ice, with ice and strain, pour over ice, serve over ice, filled with ice, ice filled, with ice cube,
+    fresh ice, coupe, highball, collins glass, rock glass, martini glass, cocktail glass, old fashioned glass,
+    chilled glass, champagne flute`)
 const KITCHEN_WORDS = createWordSet('oven, bake, fry, saute, skillet, plate, platter, bowl, dough, batter')
 
 const nameIndex = buildPhraseIndex([

@@ -13,6 +13,7 @@ const LIST_SYMBOLS = new Set([',', '/', '&'])
 const SUFFIX_JOINERS = new Set(['and', 'or', '-', '/', '&'])
 
 const cueIndex = buildPhraseIndex(RULE_CUES.map(cue => [splitList(cue.phrases), cue]))
+const pastIndex = buildPhraseIndex([[['used to']]])
 
 /** Names a term as the rule picker does where it can ("peanuts" is "peanut"), and otherwise as the user wrote it. */
 function formatTerm(tokens) {
@@ -78,33 +79,41 @@ function readTermsBefore(tokens, terms, { startIndex }) {
 }
 
 /** Whether a diet word describes a person ("Sam is vegan") and not a dish ("make it vegan", "I have vegan butter"). */
-function describesPerson(tokens, terms, { startIndex, endIndex }) {
-  const { personIndex } = readPredicatePrefix(tokens, startIndex)
+function describesPerson({ tokens, terms }, { endIndex }, personIndex) {
   const modifiesFood = terms.some(term => term.startIndex <= endIndex && term.endIndex > endIndex)
   return personIndex >= 0 && !modifiesFood && (isPersonToken(tokens[personIndex]) || isNameToken(tokens, personIndex))
 }
 
-function readSubjects(tokens, terms, match) {
+function readSubjects({ tokens, terms }, match) {
   const cue = match.value
-  if (cue.type === 'identity') return describesPerson(tokens, terms, match) ? [cue.subject] : []
+  if (cue.type === 'identity') return splitList(cue.subjects)
   if (cue.type === 'suffix') return readTermsBefore(tokens, terms, match).map(term => term.name)
   return readTermsAfter(tokens, terms, match)
     .filter(term => cue.type !== 'abstention' || term.groupKey || DIETS_BY_FOOD_NAME.has(term.name))
     .map(({ name }) => (cue.kind === 'diet' && DIETS_BY_FOOD_NAME.get(name)) || name)
 }
 
-function readCue(clause, terms, match) {
-  const { tokens } = clause
+/** Finds whom a remark is about. In "Sam is vegan and allergic to soy", both remarks are about Sam. */
+function readRemarkPrefix({ tokens, terms, matches }, match) {
+  const { startIndex } = (match.value.type === 'suffix' && readTermsBefore(tokens, terms, match)[0]) || match
+  const prefix = readPredicatePrefix(tokens, startIndex)
+  const isCoordinated = tokens[prefix.personIndex]?.normalized === 'and' && match !== matches[0]
+  return isCoordinated
+    ? { ...readRemarkPrefix({ tokens, terms, matches }, matches[0]), isNegated: prefix.isNegated }
+    : prefix
+}
+
+function readCue(clause, match) {
+  const { tokens, hasOccasion } = clause
   const { type, kind } = match.value
-  const { startIndex } = (type === 'suffix' && readTermsBefore(tokens, terms, match)[0]) || match
-  const { personIndex, isNegated } = readPredicatePrefix(tokens, startIndex)
+  const { personIndex, isNegated } = readRemarkPrefix(clause, match)
+  if (type === 'identity' && !describesPerson(clause, match, personIndex)) return []
+
   const member = findMember(tokens, personIndex)
-  const isOwnMealChoice = kind === 'diet' && clause.hasOccasion && member === null
-  const isPast = tokens
-    .slice(0, startIndex)
-    .some((token, index) => token.normalized === 'used' && tokens[index + 1].normalized === 'to')
+  const isOwnMealChoice = kind === 'diet' && hasOccasion && member === null
+  const isPast = findPhrases(pastIndex, tokens.slice(0, personIndex + 1)).length > 0
   if (isNegated || isPast || isOwnMealChoice) return []
-  return readSubjects(tokens, terms, match).map(subject => ({ kind, subject, member }))
+  return readSubjects(clause, match).map(subject => ({ kind, subject, member }))
 }
 
 /**
@@ -115,7 +124,7 @@ export function findClauseRuleHints(clause) {
   const matches = findPhrases(cueIndex, clause.tokens)
   if (matches.length === 0) return []
   const terms = findTerms(clause.tokens)
-  return matches.flatMap(match => readCue(clause, terms, match))
+  return matches.flatMap(match => readCue({ ...clause, terms, matches }, match))
 }
 
 /**

@@ -21,6 +21,8 @@ test.each([
   ["I can't have dairy", 'diet', ['dairy-free'], null],
   ["We don't eat pork", 'diet', ['no pork'], null],
   ["I don't drink", 'diet', ['no alcohol'], null],
+  ['Sam is vegan and gluten-free', 'diet', ['vegan', 'gluten-free'], 'Sam'],
+  ["I'm gluten and dairy free", 'diet', ['gluten-free', 'dairy-free'], null],
   ['We keep kosher', 'diet', ['kosher'], null],
 ])('"%s" suggests a rule', (text, kind, subjects, member) => {
   expect(findRuleHints(text)).toEqual(subjects.map(subject => ({ kind, subject, member })))

@@ -8,7 +8,7 @@ import { findTasteSubjects } from './tasteSubjects'
 import { COPULA_WORDS, LIST_FILLER_WORDS, TASTE_CUES, WEIGHTS } from './tasteWords'
 
 const OPPOSITE_KINDS = { like: 'dislike', dislike: 'like' }
-const LIST_SYMBOLS = new Set([',', '/', '&'])
+const LIST_SYMBOLS = new Set(['/', '&'])
 const THIRD_PERSON_AUXILIARIES = new Set(['does', 'doesnt', 'cant', 'wont'])
 const CONJUNCTIONS = new Set(['and', 'but', ','])
 /** With no person before them, these are prepositions: "like pad thai". */
@@ -17,7 +17,9 @@ const PREPOSITION_CUES = new Set(['like', 'into'])
 const cueIndex = buildPhraseIndex(TASTE_CUES.map(cue => [splitList(cue.phrases), cue]))
 const exceptionIndex = buildPhraseIndex([[EXCEPTION_PHRASES]])
 
-function isListFiller(token) {
+/** A comma before the first item ends the phrase: "No, chicken". */
+function isListFiller(token, isAfterItem) {
+  if (token.text === ',') return isAfterItem
   return token.type === 'number' || LIST_SYMBOLS.has(token.text) || LIST_FILLER_WORDS.has(token.lemma)
 }
 
@@ -36,7 +38,7 @@ function readListAfter({ tokens, ranges }, startIndex, { kind, weight }) {
     if (range && COPULA_WORDS.has(tokens[range.endIndex]?.normalized)) break
     if (range) signals.push({ kind: currentKind, subject: range.subject, weight })
     else if (exception) currentKind = OPPOSITE_KINDS[kind]
-    else if (!isListFiller(tokens[index])) break
+    else if (!isListFiller(tokens[index], signals.length > 0)) break
     index = (range ?? exception)?.endIndex ?? index + 1
   }
   return signals
@@ -53,7 +55,7 @@ function readListBefore({ tokens, ranges }, endIndex, { kind, weight }) {
   return signals
 }
 
-/** Whether the verb at `startIndex` is said of somebody: "we like", "Maya likes", "not a fan of", but not "tastes like". */
+/** Whether the verb at `startIndex` is said of somebody: "we like", "Maya likes", but not "tastes like". */
 function hasPerson(tokens, startIndex, { personIndex, isNegated }) {
   const person = tokens[personIndex]
   const verb = tokens[startIndex].normalized

@@ -5,13 +5,14 @@ import { createWordSet } from '../lexicon/wordLists'
  * - `prefix` takes the foods after it: "allergic to sesame".
  * - `suffix` takes the foods before it: "a sesame allergy".
  * - `abstention` takes the foods after it, but only allergens and meats. Not eating mushrooms is a dislike.
- * - `identity` is said of a person and has its own subject: "I'm vegan".
+ * - `identity` is said of a person and has its own subjects: "I'm vegan".
  */
 export const RULE_CUES = [
   {
     type: 'prefix',
     kind: 'allergy',
-    phrases: `allergic to, alergic to, allergy to, allergy :, intolerant to, intolerant of, intolerance to, anaphylactic to`,
+    phrases: `allergic to, alergic to, allergy to, allergy :, intolerant to, intolerant of, intolerance to,
+      anaphylactic to`,
     acceptsUnknownFood: true,
   },
   {
@@ -27,25 +28,31 @@ export const RULE_CUES = [
   {
     type: 'suffix',
     kind: 'allergy',
-    phrases: `allergy, alergy, allergic, intolerance, intolerant, sensitivity, give me hive, give her hive, give him hive,
-      give me a rash, make me sick, make me ill, make her sick, make him sick, make my throat`,
+    phrases: `allergy, alergy, allergic, intolerance, intolerant, sensitivity, give me hive, give her hive,
+      give him hive, give me a rash, make me sick, make me ill, make her sick, make him sick, make my throat`,
   },
   {
     type: 'abstention',
     kind: 'diet',
     phrases: 'dont eat, doesnt eat, do not eat, does not eat, never eat, stopped eating, gave up, given up',
   },
-  { type: 'identity', kind: 'diet', subject: 'vegetarian', phrases: 'vegetarian' },
-  { type: 'identity', kind: 'diet', subject: 'vegan', phrases: 'vegan, plant based' },
-  { type: 'identity', kind: 'diet', subject: 'pescatarian', phrases: 'pescatarian, pescetarian' },
-  { type: 'identity', kind: 'diet', subject: 'gluten-free', phrases: 'gluten free, celiac, coeliac' },
-  { type: 'identity', kind: 'diet', subject: 'dairy-free', phrases: 'dairy free' },
-  { type: 'identity', kind: 'diet', subject: 'halal', phrases: 'halal, keep halal, eat halal, only eat halal' },
-  { type: 'identity', kind: 'diet', subject: 'kosher', phrases: 'kosher, keep kosher, eat kosher, only eat kosher' },
+  { type: 'identity', kind: 'diet', subjects: 'vegetarian', phrases: 'vegetarian' },
+  { type: 'identity', kind: 'diet', subjects: 'vegan', phrases: 'vegan, plant based' },
+  { type: 'identity', kind: 'diet', subjects: 'pescatarian', phrases: 'pescatarian, pescetarian' },
+  { type: 'identity', kind: 'diet', subjects: 'gluten-free', phrases: 'gluten free, celiac, coeliac' },
+  { type: 'identity', kind: 'diet', subjects: 'dairy-free', phrases: 'dairy free' },
   {
     type: 'identity',
     kind: 'diet',
-    subject: 'no alcohol',
+    subjects: 'gluten-free, dairy-free',
+    phrases: 'gluten and dairy free, dairy and gluten free',
+  },
+  { type: 'identity', kind: 'diet', subjects: 'halal', phrases: 'halal, keep halal, eat halal, only eat halal' },
+  { type: 'identity', kind: 'diet', subjects: 'kosher', phrases: 'kosher, keep kosher, eat kosher, only eat kosher' },
+  {
+    type: 'identity',
+    kind: 'diet',
+    subjects: 'no alcohol',
     phrases: `sober, teetotal, dont drink, doesnt drink, do not drink, does not drink, dont drink alcohol,
       doesnt drink alcohol, do not drink alcohol, does not drink alcohol`,
   },
@@ -66,8 +73,7 @@ export const RULE_LIST_WORDS = createWordSet('and, or, nor, all, any, most, some
 
 /** After "allergic to", none of these is the name of a food that the lexicon lacks. */
 export const NON_SUBJECT_WORDS =
-  createWordSet(`it, that, this, there, here, what, them, those, these, anything, everything, nothing,
-  something, a, an, my, our, his, her, their, so, too, as, in, on, at, for, with, from, which, is, are, has, have, can,
-  cant, need, needs, please, thanks, sorry, sadly, unfortunately, btw,
-  now, though, lots, many, several, other, stuff, things, cats, dogs, pollen, dust, bees,
-  penicillin, cooking, washing, doing`)
+  createWordSet(`it, that, this, there, here, what, them, those, these, anything, everything, nothing, something, a,
+    an, my, our, his, her, their, so, too, as, in, on, at, for, with, from, which, is, are, has, have, can, cant, need,
+    needs, please, thanks, sorry, sadly, unfortunately, btw, now, though, lots, many, several, other, stuff, things,
+    cats, dogs, pollen, dust, bees, penicillin, cooking, washing, doing`)

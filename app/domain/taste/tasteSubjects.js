@@ -1,6 +1,7 @@
 import { findFoods } from '../lexicon/findFoods'
 import { buildPhraseIndex, findPhrases } from '../lexicon/findPhrases'
 import { splitList } from '../lexicon/wordLists'
+import { CUISINE_PHRASES } from '../tags/tagWords'
 import { PHRASES_BY_FLAVOR, PREPARATION_WORDS } from './tasteWords'
 
 /** @typedef {{ subject: string, startIndex: number, endIndex: number }} SubjectRange */
@@ -8,9 +9,10 @@ import { PHRASES_BY_FLAVOR, PREPARATION_WORDS } from './tasteWords'
 const FLAVORLESS_FOOD_IDS = new Set(['water', 'ice'])
 const COMPOUND_PREPOSITIONS = new Set(['on', 'in'])
 
-const flavorIndex = buildPhraseIndex(
-  Object.entries(PHRASES_BY_FLAVOR).map(([flavor, phrases]) => [splitList(phrases), flavor]),
-)
+const flavorIndex = buildPhraseIndex([
+  ...Object.entries(PHRASES_BY_FLAVOR).map(([flavor, phrases]) => [splitList(phrases), flavor]),
+  ...Object.keys(CUISINE_PHRASES).map(cuisine => [[`${cuisine} food`, `${cuisine} cooking`], `${cuisine} food`]),
+])
 
 function findSimpleSubjects(tokens) {
   const foods = findFoods(tokens).filter(match => !FLAVORLESS_FOOD_IDS.has(match.food.id))

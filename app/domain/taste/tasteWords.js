@@ -45,8 +45,8 @@ export const TASTE_CUES = [
     type: 'predicate',
     kind: 'dislike',
     weight: WEIGHTS.opinion,
-    phrases: `gross, disgusting, revolting, vile, nasty, awful, horrible, the worst, not my thing, not for me, not for us,
-      isnt my thing, arent my thing, isnt for me, arent for me, taste like soap`,
+    phrases: `gross, disgusting, revolting, vile, nasty, awful, horrible, the worst, not my thing, not for me,
+      not for us, isnt my thing, arent my thing, isnt for me, arent for me, taste like soap`,
   },
   {
     type: 'request',
@@ -58,8 +58,8 @@ export const TASTE_CUES = [
     type: 'request',
     kind: 'dislike',
     weight: WEIGHTS.request,
-    phrases: `no, no more, without, omit, skip, leave out, leave off, take out, remove, drop, hold the, less, fewer, reduce,
-      cut back on, cut down on, easy on, too, not too, nothing too, nothing`,
+    phrases: `no, no more, without, omit, skip, leave out, leave off, take out, remove, drop, hold the, less, fewer,
+      reduce, cut back on, cut down on, easy on, too, not too, nothing too, nothing`,
   },
   {
     type: 'swap',
@@ -87,9 +87,9 @@ export const PREPARATION_WORDS = createWordSet(`raw, cooked, boiled, steamed, fr
 
 /** Words that may stand between a cue and its foods, or between two foods of a list. */
 export const LIST_FILLER_WORDS =
-  createWordSet(`and, or, nor, the, a, an, any, all, most, some, of, much, many, lot, bit,
-  little, really, very, especially, even, kind, taste, flavor, flavour, texture, smell, food, dish, thing, stuff, anything,
-  everything, eating, fresh, good, chopped, sliced, grated, toasted, cup, tbsp, tablespoon, tsp, teaspoon, g, oz, ml, lb,
-  pinch, handful`)
+  createWordSet(`and, or, nor, the, a, an, any, all, most, some, of, much, many, lot, bit, little, really, very,
+    especially, even, kind, taste, flavor, flavour, texture, smell, food, dish, thing, stuff, anything, everything,
+    eating, fresh, good, chopped, sliced, grated, toasted, cup, tbsp, tablespoon, tsp, teaspoon, g, oz, ml, lb, pinch,
+    handful, it`)
 
 export const COPULA_WORDS = createWordSet('is, are, isnt, arent')

@@ -33,11 +33,13 @@ const MAX_HEADING_WORD_COUNT = 8
 const MAX_PUNCTUATED_WORD_COUNT = 5
 const MAX_SHORT_WORD_COUNT = 12
 const MAX_MEASURED_WORD_COUNT = 40
+const PARENTHESIS = / ?\([^()]*\)/g
 const SENTENCE_END = /[.!?…]["”')]?$/
 const GROUP_HEADING = /^(?:for (?:the )?[\p{L} &'’-]+|to (?:serve|finish|garnish|assemble)|optional)$/iu
 const TIME_OR_TEMPERATURE = /\d ?(?:min|hour|hr|sec|°|degree)/i
 const TIMING_LINE = /^(?:(?:prep|cook|total):? ?)?(?:\d+ ?(?:hours?|hrs?|h|minutes?|mins?|m)\b ?)+$/i
-const COMMENT = /^@[\w.]+/
+/** A handle and a remark. A handle and a word or two is a brand: "@acme peanut butter". */
+const COMMENT = /^@[\w.]+(?:$|:|(?: \S+){4}|.*[!?])/
 
 const promotionIndex = buildPhraseIndex([[PROMOTION_PHRASES]])
 const metadataIndex = buildPhraseIndex([
@@ -49,9 +51,10 @@ function isPromotion(tokens) {
   return findPhrases(promotionIndex, tokens).length > 0
 }
 
+/** A sentence that starts with an amount stays, since it is an ingredient too: "1 scoop whey, use code SAM". */
 function removePromotions(text) {
-  return splitSentences(text)
-    .filter(sentence => !isPromotion(tokenizeText(sentence)))
+  return splitSentences(text.replace(PARENTHESIS, aside => (isPromotion(tokenizeText(aside)) ? '' : aside)))
+    .filter(sentence => /^\p{N}/u.test(sentence) || !isPromotion(tokenizeText(sentence)))
     .join(' ')
 }
 
@@ -59,7 +62,7 @@ function isMetadata(text, tokens) {
   const label = matchPhrase(metadataIndex, tokens, 0)
   if (!label) return TIMING_LINE.test(text)
   const valueTokens = tokens.slice(label.endIndex)
-  const hasValue = valueTokens[0]?.type === 'number' || valueTokens[0]?.text === ':'
+  const hasValue = valueTokens[0]?.type === 'number' || [':', 'per'].includes(valueTokens[0]?.normalized)
   return hasValue && (label.value === 'metadata' || findFoods(valueTokens).length === 0)
 }
 
@@ -105,10 +108,7 @@ function classifyContent(text, tokens, wordCount) {
   return startsWithAmount ? 'food' : 'fragment'
 }
 
-function classifyText(text, isMarkedHeading) {
-  const tokens = tokenizeText(text)
-  if (isPromotion(tokens)) return classifyText(removePromotions(text), isMarkedHeading)
-
+function classifyText(text, tokens, isMarkedHeading) {
   const words = tokens.filter(token => token.type === 'word')
   const isShort = words.length <= MAX_HEADING_WORD_COUNT
   const isHeading = isMarkedHeading || (isShort && (text.endsWith(':') || GROUP_HEADING.test(text)))
@@ -126,5 +126,8 @@ function classifyText(text, isMarkedHeading) {
 /** @returns {Line} */
 export function classifyLine(rawLine) {
   const { text, isHeading } = cleanLine(rawLine)
-  return classifyText(text, isHeading)
+  const tokens = tokenizeText(text)
+  if (!isPromotion(tokens)) return classifyText(text, tokens, isHeading)
+  const remainder = removePromotions(text)
+  return classifyText(remainder, tokenizeText(remainder), isHeading)
 }

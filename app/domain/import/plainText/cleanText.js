@@ -1,20 +1,23 @@
-import { ABBREVIATIONS } from './methodWords'
+import { ABBREVIATIONS, INCOMPLETE_ENDINGS } from './methodWords'
 
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200c\u200e\u200f\u2060-\u2063\ufeff]|\u200d|\ufe0e|\ufe0f/g
+/** Format characters such as the byte-order mark, emoji variation selectors, and NUL. */
+const INVISIBLE_CHARACTERS = /\p{Cf}|\ufe0e|\ufe0f|\0/gu
 const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g
 // U+2800, the blank braille cell, is how Instagram captions keep an empty line.
 const SPACE = /[^\S\n]|\u2800/g
 const KEYCAP_NUMBER = /(\d)\u20e3/g
 
-/** Arrows, shapes, dingbats and the emoji planes. Hermes may lack the Extended_Pictographic property. */
+/** Emoji, and the arrows, shapes and dingbats that serve as bullets. */
 export const PICTOGRAPHS = /[\u2190-\u21ff\u2300-\u23ff\u2460-\u27bf\u2900-\u297f\u2b00-\u2bff\u{1f000}-\u{1faff}]+/gu
 
 const LINK = /(?:https?:\/\/|www\.)\S+/gi
-const HASHTAG = /#\d*\p{L}[\p{L}\p{N}_]*/gu
+const HASH_SIGN = /#(?=\d*\p{L})/gu
+const HASHTAG = /^#\d*\p{L}/u
+const REPLY_PREFIX = /^replying to @\S+/i
 const HEADING_MARKUP = /^#{1,6} |^(\*\*|__)[^*_]+\1:?$/
 const EMPHASIS_MARKUP = /^#{1,6} |\*\*|__/g
 const BULLET = /^(?:[-–—•·‣⁃*+>] ?|\[[ x]?\] ?)+/i
-const LIST_NUMBER = /^(?:step ?\d{1,2}\b ?[-–—.:)]?|\(?\d{1,2}(?:\.?\)|[.:](?!\d)| [-–—] (?!\d))) ?/i
+const LIST_NUMBER = /^(?:(?:step ?\d{1,2}\b ?[-–—.:)]?|\(?\d{1,2}(?:\.?\)|[.:](?!\d)| [-–—] (?!\d))) ?)+/i
 const SENTENCE_END = /[.!?…]+ /g
 
 /** Gives text one form whatever saved it: line ends, spaces, composed accents, and "1." for a keycap emoji. */
@@ -27,12 +30,25 @@ export function normalizeText(text) {
     .replace(KEYCAP_NUMBER, ' $1. ')
 }
 
+/** Drops the hashtags that end a line. One that the sentence needs becomes a word: "top with #peanuts", "2 #eggs". */
+function removeHashtags(line) {
+  const words = line.replace(HASH_SIGN, ' #').split(' ').filter(Boolean)
+  let wordCount = words.length
+  while (wordCount > 0 && HASHTAG.test(words[wordCount - 1])) wordCount--
+  const isAmountOnly = wordCount > 0 && wordCount <= 2 && /^\p{N}/u.test(words[0]) && words.length === wordCount + 1
+  const isIncomplete = isAmountOnly || INCOMPLETE_ENDINGS.has(words[wordCount - 1]?.toLowerCase())
+  return words
+    .slice(0, isIncomplete ? wordCount + 1 : wordCount)
+    .join(' ')
+    .replace(HASH_SIGN, '')
+}
+
 /**
  * Removes a line's emoji, links, hashtags, Markdown, bullet and list number.
  * @returns {{ text: string, isHeading: boolean }} `isHeading` is true for a Markdown heading or a wholly bold line.
  */
 export function cleanLine(line) {
-  const plainLine = line.replace(PICTOGRAPHS, ' ').replace(LINK, '').replace(HASHTAG, '').replace(/ +/g, ' ').trim()
+  const plainLine = removeHashtags(line.replace(PICTOGRAPHS, ' ').replace(LINK, '').replace(REPLY_PREFIX, ''))
   return {
     text: plainLine.replace(EMPHASIS_MARKUP, '').replace(BULLET, '').replace(LIST_NUMBER, '').trim(),
     isHeading: HEADING_MARKUP.test(plainLine),

@@ -63,6 +63,10 @@ function skipTypes(lines, startIndex, types) {
 }
 
 function findEndIndex(lines, field, startIndex, isLabelled) {
+  // A line that only names a food may be a title or a remark, so it joins a list only when directly above it.
+  const foodEndIndex = isLabelled ? startIndex : skipTypes(lines, startIndex, ['food'])
+  if (foodEndIndex > startIndex && !['measured', 'amount'].includes(lines[foodEndIndex]?.type)) return foodEndIndex
+
   const peakIndex = findPeakIndex(lines, field, startIndex, isLabelled)
   const contentEndIndex = skipTypes(lines, peakIndex, ['prose', 'food', 'fragment', 'amount'])
   const isClosedByLabel = lines[contentEndIndex]?.label?.section === 'steps'

@@ -4,9 +4,14 @@ import { splitSentences } from './cleanText'
 import { CONVERSATION_WORDS } from './sectionWords'
 
 const MAX_NAME_LENGTH = 90
-/** "This lemon pasta is…", "you have to try my lemon pasta", "how to make lemon pasta". */
-const NAME_IN_SENTENCE =
-  /\b(?:this|these|my|our|make|making|made|recipe for) (?:is |are )?(?:(?:this|these|my|our|a|an|the|some) )?(.{3,60}?)(?= (?:is|are|was|were|will|has|have|that|which|for|i|you|because|today|tonight|every)\b|[.!?,:…]|$)/gi
+const NAME_OPENERS = 'this is|these are|this|these|my|our|make|making|made|recipe for'
+const DETERMINERS = 'this|these|my|our|a|an|the|some'
+const NAME_CLOSERS = 'is|are|was|were|will|has|have|that|which|for|i|you|because|today|tonight|every'
+/** "This lemon pasta is…", "you have to try my lemon pasta". */
+const NAME_IN_SENTENCE = new RegExp(
+  `\\b(?:${NAME_OPENERS}) (?:(?:${DETERMINERS}) )?(.{3,60}?)(?= (?:${NAME_CLOSERS})\\b|[.!?,:…]|$)`,
+  'gi',
+)
 const NAME_DECORATION = /^(?:recipe|title) ?: ?|^how to (?:make|cook) |(?: recipe)?[ .!:…-]*$/gi
 
 function hasFood(text) {
@@ -16,6 +21,12 @@ function hasFood(text) {
 function isName(text) {
   if (text.length > MAX_NAME_LENGTH || text.endsWith('?')) return false
   return !tokenizeText(text).some(token => CONVERSATION_WORDS.has(token.normalized))
+}
+
+/** "Roast chicken" reads as an instruction and "How to make dal" as a label, but both name a dish. */
+function canHoldName({ type, text }) {
+  if (type === 'label') return /^how to (make|cook) (?!it\b)/i.test(text)
+  return type === 'instruction' ? !text.endsWith('.') : type !== 'noise' && type !== 'amount'
 }
 
 function findNameInSentences(sentences) {
@@ -31,7 +42,7 @@ function findNameInSentences(sentences) {
  */
 export function findTitle(lines) {
   const sentences = lines
-    .filter(line => !['noise', 'label', 'amount'].includes(line.type) || /^how to (make|cook) (?!it)/i.test(line.text))
+    .filter(canHoldName)
     .flatMap(line =>
       splitSentences(line.yieldText ? line.text.replace(line.yieldText, '').replace(/ ?\(\)/, '') : line.text),
     )
@@ -54,7 +65,7 @@ function isBasicFood(text) {
 }
 
 /**
- * Whether the first line of an ingredient list is really the title above it. Both may be a short line that names a food.
+ * Whether the first line of an ingredient list is really the title above it. Both may just name a food.
  * @param {string} knownTitle The page's own title, or empty.
  */
 export function isTitleLine(lines, lineIndex, knownTitle) {

@@ -5,6 +5,7 @@ const COMPONENT_LABEL =
 const SENTENCE_END = /[.!?…:)]$/
 /** Text copied from an email or a PDF is wrapped at a width in this range. */
 const WRAP_WIDTH = { min: 50, max: 100 }
+const NAME_TYPES = ['food', 'fragment']
 const MIN_REPEATED_LINE_COUNT = 3
 
 function formatLine({ type, text }) {
@@ -19,7 +20,9 @@ function joinAmounts(lines) {
   const joinedLines = []
   for (const line of lines) {
     const previous = joinedLines.at(-1)
-    const isSameRow = isAmountLast ? line.type === 'amount' && previous : previous?.type === 'amount'
+    const isSameRow = isAmountLast
+      ? line.type === 'amount' && NAME_TYPES.includes(previous?.type)
+      : previous?.type === 'amount'
     if (!isSameRow) joinedLines.push({ ...line })
     else
       Object.assign(previous, { type: isAmountLast ? previous.type : line.type, text: `${previous.text} ${line.text}` })

@@ -3,7 +3,7 @@ const LABEL_SCORE = 6
 const MAX_UNMEASURED_SCORE = 3
 const MIN_INGREDIENTS_SCORE = 3
 /** A method loses one point for this many lines between it and the ingredients. */
-const LINES_PER_POINT = 5
+const LINES_PER_POINT = 10
 const MAX_INSTRUCTION_SCORE = 5
 
 function countLines(block, type) {

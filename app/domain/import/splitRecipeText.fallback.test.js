@@ -1,0 +1,27 @@
+import * as fc from 'fast-check'
+
+import { MAX_TEXT_LENGTH, splitRecipeText } from './splitRecipeText'
+
+test('text without a recipe goes to the steps whole', () => {
+  const lines = ['Ask Nan how she does it.', 'Something with leeks, in the blue pot?', 'https://example.com/nan']
+  expect(splitRecipeText(lines.join('\n')).parts).toMatchObject([{ ingredients: [], steps: lines }])
+})
+
+test('blank text gives an empty recipe', () => {
+  const parts = [{ name: '', leadTimeMinutes: 0, ingredients: [], steps: [] }]
+  expect(splitRecipeText(' \n')).toEqual({ title: '', kind: 'food', servings: null, parts })
+})
+
+test('no other text gives an empty recipe', () => {
+  const wordArbitrary = fc.constantFrom(...'Ingredients Method Notes Serves : , \n 2 1. eggs Stir 🍋 #tag #'.split(' '))
+  const property = fc.property(fc.array(wordArbitrary, { maxLength: 30, size: 'max' }), words => {
+    const text = words.join(' ')
+    const [{ ingredients, steps }] = splitRecipeText(text).parts
+    expect(ingredients.length + steps.length > 0).toBe(text.trim() !== '')
+  })
+  fc.assert(property, { seed: 20270108, numRuns: 400 })
+})
+
+test('text past the length limit is refused', () => {
+  expect(() => splitRecipeText('a'.repeat(MAX_TEXT_LENGTH + 1))).toThrow(RangeError)
+})
