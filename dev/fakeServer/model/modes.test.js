@@ -133,7 +133,9 @@ describe('import', () => {
   const extractRecipe = input => getOutput({ task: 'import', input, rules: [PEANUT_RULE] }, 'normal').recipe
 
   test('transcribes a caption with its ruled-out food and no invented servings', () => {
-    const recipe = extractRecipe('Brittle\r\n🥜 1 cup peanuts\r\n- 1 cup sugar\r\n\r\n1. Melt the sugar. #candy')
+    const recipe = extractRecipe(
+      'Brittle\r\n🥜 1 cup peanuts\r\n- 1 cup sugar\r\n# Method\r\n1. Melt the sugar. #candy',
+    )
 
     expect(recipe).toMatchObject({
       title: 'Brittle',

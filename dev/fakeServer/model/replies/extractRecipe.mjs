@@ -2,8 +2,8 @@ const MAX_TITLE_LENGTH = 80
 const MAX_INGREDIENT_LENGTH = 120
 
 const LIST_MARKER_PATTERN = /^(?:[^\p{L}\p{N}#]+|(?:step )?\d+[.):]\s+)/iu
-const HEADING_PATTERN = /^(?:ingredients|instructions|directions|method|steps):?$/i
-const END_PATTERN = /^(?:notes|comments|nutrition):?$/i
+const HEADING_PATTERN = /^(?:# )?(?:ingredients|instructions|directions|method|steps):?$/i
+const END_PATTERN = /^(?:# )?(?:notes|comments|nutrition):?$/i
 const YIELD_PATTERN = /\b(?:serves|makes):? (\d{1,2})\b(?: [a-z]+)?|\b(\d{1,2}) servings/i
 
 const isIngredient = line => /^\p{N}/u.test(line) && line.length <= MAX_INGREDIENT_LENGTH && !/^\d+-\p{L}/u.test(line)
