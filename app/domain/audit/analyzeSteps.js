@@ -1,5 +1,5 @@
 import { findReferences } from '../mentions/findReferences'
-import { getTermsFrom, isCapitalized, MAX_CONTEXT_TOKENS } from '../text/tokenQueries'
+import { isCapitalized, isSentenceEnd } from '../text/tokenQueries'
 
 /**
  * @typedef {object} Sentence
@@ -12,20 +12,17 @@ import { getTermsFrom, isCapitalized, MAX_CONTEXT_TOKENS } from '../text/tokenQu
 
 const MAX_LABEL_TOKEN_COUNT = 6
 
-function findSentenceEnd(tokens, startIndex) {
-  const { length } = getTermsFrom(tokens, startIndex)
-  return length < MAX_CONTEXT_TOKENS ? startIndex + length : findSentenceEnd(tokens, startIndex + length)
-}
-
 function splitSentences(tokens) {
   const sentences = []
   let startIndex = 0
-  while (startIndex < tokens.length) {
-    const endIndex = findSentenceEnd(tokens, startIndex)
-    if (endIndex > startIndex) sentences.push(tokens.slice(startIndex, endIndex))
-    startIndex = endIndex + 1
-  }
-  return sentences
+  tokens.forEach((token, index) => {
+    const isBoundary = isSentenceEnd(tokens, index)
+    if (isBoundary || index === tokens.length - 1) {
+      sentences.push(tokens.slice(startIndex, isBoundary ? index : index + 1))
+      startIndex = index + 1
+    }
+  })
+  return sentences.filter(sentence => sentence.length > 0)
 }
 
 /**

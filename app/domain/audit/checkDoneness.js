@@ -1,7 +1,8 @@
 import { indexIngredients } from '../mentions/indexIngredients'
-import { hasWord } from './analyzeSteps'
+import { getTokensBefore, hasWord } from './analyzeSteps'
 import {
   CARRYOVER_WORDS,
+  COOKING_VERBS,
   DONENESS_WORDS,
   GROUND_MEAT_WORDS,
   HEATED_MEDIUM_WORDS,
@@ -37,13 +38,18 @@ function findMinimum(entries) {
   return entry ? getMinimum(entry) : null
 }
 
+/** In "simmer the chicken in the sauce", the sauce is not what is measured. */
+function isHeatedMedium({ lemma }, index, tokens) {
+  return HEATED_MEDIUM_WORDS.has(lemma) && !getTokensBefore(tokens, index, 2).some(token => token.lemma === 'in')
+}
+
 /** The temperature is that of the meat named nearest before it, or else of the part's first raw meat. */
 function findMeasuredMinimum(recipe, { tokens, references, location }, temperature) {
   const meatReferences = references.filter(({ resolution }) => findMinimum(resolution.entries))
   const meatBefore = meatReferences.findLast(({ startIndex }) => tokens[startIndex].start < temperature.start)
   const tokensBetween = tokens.slice(meatBefore?.endIndex ?? 0).filter(token => token.start < temperature.start)
   const isInternal = tokens.some(token => token.lemma === 'internal')
-  if (!isInternal && hasWord(tokensBetween, HEATED_MEDIUM_WORDS)) return null
+  if (!isInternal && tokensBetween.some(isHeatedMedium)) return null
   const meatReference = meatBefore ?? meatReferences[0]
   if (meatReference) return findMinimum(meatReference.resolution.entries)
   const { partScopes, recipeScope } = indexIngredients(recipe)
@@ -56,14 +62,20 @@ function selectFinalTemperature(tokens, temperatures) {
   return temperatures.find(({ celsius }) => Math.abs(celsius - finalCelsius) <= CONVERSION_TOLERANCE_CELSIUS)
 }
 
-function listReadings(recipe, sentence) {
-  const { step, tokens } = sentence
+function listDonenessTemperatures({ step, tokens }) {
   const temperatures = step.temperatures.filter(
     ({ isOven, celsius, start }) =>
-      !isOven && celsius >= MIN_DONENESS_CELSIUS && start >= tokens[0].start && start < tokens.at(-1).end,
+      start >= tokens[0].start && start < tokens.at(-1).end && !isOven && celsius >= MIN_DONENESS_CELSIUS,
   )
-  if (temperatures.length === 0 || !hasWord(tokens, DONENESS_WORDS)) return []
-  const temperature = selectFinalTemperature(tokens, temperatures)
+  if (temperatures.length === 0 || hasWord(tokens, DONENESS_WORDS)) return temperatures
+  const isTarget = ({ startIndex }) => step.tokens[startIndex - 1]?.lemma === 'to'
+  return hasWord(tokens, COOKING_VERBS) ? temperatures.filter(isTarget) : []
+}
+
+function listReadings(recipe, sentence) {
+  const temperatures = listDonenessTemperatures(sentence)
+  if (temperatures.length === 0) return []
+  const temperature = selectFinalTemperature(sentence.tokens, temperatures)
   const minimum = findMeasuredMinimum(recipe, sentence, temperature)
   return minimum ? [{ sentence, temperature, minimum }] : []
 }

@@ -32,8 +32,9 @@ export const STATE_WORDS =
   createWordSet(`fresh, frozen, canned, dried, raw, chopped, mixed, whole, ground, minced, crushed, shredded, flaked,
   mashed, whipped, roast, roasted, toasted, browned, fried, boiled, hard, scrambled, pickled, pulled, candied`)
 
-/** A step can call any food of these families by the family's name: flank steak is "the beef". */
 export const MEAT_FAMILIES = createWordSet('meat, beef, pork, lamb, poultry, game')
+
+/** A step can call any food of these families by the family's name: flank steak is "the beef". */
 export const NAMED_FAMILIES = new Set([...MEAT_FAMILIES, 'fish', 'cheese', 'pasta', 'bread'])
 
 /** Alone, these more often mean what the recipe makes than a listed product: "the sauce" is not the soy sauce. */

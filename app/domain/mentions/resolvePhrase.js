@@ -45,18 +45,19 @@ function listCoreWords(tokens) {
   return coreWords.length > 0 ? coreWords.slice(-MAX_CORE_WORD_COUNT) : words.slice(-1)
 }
 
+function hasLineWord({ ingredient }, word) {
+  return ingredient.tokens.some(token => token.lemma === word)
+}
+
 /** Matches a step's "vanilla" to the listed "vanilla extract", and "lemon zest" to "2 lemons". */
 function findByCoreWords(scope, food, tokens) {
   const words = listCoreWords(tokens)
-  const hasWord = (entry, word) => entry.ingredient.tokens.some(token => token.lemma === word)
-  const isNamed = entry =>
-    entry.food === null ||
-    entry.headWords.has(words.at(-1)) ||
-    tokens.length > 1 ||
-    entry.foods.some(listedFood => isShortName(food, listedFood))
-  const entries = getEntries(scope.entriesByKeyword, words.at(-1)).filter(
-    entry => words.slice(0, -1).every(word => hasWord(entry, word)) && isNamed(entry),
-  )
+  const lastWord = words.at(-1)
+  const entries = getEntries(scope.entriesByKeyword, lastWord).filter(entry => {
+    if (tokens.length > 1) return words.every(word => hasLineWord(entry, word))
+    if (entry.food === null || entry.headWords.has(lastWord)) return true
+    return entry.foods.some(listedFood => isShortName(food, listedFood))
+  })
   return entries.length > 0 ? entries : getEntries(scope.entriesByLineageId, words.join(' '))
 }
 
@@ -77,7 +78,8 @@ function resolveFood(scope, food, tokens) {
   // Beside a better match, "the lemon" may still mean the lemon juice, but "the garlic" is not the garlic powder.
   const isSameFood = word => PART_WORDS.has(word) || tokens.some(token => token.lemma === word)
   const sameFoodEntries = coreWordEntries.filter(entry => [...entry.headWords].some(isSameFood))
-  const candidates = new Set([...entries, ...getEntries(scope.entriesByLineageId, food.id), ...sameFoodEntries])
+  const kindEntries = getEntries(scope.entriesByLineageId, food.id).filter(entry => entry.food?.family === food.family)
+  const candidates = new Set([...entries, ...kindEntries, ...sameFoodEntries])
   return { entries, candidates: [...candidates] }
 }
 

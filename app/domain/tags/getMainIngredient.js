@@ -59,7 +59,7 @@ export function getFeaturedTag({ titleFoods, entries }) {
   return featuredFood ? getFoodTag(featuredFood) : null
 }
 
-/** Returns a drink's first spirit, or else its first wine, beer or liqueur, or null. */
+/** Returns a drink's first spirit, or else its first other alcohol, or null. */
 export function getBaseAlcoholTag({ entries }) {
   const alcohols = entries.filter(entry => ALCOHOL_FAMILIES.has(entry.food.family))
   const bases = alcohols.filter(entry => !hasLineWord(entry, ACCENT_SPIRIT_WORDS))

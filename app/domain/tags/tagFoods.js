@@ -1,7 +1,8 @@
+import { ANIMAL_FAMILIES } from '../lexicon/findFoods'
 import { createWordSet, splitList } from '../lexicon/wordLists'
 
 export const ALCOHOL_FAMILIES = createWordSet('spirit, liqueur, wine, beer')
-export const PROTEIN_FAMILIES = createWordSet('beef, pork, lamb, poultry, game, fish, shellfish, plant_protein')
+export const PROTEIN_FAMILIES = new Set([...ANIMAL_FAMILIES, 'plant_protein'])
 
 /** Families whose foods become the main ingredient when the title names one and the dish has no protein. */
 export const FEATURED_FAMILIES = createWordSet(

@@ -10,7 +10,7 @@ export const INSTRUCTION_OPENERS = createWordSet(`and, then, to, or, now, first,
 export const APPLIANCE_PHRASES = splitList(`bread machine, bread maker, breadmaker, waffle iron, waffle maker, pizzelle,
   the iron, air fryer, airfryer, smoker, campfire, spit`)
 
-/** In a sentence that names one of these and no oven, baking or roasting happens outside the oven. */
+/** In a sentence that names one of these, baking or roasting happens outside the oven. */
 export const NON_OVEN_BAKING_PHRASES =
   splitList(`microwave, slow cooker, pressure cooker, griddle, grill, barbecue, coal,
   ember, stovetop`)
@@ -19,7 +19,10 @@ export const NON_OVEN_ROASTING_PHRASES = splitList(`dry roast, pan roast, skille
 
 /** A temperature in a sentence with one of these is that of the food's inside. */
 export const DONENESS_WORDS = createWordSet(`internal, internally, inside, thermometer, register, read, reach, hit,
-  center, centre, thickest, probe, rare, doneness, until, pull, cook`)
+  center, centre, thickest, probe, rare, doneness, until, pull, cooked, done`)
+
+/** So is one that follows "to" in a sentence with one of these: "grill to 150°F". */
+export const COOKING_VERBS = createWordSet('cook, grill, roast, bake, sear, smoke, fry, broil, poach')
 
 /** A temperature that follows one of these more closely than any meat is not the meat's. */
 export const HEATED_MEDIUM_WORDS = createWordSet(`oil, water, bath, vide, circulator, milk, cream, sugar, syrup,
@@ -30,4 +33,4 @@ export const CARRYOVER_WORDS = createWordSet('rest, resting, rise, climb, carry,
 
 export const GROUND_MEAT_WORDS = createWordSet('ground, mince, minced, sausage, burger, hamburger, patty, meatball')
 export const PRECOOKED_MEAT_WORDS = createWordSet(`cooked, precooked, smoked, cured, leftover, rotisserie, canned, ham,
-  bacon, pancetta, prosciutto, salami, pepperoni, anchovy, fat, lard`)
+  bacon, pancetta, prosciutto, salami, pepperoni, anchovy`)
