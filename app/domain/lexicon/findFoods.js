@@ -41,9 +41,13 @@ export function listFoods() {
   return [...getLexicon().foodsById.values()]
 }
 
-/** Whether `name`, in lower case and singular, is the id or a synonym of a food. */
+/** @returns {Food | null} The food that has `name`, in lower case and singular, as its id or as a synonym. */
+export function getFoodByName(name) {
+  return getLexicon().nameIndex.values.get(name) ?? null
+}
+
 export function isFoodName(name) {
-  return Boolean(getLexicon().nameIndex.values.get(name))
+  return getFoodByName(name) !== null
 }
 
 /** @returns {Food[]} `food`, then its ancestors: cheddar, cheese. */
@@ -64,14 +68,14 @@ function matchName(tokens, startIndex) {
 }
 
 /** Returns the food whose name is the whole of `nameTokens`, or null. */
-function findFoodByName(nameTokens) {
+function findFoodByTokens(nameTokens) {
   const match = matchName(nameTokens, 0)
   return match?.endIndex === nameTokens.length ? match.value : null
 }
 
 function matchCompound({ lemma }, tokenIndex) {
   const ending = lemma.length >= MIN_COMPOUND_LENGTH && COMPOUND_ENDING.exec(lemma)?.[1]
-  return ending ? { value: getLexicon().nameIndex.values.get(ending), phrase: ending, endIndex: tokenIndex + 1 } : null
+  return ending ? { value: getFoodByName(ending), phrase: ending, endIndex: tokenIndex + 1 } : null
 }
 
 function hasNonFoodSuffix(tokens, endIndex) {
@@ -86,7 +90,7 @@ function hasNonFoodSuffix(tokens, endIndex) {
 function sharesLastWord(tokens, { food, startIndex, endIndex }) {
   const lastIndex = endIndex - 1
   if (lastIndex === startIndex) return false
-  const lastWordFood = getLexicon().nameIndex.values.get(tokens[lastIndex].lemma)
+  const lastWordFood = getFoodByName(tokens[lastIndex].lemma)
   if (!lastWordFood || !isKindOf(food, lastWordFood.id)) return false
   const nextMatch = matchName(tokens, lastIndex)
   return nextMatch.value !== null && nextMatch.endIndex > endIndex
@@ -96,7 +100,7 @@ function createFoodMatch(tokens, startIndex, { value, phrase, endIndex }) {
   const match = { food: value, startIndex, endIndex, isAmbiguous: AMBIGUOUS_NAMES.has(phrase) }
   if (sharesLastWord(tokens, match)) {
     match.endIndex -= 1
-    match.food = findFoodByName(tokens.slice(startIndex, match.endIndex)) ?? value
+    match.food = findFoodByTokens(tokens.slice(startIndex, match.endIndex)) ?? value
   }
   return match
 }
@@ -112,7 +116,7 @@ function appendFirstAlternative(matches, tokens, match) {
   const separator = tokens[endIndex]?.normalized
   if ((separator !== 'or' && separator !== '/') || match.endIndex - match.startIndex === 1) return
   const lastMatch = matches[matches.length - 1]
-  const readName = startIndex => findFoodByName([...tokens.slice(startIndex, endIndex), tokens[match.endIndex - 1]])
+  const readName = startIndex => findFoodByTokens([...tokens.slice(startIndex, endIndex), tokens[match.endIndex - 1]])
   if (lastMatch?.endIndex === endIndex) {
     // "Sherry or rice vinegar" may well mean the wine.
     if (lastMatch.food.family !== 'wine') lastMatch.food = readName(lastMatch.startIndex) ?? lastMatch.food

@@ -16,12 +16,13 @@ export const NON_FOOD_PHRASES = splitList(`cake pan, cake tin, cake stand, cake 
   coffee cup, coffee mug, wine glass, champagne glass, champagne flute, champagne coupe, beer glass, beer mug,
   whiskey glass, whisky glass, brandy glass, brandy snifter, sherry glass, baking bean, ceramic bean, wood chip,
   water bath, ice bath, plastic wrap, cling wrap, saran wrap, food wrap, beeswax wrap, wafer thin, sake of, at bay,
-  sole purpose, game changer, game day, selfish, unselfish, standoffish`)
+  sole purpose, game changer, game day, sweet baby ray, selfish, unselfish, standoffish`)
 
 /** After a food's name, these make it a tool or a measure: "potato masher", "walnut sized". */
 export const NON_FOOD_SUFFIXES = createWordSet(`masher, ricer, peeler, grater, zester, squeezer, juicer, reamer, corer,
   pitter, baller, knife, cutter, slicer, grinder, mill, maker, machine, cooker, thermometer, spatula, scraper, hook,
-  mallet, tenderizer, tenderiser, pounder, spinner, sifter, strainer, frother, timer, tester, liner, mold, mould, sized`)
+  mallet, tenderizer, tenderiser, pounder, spinner, sifter, strainer, frother, timer, tester, liner, mold, mould,
+  sized`)
 
 /** These make a comparison only after a hyphen: "walnut-size" is no food, but "2 eggs size M" are. */
 export const HYPHENATED_NON_FOOD_SUFFIXES = createWordSet('size, like, shaped, colored, coloured')
@@ -43,5 +44,5 @@ export const AMBIGUOUS_NAMES = new Set([
     meatball, kebab, taco, frosting, icing, buttercream, custard, pudding, mousse, caramel, ganache, roux, gravy, sauce,
     dressing, vinaigrette, slaw, soup, broth, salad, curry, streusel, crumble topping, fudge, truffle, candy, chip,
     squash, juice, spice, seasoning, herb, vegetable, veggie, veg, fruit, seed, grain, greens, syrup, pickle, ice,
-    flatbread, cracker, breading, breaded, stuffing, fries, sprout, liquor, starch, pectin, sourdough`),
+    flatbread, cracker, breading, breaded, stuffing, fries, sprout, liquor, starch, pectin, sourdough, butter cream`),
 ])

@@ -29,7 +29,7 @@ function indexLineFoods(line, ruledOutIds) {
   }
   for (const food of line.foods) {
     const { contains, mayContain } = getComposition(food.id, food.excludedIds)
-    addIds(food.isImitation ? foodsBySeverity.check_label : foodsBySeverity.contains, contains, food)
+    addIds(food.isUncertain ? foodsBySeverity.check_label : foodsBySeverity.contains, contains, food)
     addIds(foodsBySeverity.check_label, mayContain, food)
   }
   return foodsBySeverity

@@ -56,6 +56,13 @@ describe('findRuleViolations', () => {
     expect(listFlaggedNames('peanut', fields)).toEqual(['peanuts'])
   })
 
+  test.each([
+    ['drink', ['rye']],
+    ['food', []],
+  ])('finds alcohol in the rye of a %s: %j', (kind, expectedNames) => {
+    expect(listFlaggedNames('alcohol', { kind, ingredients: ['2 oz rye'] })).toEqual(expectedNames)
+  })
+
   test('accepts any text', () => {
     const text = fc.string({ unit: 'grapheme' })
     fc.assert(
@@ -74,6 +81,8 @@ describe('a step', () => {
     ['milk', ['1 cup peanut butter'], 'Grease the pan with butter.', 'butter'],
     ['milk', ['1 cup rice'], 'Butter the dish.', 'Butter'],
     ['milk', ['1 tsp cream of tartar'], 'Serve with cream.', 'cream'],
+    ['vegetarian', ['1 cup rice'], 'Top with sliced steak.', 'steak'],
+    ['gluten', ['2 tbsp cornstarch'], 'Dust with flour.', 'flour'],
     ['gluten', ['4 eggs'], 'Serve on hot toast.', 'toast'],
     ['sesame', ['1 cup rice'], 'Serve with or without tahini.', 'tahini'],
     ['tree nuts', ['1 cup rice'], 'Stir in the pesto.', 'pesto'],

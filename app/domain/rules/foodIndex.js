@@ -17,7 +17,7 @@ function joinTerms(terms) {
  * @returns {{ groups: string, words: string }}
  */
 export function buildFoodIndex(scan) {
-  const foods = scan.lines.flatMap(line => line.foods).filter(food => !food.isImitation)
+  const foods = scan.lines.flatMap(line => line.foods).filter(food => !food.isUncertain)
   const foodIds = new Set(foods.flatMap(food => [...getComposition(food.id, food.excludedIds).contains]))
   const groupKeys = Object.keys(RULE_GROUPS).filter(key => RULE_GROUPS[key].foodIds.some(id => foodIds.has(id)))
   // Adjacent lines are separated by two spaces, so no phrase matches across them.

@@ -38,6 +38,8 @@ function buildComposition(foodId, claimedIds) {
   for (const id of replacementIds) addFood(composition, id, false, excludedIds)
   // A gluten-free product may be made with wheat starch, which still matters for a wheat allergy.
   if (isGlutenFree && usualIds.has('wheat') && !claimedIds.includes('wheat')) composition.mayContain.add('wheat')
+  // "Nut-free" on a peanut product may refer only to tree nuts.
+  if (usualIds.has('peanut') && !getFood(foodId).isDish) composition.mayContain.add('peanut')
   return composition
 }
 

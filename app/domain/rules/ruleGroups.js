@@ -62,8 +62,8 @@ export const RULE_GROUPS = {
   },
   vegetarian: {
     foodIds: NON_VEGETARIAN_IDS,
-    aliases: `vegetarian, vegetarianism, vegeterian, vegitarian, veggie, veg, lacto ovo, ovo lacto, lacto ovo vegetarian,
-      ovo lacto vegetarian, eggetarian`,
+    aliases: `vegetarian, vegetarianism, vegeterian, vegitarian, veggie, veg, lacto ovo, ovo lacto,
+      lacto ovo vegetarian, ovo lacto vegetarian, eggetarian`,
     examples: ['chicken stock', 'anchovies', 'gelatin'],
   },
   lacto_vegetarian: {
@@ -117,6 +117,11 @@ export const RULE_GROUPS = {
     foodIds: ['black pepper', 'bell pepper', 'chile'],
     aliases: 'pepper',
     examples: ['bell peppers', 'jalapeños', 'black pepper'],
+  },
+  chocolate: {
+    foodIds: ['chocolate', 'cocoa'],
+    aliases: 'chocolate, cocoa',
+    examples: ['cocoa powder', 'ganache', 'Nutella'],
   },
   legume: {
     foodIds: ['legume', 'peanut', 'soy', 'pea', 'green bean'],

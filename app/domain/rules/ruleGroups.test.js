@@ -24,10 +24,10 @@ test.each(
     sesame: "3 tbsp tahini; 1 tsp za'atar; hummus; gingelly oil; furikake; 3 tbsp peanut-free tahini",
     egg: '2 tbsp mayonnaise; 2 eggs size M; 3 eggs free-range; brioche buns; 12 savoiardi; dairy-free lemon curd',
     milk: `1 cup oat milk or whole milk; whole or oat milk; paneer; white chocolate; lactose-free milk;
-      dairy-free or regular milk; regular or vegan butter; butter (or vegan butter); non-vegan butter; 1 cup buttermilk`,
+      dairy-free or regular milk; regular or vegan butter; butter (or vegan butter); non-vegan butter; buttermilk`,
     dairy: '2 tbsp ghee',
     gluten: `2 tbsp soy sauce; pearl barley; seitan; orzo; alcohol-free beer; pasta (gluten-free if needed);
-      all-purpose or gluten-free flour; malt vinegar; 4 wraps`,
+      all-purpose or gluten-free flour; malt vinegar; 4 wraps; for serving rolls`,
     wheat: '1 cup flour; couscous; spelt flour',
     soy: 'tofu; white miso; tamari; edamame; gluten-free soy sauce',
     fish: '1 tbsp Worcestershire sauce; dashi; Caesar dressing; imitation crab; 2 sole fillets; 1 lb char',
@@ -56,16 +56,16 @@ test.each(
 
 test.each(
   listRows({
-    shellfish: '2 tbsp red curry paste; kimchi',
+    shellfish: '2 tbsp red curry paste; kimchi; 1 kg mussles',
     sesame: '4 burger buns',
-    peanut: 'mixed nuts; granola',
+    peanut: 'mixed nuts; granola; nut-free peanut butter',
     'tree nuts': 'vegan butter; non-dairy milk',
-    milk: 'dark chocolate; margarine; butter-flavored shortening',
+    milk: 'dark chocolate; margarine; butter-flavored shortening; 8 oz mozzerella',
     egg: 'egg substitute',
     gluten: 'rolled oats; 1 stock cube; wheat-free bread; vegan sausages',
     wheat: 'gluten-free flour',
     vegetarian: 'Parmesan; 2 cups stock',
-    'no pork': 'gelatin; chicken sausages',
+    'no pork': 'gelatin; chicken sausages; 2 porkchops',
   }),
 )('%s: "%s" needs a label check', (subject, line) => {
   expect(getSeverity(subject, line)).toBe('check_label')

@@ -39,5 +39,6 @@ export function summarizeViolation({ severity, sourceName }) {
 /** "“3 tbsp tahini”: contains sesame. Sesame allergy (Maya)." */
 export function formatViolation(violation) {
   const summary = summarizeViolation(violation)
-  return `“${violation.lineText.trim()}”: ${summary.charAt(0).toLowerCase()}${summary.slice(1)}. ${formatRule(violation.rule)}.`
+  const clause = summary.charAt(0).toLowerCase() + summary.slice(1)
+  return `“${violation.lineText.trim()}”: ${clause}. ${formatRule(violation.rule)}.`
 }

@@ -41,7 +41,8 @@ export const QUALIFIER_BOUNDARY_WORDS =
 /** Phrases that negate the food after them in any text. */
 export const NEGATION_PHRASES = splitList(`no, not, non, nor, neither, without, instead of, in place of, in lieu of,
   rather than, free of, free from, substitute for, replacement for, alternative to, stand in for, size of, resemble,
-  resembling, consistency of, texture of, thickness of, color of, colour of, look like,   feel like, thick like, thick as`)
+  resembling, consistency of, texture of, thickness of, color of, colour of, look like, feel like, thick like,
+  thick as`)
 
 /** Phrases that also negate in conversation. In a recipe's steps they handle the food: "remove the shrimp". */
 export const PROSE_NEGATION_PHRASES = splitList(`skip, skipped, skipping, omit, omitted, omitting, avoid, avoided,
@@ -61,9 +62,9 @@ export const PREPOSITIONS_BY_SWAP_VERB = new Map([
 
 /** Phrases that, in conversation, negate the food before them: "her peanut allergy". */
 export const PROSE_NEGATION_SUFFIXES = splitList(`allergy, allergic, intolerance, intolerant, sensitivity, rule,
-  restriction, is out, are out, is off, are off, is gone, are gone, is left out, are left out, is replaced, are replaced,
-  was replaced, were replaced, is omitted, are omitted, was removed, were removed, is ruled out, are ruled out,
-  out of it, out of this, out entirely, out altogether`)
+  restriction, is out, are out, is off, are off, is gone, are gone, is left out, are left out, is replaced,
+  are replaced, was replaced, were replaced, is omitted, are omitted, was removed, were removed, is ruled out,
+  are ruled out, out of it, out of this, out entirely, out altogether`)
 
 /** Before a negation, these cancel it: "don't skip the peanuts", "with or without peanuts", "why not peanuts". */
 export const NEGATION_CANCEL_PHRASES = splitList('dont, not, never, wouldnt, cant, why, with or, same, complete')
@@ -75,6 +76,7 @@ export const DETERMINER_WORDS = createWordSet(`the, a, an, any, all, of, more, a
 
 /** A food after one of these prepositions, in a sentence with one of these verbs, is served with the dish. */
 export const SERVING_VERBS = createWordSet('serve, served, serving, enjoy, eat, accompany, accompanied, garnish, pair')
+export const TOPPING_VERBS = createWordSet('top, topped, sprinkle, scatter, finish')
 export const SERVING_PREPOSITIONS = createWordSet('with, on, over, in, alongside, atop')
 
 /** Food names that are verbs before an object and add none of that food. "Butter the pan" does add butter. */
@@ -91,7 +93,7 @@ export const IMITATION_SUFFIXES = createWordSet(`substitute, alternative, replac
 /** Before a food in a step, these set it apart from a listed substitute: "or use regular milk". */
 export const CONTRAST_WORDS = createWordSet('regular, real, normal, ordinary, standard, dairy, traditional')
 
-export const DEFINITE_WORDS = createWordSet('the, each, your')
+export const DEFINITE_WORDS = createWordSet('the, each, your, remaining, reserved')
 
 /** Verbs whose object the recipe makes: "prepare the béchamel". */
 export const RESULT_WORDS = createWordSet('make, making, prepare, preparing, prep, assemble')

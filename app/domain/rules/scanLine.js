@@ -1,4 +1,5 @@
 import { findFoods, isFoodName } from '../lexicon/findFoods'
+import { findMisspelledFoods } from '../lexicon/findMisspelledFoods'
 import { skipHyphen } from '../lexicon/phraseIndex'
 import { tokenizeText } from '../text/tokenizeText'
 import { applyQualifiers, findQualifiers } from './findQualifiers'
@@ -11,7 +12,7 @@ import { IMITATION_SUFFIXES } from './ruleWords'
  * @property {string} id
  * @property {string} [name] The text that names the food, where it differs from `id`.
  * @property {string[]} [excludedIds] Foods that a claim such as "vegan" removes from it.
- * @property {true} [isImitation] Set for "egg substitute" or "chicken-style", which may have none of the food.
+ * @property {true} [isUncertain] Set for a guessed spelling, and for an imitation such as "egg substitute".
  */
 
 /**
@@ -29,13 +30,19 @@ const MAX_QUALIFIER_GAP_WORD_COUNTS = { ingredient: 3, step: 1, prose: 1 }
 /** In these families a food's name inside a longer one is only a likeness: cherry tomato, oyster mushroom. */
 const WHOLE_FOOD_FAMILIES = new Set(['vegetable', 'mushroom', 'fruit', 'herb', 'legume', 'fish'])
 
+function findLineFoods(tokens, textType) {
+  const matches = findFoods(tokens)
+  if (matches.length > 0 || textType !== 'ingredient') return matches
+  return findMisspelledFoods(tokens).map(match => ({ ...match, isGuess: true }))
+}
+
 /**
  * Finds the foods that `text` says are present.
  * @param {'ingredient' | 'step' | 'prose'} textType
  * @returns The tokens, the food matches with their `excludedIds`, and the token ranges that name absent foods.
  */
 export function analyzeLine(text, textType, tokens = tokenizeText(text)) {
-  const foodMatches = findFoods(tokens)
+  const foodMatches = findLineFoods(tokens, textType)
   const qualifiers = findQualifiers(tokens, foodMatches)
   const absentRanges = [...qualifiers, ...selectNegatedRanges(tokens, foodMatches, textType === 'prose')]
   if (absentRanges.length === 0) return { text, tokens, matches: foodMatches, absentRanges }
@@ -47,12 +54,12 @@ export function analyzeLine(text, textType, tokens = tokenizeText(text)) {
   return { text, tokens, matches: qualifiedMatches, absentRanges }
 }
 
-function createScannedFood({ text, tokens }, { food, startIndex, endIndex, excludedIds }) {
+function createScannedFood({ text, tokens }, { food, startIndex, endIndex, excludedIds, isGuess }) {
   const scannedFood = { id: food.id }
   const name = text.slice(tokens[startIndex].start, tokens[endIndex - 1].end)
   if (name !== food.id) scannedFood.name = name
   if (excludedIds) scannedFood.excludedIds = excludedIds
-  if (IMITATION_SUFFIXES.has(tokens[skipHyphen(tokens, endIndex)]?.lemma)) scannedFood.isImitation = true
+  if (isGuess || IMITATION_SUFFIXES.has(tokens[skipHyphen(tokens, endIndex)]?.lemma)) scannedFood.isUncertain = true
   return scannedFood
 }
 

@@ -1,4 +1,4 @@
-import { getFoodLineage } from '../lexicon/findFoods'
+import { getFood, getFoodLineage } from '../lexicon/findFoods'
 import { CONTRAST_WORDS } from './ruleWords'
 import { analyzeLine, createScannedLine } from './scanLine'
 import { isAccompaniment, isDefinite, isInNote, isStatedResult, isVerb } from './wordSenses'
@@ -43,7 +43,8 @@ function collectReferents(titles, ingredients, steps) {
   const referents = { foodIds: new Set(), headWords: new Set(), dishWords: new Set() }
   for (const title of titles)
     addReferents(referents, analyzeLine(title, 'step'), (tokens, match) => isRecipeResult(match))
-  for (const { line } of ingredients) addReferents(referents, line, (tokens, match) => !isInNote(tokens, match))
+  for (const { line } of ingredients)
+    addReferents(referents, line, (tokens, match) => !match.isGuess && !isInNote(tokens, match))
   for (const { line } of steps) addReferents(referents, line, isStatedResult)
   return referents
 }
@@ -80,11 +81,21 @@ function scanStep({ line, location }, referents) {
   return createScannedLine(line, location, ignoredMatches)
 }
 
+/** In a drink, "rye" is the whiskey and not the grain. */
+function readAsDrink(line) {
+  const matches = line.matches.map(match =>
+    match.food.id === 'rye' ? { ...match, food: getFood('rye whiskey') } : match,
+  )
+  return { ...line, matches }
+}
+
 function analyzeField(parsed, field, textType) {
   return parsed.parts.flatMap((part, partIndex) =>
-    part[field].flatMap(({ text, tokens, isHeading }, lineIndex) =>
-      isHeading ? [] : { line: analyzeLine(text, textType, tokens), location: { partIndex, field, lineIndex } },
-    ),
+    part[field].flatMap(({ text, tokens, isHeading }, lineIndex) => {
+      if (isHeading) return []
+      const line = analyzeLine(text, textType, tokens)
+      return { line: parsed.kind === 'drink' ? readAsDrink(line) : line, location: { partIndex, field, lineIndex } }
+    }),
   )
 }
 

@@ -8,6 +8,7 @@ import {
   RESULT_WORDS,
   SERVING_PREPOSITIONS,
   SERVING_VERBS,
+  TOPPING_VERBS,
 } from './ruleWords'
 
 const SENTENCE_END_SYMBOLS = new Set(['.', '!', '?', ';'])
@@ -41,7 +42,8 @@ export function isAccompaniment(tokens, match) {
   let hasPreposition = false
   for (let index = match.startIndex - 1; index >= 0 && !SENTENCE_END_SYMBOLS.has(tokens[index].text); index--) {
     const word = tokens[index].normalized
-    if (SERVING_VERBS.has(word)) return hasPreposition
+    // A dish after "top with" is usually the recipe's own frosting or batter.
+    if (SERVING_VERBS.has(word) || (TOPPING_VERBS.has(word) && !match.food.isDish)) return hasPreposition
     if (hasPreposition) continue
     if (DEFINITE_WORDS.has(word) || match.startIndex - index > MAX_CONTEXT_WORD_COUNT) return false
     hasPreposition = SERVING_PREPOSITIONS.has(word)
@@ -69,7 +71,8 @@ export function isStatedResult(tokens, match) {
  * "cauliflower, cut into steaks", "kale, ribs removed".
  */
 export function isInNote(tokens, match) {
-  if (listPrecedingWords(tokens, match).some(word => PURPOSE_WORDS.has(word))) return !isAccompaniment(tokens, match)
+  const words = listPrecedingWords(tokens, match)
+  if (words.some(word => PURPOSE_WORDS.has(word))) return !words.some(word => SERVING_VERBS.has(word))
   if (match.food.id !== 'rib') return false
   const nextTokens = tokens.slice(match.endIndex, match.endIndex + MAX_CONTEXT_WORD_COUNT)
   const discardIndex = nextTokens.findIndex(token => token.type !== 'word' || DISCARD_WORDS.has(token.normalized))

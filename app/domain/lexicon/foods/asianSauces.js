@@ -2,17 +2,17 @@
 export const ASIAN_SAUCES = [
   { names: 'soy sauce | soya sauce | shoyu | ganjang | toyo', parent: 'sauce', contains: 'soy, wheat' },
   {
-    names:
-      'light soy sauce | light soy | usukuchi, dark soy sauce | dark soy, kecap manis | ketjap manis | sweet soy sauce | kecap',
+    names: `light soy sauce | light soy | usukuchi, dark soy sauce | dark soy,
+      kecap manis | ketjap manis | sweet soy sauce | kecap`,
     parent: 'soy sauce',
   },
   { names: 'tamari', nominalParent: 'soy sauce', contains: 'soy', mayContain: 'wheat' },
   { names: 'liquid aminos | bragg aminos', nominalParent: 'soy sauce', contains: 'soy' },
-  { names: 'coconut aminos', nominalParent: 'soy sauce', contains: 'coconut' },
+  { names: 'coconut aminos', contains: 'coconut' },
   { names: 'maggi | maggi seasoning | golden mountain sauce | seasoning sauce', contains: 'wheat', mayContain: 'soy' },
   {
-    names: `teriyaki, yakitori sauce | tare, eel sauce | unagi sauce, bulgogi sauce | bulgogi marinade | korean bbq sauce,
-      dumpling sauce | gyoza sauce, char siu sauce`,
+    names: `teriyaki, yakitori sauce | tare, eel sauce | unagi sauce,
+      bulgogi sauce | bulgogi marinade | korean bbq sauce, dumpling sauce | gyoza sauce, char siu sauce`,
     parent: 'sauce',
     contains: 'soy sauce',
     mayContain: 'sesame, mirin',
@@ -34,8 +34,8 @@ export const ASIAN_SAUCES = [
   },
   { names: 'hoisin | hoi sin', parent: 'sauce', contains: 'soy, wheat', mayContain: 'sesame, peanut' },
   {
-    names: `black bean sauce | black bean paste | black bean garlic sauce, yellow bean sauce | yellow bean paste | taucheo,
-      sweet bean sauce | tianmianjiang | chunjang, chu hou`,
+    names: `black bean sauce | black bean paste | black bean garlic sauce,
+      yellow bean sauce | yellow bean paste | taucheo, sweet bean sauce | tianmianjiang | chunjang, chu hou`,
     parent: 'sauce',
     contains: 'soy',
     mayContain: 'wheat, sesame',
@@ -47,15 +47,15 @@ export const ASIAN_SAUCES = [
   },
   { names: 'white miso | shiro miso, red miso | aka miso', parent: 'miso' },
   {
-    names:
-      'gochujang | kochujang | gochuchang, doubanjiang | toban djan | chili bean paste | chilli bean paste | chili bean sauce | chilli bean sauce',
+    names: `gochujang | kochujang | gochuchang,
+      doubanjiang | toban djan | chili bean paste | chilli bean paste | chili bean sauce | chilli bean sauce`,
     contains: 'chile, soy',
     mayContain: 'wheat, barley',
   },
   { names: 'ssamjang', contains: 'doenjang, gochujang, sesame' },
   {
-    names:
-      'fish sauce | nam pla | nuoc mam | patis | aekjeot, nuoc cham, prik nam pla | nam jim, pla ra | padaek | prahok',
+    names: `fish sauce | nam pla | nuoc mam | patis | aekjeot | shottsuru | budu | red boat, nuoc cham,
+      prik nam pla | nam jim, pla ra | padaek | prahok | mam nem`,
     parent: 'sauce',
     contains: 'anchovy',
     mayContain: 'shrimp',
@@ -80,11 +80,11 @@ export const ASIAN_SAUCES = [
     mayContain: 'soy, peanut, sesame',
   },
   {
-    names:
-      'shrimp paste | prawn paste | belacan | belachan | blachan | terasi | trassi | kapi | mam tom, saeujeot | salted shrimp',
+    names: `shrimp paste | prawn paste | belacan | belachan | blachan | terasi | trassi | kapi | mam tom,
+      saeujeot | salted shrimp`,
     contains: 'shrimp',
   },
-  { names: 'bagoong', contains: 'shrimp', mayContain: 'anchovy' },
+  { names: 'bagoong, mam ruoc, cincalok, petis | hae ko, ngapi', contains: 'shrimp', mayContain: 'anchovy' },
   {
     names: 'sriracha | siracha, chili garlic sauce | chilli garlic sauce | chile garlic sauce',
     parent: 'hot sauce',
@@ -92,8 +92,8 @@ export const ASIAN_SAUCES = [
   },
   { names: 'sweet chili sauce | sweet chilli sauce | sweet chile sauce', parent: 'sauce', contains: 'chile, garlic' },
   {
-    names:
-      'chili paste | chilli paste | chile paste | pepper paste | biber salcasi, sambal oelek | sambal ulek, yuzu kosho',
+    names: `chili paste | chilli paste | chile paste | pepper paste | biber salcasi, sambal oelek | sambal ulek,
+      yuzu kosho`,
     contains: 'chile',
   },
   {
@@ -131,8 +131,8 @@ export const ASIAN_SAUCES = [
   },
   { names: 'laksa paste, rendang paste, rempah', parent: 'curry paste', mayContain: 'candlenut' },
   {
-    names: `tikka paste | tikka masala paste | tikka curry paste, tandoori paste, madras paste | madras curry paste, balti paste,
-      vindaloo paste, rogan josh paste`,
+    names: `tikka paste | tikka masala paste | tikka curry paste, tandoori paste, madras paste | madras curry paste,
+      balti paste, vindaloo paste, rogan josh paste`,
     nominalParent: 'curry paste',
     contains: 'chile',
     mayContain: 'mustard, milk',
@@ -161,4 +161,6 @@ export const ASIAN_SAUCES = [
     isDish: true,
   },
   { names: 'suya spice | yaji | suya', contains: 'peanut, chile' },
+  { names: 'bean paste | bean sauce', mayContain: 'soy, wheat' },
+  { names: 'bang bang sauce', parent: 'sauce', mayContain: 'peanut, sesame, soy sauce, mayonnaise', isDish: true },
 ]

@@ -2,9 +2,10 @@ export const SWEETENERS = [
   { names: 'sugar | azucar | sucrose, syrup, sweetener | sugar substitute, honey | miel' },
   {
     names: `granulated sugar | white sugar | cane sugar, superfine sugar | caster sugar | castor sugar, brown sugar,
-      powdered sugar | confectioner sugar | icing sugar | icing mixture, raw sugar | turbinado | demerara, palm sugar | gula melaka,
-      jaggery | gur, piloncillo | panela | rapadura, sanding sugar | coarse sugar | pearl sugar, sugar cube, rock sugar,
-      jam sugar | preserving sugar, maple sugar, date sugar`,
+      powdered sugar | confectioner sugar | icing sugar | icing mixture, raw sugar | turbinado | demerara,
+      palm sugar | gula melaka, jaggery | gur, piloncillo | panela | rapadura,
+      sanding sugar | coarse sugar | pearl sugar, sugar cube, rock sugar, jam sugar | preserving sugar, maple sugar,
+      date sugar`,
     parent: 'sugar',
   },
   { names: 'light brown sugar, dark brown sugar, muscovado', parent: 'brown sugar' },
@@ -20,17 +21,18 @@ export const SWEETENERS = [
     contains: 'sugar',
   },
   { names: 'grenadine, pomegranate molasses', parent: 'syrup', contains: 'pomegranate' },
+  { names: 'rice malt syrup | rice malt', parent: 'syrup', contains: 'rice', mayContain: 'barley' },
   { names: 'orgeat | orzata', parent: 'syrup', contains: 'almond' },
   {
     names: '* syrup',
     parent: 'syrup',
-    bases:
-      'corn, rice, brown rice, date, honey, ginger, vanilla, cinnamon, raspberry, passion fruit, pineapple, chocolate',
+    bases: `corn, rice, brown rice, date, honey, ginger, vanilla, cinnamon, raspberry, passion fruit, pineapple,
+      chocolate`,
   },
   { names: 'honeycomb | comb honey, hot honey, manuka', parent: 'honey' },
   {
-    names:
-      'stevia, erythritol | swerve, xylitol, monk fruit | monkfruit, allulose, sucralose | splenda, aspartame, fructose',
+    names: `stevia, erythritol | swerve, xylitol, monk fruit | monkfruit, allulose, sucralose | splenda, aspartame,
+      fructose`,
     parent: 'sweetener',
   },
   { names: 'malt | malted | malt extract | malt syrup | malt powder | barley malt', contains: 'barley' },
@@ -39,15 +41,17 @@ export const SWEETENERS = [
 export const BAKING_SUPPLIES = [
   {
     names: `baking powder, baking soda | bicarbonate of soda | bicarb | bicarb soda | sodium bicarbonate | bread soda,
-      cream of tartar, yeast, xanthan gum | xanthan | xantham gum, guar gum, agar | agar agar | kanten, pectin | fruit pectin, carrageenan,
-      citric acid, malic acid, ascorbic acid, lactic acid, lye | lye water | kansui, pickling lime | slaked lime,
-      food coloring | food colouring | food color | food colour | food dye, glycerin | glycerine, koji, gold leaf,
-      vegetable rennet | microbial rennet, rose water | rosewater, kewra, caramel color | caramel colour | caramel coloring`,
+      cream of tartar, yeast, xanthan gum | xanthan | xantham gum, guar gum, agar | agar agar | kanten,
+      pectin | fruit pectin, carrageenan, citric acid, malic acid, ascorbic acid, lactic acid, lye | lye water | kansui,
+      pickling lime | slaked lime, food coloring | food colouring | food color | food colour | food dye,
+      glycerin | glycerine, koji, gold leaf, vegetable rennet | microbial rennet, rose water | rosewater, kewra,
+      caramel color | caramel colour | caramel coloring`,
   },
   { names: 'orange blossom water | orange flower water | orange blossom' },
   {
-    names: `active dry yeast | dry yeast | dried yeast, instant yeast | fast action yeast | rapid rise yeast | quick yeast |
-      bread machine yeast, fresh yeast | cake yeast, nutritional yeast | nooch`,
+    names: `active dry yeast | dry yeast | dried yeast,
+      instant yeast | fast action yeast | rapid rise yeast | quick yeast | bread machine yeast,
+      fresh yeast | cake yeast, nutritional yeast | nooch`,
     parent: 'yeast',
   },
   { names: 'brewers yeast | beer yeast', parent: 'yeast', mayContain: 'barley' },
@@ -93,8 +97,8 @@ export const BAKING_SUPPLIES = [
   },
   { names: 'fondant | sugar paste | sugarpaste | gum paste', contains: 'sugar', mayContain: 'gelatin' },
   {
-    names: `cake mix, brownie mix, muffin mix, cookie mix, pancake mix | waffle mix, baking mix | bisquick | biscuit mix,
-      cornbread mix | corn muffin mix | jiffy mix`,
+    names: `cake mix, brownie mix, muffin mix, cookie mix, pancake mix | waffle mix,
+      baking mix | bisquick | biscuit mix, cornbread mix | corn muffin mix | jiffy mix`,
     contains: 'wheat',
     mayContain: 'milk, egg, soy',
   },
@@ -108,8 +112,8 @@ export const BAKING_SUPPLIES = [
   { names: 'lecithin', mayContain: 'soy' },
   { names: '* lecithin', nominalParent: 'lecithin', bases: 'soy, sunflower seed' },
   {
-    names: `sulfite | sulphite | sulfur dioxide | sulphur dioxide | metabisulfite | metabisulphite | bisulfite | bisulphite |
-      campden tablet`,
+    names: `sulfite | sulphite | sulfur dioxide | sulphur dioxide | metabisulfite | metabisulphite | bisulfite |
+      bisulphite | campden tablet`,
   },
   // These two group what is not meat, fish, milk, egg or honey but still matters to vegans or to vegetarians.
   { names: 'animal product, slaughter product' },

@@ -8,10 +8,12 @@ export const BREADS = [
     parent: 'bread',
   },
   {
-    names: `baguette | french bread | french stick | ficelle, sourdough | sour dough | levain, ciabatta, focaccia | foccacia,
-      country bread | crusty bread | rustic bread | peasant bread | country loaf | boule | batard | bloomer, italian bread,
-      crostini | bruschetta, fougasse, pita | pitta | pide | khubz, lavash | lavosh, matzo | matzah | matzoh,
-      chapati | chapatti | roti | phulka, puri | poori, bolillo | telera, piadina, yufka, barbari, sangak, bannock, damper`,
+    names: `baguette | french bread | french stick | ficelle, sourdough | sour dough | levain, ciabatta,
+      focaccia | foccacia,
+      country bread | crusty bread | rustic bread | peasant bread | country loaf | boule | batard | bloomer,
+      italian bread, crostini | bruschetta, fougasse, pita | pitta | pide | khubz, lavash | lavosh,
+      matzo | matzah | matzoh, chapati | chapatti | roti | phulka, puri | poori, bolillo | telera, piadina, yufka,
+      barbari, sangak, bannock, damper`,
     nominalParent: 'bread',
     contains: 'wheat',
     mayContain: 'sesame',
@@ -79,15 +81,16 @@ export const BREADS = [
     contains: 'bread',
   },
   {
-    names: 'panko, matzo meal | matzah meal, cracker meal, rusk, tenkasu',
+    names: 'panko, matzo meal | matzah meal, cracker meal, rusk, tenkasu, shake n bake',
     nominalParent: 'breadcrumb',
     contains: 'wheat',
   },
   { names: 'stuffing | stuffing mix', contains: 'bread', mayContain: 'celery, onion, chicken, egg' },
   {
     names: `cob loaf, farl, barm cake, stottie, bara brith, barmbrack, malt loaf, anadama, limpa, lefse, zwieback,
-      pane carasau | carta di musica, schiacciata, panino, friselle, mollete, marraqueta, broa, taftan, laffa, markook | saj,
-      bazlama, gozleme, lahmacun, thepla, rumali, shaobing, scallion pancake, banh mi, fry bread | frybread`,
+      pane carasau | carta di musica, schiacciata, panino, friselle, mollete, marraqueta, broa, taftan, laffa,
+      markook | saj, bazlama, gozleme, lahmacun, thepla, rumali, shaobing, scallion pancake, banh mi,
+      fry bread | frybread`,
     parent: 'bread',
   },
 ]
@@ -104,8 +107,8 @@ export const PASTRIES = [
     parent: 'pastry',
   },
   {
-    names: `pie crust | piecrust | pie shell | pie dough | pie pastry | shortcrust | short crust | pastry case | tart shell |
-      tart case | pastry shell, empanada dough | empanada disc | empanada wrapper`,
+    names: `pie crust | piecrust | pie shell | pie dough | pie pastry | shortcrust | short crust | pastry case |
+      tart shell | tart case | pastry shell, empanada dough | empanada disc | empanada wrapper`,
     parent: 'pastry',
     mayContain: 'lard',
   },
@@ -148,7 +151,7 @@ export const SNACKS = [
   { names: 'cracker', contains: 'wheat', mayContain: 'milk, soy, sesame' },
   {
     names: `saltine | soda cracker, oyster cracker, water cracker | water biscuit | cream cracker, ritz | ritz cracker,
-      triscuit, goldfish cracker, pita chip, bagel chip, taralli, pretzel, animal cracker`,
+      triscuit, goldfish cracker | goldfish, cheez it, pita chip, bagel chip, taralli, pretzel, animal cracker`,
     parent: 'cracker',
   },
   { names: 'graham cracker | graham', parent: 'cracker', mayContain: 'honey' },

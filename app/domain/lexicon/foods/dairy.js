@@ -10,14 +10,14 @@ export const DAIRY = [
   },
   { names: 'malted milk | malted milk powder | horlicks | ovaltine | milo', contains: 'milk, barley, wheat' },
   {
-    names: `butter | buttered | beurre | mantequilla | makhan, cream | creme | panna, yogurt | yoghurt | yogourt | dahi,
-      dairy, curd, whey | whey protein | lactoserum, casein | caseinate, lactalbumin | lactoglobulin | lactoferrin,
-      butterfat | milkfat | butteroil, khoya | khoa | mawa, rabri | rabdi`,
+    names: `butter | buttered | beurre | mantequilla | makhan | kerrygold | lurpak, cream | creme | panna | nata,
+      yogurt | yoghurt | yogourt | yoghourt | chobani | fage | dahi, dairy, curd, whey | whey protein | lactoserum,
+      casein | caseinate, lactalbumin | lactoglobulin | lactoferrin, butterfat | milkfat | butteroil,
+      khoya | khoa | mawa, rabri | rabdi`,
     contains: 'milk',
   },
   {
-    names: `unsalted butter | sweet butter | sweet cream butter, salted butter, cultured butter,
-      regular butter,
+    names: `unsalted butter | sweet butter | sweet cream butter, salted butter, cultured butter, regular butter,
       brown butter | browned butter | beurre noisette, ghee | clarified butter | drawn butter, niter kibbeh, smen`,
     parent: 'butter',
   },
@@ -30,9 +30,8 @@ export const DAIRY = [
   },
   {
     names: `greek yogurt | greek yoghurt | greek style yogurt | greek style yoghurt | strained yogurt | hung curd,
-      plain yogurt | natural yogurt | natural yoghurt | plain yoghurt | regular yogurt,
-      skyr, labneh | labne | labna | lebneh,
-      ayran | doogh | laban, lassi, kashk | jameed, filmjolk, amasi`,
+      plain yogurt | natural yogurt | natural yoghurt | plain yoghurt | regular yogurt, skyr,
+      labneh | labne | labna | lebneh, ayran | doogh | laban, lassi, kashk | jameed, filmjolk, amasi`,
     parent: 'yogurt',
   },
   { names: 'goat yogurt | goat yoghurt | sheep yogurt | sheep yoghurt', parent: 'yogurt' },
@@ -58,17 +57,17 @@ export const PLANT_DAIRY = [
   {
     names: '* milk | * mylk',
     nominalParent: 'milk',
-    bases: `almond, oat, soy, rice, coconut, cashew, hazelnut, macadamia, walnut, pecan, pistachio, peanut, nut, hemp seed,
-      flaxseed, pea, sesame, quinoa, spelt, tiger nut, sunflower seed`,
+    bases: `almond, oat, soy, rice, coconut, cashew, hazelnut, macadamia, walnut, pecan, pistachio, peanut, nut,
+      hemp seed, flaxseed, pea, sesame, quinoa, spelt, tiger nut, sunflower seed`,
   },
   { names: 'soymilk', parent: 'soy milk' },
   { names: 'almondmilk', parent: 'almond milk' },
-  { names: 'coconutmilk', parent: 'coconut milk' },
+  { names: 'coconutmilk | leche de coco | santan', parent: 'coconut milk' },
   { names: 'cashewmilk', parent: 'cashew milk' },
   { names: 'oatmilk', parent: 'oat milk' },
   {
-    names:
-      '* cream | * creamer | * whipped cream | * whip cream | * whipping cream | * sour cream | * creme fraiche | * milk creamer',
+    names: `* cream | * creamer | * whipped cream | * whip cream | * whipping cream | * sour cream | * creme fraiche |
+      * milk creamer`,
     nominalParent: 'cream',
     bases: 'coconut, oat, soy, cashew',
   },
@@ -86,16 +85,23 @@ export const PLANT_DAIRY = [
   {
     names: '* cheese | * ricotta | * cream cheese | * parmesan | * mozzarella | * feta | * queso',
     nominalParent: 'cheese',
-    bases: 'cashew, soy, tofu',
+    bases: 'cashew, soy, tofu, macadamia',
   },
   { names: 'plant butter | earth balance', nominalParent: 'butter', mayContain: 'soy, cashew, almond, coconut' },
+  {
+    names: '* milk ice cream',
+    nominalParent: 'ice cream',
+    bases: 'coconut, oat, almond, cashew, soy',
+    isDish: true,
+  },
 ]
 
 export const EGGS = [
-  { names: 'egg | huevo | hen egg | chicken egg | tamago' },
+  { names: 'egg | huevo | oeuf | uova | uovo | alluovo | hen egg | chicken egg | tamago' },
   {
-    names: `egg yolk | yolk, egg white | eggwhite | albumen | albumin | ovalbumin, egg wash | eggwash, duck egg, quail egg,
-      goose egg, century egg, salted egg, egg powder | powdered egg | dried egg, liquid egg | egg beaters, lysozyme`,
+    names: `egg yolk | yolk, egg white | eggwhite | albumen | albumin | ovalbumin, egg wash | eggwash, duck egg,
+      quail egg, goose egg, century egg, salted egg, egg powder | powdered egg | dried egg, liquid egg | egg beaters,
+      lysozyme`,
     parent: 'egg',
   },
 ]

@@ -8,9 +8,13 @@ export const DISHES = [
     mayContain: 'soy sauce, fish sauce, chicken',
   },
   { names: 'pad thai', contains: 'peanut, rice noodle, fish sauce, egg', mayContain: 'shrimp, tofu' },
-  { names: 'dan dan | dandan | tantanmen', contains: 'sesame, wheat, soy sauce', mayContain: 'peanut, pork' },
+  {
+    names: 'dan dan | dandan | tantanmen, gomaae | goma ae',
+    contains: 'sesame, wheat, soy sauce',
+    mayContain: 'peanut, pork',
+  },
   { names: 'korma | pasanda', contains: 'yogurt, tree nut', mayContain: 'cashew, almond, coconut' },
-  { names: 'fesenjan | fesenjoon', contains: 'walnut, pomegranate', mayContain: 'chicken' },
+  { names: 'fesenjan | fesenjoon, nogada', contains: 'walnut, pomegranate', mayContain: 'chicken' },
   { names: 'waldorf', contains: 'walnut, celery, apple, mayonnaise' },
   { names: 'amandine | almondine, ajo blanco', contains: 'almond' },
   { names: 'falafel', contains: 'chickpea', mayContain: 'sesame, wheat' },
@@ -18,8 +22,8 @@ export const DISHES = [
   { names: 'bulgogi', contains: 'beef, soy sauce, sesame' },
   // Made with eggs or milk
   {
-    names:
-      'omelet | omelette, frittata, shakshuka | shakshouka, tamagoyaki, menemen, spanish tortilla | tortilla espanola',
+    names: `omelet | omelette, frittata, shakshuka | shakshouka, tamagoyaki, menemen, avgolemono,
+      spanish tortilla | tortilla espanola`,
     contains: 'egg',
     mayContain: 'milk',
   },
@@ -29,19 +33,25 @@ export const DISHES = [
   { names: 'coleslaw | cole slaw | slaw', contains: 'cabbage', mayContain: 'mayonnaise' },
   { names: 'potato salad', contains: 'potato', mayContain: 'mayonnaise, celery' },
   { names: 'mashed potato | potato mash, colcannon', contains: 'potato', mayContain: 'butter' },
-  { names: 'gratin | dauphinoise, caprese, saganaki, poutine, nachos, elote | esquites, aligot', contains: 'cheese' },
+  {
+    names: `gratin | dauphinoise | scalloped potato, parmigiana, caprese, saganaki, poutine, nachos, elote | esquites,
+      aligot`,
+    contains: 'cheese',
+  },
+  { names: 'creamed spinach', contains: 'spinach, cream' },
   { names: 'risotto', contains: 'rice', mayContain: 'parmesan, wine, stock' },
   { names: 'arancini', contains: 'rice, cheese, wheat, egg' },
   { names: 'tikka masala | makhani, tandoori | tikka, stroganoff', contains: 'milk' },
   { names: 'chowder', contains: 'milk', mayContain: 'wheat, clam, fish, bacon, celery' },
   // Made with wheat
+  { names: 'gnudi, knodel | canederli, kluski', contains: 'wheat, egg', mayContain: 'milk' },
   {
-    names: `pizza | calzone, mac and cheese | macaroni and cheese | macaroni cheese | mac n cheese, cacio e pepe, quesadilla,
-      grilled cheese, rarebit, spanakopita, borek | burek, khachapuri`,
+    names: `pizza | calzone, mac and cheese | macaroni and cheese | macaroni cheese | mac n cheese | kraft dinner,
+      cacio e pepe, quesadilla, grilled cheese, rarebit, spanakopita, borek | burek, khachapuri`,
     contains: 'wheat, cheese',
   },
   { names: 'lasagna | lasagne, pastitsio, moussaka', contains: 'wheat, cheese', mayContain: 'egg, beef, pork' },
-  { names: 'croque monsieur | croque madame, cubano, cordon bleu', contains: 'wheat, cheese, ham' },
+  { names: 'croque monsieur | croque madame, muffuletta, cubano, cordon bleu', contains: 'wheat, cheese, ham' },
   { names: 'sandwich | panini | toastie | sarnie, panzanella, fattoush', contains: 'bread' },
   { names: 'tabbouleh | tabouli | tabouleh', contains: 'bulgur, parsley, tomato' },
   { names: 'taco, enchilada, fajita, taquito | flauta', contains: 'tortilla' },
@@ -95,4 +105,5 @@ export const DISHES = [
   { names: 'bisque', contains: 'cream', mayContain: 'lobster, fish' },
   { names: 'laksa, tom yum | tom yam', contains: 'shrimp, fish sauce' },
   { names: 'takoyaki', contains: 'octopus, wheat, egg, bonito' },
+  { names: 'har gow, crab rangoon', contains: 'crustacean, wheat' },
 ]

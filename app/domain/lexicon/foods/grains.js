@@ -17,8 +17,8 @@ export const GRAINS = [
   // Oats have no gluten of their own, but most are milled with wheat or barley.
   { names: 'oat | oatmeal | porridge', parent: 'grain', mayContain: 'gluten' },
   {
-    names: `rolled oat | old fashioned oat | porridge oat | oat flake | jumbo oat, quick oat | instant oat |
-      quick cooking oat, steel cut oat | pinhead oat | irish oat | oat groat`,
+    names: `rolled oat | old fashioned oat | porridge oat | oat flake | jumbo oat,
+      quick oat | instant oat | quick cooking oat, steel cut oat | pinhead oat | irish oat | oat groat`,
     parent: 'oat',
   },
   {
@@ -45,7 +45,7 @@ export const GRAINS = [
   { names: 'cheerios', parent: 'cereal', contains: 'oat' },
   { names: 'chex', parent: 'cereal' },
   {
-    names: 'weetabix | weet bix, shredded wheat, bran flake | all bran, wheaties, grape nuts',
+    names: 'weetabix | weet bix, shredded wheat, bran flake | all bran, wheaties, shreddies, special k, grape nuts',
     parent: 'cereal',
     contains: 'wheat',
   },
@@ -59,11 +59,12 @@ export const GRAINS = [
 ]
 
 export const FLOURS = [
-  { names: 'flour | floured', contains: 'wheat' },
+  { names: 'flour | floured | harina | farine', contains: 'wheat' },
   {
     names: `all purpose flour | plain flour | ap flour | white flour | regular flour | maida, wheat flour,
       bread flour | strong flour | strong white flour | bakers flour | high gluten flour, cake flour, pastry flour,
-      self rising flour | self raising flour, whole wheat flour | wholemeal flour | wholewheat flour | graham flour,
+      self rising flour | self raising flour | self raising,
+      whole wheat flour | wholemeal flour | wholewheat flour | graham flour,
       00 flour | tipo 00 | pizza flour | pasta flour, atta | chapati flour, instant flour | wondra,
       vital wheat gluten | wheat gluten | gluten flour`,
     parent: 'flour',
@@ -71,11 +72,11 @@ export const FLOURS = [
   {
     names: '* flour | * meal',
     nominalParent: 'flour',
-    bases: `rye, barley, spelt, semolina, durum, einkorn, kamut, oat, rice, brown rice, white rice, sticky rice, buckwheat,
-      millet, sorghum, teff, quinoa, amaranth, coconut, cassava, potato, sweet potato, tapioca, arrowroot, plantain, banana,
-      soy, lupin, lentil, pea, bean, fava bean, mung bean, urad dal, peanut, hazelnut, chestnut, cashew, walnut, pecan,
-      pistachio, nut, tiger nut, water chestnut, flaxseed, hemp seed, sesame, sunflower seed, pumpkin seed, chia seed,
-      carob, konjac, yam, taro`,
+    bases: `rye, barley, spelt, semolina, durum, einkorn, kamut, oat, rice, brown rice, white rice, sticky rice,
+      buckwheat, millet, sorghum, teff, quinoa, amaranth, coconut, cassava, potato, sweet potato, tapioca, arrowroot,
+      plantain, banana, soy, lupin, lentil, pea, bean, fava bean, mung bean, urad dal, peanut, hazelnut, chestnut,
+      cashew, walnut, pecan, pistachio, nut, tiger nut, water chestnut, flaxseed, hemp seed, sesame, sunflower seed,
+      pumpkin seed, chia seed, carob, konjac, yam, taro`,
   },
   { names: 'almond flour | almond meal | ground almond | almond powder', nominalParent: 'flour', contains: 'almond' },
   {
@@ -85,11 +86,12 @@ export const FLOURS = [
   },
   { names: 'mochiko | shiratamako', nominalParent: 'flour', contains: 'rice' },
   {
-    names: `cornstarch | corn starch | cornflour | maizena | maize starch, corn flour | maize flour,
-      cornmeal | corn meal | maize meal | mealie meal, masa harina | masa | maseca, masarepa | arepa flour`,
-    nominalParent: 'flour',
+    names: `cornstarch | corn starch | cornflour | maizena | maize starch,
+      cornmeal | corn meal | maize meal | mealie meal, masa harina | masa | maseca,
+      masarepa | arepa flour | harina pan | harina de maiz`,
     contains: 'corn',
   },
+  { names: 'corn flour | maize flour', nominalParent: 'flour', contains: 'corn' },
   { names: 'starch | modified starch', mayContain: 'corn' },
   {
     names: '* starch',

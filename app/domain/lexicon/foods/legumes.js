@@ -7,9 +7,10 @@ export const LEGUMES = [
   },
   {
     names: `black bean | turtle bean | frijoles negros, kidney bean | red kidney | red kidney bean | rajma, red bean,
-      pinto bean | pinto, white bean, lima bean | butter bean | butterbean | gigante, fava bean | fava | broad bean | faba bean,
-      borlotti bean | borlotti | cranberry bean, adzuki bean | adzuki | azuki | aduki, flageolet, moth bean, mixed bean,
-      mung bean | mung | moong | green gram, black eyed pea | black eyed bean | black eye pea | cowpea | lobia`,
+      pinto bean | pinto, white bean, lima bean | butter bean | butterbean | gigante,
+      fava bean | fava | broad bean | faba bean, borlotti bean | borlotti | cranberry bean,
+      adzuki bean | adzuki | azuki | aduki, flageolet, moth bean, mixed bean, mung bean | mung | moong | green gram,
+      black eyed pea | black eyed bean | black eye pea | cowpea | lobia`,
     parent: 'bean',
   },
   {
@@ -37,15 +38,15 @@ export const LEGUMES = [
 
 export const PLANT_PROTEINS = [
   {
-    names: `tofu | bean curd | bean cake | tofu crumble | beancurd | soybean curd | doufu, 
-      tempeh | tempe | tempeh crumble,
-      textured vegetable protein | tvp | textured soy protein | soy curl | soya chunk | soy chunk | soya mince | soy mince,
-      soy protein | soya protein`,
+    names: `tofu | bean curd | bean cake | tofu crumble | beancurd | soybean curd | doufu,
+      tempeh | tempe | tempeh crumble, textured vegetable protein | tvp | textured soy protein | soy curl | soya chunk |
+      soy chunk | soya mince | soy mince, soy protein | soya protein`,
     contains: 'soy',
   },
   {
-    names: `firm tofu | extra firm tofu, silken tofu | soft tofu, smoked tofu, tofu puff | aburaage | atsuage | inari,
-      yuba | tofu skin | bean curd skin, fermented tofu | fermented bean curd`,
+    names: `firm tofu | extra firm tofu, silken tofu | soft tofu, smoked tofu,
+      tofu puff | aburaage | atsuage | inari | tau pok, yuba | tofu skin | bean curd skin,
+      fermented tofu | fermented bean curd`,
     parent: 'tofu',
   },
   { names: 'seitan | wheat meat | mock duck', contains: 'wheat', mayContain: 'soy' },
@@ -54,7 +55,8 @@ export const PLANT_PROTEINS = [
   { names: 'hydrolyzed vegetable protein | hydrolysed vegetable protein', mayContain: 'soy, wheat' },
   {
     names: `meat substitute | meat alternative | beyond beef | beyond meat | beyond burger | beyond sausage |
-      impossible beef | impossible meat | impossible burger | veggie mince | veggie crumble | soy crumble`,
+      impossible beef | impossible meat | impossible burger | veggie mince | veggie crumble | soy crumble | tofurky |
+      gardein`,
     nominalParent: 'meat',
     mayContain: 'soy, wheat, pea',
   },

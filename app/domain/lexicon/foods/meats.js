@@ -1,9 +1,9 @@
 export const MEATS = [
   { names: 'meat | carne | gosht', isCut: true },
   {
-    names: `chops, rib, loin, tenderloin, shank, cutlet | escalope | scaloppine | scallopini, liver, kidney, tongue, tripe,
-      ground meat | minced meat | mince | keema | qeema, stew meat | stewing meat, sweetbread, offal, soup bone,
-      dripping | pan dripping, schnitzel, kebab meat | doner | gyro meat`,
+    names: `chops, rib, loin, tenderloin, shank, cutlet | escalope | scaloppine | scallopini, liver, kidney, tongue,
+      tripe, ground meat | minced meat | mince | keema | qeema, stew meat | stewing meat, sweetbread, offal,
+      soup bone | neck bone | carcass, dripping | pan dripping, schnitzel, kebab meat | doner | gyro meat`,
     parent: 'meat',
     mayContain: 'pork, beef',
     isCut: true,
@@ -37,8 +37,8 @@ export const MEATS = [
     isDish: true,
   },
   {
-    names:
-      '* sausage | * hot dog | * kielbasa | * chorizo | * salami | * pepperoni | * frank | * andouille | * italian sausage | * breakfast sausage',
+    names: `* sausage | * hot dog | * kielbasa | * chorizo | * salami | * pepperoni | * frank | * andouille |
+      * italian sausage | * breakfast sausage`,
     nominalParent: 'sausage',
     bases: 'chicken, turkey, beef, lamb, venison, duck',
     mayContain: 'pork, wheat, sulfite',
@@ -57,14 +57,15 @@ export const MEATS = [
 export const BEEF = [
   { names: 'beef | ox | boeuf | wagyu', parent: 'meat' },
   {
-    names: 'steak | beefsteak, sirloin, brisket, rump, burger | hamburger | patty | beefburger',
+    names: 'steak | beefsteak | bistec, sirloin, brisket, rump, burger | hamburger | patty | beefburger',
     parent: 'beef',
     isCut: true,
   },
   {
-    names: `ribeye | rib eye | rib steak | scotch fillet | entrecote | delmonico, strip steak | new york strip | striploin |
-      strip loin | ny strip, t bone, porterhouse, flank steak | flank | bavette | london broil, skirt steak | arrachera,
-      hanger steak | onglet, flat iron | flatiron, flap steak | flap meat, round steak, cube steak | minute steak,
+    names: `ribeye | rib eye | rib steak | scotch fillet | entrecote | delmonico,
+      strip steak | new york strip | striploin | strip loin | ny strip, t bone, porterhouse,
+      flank steak | flank | bavette | london broil, skirt steak | arrachera, hanger steak | onglet,
+      flat iron | flatiron, flap steak | flap meat, round steak, cube steak | minute steak,
       chuck steak | braising steak | stewing steak | blade steak, tomahawk steak, picanha, tri tip,
       filet mignon | fillet steak | eye fillet | tournedos | chateaubriand`,
     parent: 'steak',
@@ -86,12 +87,13 @@ export const BEEF = [
 export const PORK = [
   { names: 'pork | pig | hog | cerdo | puerco', parent: 'meat' },
   {
-    names: `ground pork | minced pork | pork mince, pork chop, pork loin, pork tenderloin | pork fillet, pork belly | belly pork,
-      pork shoulder | pork butt | boston butt | picnic shoulder, pork rib | spare rib | sparerib | baby back rib | baby back |
-      st louis rib | country style rib, pulled pork, trotter, chitterling | chitlin, carnitas, pernil, lechon, porchetta,
+    names: `ground pork | minced pork | pork mince, pork chop | chuleta, pork loin, pork tenderloin | pork fillet,
+      pork belly | belly pork, pork shoulder | pork butt | boston butt | picnic shoulder,
+      pork rib | spare rib | sparerib | baby back rib | baby back | st louis rib | country style rib, pulled pork,
+      trotter, chitterling | chitlin, carnitas, pernil, lechon, porchetta,
       pork rind | chicharron | chicharrones | crackling | pork scratching, salt pork, fatback | fat back, caul fat,
-      bacon, ham | jamon | jambon, pancetta, guanciale, lardo, coppa | capicola | capocollo | gabagool, lomo, lonza,
-      spam | luncheon meat, scrapple, head cheese | brawn, tocino`,
+      bacon | tocineta, ham | jamon | jambon, pancetta, guanciale, lardo, coppa | capicola | capocollo | gabagool, lomo,
+      lonza, spam | luncheon meat, scrapple, head cheese | brawn, tocino`,
     parent: 'pork',
   },
   {
@@ -112,10 +114,11 @@ export const PORK = [
   },
   { names: 'sausage | wurst | salchicha | salsiccia | saucisse', parent: 'pork', mayContain: 'wheat, sulfite' },
   {
-    names: `italian sausage, breakfast sausage, sausage meat | sausagemeat, banger | snag, chipolata, cumberland sausage,
-      bratwurst | brat, knockwurst | knackwurst, weisswurst, kielbasa | polish sausage | kabanos | kransky, andouille,
-      andouillette, boudin, linguica, longaniza | longganisa, butifarra | botifarra, cotechino, saveloy, liverwurst | braunschweiger,
-      smoked sausage, cocktail sausage | little smokies | lil smokies, sausage casing | hog casing`,
+    names: `italian sausage, breakfast sausage, sausage meat | sausagemeat, banger | snag, chipolata,
+      cumberland sausage, bratwurst | brat, knockwurst | knackwurst, weisswurst,
+      kielbasa | polish sausage | kabanos | kransky, andouille, andouillette, boudin, linguica, longaniza | longganisa,
+      butifarra | botifarra, cotechino, saveloy, liverwurst | braunschweiger, smoked sausage,
+      cocktail sausage | little smokies | lil smokies, sausage casing | hog casing`,
     parent: 'sausage',
   },
   { names: 'chinese sausage | lap cheong | lap chong', parent: 'sausage', contains: 'soy sauce' },
@@ -132,8 +135,8 @@ export const PORK = [
     mayContain: 'milk',
   },
   {
-    names:
-      'salami | salame | saucisson, soppressata | sopressata, finocchiona, fuet, salchichon, bologna | baloney | polony, cervelat',
+    names: `salami | salame | saucisson, soppressata | sopressata, finocchiona, fuet, salchichon,
+      bologna | baloney | polony, cervelat`,
     nominalParent: 'sausage',
     contains: 'pork',
     mayContain: 'milk, beef',
@@ -148,7 +151,7 @@ export const PORK = [
   { names: 'white pudding', parent: 'sausage', contains: 'oat' },
   {
     names: `toulouse sausage, lincolnshire sausage, lorne sausage, morteau, chistorra | txistorra, luganega, zampone,
-      boerewors, mettwurst, falukorv, sai ua, hot link, cabanossi | cabana, alheira, goetta`,
+      boerewors, mettwurst, falukorv, sai ua, hot link, cabanossi | cabana | kabana, alheira, goetta`,
     parent: 'sausage',
   },
   {
@@ -160,8 +163,9 @@ export const PORK = [
 export const LAMB = [
   { names: 'lamb | mutton | hogget | sheep | agneau | cordero, goat | cabrito | chevon', parent: 'meat' },
   {
-    names: `ground lamb | minced lamb | lamb mince, lamb chop | lamb cutlet, leg of lamb | lamb leg, rack of lamb | lamb rack,
-      lamb shoulder | shoulder of lamb, lamb shank, lamb neck, backstrap, merguez | merguez sausage`,
+    names: `ground lamb | minced lamb | lamb mince, lamb chop | lamb cutlet, leg of lamb | lamb leg,
+      rack of lamb | lamb rack, lamb shoulder | shoulder of lamb, lamb shank, lamb neck, backstrap,
+      merguez | merguez sausage`,
     parent: 'lamb',
   },
   { names: 'haggis', parent: 'lamb', contains: 'oat, suet' },
@@ -170,15 +174,15 @@ export const LAMB = [
 export const POULTRY = [
   { names: 'poultry | fowl', parent: 'meat' },
   {
-    names: `chicken | pollo | poulet | murgh | hen, turkey, duck | duckling | canard, goose | geese, quail, pheasant, partridge,
-      grouse, guinea fowl | guinea hen | pintade, mallard, snipe, ptarmigan,
-      pigeon | squab, woodcock, ostrich, emu`,
+    names: `chicken | pollo | poulet | murgh | hen, turkey, duck | duckling | canard, goose | geese, quail, pheasant,
+      partridge, grouse, guinea fowl | guinea hen | pintade, mallard, snipe, ptarmigan, pigeon | squab, woodcock,
+      ostrich, emu, turducken`,
     parent: 'poultry',
   },
   {
     names: `chicken breast | chicken fillet | chicken cutlet, chicken thigh, chicken wing | drumette | wingette,
-      chicken drumstick, chicken leg | chicken maryland | leg quarter, chicken tender | chicken tenderloin, chicken liver,
-      ground chicken | minced chicken | chicken mince, whole chicken, rotisserie chicken, capon,
+      chicken drumstick, chicken leg | chicken maryland | leg quarter, chicken tender | chicken tenderloin,
+      chicken liver, ground chicken | minced chicken | chicken mince, whole chicken, rotisserie chicken, capon,
       cornish hen | cornish game hen | game hen | poussin`,
     parent: 'chicken',
   },
@@ -196,8 +200,8 @@ export const GAME = [
   { names: 'game', parent: 'meat' },
   {
     names: `venison | deer, elk, moose, reindeer | caribou, antelope, rabbit | lapin | hare, kangaroo, squirrel,
-      bison | buffalo meat | ground buffalo | buffalo steak, horse meat | horsemeat | horse, camel meat, donkey, llama | alpaca,
-      yak, springbok, kudu, wallaby, bear meat`,
+      bison | buffalo meat | ground buffalo | buffalo steak, horse meat | horsemeat | horse, camel meat, donkey,
+      llama | alpaca, yak, springbok, kudu, wallaby, bear meat`,
     parent: 'game',
   },
   { names: 'wild boar | boar | cinghiale', parent: 'game', contains: 'pork' },

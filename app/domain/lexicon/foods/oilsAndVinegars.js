@@ -1,8 +1,9 @@
 export const OILS = [
   { names: 'oil | aceite' },
   {
-    names: `vegetable oil | neutral oil | cooking oil | salad oil | frying oil, canola oil | canola | rapeseed oil | rapeseed,
-      grapeseed oil | grape seed oil | grapeseed, safflower oil | safflower, palm oil | dende, cottonseed oil, argan oil,
+    names: `vegetable oil | neutral oil | cooking oil | salad oil | frying oil,
+      canola oil | canola | rapeseed oil | rapeseed, grapeseed oil | grape seed oil | grapeseed,
+      safflower oil | safflower, palm oil | dende, cottonseed oil, argan oil,
       cooking spray | nonstick spray | non stick spray | oil spray | spray oil`,
     parent: 'oil',
   },
@@ -12,8 +13,8 @@ export const OILS = [
   {
     names: '* oil',
     parent: 'oil',
-    bases: `sesame, peanut, coconut, sunflower seed, corn, soy, avocado,
-      nut, mustard, flaxseed, hemp seed, pumpkin seed, wheat germ, truffle, garlic, chile, lemon, orange, peppermint, shiso`,
+    bases: `sesame, peanut, coconut, sunflower seed, corn, soy, avocado, nut, mustard, flaxseed, hemp seed,
+      pumpkin seed, wheat germ, truffle, garlic, chile, lemon, orange, peppermint, shiso`,
   },
   { names: '* oil', nominalParent: 'nut oil', bases: 'walnut, hazelnut, almond, macadamia, pistachio, pecan' },
   { names: 'til oil', parent: 'sesame oil' },
@@ -42,8 +43,8 @@ export const VINEGARS = [
   { names: 'rice vinegar | rice wine vinegar | sushi vinegar', parent: 'vinegar', contains: 'rice' },
   { names: 'wine vinegar, balsamic vinegar | balsamic | balsamico', parent: 'vinegar', contains: 'grape, sulfite' },
   {
-    names:
-      'red wine vinegar, white wine vinegar, sherry vinegar | sherry wine vinegar, champagne vinegar | prosecco vinegar | chardonnay vinegar',
+    names: `red wine vinegar, white wine vinegar, sherry vinegar | sherry wine vinegar,
+      champagne vinegar | prosecco vinegar | chardonnay vinegar`,
     parent: 'wine vinegar',
   },
   { names: 'balsamic glaze | balsamic reduction | balsamic cream, white balsamic', parent: 'balsamic vinegar' },

@@ -3,17 +3,19 @@ export const PASTAS = [
   { names: 'pasta', nominalParent: 'noodle', contains: 'wheat' },
   {
     names: `spaghetti | spaghettini | spaghettoni, linguine | linguini, bucatini | perciatelli, vermicelli,
-      angel hair | capellini, penne | mostaccioli, rigatoni, ziti, macaroni | elbow macaroni | elbow pasta | maccheroni,
-      fusilli, rotini, farfalle | bow tie | bowtie, orecchiette, orzo | risoni, ditalini | ditali | tubetti, gemelli,
-      pasta shell | conchiglie | conchiglioni | jumbo shell | shell pasta, cavatappi, cavatelli, campanelle, casarecce,
-      trofie, strozzapreti, paccheri, radiatori | radiatore, rotelle, mafaldine | mafalda, lumache, pici, bigoli,
-      tortiglioni, calamarata, anelletti, fregola | fregula, acini di pepe, pastina | stelline, malloreddus, trenette,
-      manicotti, fideo | fideua, sevai | seviyan | semiya, pizzoccheri`,
+      angel hair | capellini, penne | mostaccioli, rigatoni, ziti,
+      macaroni | elbow macaroni | elbow pasta | elbows | maccheroni, fusilli, rotini, farfalle | bow tie | bowtie,
+      orecchiette, orzo | risoni, ditalini | ditali | tubetti, gemelli,
+      pasta shell | conchiglie | conchiglioni | jumbo shell | shell pasta | medium shells | small shells, cavatappi,
+      cavatelli, campanelle, casarecce, trofie, strozzapreti, paccheri, radiatori | radiatore, rotelle,
+      mafaldine | mafalda, lumache, pici, bigoli, tortiglioni, calamarata, anelletti, fregola | fregula, acini di pepe,
+      pastina | stelline, malloreddus, trenette, manicotti, fideo | fideua, sevai | seviyan | semiya, pizzoccheri`,
     parent: 'pasta',
   },
   {
-    names: `fettuccine | fettucine | fettuccini, tagliatelle, pappardelle, tagliolini | taglierini | tajarin, garganelli,
-      tonnarelli, cannelloni, lasagna noodle | lasagna sheet | lasagne sheet | lasagne noodle | pasta sheet`,
+    names: `fettuccine | fettucine | fettuccini, tagliatelle, pappardelle, tagliolini | taglierini | tajarin,
+      garganelli, tonnarelli, cannelloni,
+      lasagna noodle | lasagna sheet | lasagne sheet | lasagne noodle | pasta sheet`,
     parent: 'pasta',
     mayContain: 'egg',
   },
@@ -40,7 +42,7 @@ export const PASTAS = [
   },
   {
     names: `rice noodle | rice stick | pad thai noodle | pho noodle | banh pho | ho fun | chow fun,
-      rice vermicelli | vermicelli rice noodle | bee hoon | bihon | mai fun`,
+      rice vermicelli | vermicelli rice noodle | bee hoon | bihon | mai fun | maifun`,
     nominalParent: 'noodle',
     contains: 'rice',
   },
@@ -52,7 +54,7 @@ export const PASTAS = [
   { names: 'dangmyeon | japchae noodle', nominalParent: 'noodle', contains: 'sweet potato' },
   { names: 'shirataki', nominalParent: 'noodle', contains: 'konjac' },
   {
-    names: '* noodle',
+    names: '* noodle | * spaghetti',
     nominalParent: 'noodle',
     bases: 'zucchini, sweet potato, kombu, konjac, tapioca, tofu, squash, carrot, cucumber',
   },
@@ -63,7 +65,8 @@ export const PASTAS = [
     mayContain: 'wheat',
   },
   {
-    names: `wonton wrapper | wonton skin | won ton wrapper | wonton wrap, egg roll wrapper | egg roll skin | egg roll wrap`,
+    names: `wonton wrapper | wonton skin | won ton wrapper | wonton wrap,
+      egg roll wrapper | egg roll skin | egg roll wrap`,
     contains: 'wheat, egg',
   },
   {
@@ -77,9 +80,9 @@ export const PASTAS = [
     contains: 'rice',
   },
   {
-    names: `gnocchetti, busiate, cellentani, creste di gallo, gigli, fiori, lumaconi, mezze maniche, pennette, pipe rigate,
-      reginette, scialatielli, sedani, strangozzi, maltagliati, corzetti, fileja, quadretti, torchio, trottole, chifferi,
-      coquillette, crozet, hilopites, kritharaki, tarhonya, reshteh`,
+    names: `gnocchetti, busiate, cellentani, creste di gallo, gigli, fiori, lumaconi, mezze maniche, pennette,
+      pipe rigate, reginette, scialatielli, sedani, strangozzi, maltagliati, corzetti, fileja, quadretti, torchio,
+      trottole, chifferi, coquillette, crozet, hilopites, kritharaki, tarhonya, reshteh`,
     parent: 'pasta',
   },
 ]

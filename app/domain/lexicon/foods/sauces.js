@@ -22,7 +22,12 @@ export const SAUCES = [
     isDish: true,
   },
   { names: 'ketchup | catsup | tomato ketchup', contains: 'tomato, sugar', mayContain: 'celery, onion' },
-  { names: 'cocktail sauce', parent: 'sauce', contains: 'ketchup, horseradish', mayContain: 'anchovy, egg' },
+  {
+    names: 'cocktail sauce | seafood sauce',
+    parent: 'sauce',
+    contains: 'ketchup, horseradish',
+    mayContain: 'anchovy, egg',
+  },
   {
     names: 'barbecue sauce | bbq sauce | barbeque sauce',
     parent: 'sauce',
@@ -48,20 +53,26 @@ export const SAUCES = [
   },
   {
     names: `hot sauce | hot pepper sauce | pepper sauce | tabasco | cholula | tapatio | valentina | franks red hot |
-      franks redhot | franks hot sauce, chili sauce | chilli sauce | chile sauce, piri piri sauce | peri peri sauce`,
+      franks redhot | franks hot sauce | franks louisiana | franks original, chili sauce | chilli sauce | chile sauce,
+      piri piri sauce | peri peri sauce`,
     parent: 'sauce',
     contains: 'chile',
   },
   { names: 'buffalo sauce | wing sauce | buffalo wing sauce', parent: 'hot sauce', mayContain: 'butter', isDish: true },
   { names: 'mustard | moutarde | mostaza' },
   {
-    names: `dijon mustard | dijon | grey poupon, yellow mustard | american mustard | prepared mustard, english mustard | hot mustard,
-      whole grain mustard | wholegrain mustard | grainy mustard | seeded mustard | stone ground mustard | grain mustard,
-      brown mustard | deli mustard | creole mustard, karashi, kasundi, mostarda`,
+    names: `dijon mustard | dijon | grey poupon, yellow mustard | american mustard | prepared mustard,
+      english mustard | hot mustard, whole grain mustard | wholegrain mustard | grainy mustard | seeded mustard |
+      stone ground mustard | grain mustard, brown mustard | deli mustard | creole mustard, karashi, kasundi, mostarda`,
     parent: 'mustard',
   },
   { names: 'honey mustard', parent: 'mustard', contains: 'honey', mayContain: 'egg', isDish: true },
-  { names: 'mayonnaise | mayo | mayonaise | mayonesa', contains: 'egg', mayContain: 'mustard, soy', isDish: true },
+  {
+    names: 'mayonnaise | mayo | mayonaise | mayonesa | hellmanns',
+    contains: 'egg',
+    mayContain: 'mustard, soy',
+    isDish: true,
+  },
   { names: 'kewpie, miracle whip, salad cream', parent: 'mayonnaise' },
   { names: 'vegenaise | veganaise', nominalParent: 'mayonnaise', mayContain: 'mustard, soy' },
   { names: 'aioli | alioli | allioli, rouille', parent: 'mayonnaise', contains: 'garlic', isDish: true },
@@ -96,7 +107,7 @@ export const SAUCES = [
     isDish: true,
   },
   {
-    names: 'demi glace | demiglace | espagnole | bordelaise | au jus',
+    names: 'demi glace | demiglace | espagnole | bordelaise | au jus | jus',
     parent: 'sauce',
     contains: 'beef',
     mayContain: 'wheat, wine, celery',

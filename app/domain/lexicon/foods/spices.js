@@ -1,9 +1,10 @@
 export const SPICES = [
   { names: 'spice, seasoning | spice mix | spice blend | seasoning mix | seasoning blend | spice rub | dry rub, salt' },
   {
-    names: `kosher salt, sea salt, table salt | fine salt, flaky salt | flaky sea salt | sea salt flake | maldon |
-      fleur de sel, rock salt | coarse salt, himalayan salt | pink salt, black salt | kala namak, smoked salt,
-      curing salt | prague powder, pickling salt | canning salt, saline solution | saline`,
+    names: `kosher salt, sea salt, table salt | fine salt,
+      flaky salt | flaky sea salt | sea salt flake | maldon | fleur de sel, rock salt | coarse salt,
+      himalayan salt | pink salt, black salt | kala namak, smoked salt, curing salt | prague powder,
+      pickling salt | canning salt, saline solution | saline`,
     parent: 'salt',
   },
   { names: '* salt', parent: 'salt', bases: 'celery, garlic, onion, truffle' },
@@ -14,13 +15,15 @@ export const SPICES = [
   },
   { names: 'lemon pepper', contains: 'lemon, black pepper' },
   {
-    names: `cumin | jeera | comino, cinnamon | cassia | canela | dalchini, nutmeg | nut meg | jaiphal, mace, clove | laung,
-      allspice | all spice | allspice berry | pimento berry, cardamom | cardamon | elaichi, turmeric | haldi | tumeric,
-      saffron | kesar, star anise, anise | aniseed | anise seed, caraway | caraway seed, fenugreek | methi | fenugreek seed,
-      nigella | nigella seed | kalonji | black onion seed | black cumin, ajwain | carom | carom seed, sumac | sumach,
-      asafoetida | asafetida | hing, juniper berry | juniper, annatto | achiote | annatto seed, licorice root | liquorice root,
+    names: `cumin | jeera | comino, cinnamon | cassia | canela | dalchini, nutmeg | nut meg | jaiphal, mace,
+      clove | laung, allspice | all spice | allspice berry | pimento berry, cardamom | cardamon | elaichi,
+      turmeric | haldi | tumeric, saffron | kesar, star anise, anise | aniseed | anise seed, caraway | caraway seed,
+      fenugreek | methi | fenugreek seed, nigella | nigella seed | kalonji | black onion seed | black cumin,
+      ajwain | carom | carom seed, sumac | sumach, asafoetida | asafetida | hing, juniper berry | juniper,
+      annatto | achiote | annatto seed, licorice root | liquorice root,
       sichuan pepper | szechuan pepper | sichuan peppercorn | szechuan peppercorn | sansho | sansho pepper, long pepper,
-      grain of paradise, msg | monosodium glutamate | ajinomoto, liquid smoke, mastic, tonka bean, wattleseed, pine pollen`,
+      grain of paradise, msg | monosodium glutamate | ajinomoto, liquid smoke, mastic, tonka bean, wattleseed,
+      pine pollen`,
     parent: 'spice',
   },
   // Without a qualifier this is the seed in the US and the leaf elsewhere.
@@ -43,13 +46,13 @@ export const SPICES = [
   { names: 'dried lime | black lime | loomi', parent: 'lime' },
   { names: 'mustard seed | rai, mustard powder | dry mustard | ground mustard | mustard flour', parent: 'mustard' },
   {
-    names: `cayenne | cayenne pepper | ground red pepper, paprika | pimenton,
-      red pepper flake | chili flake | chilli flake | chile flake | crushed red pepper | crushed red pepper flake |
-      pepper flake | hot pepper flake | red chili flake | red chilli flake | red chile flake | peperoncino,
-      chili powder | chilli powder | chile powder | red chili powder | red chilli powder, kashmiri chili | kashmiri chilli,
-      gochugaru, aleppo pepper | pul biber, urfa biber | urfa pepper, espelette | espelette pepper | piment despelette,
-      ancho | ancho pepper, guajillo | guajillo pepper, pasilla, chipotle | chipotle pepper | morita, cascabel, mulato,
-      chile de arbol | arbol, piri piri | peri peri`,
+    names: `cayenne | cayenne pepper | ground red pepper, paprika | pimenton, red pepper flake | chili flake |
+      chilli flake | chile flake | crushed red pepper | crushed red pepper flake | pepper flake | hot pepper flake |
+      red chili flake | red chilli flake | red chile flake | peperoncino,
+      chili powder | chilli powder | chile powder | red chili powder | red chilli powder,
+      kashmiri chili | kashmiri chilli, gochugaru, aleppo pepper | pul biber, urfa biber | urfa pepper,
+      espelette | espelette pepper | piment despelette, ancho | ancho pepper, guajillo | guajillo pepper, pasilla,
+      chipotle | chipotle pepper | morita, cascabel, mulato, chile de arbol | arbol, piri piri | peri peri`,
     parent: 'chile',
   },
   { names: 'smoked paprika, sweet paprika, hot paprika', parent: 'paprika' },
@@ -92,8 +95,8 @@ export const SPICES = [
   { names: 'furikake', contains: 'sesame, nori', mayContain: 'bonito, egg, soy' },
   { names: 'shichimi togarashi | togarashi | shichimi | nanami', contains: 'sesame, chile, nori, orange' },
   {
-    names:
-      'everything bagel seasoning | everything seasoning | everything bagel spice | bagel seasoning | everything but the bagel',
+    names: `everything bagel seasoning | everything seasoning | everything bagel spice | bagel seasoning |
+      everything but the bagel`,
     contains: 'sesame, poppy seed, garlic, onion',
   },
   {

@@ -1,6 +1,6 @@
 export const SPREADS = [
   {
-    names: 'tahini | tahina | tehina | sesame paste | sesame butter | sesame seed paste | neri goma',
+    names: 'tahini | tahina | tahin | tehini | tehina | sesame paste | sesame butter | sesame seed paste | neri goma',
     contains: 'sesame',
   },
   { names: 'nut butter', contains: 'tree nut', mayContain: 'peanut' },
@@ -8,10 +8,10 @@ export const SPREADS = [
   {
     names: '* butter | * nut butter',
     nominalParent: 'nut butter',
-    bases:
-      'peanut, almond, cashew, hazelnut, walnut, pecan, pistachio, macadamia, sunflower seed, pumpkin seed, hemp seed, soy',
+    bases: `peanut, almond, cashew, hazelnut, walnut, pecan, pistachio, macadamia, sunflower seed, pumpkin seed,
+      hemp seed, soy`,
   },
-  { names: 'pb | pbfit | peanutbutter', parent: 'peanut butter' },
+  { names: 'pb | pbfit | skippy | jif | peanutbutter', parent: 'peanut butter' },
   { names: 'sunbutter | sun butter', parent: 'sunflower seed butter' },
   { names: 'wowbutter | wow butter', parent: 'soy butter' },
   { names: '* butter', bases: 'apple, coconut, pumpkin, pear, plum' },
@@ -24,8 +24,8 @@ export const SPREADS = [
   {
     names: '* jam | * preserves | * jelly',
     parent: 'jam',
-    bases:
-      'strawberry, raspberry, apricot, fig, cherry, blueberry, blackberry, blackcurrant, redcurrant, grape, peach, plum',
+    bases: `strawberry, raspberry, apricot, fig, cherry, blueberry, blackberry, blackcurrant, redcurrant, grape, peach,
+      plum`,
   },
   { names: 'marmalade | orange marmalade', parent: 'jam', contains: 'orange' },
   { names: 'membrillo | quince paste | quince cheese', contains: 'quince' },
@@ -36,7 +36,7 @@ export const SPREADS = [
     isDish: true,
   },
   {
-    names: 'baba ghanoush | baba ganoush | baba ghanouj | babaganoush | moutabal | mutabal | mutabbal',
+    names: 'baba ghanoush | baba ganoush | baba ghanouj | baba ganouj | babaganoush | moutabal | mutabal | mutabbal',
     contains: 'eggplant, tahini, garlic',
     mayContain: 'yogurt',
     isDish: true,
@@ -48,13 +48,20 @@ export const SPREADS = [
   { names: 'tapenade', contains: 'olive, caper', mayContain: 'anchovy', isDish: true },
   { names: 'guacamole | guac', contains: 'avocado, lime', mayContain: 'cilantro, onion, chile, tomato', isDish: true },
   { names: 'ajvar | lutenitsa', contains: 'bell pepper', mayContain: 'eggplant' },
+  {
+    names: 'french onion dip | onion dip, spinach dip, artichoke dip',
+    contains: 'sour cream',
+    mayContain: 'mayonnaise',
+    isDish: true,
+  },
+  { names: 'chestnut puree | creme de marron', contains: 'chestnut' },
 ]
 
 export const PICKLES = [
   { names: 'olive | aceituna, caper | caperberry | caper berry' },
   {
-    names:
-      'kalamata | kalamata olive | calamata, black olive | nicoise olive, green olive | castelvetrano | manzanilla olive',
+    names: `kalamata | kalamata olive | calamata, black olive | nicoise olive,
+      green olive | castelvetrano | manzanilla olive`,
     parent: 'olive',
   },
   { names: 'pickle', mayContain: 'cucumber, mustard, sulfite' },

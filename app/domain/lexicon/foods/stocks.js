@@ -9,8 +9,8 @@ export const STOCKS = [
   {
     names: '* stock | * broth | * bone broth | * consomme',
     nominalParent: 'stock',
-    bases:
-      'chicken, beef, vegetable, veal, turkey, lamb, pork, ham, duck, fish, shrimp, lobster, seafood, shellfish, mushroom',
+    bases: `chicken, beef, vegetable, veal, turkey, lamb, pork, ham, duck, fish, shrimp, lobster, seafood, shellfish,
+      mushroom`,
     mayContain: 'celery, onion, wheat',
   },
   {

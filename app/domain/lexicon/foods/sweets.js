@@ -4,9 +4,10 @@ export const DESSERTS = [
     contains: 'wheat, egg, milk',
   },
   {
-    names: `cupcake | fairy cake, sponge cake | sponge | genoise | victoria sponge, pound cake | madeira cake, chiffon cake,
-      coffee cake, bundt cake, red velvet cake, swiss roll | jelly roll, madeleine, lamington, tres leches, shortcake,
-      sticky toffee pudding, bread pudding | bread and butter pudding, clafoutis, canele, whoopie pie, dorayaki`,
+    names: `cupcake | fairy cake, sponge cake | sponge | genoise | victoria sponge, pound cake | madeira cake,
+      chiffon cake, coffee cake, bundt cake, red velvet cake, swiss roll | jelly roll, madeleine, lamington,
+      tres leches, shortcake, sticky toffee pudding, bread pudding | bread and butter pudding, clafoutis, canele,
+      whoopie pie, dorayaki`,
     parent: 'cake',
   },
   { names: 'angel food cake | angel food | angel cake', nominalParent: 'cake', contains: 'wheat, egg' },
@@ -21,6 +22,7 @@ export const DESSERTS = [
   },
   { names: 'financier | friand, battenberg, simnel cake', parent: 'cake', contains: 'almond' },
   { names: 'cheesecake | cheese cake', parent: 'cake', contains: 'cream cheese', mayContain: 'gelatin' },
+  { names: 'mince pie', parent: 'pie', contains: 'mincemeat' },
   { names: 'tiramisu', contains: 'ladyfinger, mascarpone, coffee', mayContain: 'marsala' },
   { names: 'trifle', contains: 'sponge cake, custard', mayContain: 'sherry, gelatin, almond' },
   { names: 'pie, tart | tartlet | galette, cobbler, crumble', contains: 'wheat', mayContain: 'butter, egg' },
@@ -81,15 +83,16 @@ export const DESSERTS = [
   { names: 'jello | jell o | jelly crystal | jelly cube', contains: 'gelatin' },
   { names: 'mochi | daifuku | dango', contains: 'rice' },
   {
-    names:
-      'kulfi, kheer | payasam, barfi | burfi, rasmalai | ras malai, rasgulla, peda, shrikhand, ladoo | laddu | laddoo',
+    names: `kulfi, kheer | payasam, barfi | burfi, rasmalai | ras malai, rasgulla, peda, shrikhand,
+      ladoo | laddu | laddoo`,
     contains: 'milk',
     mayContain: 'pistachio, almond, cashew',
   },
   { names: 'gulab jamun, jalebi', contains: 'milk, wheat', mayContain: 'pistachio' },
   {
-    names: `torte, sachertorte, kuchen, kugelhopf | gugelhupf, savarin, parkin, eccles cake, welsh cake, castella, mooncake,
-      dutch baby, funnel cake, tarte tatin, crostata, banoffee, baked alaska, charlotte russe, petit four, hamantaschen`,
+    names: `torte, sachertorte, kuchen, kugelhopf | gugelhupf, savarin, parkin, eccles cake, welsh cake, castella,
+      mooncake, dutch baby, funnel cake, tarte tatin, crostata, banoffee, baked alaska, charlotte russe, petit four,
+      hamantaschen`,
     contains: 'wheat, butter',
     mayContain: 'egg, tree nut',
   },
@@ -114,7 +117,7 @@ export const CANDIES = [
     contains: 'almond, sugar',
     mayContain: 'egg',
   },
-  { names: 'praline | pralin', contains: 'tree nut, sugar', mayContain: 'hazelnut, almond, pecan, milk' },
+  { names: 'praline | pralin | nougatine', contains: 'tree nut, sugar', mayContain: 'hazelnut, almond, pecan, milk' },
   {
     names: 'gianduja | gianduia, ferrero rocher, kinder bueno, baci',
     contains: 'hazelnut, milk chocolate',
@@ -136,7 +139,7 @@ export const CANDIES = [
     contains: 'peanut, milk chocolate',
     mayContain: 'egg',
   },
-  { names: 'cracker jack, bamba', contains: 'peanut, corn' },
+  { names: 'cracker jack, bamba, mazapan', contains: 'peanut, corn' },
   { names: 'm and m | smarties', contains: 'milk chocolate', mayContain: 'peanut, wheat' },
   {
     names: 'kit kat | kitkat, twix, malteser | whopper | malt ball',
@@ -145,13 +148,14 @@ export const CANDIES = [
   },
   { names: 'mars bar | milky way', contains: 'milk chocolate, barley, egg' },
   {
-    names: 'hershey kiss | chocolate kiss, rolo, crunchie, mini egg | chocolate egg | easter egg, chocolate truffle',
+    names: `hershey kiss | chocolate kiss, rolo, crunchie, cadbury, milky bar, mini egg | chocolate egg | easter egg,
+      chocolate truffle`,
     contains: 'milk chocolate',
   },
   { names: 'rocky road', contains: 'milk chocolate, marshmallow', mayContain: 'peanut, almond, wheat', isDish: true },
   {
-    names:
-      'marshmallow | mini marshmallow, gummy | gummy bear | gummy worm | gummi | wine gum | jelly baby, candy corn',
+    names: `marshmallow | mini marshmallow, gummy | gummy bear | gummy worm | gummi | wine gum | jelly baby,
+      candy corn`,
     contains: 'gelatin, sugar',
   },
   {

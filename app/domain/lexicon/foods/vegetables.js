@@ -11,10 +11,14 @@ export const VEGETABLES = [
   {
     names: `garlic | garlic clove | clove garlic | clove of garlic | clove fresh garlic | clove of fresh garlic |
       clove minced garlic | clove of minced garlic | clove crushed garlic | clove of crushed garlic |
-      clove chopped garlic | clove peeled garlic | clove roasted garlic | clove grated garlic | garlic bulb | ajo | lehsun`,
+      clove chopped garlic | clove peeled garlic | clove roasted garlic | clove grated garlic | garlic bulb | ajo |
+      lehsun`,
   },
   { names: 'black garlic, green garlic | spring garlic, garlic scape, elephant garlic', parent: 'garlic' },
-  { names: 'ginger | ginger root | gingerroot | root ginger | adrak, galangal | galanga, horseradish, wasabi' },
+  {
+    names: `ginger | ginger root | gingerroot | root ginger | adrak, galangal | galanga, horseradish | horse radish,
+      wasabi`,
+  },
   { names: 'potato | spud | aloo, sweet potato | kumara | camote | batata | boniato, yam | ube, carrot | gajar' },
   {
     names: `russet potato | russet | idaho potato | baking potato | floury potato | maris piper | king edward,
@@ -25,9 +29,10 @@ export const VEGETABLES = [
   { names: 'baby carrot', parent: 'carrot' },
   {
     names: `parsnip, turnip | neep, rutabaga | swede, beet | beetroot | beet root, radish, kohlrabi, jicama | yam bean,
-      jerusalem artichoke | sunchoke, salsify | scorzonera | oyster plant | vegetable oyster, burdock | gobo, lotus root,
-      taro | dasheen | eddo | arbi | malanga, cassava | yuca | manioc, parsley root, yacon, konjac | konnyaku,
-      water chestnut | singhara, tiger nut | tigernut | chufa, bamboo shoot, heart of palm | palm heart | palmito`,
+      jerusalem artichoke | sunchoke, salsify | scorzonera | oyster plant | vegetable oyster, burdock | gobo,
+      lotus root, taro | dasheen | eddo | arbi | malanga, cassava | yuca | manioc, parsley root, yacon,
+      konjac | konnyaku, water chestnut | singhara, tiger nut | tigernut | chufa, bamboo shoot,
+      heart of palm | palm heart | palmito`,
   },
   { names: 'daikon | mooli | white radish, watermelon radish', parent: 'radish' },
   { names: 'celery | celery rib | rib celery | rib of celery | celery stalk | celery stick | celery heart' },
@@ -35,19 +40,20 @@ export const VEGETABLES = [
   { names: 'mirepoix | soffritto | soup greens', contains: 'celery, onion, carrot' },
   { names: 'holy trinity | cajun trinity', contains: 'celery, onion, bell pepper' },
   {
-    names:
-      'tomato | tomatoe | jitomate | tamatar, tomatillo | tomate verde, eggplant | aubergine | brinjal | baingan | egg plant',
+    names: `tomato | tomatoe | jitomate | tamatar, tomatillo | tomate verde,
+      eggplant | aubergine | brinjal | baingan | egg plant`,
   },
   {
     names: `cherry tomato | sungold, grape tomato, plum tomato | roma tomato | roma | san marzano, heirloom tomato,
-      beefsteak tomato | beef tomato | beef steak tomato, green tomato, vine tomato | truss tomato`,
+      beefsteak tomato | beef tomato | beef steak tomato | ox heart tomato, green tomato, vine tomato | truss tomato`,
     parent: 'tomato',
   },
   { names: 'bell pepper | capsicum | sweet pepper | shimla mirch' },
   {
-    names: `red bell pepper | red pepper | red capsicum | sweet red pepper, green bell pepper | green pepper |
-      green capsicum, yellow bell pepper | yellow pepper, orange bell pepper | orange pepper, pimiento | pimento,
-      cubanelle | cubanelle pepper | frying pepper, romano pepper | pointed pepper, piquillo pepper | piquillo`,
+    names: `red bell pepper | red pepper | red capsicum | sweet red pepper,
+      green bell pepper | green pepper | green capsicum, yellow bell pepper | yellow pepper,
+      orange bell pepper | orange pepper, pimiento | pimento, cubanelle | cubanelle pepper | frying pepper,
+      romano pepper | pointed pepper, piquillo pepper | piquillo`,
     parent: 'bell pepper',
   },
   {
@@ -70,8 +76,8 @@ export const VEGETABLES = [
     names: `zucchini | courgette | baby marrow | zoodle | courgetti, yellow squash | summer squash | crookneck,
       pattypan | patty pan | scallop squash, vegetable marrow, winter squash, pumpkin | pie pumpkin | calabaza,
       butternut squash | butternut | butter nut squash | butternut pumpkin, acorn squash, spaghetti squash, delicata,
-      kabocha | kabocha pumpkin | japanese pumpkin,
-      honeynut squash | honey nut squash, hubbard, red kuri, chayote | choko | christophine | mirliton,
+      kabocha | kabocha pumpkin | japanese pumpkin, honeynut squash | honey nut squash, hubbard, red kuri,
+      chayote | choko | christophine | mirliton,
       squash blossom | zucchini flower | zucchini blossom | courgette flower`,
     parent: 'squash',
   },
@@ -120,15 +126,16 @@ export const VEGETABLES = [
   {
     names: `salad greens | mixed greens | salad leaf | mixed leaf | mesclun | spring mix | salad mix | baby greens,
       arugula | rocket | roquette | rucola, watercress, cress, mache | lambs lettuce | corn salad, mizuna, tatsoi,
-      chard | swiss chard | silverbeet | silver beet, collard greens | collard | spring greens, escarole, frisee,
-      endive | belgian endive | witlof | chicory, radicchio | treviso, dandelion | dandelion greens, sorrel, purslane,
-      nettle, lambs quarter, bok choy | pak choi | bok choi | pak choy, choy sum | yu choy, callaloo,
+      chard | swiss chard | shredded swiss chard | silverbeet | silver beet, collard greens | collard | spring greens,
+      escarole, frisee, endive | belgian endive | witlof | chicory, radicchio | treviso, dandelion | dandelion greens,
+      sorrel, purslane, nettle, lambs quarter, bok choy | pak choi | bok choi | pak choy, choy sum | yu choy, callaloo,
       water spinach | kangkong | morning glory | ong choy, grape leaf | vine leaf, banana leaf`,
     parent: 'greens',
   },
   { names: 'mustard greens | mustard leaf | gai choy | mustard cress | sarson', parent: 'greens', contains: 'mustard' },
   { names: '* greens | * top', parent: 'greens', bases: 'beet, turnip, radish' },
   { names: '* steak', bases: 'cauliflower, cabbage, eggplant, celeriac, mushroom, portobello, tofu, watermelon' },
+  { names: 'cauliflower wing', parent: 'cauliflower', mayContain: 'wheat', isDish: true },
   { names: '* puree', bases: 'pumpkin, sweet potato' },
 ]
 
