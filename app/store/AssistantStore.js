@@ -1,17 +1,22 @@
 import { sendAiRequest } from '../api/aiApi'
 import { buildAiRequest } from '../domain/assistant/buildAiRequest'
+import { buildFix } from '../domain/assistant/buildFix'
+import { applyStyle, buildReplyDraft, getStyle } from '../domain/assistant/buildReplyDraft'
 import { describeViolations, findReplyViolations } from '../domain/assistant/findReplyViolations'
+import { replacePart } from '../domain/assistant/replacePart'
+import { validateRecipeForm } from '../domain/drafts/validateRecipeForm'
 import { UserFacingError } from '../domain/errors'
 import { EMPTY_STYLE, REGISTER_LABELS } from '../domain/recipe/styles'
 
 /** Sends AI requests and checks their replies against the register and the household's rules. */
 export class AssistantStore {
-  constructor({ apiClient, settingsStore, ruleStore, tasteStore, cookLogStore }) {
+  constructor({ apiClient, settingsStore, ruleStore, tasteStore, cookLogStore, draftStore }) {
     this.apiClient = apiClient
     this.settingsStore = settingsStore
     this.ruleStore = ruleStore
     this.tasteStore = tasteStore
     this.cookLogStore = cookLogStore
+    this.draftStore = draftStore
   }
 
   /** Adds the rules in force and the household's context to a task. Throws without the cook's consent. */
@@ -48,6 +53,35 @@ export class AssistantStore {
       throw new UserFacingError(`The assistant didn't keep to the ${registerLabel} style: ${conventions.join(', ')}.`)
     }
     return { ...attempt.reply, ruleViolations, shapedBy: listShapingPreferences(attempt.request, attempt.reply) }
+  }
+
+  /**
+   * Requests a recipe and stores it as a draft, which Audit blocks if it still breaks a rule. Resolves to its id.
+   * @param options As for buildRequest. With `recipe`, a saved recipe, the draft revises its current variant.
+   */
+  async requestDraft({ recipe, style = EMPTY_STYLE, agreedChangeIds = [], ...options }, signal) {
+    const parentText = recipe?.variant.recipeText
+    const context = { ...options.context, recipe: parentText }
+    const reply = await this.requestReply({ ...options, style, context }, signal)
+    if (!reply.recipe) throw new UserFacingError("The assistant didn't write a recipe for that. Please try again.")
+
+    const isPart = options.task === 'regenerate_part'
+    const recipeText = isPart ? replacePart(parentText, context.partIndex, reply.recipe.parts[0]) : reply.recipe
+    const fields = buildReplyDraft({ ...reply, recipe: applyStyle(recipeText, style) }, recipe)
+    return this.draftStore.addDraft({ ...fields, agreedChangeIds })
+  }
+
+  /**
+   * Requests a fix for one audit finding, and leaves the draft unchanged.
+   * @returns {Promise<import('../domain/assistant/buildFix').Fix>}
+   */
+  async requestFix(draftId, finding, signal) {
+    const draft = this.draftStore.getDraft(draftId)
+    const { recipeText } = validateRecipeForm(draft.form)
+    const { type, message, lineText } = finding
+    const context = { recipe: recipeText, finding: { type, message, lineText } }
+    const reply = await this.requestReply({ task: 'fix_finding', style: getStyle(recipeText), context }, signal)
+    return buildFix(draft, { finding, reply, rules: this.ruleStore.rulesInForce })
   }
 
   async sendAndCheck(options, signal) {
