@@ -11,8 +11,8 @@ export const ASIAN_SAUCES = [
   { names: 'coconut aminos', contains: 'coconut' },
   { names: 'maggi | maggi seasoning | golden mountain sauce | seasoning sauce', contains: 'wheat', mayContain: 'soy' },
   {
-    names: `teriyaki, yakitori sauce | tare, eel sauce | unagi sauce,
-      bulgogi sauce | bulgogi marinade | korean bbq sauce, dumpling sauce | gyoza sauce, char siu sauce`,
+    names: `teriyaki, yakitori sauce | tare, bulgogi sauce | bulgogi marinade | korean bbq sauce,
+      dumpling sauce | gyoza sauce, char siu sauce`,
     parent: 'sauce',
     contains: 'soy sauce',
     mayContain: 'sesame, mirin',
@@ -25,6 +25,7 @@ export const ASIAN_SAUCES = [
     mayContain: 'sesame, oyster, fish sauce',
     isDish: true,
   },
+  { names: 'eel sauce | unagi sauce', parent: 'sauce', contains: 'soy sauce, mirin', mayContain: 'eel', isDish: true },
   { names: 'ponzu', parent: 'sauce', contains: 'soy sauce, citrus', mayContain: 'bonito, mirin' },
   { names: 'mentsuyu | tsuyu | tentsuyu', parent: 'sauce', contains: 'soy sauce, bonito, mirin' },
   {

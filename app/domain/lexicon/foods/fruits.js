@@ -3,9 +3,10 @@ export const FRUITS = [
   { names: 'citrus, berry | mixed berry, stone fruit, melon', parent: 'fruit' },
   {
     names: `lemon | limon | nimbu, lime, orange, grapefruit, pomelo, kumquat | cumquat, yuzu, citron, bergamot, sudachi,
-      calamansi | kalamansi, mandarin | mandarin orange | tangerine | clementine | satsuma | tangelo`,
+      calamansi | kalamansi`,
     parent: 'citrus',
   },
+  { names: 'mandarin | tangerine | clementine | satsuma | tangelo', parent: 'orange' },
   { names: 'meyer lemon', parent: 'lemon' },
   { names: 'key lime, finger lime, makrut lime | kaffir lime', parent: 'lime' },
   { names: 'blood orange, navel orange, seville orange | bitter orange | sour orange, cara cara', parent: 'orange' },

@@ -23,7 +23,7 @@ export const SAUCES = [
   },
   { names: 'ketchup | catsup | tomato ketchup', contains: 'tomato, sugar', mayContain: 'celery, onion' },
   {
-    names: 'cocktail sauce | seafood sauce',
+    names: 'cocktail sauce',
     parent: 'sauce',
     contains: 'ketchup, horseradish',
     mayContain: 'anchovy, egg',

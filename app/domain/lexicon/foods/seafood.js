@@ -46,7 +46,7 @@ export const FISH = [
   { names: 'bombay duck, maldive fish, fish maw', parent: 'fish' },
   { names: 'roe | fish egg | fish roe', contains: 'fish' },
   {
-    names: 'caviar, salmon roe | ikura | salmon egg, tobiko, masago, mentaiko | tarako, bottarga, tarama, lumpfish',
+    names: 'caviar, tobiko, masago, mentaiko | tarako, bottarga, tarama, lumpfish',
     parent: 'roe',
   },
   {
@@ -61,6 +61,7 @@ export const FISH = [
     mayContain: 'egg, wheat',
     isDish: true,
   },
+  { names: 'salmon roe | ikura | salmon egg', parent: 'roe', contains: 'salmon' },
   { names: 'fish stick | fish finger', parent: 'fish', contains: 'wheat' },
   // Regional catches
   {

@@ -1,6 +1,8 @@
 export const VEGETABLES = [
   { names: 'vegetable | veggie | veg, root vegetable, mixed vegetable | stir fry vegetable, greens | leafy green' },
-  { names: 'onion | cebolla | pyaz, leek, ramp | wild garlic | ramson | wild leek' },
+  { names: 'onion | cebolla | pyaz, leek' },
+  { names: 'ramp | wild leek', contains: 'leek' },
+  { names: 'wild garlic | ramson', contains: 'garlic' },
   {
     names: `red onion | purple onion, yellow onion | brown onion | spanish onion, white onion,
       sweet onion | vidalia | walla walla, pearl onion | button onion | baby onion | silverskin onion,
