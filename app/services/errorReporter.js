@@ -4,12 +4,14 @@ import { UserFacingError } from '../domain/errors'
 
 const ERROR_INTEGRATION_NAMES = ['ReactNativeErrorHandlers', 'RewriteFrames', 'Release', 'SdkInfo']
 
-function scrubException({ type, stacktrace }) {
-  const frames = stacktrace?.frames?.map(frame => {
-    const { filename, abs_path, lineno, colno, in_app } = frame
-    return { function: frame.function, filename, abs_path, lineno, colno, in_app }
-  })
-  return { type, stacktrace: { frames } }
+function scrubFrame({ filename, lineno, colno, in_app, ...frame }) {
+  return { function: frame.function, filename, lineno, colno, in_app }
+}
+
+function scrubException({ type, value: message = '', stacktrace }) {
+  // Frames are parsed from a string that starts with the message, so a later line of it can pass for a frame.
+  const frames = stacktrace?.frames?.filter(({ lineno, colno }) => colno && !message.includes(`:${lineno}:${colno}`))
+  return { type, stacktrace: { frames: frames?.map(scrubFrame) } }
 }
 
 /** Copies an allow-list of fields, since a message, breadcrumb or context may quote a recipe or a rule. */

@@ -1,0 +1,31 @@
+import { MAX_RULE_COUNT, MAX_SUBJECT_LENGTH, validateRuleForm } from './validateRuleForm'
+
+const FORM = { kind: 'allergy', subject: 'peanut', member: '', endsOn: null }
+const SAVED_RULE = { ...FORM, id: 'rule-1', member: null }
+
+test('trims the subject and turns an empty member into null', () => {
+  const { rule } = validateRuleForm({ ...FORM, subject: ' tree\u00A0 nuts ', member: ' ' }, [])
+
+  expect(rule).toMatchObject({ subject: 'tree nuts', member: null })
+})
+
+test.each([
+  ['has no letter', ' ?? ', 'Pick one above'],
+  ['is too long', 'a'.repeat(MAX_SUBJECT_LENGTH + 1), 'Keep it to'],
+  ['repeats a saved rule', 'Peanuts', 'already have this rule'],
+])('refuses a subject that %s', (_, subject, expected) => {
+  expect(validateRuleForm({ ...FORM, subject }, [SAVED_RULE]).error).toContain(expected)
+})
+
+test.each([
+  ['for another member', { member: 'Maya' }],
+  ['when changing that rule', { id: SAVED_RULE.id }],
+])('accepts the subject of a saved rule %s', (_, fields) => {
+  expect(validateRuleForm({ ...FORM, ...fields }, [SAVED_RULE]).error).toBeNull()
+})
+
+test('refuses a rule past the limit', () => {
+  const rules = Array.from({ length: MAX_RULE_COUNT }, (_, index) => ({ ...SAVED_RULE, member: `Guest ${index}` }))
+
+  expect(validateRuleForm(FORM, rules).error).toContain(`up to ${MAX_RULE_COUNT} rules`)
+})

@@ -1,0 +1,191 @@
+import { createRecipeText } from '../../test/recipes'
+import { countRows, failInserts } from '../../test/sqliteConnection'
+import { createTestStores, relaunchStores, saveRecipe } from '../../test/testStores'
+import { findVariant } from '../database/variantRepository'
+import { reviewDraft } from '../domain/drafts/reviewDraft'
+import { removeTag } from '../domain/library/tagEdits'
+
+const BEEF_CHILI = { title: 'Chili', ingredients: ['1 lb ground beef'], steps: ['Brown the beef for 10 minutes.'] }
+
+let stores
+let draftStore
+
+beforeEach(async () => {
+  stores = await createTestStores()
+  draftStore = stores.draftStore
+})
+
+function addDraft(fields) {
+  return draftStore.addDraft({ origin: 'editor', recipeText: createRecipeText(fields) })
+}
+
+async function editRecipe(recipe, formChanges, draftChanges = {}) {
+  const draftId = draftStore.startEditing(recipe)
+  await draftStore.updateForm(draftId, formChanges)
+  await draftStore.updateDraft(draftId, draftChanges)
+  return stores.recipeStore.loadRecipe(await draftStore.saveDraft(draftId))
+}
+
+async function listDraftsAfterRelaunch() {
+  const relaunchedStores = await relaunchStores(stores)
+  return relaunchedStores.draftStore.storedDrafts
+}
+
+describe('storing a draft', () => {
+  test('an untouched draft is not stored', async () => {
+    draftStore.startDraft({ origin: 'editor' })
+
+    expect(await listDraftsAfterRelaunch()).toEqual([])
+  })
+
+  test('the first keystroke survives a killed app', async () => {
+    await draftStore.updateForm(draftStore.startDraft({ origin: 'editor' }), { title: 'P' })
+
+    expect(await listDraftsAfterRelaunch()).toMatchObject([{ form: { title: 'P' } }])
+  })
+
+  test('a keystroke after a discard does not store the draft again', async () => {
+    const draftId = await addDraft()
+
+    await Promise.all([draftStore.discardDraft(draftId), draftStore.updateForm(draftId, { title: 'Late' })])
+
+    expect(await listDraftsAfterRelaunch()).toEqual([])
+  })
+
+  test('editing a recipe resumes its unfinished edit', async () => {
+    const recipe = await saveRecipe(stores)
+    const draftId = draftStore.startEditing(recipe)
+    await draftStore.updateForm(draftId, { title: 'Crêpes' })
+
+    expect(draftStore.startEditing(recipe)).toBe(draftId)
+  })
+})
+
+describe('saving a new recipe', () => {
+  test('every field reads back as written', async () => {
+    const recipeText = {
+      title: 'Gimlet',
+      kind: 'drink',
+      servings: 1,
+      register: 'bistro',
+      effort: 'project',
+      sourceUrl: 'https://example.com/gimlet',
+      drinkSpec: { method: 'shake', glass: 'Coupe', dilutionPct: 22 },
+      techniqueSummary: 'A cold-made cordial.',
+      substitutionLadder: [{ ingredient: 'gin', options: ['vodka'] }],
+      parts: [
+        { name: 'Cordial', leadTimeMinutes: 1440, ingredients: ['# Fruit', '4 limes'], steps: ['Steep the limes.'] },
+        { name: 'Drink', leadTimeMinutes: 0, ingredients: ['2 oz gin'], steps: [] },
+      ],
+    }
+
+    const recipe = await saveRecipe(stores, recipeText)
+
+    expect(recipe.variant.recipeText).toEqual(recipeText)
+  })
+
+  test('the draft is removed', async () => {
+    await draftStore.saveDraft(await addDraft())
+
+    expect(await listDraftsAfterRelaunch()).toEqual([])
+  })
+
+  test('a double tap saves one variant', async () => {
+    const draftId = await addDraft()
+
+    await Promise.allSettled([draftStore.saveDraft(draftId), draftStore.saveDraft(draftId)])
+
+    expect(await countRows(stores.database, 'variants')).toBe(1)
+  })
+
+  test('a write that fails midway saves nothing and keeps the draft', async () => {
+    const draftId = await addDraft()
+    await failInserts(stores.database, 'steps')
+
+    await expect(draftStore.saveDraft(draftId)).rejects.toThrow('out of storage')
+
+    expect(await countRows(stores.database, 'recipes')).toBe(0)
+    expect(await listDraftsAfterRelaunch()).toHaveLength(1)
+  })
+
+  test('a failed save can be repeated', async () => {
+    const draftId = await addDraft()
+    const endFailure = await failInserts(stores.database, 'steps')
+    await expect(draftStore.saveDraft(draftId)).rejects.toThrow()
+    await endFailure()
+
+    await draftStore.saveDraft(draftId)
+
+    expect(await countRows(stores.database, 'recipes')).toBe(1)
+  })
+
+  test("the assistant's draft cannot be saved while it breaks a rule", async () => {
+    await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'milk' })
+    const draftId = await draftStore.addDraft({ origin: 'assistant', recipeText: createRecipeText() })
+
+    await expect(draftStore.saveDraft(draftId)).rejects.toThrow('breaks one of your rules')
+
+    expect(await countRows(stores.database, 'recipes')).toBe(0)
+  })
+
+  test('an effort level is suggested where none is chosen', async () => {
+    const recipe = await saveRecipe(stores, BEEF_CHILI)
+
+    expect(recipe.variant.recipeText.effort).toBe('quick')
+  })
+})
+
+describe('saving an edit', () => {
+  test('the parent variant stays as it was', async () => {
+    const recipe = await saveRecipe(stores)
+
+    const editedRecipe = await editRecipe(recipe, { title: 'Crêpes' })
+
+    expect(editedRecipe.variant).toMatchObject({ parentVariantId: recipe.variant.id, recipeText: { title: 'Crêpes' } })
+    expect(await findVariant(stores.database, recipe.variant.id)).toEqual(recipe.variant)
+  })
+
+  test('a change of tags alone creates no variant', async () => {
+    const editedRecipe = await editRecipe(await saveRecipe(stores), {}, { tagInput: 'Brunch, #kids' })
+
+    expect(editedRecipe.tags).toEqual(expect.arrayContaining(['brunch', 'kids']))
+    expect(editedRecipe.variantSummaries).toHaveLength(1)
+  })
+
+  test('a removed suggested tag stays removed in later variants', async () => {
+    const recipe = await saveRecipe(stores, BEEF_CHILI)
+    const correctedRecipe = await editRecipe(recipe, {}, { tagEdits: removeTag(recipe.tagEdits, 'beef') })
+
+    const editedRecipe = await editRecipe(correctedRecipe, { title: 'Beef chili' })
+
+    expect(recipe.tags).toContain('beef')
+    expect(editedRecipe.tags).not.toContain('beef')
+  })
+
+  test('a cleared effort level is not suggested again', async () => {
+    const editedRecipe = await editRecipe(await saveRecipe(stores, BEEF_CHILI), { effort: null })
+
+    expect(editedRecipe.variant.recipeText.effort).toBeNull()
+  })
+
+  test('new base servings replace the remembered servings', async () => {
+    const recipe = await saveRecipe(stores)
+    await stores.recipeStore.selectServings(recipe.id, 8)
+
+    const editedRecipe = await editRecipe(recipe, { servings: '24' })
+
+    expect(editedRecipe.selectedServings).toBeNull()
+  })
+
+  test('a dismissed finding stays dismissed in later variants', async () => {
+    const draftId = await addDraft({ steps: ['Sift the flour.'] })
+    const [finding] = reviewDraft(draftStore.getDraft(draftId), []).findings
+    await draftStore.setFindingDismissed(draftId, finding.key, true)
+    const recipe = await stores.recipeStore.loadRecipe(await draftStore.saveDraft(draftId))
+    const editedRecipe = await editRecipe(recipe, { title: 'Crêpes' })
+
+    const nextDraft = draftStore.getDraft(draftStore.startEditing(editedRecipe))
+
+    expect(reviewDraft(nextDraft, []).findings).toMatchObject([{ key: finding.key, state: 'dismissed' }])
+  })
+})
