@@ -1,1 +1,85 @@
-export {}
+import * as Notifications from 'expo-notifications'
+import { Platform } from 'react-native'
+
+import { toPermission } from './permissions'
+
+const { AndroidAudioUsage, AndroidImportance, AndroidNotificationPriority, SchedulableTriggerInputTypes } =
+  Notifications
+
+// Keyed by kind, which is also the channel id. Android fixes a channel's settings when it is first created.
+const ANDROID_CHANNELS = {
+  timer: {
+    name: 'Timers',
+    importance: AndroidImportance.HIGH,
+    // Plays at the alarm volume, also when the ringer is off.
+    audioAttributes: { usage: AndroidAudioUsage.ALARM },
+    vibrationPattern: [0, 600, 300, 600, 300, 600],
+  },
+  reminder: { name: 'Build reminders', importance: AndroidImportance.HIGH, enableVibrate: true },
+}
+
+const FOREGROUND_BEHAVIOR = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: true,
+  shouldSetBadge: false,
+}
+
+/** iOS truncates a trigger to whole seconds, and throws if the result is not in the future. */
+function getTriggerTime(firesAt) {
+  return Math.ceil(Math.max(firesAt, Date.now() + 1000) / 1000) * 1000
+}
+
+export async function getPermission() {
+  return toPermission(await Notifications.getPermissionsAsync())
+}
+
+export async function requestPermission() {
+  return toPermission(await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }))
+}
+
+/** Without this call, a notification that fires while the app is open is dropped. */
+export function enableForegroundDisplay() {
+  Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR })
+}
+
+/**
+ * Replaces any pending notification with the same `id`.
+ * @param {{ id: string, kind: 'timer' | 'reminder', recipeId: string, title: string, body: string, firesAt: number }} request
+ */
+export async function scheduleNotification({ id, kind, recipeId, title, body, firesAt }) {
+  if (Platform.OS === 'android') await Notifications.setNotificationChannelAsync(kind, ANDROID_CHANNELS[kind])
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: {
+      title,
+      body,
+      data: { kind, recipeId },
+      sound: true,
+      interruptionLevel: 'timeSensitive',
+      priority: AndroidNotificationPriority.HIGH,
+    },
+    trigger: { type: SchedulableTriggerInputTypes.DATE, date: getTriggerTime(firesAt), channelId: kind },
+  })
+}
+
+/** Removes the notification, whether it is pending or delivered. An unknown `id` is ignored. */
+export async function cancelNotification(id) {
+  await Notifications.cancelScheduledNotificationAsync(id)
+  await Notifications.dismissNotificationAsync(id)
+}
+
+/**
+ * Calls `listener({ kind, recipeId })` for each tapped notification, starting with the one that launched the app.
+ * Returns a subscription with a `remove` method.
+ */
+export function addTapListener(listener) {
+  function handleResponse(response) {
+    Notifications.clearLastNotificationResponse()
+    listener(response.notification.request.content.data)
+  }
+
+  const launchResponse = Notifications.getLastNotificationResponse()
+  if (launchResponse) handleResponse(launchResponse)
+  return Notifications.addNotificationResponseReceivedListener(handleResponse)
+}

@@ -1,0 +1,29 @@
+import { getPartName } from '../library/parts'
+import { sortPartsByLeadTime } from '../schedule/schedule'
+import { getHeadingTitle } from '../text/headings'
+
+/**
+ * One screen of Cook mode. `section` joins the name of its part and the heading above it, and may be empty.
+ * @typedef {{ partIndex: number, lineIndex: number, section: string }} CookStep
+ */
+
+function listPartSteps({ partIndex, steps }, partName) {
+  const cookSteps = []
+  let heading = ''
+  steps.forEach((step, lineIndex) => {
+    if (step.isHeading) heading = getHeadingTitle(step.text)
+    else cookSteps.push({ partIndex, lineIndex, section: [partName, heading].filter(Boolean).join(' · ') })
+  })
+  return cookSteps
+}
+
+/**
+ * Lists the steps in cooking order: the part with the longest lead time first.
+ * @param {import('../recipe/types').ParsedRecipe} recipe
+ * @returns {CookStep[]}
+ */
+export function listCookSteps({ parts }) {
+  return sortPartsByLeadTime(parts).flatMap(part =>
+    listPartSteps(part, parts.length > 1 ? getPartName(part, part.partIndex) : ''),
+  )
+}
