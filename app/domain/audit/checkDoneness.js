@@ -1,5 +1,6 @@
 import { indexIngredients } from '../mentions/indexIngredients'
 import { getTokensBefore, hasWord } from './analyzeSteps'
+import { createStepFinding } from './findings'
 import {
   CARRYOVER_WORDS,
   COOKING_VERBS,
@@ -8,7 +9,6 @@ import {
   HEATED_MEDIUM_WORDS,
   PRECOOKED_MEAT_WORDS,
 } from './words/temperatureWords'
-import { createStepFinding } from './findings'
 
 /** The USDA's safe minimum internal temperatures. */
 const GROUND_MEAT_MINIMUM = { label: 'ground meat', fahrenheit: 160, celsius: 71 }

@@ -1,5 +1,7 @@
 import { isCompoundHyphen } from '../text/tokenQueries'
 import { getSourceText } from './analyzeSteps'
+import { createPhraseFinder } from './createPhraseFinder'
+import { createStepFinding } from './findings'
 import {
   APPLIANCE_PHRASES,
   BAKING_VERBS,
@@ -7,8 +9,6 @@ import {
   NON_OVEN_BAKING_PHRASES,
   NON_OVEN_ROASTING_PHRASES,
 } from './words/temperatureWords'
-import { createStepFinding } from './findings'
-import { createPhraseFinder } from './createPhraseFinder'
 
 const OVEN_FIGURE_RANGE = { min: 100, max: 550 }
 const OVEN_FIGURE_DISTANCE = 3

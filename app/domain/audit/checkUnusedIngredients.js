@@ -1,7 +1,7 @@
 import { indexIngredients } from '../mentions/indexIngredients'
-import { OPTIONAL_LINE_PHRASES, OPTIONAL_SECTION_WORDS } from './words/unusedWords'
 import { createGroupMatcher } from './createGroupMatcher'
 import { createPhraseFinder } from './createPhraseFinder'
+import { OPTIONAL_LINE_PHRASES, OPTIONAL_SECTION_WORDS } from './words/unusedWords'
 
 /** In a part with this many measured lines, a line with no amount is added to taste. A spice or an oil always is. */
 const MIN_MEASURED_LINE_COUNT = 4
@@ -14,9 +14,12 @@ function collectMentionedEntries(sentences) {
   return new Set([...resolutions].flatMap(resolution => resolution.candidates))
 }
 
-/** In "2 cups flour, plus more for dusting", only the extra amount is optional. */
+/** In "2 cups flour, plus more for dusting" or "2 cups flour, or as needed", only an extra amount is optional. */
 function isOptional({ ingredient: { tokens }, sectionWords }) {
-  const extraIndex = tokens.findIndex(token => token.normalized === 'plus')
+  const extraIndex = tokens.findIndex(
+    ({ lemma }, index) =>
+      ['plus', 'more'].includes(lemma) || (lemma === 'or' && tokens[index + 1]?.normalized === 'as'),
+  )
   const mainTokens = extraIndex === -1 ? tokens : tokens.slice(0, extraIndex)
   const isMarked = findOptionalPhrase(mainTokens) !== -1 || tokens.some(token => token.lemma === 'optional')
   return isMarked || sectionWords.some(word => OPTIONAL_SECTION_WORDS.has(word))

@@ -4,13 +4,15 @@ import {
   FAMILIES_BY_GROUP_ADJECTIVE,
   FAMILIES_BY_GROUP_WORD,
   MIXING_VERBS,
+  NON_OBJECT_WORDS,
   PREPARATION_VERBS,
   SEASONING_VERBS,
   TOPPING_NOUNS,
 } from './words/unusedWords'
 
+const LIST_OPENERS = new Set([':', 'like', 'such'])
 const MODIFIER_DISTANCE = 3
-const OBJECT_DETERMINERS = new Set(['a', 'an', 'the', 'your'])
+const MIN_NAMED_MEMBER_COUNT = 2
 
 /** Reads "the dry ingredients" or "the ingredients for the sauce". A group with no modifier is every line. */
 function readIngredientGroup(tokens, index, knownSectionWords) {
@@ -50,7 +52,8 @@ function startsByMixing(sentences) {
     const isMixedFood = ({ startIndex, food, resolution }) =>
       resolution.candidates.length > 0 && food?.family !== 'water' && (garnishIndex === -1 || startIndex < garnishIndex)
     if (references.some(isMixedFood) || tokens.some(token => token.lemma === 'ingredient')) return false
-    if (MIXING_VERBS.has(tokens[0].lemma) && !OBJECT_DETERMINERS.has(tokens[1]?.lemma)) return true
+    if (MIXING_VERBS.has(tokens[0].lemma) && (tokens[1]?.type !== 'word' || NON_OBJECT_WORDS.has(tokens[1].lemma)))
+      return true
   }
   return false
 }
@@ -62,8 +65,25 @@ function addsTheRest({ tokens }) {
   )
 }
 
+/**
+ * Lists the words that may name a group. In "toppings: nuts and cream" the members are spelled out, and "adjust the
+ * seasonings" means only salt and pepper.
+ */
+function listWords({ tokens }) {
+  const opensList = index => index + 2 < tokens.length && LIST_OPENERS.has(tokens[index + 1].lemma)
+  const words = tokens.filter((token, index) => !opensList(index)).map(token => token.normalized)
+  return words.includes('adjust') ? words.map(word => (word === 'seasonings' ? 'season' : word)) : words
+}
+
 function isSeasoning(food) {
   return isKindOf(food, 'salt') || isKindOf(food, 'black pepper')
+}
+
+/** Where the steps name every spice but one, "the spices" means those, and the last was left out. */
+function refersBack(families, entries, mentionedEntries) {
+  const members = entries.filter(({ food }) => families.includes(food?.family) && !isSeasoning(food))
+  const mentionedCount = members.filter(entry => mentionedEntries.has(entry)).length
+  return mentionedCount >= MIN_NAMED_MEMBER_COUNT && members.length - mentionedCount === 1
 }
 
 /**
@@ -73,7 +93,7 @@ function isSeasoning(food) {
  * @param {Set<import('../mentions/indexIngredients').IngredientEntry>} mentionedEntries
  */
 export function createGroupMatcher(entries, sentences, mentionedEntries) {
-  const stepWords = new Set(sentences.flatMap(({ tokens }) => tokens.map(token => token.normalized)))
+  const stepWords = new Set(sentences.flatMap(listWords))
   const knownSectionWords = new Set(entries.flatMap(entry => entry.sectionWords))
   const groups = sentences.flatMap(sentence => listIngredientGroups(sentence, knownSectionWords))
   const isUnmodified = group => group.families.length === 0 && group.sectionWords.length === 0
@@ -82,7 +102,9 @@ export function createGroupMatcher(entries, sentences, mentionedEntries) {
 
   const families = new Set([
     ...groups.flatMap(group => group.families),
-    ...[...FAMILIES_BY_GROUP_WORD].flatMap(([word, wordFamilies]) => (stepWords.has(word) ? wordFamilies : [])),
+    ...[...FAMILIES_BY_GROUP_WORD].flatMap(([word, wordFamilies]) =>
+      stepWords.has(word) && !refersBack(wordFamilies, entries, mentionedEntries) ? wordFamilies : [],
+    ),
   ])
   const sectionWords = new Set([
     ...groups.flatMap(group => group.sectionWords),

@@ -4,14 +4,9 @@ import { tokenizeText } from '../text/tokenizeText'
 import { findReferences } from './findReferences'
 import { listHeadingWords } from './indexIngredients'
 import { BY_PRODUCT_WORDS, RESULT_WORDS, SEASONING_WORDS } from './mentionWords'
+import { narrowEntries } from './resolvePhrase'
 
 const SEASONING_WORD_DISTANCE = 4
-
-/** Keeps the entries that satisfy `predicate`, or all of them if none does. */
-function narrowEntries(entries, predicate) {
-  const matchingEntries = entries.filter(predicate)
-  return matchingEntries.length > 0 ? matchingEntries : entries
-}
 
 /** "Pepper" alone is the spice in "salt and pepper" and the vegetable in "slice the peppers". */
 function selectPepperEntries(tokens, { food: spice, startIndex, endIndex, resolution }) {

@@ -25,7 +25,7 @@ export const ALTERNATIVE_OPENERS = createWordSet('or, plus, sub, substitute, swa
 export const PART_WORDS = createWordSet(`juice, zest, peel, rind, wedge, wheel, twist, segment, pulp, flesh, puree,
   leaf, sprig, stem, stalk, root, floret, kernel, seed, pod, clove, bulb, flake, chip, chunk, crumb, shaving, curl,
   yolk, wash, meat, breast, thigh, leg, wing, drumstick, fillet, steak, chop, rib, bone, grease, dripping, shell, water,
-  brine, fat`)
+  brine, fat, tender, cutlet, patty`)
 
 /** Words for what a cook does to a food. A step's "whipped cream" is the listed cream. */
 export const STATE_WORDS =
@@ -50,6 +50,9 @@ export const PRODUCT_FAMILIES = createWordSet('stock, oil, vinegar, flour, pasta
 
 /** A food of these families is short only for a product that contains it: cherry tomatoes are not "the cherries". */
 export const WHOLE_FOOD_FAMILIES = createWordSet('vegetable, fruit, legume, nut, dairy, egg, sweetener')
+
+/** Kinds that their parent's line does not supply: a listed "milk" is not the buttermilk. */
+export const DISTINCT_KIND_IDS = createWordSet('buttermilk, condensed milk, evaporated milk, sour cream, cream cheese')
 
 /** With no line of that name, these mean the listed meat or fish: sirloin is "the steak". */
 export const CUT_WORDS = createWordSet('steak, fillet, filet, cutlet, breast, thigh')

@@ -1,6 +1,13 @@
 import { getFoodLineage } from '../lexicon/findFoods'
 import { getComposition } from '../rules/getComposition'
-import { CUT_WORDS, PART_WORDS, PRODUCT_FAMILIES, STATE_WORDS, WHOLE_FOOD_FAMILIES } from './mentionWords'
+import {
+  CUT_WORDS,
+  DISTINCT_KIND_IDS,
+  PART_WORDS,
+  PRODUCT_FAMILIES,
+  STATE_WORDS,
+  WHOLE_FOOD_FAMILIES,
+} from './mentionWords'
 
 /**
  * The ingredient lines that a phrase in a step refers to.
@@ -12,13 +19,19 @@ import { CUT_WORDS, PART_WORDS, PRODUCT_FAMILIES, STATE_WORDS, WHOLE_FOOD_FAMILI
 /** Authors vary the earlier words of a long name: "cream of mushroom soup", "golden mushroom soup". */
 const MAX_CORE_WORD_COUNT = 2
 
+/** Keeps the entries that satisfy `predicate`, or all of them if none does. */
+export function narrowEntries(entries, predicate) {
+  const matchingEntries = entries.filter(predicate)
+  return matchingEntries.length > 0 ? matchingEntries : entries
+}
+
 function getEntries(entriesByKey, key) {
   return entriesByKey.get(key) ?? []
 }
 
 /** Matches a step's "olive oil" to the listed "oil", and "triple sec" to another orange liqueur. */
 function findByAncestor(scope, food) {
-  if (food.hasNominalParent) return []
+  if (food.hasNominalParent || DISTINCT_KIND_IDS.has(food.id)) return []
   if (food.family === 'liqueur' && food.parentId !== 'liqueur')
     return getEntries(scope.entriesByLineageId, food.parentId)
   const ancestor = getFoodLineage(food).find(
@@ -61,15 +74,24 @@ function findByCoreWords(scope, food, tokens) {
   return entries.length > 0 ? entries : getEntries(scope.entriesByLineageId, words.join(' '))
 }
 
+/** "The flour" is a line that says "flour" where there is one, and only otherwise the ground almonds. */
+function findKinds(scope, food, { lemma }) {
+  return narrowEntries(
+    getEntries(scope.entriesByLineageId, food.id),
+    entry => entry.keywords.has(lemma) || entry.food === food,
+  )
+}
+
 function findBestEntries(scope, food, tokens, coreWordEntries) {
-  const { lemma, normalized } = tokens.at(-1)
-  const isPlural = lemma !== normalized
-  // "The sugar" is the line that says only "sugar"; "the sugars" also takes in the brown sugar.
-  if (!isPlural && scope.entriesByFoodId.has(food.id)) return scope.entriesByFoodId.get(food.id)
-  if (scope.entriesByLineageId.has(food.id)) return scope.entriesByLineageId.get(food.id)
+  const lastToken = tokens.at(-1)
+  if (scope.entriesByLineageId.has(food.id)) {
+    // "The sugar" is the line that says only "sugar"; "the sugars" also takes in the brown sugar.
+    if (lastToken.lemma !== lastToken.normalized) return scope.entriesByLineageId.get(food.id)
+    return scope.entriesByFoodId.get(food.id) ?? findKinds(scope, food, lastToken)
+  }
   if (coreWordEntries.length > 0) return coreWordEntries
-  if (tokens.length > 1 || !CUT_WORDS.has(lemma)) return findByAncestor(scope, food)
-  return ['meat', 'fish'].flatMap(id => getEntries(scope.entriesByLineageId, id))
+  if (tokens.length > 1 || !CUT_WORDS.has(lastToken.lemma)) return findByAncestor(scope, food)
+  return ['meat', 'fish'].flatMap(id => getEntries(scope.entriesByLineageId, id).slice(0, 1))
 }
 
 function resolveFood(scope, food, tokens) {
@@ -78,9 +100,8 @@ function resolveFood(scope, food, tokens) {
   // Beside a better match, "the lemon" may still mean the lemon juice, but "the garlic" is not the garlic powder.
   const isSameFood = word => PART_WORDS.has(word) || tokens.some(token => token.lemma === word)
   const sameFoodEntries = coreWordEntries.filter(entry => [...entry.headWords].some(isSameFood))
-  const kindEntries = getEntries(scope.entriesByLineageId, food.id).filter(entry => entry.food?.family === food.family)
-  const candidates = new Set([...entries, ...kindEntries, ...sameFoodEntries])
-  return { entries, candidates: [...candidates] }
+  const kindEntries = findKinds(scope, food, tokens.at(-1)).filter(entry => entry.food?.family === food.family)
+  return { entries, candidates: [...new Set([...entries, ...kindEntries, ...sameFoodEntries])] }
 }
 
 function resolveWord(scope, word) {

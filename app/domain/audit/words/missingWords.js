@@ -16,8 +16,10 @@ export const SUGGESTION_PHRASES = splitList(`serve, served, serving with, servin
   garnish, garnished, decorate, accompany, accompanied, alongside, express, rim, rimming, optional, optionally, if desired, if you,
   you can, you could, you may, can also, can be, feel free, alternatively, substitute, such as, like, similar to,
   for example, eg, suggestion, favorite, favourite, toppings, try, delicious, great, recommend, prefer, for extra,
-  for an extra, share, goes well, traditionally, usually, i, we, will, should, helps, allows, because, so that,
-  make sure, ensure, to release, to prevent, to avoid, weights`)
+  for an extra, share, goes well, traditionally, usually, i use, i used, i love, i add, i had, ive,
+  we, will, should, helps, allows, because, so that,
+  make sure, ensure, to release, to prevent, to avoid, weights, think,
+  if there, if it, if too`)
 
 /** A food shortly before one of these is a suggestion. */
 export const OPTION_PHRASES = splitList(`if, optional, desired, as needed, instead, to serve, for serving, for garnish,
@@ -28,7 +30,8 @@ export const TOPPING_PHRASES =
   splitList(`top with, topped with, finish with, sprinkle with, sprinkled with, drizzle with,
   dust with, squeeze of, sprinkle of, dollop of, sprig of`)
 
-/** A food after "until" is an outcome, unless one of these has started a new clause. */
+/** A food after one of OUTCOME_WORDS describes a result, unless one of CLAUSE_STARTERS comes between them. */
+export const OUTCOME_WORDS = createWordSet('until, is, are')
 export const CLAUSE_STARTERS = new Set([',', ':', ...splitList('then, add, adding, stir, pour, before, with')])
 
 /** A step whose label has one of these is commentary: "Tip: …". */

@@ -5,7 +5,8 @@ import { createListMap } from './createListMap'
 export const OPTIONAL_LINE_PHRASES = splitList(`optional, optionally, garnish, garnishing, to taste, your taste,
   to serve, serve with, for serving, decorate, decorating, decoration, for topping, to top, for dusting, to dust,
   for sprinkling, for drizzling, for greasing, to grease, for frying, for cooking, for the pan, for pan, for dipping,
-  to finish, for finishing, as needed, if needed, as required, desired, if using, you like, accompaniment, spray,
+  to finish, for finishing, as needed, if needed, as required, desired, if using, you like, accompaniment,
+  cooking spray, oil spray, stick spray, nonstick spray, baking spray,
   lemon wedge, lime wedge`)
 export const OPTIONAL_SECTION_WORDS = createWordSet('optional, garnish, serve, serving, decorate, decoration')
 
@@ -43,6 +44,9 @@ export const PREPARATION_VERBS = createWordSet('gather, prep, prepare, weigh, re
 
 /** Before any ingredient has been named, one of these takes in all of them: "Shake with ice". */
 export const MIXING_VERBS = createWordSet('shake, stir, build, blend, blitz, combine, mix, whisk, swizzle')
+
+/** After a verb, these show that it has no object. */
+export const NON_OBJECT_WORDS = createWordSet('with, without, in, on, over, until, for, and, all, together, well, hard')
 
 /** These use the listed salt and pepper. */
 export const SEASONING_VERBS = splitList('season, seasoned, seasoning, salted')

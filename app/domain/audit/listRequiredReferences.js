@@ -1,0 +1,118 @@
+import { isKindOf } from '../lexicon/findFoods'
+import { skipHyphen } from '../lexicon/phraseIndex'
+import { selectNegatedRanges } from '../rules/negation'
+import { getTokensBefore, hasWord } from './analyzeSteps'
+import { createPhraseFinder } from './createPhraseFinder'
+import {
+  CLAUSE_STARTERS,
+  DESCRIPTION_SUFFIXES,
+  DRINK_GARNISH_WORDS,
+  GREASE_FOOD_IDS,
+  GREASING_WORDS,
+  OPTION_PHRASES,
+  OUTCOME_WORDS,
+  SMALL_AMOUNT_WORDS,
+  STAPLE_FOOD_IDS,
+  SUGGESTION_PHRASES,
+  TOPPING_PHRASES,
+} from './words/missingWords'
+
+// How many tokens away from a food a word such as "grease", "optional" or "little" still applies to it.
+const GREASING_DISTANCE = 15
+const OPTION_DISTANCE = 10
+const AMOUNT_DISTANCE = 5
+const GARNISH_DISTANCE = 2
+
+const ALTERNATIVE_JOINERS = new Set(['or', '/'])
+const DETERMINERS = new Set(['a', 'an', 'the', 'your'])
+const PARTICIPLE_SUFFIX = /[^e]ed$/
+
+const findOptionPhrase = createPhraseFinder(OPTION_PHRASES)
+const findSuggestionPhrase = createPhraseFinder(SUGGESTION_PHRASES)
+const findLastStepSuggestionPhrase = createPhraseFinder([...SUGGESTION_PHRASES, ...TOPPING_PHRASES])
+
+function isKindOfAny(food, foodIds) {
+  return foodIds.some(foodId => isKindOf(food, foodId))
+}
+
+function isUnlisted({ food, resolution }) {
+  return food !== null && resolution.candidates.length === 0 && !isKindOfAny(food, STAPLE_FOOD_IDS)
+}
+
+function getTokensAround(tokens, { startIndex, endIndex }, distance) {
+  return tokens.slice(Math.max(0, startIndex - distance), endIndex + distance)
+}
+
+export function isDrinkGarnish({ tokens }, reference) {
+  return hasWord(getTokensAround(tokens, reference, GARNISH_DISTANCE), DRINK_GARNISH_WORDS)
+}
+
+function isPanGrease(tokens, { food, startIndex, endIndex }) {
+  if (!isKindOfAny(food, GREASE_FOOD_IDS)) return false
+  const isVerb = DETERMINERS.has(tokens[endIndex]?.lemma)
+  const hasSmallAmount = hasWord(getTokensBefore(tokens, startIndex, AMOUNT_DISTANCE), SMALL_AMOUNT_WORDS)
+  const nearbyTokens = getTokensAround(tokens, { startIndex, endIndex }, GREASING_DISTANCE)
+  return isVerb || (food.family === 'oil' && hasSmallAmount) || hasWord(nearbyTokens, GREASING_WORDS)
+}
+
+/** In "butter or oil" one listed food is enough. With neither listed, both are reported. */
+function isAlternative(tokens, references, index) {
+  const { startIndex, endIndex } = references[index]
+  const isJoined = (token, neighbor) => ALTERNATIVE_JOINERS.has(token?.lemma) && !(neighbor && isUnlisted(neighbor))
+  return isJoined(tokens[startIndex - 1], references[index - 1]) || isJoined(tokens[endIndex], references[index + 1])
+}
+
+/** In "flour, sugar and nuts, if using", the option does not reach back past a listed food. */
+function isOptional(tokens, references, index) {
+  const { startIndex, endIndex } = references[index]
+  const nextListed = references.slice(index + 1, index + OPTION_DISTANCE).find(reference => !isUnlisted(reference))
+  const limit = Math.min(endIndex + OPTION_DISTANCE, nextListed?.startIndex ?? Infinity)
+  const clauseStart = getTokensBefore(tokens, startIndex, AMOUNT_DISTANCE).findLast(
+    ({ lemma }) => lemma === 'if' || CLAUSE_STARTERS.has(lemma),
+  )
+  const isConditional = clauseStart?.lemma === 'if'
+  return isConditional || findOptionPhrase(tokens.slice(endIndex, limit)) !== -1
+}
+
+/** Whether the food only describes the next word: "chocolate custard", "breadcrumb-like", "crumbed chicken". */
+function isDescription(tokens, references, index) {
+  const { endIndex } = references[index]
+  const nextReference = references[index + 1]
+  const isModifier =
+    nextReference?.startIndex === endIndex && (nextReference.food?.isDish || nextReference.food?.family === 'oil')
+  const isParticiple = PARTICIPLE_SUFFIX.test(tokens[endIndex - 1].lemma)
+  return isModifier || isParticiple || DESCRIPTION_SUFFIXES.has(tokens[skipHyphen(tokens, endIndex)]?.lemma)
+}
+
+/** Finds the cream in "blend until it is a thick cream". */
+function isOutcome(tokens, references, index) {
+  const previousTokens = getTokensBefore(tokens, references[index].startIndex, OPTION_DISTANCE)
+  const words = previousTokens.map(token => token.normalized)
+  return OUTCOME_WORDS.has(words.findLast(word => OUTCOME_WORDS.has(word) || CLAUSE_STARTERS.has(word)))
+}
+
+/** Returns a flag for each token. A suggestion runs to the end of its sentence, or of the brackets that it is in. */
+function markSuggestedTokens(tokens, findPhrase) {
+  const startIndex = findPhrase(tokens)
+  if (startIndex === -1) return []
+  const isInBrackets = tokens.slice(0, startIndex).findLast(token => '()'.includes(token.text))?.text === '('
+  const closingIndex = isInBrackets ? tokens.findIndex((token, index) => index > startIndex && token.text === ')') : -1
+  return tokens.map((token, index) => index >= startIndex && (closingIndex === -1 || index < closingIndex))
+}
+
+/** Returns the unlisted foods that a sentence tells the cook to add, as opposed to those it only talks about. */
+export function listRequiredReferences({ tokens, references }, isLastStep) {
+  if (!references.some(isUnlisted)) return []
+  const isSuggested = markSuggestedTokens(tokens, isLastStep ? findLastStepSuggestionPhrase : findSuggestionPhrase)
+  const negatedReferences = new Set(selectNegatedRanges(tokens, references, false))
+  return references.filter(
+    (reference, index) =>
+      isUnlisted(reference) &&
+      // An instruction starts with its verb, so a food in that position is a label or the subject of a remark.
+      reference.startIndex > 0 &&
+      !isSuggested[reference.startIndex] &&
+      !negatedReferences.has(reference) &&
+      !isPanGrease(tokens, reference) &&
+      ![isDescription, isAlternative, isOptional, isOutcome].some(isExempt => isExempt(tokens, references, index)),
+  )
+}
