@@ -1,1 +1,22 @@
-export function useNotificationTaps() {}
+import { useNavigation } from '@react-navigation/native'
+import { useEffect, useEffectEvent } from 'react'
+
+import { useServices } from '../context/ServicesContext'
+import { useOpenDish } from './useOpenDish'
+
+/** Opens the dish of a tapped timer notification, and the schedule of a tapped reminder. */
+export function useNotificationTaps() {
+  const { notifications } = useServices()
+  const navigation = useNavigation()
+  const openDish = useOpenDish()
+
+  const handleTap = useEffectEvent(({ kind, recipeId }) => {
+    if (kind === 'timer') openDish(recipeId)
+    if (kind === 'reminder') navigation.navigate('BuildSchedule', { recipeId })
+  })
+
+  useEffect(() => {
+    const subscription = notifications.addTapListener(data => handleTap(data))
+    return () => subscription.remove()
+  }, [notifications])
+}

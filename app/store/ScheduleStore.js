@@ -59,6 +59,7 @@ export class ScheduleStore {
         hasNotifications = previous.notificationIds.length > 0,
         hasCalendarEvents = hadCalendarEvents,
       } = changes
+      if (serveAt <= Date.now()) throw new UserFacingError('That time has passed. Choose a later time to serve.')
       const isRescheduled = serveAt !== previous.serveAt || recipe.variant.id !== previous.variantId
       const reminders = listReminders(recipe.variant.recipeText, serveAt, Date.now())
 

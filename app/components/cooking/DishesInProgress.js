@@ -1,3 +1,35 @@
-export default function DishesInProgress() {
-  return null
+import { observer } from 'mobx-react-lite'
+
+import { useStores } from '../../context/StoresContext'
+import { formatProgress } from '../../domain/cooking/listCookSteps'
+import { useDishPicker } from '../../hooks/useDishPicker'
+import { useOpenDish } from '../../hooks/useOpenDish'
+import LibraryBanner from '../library/LibraryBanner'
+
+function DishesInProgress() {
+  const { sessionsInProgress } = useStores().cookingStore
+  const openDish = useOpenDish()
+  const pickDish = useDishPicker()
+
+  if (sessionsInProgress.length === 0) return null
+  if (sessionsInProgress.length > 1) {
+    return (
+      <LibraryBanner
+        icon='pot-steam-outline'
+        title={`${sessionsInProgress.length} dishes in progress`}
+        onPress={pickDish}
+      />
+    )
+  }
+  const [session] = sessionsInProgress
+  return (
+    <LibraryBanner
+      icon='pot-steam-outline'
+      title={`Cooking ${session.title}`}
+      description={formatProgress(session)}
+      onPress={() => openDish(session.recipeId)}
+    />
+  )
 }
+
+export default observer(DishesInProgress)

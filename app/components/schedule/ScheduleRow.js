@@ -1,3 +1,33 @@
-export default function ScheduleRow() {
-  return null
+import { useNavigation } from '@react-navigation/native'
+import { observer } from 'mobx-react-lite'
+
+import { useStores } from '../../context/StoresContext'
+import { formatServeTime, getLongestLeadTime } from '../../domain/schedule/schedule'
+import { formatDuration } from '../../domain/timers/durations'
+import Icon from '../core/Icon'
+import ListRow from '../core/ListRow'
+
+/** Leads from Detail to the schedule of a recipe that has a lead time. */
+function ScheduleRow({ recipe }) {
+  const { scheduleStore } = useStores()
+  const navigation = useNavigation()
+  const schedule = scheduleStore.getSchedule(recipe.id)
+  const leadTimeMinutes = getLongestLeadTime(recipe.variant.recipeText)
+  if (leadTimeMinutes === 0 && !schedule) return null
+
+  return (
+    <ListRow
+      icon='calendar-clock-outline'
+      title='Build schedule'
+      description={
+        schedule
+          ? `Serving ${formatServeTime(schedule.serveAt)}`
+          : `Starts ${formatDuration(leadTimeMinutes)} before you serve`
+      }
+      trailing={<Icon name='chevron-right' />}
+      onPress={() => navigation.navigate('BuildSchedule', { recipeId: recipe.id })}
+    />
+  )
 }
+
+export default observer(ScheduleRow)

@@ -7,12 +7,16 @@ import { getHeadingTitle } from '../text/headings'
  * @typedef {{ partIndex: number, lineIndex: number, section: string }} CookStep
  */
 
+function joinLabels(...labels) {
+  return labels.filter(Boolean).join(' · ')
+}
+
 function listPartSteps({ partIndex, steps }, partName) {
   const cookSteps = []
   let heading = ''
   steps.forEach((step, lineIndex) => {
     if (step.isHeading) heading = getHeadingTitle(step.text)
-    else cookSteps.push({ partIndex, lineIndex, section: [partName, heading].filter(Boolean).join(' · ') })
+    else cookSteps.push({ partIndex, lineIndex, section: joinLabels(partName, heading) })
   })
   return cookSteps
 }
@@ -26,4 +30,9 @@ export function listCookSteps({ parts }) {
   return sortPartsByLeadTime(parts).flatMap(part =>
     listPartSteps(part, parts.length > 1 ? getPartName(part, part.partIndex) : ''),
   )
+}
+
+/** Returns "Step 2 of 9", followed by any `section`. */
+export function formatProgress({ stepIndex, stepCount }, section) {
+  return joinLabels(`Step ${stepIndex + 1} of ${stepCount}`, section)
 }

@@ -68,9 +68,14 @@ export function formatMonthDay(instant) {
   return formatLocalDate(toLocalDate(instant), { day: 'numeric', month: 'long' })
 }
 
+/** Formats an instant as "Saturday 19:00 (March 13)". */
+export function formatServeTime(instant) {
+  return `${formatWeekdayTime(instant)} (${formatMonthDay(instant)})`
+}
+
 /** Returns what a notification or a calendar event says about each part that starts after `now`. */
 export function listReminders(recipe, serveAt, now) {
-  const body = `To serve ${recipe.title} on ${formatWeekdayTime(serveAt)}, ${formatMonthDay(serveAt)}.`
+  const body = `To serve ${recipe.title} on ${formatServeTime(serveAt)}.`
   return listPartStarts(recipe, serveAt)
     .filter(({ startsAt }) => startsAt > now)
     .map(({ partIndex, name, startsAt }) => ({ partIndex, title: `Time to start: ${name}`, body, startsAt }))

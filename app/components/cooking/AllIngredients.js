@@ -1,0 +1,30 @@
+import { View } from 'react-native'
+
+import { getPartName } from '../../domain/library/parts'
+import { formatServings } from '../../domain/library/servings'
+import { sortPartsByLeadTime } from '../../domain/schedule/schedule'
+import Text from '../core/Text'
+import PartHeader from '../recipe/PartHeader'
+import CookIngredients from './CookIngredients'
+
+function listIngredients({ partIndex, ingredients }) {
+  return ingredients.map((line, lineIndex) => ({ line, location: { partIndex, field: 'ingredients', lineIndex } }))
+}
+
+/** Every ingredient of `displayRecipe`, with its parts in cooking order. */
+export default function AllIngredients({ displayRecipe, violations }) {
+  const parts = sortPartsByLeadTime(displayRecipe.parts).filter(part => part.ingredients.length > 0)
+  return (
+    <View>
+      <Text variant='caption' color='textMuted'>
+        {parts.length > 0 ? `For ${formatServings(displayRecipe.servings)}` : 'This recipe lists no ingredients.'}
+      </Text>
+      {parts.map(part => (
+        <View key={part.partIndex}>
+          {displayRecipe.parts.length > 1 && <PartHeader title={getPartName(part, part.partIndex)} />}
+          <CookIngredients ingredients={listIngredients(part)} violations={violations} />
+        </View>
+      ))}
+    </View>
+  )
+}

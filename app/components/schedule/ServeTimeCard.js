@@ -1,0 +1,71 @@
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { TimePickerModal } from 'react-native-paper-dates'
+
+import { toLocalDate } from '../../domain/dates/localDate'
+import { combineDateAndTime, formatMonthDay, formatWeekdayTime, getTimeOfDay } from '../../domain/schedule/schedule'
+import { spacing } from '../../style/tokens'
+import Button from '../core/Button'
+import ButtonRow from '../core/ButtonRow'
+import Card from '../core/Card'
+import DatePicker from '../core/DatePicker'
+import Icon from '../core/Icon'
+import Span from '../core/Span'
+import Text from '../core/Text'
+
+export default function ServeTimeCard({ serveAt, minDate, onChange }) {
+  const [openPicker, setOpenPicker] = useState(null)
+  const serveDate = toLocalDate(serveAt)
+  const timeOfDay = getTimeOfDay(serveAt)
+  const closePicker = () => setOpenPicker(null)
+
+  function confirmServeTime(nextDate, nextTimeOfDay) {
+    closePicker()
+    onChange(combineDateAndTime(nextDate, nextTimeOfDay))
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.summary}>
+        <Icon name='silverware-fork-knife' />
+        <Text style={styles.serveTime}>
+          Serve <Span isBold>{formatWeekdayTime(serveAt)}</Span>
+        </Text>
+        <Text variant='caption' color='textMuted'>
+          {formatMonthDay(serveAt)}
+        </Text>
+      </View>
+      <ButtonRow>
+        <Button variant='raised' label='Change day' onPress={() => setOpenPicker('date')} />
+        <Button variant='raised' label='Change time' onPress={() => setOpenPicker('time')} />
+      </ButtonRow>
+      {openPicker === 'date' && (
+        <DatePicker
+          label='Serve on'
+          value={serveDate}
+          minDate={minDate}
+          onConfirm={date => confirmServeTime(date, timeOfDay)}
+          onDismiss={closePicker}
+        />
+      )}
+      {openPicker === 'time' && (
+        <TimePickerModal
+          visible
+          use24HourClock
+          locale='en'
+          label='Serve at'
+          confirmLabel='Done'
+          {...timeOfDay}
+          onConfirm={time => confirmServeTime(serveDate, time)}
+          onDismiss={closePicker}
+        />
+      )}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  serveTime: { flex: 1 },
+})

@@ -1,0 +1,55 @@
+import { observer } from 'mobx-react-lite'
+import { StyleSheet, View } from 'react-native'
+
+import { useTimerControls } from '../../hooks/useTimerControls'
+import { colors, radii, spacing } from '../../style/tokens'
+import Icon from '../core/Icon'
+import BarButton from './BarButton'
+import BarText from './BarText'
+import Countdown from './Countdown'
+
+/** One timer with its most used controls, each `targetSize` square. */
+function TimerRow({ timer, targetSize, onPress }) {
+  const { status, pauseControl, extendControl, removeControl } = useTimerControls(timer)
+  const isEnded = status === 'ended'
+
+  function renderControl({ label, icon, ...buttonProps }, content) {
+    return (
+      <BarButton size={targetSize} {...buttonProps}>
+        {content}
+      </BarButton>
+    )
+  }
+
+  return (
+    <View role={isEnded ? 'alert' : undefined} style={[styles.row, isEnded && styles.endedRow]}>
+      <BarButton size={targetSize} accessibilityHint='Shows all timers' onPress={onPress} style={styles.summary}>
+        <Icon name={isEnded ? 'bell-ring' : 'timer-outline'} color='textInverse' />
+        <View style={styles.texts}>
+          {isEnded && <BarText isBold>{"Time's up"}</BarText>}
+          <BarText numberOfLines={isEnded ? 1 : 2}>{timer.name}</BarText>
+        </View>
+        {!isEnded && <Countdown timer={timer} color={status === 'paused' ? 'accentLight' : 'textInverse'} />}
+      </BarButton>
+      {!isEnded && renderControl(pauseControl, <Icon name={pauseControl.icon} color='textInverse' size={28} />)}
+      {renderControl(extendControl, <BarText isBold>+1</BarText>)}
+      {isEnded &&
+        renderControl(
+          removeControl,
+          <BarText isBold style={styles.dismissLabel}>
+            {removeControl.label}
+          </BarText>,
+        )}
+    </View>
+  )
+}
+
+export default observer(TimerRow)
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', borderRadius: radii.surface, backgroundColor: colors.text },
+  endedRow: { backgroundColor: colors.error },
+  summary: { flex: 1, flexDirection: 'row', gap: spacing.sm, paddingLeft: spacing.md },
+  texts: { flex: 1 },
+  dismissLabel: { paddingLeft: spacing.sm, paddingRight: spacing.lg },
+})

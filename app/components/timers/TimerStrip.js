@@ -1,0 +1,45 @@
+import { observer } from 'mobx-react-lite'
+import { ScrollView, StyleSheet } from 'react-native'
+
+import { useStores } from '../../context/StoresContext'
+import { colors, radii, spacing } from '../../style/tokens'
+import BarButton from './BarButton'
+import BarText from './BarText'
+import Countdown from './Countdown'
+
+const MAX_NAME_WIDTH = 88
+
+/** Any number of timers on one line, which scrolls when they do not fit. */
+function TimerStrip({ timers, targetSize, onPress }) {
+  const { timerStore } = useStores()
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
+      {timers.map(timer => {
+        const status = timerStore.getStatus(timer)
+        return (
+          <BarButton
+            key={timer.id}
+            size={targetSize}
+            accessibilityHint='Shows all timers'
+            onPress={onPress}
+            style={[styles.cell, status === 'ended' && styles.endedCell]}
+          >
+            <BarText variant='caption' style={styles.name}>
+              {status === 'paused' ? `Paused: ${timer.name}` : timer.name}
+            </BarText>
+            <Countdown timer={timer} color={status === 'paused' ? 'accentLight' : 'textInverse'} />
+          </BarButton>
+        )
+      })}
+    </ScrollView>
+  )
+}
+
+export default observer(TimerStrip)
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 1, gap: spacing.xs },
+  cell: { flexGrow: 1, paddingHorizontal: spacing.sm, borderRadius: radii.surface, backgroundColor: colors.text },
+  endedCell: { backgroundColor: colors.error },
+  name: { maxWidth: MAX_NAME_WIDTH },
+})
