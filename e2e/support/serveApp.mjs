@@ -15,7 +15,7 @@ const FINGERPRINT_PATH = path.join(OUTPUT_DIRECTORY, '.fingerprint')
 function listFiles(sourcePath) {
   if (!statSync(sourcePath).isDirectory()) return [sourcePath]
   return readdirSync(sourcePath)
-    .filter(name => !GENERATED_DIRECTORY_NAMES.includes(name))
+    .filter(name => !GENERATED_DIRECTORY_NAMES.includes(name) && !name.endsWith('.test.js'))
     .flatMap(name => listFiles(path.join(sourcePath, name)))
 }
 
