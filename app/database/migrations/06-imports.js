@@ -1,1 +1,9 @@
-export default `SELECT 1`
+export default `
+  CREATE TABLE pendingImports (
+    id TEXT PRIMARY KEY,
+    input TEXT NOT NULL,
+    fallbackText TEXT,
+    sharedTitle TEXT,
+    createdAt TEXT NOT NULL
+  );
+`

@@ -1,3 +1,103 @@
-export default function ImportScreen() {
-  return null
+import { observer } from 'mobx-react-lite'
+import { useEffect, useEffectEvent, useMemo, useState } from 'react'
+import { Keyboard } from 'react-native'
+
+import Button from '../../components/core/Button'
+import ConfirmationSheet from '../../components/core/ConfirmationSheet'
+import IconButton from '../../components/core/IconButton'
+import ProgressCard from '../../components/core/ProgressCard'
+import Screen from '../../components/core/Screen'
+import ScrollBody from '../../components/core/ScrollBody'
+import ImportErrorCard from '../../components/import/ImportErrorCard'
+import ImportField from '../../components/import/ImportField'
+import ImportHints from '../../components/import/ImportHints'
+import { useServices } from '../../context/ServicesContext'
+import { useSheet } from '../../context/SheetContext'
+import { useStores } from '../../context/StoresContext'
+import { hasContent, selectImportSource } from '../../domain/import/pendingImport'
+import { useImportRequest } from '../../hooks/api/useImportRequest'
+import { useAction } from '../../hooks/useAction'
+
+function ImportScreen({ navigation, route }) {
+  const { accountStore, importStore } = useStores()
+  const { createId } = useServices()
+  const openSheet = useSheet()
+  const [importId] = useState(() => route.params?.importId ?? createId())
+  const request = useImportRequest(importId)
+  const pendingImport = importStore.getImport(importId)
+  const source = useMemo(() => selectImportSource(pendingImport), [pendingImport])
+  const isLink = source?.text === null
+  const hasFallbackField = pendingImport.fallbackText !== null
+
+  function startImport() {
+    Keyboard.dismiss()
+    request.start({})
+  }
+
+  const startSharedImport = useEffectEvent(() => {
+    const needsSignIn = isLink && !accountStore.isSignedIn
+    if (source && !needsSignIn) startImport()
+  })
+  useEffect(() => {
+    if (route.params?.startsAutomatically) startSharedImport()
+  }, [route.params])
+
+  function changeInput(input) {
+    request.clearError()
+    return importStore.setInput(importId, input)
+  }
+
+  const discard = useAction(async () => {
+    const isConfirmed = await openSheet(ConfirmationSheet, {
+      title: 'Discard this import?',
+      message: 'Saltbox will forget the link and any text.',
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    })
+    if (!isConfirmed) return
+    await importStore.discardImport(importId)
+    navigation.goBack()
+  })
+
+  const canDiscard = hasContent(pendingImport) && !request.isPending
+  const footer = request.isPending ? (
+    <ProgressCard message={isLink ? 'Fetching the recipe…' : 'Reading the recipe…'} onCancel={request.cancel} />
+  ) : (
+    <Button label='Import recipe' isDisabled={!source} onPress={startImport} />
+  )
+
+  return (
+    <Screen
+      isModal
+      title='Import'
+      actions={canDiscard && <IconButton icon='trash-can-outline' label='Discard import' onPress={discard.run} />}
+      footer={footer}
+    >
+      <ScrollBody>
+        <ImportField
+          label='Link or recipe text'
+          placeholder='A web page, a video link or the whole recipe'
+          rowCount={isLink || hasFallbackField || pendingImport.input === '' ? 3 : 8}
+          value={pendingImport.input}
+          isDisabled={request.isPending}
+          offersLink
+          onChange={changeInput}
+        />
+        {request.error && source && <ImportErrorCard request={request} source={source} />}
+        {hasFallbackField && (
+          <ImportField
+            label='Recipe text'
+            placeholder='The caption, or the ingredients and steps'
+            rowCount={pendingImport.fallbackText === '' ? 3 : 8}
+            value={pendingImport.fallbackText}
+            isDisabled={request.isPending}
+            onChange={fallbackText => importStore.updateImport(importId, { fallbackText })}
+          />
+        )}
+        {!request.error && !request.isPending && <ImportHints source={source} />}
+      </ScrollBody>
+    </Screen>
+  )
 }
+
+export default observer(ImportScreen)

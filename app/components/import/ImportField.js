@@ -1,0 +1,30 @@
+import { getLengthError } from '../../domain/import/pendingImport'
+import { useErrorHandler } from '../../hooks/useErrorHandler'
+import TextField from '../core/TextField'
+import PasteButton from './PasteButton'
+
+/**
+ * A field for a link or a recipe's text, with an offer to paste while it is empty.
+ * @param {{ onChange: (text: string) => Promise<void> }} props
+ */
+export default function ImportField({ value, rowCount, isDisabled, offersLink = false, onChange, ...fieldProps }) {
+  const handleError = useErrorHandler()
+  const changeText = text => onChange(text).catch(handleError)
+
+  return (
+    <>
+      <TextField
+        multiline
+        autoCapitalize='none'
+        autoCorrect={false}
+        rows={rowCount}
+        readOnly={isDisabled}
+        value={value}
+        error={getLengthError(value)}
+        onChangeText={changeText}
+        {...fieldProps}
+      />
+      {value === '' && !isDisabled && <PasteButton offersLink={offersLink} onPaste={changeText} />}
+    </>
+  )
+}
