@@ -1,7 +1,7 @@
 import { indexIngredients } from '../mentions/indexIngredients'
 import { createGroupMatcher } from './createGroupMatcher'
 import { createPhraseFinder } from './createPhraseFinder'
-import { OPTIONAL_LINE_PHRASES, OPTIONAL_SECTION_WORDS } from './words/unusedWords'
+import { FAMILIES_BY_GROUP_WORD, OPTIONAL_LINE_PHRASES, OPTIONAL_SECTION_WORDS } from './words/unusedWords'
 
 /** In a part with this many measured lines, a line with no amount is added to taste. A spice or an oil always is. */
 const MIN_MEASURED_LINE_COUNT = 4
@@ -9,9 +9,18 @@ const TO_TASTE_FAMILIES = new Set(['spice', 'herb', 'oil', 'water'])
 
 const findOptionalPhrase = createPhraseFinder(OPTIONAL_LINE_PHRASES)
 
+/** A group word such as "herbs" names only a line that has that word. `createGroupMatcher` judges the others. */
+function listNamedEntries([{ candidates }, { normalized, lemma }]) {
+  return FAMILIES_BY_GROUP_WORD.has(normalized) ? candidates.filter(entry => entry.keywords.has(lemma)) : candidates
+}
+
 function collectMentionedEntries(sentences) {
-  const resolutions = new Set(sentences.flatMap(({ references }) => references.map(({ resolution }) => resolution)))
-  return new Set([...resolutions].flatMap(resolution => resolution.candidates))
+  const firstTokenByResolution = new Map(
+    sentences.flatMap(({ tokens, references }) =>
+      references.map(({ resolution, startIndex }) => [resolution, tokens[startIndex]]),
+    ),
+  )
+  return new Set([...firstTokenByResolution].flatMap(listNamedEntries))
 }
 
 /** In "2 cups flour, plus more for dusting" or "2 cups flour, or as needed", only an extra amount is optional. */

@@ -20,6 +20,7 @@ import {
 // How many tokens away from a food a word such as "grease", "optional" or "little" still applies to it.
 const GREASING_DISTANCE = 15
 const OPTION_DISTANCE = 10
+const CONDITION_DISTANCE = 5
 const AMOUNT_DISTANCE = 5
 const GARNISH_DISTANCE = 2
 
@@ -67,7 +68,7 @@ function isOptional(tokens, references, index) {
   const { startIndex, endIndex } = references[index]
   const nextListed = references.slice(index + 1, index + OPTION_DISTANCE).find(reference => !isUnlisted(reference))
   const limit = Math.min(endIndex + OPTION_DISTANCE, nextListed?.startIndex ?? Infinity)
-  const clauseStart = getTokensBefore(tokens, startIndex, AMOUNT_DISTANCE).findLast(
+  const clauseStart = getTokensBefore(tokens, startIndex, CONDITION_DISTANCE).findLast(
     ({ lemma }) => lemma === 'if' || CLAUSE_STARTERS.has(lemma),
   )
   const isConditional = clauseStart?.lemma === 'if'

@@ -28,9 +28,9 @@ export const PART_WORDS = createWordSet(`juice, zest, peel, rind, wedge, wheel, 
   brine, fat, tender, cutlet, patty`)
 
 /** Words for what a cook does to a food. A step's "whipped cream" is the listed cream. */
-export const STATE_WORDS =
-  createWordSet(`fresh, frozen, canned, dried, raw, chopped, mixed, whole, ground, minced, crushed, shredded, flaked,
-  mashed, whipped, roast, roasted, toasted, browned, fried, boiled, hard, scrambled, pickled, pulled, candied`)
+export const STATE_WORDS = createWordSet(`fresh, frozen, canned, dried, raw, chopped, mixed, whole, ground, minced,
+  crushed, shredded, flaked, mashed, whipped, roast, roasted, toasted, browned, fried, boiled, hard, scrambled, pickled,
+  pulled, candied`)
 
 export const MEAT_FAMILIES = createWordSet('meat, beef, pork, lamb, poultry, game')
 
@@ -38,9 +38,8 @@ export const MEAT_FAMILIES = createWordSet('meat, beef, pork, lamb, poultry, gam
 export const NAMED_FAMILIES = new Set([...MEAT_FAMILIES, 'fish', 'cheese', 'pasta', 'bread'])
 
 /** Alone, these more often mean what the recipe makes than a listed product: "the sauce" is not the soy sauce. */
-export const RESULT_WORDS =
-  createWordSet(`sauce, dressing, glaze, gravy, syrup, paste, puree, soup, salad, curry, batter,
-  cake, pie, frosting, icing, topping, filling, mix, rub, marinade`)
+export const RESULT_WORDS = createWordSet(`sauce, dressing, glaze, gravy, syrup, paste, puree, soup, salad, curry,
+  batter, cake, pie, frosting, icing, topping, filling, mix, rub, marinade`)
 
 /** Alone, these are rarely a listed ingredient: "until the juices run clear", "cut into wedges". */
 export const BY_PRODUCT_WORDS = createWordSet('juices, oils, seeds, flake, wedge, wedges, chunks, peel')

@@ -25,8 +25,8 @@ export const ACCENT_MEAT_WORDS = createWordSet(
 
 /** Every kind of one of these foods takes its tag: bourbon is tagged "whiskey". */
 export const TAG_BY_FOOD_ID = new Map([
-  ...splitList(`chicken, turkey, duck, sausage, tofu, rice, potato, tomato, lemon, lime, orange, chocolate, gin, vodka, rum, tequila, mezcal,
-    whiskey, brandy, sherry, vermouth`).map(id => [id, id]),
+  ...splitList(`chicken, turkey, duck, sausage, tofu, rice, potato, tomato, lemon, lime, orange, chocolate, gin,
+    vodka, rum, tequila, mezcal, whiskey, brandy, sherry, vermouth`).map(id => [id, id]),
 
   ['bean', 'beans'],
   ['lentil', 'lentils'],

@@ -13,22 +13,20 @@ export const SMALL_AMOUNT_WORDS = createWordSet('little, bit, some, drizzle, spl
 
 /** Every food after one of these, in the same sentence, is a suggestion or an explanation. */
 export const SUGGESTION_PHRASES = splitList(`serve, served, serving with, serving over, enjoy, eat, pair, paired,
-  garnish, garnished, decorate, accompany, accompanied, alongside, express, rim, rimming, optional, optionally, if desired, if you,
-  you can, you could, you may, can also, can be, feel free, alternatively, substitute, such as, like, similar to,
-  for example, eg, suggestion, favorite, favourite, toppings, try, delicious, great, recommend, prefer, for extra,
-  for an extra, share, goes well, traditionally, usually, i use, i used, i love, i add, i had, ive,
-  we, will, should, helps, allows, because, so that,
-  make sure, ensure, to release, to prevent, to avoid, weights, think,
-  if there, if it, if too`)
+  garnish, garnished, decorate, accompany, accompanied, alongside, express, rim, rimming, optional, optionally,
+  if desired, if you, you can, you could, you may, can also, can be, feel free, alternatively, substitute, such as,
+  like, similar to, for example, eg, suggestion, favorite, favourite, toppings, try, delicious, great, recommend,
+  prefer, for extra, for an extra, share, goes well, traditionally, usually, i use, i used, i love, i add, i had, ive,
+  we, will, should, helps, allows, because, so that, make sure, ensure, to release, to prevent, to avoid, weights,
+  think, if there, if it, if too`)
 
 /** A food shortly before one of these is a suggestion. */
 export const OPTION_PHRASES = splitList(`if, optional, desired, as needed, instead, to serve, for serving, for garnish,
   to garnish, as garnish, as a garnish, for dipping, on the side, your choice, of choice, etc, would, works`)
 
 /** In the last step, a food after one of these is a garnish. */
-export const TOPPING_PHRASES =
-  splitList(`top with, topped with, finish with, sprinkle with, sprinkled with, drizzle with,
-  dust with, squeeze of, sprinkle of, dollop of, sprig of`)
+export const TOPPING_PHRASES = splitList(`top with, topped with, finish with, sprinkle with, sprinkled with,
+  drizzle with, dust with, squeeze of, sprinkle of, dollop of, sprig of`)
 
 /** A food after one of OUTCOME_WORDS describes a result, unless one of CLAUSE_STARTERS comes between them. */
 export const OUTCOME_WORDS = createWordSet('until, is, are')
@@ -39,7 +37,8 @@ export const NOTE_WORDS = createWordSet('note, tip, variation, substitution, sug
 
 /** After a food's name, these show that it only describes something else: "the egg mixture", "ice cream scoop". */
 export const DESCRIPTION_SUFFIXES = createWordSet(`mixture, mix, batter, dough, filling, layer, base, flavor, flavour,
-  size, shape, shaped, like, style, color, colour, colored, coloured, consistency, texture, pan, tin, tray, dish, iron, scoop, spray, glass, twist`)
+  size, shape, shaped, like, style, color, colour, colored, coloured, consistency, texture, pan, tin, tray, dish, iron,
+  scoop, spray, glass, twist`)
 
 /** In a drink, a food with one of these beside it is the garnish. */
 export const DRINK_GARNISH_WORDS = createWordSet('twist, peel, zest, wheel, slice, wedge, sprig, grate, skewered, rim')

@@ -11,9 +11,8 @@ export const APPLIANCE_PHRASES = splitList(`bread machine, bread maker, breadmak
   the iron, air fryer, airfryer, smoker, campfire, spit`)
 
 /** In a sentence that names one of these, baking or roasting happens outside the oven. */
-export const NON_OVEN_BAKING_PHRASES =
-  splitList(`microwave, slow cooker, pressure cooker, griddle, grill, barbecue, coal,
-  ember, stovetop`)
+export const NON_OVEN_BAKING_PHRASES = splitList(`microwave, slow cooker, pressure cooker, griddle, grill, barbecue,
+  coal, ember, stovetop`)
 export const NON_OVEN_ROASTING_PHRASES = splitList(`dry roast, pan roast, skillet, frying pan, dry pan, saucepan, wok,
   kadai, tawa, flame, burner, fire, stove, hob, broiler, low heat, medium heat, high heat`)
 

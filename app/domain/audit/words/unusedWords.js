@@ -6,8 +6,7 @@ export const OPTIONAL_LINE_PHRASES = splitList(`optional, optionally, garnish, g
   to serve, serve with, for serving, decorate, decorating, decoration, for topping, to top, for dusting, to dust,
   for sprinkling, for drizzling, for greasing, to grease, for frying, for cooking, for the pan, for pan, for dipping,
   to finish, for finishing, as needed, if needed, as required, desired, if using, you like, accompaniment,
-  cooking spray, oil spray, stick spray, nonstick spray, baking spray,
-  lemon wedge, lime wedge`)
+  cooking spray, oil spray, stick spray, nonstick spray, baking spray, lemon wedge, lime wedge`)
 export const OPTIONAL_SECTION_WORDS = createWordSet('optional, garnish, serve, serving, decorate, decoration')
 
 const DRY_FAMILIES = 'flour, baking, sweetener, spice, grain, nut, seed, dried_fruit, herb, candy, bread, snack'
@@ -26,7 +25,7 @@ export const FAMILIES_BY_GROUP_WORD = createListMap({
   herbs: 'herb',
   fruit: 'fruit, dried_fruit',
   fruits: 'fruit, dried_fruit',
-  nuts: 'nut',
+  nuts: 'nut, seed',
   seafood: 'fish, shellfish',
   spirits: 'spirit, liqueur',
   liquids: WET_FAMILIES,
