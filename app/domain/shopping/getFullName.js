@@ -1,0 +1,58 @@
+import { findFoods } from '../lexicon/findFoods'
+import { tokenizeText } from '../text/tokenizeText'
+import { CONNECTORS, REMARK_STARTERS, VARIETY_WORDS } from './shoppingWords'
+
+const NOTE_CLAUSE_SEPARATOR = /[,;()[\]]/
+const TEXT_AFTER_BRACKETS = /^\([^)]*\)([^,;(]+)/
+const BRACKETS = /[()[\]]/g
+// The parser reads a leading "extra" as "more".
+const EXTRA_GRADE = /^\W*extra\W(?=firm|lean|sharp|virgin)/i
+
+function findLastFoodEnd(text) {
+  const tokens = tokenizeText(text)
+  return tokens[findFoods(tokens).at(-1)?.endIndex - 1]?.end ?? 0
+}
+
+/** Cuts "butter or 2 tbsp oil" before its second amount, which would not scale as part of a name. */
+function removeLaterAmounts({ text, name, amounts }) {
+  const nameStart = text.indexOf(name)
+  const laterAmount = amounts.find(({ measure }) => measure.start > nameStart)
+  const shortName = laterAmount && name.slice(0, laterAmount.measure.start - nameStart)
+  return shortName && findLastFoodEnd(shortName) > 0 ? shortName : name
+}
+
+/** Reads on past the brackets in "pork (Boston) butt". */
+function appendTextAfterBrackets(name, note) {
+  const suffix = TEXT_AFTER_BRACKETS.exec(note)?.[1] ?? ''
+  const firstTerm = tokenizeText(suffix)[0]?.normalized
+  if (!firstTerm || CONNECTORS.has(firstTerm) || REMARK_STARTERS.has(firstTerm)) return name
+  const longName = `${name} ${suffix.trim()}`
+  return findLastFoodEnd(longName) > name.length ? longName : name
+}
+
+/** Reads on to the first food of "4 boneless (skinless chicken breasts)", whose parsed name has none. */
+function extendToFirstFood({ text, tokens, amounts, name }) {
+  const [match] = findFoods(tokens)
+  if (!match) return name
+  const startIndex = amounts.findLast(amount => amount.endIndex <= match.startIndex)?.endIndex ?? 0
+  return text.slice(tokens[startIndex].start, tokens[match.endIndex - 1].end).replace(BRACKETS, ' ')
+}
+
+function listVarieties(note) {
+  return note.split(NOTE_CLAUSE_SEPARATOR).filter(clause => {
+    const tokens = tokenizeText(clause).filter(token => token.type !== 'symbol')
+    return tokens.length > 0 && tokens.every(token => VARIETY_WORDS.has(token.normalized))
+  })
+}
+
+/**
+ * Returns the parsed name of `ingredient` together with the words of its note that say what to buy.
+ * @param {import('../recipe/types').Ingredient} ingredient
+ */
+export function getFullName(ingredient) {
+  const note = ingredient.note ?? ''
+  const name = appendTextAfterBrackets(removeLaterAmounts(ingredient), note)
+  if (findLastFoodEnd(name) === 0) return extendToFirstFood(ingredient).trim() || ingredient.text.trim()
+  const grade = EXTRA_GRADE.test(ingredient.text) && !EXTRA_GRADE.test(name) ? ['extra'] : []
+  return [...listVarieties(note), ...grade, name].join(' ').trim()
+}
