@@ -25,7 +25,7 @@ function matchQueryWords(columnName, queryWords) {
   return joinConditions(conditions, 'AND')
 }
 
-function excludeViolations(rules) {
+export function excludeViolations(rules) {
   const { groups, words } = getRuleFilter(rules)
   const violation = joinConditions([matchSubstrings('foodGroups', groups), matchSubstrings('foodWords', words)], 'OR')
   return { ...violation, sql: `NOT ${violation.sql}` }

@@ -6,7 +6,17 @@ import Icon from './Icon'
 import Text from './Text'
 
 /** A labelled input. With `isLabelHidden`, only screen readers get the label. `action` is a control inside the box. */
-export default function TextField({ label, isLabelHidden = false, hint, error, icon, action, style, ...inputProps }) {
+export default function TextField({
+  label,
+  isLabelHidden = false,
+  hint,
+  error,
+  icon,
+  action,
+  style,
+  inputStyle,
+  ...inputProps
+}) {
   const [isFocused, setIsFocused] = useState(false)
   return (
     <View style={[styles.field, style]}>
@@ -25,7 +35,7 @@ export default function TextField({ label, isLabelHidden = false, hint, error, i
           selectionColor={colors.accentLight}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          style={[styles.input, inputProps.multiline && styles.multilineInput, inputStyle]}
           {...inputProps}
         />
         {action}

@@ -22,8 +22,8 @@ function listProposals({ suggestedChanges, agreedChanges, ideas, planSuggestions
 }
 
 /**
- * Checks what a reply proposes to cook: its recipe, changes, ideas and plan suggestions. The recipe's title and the
- * chat prose are not checked, and neither is an import, which must stay true to its source.
+ * Checks the whole reply against the avoid-list, and what it proposes to cook against the rules: its recipe, changes,
+ * ideas and plan suggestions, but not the recipe's title or the prose. An import stays true to its source, unchecked.
  * @returns {ReplyViolations}
  */
 export function findReplyViolations(reply, { task, avoidList, rules }) {
@@ -31,12 +31,13 @@ export function findReplyViolations(reply, { task, avoidList, rules }) {
 
   const { recipe } = reply
   const proposals = listProposals(reply)
+  const recipeTexts = recipe ? [recipe.title, ...listRecipeLines(recipe)] : []
   const ruleViolations = [
     ...(recipe ? findRuleViolations(parseRecipe(recipe), rules) : []),
     ...proposals.flatMap(proposal => findTextViolations(proposal, rules)),
   ]
   return {
-    conventions: findAvoidedConventions([...(recipe ? listRecipeLines(recipe) : []), ...proposals], avoidList),
+    conventions: findAvoidedConventions([reply.text, ...recipeTexts, ...proposals], avoidList),
     rules: ruleViolations.filter(violation => violation.severity === 'contains'),
   }
 }

@@ -37,12 +37,19 @@ describe.each([
 })
 
 test.each([
-  ['the recipe’s title', { recipe: createRecipe({ title: 'Peanut-style chicken on brioche' }) }],
-  ['chat prose', { text: 'Satay is usually made with peanuts, and a bistro would use brioche.' }],
+  ['a ruled-out food in the recipe’s title', { recipe: createRecipe({ title: 'Peanut-style chicken' }) }],
+  ['a ruled-out food in chat prose', { text: 'Satay is usually made with peanuts.' }],
   ['a change that removes the food', { agreedChanges: ['Replace the peanuts with sunflower seeds'] }],
   ['a product that only needs its label checked', { recipe: createRecipe({ ingredients: ['2 tbsp curry paste'] }) }],
 ])('%s is no violation', (_, reply) => {
   expect(checkReply(reply)).toEqual(NO_VIOLATIONS)
+})
+
+test.each([
+  ['the recipe’s title', { recipe: createRecipe({ title: 'Chicken on brioche' }) }],
+  ['chat prose', { text: 'Serve it on toasted brioche.' }],
+])('%s is checked against the avoid-list', (_, reply) => {
+  expect(checkReply(reply).conventions).toEqual(['brioche'])
 })
 
 test('an import is never rejected', () => {
