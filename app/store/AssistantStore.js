@@ -1,8 +1,10 @@
 import { sendAiRequest } from '../api/aiApi'
+import { findVariant } from '../database/variantRepository'
 import { buildAiRequest } from '../domain/assistant/buildAiRequest'
 import { buildFix } from '../domain/assistant/buildFix'
-import { applyStyle, buildReplyDraft, getStyle } from '../domain/assistant/buildReplyDraft'
+import { buildReplyDraft } from '../domain/assistant/buildReplyDraft'
 import { describeViolations, findReplyViolations } from '../domain/assistant/findReplyViolations'
+import { applyStyle, getStyle } from '../domain/assistant/recipeStyle'
 import { replacePart } from '../domain/assistant/replacePart'
 import { validateRecipeForm } from '../domain/drafts/validateRecipeForm'
 import { UserFacingError } from '../domain/errors'
@@ -10,8 +12,9 @@ import { EMPTY_STYLE, REGISTER_LABELS } from '../domain/recipe/styles'
 
 /** Sends AI requests and checks their replies against the register and the household's rules. */
 export class AssistantStore {
-  constructor({ apiClient, settingsStore, ruleStore, tasteStore, cookLogStore, draftStore }) {
+  constructor({ apiClient, database, settingsStore, ruleStore, tasteStore, cookLogStore, draftStore }) {
     this.apiClient = apiClient
+    this.database = database
     this.settingsStore = settingsStore
     this.ruleStore = ruleStore
     this.tasteStore = tasteStore
@@ -82,6 +85,11 @@ export class AssistantStore {
     const context = { recipe: recipeText, finding: { type, message, lineText } }
     const reply = await this.requestReply({ task: 'fix_finding', style: getStyle(recipeText), context }, signal)
     return buildFix(draft, { finding, reply, rules: this.ruleStore.rulesInForce })
+  }
+
+  /** Reads the parent of a draft, which may no longer be its recipe's current variant. */
+  loadVariant(variantId) {
+    return findVariant(this.database, variantId)
   }
 
   async sendAndCheck(options, signal) {

@@ -1,17 +1,5 @@
 import { listRecipeLines } from './listRecipeLines'
-
-/** Returns `recipeText` with the register and effort of `style`, where those are set. */
-export function applyStyle(recipeText, style) {
-  return {
-    ...recipeText,
-    register: style.register ?? recipeText.register ?? null,
-    effort: style.effort ?? recipeText.effort ?? null,
-  }
-}
-
-export function getStyle({ register = null, effort = null }) {
-  return { register, effort }
-}
+import { applyStyle, getStyle } from './recipeStyle'
 
 function mergePreferences(parentPreferences, preferences) {
   return [...new Map([...parentPreferences, ...preferences].map(preference => [preference.id, preference])).values()]

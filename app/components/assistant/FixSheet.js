@@ -1,0 +1,54 @@
+import { useEffect, useEffectEvent, useState } from 'react'
+
+import { useStores } from '../../context/StoresContext'
+import { useRequest } from '../../hooks/api/useRequest'
+import { useAction } from '../../hooks/useAction'
+import Button from '../core/Button'
+import ButtonRow from '../core/ButtonRow'
+import RequestStatus from '../core/RequestStatus'
+import Sheet from '../core/Sheet'
+import Text from '../core/Text'
+import RecipeChangeList from './RecipeChangeList'
+
+/**
+ * Requests a fix for `finding` and applies it on confirmation. Open it only after the AI gate. A sheet is modal, so
+ * one fix runs at a time and the draft cannot change beneath it.
+ */
+export default function FixSheet({ draftId, finding, onClose }) {
+  const { assistantStore, draftStore } = useStores()
+  const [fix, setFix] = useState(null)
+  const request = useRequest(async (_, signal) => setFix(await assistantStore.requestFix(draftId, finding, signal)))
+  const startRequest = useEffectEvent(() => request.start())
+  const isRefused = Boolean(request.error?.isRefusal)
+
+  useEffect(() => {
+    startRequest()
+  }, [])
+
+  // A refusal opens the Paywall, which this sheet would cover.
+  useEffect(() => {
+    if (isRefused) onClose()
+  }, [isRefused, onClose])
+
+  const applyFix = useAction(async () => {
+    await draftStore.updateDraft(draftId, fix.draftChanges)
+    onClose()
+  })
+
+  return (
+    <Sheet title='Suggested fix' onClose={onClose}>
+      <Text color={fix ? 'text' : 'textMuted'}>{fix?.summary ?? finding.message}</Text>
+      {fix ? (
+        <>
+          <RecipeChangeList changes={fix.recipeChanges} />
+          <ButtonRow>
+            <Button variant='secondary' label='Cancel' onPress={onClose} />
+            <Button label='Apply fix' onPress={applyFix.run} />
+          </ButtonRow>
+        </>
+      ) : (
+        <RequestStatus request={{ ...request, cancel: onClose }} message='Working out a fix…' />
+      )}
+    </Sheet>
+  )
+}

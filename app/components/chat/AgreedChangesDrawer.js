@@ -1,0 +1,92 @@
+import { observer } from 'mobx-react-lite'
+import { useState } from 'react'
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import { useKeyboardState } from 'react-native-keyboard-controller'
+
+import { colors, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../../style/tokens'
+import Button from '../core/Button'
+import Icon from '../core/Icon'
+import RequestStatus from '../core/RequestStatus'
+import Text from '../core/Text'
+import Touchable from '../core/Touchable'
+import AgreedChangeRow from './AgreedChangeRow'
+
+const MAX_HEIGHT_FRACTION = 0.24
+const MIN_DRAG_DISTANCE = 12
+
+/** The chat's pending changes, and Rebuild, which starts `request`. The list gives way to the keyboard. */
+function AgreedChangesDrawer({ chat, request, isDisabled }) {
+  const { pendingChanges, usableChanges } = chat
+  const { height: windowHeight } = useWindowDimensions()
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible)
+  const [isCollapsed, setIsCollapsed] = useState(false)
+  const hasChanges = pendingChanges.length > 0
+  const isExpanded = hasChanges && !isCollapsed && !isKeyboardVisible
+
+  function setExpanded(shouldExpand) {
+    if (shouldExpand) Keyboard.dismiss()
+    setIsCollapsed(!shouldExpand)
+  }
+
+  function startRebuild() {
+    setExpanded(true)
+    request.start()
+  }
+
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .enabled(hasChanges)
+    .activeOffsetY([-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE])
+    .onEnd(event => setExpanded(event.translationY < 0))
+
+  return (
+    <View role='group' aria-label='Agreed changes'>
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false}>
+          {hasChanges && <View style={styles.handle} />}
+          <View style={styles.header}>
+            <Touchable
+              aria-expanded={isExpanded}
+              isDisabled={!hasChanges}
+              onPress={() => setExpanded(!isExpanded)}
+              style={styles.toggle}
+            >
+              <Text variant='heading' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.title}>
+                Agreed changes ({pendingChanges.length})
+              </Text>
+              {hasChanges && <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} />}
+            </Touchable>
+            <Button label='Rebuild' isDisabled={isDisabled || usableChanges.length === 0} onPress={startRebuild} />
+          </View>
+        </View>
+      </GestureDetector>
+      {isExpanded && (
+        // Remounted when a rebuild starts or ends, so that its status at the top is in view.
+        <ScrollView key={request.isPending} style={[styles.list, { maxHeight: windowHeight * MAX_HEIGHT_FRACTION }]}>
+          {usableChanges.length > 0 && <RequestStatus request={request} message='Rebuilding the recipe…' />}
+          {pendingChanges.map(change => (
+            <AgreedChangeRow key={change.id} chat={chat} change={change} isDisabled={request.isPending} />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  )
+}
+
+export default observer(AgreedChangesDrawer)
+
+const styles = StyleSheet.create({
+  handle: {
+    width: 40,
+    height: 5,
+    alignSelf: 'center',
+    marginBottom: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accentLight,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  toggle: { flex: 1, minHeight: sizes.control, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flexShrink: 1 },
+  list: { flexGrow: 0, marginTop: spacing.xs },
+})

@@ -1,0 +1,81 @@
+import { observer } from 'mobx-react-lite'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+
+import { useAiRequest } from '../../hooks/api/useAiRequest'
+import { useErrorHandler } from '../../hooks/useErrorHandler'
+import { useOpenDraft } from '../../hooks/useOpenDraft'
+import { colors, radii, shadows, spacing } from '../../style/tokens'
+import Screen from '../core/Screen'
+import StyleBar from '../style/StyleBar'
+import TimerBar from '../timers/TimerBar'
+import AgreedChangesDrawer from './AgreedChangesDrawer'
+import AskStarters from './AskStarters'
+import Composer from './Composer'
+import MessageList from './MessageList'
+import RecipeShortcuts from './RecipeShortcuts'
+
+/**
+ * The screen of one ChatSession. Key it by the chat's id, so that a change of chat cancels the running request.
+ * `bottomInset` is the safe area that Screen pads, which the keyboard covers.
+ */
+function ChatView({ chat, title, actions, bottomInset = 0 }) {
+  const handleError = useErrorHandler()
+  const openDraft = useOpenDraft()
+  const replyRequest = useAiRequest((message, signal) => chat.sendMessage(message, signal))
+  const rebuildRequest = useAiRequest(async (_, signal) => openDraft(await chat.rebuildRecipe(signal)))
+  const isBusy = replyRequest.isPending || rebuildRequest.isPending
+  const isNewAskChat = !chat.recipeId && chat.messages.length === 0
+
+  function sendMessage(message) {
+    Keyboard.dismiss()
+    rebuildRequest.clearError()
+    replyRequest.start(message)
+  }
+
+  const prompts = { isDisabled: isBusy, send: text => sendMessage({ text, isTyped: false }) }
+  // The drawer's background extends beneath the home bar.
+  const drawerStyle = [styles.drawer, { marginBottom: -bottomInset, paddingBottom: bottomInset + spacing.md }]
+  const styleBar = (
+    <StyleBar
+      key={isNewAskChat}
+      value={chat.style}
+      isInitiallyExpanded={isNewAskChat}
+      onChange={style => chat.updateState(style).catch(handleError)}
+    />
+  )
+
+  // Screen's own footer slides over the body. Here the messages must shrink, so the whole screen is padded.
+  return (
+    <KeyboardAvoidingView behavior='padding' keyboardVerticalOffset={-bottomInset} style={styles.container}>
+      <Screen title={title} actions={actions} pinnedContent={styleBar} timerBar={null}>
+        {isNewAskChat && !replyRequest.error ? (
+          <AskStarters prompts={prompts} />
+        ) : (
+          <MessageList chat={chat} request={replyRequest} prompts={prompts}>
+            {chat.recipe && <RecipeShortcuts chat={chat} prompts={prompts} />}
+          </MessageList>
+        )}
+        <TimerBar />
+        <View style={[styles.footer, chat.recipeId && drawerStyle]}>
+          {chat.recipeId && <AgreedChangesDrawer chat={chat} request={rebuildRequest} isDisabled={isBusy} />}
+          <Composer chat={chat} isDisabled={isBusy} onSend={text => sendMessage({ text, isTyped: true })} />
+        </View>
+      </Screen>
+    </KeyboardAvoidingView>
+  )
+}
+
+export default observer(ChatView)
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  drawer: {
+    gap: spacing.sm,
+    borderTopLeftRadius: radii.surface,
+    borderTopRightRadius: radii.surface,
+    backgroundColor: colors.raised,
+    boxShadow: shadows.floating,
+  },
+})

@@ -1,0 +1,42 @@
+import { observer } from 'mobx-react-lite'
+
+import { useAction } from '../../hooks/useAction'
+import Button from '../core/Button'
+import ButtonRow from '../core/ButtonRow'
+import Card from '../core/Card'
+import ErrorCard from '../core/ErrorCard'
+import ProgressCard from '../core/ProgressCard'
+import Text from '../core/Text'
+
+/** Says why a message has no reply: it is on its way, it failed, or it was cut short by Cancel or a closed app. */
+function ReplyStatus({ chat, request, isDisabled }) {
+  const { unansweredMessage } = chat
+  const editMessage = useAction(async () => {
+    request.clearError()
+    await chat.editUnansweredMessage()
+  })
+
+  if (request.isPending) return <ProgressCard message='Thinking it over…' onCancel={request.cancel} />
+
+  const actions = (
+    <ButtonRow>
+      <Button
+        variant='raised'
+        icon='refresh'
+        label='Retry'
+        isDisabled={isDisabled}
+        onPress={request.error ? request.retry : () => request.start(unansweredMessage)}
+      />
+      {unansweredMessage && <Button variant='raised' icon='pencil-outline' label='Edit' onPress={editMessage.run} />}
+    </ButtonRow>
+  )
+  if (request.error) return <ErrorCard error={request.error}>{actions}</ErrorCard>
+  return (
+    <Card>
+      <Text>This message has no reply yet.</Text>
+      {actions}
+    </Card>
+  )
+}
+
+export default observer(ReplyStatus)

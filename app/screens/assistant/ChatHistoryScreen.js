@@ -1,0 +1,80 @@
+import { useFocusEffect } from '@react-navigation/native'
+import { FlashList } from '@shopify/flash-list'
+import { observer } from 'mobx-react-lite'
+import { useCallback } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import Button from '../../components/core/Button'
+import EmptyState from '../../components/core/EmptyState'
+import IconButton from '../../components/core/IconButton'
+import ListRow from '../../components/core/ListRow'
+import Screen from '../../components/core/Screen'
+import { useStores } from '../../context/StoresContext'
+import { describeChat } from '../../domain/chat/describeChat'
+import { useAction } from '../../hooks/useAction'
+import { useDeleteChat } from '../../hooks/useDeleteChat'
+import { useErrorHandler } from '../../hooks/useErrorHandler'
+import { spacing } from '../../style/tokens'
+
+function ChatHistoryScreen({ navigation }) {
+  const { chatStore } = useStores()
+  const handleError = useErrorHandler()
+  const deleteChat = useDeleteChat()
+
+  useFocusEffect(
+    useCallback(() => {
+      chatStore.loadSummaries().catch(handleError)
+    }, [chatStore, handleError]),
+  )
+
+  const openChat = useAction(async ({ id, recipeId }) => {
+    if (recipeId) return navigation.navigate('RecipeChat', { recipeId })
+    await chatStore.openAskChat(id)
+    navigation.goBack()
+  })
+
+  function renderChat({ item: summary }) {
+    const { title, description } = describeChat(summary)
+    return (
+      <View style={styles.row}>
+        <ListRow
+          icon={summary.recipeId ? 'book-open-outline' : 'chat-outline'}
+          title={title}
+          description={description}
+          onPress={() => openChat.run(summary)}
+          action={
+            <IconButton icon='trash-can-outline' label={`Delete chat: ${title}`} onPress={() => deleteChat(summary)} />
+          }
+        />
+      </View>
+    )
+  }
+
+  const emptyState = (
+    <EmptyState icon='chat-outline' title='No chats yet' message='Your chats are kept here, on this phone.'>
+      <Button label='Ask something' onPress={navigation.goBack} />
+    </EmptyState>
+  )
+
+  return (
+    <Screen title='Past chats'>
+      {chatStore.summaries && (
+        <FlashList
+          data={chatStore.summaries}
+          keyExtractor={summary => summary.id}
+          renderItem={renderChat}
+          ListEmptyComponent={emptyState}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.list}
+        />
+      )}
+    </Screen>
+  )
+}
+
+export default observer(ChatHistoryScreen)
+
+const styles = StyleSheet.create({
+  list: { padding: spacing.lg },
+  row: { marginBottom: spacing.sm },
+})
