@@ -24,6 +24,7 @@ const MINIMUM_BY_FAMILY = new Map([
 
 /** A lower temperature is for chilling or proofing. */
 const MIN_DONENESS_CELSIUS = 40
+const MAX_DONENESS_CELSIUS = 100
 /** Two figures this close are one temperature in both scales. */
 const CONVERSION_TOLERANCE_CELSIUS = 2
 
@@ -63,10 +64,11 @@ function selectFinalTemperature(tokens, temperatures) {
 }
 
 function listDonenessTemperatures({ step, tokens }) {
-  const temperatures = step.temperatures.filter(
-    ({ isOven, celsius, start }) =>
-      start >= tokens[0].start && start < tokens.at(-1).end && !isOven && celsius >= MIN_DONENESS_CELSIUS,
-  )
+  // In "Grill the chicken to 150°F", the parser takes the verb for the appliance.
+  const isSetting = ({ isOven, celsius }) => isOven && (tokens[0].lemma !== 'grill' || celsius > MAX_DONENESS_CELSIUS)
+  const temperatures = step.temperatures
+    .filter(({ start }) => start >= tokens[0].start && start < tokens.at(-1).end)
+    .filter(temperature => temperature.celsius >= MIN_DONENESS_CELSIUS && !isSetting(temperature))
   if (temperatures.length === 0 || hasWord(tokens, DONENESS_WORDS)) return temperatures
   const isTarget = ({ startIndex }) => step.tokens[startIndex - 1]?.lemma === 'to'
   return hasWord(tokens, COOKING_VERBS) ? temperatures.filter(isTarget) : []

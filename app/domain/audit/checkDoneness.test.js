@@ -11,7 +11,7 @@ test.each([
   ['4 chicken thighs', 'Grill until the thighs register 150°F.', '150°F', 'poultry: 165°F (74°C)'],
   ['1 lb ground turkey', 'Cook to an internal temperature of 70°C.', '70°C', 'poultry: 165°F (74°C)'],
   ['1 chicken', 'Roast at 425°F until it reads 155°F (68°C).', '155°F', 'poultry: 165°F (74°C)'],
-  ['1 chicken', 'Fry the chicken to 150°F.', '150°F', 'poultry: 165°F (74°C)'],
+  ['1 chicken', 'Grill the chicken to 150°F.', '150°F', 'poultry: 165°F (74°C)'],
   ['1 chicken', 'Cook until the breast is 150°F and the thigh 175°F.', '150°F', 'poultry: 165°F (74°C)'],
   ['1 chicken', 'Simmer the chicken in the sauce until it reaches 150°F.', '150°F', 'poultry: 165°F (74°C)'],
   ['1 lb ground beef, 20% fat', 'Cook the patties to 145°F.', '145°F', 'ground meat: 160°F (71°C)'],
