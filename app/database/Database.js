@@ -1,10 +1,12 @@
 import { UserFacingError } from '../domain/errors'
 
+const OUT_OF_SPACE_MESSAGE = /disk is full|no space left|enough space|out of space/i
+
 export class StorageError extends UserFacingError {
   name = 'StorageError'
 
   constructor(cause) {
-    const message = /disk is full/i.test(cause.message)
+    const message = OUT_OF_SPACE_MESSAGE.test(cause.message)
       ? 'Your phone is out of storage. Free up some space, then try again.'
       : "Saltbox couldn't use your phone's storage, so nothing was changed. Please try again."
     super(message, { cause })

@@ -38,14 +38,15 @@ export async function findRecipe(database, recipeId) {
 
 /**
  * Creates a recipe for each entry, with `variant` as its first variant.
- * @param {{ variant: Variant, tagEdits: TagEdits, notes?: string }[]} entries
+ * @param {{ variant: Variant, tagEdits: TagEdits, notes?: string, photoId?: string }[]} entries
  */
 export async function insertRecipes(transaction, entries) {
-  const rows = entries.map(({ variant, tagEdits, notes = '' }) => ({
+  const rows = entries.map(({ variant, tagEdits, notes = '', photoId = null }) => ({
     id: variant.recipeId,
     createdAt: variant.createdAt,
     updatedAt: variant.createdAt,
     notes,
+    photoId,
     ...buildRecipeSummary(variant, tagEdits),
   }))
   const variants = entries.map(entry => entry.variant)

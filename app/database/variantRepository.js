@@ -74,6 +74,15 @@ export async function findVariant(database, variantId) {
   return { ...variant, parsedRecipe: parseRecipe(variant.recipeText) }
 }
 
+/** Lists every variant of `recipeIds`, oldest first, without `parsedRecipe`. */
+export async function listUnparsedVariants(database, recipeIds) {
+  const rows = await database.getAll(
+    `${SELECT_VARIANTS} WHERE recipeId IN (SELECT value FROM json_each(?)) ORDER BY createdAt, rowid`,
+    [JSON.stringify(recipeIds)],
+  )
+  return rows.map(fromVariantRow)
+}
+
 export function listVariantSummaries(database, recipeId) {
   return database.getAll(
     'SELECT id, label, changeSummary, createdAt FROM variants WHERE recipeId = ? ORDER BY createdAt, rowid',

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 
 import { useNotificationTaps } from '../hooks/useNotificationTaps'
 import { useShareIntake } from '../hooks/useShareIntake'
+import { useTimerAlarm } from '../hooks/useTimerAlarm'
 import AskScreen from '../screens/assistant/AskScreen'
 import LibraryScreen from '../screens/library/LibraryScreen'
 import PlannerScreen from '../screens/planner/PlannerScreen'
@@ -11,6 +12,7 @@ import TabBar from './TabBar'
 const Tabs = createBottomTabNavigator()
 
 export default function TabNavigator() {
+  useTimerAlarm()
   // Both open a screen, so they start once onboarding is over.
   useShareIntake()
   useNotificationTaps()

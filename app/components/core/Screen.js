@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { colors, spacing } from '../../style/tokens'
+import { colors, sizes, spacing } from '../../style/tokens'
 import TimerBar from '../timers/TimerBar'
 import Header from './Header'
 import IconButton from './IconButton'
@@ -21,6 +21,7 @@ export default function Screen({
   footer,
   timerBar = <TimerBar />,
   isModal = false,
+  backButtonSize = sizes.touchTarget,
   children,
 }) {
   const navigation = useNavigation()
@@ -28,7 +29,14 @@ export default function Screen({
   const isTab = use(BottomTabBarHeightContext) !== undefined
   const bottomInset = isTab ? 0 : insets.bottom
   const backButtonProps = isModal ? { icon: 'close', label: 'Close' } : { icon: 'arrow-left', label: 'Back' }
-  const backButton = !isTab && <IconButton color='text' onPress={navigation.goBack} {...backButtonProps} />
+  const backButton = !isTab && (
+    <IconButton
+      color='text'
+      onPress={navigation.goBack}
+      style={{ width: backButtonSize, height: backButtonSize }}
+      {...backButtonProps}
+    />
+  )
 
   return (
     <View style={[styles.screen, { paddingBottom: bottomInset }]}>
