@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { autorun } from 'mobx'
+import { reaction } from 'mobx'
 import { useEffect, useEffectEvent } from 'react'
 
 import { showErrorToast } from '../components/core/toasts'
@@ -15,9 +15,17 @@ export function useShareIntake() {
 
   const openShare = useEffectEvent(({ importId }) => {
     importStore.markShareOpened()
-    if (importId) navigation.navigate('Import', { importId, startsAutomatically: true })
+    if (importId) navigation.navigate('Import', { importId, startsAutomatically: true }, { pop: true })
     else showErrorToast(new UserFacingError(UNREADABLE_SHARE_MESSAGE))
   })
 
-  useEffect(() => autorun(() => importStore.unopenedShare && openShare(importStore.unopenedShare)), [importStore])
+  useEffect(
+    () =>
+      reaction(
+        () => importStore.unopenedShare,
+        share => share && openShare(share),
+        { fireImmediately: true },
+      ),
+    [importStore],
+  )
 }

@@ -8,7 +8,14 @@ import {
   upsertPendingImport,
 } from '../database/importRepository'
 import { buildExtraction, isUnreadablePageError, RecipeNotFoundError } from '../domain/import/importResult'
-import { hasContent, hasIngredientList, selectImportSource, suggestFallbackText } from '../domain/import/pendingImport'
+import {
+  hasContent,
+  hasIngredientList,
+  mergeUnreadInput,
+  selectImportSource,
+  suggestFallbackText,
+} from '../domain/import/pendingImport'
+import { MAX_TITLE_LENGTH } from '../domain/recipe/limits'
 
 /** @import { Extraction } from '../domain/import/importResult' */
 /** @import { PendingImport } from '../domain/import/pendingImport' */
@@ -84,7 +91,9 @@ export class ImportStore {
     }
     const importId = this.pendingImports.find(({ input }) => input === text)?.id ?? this.services.createId()
     this.unopenedShare = { importId }
-    await this.updateImport(importId, { input: text, sharedTitle: title?.trim() || null })
+    // A video page's title can be its whole caption.
+    const sharedTitle = title?.trim() && title.length <= MAX_TITLE_LENGTH ? title.trim() : null
+    await this.updateImport(importId, { input: text, sharedTitle })
   }
 
   markShareOpened() {
@@ -97,7 +106,7 @@ export class ImportStore {
 
   /**
    * Reads the recipe of a pending import. If its page is unreadable, also opens its `fallbackText`.
-   * @param {{ useModel: boolean, signal?: AbortSignal }} options
+   * @param {{ useModel: boolean, signal: AbortSignal }} options
    * @returns {Promise<Extraction>}
    */
   async extractRecipe(importId, options) {
@@ -127,7 +136,8 @@ export class ImportStore {
    * Replaces a pending import with a draft, which is written first so that a failure loses nothing. Resolves to its id.
    * @param {Extraction} extraction
    */
-  async convertToDraft(importId, { recipeText, source }) {
+  async convertToDraft(importId, extraction) {
+    const { recipeText, source } = mergeUnreadInput(extraction, this.getImport(importId))
     const draftId = await this.draftStore.addDraft({ origin: 'import', recipeText, source })
     await this.discardImport(importId)
     return draftId

@@ -1,4 +1,6 @@
 const URL_PATTERN = /\b(?:https?:\/\/|www\.)[\p{L}\p{N}[][\p{L}\p{M}\p{N}\-._~:/?#[\]@!$&'()*+,;=%]*/iu
+// As typed from an address bar. It must be the whole text, since prose such as "salt.and/or pepper" matches too.
+const URL_WITHOUT_SCHEME = /^(?:[a-z\d-]+\.)+[a-z]{2,}\/\S*$/i
 const TRAILING_PUNCTUATION = ".,;:!?'*"
 const OPENING_BRACKETS = { ')': '(', ']': '[' }
 
@@ -26,6 +28,8 @@ function trimUrl(candidate) {
  * @returns {{ url: string | null, text: string | null }} `text` is null when nothing but the link was shared.
  */
 export function parseSharedText(sharedText) {
+  if (URL_WITHOUT_SCHEME.test(sharedText.trim())) return parseSharedText(`https://${sharedText.trim()}`)
+
   const match = URL_PATTERN.exec(sharedText)
   if (!match) return { url: null, text: sharedText.trim() || null }
 

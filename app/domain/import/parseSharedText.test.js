@@ -10,6 +10,8 @@ test.each([
   ['https://example.com/crème😍', 'https://example.com/crème', null],
   ['HTTPS://example.com/Soup', 'https://example.com/Soup', null],
   ['www.example.com/soup', 'https://www.example.com/soup', null],
+  ['example.com/soup ', 'https://example.com/soup', null],
+  ['Add salt.and/or pepper', null, 'Add salt.and/or pepper'],
   ['https://example.com/a https://example.com/b', 'https://example.com/a', 'https://example.com/b'],
   ['2 leeks\n1 potato', null, '2 leeks\n1 potato'],
   ['file:///recipes/soup.txt', null, 'file:///recipes/soup.txt'],

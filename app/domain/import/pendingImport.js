@@ -66,6 +66,20 @@ export function suggestFallbackText(input) {
 }
 
 /**
+ * Adds what `extraction` was not read from: a shared title where it has none, and the text that came with its link.
+ * @param {import('./importResult').Extraction} extraction
+ * @param {PendingImport} pendingImport
+ */
+export function mergeUnreadInput({ recipeText, source }, { input, sharedTitle }) {
+  const { text } = parseSharedText(input)
+  const isUnread = text !== null && !source.text.includes(input.trim()) && !source.text.includes(text)
+  return {
+    recipeText: { ...recipeText, title: recipeText.title || (sharedTitle ?? '') },
+    source: isUnread ? { ...source, text: `${text}\n\n${source.text}` } : source,
+  }
+}
+
+/**
  * One short line that identifies `pendingImport` in a list.
  * @param {PendingImport} pendingImport
  */

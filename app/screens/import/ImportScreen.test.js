@@ -1,0 +1,123 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+
+import { createImportResult, PAGE_URL, PLAIN_RECIPE } from '../../../test/imports'
+import { renderApp } from '../../../test/renderApp'
+import { createTestStores, saveRecipe, signIn } from '../../../test/testStores'
+import { ApiError } from '../../api/ApiError'
+import { MAX_TEXT_LENGTH } from '../../domain/import/splitRecipeText'
+
+let stores
+let user
+let postImport
+
+beforeEach(async () => {
+  stores = await createTestStores()
+  user = await renderApp(stores)
+  postImport = jest.fn(async () => createImportResult('markup'))
+  jest.spyOn(stores.apiClient, 'sendRequest').mockImplementation(async config => {
+    if (config.url !== '/import') throw new ApiError('offline')
+    return postImport(config)
+  })
+  await act(() => signIn(stores))
+})
+
+const getInputField = () => screen.getByLabelText('Link or recipe text')
+const pressButton = async name => user.press(await screen.findByRole('button', { name }))
+const sendShare = text => act(() => stores.services.shareIntake.sendShare(text))
+
+test('a copied link is offered without reading the clipboard, and pasted on a press', async () => {
+  const { clipboard } = stores.services
+  clipboard.text = PAGE_URL
+  await pressButton('Import')
+  expect(clipboard.readCount).toBe(0)
+
+  await pressButton('Paste the link you copied')
+
+  expect(getInputField()).toHaveDisplayValue(PAGE_URL)
+})
+
+test('overlong text names the limit and cannot be imported', async () => {
+  await sendShare('a'.repeat(MAX_TEXT_LENGTH + 1))
+
+  expect(screen.getByText(/over 100,000 characters/)).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Import recipe' })).toBeDisabled()
+})
+
+test('a share without text says so', async () => {
+  await sendShare(null)
+
+  expect(await screen.findByText(/That share had no link or text/)).toBeOnTheScreen()
+})
+
+test('Cancel aborts the request and keeps the link', async () => {
+  postImport.mockImplementation(
+    ({ signal }) =>
+      new Promise((_, reject) => signal.addEventListener('abort', () => reject(new ApiError('cancelled')))),
+  )
+  await sendShare(PAGE_URL)
+
+  await pressButton('Cancel')
+
+  expect(await screen.findByRole('button', { name: 'Import recipe' })).toBeEnabled()
+  expect(getInputField()).toHaveDisplayValue(PAGE_URL)
+})
+
+test('an import that ends beneath a later share becomes a draft without taking the screen', async () => {
+  let resolveImport
+  postImport.mockReturnValue(new Promise(resolve => (resolveImport = resolve)))
+  await sendShare(PAGE_URL)
+  await screen.findByText('Fetching the recipe…')
+  await sendShare(PLAIN_RECIPE.replace('Pancakes', 'Crepes'))
+  await screen.findByDisplayValue('Crepes')
+
+  await act(async () => resolveImport(createImportResult('markup')))
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Crepes')
+  await pressButton('Close')
+  expect(screen.getByText('2 unfinished drafts')).toBeOnTheScreen()
+})
+
+test('a page without a recipe can still prefill the editor', async () => {
+  postImport.mockResolvedValue(createImportResult('page_text', { text: 'Alles gut verrühren.' }))
+  await sendShare(PAGE_URL)
+
+  await pressButton('Use it anyway')
+
+  expect(await screen.findByLabelText('Steps')).toHaveDisplayValue('Alles gut verrühren.')
+  expect(postImport).toHaveBeenCalledTimes(1)
+})
+
+test('a confirmed discard removes the input', async () => {
+  await pressButton('Import')
+  fireEvent.changeText(getInputField(), PAGE_URL)
+
+  await pressButton('Discard import')
+  await pressButton('Discard')
+
+  expect(await screen.findByText('No recipes yet')).toBeOnTheScreen()
+  expect(screen.queryByText('Waiting to import')).toBeNull()
+})
+
+test.each([
+  ['Open it', 'Saved pancakes', 0],
+  ['Import again', 'Edit recipe', 1],
+])('for a link that is already saved, "%s" leads to "%s"', async (choice, heading, requestCount) => {
+  await act(() => saveRecipe(stores, { title: 'Saved pancakes', sourceUrl: PAGE_URL }))
+  await sendShare(PAGE_URL)
+
+  await pressButton(choice)
+
+  expect(await screen.findByRole('heading', { name: heading })).toBeOnTheScreen()
+  expect(postImport).toHaveBeenCalledTimes(requestCount)
+  expect(stores.importStore.pendingImports).toEqual([])
+})
+
+test('declining consent splits the text on the device and sends nothing', async () => {
+  await act(() => signIn(stores, { plan: 'premium', expiresAt: null }))
+  await sendShare(PLAIN_RECIPE)
+
+  await pressButton('Decline')
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Pancakes')
+  expect(postImport).not.toHaveBeenCalled()
+})
