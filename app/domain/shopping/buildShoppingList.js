@@ -1,7 +1,9 @@
+import { formatServings } from '../library/servings'
+import { formatShortDate } from '../planner/weeks'
 import { inflectWord } from '../text/inflection'
 import { AISLES, getAisle } from './aisles'
 import { groupItems } from './groupItems'
-import { getSourceId } from './shoppingLines'
+import { getSourceId, isUnplanned } from './shoppingLines'
 import { sumMeasures } from './sumMeasures'
 
 /**
@@ -11,8 +13,9 @@ import { sumMeasures } from './sumMeasures'
  * @property {string} name
  * @property {string} amountText Empty if no line states an amount.
  * @property {string} aisle
+ * @property {boolean} isChecked
  * @property {string[]} recipeTitles
- * @property {object[]} lines The results of parseShoppingLine that it merges.
+ * @property {object[]} lines The parsed lines that it merges.
  */
 
 const LAST_WORD = /\p{L}+$/u
@@ -41,6 +44,7 @@ function createItem(lines, units) {
     name: selectName(lines, count),
     amountText,
     aisle: getAisle(lines[0].product),
+    isChecked: lines.every(line => line.isChecked),
     recipeTitles: [...new Set(lines.map(line => line.recipeTitle).filter(Boolean))],
     lines,
   }
@@ -54,7 +58,7 @@ function getSortKey({ food, key }) {
 
 /**
  * Merges the lines that need the same product.
- * @param {object[]} lines Results of parseShoppingLine.
+ * @param {object[]} lines Parsed lines; see createLineParser.
  * @returns {ShoppingItem[]}
  */
 export function mergeLines(lines, units) {
@@ -75,9 +79,24 @@ export function groupByAisle(items) {
 export function listSources(lines) {
   const recipeLines = lines.filter(line => line.recipeId !== null)
   return groupItems(recipeLines, getSourceId).map(sourceLines => {
-    const [{ recipeId, recipeTitle, servings, planDate }] = sourceLines
-    return { id: getSourceId(sourceLines[0]), recipeId, recipeTitle, servings, planDate, lines: sourceLines }
+    const [{ recipeId, recipeTitle, servings, planEntryId, planDate }] = sourceLines
+    return {
+      id: getSourceId(sourceLines[0]),
+      recipeId,
+      recipeTitle,
+      servings,
+      planEntryId,
+      planDate,
+      lines: sourceLines,
+    }
   })
+}
+
+/** "4 servings for Fri, Mar 12". */
+export function describeSource(source) {
+  const servingsText = formatServings(source.servings)
+  if (isUnplanned(source)) return `${servingsText}, no longer planned`
+  return source.planDate ? `${servingsText} for ${formatShortDate(source.planDate)}` : servingsText
 }
 
 /** Formats the result of groupByAisle as plain text for sharing. */

@@ -45,13 +45,13 @@ function listCountMeasures({ tokens, amounts }, countAmount, food) {
 }
 
 /**
- * Lists the author's equivalent statements of a line's amount, scaled by `factor`, the preferred one first.
+ * Lists the author's equivalent statements of a line's amount, the preferred one first.
  * @param {import('../recipe/types').Ingredient} ingredient
  * @returns {ShoppingMeasure[]} Empty for a line without an amount.
  */
-export function listMeasures(ingredient, { food, factor }) {
+export function listMeasures(ingredient, food) {
   const amount = ingredient.amounts.find(({ isFixed }) => !isFixed)
   if (!amount) return []
   const measures = amount.item ? listCountMeasures(ingredient, amount, food) : listEquivalents(amount)
-  return measures.filter(({ value }) => value.gt(0)).map(measure => ({ ...measure, value: measure.value.mul(factor) }))
+  return measures.filter(({ value }) => value.gt(0))
 }

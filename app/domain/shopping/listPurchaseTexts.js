@@ -28,6 +28,10 @@ function splitAtSeparators({ text, tokens }, startIndex) {
   return [...segments, text.slice(start, tokens[index]?.start)]
 }
 
+function isNote(segment) {
+  return segment.startsWith('(') || tokenizeText(segment).every(token => PREPARATION_WORDS.has(token.normalized))
+}
+
 /** Returns a line for each food of "Salt and pepper", "To serve: rice, limes" or "1 tsp each cumin and paprika". */
 function splitFoodList(ingredient, parseLine) {
   const { text, tokens, amounts } = ingredient
@@ -38,7 +42,7 @@ function splitFoodList(ingredient, parseLine) {
   const prefix = hasSharedAmount ? text.slice(0, tokens[startIndex - 1].start) : ''
   const lines = splitAtSeparators(ingredient, startIndex)
     .map(segment => segment.trim())
-    .filter(segment => tokenizeText(segment).some(token => !PREPARATION_WORDS.has(token.normalized)))
+    .filter(segment => !isNote(segment))
     .map(segment => parseLine(prefix + segment))
   return lines.length > 1 && namesFood(lines[0]) && lines.slice(1).some(namesFood) ? lines : [ingredient]
 }

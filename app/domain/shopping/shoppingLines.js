@@ -21,11 +21,19 @@ import { listPurchaseTexts } from './listPurchaseTexts'
  * @property {string | null} [planDate]
  */
 
-export const MAX_TYPED_ITEM_LENGTH = 200
+export const MAX_TYPED_TEXT_LENGTH = 500
+
+// A comma without a space is a decimal comma: "1,5 kg".
+const TYPED_ITEM_SEPARATOR = /,\s+/
 
 /** Lines with the same source were added together, and are replaced together. */
 export function getSourceId({ planEntryId, recipeId }) {
   return planEntryId ?? recipeId
+}
+
+/** Whether `line` was added for a dinner that has since been cleared or swapped. */
+export function isUnplanned({ planEntryId, planDate }) {
+  return planEntryId !== null && planDate === null
 }
 
 /**
@@ -40,9 +48,17 @@ export function createRecipeLines({ recipeId, parsedRecipe }, { servings, planEn
   })
 }
 
-/** @returns {ShoppingLine} */
-export function createTypedLine(id, text) {
-  return { id, recipeId: null, planEntryId: null, servings: 1, baseServings: 1, text: text.trim(), isChecked: false }
+/**
+ * Returns one line for each food of "milk, 2 lemons", and a single line for any other text.
+ * @returns {ShoppingLine[]}
+ */
+export function createTypedLines(typedText, createId) {
+  const segments = typedText.split(TYPED_ITEM_SEPARATOR).filter(segment => segment.trim() !== '')
+  const isFoodList = segments.every(segment => describeProduct(parseIngredient(segment)).food !== null)
+  return (isFoodList && !typedText.includes('(') ? segments : [typedText]).map(text => {
+    const source = { recipeId: null, planEntryId: null, servings: 1, baseServings: 1 }
+    return { id: createId(), ...source, text: text.trim(), isChecked: false }
+  })
 }
 
 /** Keeps the tick of each line that replaces one of `previousLines`, unless it now needs more than was bought. */
@@ -59,28 +75,42 @@ function getFactor({ servings, baseServings }) {
   return new Fraction(servings, baseServings)
 }
 
-/** A typed item merges only if it is a plain food. Any other keeps every word: "batteries (AA)", "size 4 diapers". */
-function keepTypedText({ id, text }, product) {
-  return { product: { ...product, key: id, name: text }, measures: [] }
-}
-
-/** Adds the parsed `ingredient`, the `product` to buy and its scaled `measures` to a ShoppingLine. */
-export function parseShoppingLine(line) {
-  const ingredient = parseIngredient(line.text, { isDrink: line.recipeKind === 'drink' })
-  const product = describeProduct(ingredient)
-  if (line.recipeId === null && !isPlainFood(ingredient, product)) {
-    return { ...line, ingredient, ...keepTypedText(line, product) }
-  }
-  const measures = listMeasures(ingredient, { food: product.food, factor: getFactor(line) })
-  return { ...line, ingredient, product, measures }
-}
-
+/** Whether the name and amount of an item can show every word of the line. */
 function isPlainFood({ name, note, quantity, unit }, product) {
-  const keepsEveryWord = product.name.toLowerCase().endsWith(name.toLowerCase()) && (quantity !== null || unit === null)
-  return product.food !== null && note === null && keepsEveryWord
+  const keepsName = product.name.toLowerCase().endsWith(name.toLowerCase().replace(/\s+/g, ' '))
+  return product.food !== null && keepsName && note === null && (quantity !== null || unit === null)
 }
 
-/** Returns a result of parseShoppingLine as its recipe shows it. */
+function parseText({ id, text, recipeId, recipeKind }) {
+  const ingredient = parseIngredient(text, { isDrink: recipeKind === 'drink' })
+  const product = describeProduct(ingredient)
+  if (recipeId !== null || isPlainFood(ingredient, product)) {
+    return { ingredient, product, measures: listMeasures(ingredient, product.food) }
+  }
+  // Any other typed item is shown as typed: "batteries (AA)", "size 4 diapers".
+  return { ingredient, product: { ...product, key: id, name: text }, measures: [] }
+}
+
+/**
+ * Returns `parseLines(lines)`, which adds the parsed `ingredient`, the `product` to buy and its scaled `measures` to
+ * each ShoppingLine. It caches the texts of its last call, since every tick reloads the whole list.
+ */
+export function createLineParser() {
+  let cache = new Map()
+  return function parseLines(lines) {
+    const previousCache = cache
+    cache = new Map()
+    return lines.map(line => {
+      const cacheKey = `${line.id}/${line.recipeKind}/${line.text}`
+      const parsed = previousCache.get(cacheKey) ?? parseText(line)
+      cache.set(cacheKey, parsed)
+      const measures = parsed.measures.map(measure => ({ ...measure, value: measure.value.mul(getFactor(line)) }))
+      return { ...line, ...parsed, measures }
+    })
+  }
+}
+
+/** Returns a parsed line as its recipe shows it. */
 export function formatShoppingLine(line, units) {
   if (line.recipeId === null) return line.text
   return buildIngredientLine(line.ingredient, { factor: getFactor(line), units, isDrink: line.recipeKind === 'drink' })

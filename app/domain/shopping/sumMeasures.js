@@ -10,7 +10,7 @@ import { groupItems } from './groupItems'
 // 2 tbsp and 1/4 cup are 6 tbsp, and two more make 1/2 cup.
 const IMPERIAL_SUM_UNITS = {
   volume: [
-    { name: 'cup', minCount: 1, steps: ['1/4', '1/3'] },
+    { name: 'cup', minCount: 0.5, steps: ['1/4', '1/3'] },
     { name: 'tablespoon', minCount: 2, steps: ['1', '3/2'] },
     { name: 'teaspoon', minCount: 0, steps: [] },
   ],

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native'
+
+import { formatLocalDate, parseLocalDate } from '../../domain/dates/localDate'
+import { colors, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../../style/tokens'
+import Text from '../core/Text'
+
+export default function DateBadge({ date, today }) {
+  const isToday = date === today
+  const fullDate = formatLocalDate(date, { weekday: 'long', day: 'numeric', month: 'long' })
+  const dayColor = date < today ? 'textMuted' : 'text'
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE }
+  return (
+    <View
+      accessible
+      role='heading'
+      aria-label={isToday ? `Today, ${fullDate}` : fullDate}
+      style={[styles.badge, isToday && styles.today]}
+    >
+      <Text variant='caption' color={isToday ? 'textInverse' : 'textMuted'} {...textProps}>
+        {formatLocalDate(date, { weekday: 'short' })}
+      </Text>
+      <Text isBold color={isToday ? 'textInverse' : dayColor} {...textProps}>
+        {parseLocalDate(date).getDate()}
+      </Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  badge: { width: sizes.touchTarget, alignItems: 'center', paddingVertical: spacing.xs, borderRadius: radii.surface },
+  today: { backgroundColor: colors.accent },
+})

@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native'
+
+import { formatShortDate, formatWeekday } from '../../domain/planner/weeks'
+import { colors, radii, sizes, spacing } from '../../style/tokens'
+import Icon from '../core/Icon'
+import ListRow from '../core/ListRow'
+import Text from '../core/Text'
+import Touchable from '../core/Touchable'
+import DateBadge from './DateBadge'
+import DinnerCard from './DinnerCard'
+
+/** One PlanDay: its dinner slot, and the builds that start on it. `cardProps` are those of DinnerCard. */
+export default function DayRow({ day, today, actions, ...cardProps }) {
+  const { date, entry, violations, startingEntries } = day
+  return (
+    <View role='group' aria-label={formatWeekday(date)} style={styles.row}>
+      <DateBadge date={date} today={today} />
+      <View style={styles.slots}>
+        {entry ? (
+          <DinnerCard entry={entry} violations={violations} actions={actions} {...cardProps} />
+        ) : (
+          <Touchable
+            aria-label={`Add dinner on ${formatWeekday(date)}`}
+            onPress={() => actions.chooseRecipe(date)}
+            style={styles.emptySlot}
+          >
+            <Icon name='plus' color={date < today ? 'textMuted' : 'accent'} />
+            <Text color='textMuted'>Add dinner</Text>
+          </Touchable>
+        )}
+        {startingEntries.map(build => (
+          <ListRow
+            key={build.id}
+            icon='calendar-clock-outline'
+            color='accent'
+            title={`Start ${build.recipe.title}`}
+            description={`To serve on ${formatShortDate(build.date)}`}
+            trailing={<Icon name='chevron-right' />}
+            onPress={() => actions.openSchedule(build)}
+          />
+        ))}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  slots: { flex: 1, gap: spacing.xs },
+  emptySlot: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.surface,
+  },
+})

@@ -1,0 +1,72 @@
+import { selectionAsync } from 'expo-haptics'
+import { StyleSheet, View } from 'react-native'
+
+import { colors, sizes, spacing } from '../../style/tokens'
+import Icon from '../core/Icon'
+import IconButton from '../core/IconButton'
+import Text from '../core/Text'
+import Touchable from '../core/Touchable'
+
+export default function ShoppingItemRow({ item, onToggle, onShowDetails }) {
+  const { name, amountText, recipeTitles, isChecked } = item
+  const color = isChecked ? 'textMuted' : 'text'
+
+  function handlePress() {
+    selectionAsync()
+    onToggle(item)
+  }
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        role='checkbox'
+        aria-checked={isChecked}
+        aria-label={amountText ? `${name}, ${amountText}` : name}
+        accessibilityHint={recipeTitles.join(', ')}
+        onPress={handlePress}
+        style={styles.checkbox}
+      >
+        {isChecked ? <Icon name='check-circle' color='accent' /> : <Icon name='circle-outline' />}
+        <View style={styles.texts}>
+          <View style={styles.summary}>
+            <Text color={color} style={[styles.text, isChecked && styles.checkedName]}>
+              {name}
+            </Text>
+            <Text isBold color={color} style={styles.text}>
+              {amountText}
+            </Text>
+          </View>
+          {recipeTitles.length > 0 && (
+            <Text variant='caption' color='textMuted' numberOfLines={1}>
+              {recipeTitles.join(' · ')}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      <IconButton icon='dots-vertical' label={`Details of ${name}`} iconSize={20} onPress={() => onShowDetails(item)} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+  },
+  checkbox: {
+    flex: 1,
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
+  text: { flexShrink: 1 },
+  checkedName: { textDecorationLine: 'line-through' },
+})

@@ -1,0 +1,105 @@
+import { createPlanEntry } from '../domain/planner/planEntries'
+import { NON_DINNER_TAGS } from '../domain/planner/suggestions'
+import { excludeViolations } from './libraryRepository'
+import { deleteRow, insertRows, parseJsonColumns, updateRow } from './rows'
+
+/** @import { PlanEntry } from '../domain/planner/planEntries' */
+
+const LEAD_TIME = '(SELECT max(leadTimeMinutes) FROM parts WHERE variantId = currentVariantId)'
+
+async function selectEntries(database, condition, parameters) {
+  const rows = await database.getAll(
+    `SELECT planEntries.*, iif(recipeId IS NULL, NULL, json_object(
+       'id', recipeId, 'title', title, 'kind', kind, 'register', register, 'photoId', photoId,
+       'baseServings', baseServings, 'leadTimeMinutes', ${LEAD_TIME}, 'foodScan', json(foodScan)
+     )) AS recipe
+     FROM planEntries LEFT JOIN recipes ON recipes.id = recipeId
+     WHERE deletedAt IS NULL AND ${condition} ORDER BY date`,
+    parameters,
+  )
+  return rows.map(row => parseJsonColumns(row, ['recipe']))
+}
+
+/** @returns {Promise<PlanEntry[]>} Both bounds are inclusive. */
+export function listEntries(database, firstDate, lastDate) {
+  return selectEntries(database, 'date BETWEEN ? AND ?', [firstDate, lastDate])
+}
+
+/** As listEntries, plus each later entry whose lead time could reach back to `lastDate`. */
+export function listEntriesWithLaterBuilds(database, firstDate, lastDate) {
+  // The extra day covers any serve time, and the hour a clock change.
+  const reachesBack = `date(date, -(${LEAD_TIME} + 25 * 60) || ' minutes') <= ?2`
+  return selectEntries(database, `date >= ?1 AND (date <= ?2 OR ${reachesBack})`, [firstDate, lastDate])
+}
+
+async function findEntry(database, date) {
+  const [entry = null] = await listEntries(database, date, date)
+  return entry
+}
+
+/** Stores each entry in place of whatever its date holds. */
+export function upsertEntries(database, entries) {
+  return insertRows(database, 'planEntries', entries.map(createPlanEntry), { onConflict: 'REPLACE' })
+}
+
+export function updateEntry(database, entryId, fields) {
+  return updateRow(database, 'planEntries', entryId, fields)
+}
+
+export function deleteEntry(database, entryId) {
+  return deleteRow(database, 'planEntries', entryId)
+}
+
+/** Exchanges the dinners of two dates, either of which may be empty. */
+export async function exchangeEntries(transaction, firstDate, secondDate) {
+  const firstEntry = await findEntry(transaction, firstDate)
+  const secondEntry = await findEntry(transaction, secondDate)
+  if (firstEntry) await upsertEntries(transaction, [{ ...firstEntry, date: secondDate }])
+  if (secondEntry) await upsertEntries(transaction, [{ ...secondEntry, date: firstDate }])
+}
+
+/** Resolves to the servings at which the cook last viewed a recipe, or to null if it is unknown or deleted. */
+export async function findCurrentServings(database, recipeId) {
+  const row = await database.getFirst(
+    'SELECT coalesce(selectedServings, baseServings) AS servings FROM recipes WHERE id = ? AND deletedAt IS NULL',
+    [recipeId],
+  )
+  return row?.servings ?? null
+}
+
+/**
+ * Stores a suggestion, unless the cook has filled its slot or deleted its recipe since the request.
+ * @param {string | null} replacedEntryId The one entry that it may replace.
+ */
+export async function insertSuggestion(transaction, { id, date, recipeId, title }, replacedEntryId) {
+  const currentEntry = await findEntry(transaction, date)
+  if (currentEntry && currentEntry.id !== replacedEntryId) return
+  const servings = recipeId && (await findCurrentServings(transaction, recipeId))
+  if (recipeId && !servings) return
+  await upsertEntries(transaction, [{ id, date, recipeId, servings, suggestionTitle: recipeId ? null : title }])
+}
+
+/**
+ * Lists the saved dinners that fit `style` and break none of `rules`: the most cooked first, then the newest.
+ * A multi-day build is listed only when `style` asks for one, since there may be no time left to start it.
+ */
+export function listDinnerCandidates(database, { style, rules, excludedRecipeIds, limit }) {
+  const ruleCondition = excludeViolations(rules)
+  return database.getAll(
+    `SELECT id, title, register, effort FROM recipes
+     WHERE deletedAt IS NULL AND (?1 IS NULL OR register = ?1)
+       AND iif(?2 IS NULL, effort IS NOT 'multi_day', effort = ?2)
+       AND id NOT IN (SELECT value FROM json_each(?3))
+       AND kind = 'food' AND NOT EXISTS (SELECT 1 FROM json_each(tags) WHERE value IN (SELECT value FROM json_each(?4)))
+       AND ${ruleCondition.sql}
+     ORDER BY (SELECT count(*) FROM cookLog WHERE recipeId = recipes.id) DESC, updatedAt DESC LIMIT ?`,
+    [
+      style.register,
+      style.effort,
+      JSON.stringify(excludedRecipeIds),
+      JSON.stringify(NON_DINNER_TAGS),
+      ...ruleCondition.parameters,
+      limit,
+    ],
+  )
+}

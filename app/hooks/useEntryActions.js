@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native'
+
+import MoveDinnerSheet from '../components/planner/MoveDinnerSheet'
+import { useSheet } from '../context/SheetContext'
+import { useStores } from '../context/StoresContext'
+import { formatShortDate, formatWeekday } from '../domain/planner/weeks'
+import { useAction } from './useAction'
+import { useErrorHandler } from './useErrorHandler'
+import { usePremiumGate } from './usePremiumGate'
+import { useUndoToast } from './useUndoToast'
+
+/** useAction for a change to the plan by hand. It needs Premium but sends nothing, so a subscriber needs no consent. */
+function usePlanChange(handler) {
+  const { accountStore } = useStores()
+  const passPremiumGate = usePremiumGate()
+  return useAction(async (...args) => {
+    if (accountStore.isPremium || (await passPremiumGate())) await handler(...args)
+  }).run
+}
+
+/** What the cook can do with a slot without the assistant. */
+export function useEntryActions() {
+  const { plannerStore, recipeStore } = useStores()
+  const navigation = useNavigation()
+  const openSheet = useSheet()
+  const showUndoToast = useUndoToast()
+  const handleError = useErrorHandler()
+
+  const { run: openRecipe } = useAction(async ({ recipeId, servings }) => {
+    // Detail and Cook mode then show the planned amounts.
+    if (await recipeStore.loadRecipe(recipeId)) await recipeStore.selectServings(recipeId, servings)
+    navigation.navigate('RecipeDetail', { recipeId })
+  })
+
+  function openSchedule({ recipeId, date }) {
+    navigation.navigate('BuildSchedule', { recipeId, serveDate: date })
+  }
+
+  const chooseRecipe = usePlanChange(date => navigation.navigate('ChooseDinner', { date }))
+
+  const setServings = usePlanChange((entry, servings) => {
+    // Not awaited: useAction would ignore a press that arrives during the write.
+    plannerStore.setServings(entry.id, servings).catch(handleError)
+  })
+
+  const moveEntry = usePlanChange(async entry => {
+    const date = await openSheet(MoveDinnerSheet, { entry, days: plannerStore.days })
+    if (!date) return
+    await plannerStore.moveEntry(entry.date, date)
+    showUndoToast(`Moved to ${formatShortDate(date)}`, () => plannerStore.moveEntry(date, entry.date))
+  })
+
+  const clearEntry = usePlanChange(async entry => {
+    await plannerStore.clearEntry(entry.id)
+    showUndoToast(`${formatWeekday(entry.date)} cleared`, () => plannerStore.restoreEntry(entry))
+  })
+
+  return { openRecipe, openSchedule, chooseRecipe, setServings, moveEntry, clearEntry }
+}
