@@ -22,14 +22,15 @@ export class ShoppingStore {
   /** @type {import('../domain/shopping/shoppingLines').ShoppingLine[]} */
   lines = []
 
-  constructor({ database, services, recipeStore, settingsStore }) {
+  constructor({ database, services, plannerStore, recipeStore, settingsStore }) {
     makeAutoObservable(this, { lines: observableRef })
     this.database = database
     this.createId = services.createId
     this.settingsStore = settingsStore
     this.parseLines = createLineParser()
+    // A line shows its recipe's title and its dinner's date.
     reaction(
-      () => recipeStore.revision,
+      () => [recipeStore.revision, plannerStore.week],
       () => this.load().catch(services.errorReporter.reportError),
     )
   }
