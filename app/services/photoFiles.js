@@ -1,1 +1,60 @@
-export {}
+import { File, Paths } from 'expo-file-system'
+
+import { StorageError } from '../database/Database'
+import { encodeJpeg } from './encodeJpeg'
+
+// Only the id is stored, since iOS moves the document directory when the app is updated.
+function getPhotoFile(photoId) {
+  return new File(Paths.document, 'photos', `${photoId}.jpg`)
+}
+
+/** Calls `writeFile(file)`, and leaves no partial file if it fails. */
+async function createPhotoFile(photoId, writeFile) {
+  const file = getPhotoFile(photoId)
+  try {
+    file.parentDirectory.create({ idempotent: true })
+    await writeFile(file)
+  } catch (error) {
+    await deletePhoto(photoId)
+    throw new StorageError(error)
+  }
+}
+
+/** Resolves to null if the file is missing. */
+export async function findPhotoUri(photoId) {
+  const file = getPhotoFile(photoId)
+  return file.exists ? file.uri : null
+}
+
+/** @returns {Promise<Uint8Array | null>} Null if the file is missing. */
+export async function readPhoto(photoId) {
+  const file = getPhotoFile(photoId)
+  return file.exists ? file.bytes() : null
+}
+
+/** Stores `bytes` unchanged. */
+export function writePhoto(photoId, bytes) {
+  return createPhotoFile(photoId, file => file.write(bytes))
+}
+
+/** Stores the image at `sourceUri` as a downscaled JPEG. */
+export async function saveImage(photoId, sourceUri) {
+  const { uri } = await encodeJpeg(sourceUri)
+  await createPhotoFile(photoId, file => new File(uri).move(file, { overwrite: true }))
+}
+
+export async function deletePhoto(photoId) {
+  const file = getPhotoFile(photoId)
+  if (file.exists) file.delete()
+}
+
+/**
+ * Resolves to a FormData value that is valid until the next call. It re-encodes, since a photo from an archive may be
+ * HEIC, exceed the server's size limit or carry a location.
+ */
+export async function createUploadPart(photoUri) {
+  const { uri } = await encodeJpeg(photoUri)
+  const file = new File(Paths.cache, 'upload.jpg')
+  await new File(uri).move(file, { overwrite: true })
+  return { uri: file.uri, name: file.name, type: 'image/jpeg' }
+}

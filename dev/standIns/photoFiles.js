@@ -1,1 +1,43 @@
-export {}
+// Keeps each photo in the browser's Cache Storage, in the cache `photos`.
+import { encodeJpeg } from '../../app/services/encodeJpeg'
+
+const openCache = () => caches.open('photos')
+const getCacheKey = photoId => `/photos/${photoId}`
+
+async function findPhotoBlob(photoId) {
+  const cache = await openCache()
+  const response = await cache.match(getCacheKey(photoId))
+  return response ? response.blob() : null
+}
+
+async function encodeJpegBlob(sourceUri) {
+  const { uri } = await encodeJpeg(sourceUri)
+  const response = await fetch(uri)
+  return response.blob()
+}
+
+export async function findPhotoUri(photoId) {
+  const blob = await findPhotoBlob(photoId)
+  return blob && URL.createObjectURL(blob)
+}
+
+export async function readPhoto(photoId) {
+  const blob = await findPhotoBlob(photoId)
+  return blob && new Uint8Array(await blob.arrayBuffer())
+}
+
+export async function writePhoto(photoId, content) {
+  const cache = await openCache()
+  await cache.put(getCacheKey(photoId), new Response(content))
+}
+
+export async function saveImage(photoId, sourceUri) {
+  await writePhoto(photoId, await encodeJpegBlob(sourceUri))
+}
+
+export async function deletePhoto(photoId) {
+  const cache = await openCache()
+  await cache.delete(getCacheKey(photoId))
+}
+
+export { encodeJpegBlob as createUploadPart }

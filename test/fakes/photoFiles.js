@@ -1,3 +1,35 @@
+import { UnreadableImageError } from '../../app/domain/photos/UnreadableImageError'
+
+const PHOTO_URI_PREFIX = 'file:///photos/'
+const JPEG_FIRST_BYTE = 0xff
+
 export function createFakePhotoFiles() {
-  return {}
+  const bytesByUri = new Map()
+  const getPhotoUri = photoId => PHOTO_URI_PREFIX + photoId
+
+  function decodeImage(uri) {
+    const bytes = bytesByUri.get(uri)
+    if (bytes?.[0] !== JPEG_FIRST_BYTE) throw new UnreadableImageError()
+    return bytes
+  }
+
+  return {
+    findPhotoUri: async photoId => (bytesByUri.has(getPhotoUri(photoId)) ? getPhotoUri(photoId) : null),
+    readPhoto: async photoId => bytesByUri.get(getPhotoUri(photoId)) ?? null,
+    writePhoto: async (photoId, bytes) => void bytesByUri.set(getPhotoUri(photoId), bytes),
+    saveImage: async (photoId, sourceUri) => void bytesByUri.set(getPhotoUri(photoId), decodeImage(sourceUri)),
+    deletePhoto: async photoId => void bytesByUri.delete(getPhotoUri(photoId)),
+    createUploadPart: async photoUri => new Blob([decodeImage(photoUri)]),
+
+    /** Adds a file outside the photo directory, as the picker does. Returns its URI. */
+    addSourceFile(bytes) {
+      const uri = 'file:///cache/picked.jpg'
+      bytesByUri.set(uri, bytes)
+      return uri
+    },
+    listPhotoIds: () =>
+      [...bytesByUri.keys()]
+        .filter(uri => uri.startsWith(PHOTO_URI_PREFIX))
+        .map(uri => uri.slice(PHOTO_URI_PREFIX.length)),
+  }
 }
