@@ -7,6 +7,8 @@ import { useStores } from '../context/StoresContext'
 import { useForegroundEffect } from './useForegroundEffect'
 
 const VIBRATION_INTERVAL_MS = 2000
+// A timeout that fires early is set again, which requires the clock to have advanced.
+const MIN_TIMEOUT_MS = 20
 // setTimeout fires at once for a longer delay.
 const MAX_TIMEOUT_MS = 2 ** 31 - 1
 
@@ -15,7 +17,7 @@ function watchEndTimes(timerStore) {
   let timeout
   const dispose = autorun(() => {
     clearTimeout(timeout)
-    const delays = timerStore.runningTimers.map(timer => timer.endsAt - Date.now())
+    const delays = timerStore.runningTimers.map(timer => Math.max(timer.endsAt - Date.now(), MIN_TIMEOUT_MS))
     if (delays.length > 0) timeout = setTimeout(() => timerStore.updateStatuses(), Math.min(...delays, MAX_TIMEOUT_MS))
   })
   return () => {

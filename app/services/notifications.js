@@ -30,11 +30,17 @@ function getTriggerTime(firesAt) {
   return Math.ceil(Math.max(firesAt, Date.now() + 1000) / 1000) * 1000
 }
 
+async function createAndroidChannel(kind) {
+  if (Platform.OS === 'android') await Notifications.setNotificationChannelAsync(kind, ANDROID_CHANNELS[kind])
+}
+
 export async function getPermission() {
   return toPermission(await Notifications.getPermissionsAsync())
 }
 
 export async function requestPermission() {
+  // Android 13 shows its prompt only once a channel exists.
+  await createAndroidChannel('timer')
   return toPermission(await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }))
 }
 
@@ -48,7 +54,7 @@ export function enableForegroundDisplay() {
  * @param {{ id: string, kind: 'timer' | 'reminder', recipeId: string, title: string, body: string, firesAt: number }} request
  */
 export async function scheduleNotification({ id, kind, recipeId, title, body, firesAt }) {
-  if (Platform.OS === 'android') await Notifications.setNotificationChannelAsync(kind, ANDROID_CHANNELS[kind])
+  await createAndroidChannel(kind)
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: {
@@ -76,7 +82,8 @@ export async function cancelNotification(id) {
 export function addTapListener(listener) {
   function handleResponse(response) {
     Notifications.clearLastNotificationResponse()
-    listener(response.notification.request.content.data)
+    const { data } = response.notification.request.content
+    if (data?.recipeId) listener(data)
   }
 
   const launchResponse = Notifications.getLastNotificationResponse()

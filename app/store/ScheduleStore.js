@@ -62,6 +62,9 @@ export class ScheduleStore {
       if (serveAt <= Date.now()) throw new UserFacingError('That time has passed. Choose a later time to serve.')
       const isRescheduled = serveAt !== previous.serveAt || recipe.variant.id !== previous.variantId
       const reminders = listReminders(recipe.variant.recipeText, serveAt, Date.now())
+      if (reminders.length === 0 && (changes.hasNotifications || changes.hasCalendarEvents)) {
+        throw new UserFacingError('Every start time has passed. Choose a later time to serve.')
+      }
 
       await this.saveSchedule(recipe.id, { ...previous, variantId: recipe.variant.id, serveAt })
       await this.replaceNotifications(previous, hasNotifications ? reminders : [])

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useCallback, useSyncExternalStore } from 'react'
 import { StyleSheet } from 'react-native'
 
@@ -16,13 +17,14 @@ function formatRemainingTime(timer) {
 
 /** The time left on `timer`, or the time since it ended. No other component renders as a timer counts down. */
 export default function Countdown({ timer, color }) {
-  const isPaused = timer.pausedAt !== null
+  // Each screen in the stack has its own timer bar, and only the top one is visible.
+  const isTicking = useIsFocused() && timer.pausedAt === null
   const subscribeToClock = useCallback(
     onTick => {
-      const interval = isPaused ? undefined : setInterval(onTick, POLL_INTERVAL_MS)
+      const interval = isTicking ? setInterval(onTick, POLL_INTERVAL_MS) : undefined
       return () => clearInterval(interval)
     },
-    [isPaused],
+    [isTicking],
   )
   const text = useSyncExternalStore(subscribeToClock, () => formatRemainingTime(timer))
 

@@ -35,9 +35,9 @@ export function listPartStarts({ title, parts }, serveAt) {
   }))
 }
 
-/** Returns the first multiple of five minutes for which every part starts after `now`. */
+/** Returns the first multiple of five minutes for which every part starts more than a minute after `now`. */
 export function getEarliestServeTime(recipe, now) {
-  const readyAt = now + getLongestLeadTime(recipe) * MINUTE_MS
+  const readyAt = now + (getLongestLeadTime(recipe) + 1) * MINUTE_MS
   return (Math.floor(readyAt / SERVE_TIME_STEP_MS) + 1) * SERVE_TIME_STEP_MS
 }
 

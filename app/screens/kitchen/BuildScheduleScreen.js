@@ -21,6 +21,7 @@ import {
   suggestServeTime,
 } from '../../domain/schedule/schedule'
 import { useAction } from '../../hooks/useAction'
+import { useErrorHandler } from '../../hooks/useErrorHandler'
 import { useRecipe } from '../../hooks/useRecipe'
 
 /** The optional `serveDate` param is the local date on which the planner has this recipe. */
@@ -28,8 +29,10 @@ function BuildScheduleScreen({ navigation, route }) {
   const { recipeId, serveDate } = route.params
   const { clockStore, cookingStore, scheduleStore } = useStores()
   const recipe = useRecipe(recipeId)
+  const handleError = useErrorHandler()
 
-  const reschedule = useAction(serveAt => scheduleStore.updateSchedule(recipe, { serveAt }))
+  // The store queues updates, whereas useAction would drop a time that is chosen while the last one is being applied.
+  const reschedule = serveAt => scheduleStore.updateSchedule(recipe, { serveAt }).catch(handleError)
   const openPart = useAction(async partIndex => {
     await cookingStore.openPart(recipe, partIndex)
     navigation.navigate('Cook', { recipeId })
@@ -53,19 +56,19 @@ function BuildScheduleScreen({ navigation, route }) {
     <Screen title='Build schedule' footer={<ReminderButtons recipe={recipe} serveAt={serveAt} />}>
       <ScrollBody>
         <Text variant='display'>{recipeText.title}</Text>
-        <ServeTimeCard serveAt={serveAt} minDate={today} onChange={reschedule.run} />
+        <ServeTimeCard serveAt={serveAt} minDate={today} onChange={reschedule} />
         {plannedServeAt !== serveAt && plannedServeAt > now && (
           <Card isOutlined>
             <Text>Your planner has this dish on another day.</Text>
             <Button
               variant='secondary'
               label={`Move to ${formatMonthDay(plannedServeAt)}`}
-              onPress={() => reschedule.run(plannedServeAt)}
+              onPress={() => reschedule(plannedServeAt)}
             />
           </Card>
         )}
         {partStarts[0].startsAt <= now && (
-          <PastStartAlert earliestServeAt={getEarliestServeTime(recipeText, now)} onAccept={reschedule.run} />
+          <PastStartAlert earliestServeAt={getEarliestServeTime(recipeText, now)} onAccept={reschedule} />
         )}
         <Timeline partStarts={partStarts} now={now} onOpenPart={openPart.run} />
         {schedule && <Button variant='text' label='Delete schedule' onPress={deleteSchedule.run} />}

@@ -1,0 +1,120 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { Text as NativeText, Vibration, View } from 'react-native'
+
+import { renderApp } from '../../../test/renderApp'
+import { createTestStores, relaunchStores, saveRecipe } from '../../../test/testStores'
+
+const STEPS = ['Whisk the flour and rest for 2 minutes.', 'Simmer the milk for 10 minutes.']
+
+let stores, recipe, user
+
+beforeEach(async () => {
+  stores = await createTestStores()
+})
+
+afterEach(() => jest.restoreAllMocks())
+
+async function pressButton(name) {
+  await user.press(await screen.findByRole('button', { name }))
+}
+
+function advanceTime(seconds) {
+  return act(() => jest.advanceTimersByTimeAsync(seconds * 1000))
+}
+
+async function openRecipe(fields = { steps: STEPS }) {
+  recipe = await saveRecipe(stores, fields)
+  user = await renderApp(stores)
+  await pressButton(/Pancakes/)
+}
+
+async function startFirstTimer() {
+  await openRecipe()
+  await pressButton('Cook')
+  await pressButton('Start 2:00 timer: Rest')
+}
+
+test('a running timer re-renders only its own display', async () => {
+  await startFirstTimer()
+  await pressButton('Pause: Rest')
+  await pressButton('Next step')
+  await pressButton(/^Start 10:00/)
+  await advanceTime(5)
+  // Jest replaces both with class components, so these spies see every View and Text of the app.
+  const renderView = jest.spyOn(View.prototype, 'render')
+  const renderText = jest.spyOn(NativeText.prototype, 'render')
+
+  await advanceTime(1)
+
+  expect(renderText.mock.contexts.map(({ props }) => props.children)).toEqual(['9:54'])
+  expect(renderView).not.toHaveBeenCalled()
+})
+
+test('an ended timer alerts until it is dismissed', async () => {
+  const vibrate = jest.spyOn(Vibration, 'vibrate')
+  await startFirstTimer()
+  await advanceTime(180)
+  vibrate.mockClear()
+
+  await advanceTime(4)
+  expect(screen.getByText("Time's up")).toBeOnTheScreen()
+  expect(vibrate).toHaveBeenCalledTimes(2)
+
+  await pressButton('Dismiss: Rest')
+  await advanceTime(4)
+  expect(screen.queryByText("Time's up")).toBeNull()
+  expect(vibrate).toHaveBeenCalledTimes(2)
+})
+
+test('after Not now, the next timer does not ask for notifications again', async () => {
+  stores.services.notifications.permission = 'requestable'
+  await startFirstTimer()
+  await pressButton('Not now')
+  await pressButton('Next step')
+
+  await pressButton(/^Start 10:00/)
+
+  expect(screen.queryByRole('button', { name: 'Not now' })).toBeNull()
+  expect(screen.getByText(/timers show on screen only/)).toBeOnTheScreen()
+})
+
+test("tapping a timer's notification returns to Cook mode", async () => {
+  const { notifications } = stores.services
+  await startFirstTimer()
+  await pressButton('Close')
+
+  act(() => notifications.tapNotification(notifications.listScheduled()[0]))
+
+  expect(await screen.findByRole('button', { name: 'Next step' })).toBeOnTheScreen()
+})
+
+test('a broken rule is shown at the start', async () => {
+  await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'milk' })
+  await openRecipe()
+
+  await pressButton('Cook')
+
+  expect(await screen.findByText('Step 1 of 2')).toBeOnTheScreen()
+  expect(screen.getByText('Breaks a household rule')).toBeOnTheScreen()
+})
+
+test('notes are stored as they are typed and shown at the first step', async () => {
+  await openRecipe()
+
+  fireEvent.changeText(await screen.findByLabelText('Your notes'), 'Use the small pan')
+  await pressButton('Cook')
+
+  expect(await screen.findByText('Use the small pan')).toBeOnTheScreen()
+  expect((await (await relaunchStores(stores)).recipeStore.loadRecipe(recipe.id)).notes).toBe('Use the small pan')
+})
+
+test('a recipe with no steps shows its ingredients and can be finished', async () => {
+  await openRecipe({ steps: [] })
+  await pressButton('Cook')
+  expect(await screen.findByText('No steps to follow')).toBeOnTheScreen()
+  expect(screen.getByText('1 cup milk')).toBeOnTheScreen()
+
+  await pressButton('Finish')
+
+  expect(await screen.findByText('Last cooked today')).toBeOnTheScreen()
+})

@@ -1,0 +1,112 @@
+import { editRecipe } from '../../test/editRecipe'
+import { RAMEN } from '../../test/multiPartRecipe'
+import { countRows, failInserts } from '../../test/sqliteConnection'
+import { createTestStores, relaunchStores, saveRecipe } from '../../test/testStores'
+
+const STEP_TIMER = { name: 'Cure', seconds: 600 }
+
+let stores, cookingStore, recipe
+
+beforeEach(async () => {
+  stores = await createTestStores()
+  cookingStore = stores.cookingStore
+  recipe = await saveRecipe(stores, RAMEN)
+  await cookingStore.openSession(recipe)
+})
+
+async function reopenSessionAfterRelaunch() {
+  const { cookingStore, recipeStore } = await relaunchStores(stores)
+  await cookingStore.openSession(await recipeStore.loadRecipe(recipe.id))
+  return cookingStore.getSession(recipe.id)
+}
+
+test('only looking at the first step leaves no dish in progress', () => {
+  expect(cookingStore.sessionsInProgress).toEqual([])
+})
+
+test('starting a timer puts the dish in progress', async () => {
+  await cookingStore.startTimer(recipe.id, 0, STEP_TIMER)
+
+  expect((await relaunchStores(stores)).cookingStore.sessionsInProgress).toMatchObject([
+    { title: 'Ramen', stepCount: 3 },
+  ])
+})
+
+test('a double press starts one timer', async () => {
+  await Promise.all([
+    cookingStore.startTimer(recipe.id, 0, STEP_TIMER),
+    cookingStore.startTimer(recipe.id, 0, STEP_TIMER),
+  ])
+
+  expect(stores.timerStore.timers).toMatchObject([{ name: 'Cure', description: 'Ramen, step 1' }])
+})
+
+test('a session resumes at its step after a relaunch', async () => {
+  await cookingStore.goToStep(recipe.id, 2)
+
+  expect((await reopenSessionAfterRelaunch()).stepIndex).toBe(2)
+})
+
+test('a session takes the servings that Detail shows', async () => {
+  await cookingStore.goToStep(recipe.id, 1)
+
+  await stores.recipeStore.selectServings(recipe.id, 8)
+
+  expect((await reopenSessionAfterRelaunch()).servings).toBe(8)
+})
+
+test('a session keeps its variant and servings when the recipe is edited', async () => {
+  await cookingStore.goToStep(recipe.id, 1)
+
+  await editRecipe(stores, recipe, { title: 'Ramen for two', servings: '2' })
+
+  expect(await reopenSessionAfterRelaunch()).toMatchObject({ servings: 4, variant: { id: recipe.variant.id } })
+})
+
+test('restarting moves a session to the current variant', async () => {
+  await cookingStore.goToStep(recipe.id, 1)
+
+  await cookingStore.restartSession(await editRecipe(stores, recipe, { title: 'Better ramen' }))
+
+  expect(await reopenSessionAfterRelaunch()).toMatchObject({ title: 'Better ramen', stepIndex: 0 })
+})
+
+test.each([
+  ['another part', 0, 1],
+  ['that part', 2, 2],
+])('opening a part from a step of %s goes from step index %d to %d', async (_, stepIndex, expected) => {
+  await cookingStore.goToStep(recipe.id, stepIndex)
+
+  await cookingStore.openPart(recipe, 0)
+
+  expect(cookingStore.getSession(recipe.id).stepIndex).toBe(expected)
+})
+
+test('finishing ends the session and leaves its timers running', async () => {
+  await cookingStore.goToStep(recipe.id, 2)
+  await cookingStore.startTimer(recipe.id, 0, STEP_TIMER)
+
+  await cookingStore.finishSession(recipe.id)
+
+  expect((await reopenSessionAfterRelaunch()).stepIndex).toBe(0)
+  expect(stores.timerStore.runningTimers).toHaveLength(1)
+})
+
+test('a session stays in progress when its cook cannot be logged', async () => {
+  await cookingStore.goToStep(recipe.id, 2)
+  await failInserts(stores.database, 'cookLog')
+
+  await expect(cookingStore.finishSession(recipe.id)).rejects.toThrow('out of storage')
+
+  expect(cookingStore.isInProgress(recipe.id)).toBe(true)
+})
+
+test('discarding a session cancels its timers and logs nothing', async () => {
+  await cookingStore.startTimer(recipe.id, 0, STEP_TIMER)
+
+  await cookingStore.discardSession(recipe.id)
+
+  expect(cookingStore.sessionsInProgress).toEqual([])
+  expect(stores.services.notifications.listScheduled()).toEqual([])
+  expect(await countRows(stores.database, 'cookLog')).toBe(0)
+})

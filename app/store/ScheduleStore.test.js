@@ -1,0 +1,138 @@
+import { editRecipe } from '../../test/editRecipe'
+import { RAMEN } from '../../test/multiPartRecipe'
+import { createTestStores, relaunchStores, saveRecipe } from '../../test/testStores'
+import { createRecipeForm } from '../domain/drafts/recipeForm'
+import { formatWeekdayTime } from '../domain/schedule/schedule'
+
+const SATURDAY = new Date('2027-02-06T19:00').getTime()
+const SUNDAY = new Date('2027-02-07T19:00').getTime()
+const STARTS_FOR_SATURDAY = ['Wednesday 19:00', 'Saturday 17:00']
+const STARTS_FOR_SUNDAY = ['Thursday 19:00', 'Sunday 17:00']
+
+let stores, scheduleStore, calendar, recipe
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date('2027-02-01T12:00') })
+  stores = await createTestStores()
+  scheduleStore = stores.scheduleStore
+  calendar = stores.services.calendar
+  recipe = await saveRecipe(stores, RAMEN)
+})
+
+afterEach(() => jest.useRealTimers())
+
+function addReminders(serveAt = SATURDAY) {
+  return scheduleStore.updateSchedule(recipe, { serveAt, hasNotifications: true, hasCalendarEvents: true })
+}
+
+function listNotificationTimes() {
+  return stores.services.notifications.listScheduled().map(({ firesAt }) => formatWeekdayTime(firesAt))
+}
+
+function listEventTimes() {
+  return calendar.listEvents().map(({ startsAt }) => formatWeekdayTime(startsAt))
+}
+
+function expectReminderTimes(expected) {
+  expect(listNotificationTimes()).toEqual(expected)
+  expect(listEventTimes()).toEqual(expected)
+}
+
+test('a serve time alone is stored without reminders', async () => {
+  await scheduleStore.updateSchedule(recipe, { serveAt: SATURDAY })
+
+  expect((await relaunchStores(stores)).scheduleStore.getSchedule(recipe.id).serveAt).toBe(SATURDAY)
+  expectReminderTimes([])
+})
+
+test('overlapping updates create each reminder once', async () => {
+  await Promise.all([addReminders(), addReminders()])
+
+  expectReminderTimes(STARTS_FOR_SATURDAY)
+})
+
+test('rescheduling after a relaunch replaces the reminders', async () => {
+  await addReminders()
+
+  await (await relaunchStores(stores)).scheduleStore.updateSchedule(recipe, { serveAt: SUNDAY })
+
+  expectReminderTimes(STARTS_FOR_SUNDAY)
+})
+
+test('turning notifications off leaves the calendar events', async () => {
+  await addReminders()
+
+  await scheduleStore.updateSchedule(recipe, { hasNotifications: false })
+
+  expect(listNotificationTimes()).toEqual([])
+  expect(listEventTimes()).toEqual(STARTS_FOR_SATURDAY)
+})
+
+test('editing the parts replaces the reminders', async () => {
+  await addReminders()
+  const { parts } = createRecipeForm({ ...RAMEN, parts: [{ ...RAMEN.parts[1], leadTimeMinutes: 24 * 60 }] })
+
+  await editRecipe(stores, recipe, { parts })
+  await jest.advanceTimersByTimeAsync(0)
+
+  expectReminderTimes(['Friday 19:00'])
+})
+
+test('purging a deleted recipe on the next launch removes its reminders', async () => {
+  await addReminders()
+  await stores.deletionStore.deleteRecipe(recipe.id)
+
+  await (await relaunchStores(stores)).deletionStore.purgeDeletedRecipes()
+
+  expectReminderTimes([])
+})
+
+test.each([
+  ['2027-02-01T11:00', 'That time has passed'],
+  ['2027-02-01T13:00', 'Every start time has passed'],
+])('reminders for serving at %s are refused, and the previous ones stay', async (serveTime, message) => {
+  await addReminders()
+
+  await expect(addReminders(new Date(serveTime).getTime())).rejects.toThrow(message)
+
+  expectReminderTimes(STARTS_FOR_SATURDAY)
+})
+
+test('a retry after a failed event creates no duplicate', async () => {
+  const { createEvent } = calendar
+  jest.spyOn(calendar, 'createEvent').mockImplementationOnce(createEvent).mockRejectedValueOnce(new Error('not saved'))
+  await expect(addReminders()).rejects.toThrow('not saved')
+
+  await addReminders()
+
+  expectReminderTimes(STARTS_FOR_SATURDAY)
+})
+
+test('rescheduling with calendar access revoked moves the notifications and names the cause', async () => {
+  await addReminders()
+  calendar.permission = 'denied'
+
+  await expect(scheduleStore.updateSchedule(recipe, { serveAt: SUNDAY })).rejects.toThrow('Calendar access is off')
+
+  expect(listNotificationTimes()).toEqual(STARTS_FOR_SUNDAY)
+})
+
+test('a schedule can be deleted with calendar access revoked', async () => {
+  await addReminders()
+  calendar.permission = 'denied'
+
+  await scheduleStore.releaseRecipe(recipe.id)
+
+  expect(scheduleStore.getSchedule(recipe.id)).toBeNull()
+  expect(listNotificationTimes()).toEqual([])
+})
+
+test('scheduling a dish again leaves the events of the meal that was served', async () => {
+  await addReminders()
+  jest.setSystemTime(SUNDAY)
+  stores.clockStore.updateTime()
+
+  await addReminders(new Date('2027-02-14T19:00').getTime())
+
+  expect(listEventTimes()).toEqual([...STARTS_FOR_SATURDAY, ...STARTS_FOR_SUNDAY])
+})
