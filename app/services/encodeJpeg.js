@@ -37,3 +37,9 @@ export async function encodeJpeg(sourceUri, { maxDimension = DEFAULT_MAX_DIMENSI
     context.release()
   }
 }
+
+/** Resolves to a data URI of the image at `sourceUri`, scaled to fit within `maxDimension`. */
+export async function createDataUri(sourceUri, maxDimension) {
+  const { base64 } = await encodeJpeg(sourceUri, { maxDimension, base64: true })
+  return `data:image/jpeg;base64,${base64}`
+}

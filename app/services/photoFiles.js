@@ -3,6 +3,8 @@ import { File, Paths } from 'expo-file-system'
 import { StorageError } from '../database/Database'
 import { encodeJpeg } from './encodeJpeg'
 
+export { createDataUri } from './encodeJpeg'
+
 // Only the id is stored, since iOS moves the document directory when the app is updated.
 function getPhotoFile(photoId) {
   return new File(Paths.document, 'photos', `${photoId}.jpg`)

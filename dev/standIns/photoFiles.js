@@ -1,6 +1,8 @@
 // Keeps each photo in the browser's Cache Storage, in the cache `photos`.
 import { encodeJpeg } from '../../app/services/encodeJpeg'
 
+export { createDataUri } from '../../app/services/encodeJpeg'
+
 const openCache = () => caches.open('photos')
 const getCacheKey = photoId => `/photos/${photoId}`
 

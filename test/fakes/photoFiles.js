@@ -20,6 +20,7 @@ export function createFakePhotoFiles() {
     saveImage: async (photoId, sourceUri) => void bytesByUri.set(getPhotoUri(photoId), decodeImage(sourceUri)),
     deletePhoto: async photoId => void bytesByUri.delete(getPhotoUri(photoId)),
     createUploadPart: async photoUri => new Blob([decodeImage(photoUri)]),
+    createDataUri: async photoUri => `data:image/jpeg;base64,${Buffer.from(decodeImage(photoUri)).toString('base64')}`,
 
     /** Adds a file outside the photo directory, as the picker does. Returns its URI. */
     addSourceFile(bytes) {

@@ -1,3 +1,44 @@
-export default function DrinkDetails() {
-  return null
+import { observer } from 'mobx-react-lite'
+import { StyleSheet, View } from 'react-native'
+
+import { useStores } from '../../context/StoresContext'
+import { describeDrink } from '../../domain/drinks/describeDrink'
+import { colors, spacing } from '../../style/tokens'
+import Card from '../core/Card'
+import Text from '../core/Text'
+
+function DrinkDetails({ parsedRecipe, servings }) {
+  const { settingsStore } = useStores()
+  const { attributes, batchAdvice } = describeDrink(parsedRecipe, { servings, units: settingsStore.units })
+  return (
+    <Card isOutlined style={styles.card}>
+      <View style={styles.attributes}>
+        {attributes.map(({ label, value }) => (
+          <View key={label} accessible style={styles.attribute}>
+            <Text variant='caption' color='textMuted'>
+              {label}
+            </Text>
+            <Text isBold>{value}</Text>
+          </View>
+        ))}
+      </View>
+      {batchAdvice && (
+        <View accessible style={styles.batchAdvice}>
+          <Text isBold>{batchAdvice.title}</Text>
+          <Text variant='caption' color='textMuted'>
+            {batchAdvice.text}
+          </Text>
+        </View>
+      )}
+    </Card>
+  )
 }
+
+export default observer(DrinkDetails)
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, paddingVertical: spacing.md },
+  attributes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.sm },
+  attribute: { flexGrow: 1, flexShrink: 1 },
+  batchAdvice: { gap: spacing.xs, paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.divider },
+})

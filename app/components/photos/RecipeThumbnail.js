@@ -1,5 +1,38 @@
+import { Image } from 'expo-image'
+import { observer } from 'mobx-react-lite'
+import { useState } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { usePhotoUri } from '../../hooks/usePhotoUri'
+import { colors, radii, sizes } from '../../style/tokens'
 import RegisterTile from '../style/RegisterTile'
 
-export default function RecipeThumbnail({ recipe }) {
-  return <RegisterTile register={recipe.register} kind={recipe.kind} />
+function RecipeThumbnail({ recipe }) {
+  const uri = usePhotoUri(recipe.photoId)
+  // A URI in place of a flag, since a recycled row keeps its state.
+  const [unreadableUri, setUnreadableUri] = useState(null)
+
+  if (uri === null || uri === unreadableUri) return <RegisterTile register={recipe.register} kind={recipe.kind} />
+  return (
+    <Image
+      aria-hidden
+      source={uri}
+      recyclingKey={recipe.photoId}
+      cachePolicy='memory'
+      enforceEarlyResizing
+      onError={() => setUnreadableUri(uri)}
+      style={styles.image}
+    />
+  )
 }
+
+export default observer(RecipeThumbnail)
+
+const styles = StyleSheet.create({
+  image: {
+    width: sizes.thumbnail,
+    height: sizes.thumbnail,
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.divider,
+  },
+})

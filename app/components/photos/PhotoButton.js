@@ -1,0 +1,16 @@
+import { ActivityIndicator, StyleSheet } from 'react-native'
+
+import { colors, radii, sizes } from '../../style/tokens'
+import IconButton from '../core/IconButton'
+
+/** `menu` comes from usePhotoMenu. */
+export default function PhotoButton({ menu, style, ...buttonProps }) {
+  if (menu.isSaving) {
+    return <ActivityIndicator aria-label='Saving the photo' color={colors.accent} style={[styles.indicator, style]} />
+  }
+  return <IconButton onPress={menu.openMenu} style={style} {...buttonProps} />
+}
+
+const styles = StyleSheet.create({
+  indicator: { width: sizes.touchTarget, height: sizes.touchTarget, borderRadius: radii.pill },
+})

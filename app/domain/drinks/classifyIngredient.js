@@ -1,0 +1,63 @@
+import { findFoods, isKindOf } from '../lexicon/findFoods'
+import { listMeasures } from '../shopping/listMeasures'
+import { tokenizeText } from '../text/tokenizeText'
+import { getBaseValue } from '../units/units'
+import {
+  BAR_UNIT_SIZES,
+  CARBONATED_FOOD_IDS,
+  GARNISH_WORDS,
+  LIQUID_FAMILIES,
+  LIQUID_WORDS,
+  SOLID_FAMILIES,
+  TOPPER_WORDS,
+} from './drinkWords'
+
+function hasWord(tokens, words) {
+  return tokens.some(token => words.has(token.lemma))
+}
+
+/** Drops the remark in "30 ml lime juice, plus a wedge to garnish", which is not about the measured amount. */
+function getMainTokens({ tokens, amounts }) {
+  const amountEndIndex = amounts[0]?.endIndex ?? 0
+  const remarkIndex = tokens.findIndex((token, index) => index >= amountEndIndex && token.normalized === 'plus')
+  return remarkIndex === -1 ? tokens : tokens.slice(0, remarkIndex)
+}
+
+function isSolidFood(food) {
+  return SOLID_FAMILIES.has(food.family) || food.id === 'ice' || isKindOf(food, 'sugar')
+}
+
+/** Returns null if no measure states a volume. A gram of liquid counts as a milliliter. */
+function getVolumeMl(measures, isLiquid) {
+  for (const { value, unit } of measures) {
+    if (unit?.dimension === 'volume' || (unit?.dimension === 'mass' && isLiquid)) return getBaseValue(value, unit)
+    if (BAR_UNIT_SIZES.has(unit?.name)) return value.valueOf() * BAR_UNIT_SIZES.get(unit.name)
+  }
+  const packageVolumeMl = measures[0]?.sizes && getVolumeMl(measures[0].sizes, isLiquid)
+  return packageVolumeMl ? measures[0].value.valueOf() * packageVolumeMl : null
+}
+
+/**
+ * Gives the role of an ingredient in a batch. A `topper` is added to each glass. Ice, solids and garnishes are
+ * `excluded`. `unmeasured` is a liquid whose amount has no known volume, such as "2 parts gin".
+ * @param {import('../recipe/types').Ingredient} ingredient
+ * @returns {{ role: 'liquid' | 'water' | 'topper' | 'excluded' | 'unmeasured', volumeMl?: number }}
+ */
+export function classifyIngredient(ingredient) {
+  const mainTokens = getMainTokens(ingredient)
+  if (hasWord(mainTokens, GARNISH_WORDS)) return { role: 'excluded' }
+
+  const nameTokens = tokenizeText(ingredient.name)
+  const foods = findFoods(nameTokens).map(match => match.food)
+  const isLiquid = hasWord(mainTokens, LIQUID_WORDS) || foods.some(food => LIQUID_FAMILIES.has(food.family))
+  if (!isLiquid && foods.length > 0 && foods.every(isSolidFood)) return { role: 'excluded' }
+
+  const headFood = foods.at(-1)
+  const isCarbonated = headFood && CARBONATED_FOOD_IDS.some(foodId => isKindOf(headFood, foodId))
+  if (isCarbonated || hasWord(mainTokens, TOPPER_WORDS)) return { role: 'topper' }
+
+  const measures = listMeasures(ingredient, { food: headFood, factor: 1 })
+  const volumeMl = getVolumeMl(measures, isLiquid)
+  if (volumeMl === null) return { role: isLiquid && measures.length > 0 ? 'unmeasured' : 'excluded' }
+  return { role: foods.length === 1 && isKindOf(headFood, 'water') ? 'water' : 'liquid', volumeMl }
+}
