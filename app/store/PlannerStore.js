@@ -32,7 +32,7 @@ export class PlannerStore {
   /** Null follows the current week. */
   selectedWeekStart = null
   /** The last loaded week, as `{ weekStart, entries }`. It trails `weekStart` while another week loads. */
-  week
+  week = null
   error = null
   style = EMPTY_STYLE
   /** The dinners swapped out since launch, so that a second swap does not bring the first one back. */

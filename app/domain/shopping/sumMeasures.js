@@ -15,7 +15,7 @@ const IMPERIAL_SUM_UNITS = {
     { name: 'teaspoon', minCount: 0, steps: [] },
   ],
   mass: [
-    { name: 'pound', minCount: 2, steps: ['1/2'] },
+    { name: 'pound', minCount: 2, steps: ['1', '3/2'] },
     { name: 'ounce', minCount: 0, steps: [] },
   ],
 }

@@ -1,0 +1,68 @@
+import { act, screen } from '@testing-library/react-native'
+
+import { renderApp } from '../../../test/renderApp'
+import { createTestStores, enableAssistant, saveRecipe, signIn } from '../../../test/testStores'
+
+let stores
+let user
+
+beforeEach(async () => {
+  stores = await createTestStores()
+  await enableAssistant(stores)
+  const recipe = await saveRecipe(stores, { title: 'Pancakes' })
+  await stores.plannerStore.planRecipe(stores.clockStore.today, recipe.id)
+  user = await renderApp(stores)
+  await user.press(screen.getByRole('tab', { name: 'Planner' }))
+  await pressButton(/^Change dinner/)
+})
+
+async function pressButton(name) {
+  await user.press(await screen.findByRole('button', { name }))
+}
+
+function endSubscription() {
+  return act(() => signIn(stores, { plan: 'free', expiresAt: '2020-01-01T00:00:00Z' }))
+}
+
+test('today is marked', () => {
+  expect(screen.getAllByRole('heading', { name: /^Today, / })).toHaveLength(1)
+})
+
+test('a cleared dinner comes back on Undo', async () => {
+  await pressButton('Clear')
+  expect(screen.queryByText('4 servings')).toBeNull()
+
+  await pressButton('Undo')
+
+  expect(await screen.findByText('4 servings')).toBeOnTheScreen()
+})
+
+test('a planned recipe opens at the planned servings', async () => {
+  await pressButton('More servings')
+
+  await pressButton(/^Pancakes/)
+
+  expect(await screen.findByText('For 5 servings')).toBeOnTheScreen()
+})
+
+test.each(['More servings', 'Swap', 'Choose', 'Move', 'Clear'])(
+  'after Premium lapses, %s opens the Paywall and changes nothing',
+  async label => {
+    const { entries } = stores.plannerStore.week
+    await endSubscription()
+
+    await pressButton(label)
+
+    expect(await screen.findByRole('heading', { name: 'Saltbox Premium' })).toBeOnTheScreen()
+    expect(stores.plannerStore.week.entries).toEqual(entries)
+  },
+)
+
+test('after Premium lapses, the week can still be shopped for', async () => {
+  await endSubscription()
+
+  await pressButton('Shop week')
+  await pressButton('Add to shopping list')
+
+  expect(await screen.findByRole('checkbox', { name: 'Milk, 1 cup' })).toBeOnTheScreen()
+})

@@ -1,0 +1,48 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+
+import { renderApp } from '../../../test/renderApp'
+import { failInserts } from '../../../test/sqliteConnection'
+import { createTestStores } from '../../../test/testStores'
+
+let stores
+let user
+
+beforeEach(async () => {
+  stores = await createTestStores()
+  await stores.shoppingStore.addTypedText('milk, 2 lemons')
+  user = await renderApp(stores)
+  await pressControl('button', 'Shopping list')
+})
+
+async function pressControl(role, name) {
+  await user.press(await screen.findByRole(role, { name }))
+}
+
+test('Clear ticked removes only the ticked items, and Undo brings them back', async () => {
+  await pressControl('checkbox', 'Milk')
+
+  await pressControl('button', 'Clear ticked')
+  expect(screen.getAllByRole('checkbox')).toHaveLength(1)
+
+  await pressControl('button', 'Undo')
+  expect(await screen.findByRole('checkbox', { name: 'Milk' })).toBeChecked()
+})
+
+test('clearing the whole list asks first', async () => {
+  await pressControl('button', 'Clear list')
+  expect(stores.shoppingStore.lines).toHaveLength(2)
+
+  await pressControl('button', 'Clear')
+
+  expect(await screen.findByRole('heading', { name: 'Nothing to buy' })).toBeOnTheScreen()
+})
+
+test('an item that cannot be stored stays in the field', async () => {
+  await failInserts(stores.database, 'shoppingLines')
+  fireEvent.changeText(screen.getByLabelText('Add an item'), 'foil')
+
+  await pressControl('button', 'Add')
+
+  expect(await screen.findByText(/out of storage/)).toBeOnTheScreen()
+  expect(screen.getByLabelText('Add an item')).toHaveDisplayValue('foil')
+})
