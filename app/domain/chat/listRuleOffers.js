@@ -1,13 +1,16 @@
+import { getComposition } from '../rules/getComposition'
 import { parseSubject } from '../rules/parseSubject'
 import { formatRule } from '../rules/ruleText'
 import { findRuleHints } from '../taste/findRuleHints'
 
 function isCoveredByRule(hint, rule) {
-  const [hintSubject, ruleSubject] = [parseSubject(hint.subject), parseSubject(rule.subject)]
-  const field = hintSubject.foodIds.length > 0 ? 'foodIds' : 'phrases'
-  // A diet that omits the food says nothing about traces of it, so it does not cover an allergy.
-  const isAsStrict = rule.kind === 'allergy' || hint.kind === 'diet'
-  return isAsStrict && hintSubject[field].every(value => ruleSubject[field].includes(value))
+  // A diet that omits a food says nothing about traces of it, so it does not cover an allergy.
+  if (hint.kind === 'allergy' && rule.kind === 'diet') return false
+
+  const { foodIds, phrases } = parseSubject(hint.subject)
+  const ruleSubject = parseSubject(rule.subject)
+  if (foodIds.length === 0) return phrases.every(phrase => ruleSubject.phrases.includes(phrase))
+  return foodIds.every(foodId => [...getComposition(foodId).contains].some(id => ruleSubject.foodIds.includes(id)))
 }
 
 /**

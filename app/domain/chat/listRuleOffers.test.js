@@ -1,0 +1,28 @@
+import { listRuleOffers } from './listRuleOffers'
+
+function listOfferKeys(text, rules = [], fields = {}) {
+  return listRuleOffers({ text, isTyped: true, answeredHintKeys: [], ...fields }, rules).map(offer => offer.key)
+}
+
+test.each([
+  ["I'm allergic to peanuts", 'allergy', 'Peanuts', []],
+  ['Shrimp gives me hives', 'allergy', 'shellfish', []],
+  ["I'm allergic to tartrazine", 'allergy', 'Tartrazine', []],
+  ["We're vegetarian", 'diet', 'vegetarian', []],
+  ["I'm allergic to shellfish", 'allergy', 'shrimp', ['Shellfish allergy']],
+  ["I'm allergic to shellfish", 'diet', 'vegetarian', ['Shellfish allergy']],
+  ["I'm allergic to tartrazine", 'allergy', 'peanut', ['Tartrazine allergy']],
+  ['Sam is vegan', 'diet', 'vegetarian', ['Vegan (Sam)']],
+])('"%s" beside the %s rule "%s" offers %j', (text, kind, subject, expected) => {
+  expect(listOfferKeys(text, [{ kind, subject }])).toEqual(expected)
+})
+
+test('an answered offer is not made again', () => {
+  const fields = { answeredHintKeys: ['Egg allergy'] }
+
+  expect(listOfferKeys("I'm allergic to eggs and sesame", [], fields)).toEqual(['Sesame allergy'])
+})
+
+test('text that the cook did not type offers nothing', () => {
+  expect(listOfferKeys("We're vegan", [], { isTyped: false })).toEqual([])
+})

@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native'
+
+import { mockAiReplies } from '../../../test/aiReplies'
+import { renderApp } from '../../../test/renderApp'
+import { createTestStores, enableAssistant, saveRecipe, signIn } from '../../../test/testStores'
+
+let stores
+let user
+let requests
+
+beforeEach(async () => {
+  stores = await createTestStores()
+  await enableAssistant(stores)
+  requests = mockAiReplies(stores, { agreedChanges: ['Add lemon zest'] }, {})
+  const chat = await stores.chatStore.openRecipeChat(await saveRecipe(stores))
+  await chat.sendMessage({ text: 'Lemon, please', isTyped: true })
+})
+
+async function pressButton(name) {
+  await user.press(await screen.findByRole('button', { name }))
+}
+
+async function openChat() {
+  user = await renderApp(stores)
+  await pressButton(/Pancakes/)
+  await pressButton('Chat (1)')
+}
+
+test('after Premium lapses the chat stays readable, and Rebuild opens the Paywall', async () => {
+  await signIn(stores)
+
+  await openChat()
+  expect(await screen.findByText('Lemon, please')).toBeOnTheScreen()
+  await pressButton('Rebuild')
+
+  expect(screen.getByRole('heading', { name: 'Saltbox Premium' })).toBeOnTheScreen()
+  expect(requests).toHaveLength(1)
+})
+
+test('removing the last change disables Rebuild', async () => {
+  await openChat()
+
+  await pressButton('Remove: Add lemon zest')
+
+  expect(screen.getByRole('button', { name: 'Rebuild' })).toBeDisabled()
+})
+
+test('Scale asks about the chosen servings', async () => {
+  await openChat()
+
+  await pressButton('Scale')
+  await pressButton(/Double/)
+
+  expect(requests[1].input).toContain('8 servings')
+})
+
+test('deleting the chat leaves an empty one on the same recipe', async () => {
+  await openChat()
+
+  await pressButton('Delete chat')
+  await pressButton('Delete')
+
+  expect(await screen.findByText('Agreed changes (0)')).toBeOnTheScreen()
+  expect(screen.queryByText('Lemon, please')).toBeNull()
+})
