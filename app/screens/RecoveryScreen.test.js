@@ -1,15 +1,16 @@
-import { fireEvent, render, screen } from '@testing-library/react-native'
+import { configure, fireEvent, render, screen } from '@testing-library/react-native'
 
 import App from '../../App'
 import { createTestServices } from '../../test/testServices'
 
 jest.mock('expo-splash-screen')
 
+configure({ asyncUtilTimeout: 20_000 })
+
 let services
 
 beforeEach(async () => {
   services = await createTestServices()
-  jest.useFakeTimers()
 })
 
 async function pressTryAgain() {

@@ -12,6 +12,8 @@ export class SettingsStore {
   isAiConsentAnswered = false
   /** Null until the cook is asked. */
   isPhotoUploadAllowed = null
+  /** The account that `isPhotoUploadAllowed` was answered for. */
+  photoUploadAccountId = null
   /** The account as last fetched, so that its entitlement holds offline. */
   account = null
 
