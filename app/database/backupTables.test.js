@@ -1,0 +1,63 @@
+import { createSqliteConnection } from '../../test/sqliteConnection'
+import { SECTION_TABLES } from './backupTables'
+import { openDatabase } from './openDatabase'
+
+/** Columns that a backup holds inside each recipe's record. */
+const NESTED_COLUMNS = {
+  variants: [
+    ...['id', 'recipeId', 'parentVariantId', 'createdAt', 'label', 'changeSummary', 'shapedBy', 'title', 'kind'],
+    ...['servings', 'register', 'effort', 'sourceUrl', 'drinkSpec', 'techniqueSummary', 'substitutionLadder'],
+  ],
+  parts: ['id', 'variantId', 'position', 'name', 'leadTimeMinutes'],
+  ingredients: ['partId', 'position', 'text'],
+  steps: ['partId', 'position', 'text'],
+  auditFindings: ['recipeId', 'key', 'variantId', 'type', 'message', 'state'],
+}
+
+/** Columns that a restore computes again, or that refer to something left out. */
+const EXCLUDED_COLUMNS = {
+  recipes: [
+    ...['deletedAt', 'tags', 'title', 'kind', 'register', 'effort', 'baseServings', 'sourceUrl'],
+    ...['lexiconVersion', 'titleTerms', 'terms', 'foodGroups', 'foodWords', 'foodScan'],
+  ],
+  ingredients: ['quantity', 'unit', 'name', 'note'],
+  steps: ['ovenTempC', 'timers'],
+  planEntries: ['draftId'],
+}
+
+const EXCLUDED_TABLES = [
+  // The entitlement and consent must never arrive in a file.
+  'settings',
+  // Unfinished work.
+  'drafts',
+  'pendingImports',
+  'cookSessions',
+  // These stand for notifications and calendar events on one phone.
+  'timers',
+  'schedules',
+  // Transfer queues. A restored photo is uploaded like a new one.
+  'photoUploads',
+  'photoDownloads',
+]
+
+function listQualifiedColumns(columnsByTable) {
+  return columnsByTable.flatMap(([tableName, columns]) => columns.map(columnName => `${tableName}.${columnName}`))
+}
+
+test('every table and column is either backed up or listed as left out', async () => {
+  const database = await openDatabase(await createSqliteConnection())
+  const rows = await database.getAll(
+    `SELECT tables.name AS tableName, columns.name AS columnName
+     FROM sqlite_schema AS tables, pragma_table_info(tables.name) AS columns WHERE tables.type = 'table'`,
+  )
+  const storedColumns = rows
+    .filter(row => !EXCLUDED_TABLES.includes(row.tableName))
+    .map(row => `${row.tableName}.${row.columnName}`)
+
+  const listedColumns = listQualifiedColumns([
+    ...Object.values(SECTION_TABLES).map(table => [table.tableName, table.columns]),
+    ...Object.entries(NESTED_COLUMNS),
+    ...Object.entries(EXCLUDED_COLUMNS),
+  ])
+  expect([...new Set(listedColumns)].sort()).toEqual(storedColumns.sort())
+})
