@@ -1,3 +1,29 @@
+import { useNavigation } from '@react-navigation/native'
+
+import ListRow from '../core/ListRow'
+import Section from '../core/Section'
+
 export default function BackupSettings() {
-  return null
+  const navigation = useNavigation()
+  return (
+    <Section title='Your recipes'>
+      <ListRow
+        icon='tray-arrow-up'
+        title='Back up'
+        description='Save everything to one file'
+        onPress={() => navigation.navigate('Backup')}
+      />
+      <ListRow
+        icon='backup-restore'
+        title='Restore a backup'
+        description='Adds what this phone is missing'
+        onPress={() => navigation.navigate('Restore')}
+      />
+      <ListRow
+        icon='archive-arrow-down-outline'
+        title='Import from Paprika or Mela'
+        onPress={() => navigation.navigate('ArchiveImport')}
+      />
+    </Section>
+  )
 }

@@ -1,0 +1,53 @@
+import { observer } from 'mobx-react-lite'
+
+import { useStores } from '../../context/StoresContext'
+import { formatLocalDate, toLocalDate } from '../../domain/dates/localDate'
+import Icon from '../core/Icon'
+import IconList from '../core/IconList'
+import Section from '../core/Section'
+import Text from '../core/Text'
+import RuleSummary from '../rules/RuleSummary'
+import { listContents } from './listContents'
+
+function RuleCheckbox({ rule, isChecked, onToggle }) {
+  return (
+    <RuleSummary
+      rule={rule}
+      role='checkbox'
+      aria-checked={isChecked}
+      trailing={<Icon name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'} color='accent' />}
+      onPress={onToggle}
+    />
+  )
+}
+
+/** What the opened backup holds. Its new rules come first, so that they are on screen when the cook confirms. */
+function RestoreReview({ backup, confirmedRules, onToggleRule }) {
+  const { incomingRules } = useStores().backupStore
+  const contents = listContents(backup.counts)
+  const createdOn = toLocalDate(new Date(backup.reader.manifest.createdAt))
+
+  return (
+    <>
+      {incomingRules.length > 0 && (
+        <Section title={incomingRules.length === 1 ? 'Add this rule?' : 'Add these rules?'}>
+          <Text color='textMuted'>Untick any that don’t apply to your household now.</Text>
+          {incomingRules.map(rule => (
+            <RuleCheckbox
+              key={rule.id}
+              rule={rule}
+              isChecked={confirmedRules.includes(rule)}
+              onToggle={() => onToggleRule(rule)}
+            />
+          ))}
+        </Section>
+      )}
+      <Section title={`Backup of ${formatLocalDate(createdOn)}`}>
+        {contents.length > 0 ? <IconList items={contents} /> : <Text>This backup is empty.</Text>}
+        <Text color='textMuted'>Only what’s missing from this phone is added. Nothing here is replaced.</Text>
+      </Section>
+    </>
+  )
+}
+
+export default observer(RestoreReview)

@@ -1,0 +1,20 @@
+import { formatCount } from '../../domain/text/formatCount'
+
+const CONTENT_TYPES = {
+  recipes: { icon: 'book-open-variant-outline', noun: 'recipe' },
+  variants: { icon: 'source-branch', noun: 'recipe variant' },
+  photos: { icon: 'image-outline', noun: 'photo' },
+  rules: { icon: 'alert-octagon-outline', noun: 'allergy or diet rule' },
+  tastes: { icon: 'heart-outline', noun: 'learned taste' },
+  chatMessages: { icon: 'chat-outline', noun: 'chat message' },
+  cookLog: { icon: 'pot-steam-outline', noun: 'cooked meal' },
+  planEntries: { icon: 'calendar-outline', noun: 'planned dinner' },
+  shoppingLines: { icon: 'basket-outline', noun: 'shopping list line' },
+}
+
+/** Describes each non-zero count of a backup or a restore. */
+export function listContents(counts) {
+  return Object.entries(CONTENT_TYPES)
+    .filter(([name]) => counts[name] > 0)
+    .map(([name, { icon, noun }]) => ({ icon, text: formatCount(counts[name], noun) }))
+}
