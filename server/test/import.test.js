@@ -11,6 +11,7 @@ import { startTestSite } from './support/testSite.js'
 const HOURLY_LIMIT = 3
 const PLAIN_PAGE = '<title>Toast</title><nav>Home</nav><ul><li>2 slices bread</li></ul><p>Toast the bread.</p>'
 const PLAIN_PAGE_TEXT = '2 slices bread\nToast the bread.'
+const ACCENTED_PAGE = createJsonLdPage({ name: 'Ada’s ½ crème' })
 
 let site
 let server
@@ -28,6 +29,8 @@ beforeEach(async () => {
 afterAll(() => Promise.all([server.close(), site.close()]))
 
 const postImport = body => client.post('/import').send(body)
+const createPostedPage = (html, charset) => ({ base64: Buffer.from(html).toString('base64'), charset })
+const encodeWindows1252 = text => Buffer.from(text.replace('’', '\x92'), 'latin1')
 
 describe('a link', () => {
   test('gives the recipe in its markup, without the preamble', async () => {
@@ -74,9 +77,6 @@ describe('a link', () => {
     expect(body.imageUrl).toBeNull()
   })
 
-  const ACCENTED_PAGE = createJsonLdPage({ name: 'Ada’s ½ crème' })
-  const encodeWindows1252 = text => Buffer.from(text.replace('’', '\x92'), 'latin1')
-
   test.each([
     ['undeclared UTF-8', 'text/html', ACCENTED_PAGE],
     ['UTF-16 with a byte-order mark', 'text/html', Buffer.from(`\ufeff${ACCENTED_PAGE}`, 'utf16le')],
@@ -103,7 +103,7 @@ describe('a link', () => {
 
 describe('content sent by the app', () => {
   test.each([
-    ['html', createJsonLdPage(), 'markup'],
+    ['page', createPostedPage(createJsonLdPage()), 'markup'],
     ['text', PLAIN_PAGE_TEXT, 'text'],
   ])('reads %s without fetching its url', async (field, content, method) => {
     const url = site.addPage('', { status: 403 })
@@ -113,17 +113,26 @@ describe('content sent by the app', () => {
   })
 
   test.each([
+    ['charset', ACCENTED_PAGE, 'windows-1252'],
+    ['meta element', `<meta charset="windows-1252">${ACCENTED_PAGE}`, undefined],
+  ])('decodes a Windows-1252 page by its %s', async (_, html, charset) => {
+    const { body } = await postImport({ url: site.origin, page: createPostedPage(encodeWindows1252(html), charset) })
+    expect(body.title).toBe('Ada’s ½ crème')
+  })
+
+  test.each([
     [MAX_PAGE_BYTES, 200],
     [MAX_PAGE_BYTES + 1, 422],
-  ])('answers %i bytes of html with status %i', async (byteCount, expectedStatus) => {
-    const { status } = await postImport({ url: site.origin, html: createJsonLdPage().padEnd(byteCount, '\n') })
+  ])('answers a page of %i bytes with status %i', async (byteCount, expectedStatus) => {
+    const page = createPostedPage(createJsonLdPage().padEnd(byteCount, '\n'))
+    const { status } = await postImport({ url: site.origin, page })
     expect(status).toBe(expectedStatus)
   })
 
   test.each([
     ['nothing', {}, 'Add a link'],
     ['blank text', { text: ' \n' }, 'Add a link'],
-    ['html without its url', { html: PLAIN_PAGE }, 'Add a link'],
+    ['a page without its url', { page: createPostedPage(PLAIN_PAGE) }, 'Add a link'],
     ['words in place of a link', { url: 'leek soup' }, 'web link'],
     ['a link with another scheme', { url: 'data:text/html,soup' }, 'web link'],
     ['an overlong link', { url: `https://recipes.test/${'a'.repeat(MAX_URL_LENGTH)}`, text: 'Stir.' }, 'too long'],
@@ -201,12 +210,12 @@ describe('useModel', () => {
     ['it is not set', { text: PLAIN_PAGE_TEXT }, { method: 'text' }],
     [
       'the markup is complete',
-      { url: 'https://recipes.test/', html: createJsonLdPage(), useModel: true },
+      { url: 'https://recipes.test/', page: createPostedPage(createJsonLdPage()), useModel: true },
       { method: 'markup' },
     ],
     [
       'a video is behind a login wall',
-      { url: 'https://www.instagram.com/p/Ab/', html: '<p>Log in</p>', useModel: true },
+      { url: 'https://www.instagram.com/p/Ab/', page: createPostedPage('<p>Log in</p>'), useModel: true },
       { code: 'caption_unavailable' },
     ],
   ])('makes no model call when %s', async (_, request, expectedBody) => {

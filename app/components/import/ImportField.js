@@ -3,11 +3,13 @@ import { useErrorHandler } from '../../hooks/useErrorHandler'
 import TextField from '../core/TextField'
 import PasteButton from './PasteButton'
 
+const MAX_VISIBLE_ROW_COUNT = 10
+
 /**
  * A field for a link or a recipe's text, with an offer to paste while it is empty.
  * @param {{ onChange: (text: string) => Promise<void> }} props
  */
-export default function ImportField({ value, rowCount, isDisabled, offersLink = false, onChange, ...fieldProps }) {
+export default function ImportField({ value, isDisabled, offersLink = false, onChange, ...fieldProps }) {
   const handleError = useErrorHandler()
   const changeText = text => onChange(text).catch(handleError)
 
@@ -17,7 +19,7 @@ export default function ImportField({ value, rowCount, isDisabled, offersLink = 
         multiline
         autoCapitalize='none'
         autoCorrect={false}
-        rows={rowCount}
+        rows={MAX_VISIBLE_ROW_COUNT}
         readOnly={isDisabled}
         value={value}
         error={getLengthError(value)}

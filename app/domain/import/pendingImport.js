@@ -1,3 +1,4 @@
+import { parseIngredient } from '../ingredients/parseIngredient'
 import { parseSharedText } from './parseSharedText'
 import { MAX_TEXT_LENGTH, splitRecipeText } from './splitRecipeText'
 
@@ -31,14 +32,23 @@ export function hasContent({ input, fallbackText }) {
   return Boolean(input.trim() || fallbackText?.trim())
 }
 
-/** @param {import('../recipe/types').RecipeText} recipeText */
-export function hasIngredientList({ parts }) {
-  return parts.flatMap(part => part.ingredients).length >= MIN_INGREDIENT_COUNT
+function hasAmount(ingredientText) {
+  return parseIngredient(ingredientText).quantity !== null
 }
 
+/**
+ * Requires an amount or a step, since a list of dish names also splits into ingredients.
+ * @param {import('../recipe/types').RecipeText} recipeText A result of splitRecipeText.
+ */
+export function hasIngredientList({ parts: [{ ingredients, steps }] }) {
+  if (ingredients.length < MIN_INGREDIENT_COUNT) return false
+  return steps.length > 0 || ingredients.some(hasAmount)
+}
+
+/** A teaser such as "Bananas, oats, honey. Mix and bake!" has ingredients and a step, but no amounts. */
 function isCompleteRecipe(text) {
-  const recipeText = splitRecipeText(text)
-  return hasIngredientList(recipeText) && recipeText.parts[0].steps.length > 0
+  const [{ ingredients, steps }] = splitRecipeText(text).parts
+  return steps.length > 0 && ingredients.filter(hasAmount).length >= MIN_INGREDIENT_COUNT
 }
 
 /**

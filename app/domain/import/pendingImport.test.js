@@ -10,6 +10,7 @@ describe('selectImportSource', () => {
     ['alone', PAGE_URL],
     ['after a title', `Pancakes ${PAGE_URL}`],
     ['after a title that starts with a number', `5 minute noodles\n${PAGE_URL}`],
+    ['after a teaser', `Just 3 ingredients: bananas, oats, chocolate chips. Mix and bake. Recipe here ${PAGE_URL}`],
     ['in a message', `Mix these up on Sunday! ${PAGE_URL} Add 2 eggs.`],
     ['after ingredients without steps', `${INGREDIENT_LIST}\nMethod: ${PAGE_URL}`],
   ])('fetches a link %s', (_, input) => {
@@ -47,6 +48,7 @@ test('getLengthError names the limit only past MAX_TEXT_LENGTH', () => {
 
 test.each([
   [PAGE_URL, ''],
+  [`Lemon orzo\nSoda bread\nCucumber salad\n${PAGE_URL}`, ''],
   [`Look at this! ${PAGE_URL}`, ''],
   [`${INGREDIENT_LIST}\n${PAGE_URL}`, INGREDIENT_LIST],
 ])('suggestFallbackText(%j) is %j', (input, expectedText) => {

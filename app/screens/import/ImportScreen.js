@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite'
-import { useEffect, useEffectEvent, useMemo, useState } from 'react'
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
 import { Keyboard } from 'react-native'
 
 import Button from '../../components/core/Button'
@@ -27,7 +27,11 @@ function ImportScreen({ navigation, route }) {
   const pendingImport = importStore.getImport(importId)
   const source = useMemo(() => selectImportSource(pendingImport), [pendingImport])
   const isLink = source?.text === null
-  const hasFallbackField = pendingImport.fallbackText !== null
+  const scrollViewRef = useRef(null)
+
+  useEffect(() => {
+    if (request.error) scrollViewRef.current.scrollTo({ y: 0 })
+  }, [request.error])
 
   function startImport() {
     Keyboard.dismiss()
@@ -73,22 +77,20 @@ function ImportScreen({ navigation, route }) {
       actions={canDiscard && <IconButton icon='trash-can-outline' label='Discard import' onPress={discard.run} />}
       footer={footer}
     >
-      <ScrollBody>
+      <ScrollBody ref={scrollViewRef}>
+        {request.error && source && <ImportErrorCard request={request} source={source} />}
         <ImportField
           label='Link or recipe text'
           placeholder='A web page, a video link or the whole recipe'
-          rowCount={isLink || hasFallbackField || pendingImport.input === '' ? 3 : 8}
           value={pendingImport.input}
           isDisabled={request.isPending}
           offersLink
           onChange={changeInput}
         />
-        {request.error && source && <ImportErrorCard request={request} source={source} />}
-        {hasFallbackField && (
+        {pendingImport.fallbackText !== null && (
           <ImportField
             label='Recipe text'
             placeholder='The caption, or the ingredients and steps'
-            rowCount={pendingImport.fallbackText === '' ? 3 : 8}
             value={pendingImport.fallbackText}
             isDisabled={request.isPending}
             onChange={fallbackText => importStore.updateImport(importId, { fallbackText })}

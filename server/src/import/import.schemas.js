@@ -10,8 +10,14 @@ export const importRequestSchema = z
       .url({ protocol: /^https?$/, error: "That doesn't look like a web link. It should start with https://." })
       .max(MAX_URL_LENGTH, 'That link is too long.')
       .optional()
-      .describe('Fetched unless `html` or `text` is given.'),
-    html: z.string().optional().describe('The page at `url`, fetched by the app after `site_refused`.'),
+      .describe('Fetched unless `page` or `text` is given.'),
+    page: z
+      .object({
+        base64: z.string().describe('The undecoded bytes of the HTML.'),
+        charset: z.string().optional().describe('From the Content-Type header.'),
+      })
+      .optional()
+      .describe('The page at `url`, fetched by the app after `site_refused`.'),
     text: z.string().trim().max(MAX_SOURCE_TEXT_LENGTH, 'That text is too long. Paste just the recipe.').optional(),
     useModel: z.boolean().default(false).describe('Premium only. The model is skipped where the markup is complete.'),
     rules: rulesSchema.default([]),

@@ -38,10 +38,10 @@ export class SourceReader {
     this.parserPool = parserPool
   }
 
-  /** @returns {Promise<Source>} With `text` or `html`, `url` only records where it came from. */
-  async readSource({ url, html, text }) {
+  /** @returns {Promise<Source>} With `text` or `page`, `url` only records where it came from. */
+  async readSource({ url, page, text }) {
     if (text) return { method: 'text', text, sourceUrl: url }
-    const source = await (html === undefined ? this.readLink(new URL(url)) : this.readPostedPage(new URL(url), html))
+    const source = await (page ? this.readPostedPage(new URL(url), page) : this.readLink(new URL(url)))
     return source.recipeLink ? this.followRecipeLink(source) : source
   }
 
@@ -52,9 +52,10 @@ export class SourceReader {
     return page.body ? this.parsePage(page) : this.readVideo(page.url)
   }
 
-  readPostedPage(url, html) {
-    if (Buffer.byteLength(html) > MAX_PAGE_BYTES) throw createImportError('page_too_large')
-    return this.parsePage({ url, body: html })
+  readPostedPage(url, { base64, charset }) {
+    const body = Buffer.from(base64, 'base64')
+    if (body.length > MAX_PAGE_BYTES) throw createImportError('page_too_large')
+    return this.parsePage({ url, body, charset })
   }
 
   async readVideo(videoUrl) {
