@@ -66,6 +66,10 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         ...HERMES_MISSING_SYNTAX.map(selector => ({ selector, message: HERMES_MESSAGE })),
+        {
+          selector: 'PropertyDefinition[value=null][key.type="Identifier"]',
+          message: 'Metro drops a class field that has no initializer, so MobX would not observe it.',
+        },
       ],
     },
   },

@@ -5,7 +5,7 @@ import { getSettings, saveSettings } from '../database/settingsRepository'
 /** Each field is stored under its own name. */
 export class SettingsStore {
   /** @type {'imperial' | 'metric'} */
-  units
+  units = null
   isOnboarded = false
   /** When the cook agreed to AI requests. Null while unanswered or declined. */
   aiConsentAt = null
