@@ -47,7 +47,7 @@ async function planRecipe(page, weekday, title) {
 
 async function shopForWeek(page) {
   await pressButton(page, 'Shop week')
-  await pressButton(page, 'Add to shopping list')
+  await pressButton(page, 'Add 2 dinners to the list')
   await expect(getHeading(page, 'Shopping list')).toBeVisible()
 }
 
@@ -66,7 +66,7 @@ test('a subscriber plans one day, fills the rest within the rules, and swaps a d
   await pressButton(page, 'Fill week')
   await pressButton(page, 'Allow')
 
-  await expect(getButton(page, /^Add dinner/)).toHaveCount(0)
+  await expect(getText(page, 'Add dinner')).toHaveCount(0)
   await expect(getDay(page, 'Tuesday')).toContainText('Patty Melt')
   await expect(page.getByRole('group').filter({ hasText: 'Tahini' })).toHaveCount(0)
   expect(JSON.stringify(await fakeServer.getModelRequests())).toMatch(/subject\W+sesame/i)

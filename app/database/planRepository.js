@@ -1,5 +1,5 @@
 import { createPlanEntry } from '../domain/planner/planEntries'
-import { NON_DINNER_TAGS } from '../domain/planner/suggestions'
+import { DINNER_TAGS, NON_DINNER_TAGS } from '../domain/planner/suggestions'
 import { excludeViolations } from './libraryRepository'
 import { deleteRow, insertRows, parseJsonColumns, updateRow } from './rows'
 
@@ -79,8 +79,13 @@ export async function insertSuggestion(transaction, { id, date, recipeId, title 
   await upsertEntries(transaction, [{ id, date, recipeId, servings, suggestionTitle: recipeId ? null : title }])
 }
 
+/** `tags` are interpolated into SQL, so they must come from code. */
+function matchTags(tags) {
+  return `(${tags.map(tag => `instr(tags, '"${tag}"')`).join(' OR ')})`
+}
+
 /**
- * Lists the saved dinners that fit `style` and break none of `rules`: the most cooked first, then the newest.
+ * Lists the saved dinners that fit `style` and break none of `rules`: main courses first, then the most cooked.
  * A multi-day build is listed only when `style` asks for one, since there may be no time left to start it.
  */
 export function listDinnerCandidates(database, { style, rules, excludedRecipeIds, limit }) {
@@ -90,16 +95,10 @@ export function listDinnerCandidates(database, { style, rules, excludedRecipeIds
      WHERE deletedAt IS NULL AND (?1 IS NULL OR register = ?1)
        AND iif(?2 IS NULL, effort IS NOT 'multi_day', effort = ?2)
        AND id NOT IN (SELECT value FROM json_each(?3))
-       AND kind = 'food' AND NOT EXISTS (SELECT 1 FROM json_each(tags) WHERE value IN (SELECT value FROM json_each(?4)))
-       AND ${ruleCondition.sql}
-     ORDER BY (SELECT count(*) FROM cookLog WHERE recipeId = recipes.id) DESC, updatedAt DESC LIMIT ?`,
-    [
-      style.register,
-      style.effort,
-      JSON.stringify(excludedRecipeIds),
-      JSON.stringify(NON_DINNER_TAGS),
-      ...ruleCondition.parameters,
-      limit,
-    ],
+       AND kind = 'food' AND NOT ${matchTags(NON_DINNER_TAGS)} AND ${ruleCondition.sql}
+     ORDER BY ${matchTags(DINNER_TAGS)} DESC, (SELECT count(*) FROM cookLog WHERE recipeId = recipes.id) DESC,
+       updatedAt DESC
+     LIMIT ?`,
+    [style.register, style.effort, JSON.stringify(excludedRecipeIds), ...ruleCondition.parameters, limit],
   )
 }

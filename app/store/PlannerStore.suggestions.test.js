@@ -143,6 +143,15 @@ test('a recipe that was cooked before is offered ahead of a newer one', async ()
   expect(listOfferedTitles()).toEqual(['Old chicken', 'New chicken'])
 })
 
+test('a main course is offered ahead of a recipe whose course is unknown', async () => {
+  await saveDinner('Fried chicken')
+  await logCook(await saveDinner('House special', { ingredients: ['2 leeks'], steps: ['Fry.'] }), '2027-01-05')
+
+  await plannerStore.fillWeek()
+
+  expect(listOfferedTitles()).toEqual(['Fried chicken', 'House special'])
+})
+
 test('a suggestion that still breaks a rule after the retry is dropped', async () => {
   await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'peanut' })
   suggestTitles(['Lentil soup', 'Peanut noodles', 'Leek risotto'])

@@ -1,19 +1,19 @@
 import { StyleSheet, View } from 'react-native'
 
-import { formatShortDate, formatWeekday } from '../../domain/planner/weeks'
+import { formatWeekday } from '../../domain/planner/weeks'
 import { colors, radii, sizes, spacing } from '../../style/tokens'
 import Icon from '../core/Icon'
-import ListRow from '../core/ListRow'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
+import BuildStartRow from './BuildStartRow'
 import DateBadge from './DateBadge'
 import DinnerCard from './DinnerCard'
 
 /** One PlanDay: its dinner slot, and the builds that start on it. `cardProps` are those of DinnerCard. */
-export default function DayRow({ day, today, actions, ...cardProps }) {
+export default function DayRow({ day, today, actions, onLayout, ...cardProps }) {
   const { date, entry, violations, startingEntries } = day
   return (
-    <View role='group' aria-label={formatWeekday(date)} style={styles.row}>
+    <View role='group' aria-label={formatWeekday(date)} onLayout={onLayout} style={styles.row}>
       <DateBadge date={date} today={today} />
       <View style={styles.slots}>
         {entry ? (
@@ -29,15 +29,7 @@ export default function DayRow({ day, today, actions, ...cardProps }) {
           </Touchable>
         )}
         {startingEntries.map(build => (
-          <ListRow
-            key={build.id}
-            icon='calendar-clock-outline'
-            color='accent'
-            title={`Start ${build.recipe.title}`}
-            description={`To serve on ${formatShortDate(build.date)}`}
-            trailing={<Icon name='chevron-right' />}
-            onPress={() => actions.openSchedule(build)}
-          />
+          <BuildStartRow key={build.id} entry={build} onPress={() => actions.openSchedule(build)} />
         ))}
       </View>
     </View>

@@ -33,15 +33,16 @@ export default function ShopWeekSheet({ entries, today, onClose }) {
 
   return (
     <Sheet title='Shop for the week' onClose={onClose}>
-      {recipeEntries.map(renderEntry)}
-      {suggestionTitles.length > 0 && (
-        <Notice>Left out until you write the recipe: {suggestionTitles.join('; ')}.</Notice>
-      )}
+      {/* First, because seven dinners overflow a small screen. */}
       <Button
-        label='Add to shopping list'
+        label={`Add ${selectedEntries.length} ${selectedEntries.length === 1 ? 'dinner' : 'dinners'} to the list`}
         isDisabled={selectedEntries.length === 0}
         onPress={() => onClose(selectedEntries)}
       />
+      {suggestionTitles.length > 0 && (
+        <Notice>Left out until you write the recipe: {suggestionTitles.join('; ')}.</Notice>
+      )}
+      {recipeEntries.map(renderEntry)}
     </Sheet>
   )
 }

@@ -38,6 +38,7 @@ export default function ShoppingItemRow({ item, onToggle, onShowDetails }) {
           </View>
           {recipeTitles.length > 0 && (
             <Text variant='caption' color='textMuted' numberOfLines={1}>
+              {recipeTitles.length > 1 && `${recipeTitles.length} recipes: `}
               {recipeTitles.join(' · ')}
             </Text>
           )}

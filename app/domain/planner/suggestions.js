@@ -8,6 +8,9 @@ export const REPEAT_INTERVAL_DAYS = 14
 /** A saved recipe with one of these tags is never offered as a dinner. */
 export const NON_DINNER_TAGS = ['appetizer', 'bread', 'breakfast', 'dessert', 'preserve', 'sauce', 'side', 'snack']
 
+/** A saved recipe with one of these tags is offered ahead of one whose course is unknown. */
+export const DINNER_TAGS = ['curry', 'dinner', 'main', 'pizza', 'sandwich', 'soup', 'stew']
+
 function breaksRule(title, rules) {
   return findTextViolations(title, rules).some(violation => violation.severity === 'contains')
 }

@@ -62,7 +62,7 @@ test('after Premium lapses, the week can still be shopped for', async () => {
   await endSubscription()
 
   await pressButton('Shop week')
-  await pressButton('Add to shopping list')
+  await pressButton('Add 1 dinner to the list')
 
   expect(await screen.findByRole('checkbox', { name: 'Milk, 1 cup' })).toBeOnTheScreen()
 })

@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native'
+
+import { formatShortDate } from '../../domain/planner/weeks'
+import { colors, radii, sizes, spacing } from '../../style/tokens'
+import Icon from '../core/Icon'
+import Span from '../core/Span'
+import Text from '../core/Text'
+import Touchable from '../core/Touchable'
+
+/** Shows a multi-day build on the day on which its first part starts. */
+export default function BuildStartRow({ entry, onPress }) {
+  return (
+    <Touchable accessibilityHint='Opens the build schedule' onPress={onPress} style={styles.row}>
+      <Icon name='calendar-clock-outline' color='accent' />
+      <Text variant='caption' style={styles.text}>
+        <Span isBold>Start</Span> {entry.recipe.title}, for {formatShortDate(entry.date)}
+      </Text>
+      <Icon name='chevron-right' />
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.accentLight,
+    borderRadius: radii.surface,
+  },
+  text: { flex: 1 },
+})
