@@ -42,7 +42,7 @@ export class AssistantStore {
 
   /**
    * Retries once, naming the violations, if the reply breaks the avoid-list or a rule. A second broken convention is
-   * an error. A second broken rule is returned in `ruleViolations`, and the caller must block or drop that content.
+   * an error. A reply that still breaks a rule is returned, and the caller must block or drop that content.
    * @param options As for buildRequest.
    */
   async requestReply(options, signal) {
@@ -50,12 +50,12 @@ export class AssistantStore {
     const violations = describeViolations(attempt.violations)
     if (violations.length > 0) attempt = await this.sendAndCheck({ ...options, violations }, signal)
 
-    const { conventions, rules: ruleViolations } = attempt.violations
+    const { conventions } = attempt.violations
     if (conventions.length > 0) {
       const registerLabel = REGISTER_LABELS[options.style.register]
       throw new UserFacingError(`The assistant didn't keep to the ${registerLabel} style: ${conventions.join(', ')}.`)
     }
-    return { ...attempt.reply, ruleViolations, shapedBy: listShapingPreferences(attempt.request, attempt.reply) }
+    return { ...attempt.reply, shapedBy: listShapingPreferences(attempt.request, attempt.reply) }
   }
 
   /**

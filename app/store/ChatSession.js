@@ -15,7 +15,7 @@ const NO_CHANGES = { newChanges: [], acceptedSuggestions: [] }
 
 /** One chat. Each step is stored before the next starts, so a failed request or a killed app loses nothing. */
 export class ChatSession {
-  id
+  id = null
   recipeId = null
   variantId = null
   register = null
@@ -87,8 +87,11 @@ export class ChatSession {
 
   /** Stores the message, then requests its reply. Sending the text of the unanswered message again is a retry. */
   async sendMessage({ text, isTyped }, signal) {
-    if (this.unansweredMessage?.text !== text) await this.addQuestion({ text, isTyped })
-    if (this.inputText.trim() === text) await this.updateState({ inputText: '' })
+    const isRetry = this.unansweredMessage?.text === text
+    if (!isRetry) await this.addQuestion({ text, isTyped })
+    // Autocorrect can still alter the composer as the keyboard closes, so a new message is not compared with it.
+    const isFromComposer = isRetry ? this.inputText.trim() === text : isTyped
+    if (isFromComposer) await this.updateState({ inputText: '' })
 
     const { style, unansweredMessage: question } = this
     const context = {

@@ -77,14 +77,22 @@ describe.each(FAILURES)('after %s and a relaunch', (_, failure) => {
 })
 
 describe('messages', () => {
-  test('sending clears the composer, but a shortcut leaves it', async () => {
+  test('a typed message clears the composer', async () => {
     await chat.updateState({ inputText: ' Why whisk? \n' })
-    await sendMessage('Check this recipe.', {})
-    expect(chat.inputText).toBe(' Why whisk? \n')
 
     await sendMessage('Why whisk?', {})
 
     expect(chat.inputText).toBe('')
+  })
+
+  test('a retry and a shortcut leave the composer as it is', async () => {
+    await runUntilIdle(sendMessage('Why whisk?', new ApiError('offline')))
+    await chat.updateState({ inputText: 'Half a thought' })
+
+    await sendMessage('Why whisk?', {})
+    await chat.sendMessage({ text: 'Check this recipe.', isTyped: false })
+
+    expect(chat.inputText).toBe('Half a thought')
   })
 
   test('a message that cannot be stored stays in the composer and is not sent', async () => {

@@ -2,32 +2,35 @@ import { observer } from 'mobx-react-lite'
 import { useRef, useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
-import { sizes, spacing } from '../../style/tokens'
+import { spacing } from '../../style/tokens'
 import Button from '../core/Button'
 import AssistantMessage from './AssistantMessage'
 import ReplyStatus from './ReplyStatus'
 import UserMessage from './UserMessage'
 
 const PAGE_SIZE = 30
-// Keeps the end of the question in view above its reply.
-const SCROLL_MARGIN = sizes.control + spacing.xl
+// Room for a short question, or for the rule offer beneath a long one.
+const MAX_SPACE_ABOVE_REPLY = 200
 
 /** The chat's messages, then the state of the `request` for a reply or, when nothing is awaited, `children`. */
 function MessageList({ chat, request, prompts, children }) {
   const { messages } = chat
   const scrollViewRef = useRef(null)
-  const revealedMessageIdRef = useRef(null)
+  const offsetsByIdRef = useRef(new Map())
+  const revealedReplyIdRef = useRef(null)
   const [hiddenCount, setHiddenCount] = useState(Math.max(messages.length - PAGE_SIZE, 0))
   const isAwaitingReply = chat.unansweredMessage !== null || Boolean(request.error)
 
-  /** Scrolls once to the start of the newest message, so that a long reply is read from its first line. */
-  function revealMessage(message, { y }) {
-    if (message.id !== messages.at(-1).id || message.id === revealedMessageIdRef.current) return
-    scrollViewRef.current?.scrollTo({
-      y: Math.max(y - SCROLL_MARGIN, 0),
-      animated: revealedMessageIdRef.current !== null,
-    })
-    revealedMessageIdRef.current = message.id
+  /** Scrolls once to a new reply and its question, so that a long reply is read from its first line. */
+  function handleMessageLayout(message, { y }) {
+    offsetsByIdRef.current.set(message.id, y)
+    const isNewReply = message.role === 'assistant' && message.id === messages.at(-1).id
+    if (!isNewReply || message.id === revealedReplyIdRef.current) return
+
+    const questionOffset = offsetsByIdRef.current.get(messages.at(-2)?.id) ?? 0
+    const offset = Math.max(questionOffset - spacing.md, y - MAX_SPACE_ABOVE_REPLY, 0)
+    scrollViewRef.current?.scrollTo({ y: offset, animated: revealedReplyIdRef.current !== null })
+    revealedReplyIdRef.current = message.id
   }
 
   return (
@@ -40,7 +43,7 @@ function MessageList({ chat, request, prompts, children }) {
         />
       )}
       {messages.slice(hiddenCount).map(message => (
-        <View key={message.id} onLayout={event => revealMessage(message, event.nativeEvent.layout)}>
+        <View key={message.id} onLayout={event => handleMessageLayout(message, event.nativeEvent.layout)}>
           {message.role === 'user' ? (
             <UserMessage chat={chat} message={message} />
           ) : (

@@ -50,7 +50,6 @@ function ReplyRecipeCard({ chat, message }) {
         effort={recipeText.effort}
         tags={[formatServings(recipeText.servings)]}
       />
-      <ShapedBy preferences={message.shapedBy} />
       <RuleWarnings violations={violations} />
       {savedRecipeId && <Notice icon='check'>Saved to your library</Notice>}
       <ButtonRow>
@@ -65,6 +64,7 @@ function ReplyRecipeCard({ chat, message }) {
       </ButtonRow>
       {isExpanded && (
         <>
+          <ShapedBy preferences={message.shapedBy} />
           <RecipeBody parsedRecipe={parsedRecipe} displayRecipe={displayRecipe} violations={violations} />
           <LabelReminder />
           {mainButton}

@@ -18,16 +18,17 @@ function ReplyStatus({ chat, request, isDisabled }) {
 
   if (request.isPending) return <ProgressCard message='Thinking it over…' onCancel={request.cancel} />
 
-  const actions = (
+  // A message that could not be stored is still in the composer, where Send is its retry.
+  const actions = unansweredMessage && (
     <ButtonRow>
       <Button
         variant='raised'
         icon='refresh'
         label='Retry'
         isDisabled={isDisabled}
-        onPress={request.error ? request.retry : () => request.start(unansweredMessage)}
+        onPress={() => request.start(unansweredMessage)}
       />
-      {unansweredMessage && <Button variant='raised' icon='pencil-outline' label='Edit' onPress={editMessage.run} />}
+      <Button variant='raised' icon='pencil-outline' label='Edit' onPress={editMessage.run} />
     </ButtonRow>
   )
   if (request.error) return <ErrorCard error={request.error}>{actions}</ErrorCard>

@@ -13,6 +13,11 @@ import { listRecipeLines } from './listRecipeLines'
  * @property {Partial<import('../drafts/draft').Draft>} draftChanges What applying the fix writes to the draft.
  */
 
+/** The assistant is not sent an import's source, so it cannot restore a food that the transcription dropped. */
+export function isFixable(finding) {
+  return !finding.key.startsWith('other:not_in_result:')
+}
+
 /** A fix may edit only the parts and the drink details. Every other field stays as the cook set it. */
 function createFixedForm(form, { parts, drinkSpec }) {
   const fixedForm = createRecipeForm({ parts, drinkSpec })

@@ -1,8 +1,11 @@
+import { isTaste } from '../taste/tasteText'
 import { listRecipeLines } from './listRecipeLines'
 import { applyStyle, getStyle } from './recipeStyle'
 
-function mergePreferences(parentPreferences, preferences) {
-  return [...new Map([...parentPreferences, ...preferences].map(preference => [preference.id, preference])).values()]
+/** A parent's tastes still shape the lines that are kept. Its rules are not inherited, since they may have ended. */
+function mergePreferences(parentPreferences, replyPreferences) {
+  const preferences = [...replyPreferences, ...parentPreferences.filter(isTaste)]
+  return preferences.filter(({ id }, index) => preferences.findIndex(other => other.id === id) === index)
 }
 
 /**

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { runInAction } from 'mobx'
 
 import { mockAiReplies } from '../../../test/aiReplies'
@@ -117,10 +117,10 @@ test('a recent dinner offers three ideas, and one that breaks a rule cannot be u
 
   await pressButton(/Cooked today/)
 
-  const getIdeaButton = ({ title }) => within(screen.getByLabelText(`Idea: ${title}`)).getByRole('button')
-  expect(await screen.findAllByLabelText(/^Idea:/)).toHaveLength(3)
-  expect(getIdeaButton(IDEAS[0])).toBeEnabled()
-  expect(getIdeaButton(IDEAS[2])).toBeDisabled()
+  const ideaButtons = await screen.findAllByHintText('Writes the recipe')
+  expect(ideaButtons).toHaveLength(3)
+  expect(ideaButtons[0]).toBeEnabled()
+  expect(ideaButtons[2]).toBeDisabled()
   expect(requests[0].input).toContain('leftovers from Roast chicken')
 })
 
