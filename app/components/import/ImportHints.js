@@ -4,22 +4,13 @@ import { useStores } from '../../context/StoresContext'
 import { useAction } from '../../hooks/useAction'
 import { usePremiumGate } from '../../hooks/usePremiumGate'
 import Icon from '../core/Icon'
-import IconList from '../core/IconList'
 import ListRow from '../core/ListRow'
 import Notice from '../core/Notice'
 
-const SOURCE_HINTS = [
-  { icon: 'web', text: 'Recipe pages, without the life story' },
-  { icon: 'play-circle-outline', text: 'TikTok, Instagram and YouTube captions' },
-  { icon: 'share-variant-outline', text: 'From any app: tap Share, then choose Saltbox' },
-]
-
-/** Says what can be imported while `source` is null, and then what importing it involves for this cook. */
+/** Says what importing `source` involves for this cook. */
 function ImportHints({ source }) {
   const { accountStore, importStore } = useStores()
   const showPaywall = useAction(usePremiumGate())
-  if (!source) return <IconList items={SOURCE_HINTS} />
-
   const isLink = source.text === null
   return (
     <>

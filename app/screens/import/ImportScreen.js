@@ -11,6 +11,7 @@ import ScrollBody from '../../components/core/ScrollBody'
 import ImportErrorCard from '../../components/import/ImportErrorCard'
 import ImportField from '../../components/import/ImportField'
 import ImportHints from '../../components/import/ImportHints'
+import SupportedSources from '../../components/import/SupportedSources'
 import { useServices } from '../../context/ServicesContext'
 import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
@@ -96,7 +97,8 @@ function ImportScreen({ navigation, route }) {
             onChange={fallbackText => importStore.updateImport(importId, { fallbackText })}
           />
         )}
-        {!request.error && !request.isPending && <ImportHints source={source} />}
+        {!hasContent(pendingImport) && <SupportedSources />}
+        {source && !request.error && !request.isPending && <ImportHints source={source} />}
       </ScrollBody>
     </Screen>
   )

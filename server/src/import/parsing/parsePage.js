@@ -46,7 +46,7 @@ function parseCaption(body, platform) {
 }
 
 /**
- * @param {{ url: string, body: string | Uint8Array, mediaType?: string, charset?: string }} page
+ * @param {{ url: string, body: Uint8Array, mediaType?: string, charset?: string }} page
  * @returns {import('../sourceReader.js').Source} Without `sourceUrl`; `text` may be empty and `imageUrl` relative.
  */
 export default function parsePage({ url, body, mediaType, charset }) {
@@ -55,7 +55,7 @@ export default function parsePage({ url, body, mediaType, charset }) {
     defaultEncoding: 'utf-8',
     maxBytes: CHARSET_SCAN_BYTES,
   }
-  const content = typeof body === 'string' ? body : decodeBuffer(Buffer.from(body), decodingOptions)
+  const content = decodeBuffer(Buffer.from(body), decodingOptions)
   const platform = findPlatform(new URL(url))
   if (platform) return parseCaption(content, platform)
   return mediaType === 'text/plain' ? { method: 'page_text', text: content.trim() } : parseHtmlPage(content)
