@@ -1,29 +1,47 @@
-import { findIngredientMentions } from '../mentions/findIngredientMentions'
+import { findFoods, isKindOf } from '../lexicon/findFoods'
+import { tokenizeText } from '../text/tokenizeText'
 import { classifyIngredient } from './classifyIngredient'
-import { findDrinkSection } from './findDrinkSection'
+import { HEAT_WORDS, ICE_WORDS, LIQUID_WORDS } from './drinkWords'
+import { hasWord } from './hasWord'
+import { findDrinkSection, listSections } from './sections'
 
 /** Captures the object of "Top each glass with …" or "Float …". */
-const TOPPING_INSTRUCTION = /\b(?:top(?:\s+\w+){0,3}?\s+with|float)\s+(.+?)(?=[.,;](?:\s|$)|\s(?:and|on|over)\s|$)/gi
+const TOPPING_INSTRUCTION =
+  /\b(?:top(?:\s+\w+){0,3}?\s+with|float(?!\s+on\b))\s+(.+?)(?=[.,;](?:\s|$)|\s(?:and|on|over)\s|$)/gi
 
 /** A recipe that lists this share of its dilution as water is already written to be made without ice. */
 const PREDILUTED_WATER_SHARE = 0.5
 
-/** Lists the ingredients that the steps of a part pour over the finished drink. */
-function listStepToppers(parsedRecipe, partIndex) {
-  return parsedRecipe.parts[partIndex].steps
-    .flatMap(step => [...step.text.matchAll(TOPPING_INSTRUCTION)])
-    .flatMap(([, objectText]) => findIngredientMentions(parsedRecipe, partIndex, objectText))
-    .flatMap(mention => (mention.locations.length === 1 ? mention.locations : []))
-    .map(location => parsedRecipe.parts[location.partIndex].ingredients[location.lineIndex])
+function isServedHot({ ingredients, steps }) {
+  const tokens = [...ingredients, ...steps].flatMap(line => line.tokens)
+  return hasWord(tokens, HEAT_WORDS) && !hasWord(tokens, ICE_WORDS)
 }
 
-function classifySection(parsedRecipe, { partIndex, ingredients }) {
-  const stepToppers = new Set(listStepToppers(parsedRecipe, partIndex))
-  return ingredients.map(ingredient => {
-    const { role, volumeMl } = classifyIngredient(ingredient)
-    const isStepTopper = role !== 'excluded' && stepToppers.has(ingredient)
-    return { name: ingredient.name, role: isStepTopper ? 'topper' : role, volumeMl }
-  })
+/** Returns the one line that `objectText` names, if any. "The wine" is the red wine, although vermouth is a wine too. */
+function findNamedLine(lines, objectText) {
+  const tokens = tokenizeText(objectText)
+  const match = findFoods(tokens).at(-1)
+  if (!match) return null
+  const headWords = new Set([tokens[match.endIndex - 1].lemma])
+  const relatedLines = lines.filter(line => line.food && isKindOf(line.food, match.food.id))
+  const literalLines = relatedLines.filter(line => hasWord(line.ingredient.tokens, headWords))
+  return [relatedLines, literalLines].find(candidates => candidates.length === 1)?.[0] ?? null
+}
+
+function classifyLines({ ingredients, steps }) {
+  const lines = ingredients.map(ingredient => ({ ingredient, ...classifyIngredient(ingredient) }))
+  const topperLines = steps
+    .flatMap(step => [...step.text.matchAll(TOPPING_INSTRUCTION)])
+    .map(([, objectText]) => findNamedLine(lines, objectText))
+  return lines.map(line => (topperLines.includes(line) ? { ...line, role: 'topper' } : line))
+}
+
+/** Whether one of `otherSections` makes a liquid, such as a syrup, that no measured line of the drink names. */
+function hasUnlistedLiquid(otherSections, lines) {
+  const listedTokens = lines.flatMap(line => (line.role === 'excluded' ? [] : line.ingredient.tokens))
+  return otherSections
+    .flatMap(section => section.titleTokens)
+    .some(({ lemma }) => LIQUID_WORDS.has(lemma) && !listedTokens.some(token => token.lemma === lemma))
 }
 
 function sumVolumes(lines, role) {
@@ -38,13 +56,17 @@ function sumVolumes(lines, role) {
  */
 export function calculateBatch(parsedRecipe, servings) {
   const dilution = parsedRecipe.drinkSpec.dilutionPct / 100
-  if (dilution === 0) return null
+  const sections = listSections(parsedRecipe)
+  const drinkSection = findDrinkSection(sections)
+  if (dilution === 0 || (drinkSection && isServedHot(drinkSection))) return null
 
-  const section = findDrinkSection(parsedRecipe)
-  const lines = section ? classifySection(parsedRecipe, section) : []
-  const topperNames = lines.filter(line => line.role === 'topper').map(line => line.name)
+  const lines = drinkSection ? classifyLines(drinkSection) : []
+  const topperNames = lines.filter(line => line.role === 'topper').map(line => line.ingredient.name)
   const liquidMl = sumVolumes(lines, 'liquid')
-  if (liquidMl === 0 || lines.some(line => line.role === 'unmeasured')) return { volumes: null, topperNames }
+  const otherSections = sections.filter(section => section !== drinkSection)
+  if (liquidMl === 0 || lines.some(line => line.role === 'unmeasured') || hasUnlistedLiquid(otherSections, lines)) {
+    return { volumes: null, topperNames }
+  }
 
   const listedWaterMl = sumVolumes(lines, 'water')
   if (listedWaterMl >= liquidMl * dilution * PREDILUTED_WATER_SHARE) return null

@@ -9,12 +9,10 @@ import {
   LIQUID_FAMILIES,
   LIQUID_WORDS,
   SOLID_FAMILIES,
+  SOLID_WORDS,
   TOPPER_WORDS,
 } from './drinkWords'
-
-function hasWord(tokens, words) {
-  return tokens.some(token => words.has(token.lemma))
-}
+import { hasWord } from './hasWord'
 
 /** Drops the remark in "30 ml lime juice, plus a wedge to garnish", which is not about the measured amount. */
 function getMainTokens({ tokens, amounts }) {
@@ -37,27 +35,30 @@ function getVolumeMl(measures, isLiquid) {
   return packageVolumeMl ? measures[0].value.valueOf() * packageVolumeMl : null
 }
 
+function isAddedAtServing(food) {
+  return food.family === 'egg' || CARBONATED_FOOD_IDS.some(foodId => isKindOf(food, foodId))
+}
+
 /**
- * Gives the role of an ingredient in a batch. A `topper` is added to each glass. Ice, solids and garnishes are
+ * Gives the role of an ingredient in a batch. A `topper` is added at serving. Ice, solids and garnishes are
  * `excluded`. `unmeasured` is a liquid whose amount has no known volume, such as "2 parts gin".
  * @param {import('../recipe/types').Ingredient} ingredient
- * @returns {{ role: 'liquid' | 'water' | 'topper' | 'excluded' | 'unmeasured', volumeMl?: number }}
+ * @returns {{ role: 'liquid' | 'water' | 'topper' | 'excluded' | 'unmeasured', volumeMl?: number, food?: object }}
  */
 export function classifyIngredient(ingredient) {
   const mainTokens = getMainTokens(ingredient)
-  if (hasWord(mainTokens, GARNISH_WORDS)) return { role: 'excluded' }
-
   const nameTokens = tokenizeText(ingredient.name)
+  if (hasWord(mainTokens, GARNISH_WORDS) || SOLID_WORDS.has(nameTokens.at(-1)?.lemma)) return { role: 'excluded' }
+
   const foods = findFoods(nameTokens).map(match => match.food)
-  const isLiquid = hasWord(mainTokens, LIQUID_WORDS) || foods.some(food => LIQUID_FAMILIES.has(food.family))
+  const isLiquid = hasWord(mainTokens, LIQUID_WORDS) || foods.some(({ family }) => LIQUID_FAMILIES.has(family))
   if (!isLiquid && foods.length > 0 && foods.every(isSolidFood)) return { role: 'excluded' }
 
-  const headFood = foods.at(-1)
-  const isCarbonated = headFood && CARBONATED_FOOD_IDS.some(foodId => isKindOf(headFood, foodId))
-  if (isCarbonated || hasWord(mainTokens, TOPPER_WORDS)) return { role: 'topper' }
+  const food = foods.at(-1)
+  if ((food && isAddedAtServing(food)) || hasWord(mainTokens, TOPPER_WORDS)) return { role: 'topper', food }
 
-  const measures = listMeasures(ingredient, { food: headFood, factor: 1 })
+  const measures = listMeasures(ingredient, { food, factor: 1 })
   const volumeMl = getVolumeMl(measures, isLiquid)
-  if (volumeMl === null) return { role: isLiquid && measures.length > 0 ? 'unmeasured' : 'excluded' }
-  return { role: foods.length === 1 && isKindOf(headFood, 'water') ? 'water' : 'liquid', volumeMl }
+  if (volumeMl === null) return isLiquid && measures.length > 0 ? { role: 'unmeasured', food } : { role: 'excluded' }
+  return { role: foods.length === 1 && isKindOf(food, 'water') ? 'water' : 'liquid', volumeMl, food }
 }

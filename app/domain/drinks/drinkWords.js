@@ -14,7 +14,10 @@ export const GARNISH_WORDS = createWordSet(
 /** Lexicon families whose foods add no liquid, unless the line has one of LIQUID_WORDS. */
 export const SOLID_FAMILIES = createWordSet('candy dried_fruit fruit herb nut pickle seed spice vegetable')
 
-export const LIQUID_FAMILIES = createWordSet('liqueur spirit wine')
+export const LIQUID_FAMILIES = createWordSet('beverage liqueur spirit wine')
+
+/** These mark a solid that is named after a liquid: "coffee beans", "tea bags". */
+export const SOLID_WORDS = createWordSet('bag bean powder')
 
 export const LIQUID_WORDS = createWordSet(`
   bitter brine cordial cream juice juiced liqueur milk nectar puree shrub solution syrup tea water
@@ -36,3 +39,7 @@ export const COMPONENT_WORDS = createWordSet(`
 
 /** In the title of a part or section, these name the drink itself. */
 export const ASSEMBLY_WORDS = createWordSet('assemble assembly build cocktail drink mocktail')
+
+export const HEAT_WORDS = createWordSet('boil boiling heat hot simmer steaming warm warmed')
+
+export const ICE_WORDS = createWordSet('ice iced')

@@ -1,0 +1,3 @@
+export function hasWord(tokens, words) {
+  return tokens.some(token => words.has(token.lemma))
+}

@@ -1,0 +1,56 @@
+import { File, Paths } from 'expo-file-system'
+
+import { encodeJpeg } from './encodeJpeg'
+import { createUploadPart, deletePhoto, findPhotoUri, readPhoto, saveImage, writePhoto } from './photoFiles'
+
+jest.mock('./encodeJpeg')
+
+const ORIGINAL_BYTES = Uint8Array.of(1, 2)
+const ENCODED_BYTES = Uint8Array.of(3)
+
+beforeEach(() => {
+  jest.restoreAllMocks()
+  encodeJpeg.mockImplementation(async () => {
+    const file = new File(Paths.cache, 'encoded.jpg')
+    file.write(ENCODED_BYTES)
+    return { uri: file.uri }
+  })
+})
+
+test('a photo is stored unchanged in the document directory', async () => {
+  await writePhoto('written', ORIGINAL_BYTES)
+
+  expect(await findPhotoUri('written')).toBe(new File(Paths.document, 'photos', 'written.jpg').uri)
+  expect(await readPhoto('written')).toEqual(ORIGINAL_BYTES)
+})
+
+test('a deleted photo reads as null, and can be deleted again', async () => {
+  await writePhoto('deleted', ORIGINAL_BYTES)
+  await deletePhoto('deleted')
+  await deletePhoto('deleted')
+
+  expect([await findPhotoUri('deleted'), await readPhoto('deleted')]).toEqual([null, null])
+})
+
+test('saveImage can re-encode a photo in place', async () => {
+  await writePhoto('encoded', ORIGINAL_BYTES)
+  await saveImage('encoded', await findPhotoUri('encoded'))
+
+  expect(await readPhoto('encoded')).toEqual(ENCODED_BYTES)
+})
+
+test('a failed write rejects with a StorageError and leaves no partial file', async () => {
+  jest.spyOn(File.prototype, 'write').mockImplementation(function failMidway() {
+    this.create()
+    throw new Error('No space left on device')
+  })
+
+  await expect(writePhoto('partial', ORIGINAL_BYTES)).rejects.toMatchObject({ name: 'StorageError' })
+  expect(await findPhotoUri('partial')).toBeNull()
+})
+
+test("an upload part has the fields that React Native's FormData requires", async () => {
+  const expectedUri = new File(Paths.cache, 'upload.jpg').uri
+
+  expect(await createUploadPart('file:///a.jpg')).toEqual({ uri: expectedUri, name: 'upload.jpg', type: 'image/jpeg' })
+})

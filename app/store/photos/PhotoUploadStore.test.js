@@ -1,0 +1,185 @@
+import { createTestStores, relaunchStores, saveRecipe, signIn } from '../../../test/testStores'
+import { ApiError } from '../../api/ApiError'
+import { updateRecipe } from '../../database/recipeRepository'
+
+const IMAGE = Uint8Array.of(0xff, 1)
+const RESPONSES_BY_METHOD = { POST: { id: 'media-1' }, GET: IMAGE.buffer }
+
+let stores, sendRequest
+
+function setStores(nextStores) {
+  stores = nextStores
+  sendRequest = jest.spyOn(stores.apiClient, 'sendRequest')
+  sendRequest.mockImplementation(async ({ method }) => RESPONSES_BY_METHOD[method])
+}
+
+beforeEach(async () => {
+  setStores(await createTestStores({ network: { isConnected: async () => true } }))
+  await signIn(stores)
+  await stores.photoStore.uploadStore.setConsent(true)
+})
+
+afterEach(() => expect(stores.services.errorReporter.errors).toEqual([]))
+
+/** Writes the file and `photoId` directly, as a restore does. Resolves to the recipe's id. */
+async function addRecipeWithPhoto(photoId = 'photo-1', bytes = IMAGE) {
+  const { id } = await saveRecipe(stores)
+  await stores.services.photoFiles.writePhoto(photoId, bytes)
+  await updateRecipe(stores.database, id, { photoId })
+  return id
+}
+
+/** Runs one sync, and resolves to the requests that it sent. */
+async function syncPhotos() {
+  sendRequest.mockClear()
+  await stores.photoStore.syncPhotos()
+  return sendRequest.mock.calls.map(([{ method, url }]) => `${method} ${url}`)
+}
+
+async function addUploadedPhoto() {
+  const recipeId = await addRecipeWithPhoto()
+  await syncPhotos()
+  return recipeId
+}
+
+async function switchAccount() {
+  const account = { ...stores.accountStore.account, id: 'account-2' }
+  await stores.accountStore.clearSession()
+  await stores.accountStore.startSession({ token: 'token-2', account })
+}
+
+describe('uploads', () => {
+  test('each photo once', async () => {
+    await addRecipeWithPhoto()
+
+    expect(await syncPhotos()).toEqual(['POST /media'])
+    expect(await syncPhotos()).toEqual([])
+  })
+
+  test.each([
+    ['consent is withdrawn', () => stores.photoStore.uploadStore.setConsent(false)],
+    ['the cook signs out', () => stores.accountStore.clearSession()],
+    ['another account signs in', switchAccount],
+  ])('nothing if %s, even while a photo is being encoded', async (_, changeState) => {
+    await addRecipeWithPhoto()
+    stores.services.photoFiles.createUploadPart = () => changeState().then(() => new Blob([IMAGE]))
+
+    expect(await syncPhotos()).toEqual([])
+    expect(await syncPhotos()).toEqual([])
+  })
+
+  test('to another account once that account consents', async () => {
+    await addUploadedPhoto()
+    await switchAccount()
+    expect(stores.photoStore.uploadStore.needsConsent).toBe(true)
+    await stores.photoStore.uploadStore.setConsent(true)
+
+    expect(await syncPhotos()).toEqual(['POST /media'])
+  })
+
+  test('the rest of the queue after a failed request and a relaunch', async () => {
+    await addRecipeWithPhoto('photo-1')
+    await addRecipeWithPhoto('photo-2')
+    sendRequest.mockRejectedValue(new ApiError('offline'))
+    expect(await syncPhotos()).toHaveLength(1)
+    expect(stores.photoStore.uploadStore.pendingCount).toBe(2)
+
+    setStores(await relaunchStores(stores))
+
+    expect(await syncPhotos()).toHaveLength(2)
+  })
+
+  test('past an unreadable or rejected file, which is not sent again', async () => {
+    await addRecipeWithPhoto('photo-1', Uint8Array.of(0))
+    await addRecipeWithPhoto('photo-2')
+    await addRecipeWithPhoto('photo-3')
+    sendRequest.mockRejectedValueOnce(new ApiError('too_large', { status: 413 }))
+
+    expect(await syncPhotos()).toHaveLength(2)
+    expect(await syncPhotos()).toEqual([])
+  })
+
+  test('nothing more at a full quota until a copy is deleted', async () => {
+    const recipeId = await addUploadedPhoto()
+    await addRecipeWithPhoto('photo-2')
+    sendRequest.mockRejectedValueOnce(new ApiError('quota_exceeded', { status: 429 }))
+    await syncPhotos()
+    expect(await syncPhotos()).toEqual([])
+
+    await stores.photoStore.removePhoto(recipeId)
+
+    expect(await syncPhotos()).toEqual(['DELETE /media/media-1', 'POST /media'])
+  })
+})
+
+describe('the deletion of a copy', () => {
+  test("waits for the recipe's purge", async () => {
+    const recipeId = await addUploadedPhoto()
+    await stores.deletionStore.setDeletedAt(recipeId, new Date().toISOString())
+    expect(await syncPhotos()).toEqual([])
+
+    await stores.deletionStore.purgeDeletedRecipes()
+
+    expect(await syncPhotos()).toEqual(['DELETE /media/media-1'])
+  })
+
+  test.each([
+    ['offline', ['DELETE /media/media-1']],
+    ['not_found', []],
+  ])('that failed with %s is followed by %j', async (errorCode, expectedRequests) => {
+    await stores.photoStore.removePhoto(await addUploadedPhoto())
+    sendRequest.mockRejectedValueOnce(new ApiError(errorCode))
+    await syncPhotos()
+
+    expect(await syncPhotos()).toEqual(expectedRequests)
+  })
+
+  test('waits for the account that owns it', async () => {
+    const recipeId = await addUploadedPhoto()
+    await switchAccount()
+    await stores.photoStore.removePhoto(recipeId)
+    expect(await syncPhotos()).toEqual([])
+
+    await signIn(stores)
+
+    expect(await syncPhotos()).toEqual(['DELETE /media/media-1'])
+  })
+
+  test('follows an upload whose photo was removed in flight', async () => {
+    const recipeId = await addRecipeWithPhoto()
+    sendRequest.mockImplementationOnce(() => stores.photoStore.removePhoto(recipeId).then(() => ({ id: 'media-2' })))
+    await syncPhotos()
+
+    expect(await syncPhotos()).toEqual(['DELETE /media/media-2'])
+  })
+})
+
+describe('a missing file', () => {
+  beforeEach(async () => {
+    await addUploadedPhoto()
+    await stores.services.photoFiles.deletePhoto('photo-1')
+  })
+
+  test('is fetched back when a screen loads it', async () => {
+    await stores.photoStore.loadPhoto('photo-1')
+
+    expect(await stores.services.photoFiles.readPhoto('photo-1')).toEqual(IMAGE)
+  })
+
+  test('is fetched by the next sync if the first request fails', async () => {
+    sendRequest.mockRejectedValueOnce(new ApiError('offline'))
+    await stores.photoStore.loadPhoto('photo-1')
+    expect(stores.photoStore.urisByPhotoId.get('photo-1')).toBeNull()
+
+    await syncPhotos()
+
+    expect(stores.photoStore.urisByPhotoId.get('photo-1')).toBe('file:///photos/photo-1')
+  })
+
+  test("is not requested with another account's session", async () => {
+    await switchAccount()
+    await stores.photoStore.loadPhoto('photo-1')
+
+    expect(await stores.services.photoFiles.readPhoto('photo-1')).toBeNull()
+  })
+})

@@ -1,0 +1,56 @@
+import { readFile } from 'node:fs/promises'
+
+import {
+  createRecipe,
+  getRadio,
+  getRecipeRow,
+  getText,
+  launchApp,
+  loadSampleRecipes,
+  pressButton,
+} from './support/actions'
+import { expect, test } from './support/fixtures'
+
+async function shareRecipe(page, optionName) {
+  await pressButton(page, 'Share')
+  const downloadEvent = page.waitForEvent('download')
+  await pressButton(page, optionName)
+  const download = await downloadEvent
+  return { fileName: download.suggestedFilename(), content: await readFile(await download.path(), 'utf8') }
+}
+
+test("the printed page has the current servings and units, the app's fonts and literal recipe text", async ({
+  page,
+}) => {
+  const title = 'Flatbread <i>&amp;</i> more'
+  await launchApp(page)
+  await createRecipe(page, { title, ingredients: ['1 1/2 cups flour'], steps: ['Knead the flour with water.'] })
+  await pressButton(page, /^4 servings/)
+  await getRadio(page, /Double/).click()
+  await getRadio(page, 'Metric').click()
+
+  await pressButton(page, 'Print')
+
+  const printedBody = page.frameLocator('#printed-page').locator('body')
+  await expect(printedBody.locator('h1')).toHaveText(title)
+  await expect(printedBody).toContainText('720 ml flour')
+  const getFontStatuses = () => printedBody.evaluate(() => [...document.fonts].map(font => font.status))
+  await expect.poll(getFontStatuses).toEqual(['loaded', 'loaded', 'loaded'])
+})
+
+test('eight Negronis take 145 ml of water on Detail, in the PDF and in the shared text', async ({ page, context }) => {
+  const batchTitle = 'Batching ahead? Add 145 ml water'
+  await launchApp(page)
+  await loadSampleRecipes(page)
+  await getRecipeRow(page, 'Negroni').click()
+  await pressButton(page, /^1 serving/)
+  await getRadio(page, /Eight times/).click()
+  await getRadio(page, 'Metric').click()
+
+  await expect(getText(page, batchTitle)).toBeVisible()
+  const pdf = await shareRecipe(page, /^As a PDF/)
+  expect(pdf.fileName).toBe('Negroni.pdf.html')
+  expect(pdf.content).toContain(batchTitle)
+  await context.setOffline(true)
+  expect((await shareRecipe(page, /^As text/)).content).toContain(batchTitle)
+})
