@@ -15,6 +15,18 @@ function joinConditions(conditions, operator) {
   }
 }
 
+function negateCondition({ sql, parameters }) {
+  return { sql: `NOT ${sql}`, parameters }
+}
+
+/** A null value matches every row. */
+function matchColumns(valuesByColumnName) {
+  const conditions = Object.entries(valuesByColumnName)
+    .filter(([, value]) => value)
+    .map(([columnName, value]) => ({ sql: `${columnName} = ?`, parameters: [value] }))
+  return joinConditions(conditions, 'AND')
+}
+
 function matchSubstrings(columnName, substrings) {
   const conditions = substrings.map(substring => ({ sql: `instr(${columnName}, ?) > 0`, parameters: [substring] }))
   return joinConditions(conditions, 'OR')
@@ -22,13 +34,24 @@ function matchSubstrings(columnName, substrings) {
 
 function matchQueryWords(columnName, queryWords) {
   const conditions = queryWords.map(alternatives => matchSubstrings(columnName, alternatives))
+  // SQLite stops at the first word that a row lacks, so the cheapest words go first.
+  conditions.sort((first, second) => first.parameters.length - second.parameters.length)
   return joinConditions(conditions, 'AND')
 }
 
 export function excludeViolations(rules) {
   const { groups, words } = getRuleFilter(rules)
   const violation = joinConditions([matchSubstrings('foodGroups', groups), matchSubstrings('foodWords', words)], 'OR')
-  return { ...violation, sql: `NOT ${violation.sql}` }
+  return negateCondition(violation)
+}
+
+/** The index has this order, so the scan stops at the `limit`-th match. */
+function selectNewestMatches(conditions, limit) {
+  const { sql, parameters } = joinConditions(conditions, 'AND')
+  return {
+    sql: `SELECT id, updatedAt FROM recipes WHERE deletedAt IS NULL AND ${sql} ORDER BY updatedAt DESC, id LIMIT ?`,
+    parameters: [...parameters, limit],
+  }
 }
 
 /**
@@ -39,21 +62,19 @@ export function excludeViolations(rules) {
 export async function searchRecipes(database, { query, register, effort, rules }, { limit, offset }) {
   const queryWords = parseSearchQuery(query)
   const titleMatch = matchQueryWords('titleTerms', queryWords)
-  const conditions = [excludeViolations(rules), matchQueryWords('terms', queryWords)]
-  if (register) conditions.unshift({ sql: 'register = ?', parameters: [register] })
-  if (effort) conditions.unshift({ sql: 'effort = ?', parameters: [effort] })
-  const filter = joinConditions(conditions, 'AND')
-  // Without a query the index already has this order, and the scan stops at `limit`.
-  const order = `${queryWords.length > 0 ? 'isTitleMatch DESC,' : ''} updatedAt DESC, id`
+  const otherMatch = joinConditions([matchQueryWords('terms', queryWords), negateCondition(titleMatch)], 'AND')
+  const [titleMatches, otherMatches] = [titleMatch, otherMatch].map(queryMatch =>
+    selectNewestMatches([matchColumns({ register, effort }), queryMatch, excludeViolations(rules)], offset + limit),
+  )
 
   const rows = await database.getAll(
     `WITH page AS (
-       SELECT id, ${titleMatch.sql} AS isTitleMatch FROM recipes
-       WHERE deletedAt IS NULL AND ${filter.sql} ORDER BY ${order} LIMIT ? OFFSET ?
+       SELECT *, 1 AS rank FROM (${titleMatches.sql}) UNION ALL SELECT *, 2 AS rank FROM (${otherMatches.sql})
+       ORDER BY rank, updatedAt DESC, id LIMIT ? OFFSET ?
      )
      SELECT id, title, kind, register, effort, tags, photoId, foodScan
-     FROM page CROSS JOIN recipes USING (id) ORDER BY ${order}`,
-    [...titleMatch.parameters, ...filter.parameters, limit, offset],
+     FROM page CROSS JOIN recipes USING (id) ORDER BY rank, page.updatedAt DESC, id`,
+    [...titleMatches.parameters, ...otherMatches.parameters, limit, offset],
   )
   return rows.map(row => parseJsonColumns(row, ['tags', 'foodScan']))
 }

@@ -29,9 +29,9 @@ export default `
     foodWords TEXT NOT NULL,
     foodScan TEXT NOT NULL
   );
-  -- Covers every Library filter, so a search reads the table only for the rows that it returns.
+  -- Covers a search, so that it reads the table only for the rows that match.
   CREATE INDEX recipesForLibrary
-    ON recipes (deletedAt, updatedAt DESC, id, register, effort, foodGroups, titleTerms, terms, foodWords);
+    ON recipes (deletedAt, updatedAt DESC, id, register, effort, foodGroups, titleTerms, terms);
   CREATE INDEX deletedRecipes ON recipes (id) WHERE deletedAt IS NOT NULL;
   CREATE INDEX recipesByLexiconVersion ON recipes (lexiconVersion, updatedAt DESC);
 
