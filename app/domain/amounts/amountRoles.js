@@ -1,13 +1,11 @@
 import { getTerm, getTermsFrom, skipTerm, skipTerms } from '../text/tokenQueries'
 import { createWordSet } from '../text/wordSet'
 import { readUnit } from '../units/units'
-import { EQUIPMENT_NOUNS, EQUIPMENT_QUALIFIERS, PORTION_NOUNS } from './amountWords'
+import { EQUIPMENT_NOUNS, EQUIPMENT_QUALIFIERS, PORTION_NOUNS, CLAUSE_BOUNDARIES, RATE_TERMS } from './amountWords'
 import { PHRASE_BOUNDARIES } from './phraseWords'
 import { readNounPhrase, skipDescriptors } from './readNounPhrase'
 
 const CLOSING_BRACKETS = createWordSet(') ]')
-const CLAUSE_BOUNDARIES = createWordSet(', ( ) and then until or')
-const RATE_TERMS = createWordSet('per apiece')
 
 function isHyphenated({ measure }) {
   return measure.infix?.includes('-') ?? false

@@ -21,8 +21,8 @@ export const LENGTH_UNITS = createWordSet('inch cm mm centimeter centimetre mill
 
 /** Lemmas after a number that make it something other than an amount of food. */
 export const NON_AMOUNT_UNITS = createWordSet(`
-  % ° ℃ ℉ : / abv am c calorie count ct day deg degree f grain hour hr kcal min minute month nd people percent person pm proof rd
-  sec second serving spice st th time up week year
+  % ° ℃ ℉ : / abv am c calorie count ct day deg degree f grain hour hr kcal min minute month nd people percent person pm
+  proof rd sec second serving spice st th time up week year
 `)
 
 /** The foods that US packages divide into 4 oz sticks. */
@@ -40,8 +40,9 @@ export const UNIT_COMPOUND_HEADS = createWordSet('chop eye pan roast steak tin')
 
 /** Lemmas of equipment, whose capacity is neither scaled nor converted. */
 export const EQUIPMENT_NOUNS = createWordSet(`
-  baker basin blender bowl bundt capacity casserole cooker coupe crock crockpot dish fryer glass jigger jug ladle measure
-  mold mould mug oven pan pitcher plate pot processor ramekin saucepan scoop scooper shaker skillet spoon stockpot tray wok
+  baker basin blender bowl bundt capacity casserole cooker coupe crock crockpot dish fryer glass jigger jug ladle
+  measure mold mould mug oven pan pitcher plate pot processor ramekin saucepan scoop scooper shaker skillet spoon
+  stockpot tray wok
 `)
 
 /** Lemmas of the pieces that food is divided into; a weight before one is the size of each. */
@@ -50,6 +51,18 @@ export const PORTION_NOUNS = createWordSet(`
 `)
 
 /** Make equipment of a following "tin", "cup" or "sheet". */
-export const EQUIPMENT_QUALIFIERS = createWordSet(
-  'baking bundt cake cookie custard loaf measuring muffin pie roasting tart',
-)
+export const EQUIPMENT_QUALIFIERS = createWordSet(`
+  baking bundt cake cookie custard loaf measuring muffin pie roasting tart
+`)
+
+/** End the clause that an amount belongs to. */
+export const CLAUSE_BOUNDARIES = createWordSet(', ( ) and then until or')
+
+/** Later in its clause, these make an amount a rate: "2 tbsp per cookie". */
+export const RATE_TERMS = createWordSet('per apiece')
+
+/** After one of these, a bracketed amount may belong to another food. */
+export const FOOD_SEPARATORS = createWordSet('and or plus with from in into to for )')
+
+/** Join the figures of a length: "9 x 13", "5cm/2in". */
+export const DIMENSION_CONNECTORS = createWordSet('- x × by /')

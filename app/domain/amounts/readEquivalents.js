@@ -1,7 +1,7 @@
 import { findClosingBracket, getTerm, getTermsFrom, skipTerms } from '../text/tokenQueries'
 import { createWordSet } from '../text/wordSet'
 import { getBaseValue, getUnit } from '../units/units'
-import { APPROXIMATION_TERMS, EQUIVALENT_SEPARATORS } from './amountWords'
+import { APPROXIMATION_TERMS, EQUIVALENT_SEPARATORS, FOOD_SEPARATORS } from './amountWords'
 import { readMeasure } from './readMeasure'
 
 /**
@@ -19,8 +19,6 @@ const MAX_ROUNDING_RATIO = 2
 // Milliliters per gram of the lightest foods, such as herb leaves and popcorn.
 const MAX_DENSITY_RATIO = 30
 const INLINE_SEPARATORS = createWordSet('/ |')
-// After one of these, a bracketed amount may belong to another food.
-const FOOD_SEPARATORS = createWordSet('and or plus with from in into to for )')
 
 function readMeasureList(line, startIndex, separators) {
   const measures = []

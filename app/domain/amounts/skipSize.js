@@ -1,11 +1,9 @@
 import { readQuantity } from '../quantities/readQuantity'
 import { findClosingBracket, getTerm, isAttached, isCompoundHyphen, skipTerm, skipTerms } from '../text/tokenQueries'
-import { createWordSet } from '../text/wordSet'
-import { LENGTH_UNITS } from './amountWords'
+import { LENGTH_UNITS, DIMENSION_CONNECTORS } from './amountWords'
 import { readAdjacentEquivalents } from './readEquivalents'
 import { readMeasure } from './readMeasure'
 
-const DIMENSION_CONNECTORS = createWordSet('- x × by /')
 const MAX_DIMENSION_COUNT = 6
 
 function isLengthUnit(tokens, index) {

@@ -6,13 +6,14 @@ import { isCapitalized, isSentenceEnd } from '../text/tokenQueries'
  * @property {import('../recipe/types').Step} step
  * @property {import('../recipe/types').LineLocation} location
  * @property {string} lineLabel
+ * @property {string} text The whole step, which the offsets of `tokens` refer to.
  * @property {import('../text/tokenizeText').Token[]} tokens
  * @property {import('../mentions/findReferences').Reference[]} references
  */
 
 const MAX_LABEL_TOKEN_COUNT = 6
 
-function splitSentences(tokens) {
+function splitSentenceTokens(tokens) {
   const sentences = []
   let startIndex = 0
   tokens.forEach((token, index) => {
@@ -37,26 +38,15 @@ export function analyzeSteps(recipe, partIndex) {
     if (step.isHeading) return []
     stepNumber += 1
     const location = { partIndex, field: 'steps', lineIndex }
-    return splitSentences(step.tokens).map(tokens => ({
+    return splitSentenceTokens(step.tokens).map(tokens => ({
       step,
+      text: step.text,
       location,
       lineLabel: `${labelPrefix} ${stepNumber}`,
       tokens,
       references: findReferences(recipe, partIndex, tokens),
     }))
   })
-}
-
-export function hasWord(tokens, words) {
-  return tokens.some(token => words.has(token.lemma))
-}
-
-export function getSourceText({ step, tokens }, { startIndex, endIndex }) {
-  return step.text.slice(tokens[startIndex].start, tokens[endIndex - 1].end)
-}
-
-export function getTokensBefore(tokens, index, count) {
-  return tokens.slice(Math.max(0, index - count), index)
 }
 
 /** Returns the tokens of a heading, or of a label at the start of a step: "For the pesto: blend…". */

@@ -1,5 +1,4 @@
 import { indexIngredients } from '../mentions/indexIngredients'
-import { getTokensBefore, hasWord } from './analyzeSteps'
 import { createStepFinding } from './findings'
 import {
   CARRYOVER_WORDS,
@@ -9,6 +8,7 @@ import {
   HEATED_MEDIUM_WORDS,
   PRECOOKED_MEAT_WORDS,
 } from './words/temperatureWords'
+import { getTokensBefore, hasLemma } from '../text/tokenQueries'
 
 /** The USDA's safe minimum internal temperatures. */
 const GROUND_MEAT_MINIMUM = { label: 'ground meat', fahrenheit: 160, celsius: 71 }
@@ -30,8 +30,8 @@ const CONVERSION_TOLERANCE_CELSIUS = 2
 
 function getMinimum({ food, ingredient }) {
   const minimum = MINIMUM_BY_FAMILY.get(food?.family)
-  if (!minimum || hasWord(ingredient.tokens, PRECOOKED_MEAT_WORDS)) return null
-  return minimum.isRedMeat && hasWord(ingredient.tokens, GROUND_MEAT_WORDS) ? GROUND_MEAT_MINIMUM : minimum
+  if (!minimum || hasLemma(ingredient.tokens, PRECOOKED_MEAT_WORDS)) return null
+  return minimum.isRedMeat && hasLemma(ingredient.tokens, GROUND_MEAT_WORDS) ? GROUND_MEAT_MINIMUM : minimum
 }
 
 function findMinimum(entries) {
@@ -59,7 +59,7 @@ function findMeasuredMinimum(recipe, { tokens, references, location }, temperatu
 
 function selectFinalTemperature(tokens, temperatures) {
   const values = temperatures.map(temperature => temperature.celsius)
-  const finalCelsius = hasWord(tokens, CARRYOVER_WORDS) ? Math.max(...values) : Math.min(...values)
+  const finalCelsius = hasLemma(tokens, CARRYOVER_WORDS) ? Math.max(...values) : Math.min(...values)
   return temperatures.find(({ celsius }) => Math.abs(celsius - finalCelsius) <= CONVERSION_TOLERANCE_CELSIUS)
 }
 
@@ -69,9 +69,9 @@ function listDonenessTemperatures({ step, tokens }) {
   const temperatures = step.temperatures
     .filter(({ start }) => start >= tokens[0].start && start < tokens.at(-1).end)
     .filter(temperature => temperature.celsius >= MIN_DONENESS_CELSIUS && !isSetting(temperature))
-  if (temperatures.length === 0 || hasWord(tokens, DONENESS_WORDS)) return temperatures
+  if (temperatures.length === 0 || hasLemma(tokens, DONENESS_WORDS)) return temperatures
   const isTarget = ({ startIndex }) => step.tokens[startIndex - 1]?.lemma === 'to'
-  return hasWord(tokens, COOKING_VERBS) ? temperatures.filter(isTarget) : []
+  return hasLemma(tokens, COOKING_VERBS) ? temperatures.filter(isTarget) : []
 }
 
 function listReadings(recipe, sentence) {

@@ -1,7 +1,8 @@
 import { getDrinkType } from '../tags/getDrinkType'
 import { getRecipeTraits } from '../tags/getRecipeTraits'
+import { createWordSet } from '../text/wordSet'
 
-const MIXED_DRINK_TYPES = new Set(['cocktail', 'mocktail'])
+const MIXED_DRINK_TYPES = createWordSet('cocktail mocktail')
 
 /** Reports a cocktail or mocktail whose drink spec names no glass. */
 export function checkGlass(recipe) {

@@ -1,12 +1,13 @@
-import { getSourceText, getStepLabel, hasWord } from './analyzeSteps'
+import { getStepLabel } from './analyzeSteps'
 import { createResultMatcher } from './createResultMatcher'
 import { createStepFinding } from './findings'
 import { isDrinkGarnish, listRequiredReferences } from './listRequiredReferences'
 import { NOTE_WORDS } from './words/missingWords'
+import { getRangeText, hasLemma } from '../text/tokenQueries'
 
 /** Returns the steps labelled as notes ("Tip: …"), and every step after a "Notes" heading. */
 function listNoteSteps({ steps }) {
-  const isNote = step => hasWord(getStepLabel(step), NOTE_WORDS)
+  const isNote = step => hasLemma(getStepLabel(step), NOTE_WORDS)
   const isNotesHeading = step => isNote(step) && step.tokens.length <= getStepLabel(step).length + 1
   const headingIndex = steps.findIndex((step, index) => index > 0 && isNotesHeading(step))
   return steps.filter((step, index) => isNote(step) || (headingIndex !== -1 && index > headingIndex))
@@ -23,7 +24,7 @@ export function checkMissingIngredients(recipe, sentences) {
       const { food } = reference
       if (findingsByFood.has(food) || isRecipeResult(sentence, reference)) continue
       if (recipe.kind === 'drink' && isDrinkGarnish(sentence, reference)) continue
-      const message = `The ingredients don’t list ${getSourceText(sentence, reference)}.`
+      const message = `The ingredients don’t list ${getRangeText(sentence, reference)}.`
       findingsByFood.set(food, createStepFinding(sentence, { type: 'missing_ingredient', subject: food.id, message }))
     }
   }

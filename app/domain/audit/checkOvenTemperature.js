@@ -1,6 +1,4 @@
-import { isCompoundHyphen } from '../text/tokenQueries'
-import { getSourceText } from './analyzeSteps'
-import { createPhraseFinder } from './createPhraseFinder'
+import { isCompoundHyphen, getRangeText } from '../text/tokenQueries'
 import { createStepFinding } from './findings'
 import {
   APPLIANCE_PHRASES,
@@ -8,16 +6,18 @@ import {
   INSTRUCTION_OPENERS,
   NON_OVEN_BAKING_PHRASES,
   NON_OVEN_ROASTING_PHRASES,
+  INSTRUCTION_BOUNDARIES,
 } from './words/temperatureWords'
+import { buildPhraseIndex, hasPhrase } from '../lexicon/findPhrases'
+import { capitalizeText } from '../text/strings'
 
 const OVEN_FIGURE_RANGE = { min: 100, max: 550 }
 const OVEN_FIGURE_DISTANCE = 3
 const MAX_QUOTED_TOKEN_COUNT = 10
-const CLAUSE_BOUNDARIES = new Set([',', ';', ':', '(', ')', 'or', 'and', 'then'])
 
-const findAppliance = createPhraseFinder(APPLIANCE_PHRASES)
-const findNonOvenBaking = createPhraseFinder(NON_OVEN_BAKING_PHRASES)
-const findNonOvenRoasting = createPhraseFinder([...NON_OVEN_BAKING_PHRASES, ...NON_OVEN_ROASTING_PHRASES])
+const applianceIndex = buildPhraseIndex([[APPLIANCE_PHRASES]])
+const nonOvenBakingIndex = buildPhraseIndex([[NON_OVEN_BAKING_PHRASES]])
+const nonOvenRoastingIndex = buildPhraseIndex([[NON_OVEN_BAKING_PHRASES], [NON_OVEN_ROASTING_PHRASES]])
 
 /** Tells "cover and roast" and "blind-bake" from "the roast" and "no-bake". */
 function isBakingInstruction(token, index, tokens) {
@@ -40,30 +40,32 @@ function hasOvenFigure({ tokens }) {
   )
 }
 
-function needsOven({ tokens }, partNamesOven) {
+function needsOven({ tokens }, hasOvenMention) {
   const verb = tokens.find(isBakingInstruction)
   if (!verb) return false
-  if (verb.normalized !== 'roast') return partNamesOven || findNonOvenBaking(tokens) === -1
-  return findOvenWord(tokens) !== -1 || findNonOvenRoasting(tokens) === -1
+  if (verb.normalized !== 'roast') return hasOvenMention || !hasPhrase(nonOvenBakingIndex, tokens)
+  return findOvenWord(tokens) !== -1 || !hasPhrase(nonOvenRoastingIndex, tokens)
 }
 
 function quoteInstruction(sentence) {
   const { tokens } = sentence
   const startIndex = tokens.findIndex(isBakingInstruction)
-  const boundaryIndex = tokens.findIndex((token, index) => index > startIndex && CLAUSE_BOUNDARIES.has(token.lemma))
+  const boundaryIndex = tokens.findIndex(
+    (token, index) => index > startIndex && INSTRUCTION_BOUNDARIES.has(token.lemma),
+  )
   const clauseEndIndex = boundaryIndex === -1 ? tokens.length : boundaryIndex
   const endIndex = Math.min(clauseEndIndex, startIndex + MAX_QUOTED_TOKEN_COUNT)
-  const clause = getSourceText(sentence, { startIndex, endIndex })
-  return `“${clause[0].toUpperCase()}${clause.slice(1)}${endIndex < clauseEndIndex ? '…' : ''}”`
+  const clause = getRangeText(sentence, { startIndex, endIndex })
+  return `“${capitalizeText(clause)}${endIndex < clauseEndIndex ? '…' : ''}”`
 }
 
 /** Reports a part that bakes or roasts and gives no oven temperature in any of its steps. */
 export function checkOvenTemperature(part, sentences) {
   if (part.steps.some(step => step.ovenTempC !== null) || sentences.some(hasOvenFigure)) return []
-  const namesOven = sentences.some(({ tokens }) => findOvenWord(tokens) !== -1)
-  const bakingSentences = sentences.filter(sentence => needsOven(sentence, namesOven))
+  const hasOvenMention = sentences.some(({ tokens }) => findOvenWord(tokens) !== -1)
+  const bakingSentences = sentences.filter(sentence => needsOven(sentence, hasOvenMention))
   if (bakingSentences.length === 0) return []
-  if (!namesOven && sentences.some(({ tokens }) => findAppliance(tokens) !== -1)) return []
+  if (!hasOvenMention && sentences.some(({ tokens }) => hasPhrase(applianceIndex, tokens))) return []
   const sentence = bakingSentences.find(({ step }) => step.timers.length > 0) ?? bakingSentences[0]
   const message = `${quoteInstruction(sentence)} doesn’t say how hot.`
   return [createStepFinding(sentence, { type: 'no_oven_temp', subject: part.name.trim().toLowerCase(), message })]

@@ -1,13 +1,17 @@
 import { indexIngredients } from '../mentions/indexIngredients'
 import { createGroupMatcher } from './createGroupMatcher'
-import { createPhraseFinder } from './createPhraseFinder'
-import { FAMILIES_BY_GROUP_WORD, OPTIONAL_LINE_PHRASES, OPTIONAL_SECTION_WORDS } from './words/unusedWords'
+import {
+  FAMILIES_BY_GROUP_WORD,
+  OPTIONAL_LINE_PHRASES,
+  OPTIONAL_SECTION_WORDS,
+  TO_TASTE_FAMILIES,
+} from './words/unusedWords'
+import { buildPhraseIndex, hasPhrase } from '../lexicon/findPhrases'
 
-/** In a part with this many measured lines, a line with no amount is added to taste. A spice or an oil always is. */
+/** In a part with this many measured lines, a line with no amount is added to taste. */
 const MIN_MEASURED_LINE_COUNT = 4
-const TO_TASTE_FAMILIES = new Set(['spice', 'herb', 'oil', 'water'])
 
-const findOptionalPhrase = createPhraseFinder(OPTIONAL_LINE_PHRASES)
+const optionalLineIndex = buildPhraseIndex([[OPTIONAL_LINE_PHRASES]])
 
 /** A group word such as "herbs" names only a line that has that word. `createGroupMatcher` judges the others. */
 function listNamedEntries([{ candidates }, { normalized, lemma }]) {
@@ -30,7 +34,7 @@ function isOptional({ ingredient: { tokens }, sectionWords }) {
       ['plus', 'more'].includes(lemma) || (lemma === 'or' && tokens[index + 1]?.normalized === 'as'),
   )
   const mainTokens = extraIndex === -1 ? tokens : tokens.slice(0, extraIndex)
-  const isMarked = findOptionalPhrase(mainTokens) !== -1 || tokens.some(token => token.lemma === 'optional')
+  const isMarked = hasPhrase(optionalLineIndex, mainTokens) || tokens.some(token => token.lemma === 'optional')
   return isMarked || sectionWords.some(word => OPTIONAL_SECTION_WORDS.has(word))
 }
 

@@ -1,5 +1,3 @@
-import { isKindOf } from '../lexicon/findFoods'
-import { getTokensBefore } from './analyzeSteps'
 import {
   FAMILIES_BY_GROUP_ADJECTIVE,
   FAMILIES_BY_GROUP_WORD,
@@ -8,9 +6,11 @@ import {
   PREPARATION_VERBS,
   SEASONING_VERBS,
   TOPPING_NOUNS,
+  LIST_OPENERS,
 } from './words/unusedWords'
+import { getTokensBefore } from '../text/tokenQueries'
+import { isKindOfAny } from '../lexicon/findFoods'
 
-const LIST_OPENERS = new Set([':', 'like', 'such'])
 const MODIFIER_DISTANCE = 3
 const MIN_NAMED_MEMBER_COUNT = 2
 
@@ -37,16 +37,21 @@ function listIngredientGroups({ tokens }, knownSectionWords) {
 
 /** "Whisk the dressing" uses the lines under that heading, unless the steps go on to name most of them. */
 function listWholeSectionWords(entries, mentionedEntries, stepWords) {
-  const balanceByWord = new Map()
+  const unmentionedSurplusByWord = new Map()
   for (const entry of entries) {
     const word = entry.sectionWords.at(-1)
-    balanceByWord.set(word, (balanceByWord.get(word) ?? 0) + (mentionedEntries.has(entry) ? -1 : 1))
+    unmentionedSurplusByWord.set(
+      word,
+      (unmentionedSurplusByWord.get(word) ?? 0) + (mentionedEntries.has(entry) ? -1 : 1),
+    )
   }
-  return [...balanceByWord].filter(([word, balance]) => balance > 0 && stepWords.has(word)).map(([word]) => word)
+  return [...unmentionedSurplusByWord]
+    .filter(([word, surplus]) => surplus > 0 && stepWords.has(word))
+    .map(([word]) => word)
 }
 
 /** Whether the steps mix before naming any ingredient, as in "Shake with ice" or "Blend until smooth". */
-function startsByMixing(sentences) {
+function hasInitialMixingStep(sentences) {
   for (const { tokens, references } of sentences) {
     const garnishIndex = tokens.findIndex(token => token.lemma === 'garnish')
     const isMixedFood = ({ startIndex, food, resolution }) =>
@@ -59,7 +64,7 @@ function startsByMixing(sentences) {
 }
 
 /** Finds "add the rest", but not "the rest of the flour". */
-function addsTheRest({ tokens }) {
+function hasRemainderReference({ tokens }) {
   return tokens.some(
     ({ lemma }, index) => lemma === 'rest' && tokens[index - 2]?.lemma === 'add' && tokens[index + 1]?.lemma !== 'of',
   )
@@ -76,11 +81,11 @@ function listWords({ tokens }) {
 }
 
 function isSeasoning(food) {
-  return isKindOf(food, 'salt') || isKindOf(food, 'black pepper')
+  return isKindOfAny(food, ['salt', 'black pepper'])
 }
 
 /** Where the steps name every spice but one, "the spices" means those, and the last was left out. */
-function refersBack(families, entries, mentionedEntries) {
+function isBackReference(families, entries, mentionedEntries) {
   const members = entries.filter(({ food }) => families.includes(food?.family) && !isSeasoning(food))
   const mentionedCount = members.filter(entry => mentionedEntries.has(entry)).length
   return mentionedCount >= MIN_NAMED_MEMBER_COUNT && members.length - mentionedCount === 1
@@ -97,13 +102,14 @@ export function createGroupMatcher(entries, sentences, mentionedEntries) {
   const knownSectionWords = new Set(entries.flatMap(entry => entry.sectionWords))
   const groups = sentences.flatMap(sentence => listIngredientGroups(sentence, knownSectionWords))
   const isUnmodified = group => group.families.length === 0 && group.sectionWords.length === 0
-  const namesAll = stepWords.has('everything') || groups.some(isUnmodified) || sentences.some(addsTheRest)
-  if (namesAll || startsByMixing(sentences)) return () => true
+  const isEveryLineUsed =
+    stepWords.has('everything') || groups.some(isUnmodified) || sentences.some(hasRemainderReference)
+  if (isEveryLineUsed || hasInitialMixingStep(sentences)) return () => true
 
   const families = new Set([
     ...groups.flatMap(group => group.families),
     ...[...FAMILIES_BY_GROUP_WORD].flatMap(([word, wordFamilies]) =>
-      stepWords.has(word) && !refersBack(wordFamilies, entries, mentionedEntries) ? wordFamilies : [],
+      stepWords.has(word) && !isBackReference(wordFamilies, entries, mentionedEntries) ? wordFamilies : [],
     ),
   ])
   const sectionWords = new Set([

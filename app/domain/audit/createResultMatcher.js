@@ -3,7 +3,7 @@ import { indexIngredients } from '../mentions/indexIngredients'
 import { RESULT_WORDS } from '../mentions/mentionWords'
 import { getComposition } from '../rules/getComposition'
 import { tokenizeText } from '../text/tokenizeText'
-import { getStepLabel, getTokensBefore, hasWord } from './analyzeSteps'
+import { getStepLabel } from './analyzeSteps'
 import {
   CARRIER_WORDS,
   FLAVORED_FAMILIES,
@@ -13,6 +13,7 @@ import {
   SOURCE_IDS_BY_FOOD_ID,
   TITLE_FAMILIES,
 } from './words/resultWords'
+import { getTokensBefore, hasLemma } from '../text/tokenQueries'
 
 const RESULT_VERB_DISTANCE = 3
 
@@ -46,7 +47,7 @@ function listStatedResults({ tokens, references }) {
   const isStatedResult = reference => {
     const previousTokens = getTokensBefore(tokens, reference.startIndex, RESULT_VERB_DISTANCE)
     const isPurpose = tokens[0].lemma === 'for' && previousTokens[0] === tokens[0]
-    return previousTokens.every(token => token.type === 'word') && (isPurpose || hasWord(previousTokens, RESULT_VERBS))
+    return previousTokens.every(token => token.type === 'word') && (isPurpose || hasLemma(previousTokens, RESULT_VERBS))
   }
   return references
     .filter(reference => reference.food && isPrepared(reference.food) && isStatedResult(reference))

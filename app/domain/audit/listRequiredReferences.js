@@ -1,8 +1,5 @@
-import { isKindOf } from '../lexicon/findFoods'
 import { skipHyphen } from '../lexicon/phraseIndex'
 import { selectNegatedRanges } from '../rules/negation'
-import { getTokensBefore, hasWord } from './analyzeSteps'
-import { createPhraseFinder } from './createPhraseFinder'
 import {
   CLAUSE_STARTERS,
   DESCRIPTION_SUFFIXES,
@@ -15,7 +12,12 @@ import {
   STAPLE_FOOD_IDS,
   SUGGESTION_PHRASES,
   TOPPING_PHRASES,
+  ALTERNATIVE_JOINERS,
+  DETERMINERS,
 } from './words/missingWords'
+import { buildPhraseIndex, findPhraseStart, hasPhrase } from '../lexicon/findPhrases'
+import { getTokensAround, getTokensBefore, hasLemma } from '../text/tokenQueries'
+import { isKindOfAny } from '../lexicon/findFoods'
 
 // How many tokens away from a food a word such as "grease", "optional" or "little" still applies to it.
 const GREASING_DISTANCE = 15
@@ -24,36 +26,26 @@ const CONDITION_DISTANCE = 5
 const AMOUNT_DISTANCE = 5
 const GARNISH_DISTANCE = 2
 
-const ALTERNATIVE_JOINERS = new Set(['or', '/'])
-const DETERMINERS = new Set(['a', 'an', 'the', 'your'])
 const PARTICIPLE_SUFFIX = /[^e]ed$/
 
-const findOptionPhrase = createPhraseFinder(OPTION_PHRASES)
-const findSuggestionPhrase = createPhraseFinder(SUGGESTION_PHRASES)
-const findLastStepSuggestionPhrase = createPhraseFinder([...SUGGESTION_PHRASES, ...TOPPING_PHRASES])
-
-function isKindOfAny(food, foodIds) {
-  return foodIds.some(foodId => isKindOf(food, foodId))
-}
+const optionIndex = buildPhraseIndex([[OPTION_PHRASES]])
+const suggestionIndex = buildPhraseIndex([[SUGGESTION_PHRASES]])
+const lastStepSuggestionIndex = buildPhraseIndex([[SUGGESTION_PHRASES], [TOPPING_PHRASES]])
 
 function isUnlisted({ food, resolution }) {
   return food !== null && resolution.candidates.length === 0 && !isKindOfAny(food, STAPLE_FOOD_IDS)
 }
 
-function getTokensAround(tokens, { startIndex, endIndex }, distance) {
-  return tokens.slice(Math.max(0, startIndex - distance), endIndex + distance)
-}
-
 export function isDrinkGarnish({ tokens }, reference) {
-  return hasWord(getTokensAround(tokens, reference, GARNISH_DISTANCE), DRINK_GARNISH_WORDS)
+  return hasLemma(getTokensAround(tokens, reference, GARNISH_DISTANCE), DRINK_GARNISH_WORDS)
 }
 
 function isPanGrease(tokens, { food, startIndex, endIndex }) {
   if (!isKindOfAny(food, GREASE_FOOD_IDS)) return false
   const isVerb = DETERMINERS.has(tokens[endIndex]?.lemma)
-  const hasSmallAmount = hasWord(getTokensBefore(tokens, startIndex, AMOUNT_DISTANCE), SMALL_AMOUNT_WORDS)
+  const hasSmallAmount = hasLemma(getTokensBefore(tokens, startIndex, AMOUNT_DISTANCE), SMALL_AMOUNT_WORDS)
   const nearbyTokens = getTokensAround(tokens, { startIndex, endIndex }, GREASING_DISTANCE)
-  return isVerb || (food.family === 'oil' && hasSmallAmount) || hasWord(nearbyTokens, GREASING_WORDS)
+  return isVerb || (food.family === 'oil' && hasSmallAmount) || hasLemma(nearbyTokens, GREASING_WORDS)
 }
 
 /** In "butter or oil" one listed food is enough. With neither listed, both are reported. */
@@ -72,7 +64,7 @@ function isOptional(tokens, references, index) {
     ({ lemma }) => lemma === 'if' || CLAUSE_STARTERS.has(lemma),
   )
   const isConditional = clauseStart?.lemma === 'if'
-  return isConditional || findOptionPhrase(tokens.slice(endIndex, limit)) !== -1
+  return isConditional || hasPhrase(optionIndex, tokens.slice(endIndex, limit))
 }
 
 /** Whether the food only describes the next word: "chocolate custard", "breadcrumb-like", "crumbed chicken". */
@@ -93,8 +85,8 @@ function isOutcome(tokens, references, index) {
 }
 
 /** Returns a flag for each token. A suggestion runs to the end of its sentence, or of the brackets that it is in. */
-function markSuggestedTokens(tokens, findPhrase) {
-  const startIndex = findPhrase(tokens)
+function markSuggestedTokens(tokens, phraseIndex) {
+  const startIndex = findPhraseStart(phraseIndex, tokens)
   if (startIndex === -1) return []
   const isInBrackets = tokens.slice(0, startIndex).findLast(token => '()'.includes(token.text))?.text === '('
   const closingIndex = isInBrackets ? tokens.findIndex((token, index) => index > startIndex && token.text === ')') : -1
@@ -104,7 +96,7 @@ function markSuggestedTokens(tokens, findPhrase) {
 /** Returns the unlisted foods that a sentence tells the cook to add, as opposed to those it only talks about. */
 export function listRequiredReferences({ tokens, references }, isLastStep) {
   if (!references.some(isUnlisted)) return []
-  const isSuggested = markSuggestedTokens(tokens, isLastStep ? findLastStepSuggestionPhrase : findSuggestionPhrase)
+  const isSuggested = markSuggestedTokens(tokens, isLastStep ? lastStepSuggestionIndex : suggestionIndex)
   const negatedReferences = new Set(selectNegatedRanges(tokens, references, false))
   return references.filter(
     (reference, index) =>

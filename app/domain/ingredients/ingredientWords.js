@@ -23,3 +23,11 @@ export const PORTION_CUTS = createWordSet('breast chop cutlet filet fillet shank
 
 /** Join measures of the same food: "1 cup, plus 2 tbsp", "1 cup minus 2 tbsp". */
 export const MEASURE_CONNECTORS = createWordSet(', + - – / and less minus or plus to')
+
+/** May stand between an amount and the name of its food. */
+export const NAME_PREFIXES = createWordSet('of the each , : . - – — )')
+
+/** After the name of a food, these start its note. */
+export const NOTE_STARTERS = createWordSet(`
+  , ( [ ; : - – — * + × about as at for from if optional plus preferably such to x
+`)

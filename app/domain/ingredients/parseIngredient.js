@@ -51,11 +51,11 @@ function getAmountFields({ measure, unit }) {
 /** Describes the food that `item` counts. In "6 cloves" the unit word is itself the food. */
 function describeCountedFood(line, item, itemIndex) {
   const { tokens } = line
-  const isUnitTheFood =
+  const isUnitFoodName =
     item.unit !== null &&
     item.unitIndex < item.foodIndex &&
     (item.foodIndex >= tokens.length || getTerm(tokens, item.foodIndex) === ',')
-  if (isUnitTheFood)
+  if (isUnitFoodName)
     return { unit: null, ...splitNameAndNote(line, { startIndex: Math.min(itemIndex, item.unitIndex) }) }
   return {
     unit: item.unit?.name ?? null,

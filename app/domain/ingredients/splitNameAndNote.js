@@ -1,9 +1,7 @@
 import { readNounPhrase } from '../amounts/readNounPhrase'
-import { findClosingBracket, getTerm, isCompoundHyphen, skipTerms } from '../text/tokenQueries'
-import { createWordSet } from '../text/wordSet'
+import { findClosingBracket, getTerm, isCompoundHyphen, skipTerms, getRangeText } from '../text/tokenQueries'
+import { NAME_PREFIXES, NOTE_STARTERS } from './ingredientWords'
 
-const NAME_PREFIXES = createWordSet('of the each , : . - – — )')
-const NOTE_STARTERS = createWordSet(', ( [ ; : - – — * + × about as at for from if optional plus preferably such to x')
 const LEADING_SEPARATORS = /^[\s,;:–—-]+/
 
 function findNoteIndex(tokens, nameIndex, limit) {
@@ -16,14 +14,10 @@ function findNoteIndex(tokens, nameIndex, limit) {
   return limit
 }
 
-function sliceTokens({ text, tokens }, startIndex, endIndex) {
-  return startIndex < endIndex ? text.slice(tokens[startIndex].start, tokens[endIndex - 1].end) : ''
-}
-
 function getNote(line, startIndex, endIndex) {
   const isBracketed = findClosingBracket(line.tokens, startIndex) === endIndex - 1
-  const note = isBracketed ? sliceTokens(line, startIndex + 1, endIndex - 1) : sliceTokens(line, startIndex, endIndex)
-  return note.replace(LEADING_SEPARATORS, '') || null
+  const range = isBracketed ? { startIndex: startIndex + 1, endIndex: endIndex - 1 } : { startIndex, endIndex }
+  return getRangeText(line, range).replace(LEADING_SEPARATORS, '') || null
 }
 
 /**
@@ -39,5 +33,6 @@ export function splitNameAndNote(line, { startIndex, endIndex = line.tokens.leng
   const noteIndex = findNoteIndex(tokens, nameIndex, endIndex)
   const nameEndIndex = unitIndex === noteIndex - 1 && unitIndex > nameIndex ? unitIndex : noteIndex
   const note = endIndex === tokens.length ? getNote(line, noteIndex, endIndex) : null
-  return { name: sliceTokens(line, nameIndex, nameEndIndex), note, noteStart: note ? tokens[noteIndex - 1].end : null }
+  const name = getRangeText(line, { startIndex: nameIndex, endIndex: nameEndIndex })
+  return { name, note, noteStart: note ? tokens[noteIndex - 1].end : null }
 }

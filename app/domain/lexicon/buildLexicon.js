@@ -1,5 +1,6 @@
 import { addPhrase, createPhraseIndex } from './phraseIndex'
 import { splitList } from './wordLists'
+import { createWordSet } from '../text/wordSet'
 
 /**
  * One row of a module in foods/. Every field but `names` applies to each food in the row. Lists are comma-separated.
@@ -26,7 +27,7 @@ import { splitList } from './wordLists'
  * @property {string[]} mayContainIds
  */
 
-const DISH_FAMILIES = new Set(['bread', 'dessert', 'dish', 'pasta', 'pastry'])
+const DISH_FAMILIES = createWordSet('bread dessert dish pasta pastry')
 
 function createFoodTemplate(entry, family) {
   return {

@@ -2,6 +2,7 @@ import { buildLexicon } from './buildLexicon'
 import { ENTRIES_BY_FAMILY } from './foods'
 import { AMBIGUOUS_NAMES, HYPHENATED_NON_FOOD_SUFFIXES, NON_FOOD_PHRASES, NON_FOOD_SUFFIXES } from './nonFoodWords'
 import { matchPhrase, skipHyphen } from './phraseIndex'
+import { createWordSet } from '../text/wordSet'
 
 /**
  * @typedef {import('./buildLexicon').Food} Food
@@ -15,7 +16,7 @@ import { matchPhrase, skipHyphen } from './phraseIndex'
 /** Every value of `Food.family`. */
 export const FOOD_FAMILIES = Object.keys(ENTRIES_BY_FAMILY)
 
-export const ANIMAL_FAMILIES = new Set(['beef', 'pork', 'lamb', 'poultry', 'game', 'fish', 'shellfish'])
+export const ANIMAL_FAMILIES = createWordSet('beef pork lamb poultry game fish shellfish')
 
 /** An unlisted compound is read as its last part, so "oarfish" is fish and "Teewurst" is sausage. */
 const COMPOUND_ENDING = /.{3}(fish|wurst|burger|cheese|milk|butter|bread|cake|flour|berry|nut)$/
@@ -61,6 +62,10 @@ export function getFoodLineage(food) {
 export function isKindOf(food, ancestorId) {
   if (food.id === ancestorId) return true
   return food.parentId !== null && !food.hasNominalParent && isKindOf(getFood(food.parentId), ancestorId)
+}
+
+export function isKindOfAny(food, ancestorIds) {
+  return ancestorIds.some(ancestorId => isKindOf(food, ancestorId))
 }
 
 function matchName(tokens, startIndex) {

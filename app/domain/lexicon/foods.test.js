@@ -60,5 +60,5 @@ test('every ambiguous name is a food name', () => {
 
 // Saved recipes are rescanned only when the version changes. Increment it, then update both values here.
 test('LEXICON_VERSION was incremented with the last change to the word lists', () => {
-  expect({ version: LEXICON_VERSION, hash: hashWordLists() }).toEqual({ version: 4, hash: '736e127fe4716620' })
+  expect({ version: LEXICON_VERSION, hash: hashWordLists() }).toEqual({ version: 5, hash: '070cc05e8a0ef041' })
 })

@@ -1,4 +1,6 @@
-const HYPHENS = new Set(['-', '–'])
+import { createWordSet } from '../text/wordSet'
+
+const HYPHENS = createWordSet('- –')
 
 /** @returns {{ values: Map<string, any>, prefixes: Set<string> }} An empty index for `addPhrase` and `matchPhrase`. */
 export function createPhraseIndex() {

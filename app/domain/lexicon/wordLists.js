@@ -6,3 +6,8 @@ export function splitList(list, delimiter = ',') {
 export function createWordSet(list) {
   return new Set(splitList(list))
 }
+
+/** Converts an object of comma-separated lists to a Map of arrays. */
+export function createListMap(listsByKey) {
+  return new Map(Object.entries(listsByKey).map(([key, list]) => [key, splitList(list)]))
+}

@@ -5,17 +5,15 @@ import { findReferences } from './findReferences'
 import { listHeadingWords } from './indexIngredients'
 import { BY_PRODUCT_WORDS, RESULT_WORDS, SEASONING_WORDS } from './mentionWords'
 import { narrowEntries } from './resolvePhrase'
+import { getTokensAround, hasLemma } from '../text/tokenQueries'
 
 const SEASONING_WORD_DISTANCE = 4
 
 /** "Pepper" alone is the spice in "salt and pepper" and the vegetable in "slice the peppers". */
 function selectPepperEntries(tokens, { food: spice, startIndex, endIndex, resolution }) {
   const { lemma, normalized } = tokens[startIndex]
-  const nearbyTokens = tokens.slice(
-    Math.max(0, startIndex - SEASONING_WORD_DISTANCE),
-    endIndex + SEASONING_WORD_DISTANCE,
-  )
-  const isSpice = normalized === lemma && nearbyTokens.some(token => SEASONING_WORDS.has(token.lemma))
+  const nearbyTokens = getTokensAround(tokens, { startIndex, endIndex }, SEASONING_WORD_DISTANCE)
+  const isSpice = normalized === lemma && hasLemma(nearbyTokens, SEASONING_WORDS)
   if (isSpice) return resolution.entries.filter(entry => entry.foods.some(food => getFoodLineage(food).includes(spice)))
   return narrowEntries(resolution.candidates, entry => entry.food?.family === 'vegetable')
 }

@@ -3,12 +3,9 @@ import { skipLength } from '../amounts/skipSize'
 import { readArticle, readQuantity } from '../quantities/readQuantity'
 import { tokenizeText } from '../text/tokenizeText'
 import { getPreviousTerm, getTerm } from '../text/tokenQueries'
-import { createWordSet } from '../text/wordSet'
 import { MAX_SERVINGS, MIN_SERVINGS } from './limits'
+import { FILLER_TERMS, SERVING_NOUNS, SERVING_VERBS } from './yieldWords'
 
-const SERVING_VERBS = createWordSet('feeds serve serves servings')
-const SERVING_NOUNS = createWordSet('people person portion serve serving')
-const FILLER_TERMS = createWordSet(': about approximately around to up')
 const DOZEN = 12
 
 function readYield(tokens, index) {

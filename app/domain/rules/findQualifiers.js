@@ -1,7 +1,7 @@
 import { buildPhraseIndex } from '../lexicon/findPhrases'
 import { matchPhrase, skipHyphen } from '../lexicon/phraseIndex'
 import { matchSubjectTerm, parseSubject } from './parseSubject'
-import { NON_CLAIM_WORDS, QUALIFIER_BOUNDARY_WORDS, SUBJECT_BY_QUALIFIER } from './ruleWords'
+import { NON_CLAIM_WORDS, QUALIFIER_BOUNDARIES, SUBJECT_BY_QUALIFIER, QUALIFIER_JOINERS } from './ruleWords'
 
 /**
  * A claim such as "vegan" or "gluten-free", or a run of them, with the foods that it excludes.
@@ -10,8 +10,6 @@ import { NON_CLAIM_WORDS, QUALIFIER_BOUNDARY_WORDS, SUBJECT_BY_QUALIFIER } from 
 
 /** The longest "X" of "X-free" with its hyphens, in tokens: "tree-nut-". */
 const MAX_CLAIM_TOKEN_COUNT = 4
-const CLAUSE_SYMBOLS = new Set([',', ';', '.', '(', '/', '!', '?', '&', '+', '—'])
-const RUN_JOINERS = new Set([',', 'and', '&'])
 
 const qualifierIndex = buildPhraseIndex(
   Object.entries(SUBJECT_BY_QUALIFIER).map(([phrase, subject]) => [[phrase], subject]),
@@ -36,7 +34,7 @@ function matchFreeClaim(tokens, freeIndex, foodMatches) {
   const andIndex = term.startIndex - 1
   // Without the hyphen, as in "eggs and dairy-free milk", the first word is an ingredient. Gluten never is.
   const isSharedClaim =
-    RUN_JOINERS.has(tokens[andIndex]?.normalized) && ['-', 'gluten'].includes(tokens[andIndex - 1]?.normalized)
+    QUALIFIER_JOINERS.has(tokens[andIndex]?.normalized) && ['-', 'gluten'].includes(tokens[andIndex - 1]?.normalized)
   const firstTerm = isSharedClaim ? matchTermBefore(tokens, andIndex, foodMatches) : null
   const foodIds = firstTerm ? [...firstTerm.foodIds, ...term.foodIds] : term.foodIds
   return { startIndex: (firstTerm ?? term).startIndex, endIndex: freeIndex + 1, foodIds }
@@ -54,7 +52,7 @@ function matchQualifier(tokens, tokenIndex, foodMatches) {
  * Whether the claim is denied ("non-vegan") or is one of two choices ("regular or gluten-free flour").
  * @param {{ endIndex: number }[]} ranges The line's foods and its earlier qualifiers.
  */
-function isWithdrawn(tokens, { startIndex }, ranges) {
+function isNegatedOrOptional(tokens, { startIndex }, ranges) {
   const previousIndex = skipHyphen(tokens, startIndex - 1) === startIndex ? startIndex - 2 : startIndex - 1
   const previousWord = tokens[previousIndex]?.normalized
   if (previousWord !== 'or' && previousWord !== '/') return previousWord === 'non' || previousWord === 'not'
@@ -64,7 +62,7 @@ function isWithdrawn(tokens, { startIndex }, ranges) {
 /** Appends `qualifier`, or merges it into the previous one if they form a run: "vegan, nut-free and soy-free". */
 function appendQualifier(qualifiers, tokens, qualifier) {
   const previous = qualifiers[qualifiers.length - 1]
-  const joinerCount = previous && RUN_JOINERS.has(tokens[previous.endIndex].normalized) ? 1 : 0
+  const joinerCount = previous && QUALIFIER_JOINERS.has(tokens[previous.endIndex].normalized) ? 1 : 0
   if (previous && previous.endIndex + joinerCount === qualifier.startIndex) {
     previous.endIndex = qualifier.endIndex
     previous.foodIds = [...new Set([...previous.foodIds, ...qualifier.foodIds])]
@@ -79,7 +77,7 @@ export function findQualifiers(tokens, foodMatches) {
   for (let index = 0; index < tokens.length; index++) {
     const qualifier = matchQualifier(tokens, index, foodMatches)
     if (!qualifier) continue
-    if (isWithdrawn(tokens, qualifier, foodMatches.concat(qualifiers))) qualifier.foodIds = []
+    if (isNegatedOrOptional(tokens, qualifier, foodMatches.concat(qualifiers))) qualifier.foodIds = []
     appendQualifier(qualifiers, tokens, qualifier)
     index = qualifier.endIndex - 1
   }
@@ -87,7 +85,7 @@ export function findQualifiers(tokens, foodMatches) {
 }
 
 function isBoundary(token) {
-  return CLAUSE_SYMBOLS.has(token.text) || QUALIFIER_BOUNDARY_WORDS.has(token.normalized)
+  return QUALIFIER_BOUNDARIES.has(token.normalized)
 }
 
 /** Returns the first food after `qualifier` and those joined to it, as in "vegan chocolate chip cookies". */

@@ -4,9 +4,9 @@ import { selectNegatedRanges } from './negation'
 import { SERVING_PREPOSITIONS } from './ruleWords'
 import { analyzeLine, createScannedLine } from './scanLine'
 import { isVerb } from './wordSenses'
+import { splitSentences } from '../text/strings'
 
 const MARKDOWN_EMPHASIS = /[*_]+/g
-const SENTENCE = /(?:[^.!?\r\n]|\.(?=\d))+[.!?]*/g
 
 /** A homonym is a food after another food or a preposition ("lemon tart", "on toast"), but not in "sweet and tart". */
 function isNonFoodHomonym(tokens, { startIndex, endIndex }, previousMatch) {
@@ -45,7 +45,7 @@ function scanSentence(line, absentIds) {
  */
 export function findTextViolations(text, rules) {
   if (rules.length === 0) return []
-  const lines = (text.replace(MARKDOWN_EMPHASIS, '').match(SENTENCE) ?? []).map(sentence =>
+  const lines = splitSentences(text.replace(MARKDOWN_EMPHASIS, '')).map(sentence =>
     analyzeLine(sentence.trim(), 'prose'),
   )
   const absentRanges = lines.flatMap(line => line.absentRanges)

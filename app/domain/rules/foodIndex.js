@@ -1,14 +1,11 @@
 import { getComposition } from './getComposition'
 import { parseSubject } from './parseSubject'
 import { RULE_GROUPS } from './ruleGroups'
+import { joinTerms } from '../text/strings'
 
 /** The prefix and the underscores keep a food id from matching a line's words, or a part of another id. */
 function formatFoodTerm(foodId) {
   return `#${foodId.replaceAll(' ', '_')}`
-}
-
-function joinTerms(terms) {
-  return ` ${terms.join(' ')} `
 }
 
 /**

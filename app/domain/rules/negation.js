@@ -8,13 +8,14 @@ import {
   PREPOSITIONS_BY_SWAP_VERB,
   PROSE_NEGATION_PHRASES,
   PROSE_NEGATION_SUFFIXES,
+  LIST_JOINERS,
+  REPLACEMENT_WORDS,
 } from './ruleWords'
 
 /** @typedef {{ startIndex: number, endIndex: number }} TokenRange */
 
 const MAX_PHRASE_WORD_COUNT = 3
 const MAX_DETERMINER_COUNT = 4
-const LIST_WORDS = new Set([',', '/', 'and', 'or', 'nor'])
 
 const recipeNegationIndex = buildPhraseIndex([[NEGATION_PHRASES]])
 const proseNegationIndex = buildPhraseIndex([[NEGATION_PHRASES], [PROSE_NEGATION_PHRASES]])
@@ -47,7 +48,7 @@ function findPreviousWordIndex(tokens, startIndex) {
 }
 
 /** Whether `range` is X in "swap X for Y", "substitute X with Y", "substitute Y for X" or "swap in Y for X". */
-function isSwappedOut(tokens, range) {
+function isReplaced(tokens, range) {
   const previousIndex = findPreviousWordIndex(tokens, range.startIndex)
   const previousWord = tokens[previousIndex]?.normalized
   if (previousWord !== 'for') {
@@ -64,7 +65,7 @@ function isSwappedOut(tokens, range) {
 function getListJoiner(tokens, first, second) {
   const words = tokens.slice(first.endIndex, second.startIndex).map(token => token.normalized)
   const joiner = words.filter(word => !DETERMINER_WORDS.has(word))
-  return joiner.length > 0 && joiner.every(word => LIST_WORDS.has(word)) ? joiner : null
+  return joiner.length > 0 && joiner.every(word => LIST_JOINERS.has(word)) ? joiner : null
 }
 
 function closesList(joiner, nextToken) {
@@ -93,7 +94,7 @@ function selectListItems(tokens, ranges, firstIndex) {
 function selectNegatedItems(tokens, ranges, firstIndex) {
   const items = selectListItems(tokens, ranges, firstIndex)
   const negationWord = tokens[findPreviousWordIndex(tokens, items[0].startIndex)]?.normalized
-  const isReplacement = ['instead', 'place', 'lieu', 'than', 'for', 'not'].includes(negationWord)
+  const isReplacement = REPLACEMENT_WORDS.has(negationWord)
   const commaIndex = items.findIndex(item => tokens[item.endIndex]?.text === ',')
   return isReplacement && commaIndex !== -1 ? items.slice(0, commaIndex + 1) : items
 }
@@ -116,7 +117,7 @@ export function selectNegatedRanges(tokens, ranges, isProse) {
     const isConversational = isProse && !matchPhrase(destinationIndex, tokens, range.endIndex)
     const negationIndex = isConversational ? proseNegationIndex : recipeNegationIndex
     if (followsNegation(negationIndex, tokens, range.startIndex)) return selectNegatedItems(tokens, ranges, index)
-    const isNegated = isProse && (precedesNegation(tokens, range, ranges[index + 1]) || isSwappedOut(tokens, range))
+    const isNegated = isProse && (precedesNegation(tokens, range, ranges[index + 1]) || isReplaced(tokens, range))
     return isNegated ? [range] : []
   })
 }

@@ -5,6 +5,7 @@ import { splitList } from '../lexicon/wordLists'
 import { tokenizeText } from '../text/tokenizeText'
 import { RULE_GROUPS } from './ruleGroups'
 import { LIMIT_WORDS, SUBJECT_FILLER_WORDS, SUBJECT_SEPARATOR_WORDS } from './ruleWords'
+import { joinTerms } from '../text/strings'
 
 /**
  * @typedef {object} Subject
@@ -19,8 +20,7 @@ const aliasIndex = buildPhraseIndex(Object.entries(RULE_GROUPS).map(([key, group
 const subjectCache = new Map()
 
 function joinLemmas(tokens) {
-  const lemmas = tokens.filter(token => token.type !== 'symbol').map(token => token.lemma)
-  return ` ${lemmas.join(' ')} `
+  return joinTerms(tokens.filter(token => token.type !== 'symbol').map(token => token.lemma))
 }
 
 /**

@@ -2,6 +2,7 @@ import { singularizeWord } from '../text/inflection'
 import { tokenizeText } from '../text/tokenizeText'
 import { parseSubject } from './parseSubject'
 import { RULE_LABEL_WORDS } from './ruleWords'
+import { capitalizeText } from '../text/strings'
 
 const SOURCE_LABELS = new Map([
   ['tree nut', 'tree nuts'],
@@ -11,10 +12,6 @@ const SOURCE_LABELS = new Map([
   ['animal product', 'an animal product'],
   ['slaughter product', 'an animal product'],
 ])
-
-function capitalizeText(text) {
-  return text.charAt(0).toUpperCase() + text.slice(1)
-}
 
 function formatSubject({ kind, subject }) {
   const text = subject.trim()

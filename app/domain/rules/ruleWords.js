@@ -1,14 +1,16 @@
-import { createWordSet, splitList } from '../lexicon/wordLists'
+import { splitList } from '../lexicon/wordLists'
+import { createWordSet } from '../text/wordSet'
 
 /** Words of a typed subject that do not say what is ruled out: "severe allergy to peanuts". */
-export const SUBJECT_FILLER_WORDS = createWordSet(`allergy, allergies, allergic, allergen, allergens, alergy, alergic,
-  intolerance, intolerances, intolerant, sensitivity, sensitive, anaphylaxis, anaphylactic, reaction, disease, syndrome,
-  diet, dietary, free, no, non, not, never, without, avoid, avoids, avoiding, zero, cant, cannot, can, dont, doesnt,
-  eat, eats, eating, have, has, is, am, are, i, im, he, she, we, they, my, to, of, from, a, an, the, all, any, anything,
-  every, kind, kinds, type, types, form, forms, other, product, products, food, foods, protein, proteins, containing,
-  with, including, especially, severe, severely, mild, serious, strict, strictly, very, only, please, keep, keeps`)
+export const SUBJECT_FILLER_WORDS = createWordSet(`
+  allergy allergies allergic allergen allergens alergy alergic intolerance intolerances intolerant sensitivity sensitive
+  anaphylaxis anaphylactic reaction disease syndrome diet dietary free no non not never without avoid avoids avoiding
+  zero cant cannot can dont doesnt eat eats eating have has is am are i im he she we they my to of from a an the all any
+  anything every kind kinds type types form forms other product products food foods protein proteins containing with
+  including especially severe severely mild serious strict strictly very only please keep keeps
+`)
 
-export const SUBJECT_SEPARATOR_WORDS = createWordSet('and, or, nor, plus, also, but')
+export const SUBJECT_SEPARATOR_WORDS = createWordSet('and or nor plus also but')
 
 /** Adjectives that rule a subject out of the food after them, each with the subject. "X-free" is handled apart. */
 export const SUBJECT_BY_QUALIFIER = {
@@ -30,13 +32,13 @@ export const SUBJECT_BY_QUALIFIER = {
 }
 
 /** After "free", these show that it is no "X-free" claim: "eggs free range", "mussels free of grit". */
-export const NON_CLAIM_WORDS = createWordSet('range, run, roaming, of, from, form')
+export const NON_CLAIM_WORDS = createWordSet('range run roaming of from form')
 
 /** A qualifier does not reach a food across one of these: "dairy-free or regular milk". */
-export const QUALIFIER_BOUNDARY_WORDS =
-  createWordSet(`or, and, but, with, without, if, unless, for, in, on, of, as, plus,
-  then, so, than, not, the, a, an, is, are, use, uses, using, add, try, like, love, need, needs, regular, normal, real,
-  ordinary, otherwise, version, option`)
+export const QUALIFIER_BOUNDARIES = createWordSet(`
+  or and but with without if unless for in on of as plus then so than not the a an is are use uses using add try like
+  love need needs regular normal real ordinary otherwise version option , ; . ( / ! ? & + —
+`)
 
 /** Phrases that negate the food after them in any text. */
 export const NEGATION_PHRASES = splitList(`no, not, non, nor, neither, without, instead of, in place of, in lieu of,
@@ -70,46 +72,60 @@ export const PROSE_NEGATION_SUFFIXES = splitList(`allergy, allergic, intolerance
 export const NEGATION_CANCEL_PHRASES = splitList('dont, not, never, wouldnt, cant, why, with or, same, complete')
 
 /** Words that may stand between a negation and its food: "without any of the usual peanuts". */
-export const DETERMINER_WORDS = createWordSet(`the, a, an, any, all, of, more, added, actual, real, usual, traditional,
-  regular, those, these, that, your, her, his, their, fine, coarse, large, small, thick, soft, fresh, whole, chopped,
-  crushed, toasted, roasted, grated, ground`)
+export const DETERMINER_WORDS = createWordSet(`
+  the a an any all of more added actual real usual traditional regular those these that your her his their fine coarse
+  large small thick soft fresh whole chopped crushed toasted roasted grated ground
+`)
 
 /** A food after one of these prepositions, in a sentence with one of these verbs, is served with the dish. */
-export const SERVING_VERBS = createWordSet('serve, served, serving, enjoy, eat, accompany, accompanied, garnish, pair')
-export const TOPPING_VERBS = createWordSet('top, topped, sprinkle, scatter, finish')
-export const SERVING_PREPOSITIONS = createWordSet('with, on, over, in, alongside, atop')
+export const SERVING_VERBS = createWordSet('serve served serving enjoy eat accompany accompanied garnish pair')
+export const TOPPING_VERBS = createWordSet('top topped sprinkle scatter finish')
+export const SERVING_PREPOSITIONS = createWordSet('with on over in alongside atop')
 
 /** Food names that are verbs before an object and add none of that food. "Butter the pan" does add butter. */
-export const FOOD_VERBS = createWordSet('cream, fish, bread, milk, toast, roll, wrap, chop, mince, sandwich, crumble')
-export const OBJECT_WORDS = createWordSet('the, your, each, it, them, together, out, softened, vegan, wet')
-export const CLAUSE_OPENING_WORDS = createWordSet(
-  'and, then, to, first, next, now, just, you, lightly, finely, roughly',
-)
+export const FOOD_VERBS = createWordSet('cream fish bread milk toast roll wrap chop mince sandwich crumble')
+export const OBJECT_WORDS = createWordSet('the your each it them together out softened vegan wet')
+export const CLAUSE_OPENING_WORDS = createWordSet('and then to first next now just you lightly finely roughly')
 
 /** After a food, these leave it open whether the product has any: "egg substitute", "butter-flavored". */
-export const IMITATION_SUFFIXES = createWordSet(`substitute, alternative, replacement, replacer, style, flavor, flavour,
-  flavored, flavoured, flavoring, flavouring, seasoning, rub`)
+export const IMITATION_SUFFIXES = createWordSet(`
+  substitute alternative replacement replacer style flavor flavour flavored flavoured flavoring flavouring seasoning rub
+`)
 
 /** Before a food in a step, these set it apart from a listed substitute: "or use regular milk". */
-export const CONTRAST_WORDS = createWordSet('regular, real, normal, ordinary, standard, dairy, traditional')
+export const CONTRAST_WORDS = createWordSet('regular real normal ordinary standard dairy traditional')
 
-export const DEFINITE_WORDS = createWordSet('the, each, your, remaining, reserved')
+export const DEFINITE_WORDS = createWordSet('the each your remaining reserved')
 
 /** Verbs whose object the recipe makes: "prepare the béchamel". */
-export const RESULT_WORDS = createWordSet('make, making, prepare, preparing, prep, assemble')
+export const RESULT_WORDS = createWordSet('make making prepare preparing prep assemble')
 
 /** In an ingredient line, these start a note on what the ingredient is for or how it is cut. */
-export const PURPOSE_WORDS = createWordSet('for, into, from, the')
-export const DISCARD_WORDS = createWordSet('removed, discarded, trimmed, cut, stripped')
+export const PURPOSE_WORDS = createWordSet('for into from the')
+export const DISCARD_WORDS = createWordSet('removed discarded trimmed cut stripped')
 
 /** A subject with one of these limits an amount ("low sugar"), so the food's presence does not break it. */
-export const LIMIT_WORDS = createWordSet('low, lower, less, reduced, limited')
+export const LIMIT_WORDS = createWordSet('low lower less reduced limited')
 
 /** A subject with one of these already reads as a rule: "nut allergy", "lactose intolerant", "no pork". */
-export const RULE_LABEL_WORDS = createWordSet(`allergy, allergic, intolerance, intolerant, sensitivity, sensitive,
-  celiac, coeliac, disease, syndrome, no, non, not, avoid, without, free, diet, based, vegan, vegetarian, veggie, veg,
-  pescatarian, pescetarian, eggetarian, meatless, halal, kosher, teetotal, sober, gf, cmpa`)
+export const RULE_LABEL_WORDS = createWordSet(`
+  allergy allergic intolerance intolerant sensitivity sensitive celiac coeliac disease syndrome no non not avoid without
+  free diet based vegan vegetarian veggie veg pescatarian pescetarian eggetarian meatless halal kosher teetotal sober gf
+  cmpa
+`)
 
 /** After a food, these show that a verb such as "remove" or "drop" handles it: "remove the shrimp from the pan". */
 export const DESTINATION_PHRASES = splitList(`into, onto, to a, from the pan, from the pot, from the wok,
   from the skillet, from the heat, from the oven, from the grill, from the marinade, from the water, from the fridge`)
+
+/** Join the claims in "vegan, nut-free and soy-free". */
+export const QUALIFIER_JOINERS = createWordSet(', and &')
+
+/** Join the foods that one negation covers. */
+export const LIST_JOINERS = createWordSet(', / and or nor')
+
+/** The last significant word of a negation that names a replaced food: "in place of". */
+export const REPLACEMENT_WORDS = createWordSet('instead place lieu than for not')
+
+/** End the phrase that a food belongs to. */
+export const CONJUNCTIONS = createWordSet('and or with plus')

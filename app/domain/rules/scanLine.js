@@ -6,6 +6,9 @@ import { applyQualifiers, findQualifiers } from './findQualifiers'
 import { getComposition } from './getComposition'
 import { selectNegatedRanges } from './negation'
 import { IMITATION_SUFFIXES } from './ruleWords'
+import { createWordSet } from '../text/wordSet'
+import { getRangeText } from '../text/tokenQueries'
+import { joinTerms } from '../text/strings'
 
 /**
  * @typedef {object} ScannedFood
@@ -28,7 +31,7 @@ const OMITTED_WORD = '_'
 const MAX_QUALIFIER_GAP_WORD_COUNTS = { ingredient: 3, step: 1, prose: 1 }
 
 /** In these families a food's name inside a longer one is only a likeness: cherry tomato, oyster mushroom. */
-const WHOLE_FOOD_FAMILIES = new Set(['vegetable', 'mushroom', 'fruit', 'herb', 'legume', 'fish'])
+const WHOLE_FOOD_FAMILIES = createWordSet('vegetable mushroom fruit herb legume fish')
 
 function findLineFoods(tokens, textType) {
   const matches = findFoods(tokens)
@@ -56,7 +59,7 @@ export function analyzeLine(text, textType, tokens = tokenizeText(text)) {
 
 function createScannedFood({ text, tokens }, { food, startIndex, endIndex, excludedIds, isGuess }) {
   const scannedFood = { id: food.id }
-  const name = text.slice(tokens[startIndex].start, tokens[endIndex - 1].end)
+  const name = getRangeText({ text, tokens }, { startIndex, endIndex })
   if (name !== food.id) scannedFood.name = name
   if (excludedIds) scannedFood.excludedIds = excludedIds
   if (isGuess || IMITATION_SUFFIXES.has(tokens[skipHyphen(tokens, endIndex)]?.lemma)) scannedFood.isUncertain = true
@@ -64,9 +67,9 @@ function createScannedFood({ text, tokens }, { food, startIndex, endIndex, exclu
 }
 
 function omitMisleadingWords(words, { food, startIndex, endIndex, excludedIds }) {
-  const isLikeness = endIndex - startIndex > 1 && WHOLE_FOOD_FAMILIES.has(food.family)
+  const isComparison = endIndex - startIndex > 1 && WHOLE_FOOD_FAMILIES.has(food.family)
   const isExcluded = excludedIds && !getComposition(food.id, excludedIds).contains.has(food.id)
-  if (!isLikeness && !isExcluded) return
+  if (!isComparison && !isExcluded) return
   for (let index = startIndex; index < endIndex; index++) {
     if (isFoodName(words[index])) words[index] = OMITTED_WORD
   }
@@ -76,7 +79,7 @@ function joinWords(tokens, matches, omittedRanges) {
   const words = tokens.map(token => token.lemma)
   for (const { startIndex, endIndex } of omittedRanges) words.fill(OMITTED_WORD, startIndex, endIndex)
   for (const match of matches) omitMisleadingWords(words, match)
-  return ` ${words.filter((word, index) => tokens[index].type !== 'symbol').join(' ')} `
+  return joinTerms(words.filter((word, index) => tokens[index].type !== 'symbol'))
 }
 
 /**

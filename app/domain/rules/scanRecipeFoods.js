@@ -2,6 +2,7 @@ import { getFood, getFoodLineage } from '../lexicon/findFoods'
 import { CONTRAST_WORDS } from './ruleWords'
 import { analyzeLine, createScannedLine } from './scanLine'
 import { isAccompaniment, isDefinite, isInNote, isStatedResult, isVerb } from './wordSenses'
+import { createWordSet } from '../text/wordSet'
 
 /** @typedef {{ lines: import('./scanLine').ScannedLine[] }} FoodScan */
 
@@ -10,8 +11,8 @@ import { isAccompaniment, isDefinite, isInNote, isStatedResult, isVerb } from '.
  * @typedef {{ foodIds: Set<string>, headWords: Set<string>, dishWords: Set<string> }} Referents
  */
 
-const DAIRY_FAMILIES = new Set(['dairy', 'cheese'])
-const SUBSTITUTE_FAMILIES = new Set(['plant_dairy', 'plant_protein'])
+const DAIRY_FAMILIES = createWordSet('dairy cheese')
+const SUBSTITUTE_FAMILIES = createWordSet('plant_dairy plant_protein')
 
 /** Foods that a step makes from their parent, so "the whipped cream" can be the listed coconut cream. */
 const PREPARED_FORM_IDS = new Set(['whipped cream', 'brown butter', 'buttermilk', 'egg wash'])

@@ -9,10 +9,10 @@ import {
   SERVING_PREPOSITIONS,
   SERVING_VERBS,
   TOPPING_VERBS,
+  CONJUNCTIONS,
 } from './ruleWords'
+import { isSentenceEnd } from '../text/tokenQueries'
 
-const SENTENCE_END_SYMBOLS = new Set(['.', '!', '?', ';'])
-const CONJUNCTIONS = new Set(['and', 'or', 'with', 'plus'])
 const MAX_CONTEXT_WORD_COUNT = 4
 
 /** Lists the few words before `match` in its own phrase, nearest first. */
@@ -40,7 +40,7 @@ export function isVerb(tokens, match, nextMatch) {
 /** Whether `match` is a separate food to serve the dish with: "serve on toast", but not "serve over the cake". */
 export function isAccompaniment(tokens, match) {
   let hasPreposition = false
-  for (let index = match.startIndex - 1; index >= 0 && !SENTENCE_END_SYMBOLS.has(tokens[index].text); index--) {
+  for (let index = match.startIndex - 1; index >= 0 && !isSentenceEnd(tokens, index); index--) {
     const word = tokens[index].normalized
     // A dish after "top with" is usually the recipe's own frosting or batter.
     if (SERVING_VERBS.has(word) || (TOPPING_VERBS.has(word) && !match.food.isDish)) return hasPreposition

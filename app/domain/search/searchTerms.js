@@ -1,12 +1,8 @@
 import { findFoods, getFoodLineage } from '../lexicon/findFoods'
 import { singularizeWord } from '../text/inflection'
 import { tokenizeText } from '../text/tokenizeText'
-
-/** Ignored in a query that has other words, so that "mac and cheese" finds "Mac & cheese". */
-const STOP_WORDS = new Set(['a', 'an', 'and', 'for', 'in', 'n', 'of', 'on', 'or', 'recipe', 'the', 'with'])
-
-/** Suffixes that complete a partly typed plural: "anchovies", "anchovie", "anchovi". */
-const PLURAL_COMPLETIONS = ['', 's', 'es']
+import { PLURAL_COMPLETIONS, STOP_WORDS } from './searchWords'
+import { joinTerms } from '../text/strings'
 
 function isSearchable(token) {
   return token.type !== 'symbol'
@@ -23,11 +19,6 @@ function collectTerms(text) {
   return [...tokens.filter(isSearchable).map(token => token.lemma), ...foodTerms]
 }
 
-/** Every term has a space on each side, so a substring can be anchored to the start or the end of a term. */
-function joinTerms(terms) {
-  return ` ${[...new Set(terms)].join(' ')} `
-}
-
 /**
  * Builds the strings that `parseSearchQuery`'s substrings are matched against.
  * @param {import('../recipe/types').ParsedRecipe} recipe
@@ -36,9 +27,9 @@ function joinTerms(terms) {
  */
 export function buildSearchTerms(recipe, tags) {
   const ingredients = recipe.parts.flatMap(part => part.ingredients).filter(ingredient => !ingredient.isHeading)
-  const titleTerms = collectTerms(recipe.title)
+  const titleTerms = [...new Set(collectTerms(recipe.title))]
   const otherTerms = [...ingredients.map(ingredient => ingredient.name), ...tags].flatMap(collectTerms)
-  return { titleTerms: joinTerms(titleTerms), terms: joinTerms([...titleTerms, ...otherTerms]) }
+  return { titleTerms: joinTerms(titleTerms), terms: joinTerms([...new Set([...titleTerms, ...otherTerms])]) }
 }
 
 function listWordAlternatives({ normalized }, food, isComplete) {

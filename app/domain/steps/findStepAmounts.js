@@ -4,7 +4,6 @@ import { findAmounts } from '../amounts/findAmounts'
 import { readNounPhrase } from '../amounts/readNounPhrase'
 import { ONE } from '../quantities/readQuantity'
 import { getPreviousTerm, getTerm, getTermsBefore, getTermsFrom, skipTerms } from '../text/tokenQueries'
-import { createWordSet } from '../text/wordSet'
 import { getBaseValue, getUnit, readUnit } from '../units/units'
 import {
   NON_PORTION_NOUNS,
@@ -12,9 +11,9 @@ import {
   PORTIONED_FOODS,
   PORTIONING_VERBS,
   SHAPING_VERBS,
+  PARTITIVE_TERMS,
 } from './stepWords'
 
-const PARTITIVE_TERMS = createWordSet('of the your')
 // In milliliters or grams: enough batter for one large pancake.
 const MAX_PORTION_SIZE = 125
 

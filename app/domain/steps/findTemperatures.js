@@ -1,5 +1,4 @@
 import { getTerm, getTermsBefore, getTermsFrom } from '../text/tokenQueries'
-import { createWordSet } from '../text/wordSet'
 import { convertTemperature } from '../units/temperature'
 import { readTemperature } from './readTemperature'
 import {
@@ -11,6 +10,8 @@ import {
   ROTATION_VERBS,
   STOVETOP_TERMS,
   SUGAR_TERMS,
+  SETTING_FOLLOWERS,
+  SETTING_PREPOSITIONS,
 } from './stepWords'
 
 /**
@@ -38,8 +39,6 @@ const ROTATION_DEGREES = [45, 90, 180, 360]
 // With no scale, a smaller number of degrees is a difference: "it will rise 5 degrees".
 const MIN_UNSCALED_DEGREES = 26
 const FOLLOWING_CONTEXT_LENGTH = 3
-const SETTING_PREPOSITIONS = createWordSet('at to @')
-const SETTING_FOLLOWERS = createWordSet('and fan for in or then until while with , ( ) /')
 
 /** Returns "oven", "food" or null for the term at `index` of `terms`, which run backwards through a sentence. */
 function classifyCue(terms, index, foodTerms) {

@@ -1,23 +1,6 @@
 import { getTerm, isAttached, isCapitalized, skipTerm, skipTerms } from '../text/tokenQueries'
-import { createWordSet } from '../text/wordSet'
+import { DEGREE_RANGE_CONNECTORS, DEGREE_SUBSTITUTES, DEGREE_TERMS, SCALES_BY_TERM } from './stepWords'
 
-const DEGREE_TERMS = createWordSet('° deg degree degrees')
-// Typed on keyboards without a degree sign: 350*F.
-const DEGREE_SUBSTITUTES = createWordSet(`* ' ’ " ” ^`)
-const RANGE_CONNECTORS = createWordSet('- – — to and')
-const SCALES_BY_TERM = new Map(
-  Object.entries({
-    f: 'F',
-    '℉': 'F',
-    fahrenheit: 'F',
-    farenheit: 'F',
-    c: 'C',
-    '℃': 'C',
-    celsius: 'C',
-    celcius: 'C',
-    centigrade: 'C',
-  }),
-)
 const DEGREES = /^\d{1,3}(\.\d{1,2})?$/
 // Below this, "C" without a degree sign means cups.
 const MIN_UNMARKED_DEGREES = 21
@@ -59,7 +42,7 @@ export function readTemperature(tokens, startIndex) {
   const lower = readFigure(tokens, startIndex)
   if (!lower) return null
   const connector = tokens[lower.endIndex]
-  const upper = RANGE_CONNECTORS.has(connector?.normalized) ? readFigure(tokens, lower.endIndex + 1) : null
+  const upper = DEGREE_RANGE_CONNECTORS.has(connector?.normalized) ? readFigure(tokens, lower.endIndex + 1) : null
   const isRange = upper !== null && upper.degrees > lower.degrees && (!lower.scale || lower.scale === upper.scale)
   if (!isRange) return lower
   return {

@@ -14,16 +14,17 @@ export const STOVETOP_TERMS = new Set([...FRYING_TERMS, ...SUGAR_TERMS, 'thermom
 
 /** Mark a temperature below the oven's usual range as that of the food. */
 export const DONENESS_TERMS = createWordSet(`
-  center centre cool cooled inside internal internally probe reach reached reaches read reads register registers thermometer thickest until
+  center centre cool cooled inside internal internally probe reach reached reaches read reads register registers
+  thermometer thickest until
 `)
 
 /** Before a number of degrees, these make it an angle. */
 export const ROTATION_VERBS = createWordSet('rotate rotated rotating turn turning')
 
 /** Next to a number of degrees, these make it an angle or a difference. */
-export const NON_TEMPERATURE_TERMS = createWordSet(
-  'angle angles another by cooler higher hotter less lower turn warmer',
-)
+export const NON_TEMPERATURE_TERMS = createWordSet(`
+  angle angles another by cooler higher hotter less lower turn warmer
+`)
 
 /** May stand between the settings in "200C/180C fan/gas 6 (400F)". */
 export const SETTING_CONNECTORS = createWordSet(`
@@ -31,9 +32,9 @@ export const SETTING_CONNECTORS = createWordSet(`
 `)
 
 /** Before a count, these make it a number of pieces or a reference: "cut into 8 slices", "step 2". */
-export const PIECE_COUNT_INTRODUCERS = createWordSet(
-  'every fit form have into make makes mark serve step steps yield yields',
-)
+export const PIECE_COUNT_INTRODUCERS = createWordSet(`
+  every fit form have into make makes mark serve step steps yield yields
+`)
 
 /** After "each", these name an occasion and not a piece of food: "on each side". */
 export const NON_PORTION_NOUNS = createWordSet('addition other side time')
@@ -46,3 +47,33 @@ export const PORTIONED_FOODS = createWordSet('batter dough filling mixture stuff
 
 /** With "into", these give the size of each piece: "Shape into 2 tbsp rounds". */
 export const SHAPING_VERBS = createWordSet('cut divide form portion roll scoop shape')
+
+/** May stand between an amount and its food: "1 cup of the stock". */
+export const PARTITIVE_TERMS = createWordSet('of the your')
+
+/** May precede an oven setting that has no degree sign or scale. */
+export const SETTING_PREPOSITIONS = createWordSet('at to @')
+
+/** May follow such a setting. */
+export const SETTING_FOLLOWERS = createWordSet('and fan for in or then until while with , ( ) /')
+
+export const DEGREE_TERMS = createWordSet('° deg degree degrees')
+
+/** Typed on keyboards without a degree sign: 350*F. */
+export const DEGREE_SUBSTITUTES = createWordSet(`* ' ’ " ” ^`)
+
+export const DEGREE_RANGE_CONNECTORS = createWordSet('- – — to and')
+
+export const SCALES_BY_TERM = new Map(
+  Object.entries({
+    f: 'F',
+    '℉': 'F',
+    fahrenheit: 'F',
+    farenheit: 'F',
+    c: 'C',
+    '℃': 'C',
+    celsius: 'C',
+    celcius: 'C',
+    centigrade: 'C',
+  }),
+)

@@ -1,5 +1,4 @@
-import { findFoods, isKindOf } from '../lexicon/findFoods'
-import { createTagFinder } from './createTagFinder'
+import { findFoods, isKindOfAny } from '../lexicon/findFoods'
 import { getPastaTag, getProteinTag } from './getMainIngredient'
 import { DESSERT_BASE_FAMILIES, SAVORY_FOOD_IDS, SWEET_FAMILIES } from './tagFoods'
 import {
@@ -10,27 +9,29 @@ import {
   NON_METHOD_PHRASES,
   TITLE_METHOD_PHRASES,
 } from './tagWords'
+import { buildKeyIndex, findPhrases } from '../lexicon/findPhrases'
+import { createWordSet } from '../text/wordSet'
 
 const MIN_BAKING_CELSIUS = 120
 const OVEN_METHODS = ['bake', 'roast', 'broil']
-const ASSEMBLED_COURSES = new Set(['salad', 'soup', 'sauce', 'curry'])
+const ASSEMBLED_COURSES = createWordSet('salad soup sauce curry')
 
-const findCourses = createTagFinder(COURSE_PHRASES)
-const findCuisines = createTagFinder(CUISINE_PHRASES, NON_CUISINE_PHRASES)
-const findMethods = createTagFinder(METHOD_PHRASES, NON_METHOD_PHRASES)
-const findTitleMethods = createTagFinder(TITLE_METHOD_PHRASES, NON_METHOD_PHRASES)
+const courseIndex = buildKeyIndex(COURSE_PHRASES)
+const cuisineIndex = buildKeyIndex(CUISINE_PHRASES, NON_CUISINE_PHRASES)
+const methodIndex = buildKeyIndex(METHOD_PHRASES, NON_METHOD_PHRASES)
+const titleMethodIndex = buildKeyIndex(TITLE_METHOD_PHRASES, NON_METHOD_PHRASES)
 
 function isSavory({ entries }) {
-  return entries.some(({ food }) => SAVORY_FOOD_IDS.some(id => isKindOf(food, id)))
+  return entries.some(({ food }) => isKindOfAny(food, SAVORY_FOOD_IDS))
 }
 
 /** The last noun says what a dish is: "tortilla soup" is a soup, and "chili garlic noodles" are no stew. */
 function getNamedCourse({ dishTokens }) {
-  const match = findCourses(dishTokens).at(-1)
-  return match && findFoods(dishTokens.slice(match.endIndex)).length === 0 ? match.tag : null
+  const match = findPhrases(courseIndex, dishTokens).at(-1)
+  return match && findFoods(dishTokens.slice(match.endIndex)).length === 0 ? match.value : null
 }
 
-function looksLikeDessert({ entries, titleFoods }) {
+function hasDessertIngredients({ entries, titleFoods }) {
   const hasFamily = families => entries.some(({ food }) => families.has(food.family))
   const isVegetableDish = entries.some(({ food }) => food.family === 'vegetable')
   const isNamedDessert = titleFoods.some(food => food.family === 'dessert')
@@ -45,17 +46,17 @@ export function getCourse(traits) {
     return [null, 'dessert', 'bread'].includes(namedCourse) ? 'main' : namedCourse
   }
   if (isSavory(traits)) return namedCourse === 'dessert' ? null : namedCourse
-  return namedCourse ?? (looksLikeDessert(traits) ? 'dessert' : null)
+  return namedCourse ?? (hasDessertIngredients(traits) ? 'dessert' : null)
 }
 
 /** @returns {string | null} A key of CUISINE_PHRASES, or null where the title points to none or to several. */
 export function getCuisine({ dishTokens }) {
-  const cuisines = new Set(findCuisines(dishTokens).map(match => match.tag))
+  const cuisines = new Set(findPhrases(cuisineIndex, dishTokens).map(match => match.value))
   return cuisines.size === 1 ? [...cuisines][0] : null
 }
 
 function listStepMethods(traits) {
-  const methods = new Set(traits.steps.flatMap(step => findMethods(step.tokens)).map(match => match.tag))
+  const methods = new Set(traits.steps.flatMap(step => findPhrases(methodIndex, step.tokens)).map(match => match.value))
   // A British grill, which food goes under, is a broiler.
   if (methods.has('broil')) methods.delete('grill')
   if (!methods.has('roast') && traits.steps.some(step => step.ovenTempC >= MIN_BAKING_CELSIUS)) methods.add('bake')
@@ -66,6 +67,9 @@ function listStepMethods(traits) {
 
 /** @returns {string | null} A key of METHOD_PHRASES. */
 export function getMethod(traits) {
-  const [namedMethod] = [...findMethods(traits.dishTokens), ...findTitleMethods(traits.dishTokens)]
-  return namedMethod?.tag ?? listStepMethods(traits)[0] ?? null
+  const [namedMethod] = [
+    ...findPhrases(methodIndex, traits.dishTokens),
+    ...findPhrases(titleMethodIndex, traits.dishTokens),
+  ]
+  return namedMethod?.value ?? listStepMethods(traits)[0] ?? null
 }

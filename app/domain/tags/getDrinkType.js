@@ -1,20 +1,21 @@
-import { createTagFinder } from './createTagFinder'
 import { ALCOHOL_FAMILIES } from './tagFoods'
-import { DRINK_TYPE_PHRASES } from './tagWords'
+import { DRINK_TYPE_PHRASES, MIXING_WORDS } from './tagWords'
+import { buildKeyIndex, findPhrases } from '../lexicon/findPhrases'
+import { createWordSet } from '../text/wordSet'
+import { hasLemma } from '../text/tokenQueries'
 
-const COMPONENT_TYPES = new Set(['syrup', 'infusion', 'garnish'])
-const MIXING_WORDS = new Set(['ice', 'shaker', 'rock'])
+const COMPONENT_TYPES = createWordSet('syrup infusion garnish')
 
-const findDrinkTypes = createTagFinder(DRINK_TYPE_PHRASES)
+const drinkTypeIndex = buildKeyIndex(DRINK_TYPE_PHRASES)
 
 /**
  * @param {import('./getRecipeTraits').RecipeTraits} traits
  * @returns {string} "cocktail", "mocktail" or a key of DRINK_TYPE_PHRASES.
  */
 export function getDrinkType({ dishTokens, entries, steps }) {
-  const namedType = findDrinkTypes(dishTokens).at(-1)?.tag
+  const namedType = findPhrases(drinkTypeIndex, dishTokens).at(-1)?.value
   if (!entries.some(entry => ALCOHOL_FAMILIES.has(entry.food.family))) return namedType ?? 'mocktail'
-  // Brandied cherries are a garnish, but a drink named "Oliver's Twist" is mixed with ice.
-  const isMixed = steps.some(step => step.tokens.some(token => MIXING_WORDS.has(token.lemma)))
+  // Brandied cherries are a garnish, but a cocktail with "twist" in its name is mixed with ice.
+  const isMixed = steps.some(step => hasLemma(step.tokens, MIXING_WORDS))
   return COMPONENT_TYPES.has(namedType) && !isMixed ? namedType : 'cocktail'
 }

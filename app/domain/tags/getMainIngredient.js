@@ -10,19 +10,19 @@ import {
   TAG_BY_FOOD_ID,
   UNFEATURED_FOOD_IDS,
 } from './tagFoods'
+import { hasLemma } from '../text/tokenQueries'
 
 function getFoodTag(food) {
   const taggedFood = getFoodLineage(food).find(({ id }) => TAG_BY_FOOD_ID.has(id) && isKindOf(food, id))
   return TAG_BY_FOOD_ID.get(taggedFood?.id) ?? TAG_BY_FAMILY.get(food.family) ?? food.id
 }
 
-function hasLineWord({ ingredient }, words) {
-  return ingredient.tokens.some(token => words.has(token.lemma))
-}
-
 function isProtein(entry) {
   const { family } = entry.food
-  return family === 'plant_protein' || (PROTEIN_FAMILIES.has(family) && !hasLineWord(entry, IMITATION_MEAT_WORDS))
+  return (
+    family === 'plant_protein' ||
+    (PROTEIN_FAMILIES.has(family) && !hasLemma(entry.ingredient.tokens, IMITATION_MEAT_WORDS))
+  )
 }
 
 /** Returns the tag of the first food in the title that one of `entries` supplies. */
@@ -38,7 +38,10 @@ function getFirstTag(entries) {
 /** Returns the meat, seafood or plant protein that the dish is built on, or null. */
 export function getProteinTag(traits) {
   const proteins = traits.entries.filter(isProtein)
-  return findTitleTag(traits, proteins) ?? getFirstTag(proteins.filter(entry => !hasLineWord(entry, ACCENT_MEAT_WORDS)))
+  return (
+    findTitleTag(traits, proteins) ??
+    getFirstTag(proteins.filter(entry => !hasLemma(entry.ingredient.tokens, ACCENT_MEAT_WORDS)))
+  )
 }
 
 /** Returns "pasta", "noodles" or null. */
@@ -62,6 +65,6 @@ export function getFeaturedTag({ titleFoods, entries }) {
 /** Returns a drink's first spirit, or else its first other alcohol, or null. */
 export function getBaseAlcoholTag({ entries }) {
   const alcohols = entries.filter(entry => ALCOHOL_FAMILIES.has(entry.food.family))
-  const bases = alcohols.filter(entry => !hasLineWord(entry, ACCENT_SPIRIT_WORDS))
+  const bases = alcohols.filter(entry => !hasLemma(entry.ingredient.tokens, ACCENT_SPIRIT_WORDS))
   return getFirstTag([...bases.filter(entry => entry.food.family === 'spirit'), ...bases, ...alcohols])
 }

@@ -1,6 +1,7 @@
 import { findPresentFoods } from '../mentions/describeIngredient'
 import { indexIngredients } from '../mentions/indexIngredients'
 import { tokenizeText } from '../text/tokenizeText'
+import { DISH_NAME_BOUNDARIES } from './tagWords'
 
 /**
  * What tags and styles are suggested from.
@@ -11,8 +12,6 @@ import { tokenizeText } from '../text/tokenizeText'
  * @property {import('../mentions/indexIngredients').IngredientEntry[]} entries The lines that name a known food.
  * @property {import('../recipe/types').Step[]} steps
  */
-
-const DISH_NAME_BOUNDARIES = new Set(['with', 'in', 'on', 'over', 'for', '(', '{', '[', '|'])
 
 /** @returns {RecipeTraits} */
 export function getRecipeTraits(recipe) {

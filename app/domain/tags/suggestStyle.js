@@ -1,7 +1,8 @@
 import { getCourse, getMethod } from './classifyDish'
-import { createTagFinder } from './createTagFinder'
 import { getRecipeTraits } from './getRecipeTraits'
 import { EFFORT_PHRASES, NON_EFFORT_PHRASES, REGISTER_PHRASES } from './tagWords'
+import { buildKeyIndex, findPhrases } from '../lexicon/findPhrases'
+import { createWordSet } from '../text/wordSet'
 
 const QUICK_LIMITS = { minutes: 40, tokenCount: 350 }
 const PROJECT_THRESHOLDS = { minutes: 180, tokenCount: 300, partCount: 3 }
@@ -9,12 +10,12 @@ const MULTI_DAY_MINUTES = 20 * 60
 const PREPARATION_MINUTES_PER_INGREDIENT = 1
 const PREHEAT_MINUTES = 10
 
-const DINNER_COURSES = new Set(['main', 'soup', 'stew', 'curry'])
-const COMPONENT_COURSES = new Set(['sauce', 'bread', 'preserve'])
-const FIRE_METHODS = new Set(['grill', 'smoker'])
+const DINNER_COURSES = createWordSet('main soup stew curry')
+const COMPONENT_COURSES = createWordSet('sauce bread preserve')
+const FIRE_METHODS = createWordSet('grill smoker')
 
-const findRegisters = createTagFinder(REGISTER_PHRASES)
-const findEfforts = createTagFinder(EFFORT_PHRASES, NON_EFFORT_PHRASES)
+const registerIndex = buildKeyIndex(REGISTER_PHRASES)
+const effortIndex = buildKeyIndex(EFFORT_PHRASES, NON_EFFORT_PHRASES)
 
 function sumValues(values) {
   return values.reduce((sum, value) => sum + value, 0)
@@ -34,16 +35,18 @@ function suggestEffort(recipe, traits, method) {
   if (minutes >= MULTI_DAY_MINUTES) return 'multi_day'
   if (stepTokens.length === 0) return null
   if (method === 'slow cooker') return 'standard'
-  const statedEfforts = [traits.titleTokens, stepTokens].flatMap(findEfforts).map(match => match.tag)
-  const isLongAndInvolved = minutes >= PROJECT_THRESHOLDS.minutes && stepTokens.length >= PROJECT_THRESHOLDS.tokenCount
+  const statedEfforts = [traits.titleTokens, stepTokens]
+    .flatMap(tokens => findPhrases(effortIndex, tokens))
+    .map(match => match.value)
+  const isLongAndComplex = minutes >= PROJECT_THRESHOLDS.minutes && stepTokens.length >= PROJECT_THRESHOLDS.tokenCount
   const hasManyParts = recipe.parts.length >= PROJECT_THRESHOLDS.partCount
-  if (isLongAndInvolved || hasManyParts || statedEfforts.includes('project')) return 'project'
+  if (isLongAndComplex || hasManyParts || statedEfforts.includes('project')) return 'project'
   const isQuick = minutes <= QUICK_LIMITS.minutes && stepTokens.length <= QUICK_LIMITS.tokenCount
   return isQuick && !statedEfforts.includes('standard') ? 'quick' : 'standard'
 }
 
 function suggestRegister(recipe, traits, method, effort) {
-  const namedRegister = findRegisters(traits.dishTokens)[0]?.tag ?? null
+  const namedRegister = findPhrases(registerIndex, traits.dishTokens)[0]?.value ?? null
   if (recipe.kind === 'drink') return namedRegister === 'diner' ? namedRegister : null
   const course = getCourse(traits)
   if (COMPONENT_COURSES.has(course)) return null

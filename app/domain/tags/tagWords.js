@@ -1,3 +1,6 @@
+import { createWordSet } from '../text/wordSet'
+import { splitList } from '../lexicon/wordLists'
+
 // Each table maps a tag to the phrases that suggest it, in the singular and without accents.
 
 /** Matched against the title. */
@@ -19,8 +22,8 @@ export const COURSE_PHRASES = {
     sourdough, ciabatta, tortilla, dough`,
   dessert: `dessert, cake, cupcake, cheesecake, shortcake, cookie, shortbread, snickerdoodle, brownie, blondie, cobbler,
     crumble, mousse, custard, brulee, ice cream, gelato, sorbet, trifle, tiramisu, pavlova, meringue, macaron, macaroon,
-    fudge, brittle, toffee, donut, doughnut, panna cotta, posset, flan, baklava, frosting, icing, fondant, sundae,
-    pie, tart, cake roll, cake loaf, swiss roll, smore`,
+    fudge, brittle, toffee, donut, doughnut, panna cotta, posset, flan, baklava, frosting, icing, fondant, sundae, pie,
+    tart, cake roll, cake loaf, swiss roll, smore`,
   sauce: 'sauce, dressing, vinaigrette, gravy, pesto, salsa, chutney, marinade, mayonnaise, aioli, chimichurri, glaze',
   preserve: 'jam, marmalade, pickle, pickled, sauerkraut',
   snack: 'snack, popcorn, energy bite, energy ball, trail mix, granola bar, cracker',
@@ -60,8 +63,8 @@ export const CUISINE_PHRASES = {
 }
 
 /** Phrases with a cuisine's name that say nothing about the cuisine. */
-export const NON_CUISINE_PHRASES = `french toast, french fries, french bean, french press, french dip, greek yogurt,
-  greek yoghurt, italian sausage, german chocolate, thai basil, spanish onion`
+export const NON_CUISINE_PHRASES = splitList(`french toast, french fries, french bean, french press, french dip,
+  greek yogurt, greek yoghurt, italian sausage, german chocolate, thai basil, spanish onion`)
 
 /** Matched against the title and the steps. The first tag that matches is used, so the most specific come first. */
 export const METHOD_PHRASES = {
@@ -89,8 +92,8 @@ export const METHOD_PHRASES = {
 export const TITLE_METHOD_PHRASES = { bake: 'baked', roast: 'roasted', grill: 'grilled', steam: 'steamed' }
 
 /** Phrases with a method's name that do not use the method. */
-export const NON_METHOD_PHRASES = `a grill pan, the grill pan, hot grill pan, or pressure cooker, or instant pot,
-  or slow cooker, or air fryer, grilled cheese, dry roast, pan roasted, skillet roasted`
+export const NON_METHOD_PHRASES = splitList(`a grill pan, the grill pan, hot grill pan, or pressure cooker,
+  or instant pot, or slow cooker, or air fryer, grilled cheese, dry roast, pan roasted, skillet roasted`)
 
 /** Matched against a drink's title. */
 export const DRINK_TYPE_PHRASES = {
@@ -112,8 +115,8 @@ export const REGISTER_PHRASES = {
     chicken and dumpling, sauerbraten`,
   backyard_fire: 'campfire, cookout',
   diner: `diner, patty melt, tuna melt, grilled cheese, club sandwich, blt, reuben, sloppy joe, cheeseburger, burger,
-    hamburger, meatloaf, hash brown, corned beef hash, home fries, buttermilk pancake, french toast, chicken fried steak,
-    biscuit and gravy, milkshake`,
+    hamburger, meatloaf, hash brown, corned beef hash, home fries, buttermilk pancake, french toast,
+    chicken fried steak, biscuit and gravy, milkshake`,
   bistro: `bistro, coq au vin, bourguignon, frites, au poivre, french onion soup, nicoise, croque, confit, cassoulet,
     moules, meuniere, tatin, brulee, tartare, leek vinaigrette, lyonnaise, quiche lorraine`,
   chefs_table: 'chefs table, tasting menu, espuma, veloute, consomme, gelee, crudo, ballotine',
@@ -125,4 +128,10 @@ export const EFFORT_PHRASES = {
   project: 'laminate, lamination, temper the chocolate, pasta machine, smoker, bulk ferment, bulk fermentation',
 }
 
-export const NON_EFFORT_PHRASES = 'or overnight, to overnight, even overnight'
+export const NON_EFFORT_PHRASES = splitList('or overnight, to overnight, even overnight')
+
+/** In a step, these show that the recipe is a mixed drink. */
+export const MIXING_WORDS = createWordSet('ice shaker rock')
+
+/** In a title, these start the accompaniment or the subtitle. */
+export const DISH_NAME_BOUNDARIES = createWordSet('with in on over for ( { [ |')

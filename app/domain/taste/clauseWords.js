@@ -1,4 +1,5 @@
-import { createWordSet, splitList } from '../lexicon/wordLists'
+import { splitList } from '../lexicon/wordLists'
+import { createWordSet } from '../text/wordSet'
 
 /** Each starts a new clause, unless it begins one of EXCEPTION_PHRASES. */
 export const CLAUSE_OPENERS = splitList(`but, though, although, however, because, since, whereas, while, and i, and im,
@@ -26,22 +27,25 @@ export const CIRCUMSTANCE_PHRASES = splitList(`im out of, am out of, were out of
   left over, on hand, in the house, in the fridge, in the pantry, expensive, forgot, guest, visitor, friend, coworker,
   colleague, in law, i added, came out, turned out, need more, step, ingredient list`)
 
-export const NEGATION_WORDS = createWordSet(
-  `not, no, never, dont, doesnt, didnt, isnt, arent, wasnt, aint, wont, nobody, none, neither, hardly`,
-)
+export const NEGATION_WORDS = createWordSet(`
+  not no never dont doesnt didnt isnt arent wasnt aint wont nobody none neither hardly
+`)
 
 /** Words that can stand between a person and what is said of them: "I have never really been into olives". */
-export const AUXILIARY_WORDS = createWordSet(`do, does, did, am, is, are, was, have, has, had, been, got, a, an,
-  really, just, also, all, both, still, absolutely, totally, actually, honestly, quite, very, too, so, that, much,
-  particularly, always, generally, usually, definitely, kinda, big, huge, massive, longer, one, now, super, pretty,
-  severe, severely, mild, mildly, serious, seriously, deathly, highly, slightly, bad, strict, strictly, gone, going,
-  went, became`)
+export const AUXILIARY_WORDS = createWordSet(`
+  do does did am is are was have has had been got a an really just also all both still absolutely totally actually
+  honestly quite very too so that much particularly always generally usually definitely kinda big huge massive longer
+  one now super pretty severe severely mild mildly serious seriously deathly highly slightly bad strict strictly gone
+  going went became
+`)
 
-export const FIRST_PERSON_WORDS = createWordSet('i, im, ive, we, were, weve')
+export const FIRST_PERSON_WORDS = createWordSet('i im ive we were weve')
 
-export const RELATIVE_WORDS = createWordSet(`wife, husband, partner, girlfriend, boyfriend, son, daughter, kid, child,
-  toddler, baby, boy, girl, mom, mum, mother, dad, father, sister, brother, grandma, grandpa, niece, nephew, roommate,
-  flatmate, guest, friend`)
+export const RELATIVE_WORDS = createWordSet(`
+  wife husband partner girlfriend boyfriend son daughter kid child toddler baby boy girl mom mum mother dad father
+  sister brother grandma grandpa niece nephew roommate flatmate guest friend
+`)
 
-export const OTHER_PERSON_WORDS = createWordSet(`he, hes, she, shes, they, theyre, everyone, everybody, someone,
-  family, household, who, whos`)
+export const OTHER_PERSON_WORDS = createWordSet(`
+  he hes she shes they theyre everyone everybody someone family household who whos
+`)

@@ -1,6 +1,18 @@
-import { buildPhraseIndex, findPhrases } from '../lexicon/findPhrases'
+import { buildPhraseIndex, findPhrases, hasPhrase } from '../lexicon/findPhrases'
 import { tokenizeText } from '../text/tokenizeText'
-import * as words from './clauseWords'
+import {
+  AUXILIARY_WORDS,
+  CIRCUMSTANCE_PHRASES,
+  CLAUSE_OPENERS,
+  EXCEPTION_PHRASES,
+  FIRST_PERSON_WORDS,
+  NEGATION_WORDS,
+  OCCASION_PHRASES,
+  OTHER_PERSON_WORDS,
+  QUESTION_OPENERS,
+  RELATIVE_WORDS,
+} from './clauseWords'
+import { splitSentences } from '../text/strings'
 
 /**
  * @typedef {object} Clause
@@ -10,15 +22,13 @@ import * as words from './clauseWords'
  * @property {boolean} hasCircumstance Whether it gives a reason other than taste: "I'm out of".
  */
 
-const SENTENCE = /(?:[^.!?;\r\n]|\.(?=\d))+[.!?]*/g
-
 const openerIndex = buildPhraseIndex([
-  [words.CLAUSE_OPENERS, 'clause'],
-  [words.QUESTION_OPENERS, 'question'],
-  [words.EXCEPTION_PHRASES, 'exception'],
+  [CLAUSE_OPENERS, 'clause'],
+  [QUESTION_OPENERS, 'question'],
+  [EXCEPTION_PHRASES, 'exception'],
 ])
-const occasionIndex = buildPhraseIndex([[words.OCCASION_PHRASES]])
-const circumstanceIndex = buildPhraseIndex([[words.CIRCUMSTANCE_PHRASES]])
+const occasionIndex = buildPhraseIndex([[OCCASION_PHRASES]])
+const circumstanceIndex = buildPhraseIndex([[CIRCUMSTANCE_PHRASES]])
 
 /** Without a question word, a question mark covers what follows the last comma: "I hate dill, thoughts?" */
 function findQuestionIndex(tokens, openers) {
@@ -33,10 +43,10 @@ function hasCircumstance(tokens) {
     (token, index) => token.normalized === 'left' && tokens[index + 1]?.normalized !== 'out',
   )
   const isShortage = tokens[0].normalized === 'out' && tokens[1]?.normalized === 'of'
-  return isRemainder || isShortage || findPhrases(circumstanceIndex, tokens).length > 0
+  return isRemainder || isShortage || hasPhrase(circumstanceIndex, tokens)
 }
 
-function splitSentence(sentence) {
+function splitSentenceClauses(sentence) {
   const sentenceTokens = tokenizeText(sentence)
   const openers = findPhrases(openerIndex, sentenceTokens).filter(({ value }) => value !== 'exception')
   const questionIndex = findQuestionIndex(sentenceTokens, openers)
@@ -49,7 +59,7 @@ function splitSentence(sentence) {
     return {
       tokens,
       isQuestion: startIndex >= questionIndex,
-      hasOccasion: findPhrases(occasionIndex, tokens).length > 0,
+      hasOccasion: hasPhrase(occasionIndex, tokens),
       hasCircumstance: hasCircumstance(tokens),
     }
   })
@@ -57,15 +67,11 @@ function splitSentence(sentence) {
 
 /** @returns {Clause[]} */
 export function splitClauses(text) {
-  return (text.match(SENTENCE) ?? []).flatMap(splitSentence)
+  return splitSentences(text).flatMap(splitSentenceClauses)
 }
 
 export function isPersonToken({ normalized, lemma }) {
-  return (
-    words.FIRST_PERSON_WORDS.has(normalized) ||
-    words.OTHER_PERSON_WORDS.has(normalized) ||
-    words.RELATIVE_WORDS.has(lemma)
-  )
+  return FIRST_PERSON_WORDS.has(normalized) || OTHER_PERSON_WORDS.has(normalized) || RELATIVE_WORDS.has(lemma)
 }
 
 /**
@@ -77,8 +83,8 @@ export function readPredicatePrefix(tokens, startIndex) {
   let personIndex = startIndex - 1
   for (; personIndex >= 0; personIndex--) {
     const word = tokens[personIndex].normalized
-    if (words.NEGATION_WORDS.has(word)) isNegated = true
-    else if (!words.AUXILIARY_WORDS.has(word)) break
+    if (NEGATION_WORDS.has(word)) isNegated = true
+    else if (!AUXILIARY_WORDS.has(word)) break
   }
   return { personIndex, isNegated }
 }

@@ -1,14 +1,11 @@
 import { isFoodName } from '../lexicon/findFoods'
-import { createWordSet } from '../lexicon/wordLists'
 import { RELATIVE_WORDS } from './clauseWords'
 import { isPersonToken } from './clauses'
-import { NON_SUBJECT_WORDS } from './ruleHintWords'
+import { NON_SUBJECT_WORDS, REMARK_FILLER_WORDS, THIRD_PERSON_VERBS } from './ruleHintWords'
+import { capitalizeText } from '../text/strings'
 
 const CAPITALIZED_WORD = /^\p{Lu}\p{M}*\p{Ll}/u
 const POSSESSIVE_SUFFIX = /['’]s$/i
-const THIRD_PERSON_VERBS = createWordSet('is, has, does, doesnt, cant, cannot, gets, keeps, went, who')
-/** Words between a person and the remark about them: "my son, who is", "our guest tonight is". */
-const SKIPPED_WORDS = new Set([',', 'who', 'whos', 'tonight', 'tomorrow', 'gets'])
 
 /** A name is a capitalized word with a possessive or a verb after it, which "a Thai vegan dinner" lacks. */
 export function isNameToken(tokens, index) {
@@ -23,8 +20,7 @@ export function isNameToken(tokens, index) {
 /** Returns the name ("Maya") or relation ("Daughter") that ends at `personIndex`, or null for the user or nobody. */
 export function findMember(tokens, personIndex) {
   let index = personIndex
-  while (SKIPPED_WORDS.has(tokens[index]?.normalized)) index--
+  while (REMARK_FILLER_WORDS.has(tokens[index]?.normalized)) index--
   if (index < 0 || !(RELATIVE_WORDS.has(tokens[index].lemma) || isNameToken(tokens, index))) return null
-  const member = tokens[index].text.replace(POSSESSIVE_SUFFIX, '')
-  return member.charAt(0).toUpperCase() + member.slice(1)
+  return capitalizeText(tokens[index].text.replace(POSSESSIVE_SUFFIX, ''))
 }

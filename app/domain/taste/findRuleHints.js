@@ -1,16 +1,13 @@
 import { findFoods } from '../lexicon/findFoods'
-import { buildPhraseIndex, findPhrases } from '../lexicon/findPhrases'
+import { buildPhraseIndex, findPhrases, hasPhrase } from '../lexicon/findPhrases'
 import { splitList } from '../lexicon/wordLists'
 import { matchSubjectTerm } from '../rules/parseSubject'
 import { COMMON_RULES } from '../rules/ruleSubjects'
 import { isPersonToken, readPredicatePrefix, splitClauses } from './clauses'
 import { findMember, isNameToken } from './findMember'
-import { DIETS_BY_FOOD_NAME, NON_SUBJECT_WORDS, RULE_CUES, RULE_LIST_WORDS } from './ruleHintWords'
+import { DIETS_BY_FOOD_NAME, NON_SUBJECT_WORDS, RULE_CUES, RULE_LIST_WORDS, SUFFIX_JOINERS } from './ruleHintWords'
 
 /** @typedef {{ kind: 'allergy' | 'diet', subject: string, member: string | null }} RuleHint */
-
-const LIST_SYMBOLS = new Set([',', '/', '&'])
-const SUFFIX_JOINERS = new Set(['and', 'or', '-', '/', '&'])
 
 const cueIndex = buildPhraseIndex(RULE_CUES.map(cue => [splitList(cue.phrases), cue]))
 const pastIndex = buildPhraseIndex([[['used to']]])
@@ -36,7 +33,7 @@ function findTerms(tokens) {
 }
 
 function isListToken(token) {
-  return LIST_SYMBOLS.has(token.text) || RULE_LIST_WORDS.has(token.normalized)
+  return RULE_LIST_WORDS.has(token.normalized)
 }
 
 function isSubjectWord(token) {
@@ -111,7 +108,7 @@ function readCue(clause, match) {
 
   const member = findMember(tokens, personIndex)
   const isOwnMealChoice = kind === 'diet' && hasOccasion && member === null
-  const isPast = findPhrases(pastIndex, tokens.slice(0, personIndex + 1)).length > 0
+  const isPast = hasPhrase(pastIndex, tokens.slice(0, personIndex + 1))
   if (isNegated || isPast || isOwnMealChoice) return []
   return readSubjects(clause, match).map(subject => ({ kind, subject, member }))
 }

@@ -5,14 +5,17 @@ import { selectNegatedRanges } from '../rules/negation'
 import { EXCEPTION_PHRASES } from './clauseWords'
 import { isPersonToken, readPredicatePrefix } from './clauses'
 import { findTasteSubjects } from './tasteSubjects'
-import { COPULA_WORDS, LIST_FILLER_WORDS, TASTE_CUES, WEIGHTS } from './tasteWords'
+import {
+  COPULA_WORDS,
+  LIST_FILLER_WORDS,
+  TASTE_CUES,
+  WEIGHTS,
+  CONJUNCTIONS,
+  PREPOSITION_CUES,
+  THIRD_PERSON_AUXILIARIES,
+} from './tasteWords'
 
 const OPPOSITE_KINDS = { like: 'dislike', dislike: 'like' }
-const LIST_SYMBOLS = new Set(['/', '&'])
-const THIRD_PERSON_AUXILIARIES = new Set(['does', 'doesnt', 'cant', 'wont'])
-const CONJUNCTIONS = new Set(['and', 'but', ','])
-/** With no person before them, these are prepositions: "like pad thai". */
-const PREPOSITION_CUES = new Set(['like', 'into'])
 
 const cueIndex = buildPhraseIndex(TASTE_CUES.map(cue => [splitList(cue.phrases), cue]))
 const exceptionIndex = buildPhraseIndex([[EXCEPTION_PHRASES]])
@@ -20,7 +23,7 @@ const exceptionIndex = buildPhraseIndex([[EXCEPTION_PHRASES]])
 /** A comma before the first item ends the phrase: "No, chicken". */
 function isListFiller(token, isAfterItem) {
   if (token.text === ',') return isAfterItem
-  return token.type === 'number' || LIST_SYMBOLS.has(token.text) || LIST_FILLER_WORDS.has(token.lemma)
+  return token.type === 'number' || LIST_FILLER_WORDS.has(token.lemma)
 }
 
 /** "I don't love it" is a plain dislike, while "I don't hate it" is barely a like. */

@@ -1,4 +1,4 @@
-import { createWordSet } from '../lexicon/wordLists'
+import { createWordSet } from '../text/wordSet'
 
 /**
  * Phrases that suggest a rule, by `type`:
@@ -69,11 +69,20 @@ export const DIETS_BY_FOOD_NAME = new Map([
 ])
 
 /** Words that may stand before or between the foods of a list. */
-export const RULE_LIST_WORDS = createWordSet('and, or, nor, all, any, most, some, both, also, the, raw, fresh')
+export const RULE_LIST_WORDS = createWordSet('and or nor all any most some both also the raw fresh , / &')
 
 /** After "allergic to", none of these is the name of a food that the lexicon lacks. */
-export const NON_SUBJECT_WORDS =
-  createWordSet(`it, that, this, there, here, what, them, those, these, anything, everything, nothing, something, a,
-    an, my, our, his, her, their, so, too, as, in, on, at, for, with, from, which, is, are, has, have, can, cant, need,
-    needs, please, thanks, sorry, sadly, unfortunately, btw, now, though, lots, many, several, other, stuff, things,
-    cats, dogs, pollen, dust, bees, penicillin, cooking, washing, doing`)
+export const NON_SUBJECT_WORDS = createWordSet(`
+  it that this there here what them those these anything everything nothing something a an my our his her their so too
+  as in on at for with from which is are has have can cant need needs please thanks sorry sadly unfortunately btw now
+  though lots many several other stuff things cats dogs pollen dust bees penicillin cooking washing doing
+`)
+
+/** After a capitalized word, these show that it is a name. */
+export const THIRD_PERSON_VERBS = createWordSet('is has does doesnt cant cannot gets keeps went who')
+
+/** Words between a person and the remark about them: "my son, who is", "our guest tonight is". */
+export const REMARK_FILLER_WORDS = createWordSet(', who whos tonight tomorrow gets')
+
+/** Join the foods before a `suffix` cue: "milk and egg allergies". */
+export const SUFFIX_JOINERS = createWordSet('and or - / &')

@@ -2,12 +2,12 @@ import { findFoods } from '../lexicon/findFoods'
 import { buildPhraseIndex, findPhrases } from '../lexicon/findPhrases'
 import { splitList } from '../lexicon/wordLists'
 import { CUISINE_PHRASES } from '../tags/tagWords'
-import { PHRASES_BY_FLAVOR, PREPARATION_WORDS } from './tasteWords'
+import { PHRASES_BY_FLAVOR, PREPARATION_WORDS, COMPOUND_PREPOSITIONS } from './tasteWords'
+import { createWordSet } from '../text/wordSet'
 
 /** @typedef {{ subject: string, startIndex: number, endIndex: number }} SubjectRange */
 
-const FLAVORLESS_FOOD_IDS = new Set(['water', 'ice'])
-const COMPOUND_PREPOSITIONS = new Set(['on', 'in'])
+const FLAVORLESS_FOOD_IDS = createWordSet('water ice')
 
 const flavorIndex = buildPhraseIndex([
   ...Object.entries(PHRASES_BY_FLAVOR).map(([flavor, phrases]) => [splitList(phrases), flavor]),

@@ -1,4 +1,4 @@
-import { createWordSet } from '../lexicon/wordLists'
+import { createWordSet } from '../text/wordSet'
 
 export const WEIGHTS = { strongOpinion: 0.6, opinion: 0.45, request: 0.2, incidental: 0.1 }
 
@@ -82,14 +82,27 @@ export const PHRASES_BY_FLAVOR = {
 }
 
 /** These narrow the food after them into another subject: disliking raw onion is not disliking onion. */
-export const PREPARATION_WORDS = createWordSet(`raw, cooked, boiled, steamed, fried, grilled, roasted, smoked, pickled,
-  canned, tinned, frozen, dried, overcooked, undercooked, burnt, soggy, mushy, runny, rare, cold, dry`)
+export const PREPARATION_WORDS = createWordSet(`
+  raw cooked boiled steamed fried grilled roasted smoked pickled canned tinned frozen dried overcooked undercooked burnt
+  soggy mushy runny rare cold dry
+`)
 
 /** Words that may stand between a cue and its foods, or between two foods of a list. */
-export const LIST_FILLER_WORDS =
-  createWordSet(`and, or, nor, the, a, an, any, all, most, some, of, much, many, lot, bit, little, really, very,
-    especially, even, kind, taste, flavor, flavour, texture, smell, food, dish, thing, stuff, anything, everything,
-    eating, fresh, good, chopped, sliced, grated, toasted, cup, tbsp, tablespoon, tsp, teaspoon, g, oz, ml, lb, pinch,
-    handful, it`)
+export const LIST_FILLER_WORDS = createWordSet(`
+  and or nor the a an any all most some of much many lot bit little really very especially even kind taste flavor
+  flavour texture smell food dish thing stuff anything everything eating fresh good chopped sliced grated toasted cup
+  tbsp tablespoon tsp teaspoon g oz ml lb pinch handful it / &
+`)
 
-export const COPULA_WORDS = createWordSet('is, are, isnt, arent')
+export const COPULA_WORDS = createWordSet('is are isnt arent')
+
+export const THIRD_PERSON_AUXILIARIES = createWordSet('does doesnt cant wont')
+
+/** Before a verb, these carry its person over from the previous verb. */
+export const CONJUNCTIONS = createWordSet('and but ,')
+
+/** With no person before them, these are prepositions: "like pad thai". */
+export const PREPOSITION_CUES = createWordSet('like into')
+
+/** Join two foods into one subject: "pineapple on pizza". */
+export const COMPOUND_PREPOSITIONS = createWordSet('on in')

@@ -93,3 +93,22 @@ export function getTermsBefore(tokens, index) {
 export function getTermsFrom(tokens, index) {
   return collectSentenceTerms(tokens, index, 1)
 }
+
+export function hasLemma(tokens, lemmas) {
+  return tokens.some(token => lemmas.has(token.lemma))
+}
+
+/** Returns the `count` tokens before `index`, in text order. */
+export function getTokensBefore(tokens, index, count) {
+  return tokens.slice(Math.max(0, index - count), index)
+}
+
+/** Returns the tokens of a range and `count` more on each side. */
+export function getTokensAround(tokens, { startIndex, endIndex }, count) {
+  return tokens.slice(Math.max(0, startIndex - count), endIndex + count)
+}
+
+/** Returns the characters of `text` that a token range covers. */
+export function getRangeText({ text, tokens }, { startIndex, endIndex }) {
+  return startIndex < endIndex ? text.slice(tokens[startIndex].start, tokens[endIndex - 1].end) : ''
+}

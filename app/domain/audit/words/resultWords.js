@@ -1,20 +1,20 @@
-import { createWordSet } from '../../lexicon/wordLists'
-import { createListMap } from './createListMap'
+import { createListMap } from '../../lexicon/wordLists'
+import { createWordSet } from '../../text/wordSet'
 
 /** The food after one of these is made by the recipe: "to make the pesto". */
-export const RESULT_VERBS = createWordSet('make, making, form, create, prepare, become, assemble')
+export const RESULT_VERBS = createWordSet('make making form create prepare become assemble')
 
 /** Besides dishes, a recipe can make the foods of these families. */
-export const PREPARED_FAMILIES = createWordSet('sauce, spread, pickle, stock, candy, snack, beverage, plant_dairy')
+export const PREPARED_FAMILIES = createWordSet('sauce spread pickle stock candy snack beverage plant_dairy')
 
 /** In these families it can make only foods with a longer name: whipped cream, but not cream. */
-export const FLAVORED_FAMILIES = createWordSet('dairy, sweetener, spice, oil, baking')
+export const FLAVORED_FAMILIES = createWordSet('dairy sweetener spice oil baking')
 
 /** In these it can make a food that is the only one in its title: "Homemade ricotta", "Sangria". */
-export const TITLE_FAMILIES = createWordSet('cheese, dairy, baking, wine, liqueur')
+export const TITLE_FAMILIES = createWordSet('cheese dairy baking wine liqueur')
 
 /** With a listed food before it, one of these names a mixture of the two: "cinnamon sugar". */
-export const CARRIER_WORDS = createWordSet('sugar, butter, oil, cream, mayo, mayonnaise, yogurt')
+export const CARRIER_WORDS = createWordSet('sugar butter oil cream mayo mayonnaise yogurt')
 
 /** Foods that a cook makes in passing, each with the foods that it can be made from. */
 export const SOURCE_IDS_BY_FOOD_ID = createListMap({

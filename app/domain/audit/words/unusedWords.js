@@ -1,5 +1,5 @@
-import { createWordSet, splitList } from '../../lexicon/wordLists'
-import { createListMap } from './createListMap'
+import { splitList, createListMap } from '../../lexicon/wordLists'
+import { createWordSet } from '../../text/wordSet'
 
 /** An ingredient line with one of these, or under a heading with one, needs no step. */
 export const OPTIONAL_LINE_PHRASES = splitList(`optional, optionally, garnish, garnishing, to taste, your taste,
@@ -7,7 +7,7 @@ export const OPTIONAL_LINE_PHRASES = splitList(`optional, optionally, garnish, g
   for sprinkling, for drizzling, for greasing, to grease, for frying, for cooking, for the pan, for pan, for dipping,
   to finish, for finishing, as needed, if needed, as required, desired, if using, you like, accompaniment,
   cooking spray, oil spray, stick spray, nonstick spray, baking spray, lemon wedge, lime wedge`)
-export const OPTIONAL_SECTION_WORDS = createWordSet('optional, garnish, serve, serving, decorate, decoration')
+export const OPTIONAL_SECTION_WORDS = createWordSet('optional garnish serve serving decorate decoration')
 
 const DRY_FAMILIES = 'flour, baking, sweetener, spice, grain, nut, seed, dried_fruit, herb, candy, bread, snack'
 const WET_FAMILIES = `dairy, plant_dairy, egg, oil, vinegar, sweetener, baking, water, beverage, stock, sauce, spread,
@@ -39,15 +39,21 @@ export const FAMILIES_BY_GROUP_ADJECTIVE = createListMap({
 })
 
 /** A sentence that starts with one of these handles the ingredients without using them: "Gather the ingredients". */
-export const PREPARATION_VERBS = createWordSet('gather, prep, prepare, weigh, read, check')
+export const PREPARATION_VERBS = createWordSet('gather prep prepare weigh read check')
 
 /** Before any ingredient has been named, one of these takes in all of them: "Shake with ice". */
-export const MIXING_VERBS = createWordSet('shake, stir, build, blend, blitz, combine, mix, whisk, swizzle')
+export const MIXING_VERBS = createWordSet('shake stir build blend blitz combine mix whisk swizzle')
 
 /** After a verb, these show that it has no object. */
-export const NON_OBJECT_WORDS = createWordSet('with, without, in, on, over, until, for, and, all, together, well, hard')
+export const NON_OBJECT_WORDS = createWordSet('with without in on over until for and all together well hard')
 
 /** These use the listed salt and pepper. */
 export const SEASONING_VERBS = splitList('season, seasoned, seasoning, salted')
 
 export const TOPPING_NOUNS = splitList('toppings, garnishes, fixings, accompaniments, condiments')
+
+/** After a group word, these start a list of its members: "herbs such as dill". */
+export const LIST_OPENERS = createWordSet(': like such')
+
+/** A line of these families that has no amount is added to taste. */
+export const TO_TASTE_FAMILIES = createWordSet('spice herb oil water')
