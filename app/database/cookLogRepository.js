@@ -1,8 +1,12 @@
-import { insertRows } from './rows'
+import { deleteRow, insertRows } from './rows'
 
 /** @param {{ id: string, recipeId: string, variantId: string, date: string }} entry */
 export function insertCookLogEntry(database, entry) {
   return insertRows(database, 'cookLog', [entry])
+}
+
+export function deleteCookLogEntry(database, entryId) {
+  return deleteRow(database, 'cookLog', entryId)
 }
 
 /** Lists the food cooked on or after `firstDate`, newest first, with one row per variant and date. */

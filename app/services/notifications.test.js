@@ -10,6 +10,7 @@ import {
   scheduleNotification,
 } from './notifications'
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }))
 jest.mock('expo-notifications')
 
 const NOW = 1_800_000_000_000

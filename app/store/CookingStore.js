@@ -1,6 +1,6 @@
 import { makeAutoObservable, observableShallow, runInAction } from 'mobx'
 
-import { insertCookLogEntry } from '../database/cookLogRepository'
+import { deleteCookLogEntry, insertCookLogEntry } from '../database/cookLogRepository'
 import { deleteCookSession, listCookSessions, upsertCookSession } from '../database/kitchenRepository'
 import { findVariant } from '../database/variantRepository'
 import { listCookSteps } from '../domain/cooking/listCookSteps'
@@ -111,14 +111,29 @@ export class CookingStore {
     ])
   }
 
-  /** Ends the session and logs the cook. Its timers keep running, since a last step is often "Bake for 40 minutes". */
+  /**
+   * Ends the session, logs the cook and resolves to the id of the log entry. The timers keep running, since a last step
+   * is often "Bake for 40 minutes".
+   */
   async finishSession(recipeId) {
     const { variantId } = this.getSession(recipeId)
+    const logEntryId = this.createId()
     await this.database.runTransaction(async transaction => {
-      await insertCookLogEntry(transaction, { id: this.createId(), recipeId, variantId, date: toLocalDate(Date.now()) })
+      await insertCookLogEntry(transaction, { id: logEntryId, recipeId, variantId, date: toLocalDate(Date.now()) })
       await deleteCookSession(transaction, recipeId)
     })
     this.updateSession(recipeId, { isStored: false })
+    await this.cookLogStore.load()
+    return logEntryId
+  }
+
+  /** `session` is the session as it was before finishSession. */
+  async undoFinish(session, logEntryId) {
+    await this.database.runTransaction(async transaction => {
+      await deleteCookLogEntry(transaction, logEntryId)
+      if (session.isStored) await upsertCookSession(transaction, session)
+    })
+    this.setSession(session)
     await this.cookLogStore.load()
   }
 
@@ -129,10 +144,10 @@ export class CookingStore {
     await this.timerStore.releaseRecipe(recipeId)
   }
 
-  /** Moves the session to the first step of the current variant. Its timers keep running. */
+  /** Replaces the session with a new one on the current variant. Its timers keep running. */
   restartSession(recipe) {
     this.setSession(createSession(recipe))
-    return this.goToStep(recipe.id, 0)
+    return deleteCookSession(this.database, recipe.id)
   }
 
   updateSession(recipeId, changes) {

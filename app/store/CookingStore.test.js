@@ -92,6 +92,16 @@ test('finishing ends the session and leaves its timers running', async () => {
   expect(stores.timerStore.runningTimers).toHaveLength(1)
 })
 
+test('undoing a finish restores the step and removes the log entry', async () => {
+  await cookingStore.goToStep(recipe.id, 2)
+  const session = cookingStore.getSession(recipe.id)
+
+  await cookingStore.undoFinish(session, await cookingStore.finishSession(recipe.id))
+
+  expect((await reopenSessionAfterRelaunch()).stepIndex).toBe(2)
+  expect(await countRows(stores.database, 'cookLog')).toBe(0)
+})
+
 test('a session stays in progress when its cook cannot be logged', async () => {
   await cookingStore.goToStep(recipe.id, 2)
   await failInserts(stores.database, 'cookLog')

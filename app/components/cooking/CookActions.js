@@ -28,7 +28,7 @@ function CookActions({ session, onGoToStep, ...overviewProps }) {
   const hasOtherDishes = cookingStore.sessionsInProgress.some(({ recipeId }) => recipeId !== session.recipeId)
 
   const showOverview = useAction(async () => {
-    const result = await openSheet(OverviewSheet, { ...overviewProps, currentStepIndex: session.stepIndex })
+    const result = await openSheet(OverviewSheet, { ...overviewProps, session })
     if (result?.stepIndex !== undefined) onGoToStep(result.stepIndex)
     if (result?.shouldStop && (await openSheet(ConfirmationSheet, STOP_CONFIRMATION))) {
       await cookingStore.discardSession(session.recipeId)

@@ -44,7 +44,11 @@ function CookSession({ recipe, session }) {
       timerBar={<TimerBar targetSize={sizes.cookTouchTarget} />}
       footer={<StepButtons session={session} onGoToStep={goToStep} />}
     >
-      {stepCount > 0 && <View style={[styles.progress, { width: `${(100 * (stepIndex + 1)) / stepCount}%` }]} />}
+      {stepCount > 0 && (
+        <View style={styles.progressTrack}>
+          <View style={[styles.progress, { width: `${(100 * (stepIndex + 1)) / stepCount}%` }]} />
+        </View>
+      )}
       {/* The key starts each step scrolled to the top. */}
       <ScrollBody key={stepIndex}>
         {isAtStart && <SessionNotices recipe={recipe} session={session} violations={recipeView.violations} />}
@@ -69,5 +73,6 @@ function CookSession({ recipe, session }) {
 export default observer(CookSession)
 
 const styles = StyleSheet.create({
+  progressTrack: { backgroundColor: colors.divider },
   progress: { height: spacing.xs, backgroundColor: colors.accent },
 })

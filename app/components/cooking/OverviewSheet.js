@@ -7,6 +7,7 @@ import Icon from '../core/Icon'
 import ListRow from '../core/ListRow'
 import SegmentedControl from '../core/SegmentedControl'
 import Sheet from '../core/Sheet'
+import DrinkDetails from '../drinks/DrinkDetails'
 import AllIngredients from './AllIngredients'
 import LargeButton from './LargeButton'
 
@@ -16,21 +17,25 @@ const TABS = [
 ]
 
 /** The whole recipe. Closes with `{ stepIndex }` for a step to show, or with `{ shouldStop }`. */
-export default function OverviewSheet({ displayRecipe, violations, steps, currentStepIndex, onClose }) {
+export default function OverviewSheet({ session, displayRecipe, violations, steps, onClose }) {
+  const { parsedRecipe } = session.variant
   const [tab, setTab] = useState('ingredients')
   return (
     <Sheet title='The whole recipe' onClose={onClose}>
       <SegmentedControl label='List' options={TABS} value={tab} onChange={setTab} style={styles.tabs} />
       {tab === 'ingredients' && <AllIngredients displayRecipe={displayRecipe} violations={violations} />}
+      {tab === 'ingredients' && parsedRecipe.drinkSpec && (
+        <DrinkDetails parsedRecipe={parsedRecipe} servings={session.servings} />
+      )}
       {tab === 'steps' &&
         steps.map(({ partIndex, lineIndex, section }, stepIndex) => (
           <ListRow
             key={stepIndex}
             role='radio'
-            aria-checked={stepIndex === currentStepIndex}
+            aria-checked={stepIndex === session.stepIndex}
             title={displayRecipe.parts[partIndex].steps[lineIndex].text}
             description={formatProgress({ stepIndex, stepCount: steps.length }, section)}
-            trailing={stepIndex === currentStepIndex && <Icon name='map-marker' color='accent' />}
+            trailing={stepIndex === session.stepIndex && <Icon name='map-marker' color='accent' />}
             onPress={() => onClose({ stepIndex })}
           />
         ))}

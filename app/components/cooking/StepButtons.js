@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
 import { useAction } from '../../hooks/useAction'
+import { useErrorHandler } from '../../hooks/useErrorHandler'
 import { spacing } from '../../style/tokens'
 import { showToast } from '../core/toasts'
 import LargeButton from './LargeButton'
@@ -11,12 +12,15 @@ import LargeButton from './LargeButton'
 export default function StepButtons({ session, onGoToStep }) {
   const { cookingStore } = useStores()
   const navigation = useNavigation()
+  const handleError = useErrorHandler()
   const { recipeId, stepIndex, stepCount } = session
 
   const finish = useAction(async () => {
-    await cookingStore.finishSession(recipeId)
+    const logEntryId = await cookingStore.finishSession(recipeId)
     navigation.popTo('RecipeDetail', { recipeId })
-    showToast('Marked as cooked today')
+    // Finish takes the position of Next step, so a double press can reach it by accident.
+    const action = { label: 'Undo', onPress: () => cookingStore.undoFinish(session, logEntryId).catch(handleError) }
+    showToast('Marked as cooked today', { action })
   })
 
   const forwardProps =

@@ -1,11 +1,12 @@
 import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
 import { useAction } from '../../hooks/useAction'
 import { usePermissionGates } from '../../hooks/usePermissionGates'
+import { spacing } from '../../style/tokens'
 import Button from '../core/Button'
-import ButtonRow from '../core/ButtonRow'
 import Notice from '../core/Notice'
 
 /** Turns the notifications and the calendar events for `serveAt` on and off. A refusal still stores the schedule. */
@@ -43,21 +44,29 @@ function ReminderButtons({ recipe, serveAt }) {
       {isCalendarRefused && (
         <Notice icon='calendar-remove-outline'>Calendar access is off. The schedule stays here.</Notice>
       )}
-      <ButtonRow>
+      <View style={styles.row}>
         <Button
           {...(hasNotifications
             ? { variant: 'secondary', label: 'Stop reminders' }
             : { icon: 'bell-outline', label: 'Remind me' })}
           onPress={toggleNotifications.run}
+          style={styles.button}
         />
         <Button
           variant='secondary'
           {...(hasCalendarEvents ? { label: 'Remove events' } : { icon: 'calendar-plus', label: 'Add to calendar' })}
           onPress={toggleCalendarEvents.run}
+          style={styles.button}
         />
-      </ButtonRow>
+      </View>
     </>
   )
 }
 
 export default observer(ReminderButtons)
+
+const styles = StyleSheet.create({
+  // The equal widths of ButtonRow would wrap "Add to calendar" on a small phone.
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+})

@@ -26,10 +26,13 @@ function TimerRow({ timer, targetSize, onPress }) {
       <BarButton size={targetSize} accessibilityHint='Shows all timers' onPress={onPress} style={styles.summary}>
         <Icon name={isEnded ? 'bell-ring' : 'timer-outline'} color='textInverse' />
         <View style={styles.texts}>
-          {isEnded && <BarText isBold>{"Time's up"}</BarText>}
-          <BarText numberOfLines={isEnded ? 1 : 2}>{timer.name}</BarText>
+          <BarText style={styles.name}>{timer.name}</BarText>
+          {isEnded ? (
+            <BarText isBold>{"Time's up"}</BarText>
+          ) : (
+            <Countdown timer={timer} color={status === 'paused' ? 'accentLight' : 'textInverse'} />
+          )}
         </View>
-        {!isEnded && <Countdown timer={timer} color={status === 'paused' ? 'accentLight' : 'textInverse'} />}
       </BarButton>
       {!isEnded && renderControl(pauseControl, <Icon name={pauseControl.icon} color='textInverse' size={28} />)}
       {renderControl(extendControl, <BarText isBold>+1</BarText>)}
@@ -50,6 +53,15 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', borderRadius: radii.surface, backgroundColor: colors.text },
   endedRow: { backgroundColor: colors.error },
   summary: { flex: 1, flexDirection: 'row', gap: spacing.sm, paddingLeft: spacing.md },
-  texts: { flex: 1 },
+  // The countdown moves beneath the name when one line cannot hold both.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
+  name: { maxWidth: '100%' },
   dismissLabel: { paddingLeft: spacing.sm, paddingRight: spacing.lg },
 })

@@ -2,7 +2,8 @@ import { observer } from 'mobx-react-lite'
 import { ScrollView, StyleSheet } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
-import { colors, radii, spacing } from '../../style/tokens'
+import { colors, radii, spacing, typography } from '../../style/tokens'
+import Icon from '../core/Icon'
 import BarButton from './BarButton'
 import BarText from './BarText'
 import Countdown from './Countdown'
@@ -20,12 +21,13 @@ function TimerStrip({ timers, targetSize, onPress }) {
           <BarButton
             key={timer.id}
             size={targetSize}
-            accessibilityHint='Shows all timers'
+            accessibilityHint={status === 'paused' ? 'Paused. Shows all timers' : 'Shows all timers'}
             onPress={onPress}
             style={[styles.cell, status === 'ended' && styles.endedCell]}
           >
             <BarText variant='caption' style={styles.name}>
-              {status === 'paused' ? `Paused: ${timer.name}` : timer.name}
+              {status === 'paused' && <Icon name='pause' color='accentLight' size={typography.caption.fontSize} />}
+              {timer.name}
             </BarText>
             <Countdown timer={timer} color={status === 'paused' ? 'accentLight' : 'textInverse'} />
           </BarButton>
@@ -39,7 +41,13 @@ export default observer(TimerStrip)
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 1, gap: spacing.xs },
-  cell: { flexGrow: 1, paddingHorizontal: spacing.sm, borderRadius: radii.surface, backgroundColor: colors.text },
+  cell: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.surface,
+    backgroundColor: colors.text,
+  },
   endedCell: { backgroundColor: colors.error },
   name: { maxWidth: MAX_NAME_WIDTH },
 })

@@ -23,7 +23,7 @@ export const PROCESS_VERBS = createWordSet(`
 
 /** Verbs that are also nouns or adjectives ("golden brown"), so they label a timer only at the start of a clause. */
 export const COOKING_VERBS = createWordSet(`
-  barbecue beat blend blitz bloom brine brown caramelise caramelize char churn cream dehydrate drain dry grill heat
+  barbecue beat blend blitz bloom brine brown caramelise caramelize char churn cream dehydrate drain dry griddle grill heat
   melt microwave mix parboil pickle preheat press process pulse puree reduce render roast scramble sizzle smoke soften
   steam stew sweat toast warm whip whisk wilt
 `)
