@@ -168,9 +168,9 @@ test('cancelling keeps the saved recipes, and the same file then adds the rest',
     () => stores.archiveStore.currentImport.task.cancel(),
   )
 
-  const archive = createNumberedArchive(12)
-  expect(await importFile(stores, archive)).toMatchObject({ status: 'stopped', error: null, addedCount: 5 })
-  expect(await importFile(stores, archive)).toMatchObject({ status: 'finished', addedCount: 7, duplicateCount: 5 })
+  const archive = createNumberedArchive(57)
+  expect(await importFile(stores, archive)).toMatchObject({ status: 'stopped', error: null, addedCount: 50 })
+  expect(await importFile(stores, archive)).toMatchObject({ status: 'finished', addedCount: 7, duplicateCount: 50 })
 })
 
 test('a full disk stops the import, says why, and leaves no photo file of the unsaved batch', async () => {

@@ -74,14 +74,13 @@ export class BackupStore {
       throw new UserFacingError(`You can have up to ${MAX_RULE_COUNT} rules. Turn some of these off first.`)
     }
     const { reader, counts } = this.openedBackup
-    const addedCounts = await this.runTask(task => {
+    return this.runTask(async task => {
       task.startCounting(counts.recipes)
-      return mergeBackup(this, { reader, confirmedRules, task })
+      const addedCounts = await mergeBackup(this, { reader, confirmedRules, task })
+      await this.reloadStores()
+      await this.recipeStore.publishChanges()
+      return addedCounts
     })
-    if (!addedCounts) return null
-    await this.reloadStores()
-    await this.recipeStore.publishChanges()
-    return addedCounts
   }
 
   /** Cancels the running task and releases the picked file. */

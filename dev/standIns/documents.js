@@ -6,10 +6,12 @@ export async function pickDocument() {
   const { canceled, assets } = await getDocumentAsync({ base64: false })
   if (canceled) return null
   const [{ file }] = assets
+  // Each read of a Blob is a round trip to another process.
+  const bytes = new Uint8Array(await file.arrayBuffer())
   return {
     name: file.name,
     size: file.size,
-    readBytes: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+    readBytes: async (offset, length) => bytes.slice(offset, offset + length),
     close() {},
   }
 }

@@ -31,7 +31,7 @@ function RestoreReview({ backup, confirmedRules, onToggleRule }) {
     <>
       {incomingRules.length > 0 && (
         <Section title={incomingRules.length === 1 ? 'Add this rule?' : 'Add these rules?'}>
-          <Text color='textMuted'>Untick any that don’t apply to your household now.</Text>
+          <Text color='textMuted'>Untick any that no longer apply.</Text>
           {incomingRules.map(rule => (
             <RuleCheckbox
               key={rule.id}

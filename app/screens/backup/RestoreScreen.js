@@ -10,6 +10,7 @@ import EmptyState from '../../components/core/EmptyState'
 import ErrorCard from '../../components/core/ErrorCard'
 import Screen from '../../components/core/Screen'
 import ScrollBody from '../../components/core/ScrollBody'
+import Text from '../../components/core/Text'
 import { useStores } from '../../context/StoresContext'
 import { formatCount } from '../../domain/text/formatCount'
 import { useFileAction } from '../../hooks/useFileAction'
@@ -22,7 +23,11 @@ function RestoreStep({ footer, error, children }) {
     <Screen title='Restore' footer={footer}>
       {/* The key scrolls back to the top, where an error appears. */}
       <ScrollBody key={error?.message}>
-        {error && <ErrorCard error={error} />}
+        {error && (
+          <ErrorCard error={error}>
+            <Text>Nothing on this phone has changed.</Text>
+          </ErrorCard>
+        )}
         {children}
       </ScrollBody>
     </Screen>

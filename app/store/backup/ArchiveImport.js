@@ -1,5 +1,6 @@
 import { makeAutoObservable, observableRef, observableShallow, runInAction, when } from 'mobx'
 
+import { StorageError } from '../../database/Database'
 import { insertRecipes } from '../../database/recipeRepository'
 import { ASSUMED_SERVINGS, convertArchiveRecipe } from '../../domain/archives/convertArchiveRecipe'
 import { decodePhoto } from '../../domain/archives/decodePhoto'
@@ -11,9 +12,10 @@ import { formatViolation } from '../../domain/rules/ruleText'
 import { DuplicateIndex } from './DuplicateIndex'
 import { CancellationError } from './FileTask'
 import { runWithPhotoRollback } from './runWithPhotoRollback'
+import { RECIPES_PER_TIME_SLICE, splitIntoBatches } from './splitIntoBatches'
 
-// A batch holds its photos in memory, and is indexed without yielding.
-const BATCH_SIZE = 5
+// A commit waits for the disk, so it covers many recipes.
+const RECIPES_PER_TRANSACTION = 50
 
 const NO_SERVINGS_WARNING = `It doesn't say how many it serves, so it's set to ${ASSUMED_SERVINGS}.`
 const NO_PHOTO_WARNING = 'Its photo is unreadable, so it came without one.'
@@ -58,8 +60,7 @@ export class ArchiveImport {
       if (this.ruleBreakers.length > 0) await this.settleRuleBreakers()
       this.setStatus('finished')
     } catch (error) {
-      this.setStatus('stopped', error instanceof CancellationError ? null : error)
-      if (this.error) this.services.errorReporter.reportError(error)
+      this.stopImport(error)
     }
   }
 
@@ -78,14 +79,23 @@ export class ArchiveImport {
 
   async importEntries(entries) {
     this.task.startCounting(entries.length)
-    const batch = []
+    for (const batch of splitIntoBatches(entries, RECIPES_PER_TRANSACTION)) {
+      await runWithPhotoRollback(this.services, addPhoto => this.importBatch(batch, addPhoto))
+    }
+  }
+
+  async importBatch(entries, addPhoto) {
+    const recipes = []
     for (const entry of entries) {
       const recipe = await this.readRecipe(entry)
-      if (recipe && (await this.acceptRecipe(recipe.variant, entry))) batch.push(recipe)
+      if (recipe && (await this.acceptRecipe(recipe.variant, entry))) {
+        // The photo is written now, so that only one is ever in memory.
+        const { photo, ...fields } = recipe
+        recipes.push({ ...fields, photoId: photo && (await addPhoto(photo)) })
+      }
       await this.task.completeItems(1)
-      if (batch.length === BATCH_SIZE) await this.saveBatch(batch.splice(0))
     }
-    await this.saveBatch(batch)
+    await this.saveRecipes(recipes)
   }
 
   /** Records a failure and resolves to null if `entry` is no usable recipe. */
@@ -128,31 +138,36 @@ export class ArchiveImport {
     return findRuleViolations(parsedRecipe, this.rules).find(violation => violation.severity === 'contains')
   }
 
-  async saveBatch(batch) {
-    await runWithPhotoRollback(this.services, async addPhoto => {
-      const entries = []
-      for (const { variant, tagEdits, notes, photo } of batch) {
-        entries.push({ variant, tagEdits, notes, photoId: photo && (await addPhoto(photo)) })
+  async saveRecipes(recipes) {
+    await this.database.runTransaction(async transaction => {
+      for (const batch of splitIntoBatches(recipes, RECIPES_PER_TIME_SLICE)) {
+        await insertRecipes(transaction, batch)
+        await this.task.yieldControl()
       }
-      await this.database.runTransaction(transaction => insertRecipes(transaction, entries))
-    }).catch(error => {
-      // A StorageError may say that nothing was changed, but earlier batches stay.
-      throw new UserFacingError(SAVE_FAILURE_MESSAGE, { cause: error.cause ?? error })
     })
-    batch.forEach(recipe => this.recordAddedRecipe(recipe))
+    this.recordAddedRecipes(recipes)
   }
 
-  recordAddedRecipe({ variant, warning }) {
-    this.addedCount++
-    if (warning) this.warnings.push({ title: variant.recipeText.title, reason: warning, recipeId: variant.recipeId })
+  recordAddedRecipes(recipes) {
+    this.addedCount += recipes.length
+    for (const { variant, warning } of recipes.filter(recipe => recipe.warning)) {
+      this.warnings.push({ title: variant.recipeText.title, reason: warning, recipeId: variant.recipeId })
+    }
   }
 
   addFailure(title, reason) {
     this.failures.push({ title, reason })
   }
 
-  setStatus(status, error = null) {
+  stopImport(error) {
+    this.status = 'stopped'
+    if (error instanceof CancellationError) return
+    // A StorageError may say that nothing was changed, but earlier batches stay.
+    this.error = error instanceof StorageError ? new UserFacingError(SAVE_FAILURE_MESSAGE) : error
+    this.services.errorReporter.reportError(error)
+  }
+
+  setStatus(status) {
     this.status = status
-    this.error = error
   }
 }

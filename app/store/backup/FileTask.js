@@ -9,7 +9,7 @@ export class CancellationError extends Error {
 
 /** The progress and cancellation of long work that runs on the JavaScript thread. */
 export class FileTask {
-  /** From 0 to 1. It changes once per time slice, so that rendering does not dominate the work. */
+  /** From 0 to 1. It moves in steps of 0.01, so that rendering does not dominate the work. */
   progress = 0
   isCancelled = false
 
@@ -27,25 +27,21 @@ export class FileTask {
   startCounting(totalCount) {
     this.totalCount = totalCount
     this.completedCount = 0
-    this.publishProgress()
+    this.progress = 0
   }
 
   completeItems(itemCount) {
     this.completedCount += itemCount
+    this.progress = Math.floor((100 * this.completedCount) / this.totalCount) / 100
     return this.yieldControl()
   }
 
   /** @type {import('../../domain/files/types').YieldControl} */
   yieldControl = async () => {
     if (performance.now() - this.sliceStartTime >= TIME_SLICE_MS) {
-      this.publishProgress()
       await new Promise(resolve => setTimeout(resolve))
       this.sliceStartTime = performance.now()
     }
     if (this.isCancelled) throw new CancellationError('The task was cancelled')
-  }
-
-  publishProgress() {
-    this.progress = this.totalCount > 0 ? this.completedCount / this.totalCount : 0
   }
 }

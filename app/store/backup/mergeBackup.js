@@ -8,9 +8,7 @@ import {
 } from '../../database/backupRepository'
 import { BACKUP_SECTIONS, SECTION_NAMES } from '../../domain/backup/backupFormat'
 import { runWithPhotoRollback } from './runWithPhotoRollback'
-
-// A batch is parsed and indexed without yielding.
-const RECIPE_BATCH_SIZE = 5
+import { RECIPES_PER_TIME_SLICE, splitIntoBatches } from './splitIntoBatches'
 
 const FLAT_SECTION_NAMES = SECTION_NAMES.filter(sectionName => sectionName !== 'recipes' && sectionName !== 'rules')
 
@@ -30,9 +28,7 @@ async function mergeRecipeSection({ transaction, reader, task, addPhoto }) {
   }
 
   async function mergePage(recipes) {
-    for (let index = 0; index < recipes.length; index += RECIPE_BATCH_SIZE) {
-      await mergeBatch(recipes.slice(index, index + RECIPE_BATCH_SIZE))
-    }
+    for (const batch of splitIntoBatches(recipes, RECIPES_PER_TIME_SLICE)) await mergeBatch(batch)
   }
 
   await reader.readSection('recipes', mergePage, task.yieldControl)
