@@ -28,6 +28,7 @@ test("the printed page has the current servings and units, the app's fonts and l
   await pressButton(page, /^4 servings/)
   await getRadio(page, /Double/).click()
   await getRadio(page, 'Metric').click()
+  await expect(getText(page, '720 ml flour')).toBeVisible()
 
   await pressButton(page, 'Print')
 
@@ -38,10 +39,11 @@ test("the printed page has the current servings and units, the app's fonts and l
   await expect.poll(getFontStatuses).toEqual(['loaded', 'loaded', 'loaded'])
 })
 
-test('eight Negronis take 145 ml of water on Detail, in the PDF and in the shared text', async ({ page, context }) => {
+test('offline, eight Negronis take 145 ml of water on Detail, as a PDF and as text', async ({ page, context }) => {
   const batchTitle = 'Batching ahead? Add 145 ml water'
   await launchApp(page)
   await loadSampleRecipes(page)
+  await context.setOffline(true)
   await getRecipeRow(page, 'Negroni').click()
   await pressButton(page, /^1 serving/)
   await getRadio(page, /Eight times/).click()
@@ -51,6 +53,5 @@ test('eight Negronis take 145 ml of water on Detail, in the PDF and in the share
   const pdf = await shareRecipe(page, /^As a PDF/)
   expect(pdf.fileName).toBe('Negroni.pdf.html')
   expect(pdf.content).toContain(batchTitle)
-  await context.setOffline(true)
   expect((await shareRecipe(page, /^As text/)).content).toContain(batchTitle)
 })

@@ -13,7 +13,7 @@ const PAGE_RULES = `
   }
   h1, h2, .logo { font-family: Title, serif; font-weight: 500; line-height: 1.1 }
   h2, h3, h4 { break-after: avoid }
-  h1 { font-size: 30pt }
+  h1 { font-size: 30pt; text-wrap: balance }
   h2 { margin-bottom: 8pt; padding-bottom: 4pt; border-bottom: 1pt solid ${colors.accentLight}; font-size: 18pt }
   h3 { font-size: 8pt; letter-spacing: 0.08em; text-transform: uppercase; color: ${colors.accent} }
   h4 { margin-top: 8pt; font: 500 13pt/1.3 Title, serif }

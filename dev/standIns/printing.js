@@ -3,7 +3,8 @@ import { Asset } from 'expo-asset'
 const FRAME_ID = 'printed-page'
 
 export async function loadFontUri(fontSource) {
-  const response = await fetch(Asset.fromModule(fontSource).uri)
+  // The app has already loaded the font, so the HTTP cache has it while offline.
+  const response = await fetch(Asset.fromModule(fontSource).uri, { cache: 'force-cache' })
   const bytes = new Uint8Array(await response.arrayBuffer())
   return `data:font/ttf;base64,${btoa(Array.from(bytes, byte => String.fromCharCode(byte)).join(''))}`
 }

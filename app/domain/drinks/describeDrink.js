@@ -25,7 +25,7 @@ function formatVolume(volumeMl, units) {
 function describeMeasuredBatch({ undilutedMl, waterMl }, units) {
   return {
     title: `Batching ahead? Add ${formatVolume(waterMl, units)} water`,
-    text: `It stands in for the melted ice, and makes ${formatVolume(undilutedMl + waterMl, units)} in all. Chill well.`,
+    text: `It stands in for the melted ice, so chill well. The batch comes to ${formatVolume(undilutedMl + waterMl, units)}.`,
   }
 }
 
@@ -34,7 +34,7 @@ function describeUnmeasuredBatch(dilutionPct, units) {
   const water = formatVolume((referenceMl * dilutionPct) / 100, units)
   return {
     title: `Batching ahead? Add ${water} water per ${formatVolume(referenceMl, units)}`,
-    text: 'It stands in for the melted ice. Measure the mix first, and chill well.',
+    text: 'It stands in for the melted ice, so chill well. Measure the mix first.',
   }
 }
 

@@ -57,7 +57,7 @@ export class PhotoUploadStore {
   /** Deletes first, which frees quota for the uploads. Rejects at the first failed request; the rest stay queued. */
   async syncAccount(accountId) {
     if (accountId === null) return
-    const photoIds = await photoRepository.listPhotoIdsToUpload(this.database, accountId)
+    const photoIds = this.consent ? await photoRepository.listPhotoIdsToUpload(this.database, accountId) : []
     runInAction(() => (this.pendingCount = photoIds.length))
     if (!(await this.network.isConnected())) return
     await this.deleteOrphanedUploads(accountId)
