@@ -1,5 +1,6 @@
 import { View } from 'react-native'
 
+import { isFixable } from '../../domain/assistant/buildFix'
 import FixButton from '../assistant/FixButton'
 import Button from '../core/Button'
 import ButtonRow from '../core/ButtonRow'
@@ -14,7 +15,7 @@ export default function FindingCard({ draftId, finding, onEdit, onDismiss }) {
         <Text color='textMuted'>{finding.message}</Text>
       </View>
       <ButtonRow>
-        <FixButton draftId={draftId} finding={finding} />
+        {isFixable(finding) && <FixButton draftId={draftId} finding={finding} />}
         <Button variant='raised' label='Edit' onPress={onEdit} />
         <Button variant='raised' label='Dismiss' onPress={onDismiss} />
       </ButtonRow>
