@@ -1,23 +1,19 @@
 import { screen } from '@testing-library/react-native'
 
 import { mockAiReplies } from '../../../test/aiReplies'
+import { pressButton } from '../../../test/pressButton'
 import { createRecipeText } from '../../../test/recipes'
 import { renderApp } from '../../../test/renderApp'
 import { createTestStores, enableAssistant, saveRecipe } from '../../../test/testStores'
 import { ApiError } from '../../api/ApiError'
 
 let stores
-let user
-
-async function pressButton(name) {
-  await user.press(await screen.findByRole('button', { name }))
-}
 
 beforeEach(async () => {
   stores = await createTestStores()
   await enableAssistant(stores)
   await saveRecipe(stores, { steps: ['Sift the flour.'] })
-  user = await renderApp(stores)
+  await renderApp(stores)
   await pressButton(/Pancakes/)
   await pressButton('More actions')
   await pressButton(/^Check/)

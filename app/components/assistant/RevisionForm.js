@@ -1,16 +1,26 @@
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useState } from 'react'
 import { Keyboard } from 'react-native'
 
+import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
 import { findMessageError } from '../../domain/assistant/findMessageError'
 import { useAiRequest } from '../../hooks/api/useAiRequest'
 import { useOpenDraft } from '../../hooks/useOpenDraft'
 import Button from '../core/Button'
+import ConfirmationSheet from '../core/ConfirmationSheet'
 import RequestStatus from '../core/RequestStatus'
 import Screen from '../core/Screen'
 import ScrollBody from '../core/ScrollBody'
 import Text from '../core/Text'
 import TextField from '../core/TextField'
+
+const DISCARD_CONFIRMATION = {
+  title: 'Discard what you typed?',
+  message: 'The recipe stays as it is.',
+  confirmLabel: 'Discard',
+  isDestructive: true,
+}
 
 /**
  * A screen that takes an optional instruction, requests the next variant of a recipe and opens it in Audit.
@@ -19,6 +29,9 @@ import TextField from '../core/TextField'
  */
 export default function RevisionForm({ options, labels, pinnedContent, children }) {
   const { assistantStore } = useStores()
+  const navigation = useNavigation()
+  const isFocused = useIsFocused()
+  const openSheet = useSheet()
   const openDraft = useOpenDraft()
   const [inputText, setInputText] = useState('')
   const input = inputText.trim()
@@ -26,6 +39,11 @@ export default function RevisionForm({ options, labels, pinnedContent, children 
   const request = useAiRequest(async (_, signal) => {
     Keyboard.dismiss()
     openDraft(await assistantStore.requestDraft({ ...options, input }, signal))
+  })
+
+  // Saving in Audit also removes this screen, and must not ask.
+  usePreventRemove(isFocused && input !== '', async ({ data }) => {
+    if (await openSheet(ConfirmationSheet, DISCARD_CONFIRMATION)) navigation.dispatch(data.action)
   })
 
   const footer =

@@ -1,16 +1,12 @@
 import { screen } from '@testing-library/react-native'
 
 import { mockAiReplies } from '../../../test/aiReplies'
+import { pressButton } from '../../../test/pressButton'
 import { createRecipeText } from '../../../test/recipes'
 import { renderApp } from '../../../test/renderApp'
 import { createTestStores, enableAssistant } from '../../../test/testStores'
 
 let stores
-let user
-
-async function pressButton(name) {
-  await user.press(await screen.findByRole('button', { name }))
-}
 
 beforeEach(async () => {
   stores = await createTestStores()
@@ -19,7 +15,7 @@ beforeEach(async () => {
   await stores.tasteStore.applySignals([{ kind: 'dislike', subject: 'dill', weight: 0.5 }])
   mockAiReplies(stores, { recipe: createRecipeText(), usedPreferenceIds: [stores.tasteStore.tastes[0].id] })
   await stores.draftStore.saveDraft(await stores.assistantStore.requestDraft({ task: 'chat', input: 'Pancakes' }))
-  user = await renderApp(stores)
+  await renderApp(stores)
   await pressButton(/Pancakes/)
 })
 

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { runInAction } from 'mobx'
 
 import { mockAiReplies } from '../../../test/aiReplies'
+import { pressButton } from '../../../test/pressButton'
 import { renderApp } from '../../../test/renderApp'
 import { createTestStores, enableAssistant, signIn } from '../../../test/testStores'
 import { ApiError } from '../../api/ApiError'
@@ -14,18 +15,13 @@ const IDEAS = [
 ]
 
 let stores
-let user
 
 beforeEach(async () => {
   stores = await createTestStores()
   await enableAssistant(stores)
-  user = await renderApp(stores)
+  const user = await renderApp(stores)
   await user.press(screen.getByRole('tab', { name: 'Ask' }))
 })
-
-async function pressButton(name) {
-  await user.press(await screen.findByRole('button', { name }))
-}
 
 async function sendMessage(text) {
   fireEvent.changeText(screen.getByLabelText('Message'), text)

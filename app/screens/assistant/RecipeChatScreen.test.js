@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native'
 
 import { mockAiReplies } from '../../../test/aiReplies'
+import { pressButton } from '../../../test/pressButton'
 import { renderApp } from '../../../test/renderApp'
 import { createTestStores, enableAssistant, saveRecipe, signIn } from '../../../test/testStores'
 
 let stores
-let user
 let requests
 
 beforeEach(async () => {
@@ -16,12 +16,8 @@ beforeEach(async () => {
   await chat.sendMessage({ text: 'Lemon, please', isTyped: true })
 })
 
-async function pressButton(name) {
-  await user.press(await screen.findByRole('button', { name }))
-}
-
 async function openChat() {
-  user = await renderApp(stores)
+  await renderApp(stores)
   await pressButton(/Pancakes/)
   await pressButton('Chat (1)')
 }
