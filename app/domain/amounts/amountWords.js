@@ -17,7 +17,8 @@ export const EQUIVALENT_SEPARATORS = createWordSet('/ | , ; = or')
 
 export const MULTIPLICATION_TERMS = createWordSet('x ×')
 
-export const LENGTH_UNITS = createWordSet('inch cm mm centimeter centimetre millimeter millimetre foot " ” ″')
+export const METRIC_LENGTH_UNITS = createWordSet('cm mm centimeter centimetre millimeter millimetre')
+export const LENGTH_UNITS = new Set([...METRIC_LENGTH_UNITS, ...createWordSet('inch foot " ” ″')])
 
 /** Lemmas after a number that make it something other than an amount of food. */
 export const NON_AMOUNT_UNITS = createWordSet(`

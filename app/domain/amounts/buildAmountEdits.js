@@ -4,11 +4,20 @@ import { formatMeasure } from '../units/formatMeasure'
 import { needsConversion, roundMeasure } from '../units/roundMeasure'
 import { convertValue, isUnitAbbreviation } from '../units/units'
 import { readMeasure } from './readMeasure'
+import { METRIC_LENGTH_UNITS } from './amountWords'
+import { getTerm } from '../text/tokenQueries'
+import { readNounPhrase } from './readNounPhrase'
+import { roundToStep } from '../quantities/rounding'
+import { isPackageSize } from './amountRoles'
 
 /**
  * @typedef {import('../units/roundMeasure').UnitOptions & { factor: import('fraction.js').default }} DisplayOptions
  * @typedef {{ start: number, end: number, text: string, type: 'amount' | 'text' }} TextEdit Replaces a character range.
  */
+
+// "A pinch" is too imprecise for a smaller factor to change it.
+const MAX_NEGLIGIBLE_FACTOR = 2
+const METRIC_LENGTH_STEPS = [0.5, 0.1]
 
 function scaleMeasure({ value, maxValue, unit }, options) {
   return roundMeasure({ value: value.mul(options.factor), maxValue: maxValue?.mul(options.factor), unit }, options)
@@ -74,6 +83,10 @@ function buildMeasuredEdits({ text }, amount, options) {
   ]
 }
 
+function createInflectionEdit({ start, end, text }, count) {
+  return { start, end, text: inflectWord(text, count), type: 'text' }
+}
+
 function buildNounEdits(tokens, { measure, item }, count) {
   const sourceCount = (measure.maxValue ?? measure.value).valueOf()
   const wasPlural = sourceCount > 1
@@ -82,24 +95,55 @@ function buildNounEdits(tokens, { measure, item }, count) {
   return item.nounIndexes
     .map(index => tokens[index])
     .filter(token => token.start >= measure.end && !isUnitAbbreviation(token.normalized))
-    .map(({ start, end, text }) => ({ start, end, text: inflectWord(text, count), type: 'text' }))
+    .map(token => createInflectionEdit(token, count))
 }
 
-/** Returns the sign that keeps a count apart from a size in digits: "2 x 400g tins", "1 1/2 x 14-ounce cans". */
+/** Returns the sign that separates a count from a size in digits: "2 x 400g tins", "1 1/2 x 14-ounce cans". */
 function getSizeSeparator(line, measure, count, units) {
   if (measure.start === measure.end) return ' x '
-  if (measure.unit || line.tokens[measure.endIndex]?.type !== 'number') return ''
-  const isSizeConverted = needsConversion(readMeasure(line, measure.endIndex)?.unit, units)
-  return isSizeConverted || !Number.isInteger(count) ? ' x' : ''
+  if (measure.unit) return ''
+  if (needsConversion(readMeasure(line, measure.endIndex)?.unit, units)) return ' x'
+  const isReformatted = !Number.isInteger(count) || line.tokens[measure.startIndex].type === 'word'
+  return isReformatted && line.tokens[measure.endIndex]?.type === 'number' ? ' x' : ''
+}
+
+/** Below 1, "1/2 of the eggs" would mean half of them all, so it becomes "1/2 egg". */
+function buildPartitiveEdits(tokens, { endIndex }, count) {
+  if (count >= 1 || getTerm(tokens, endIndex) !== 'of' || getTerm(tokens, endIndex + 1) !== 'the') return []
+  const head = tokens[readNounPhrase(tokens, endIndex + 2).headIndex]
+  if (!head) return []
+  return [
+    { start: tokens[endIndex].start, end: tokens[endIndex + 2].start, text: '', type: 'text' },
+    createInflectionEdit(head, count),
+  ]
+}
+
+function buildLengthEdits({ tokens }, length, options) {
+  const unitToken = tokens[length.endIndex]
+  const isDecimal = METRIC_LENGTH_UNITS.has(unitToken.lemma)
+  const scaleValue = value => roundToStep(value.mul(options.factor).valueOf(), METRIC_LENGTH_STEPS)
+  const scaled = isDecimal
+    ? { value: scaleValue(length.value), maxValue: length.maxValue && scaleValue(length.maxValue), unit: null }
+    : scaleMeasure(length, options)
+  const numberEdit = createMeasureEdit({ measure: length }, formatMeasure(scaled, { ...length, isDecimal }))
+  if (unitToken.lemma !== 'inch') return [numberEdit]
+  return [numberEdit, createInflectionEdit(unitToken, scaled.maxValue ?? scaled.value)]
 }
 
 function buildCountEdits(line, amount, options) {
-  const { measure } = amount
+  const { measure, lengths } = amount
+  if (lengths) return lengths.flatMap(length => buildLengthEdits(line, length, options))
   const scaled = scaleMeasure({ ...measure, unit: amount.unit }, options)
   const count = scaled.maxValue ?? scaled.value
   const text =
     formatMeasure({ ...scaled, unit: measure.unit }, measure) + getSizeSeparator(line, measure, count, options.units)
-  return [createMeasureEdit(amount, text), ...buildNounEdits(line.tokens, amount, count)]
+  const partitiveEdits = measure.unit ? [] : buildPartitiveEdits(line.tokens, measure, count)
+  return [createMeasureEdit(amount, text), ...partitiveEdits, ...buildNounEdits(line.tokens, amount, count)]
+}
+
+function getAmountOptions({ tokens }, amount, options) {
+  const isScaled = !amount.isFixed || (amount.isTrace && options.factor.gt(MAX_NEGLIGIBLE_FACTOR))
+  return isScaled ? options : { ...options, factor: ONE, isPackageSize: isPackageSize(tokens, amount) }
 }
 
 /**
@@ -117,7 +161,7 @@ export function createIdentityEdit({ text }, amount) {
  * @returns {TextEdit[]}
  */
 export function buildAmountEdits(line, amount, displayOptions) {
-  const options = amount.isFixed ? { ...displayOptions, factor: ONE } : displayOptions
+  const options = getAmountOptions(line, amount, displayOptions)
   const isOwnSystem = amount.item !== null || amount.unit.system === options.units
   if (isOwnSystem && options.factor.equals(ONE)) return [createIdentityEdit(line, amount)]
   return amount.item ? buildCountEdits(line, amount, options) : buildMeasuredEdits(line, amount, options)

@@ -18,6 +18,10 @@ import { skipLength } from './skipSize'
  * @property {import('./readCountedItem').CountedItem | null} item Null for a weight or volume.
  * @property {number} endIndex Index after the measure and the equivalents that directly follow it.
  * @property {boolean} [isFixed] Whether it is a size or a per-piece amount, which converts but never scales.
+ * @property {boolean} [isImplicit] Whether it is a count of 1 that the line gives no quantity for: "Can of beans".
+ * @property {boolean} [isTrace] Whether it is "a pinch" or the like, which is fixed unless the factor is large.
+ * @property {import('./readMeasure').SourceMeasure[]} [lengths] The figures that scale in place of an implicit count:
+ *   "2.5cm/1in ginger".
  */
 
 // Longer than the letters in codes such as "7UP", "10X" and "2nd".

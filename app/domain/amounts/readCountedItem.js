@@ -44,7 +44,7 @@ export function readCountedItem(line, startIndex) {
   const unit = readLeadingUnit(tokens, unitIndex)
   if (unit) {
     const hasAlternativeUnit = getTerm(tokens, unitIndex + 1) === 'or' && readLeadingUnit(tokens, unitIndex + 2)
-    const nounIndexes = hasAlternativeUnit ? [unitIndex, unitIndex + 2] : [unitIndex]
+    const nounIndexes = hasAlternativeUnit ? [unitIndex, unitIndex + 2] : [readUnit(tokens, unitIndex).endIndex - 1]
     return { unit, unitIndex, nounIndexes, foodIndex: skipSize(line, skipTerm(tokens, nounIndexes.at(-1) + 1, '.')) }
   }
   const phrase = readNounPhrase(tokens, unitIndex > sizeIndex ? unitIndex : foodIndex)

@@ -24,7 +24,6 @@ const MINIMUM_BY_FAMILY = new Map([
 
 /** A lower temperature is for chilling or proofing. */
 const MIN_DONENESS_CELSIUS = 40
-const MAX_DONENESS_CELSIUS = 100
 /** Two figures this close are one temperature in both scales. */
 const CONVERSION_TOLERANCE_CELSIUS = 2
 
@@ -64,11 +63,9 @@ function selectFinalTemperature(tokens, temperatures) {
 }
 
 function listDonenessTemperatures({ step, tokens }) {
-  // In "Grill the chicken to 150°F", the parser takes the verb for the appliance.
-  const isSetting = ({ isOven, celsius }) => isOven && (tokens[0].lemma !== 'grill' || celsius > MAX_DONENESS_CELSIUS)
   const temperatures = step.temperatures
     .filter(({ start }) => start >= tokens[0].start && start < tokens.at(-1).end)
-    .filter(temperature => temperature.celsius >= MIN_DONENESS_CELSIUS && !isSetting(temperature))
+    .filter(temperature => temperature.celsius >= MIN_DONENESS_CELSIUS && !temperature.isOven)
   if (temperatures.length === 0 || hasLemma(tokens, DONENESS_WORDS)) return temperatures
   const isTarget = ({ startIndex }) => step.tokens[startIndex - 1]?.lemma === 'to'
   return hasLemma(tokens, COOKING_VERBS) ? temperatures.filter(isTarget) : []

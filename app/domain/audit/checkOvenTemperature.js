@@ -1,4 +1,4 @@
-import { isCompoundHyphen, getRangeText } from '../text/tokenQueries'
+import { isCompoundHyphen, getRangeText, hasLemma } from '../text/tokenQueries'
 import { createStepFinding } from './findings'
 import {
   APPLIANCE_PHRASES,
@@ -7,12 +7,14 @@ import {
   NON_OVEN_BAKING_PHRASES,
   NON_OVEN_ROASTING_PHRASES,
   INSTRUCTION_BOUNDARIES,
+  HOLDING_WORDS,
 } from './words/temperatureWords'
 import { buildPhraseIndex, hasPhrase } from '../lexicon/findPhrases'
 import { capitalizeText } from '../text/strings'
 
-const OVEN_FIGURE_RANGE = { min: 100, max: 550 }
-const OVEN_FIGURE_DISTANCE = 3
+// Below this nothing bakes or dries.
+const MIN_BAKING_CELSIUS = 45
+const MAX_HOLDING_CELSIUS = 120
 const MAX_QUOTED_TOKEN_COUNT = 10
 
 const applianceIndex = buildPhraseIndex([[APPLIANCE_PHRASES]])
@@ -31,13 +33,12 @@ function findOvenWord(tokens) {
   return tokens.findIndex(({ lemma }, index) => lemma === 'oven' && tokens[index - 1]?.lemma !== 'dutch')
 }
 
-/** Accepts a setting whose unit is mistyped or left out: "oven on 350*". */
-function hasOvenFigure({ tokens }) {
-  const ovenIndex = findOvenWord(tokens)
-  const followingTokens = ovenIndex === -1 ? [] : tokens.slice(ovenIndex + 1, ovenIndex + 1 + OVEN_FIGURE_DISTANCE)
-  return followingTokens.some(
-    ({ text }) => Number(text) >= OVEN_FIGURE_RANGE.min && Number(text) <= OVEN_FIGURE_RANGE.max,
-  )
+/** A low oven for proofing dough or keeping food warm says nothing about the bake. */
+function hasBakingTemperature({ ovenTempC, temperatures, tokens }) {
+  if (ovenTempC === null) return false
+  const maxCelsius = Math.max(ovenTempC, ...temperatures.filter(({ isOven }) => isOven).map(({ celsius }) => celsius))
+  if (maxCelsius > MAX_HOLDING_CELSIUS) return true
+  return maxCelsius >= MIN_BAKING_CELSIUS && (!hasLemma(tokens, HOLDING_WORDS) || tokens.some(isBakingInstruction))
 }
 
 function needsOven({ tokens }, hasOvenMention) {
@@ -61,7 +62,7 @@ function quoteInstruction(sentence) {
 
 /** Reports a part that bakes or roasts and gives no oven temperature in any of its steps. */
 export function checkOvenTemperature(part, sentences) {
-  if (part.steps.some(step => step.ovenTempC !== null) || sentences.some(hasOvenFigure)) return []
+  if (part.steps.some(hasBakingTemperature)) return []
   const hasOvenMention = sentences.some(({ tokens }) => findOvenWord(tokens) !== -1)
   const bakingSentences = sentences.filter(sentence => needsOven(sentence, hasOvenMention))
   if (bakingSentences.length === 0) return []

@@ -8,6 +8,8 @@ function listOvenFindings(...steps) {
 test.each([
   'Cover and bake for an hour.',
   'Blind-bake the shell.',
+  'Proof in a 90°F oven. Bake until brown.',
+  'Bake in the air fryer for 10 minutes.',
   'Put it in a roasting pan and roast until brown.',
   'Move the skillet to the oven and roast 10 minutes.',
   'Preheat the oven. Bake until set.',

@@ -9,11 +9,11 @@ import {
   FLAVORED_FAMILIES,
   PREPARED_FAMILIES,
   RESULT_VERBS,
-  SOURCE_FAMILIES_BY_AMBIGUOUS_NAME,
   SOURCE_IDS_BY_FOOD_ID,
   TITLE_FAMILIES,
 } from './words/resultWords'
 import { getTokensBefore, hasLemma } from '../text/tokenQueries'
+import { collectSources, isSeparateFood, listFormedNames } from '../lexicon/foodSources'
 
 const RESULT_VERB_DISTANCE = 3
 
@@ -64,11 +64,6 @@ function isCombination({ scope, resultIds }, food, tokens) {
   return isPreparation && firstWords.some(word => isListed(word) || resultIds.has(word))
 }
 
-function isAmbiguousResult({ listedFamilies }, { lemma, normalized }) {
-  const families = SOURCE_FAMILIES_BY_AMBIGUOUS_NAME.get(normalized) ?? SOURCE_FAMILIES_BY_AMBIGUOUS_NAME.get(lemma)
-  return families?.some(family => listedFamilies.has(family)) ?? true
-}
-
 /** Whether a dessert or dish is a kind of one that the recipe names, or has a listed ingredient. */
 function isCookedDish({ resultIds, componentIds }, food) {
   if (food.family !== 'dessert' && food.family !== 'dish') return false
@@ -78,10 +73,10 @@ function isCookedDish({ resultIds, componentIds }, food) {
 }
 
 function isResult(context, tokens, { food, isAmbiguous, startIndex, endIndex }) {
-  const { scope, resultIds, listedFamilies } = context
-  const isBoughtPasta = food.family === 'pasta' && food.id !== 'noodle' && !listedFamilies.has('flour')
+  const { scope, resultIds, sources } = context
+  const isBoughtPasta = food.family === 'pasta' && food.id !== 'noodle' && !sources.has('flour')
   if (resultIds.has(food.id)) return !isBoughtPasta
-  if (isAmbiguous) return isAmbiguousResult(context, tokens[startIndex])
+  if (isAmbiguous) return !isSeparateFood(tokens, { startIndex }, context)
   return (
     SOURCE_IDS_BY_FOOD_ID.get(food.id)?.some(id => scope.entriesByLineageId.has(id)) ||
     isCookedDish(context, food) ||
@@ -101,7 +96,8 @@ export function createResultMatcher(recipe, sentences) {
   const context = {
     scope,
     resultIds: new Set(namedResults.flatMap(listResultIds)),
-    listedFamilies: new Set(listedFoods.map(food => food.family)),
+    sources: collectSources(listedFoods),
+    formedNames: new Set(sentences.flatMap(({ tokens, references }) => listFormedNames(tokens, references))),
     componentIds: new Set(listedFoods.flatMap(food => [...getComposition(food.id).contains])),
   }
   return (sentence, reference) => isResult(context, sentence.tokens, reference)

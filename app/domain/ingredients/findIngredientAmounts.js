@@ -1,57 +1,14 @@
-import { isEquipmentAmount, isItemSize, isPackageSize, isRate } from '../amounts/amountRoles'
+import { isEquipmentAmount, isItemSize, isRate } from '../amounts/amountRoles'
 import { APPROXIMATION_TERMS, PORTION_NOUNS } from '../amounts/amountWords'
-import { createCountAmount, findAmounts } from '../amounts/findAmounts'
-import { readCountedItem } from '../amounts/readCountedItem'
-import { skipLength } from '../amounts/skipSize'
-import { ONE, readArticle } from '../quantities/readQuantity'
+import { findAmounts } from '../amounts/findAmounts'
 import { getPreviousTerm, getTerm, getTermsBefore } from '../text/tokenQueries'
-import {
-  COUNT_INTRODUCERS,
-  NON_AMOUNT_INTRODUCERS,
-  PORTION_CUTS,
-  SOURCE_PREPOSITIONS,
-  VAGUE_QUANTIFIERS,
-} from './ingredientWords'
+import { COUNT_INTRODUCERS, NON_AMOUNT_INTRODUCERS, PORTION_CUTS, SOURCE_PREPOSITIONS } from './ingredientWords'
+import { findNumberlessCount } from './findNumberlessCount'
 
 // Packages are not labelled in these, so "1 envelope (2 1/4 tsp)" states a total.
 const KITCHEN_UNIT_NAMES = ['teaspoon', 'tablespoon', 'cup']
 const MIN_PORTION_GRAMS = 70
 const INTRODUCER_CONTEXT_LENGTH = 4
-
-function isLeadingSize(tokens, amount) {
-  if (amount.item) return false
-  return isPackageSize(tokens, amount) || (amount.unit.dimension === 'mass' && amount.measure.infix.includes('-'))
-}
-
-/** Returns the zero-width count of a line that starts with a size: "400g tin tomatoes", "2-inch piece ginger". */
-function createImplicitCount(line, index) {
-  const { start } = line.tokens[index]
-  const item = readCountedItem(line, index)
-  const measure = { value: ONE, maxValue: null, unit: null, start, end: start, startIndex: index, endIndex: index }
-  return { measure, unit: item.unit, equivalents: null, item, endIndex: index }
-}
-
-/** Reads "an onion" and "a 28-ounce can" as counts, but not "a pinch", "a little oil" or "a mix of herbs". */
-function readArticleCount(line, index) {
-  const { tokens } = line
-  const article = readArticle(tokens, index)
-  if (!article || tokens.some(token => VAGUE_QUANTIFIERS.has(token.normalized))) return null
-  const amount = createCountAmount(line, article)
-  if (amount.unit) return amount.unit.countType === 'approximate' ? null : amount
-  const { nounIndexes } = amount.item
-  return nounIndexes.length > 0 && getTerm(tokens, nounIndexes[0] + 1) !== 'of' ? amount : null
-}
-
-/** Returns the count of 1 that a line implies without a number, or null. */
-function findUnwrittenCount(line, { startIndex, leadIndex }, firstAmount) {
-  const { tokens } = line
-  const leadingAmount = firstAmount?.measure.startIndex <= leadIndex ? firstAmount : null
-  if (leadingAmount && !isLeadingSize(tokens, leadingAmount)) return null
-  const articleCount = leadingAmount?.measure.startIndex === startIndex ? null : readArticleCount(line, startIndex)
-  if (articleCount) return articleCount
-  if (leadingAmount) return createImplicitCount(line, leadingAmount.measure.startIndex)
-  return skipLength(tokens, leadIndex) > leadIndex ? createImplicitCount(line, leadIndex) : null
-}
 
 /** Whether a count after the start of the line is an amount of food, unlike "cut into 8 wedges" or "see note 2". */
 function isFoodCount(tokens, amount, isFirst) {
@@ -101,7 +58,7 @@ function isFixedMeasure(tokens, amount, previousCount) {
 export function findIngredientAmounts(line, lineStart) {
   const { tokens } = line
   const candidates = findAmounts(line, lineStart.startIndex)
-  let previousCount = findUnwrittenCount(line, lineStart, candidates[0])
+  let previousCount = findNumberlessCount(line, lineStart, candidates[0])
   const amounts = previousCount ? [previousCount] : []
   for (const amount of candidates) {
     const isFirst = amounts.length === 0

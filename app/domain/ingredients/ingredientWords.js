@@ -31,3 +31,8 @@ export const NAME_PREFIXES = createWordSet('of the each , : . - – — )')
 export const NOTE_STARTERS = createWordSet(`
   , ( [ ; : - – — * + × about as at for from if optional plus preferably such to x
 `)
+
+/** Lemmas of foods whose amount can be a length: "1 inch ginger". */
+export const FOODS_MEASURED_BY_LENGTH = createWordSet(`
+  baguette cassia cinnamon cucumber daikon galangal ginger gingerroot horseradish kombu leek lemongrass root turmeric
+`)

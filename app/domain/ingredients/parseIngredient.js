@@ -40,10 +40,6 @@ function toRational(fraction) {
   return fraction ? { num: Number(fraction.n), den: Number(fraction.d) } : null
 }
 
-function isImplicit({ measure }) {
-  return measure.start === measure.end
-}
-
 function getAmountFields({ measure, unit }) {
   return { quantity: toRational(measure.value), quantityMax: toRational(measure.maxValue), unit: unit?.name ?? null }
 }
@@ -92,10 +88,12 @@ function describeLine(line, amounts, leadIndex) {
   const mainAmount = amounts.find(amount => !amount.isFixed)
   if (!mainAmount) return describeUnquantifiedLine(line, leadIndex)
   const food = describeFood(line, mainAmount, { amounts, leadIndex })
-  if (!isImplicit(mainAmount)) return { ...getAmountFields(mainAmount), ...food }
-  // "400g tin tomatoes" states a weight and no count.
-  const size = amounts.find(amount => amount.isFixed && amount.measure.start === mainAmount.measure.start)
-  return { ...EMPTY_AMOUNT_FIELDS, ...food, ...(size && getAmountFields(size)) }
+  if (!mainAmount.isImplicit) return { ...getAmountFields(mainAmount), ...food }
+  // "400g tin tomatoes" and "Handful of dill (20 g)" state a weight and no count.
+  const statedAmount = amounts.find(
+    ({ isImplicit, isFixed, measure }) => !isImplicit && (!isFixed || measure.start === mainAmount.measure.start),
+  )
+  return { ...EMPTY_AMOUNT_FIELDS, ...food, ...(statedAmount && getAmountFields(statedAmount)) }
 }
 
 /**

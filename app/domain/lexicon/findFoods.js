@@ -47,6 +47,11 @@ export function getFoodByName(name) {
   return getLexicon().nameIndex.values.get(name) ?? null
 }
 
+/** @returns {string[]} Every id and synonym. */
+export function listFoodNames() {
+  return [...getLexicon().nameIndex.values.keys()].filter(isFoodName)
+}
+
 export function isFoodName(name) {
   return getFoodByName(name) !== null
 }

@@ -38,7 +38,7 @@ export function findPhrases(index, tokens) {
 
 /** Returns the token index at which the first phrase of `index` starts, or -1. */
 export function findPhraseStart(index, tokens) {
-  return tokens.findIndex((token, tokenIndex) => matchPhrase(index, tokens, tokenIndex) !== null)
+  return findPhrases(index, tokens)[0]?.startIndex ?? -1
 }
 
 export function hasPhrase(index, tokens) {

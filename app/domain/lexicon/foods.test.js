@@ -60,5 +60,5 @@ test('every ambiguous name is a food name', () => {
 
 // Saved recipes are rescanned only when the version changes. Increment it, then update both values here.
 test('LEXICON_VERSION was incremented with the last change to the word lists', () => {
-  expect({ version: LEXICON_VERSION, hash: hashWordLists() }).toEqual({ version: 5, hash: '070cc05e8a0ef041' })
+  expect({ version: LEXICON_VERSION, hash: hashWordLists() }).toEqual({ version: 6, hash: 'af9a73d3d2cafe02' })
 })

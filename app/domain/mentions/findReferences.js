@@ -3,6 +3,7 @@ import { isVerb } from '../rules/wordSenses'
 import { indexIngredients } from './indexIngredients'
 import { CLAUSE_OPENERS, VERB_HOMONYMS } from './mentionWords'
 import { resolvePhrase } from './resolvePhrase'
+import { compareRanges } from '../text/tokenQueries'
 
 /**
  * A phrase of a step that names a food or shares a keyword with an ingredient line.
@@ -45,12 +46,10 @@ export function findReferences(recipe, partIndex, tokens) {
   const nounMatches = foodMatches.filter(
     (match, index) => !isVerb(tokens, match, foodMatches[index + 1]) && !isVerbHomonym(tokens, match),
   )
-  return [...nounMatches, ...findKeywords(recipeScope, tokens, foodMatches)]
-    .sort((first, second) => first.startIndex - second.startIndex)
-    .map(match => {
-      const phraseTokens = tokens.slice(match.startIndex, match.endIndex)
-      const partResolution = resolvePhrase(partScopes[partIndex], match.food, phraseTokens)
-      const isInPart = partResolution.candidates.length > 0
-      return { ...match, resolution: isInPart ? partResolution : resolvePhrase(recipeScope, match.food, phraseTokens) }
-    })
+  return [...nounMatches, ...findKeywords(recipeScope, tokens, foodMatches)].sort(compareRanges).map(match => {
+    const phraseTokens = tokens.slice(match.startIndex, match.endIndex)
+    const partResolution = resolvePhrase(partScopes[partIndex], match.food, phraseTokens)
+    const isInPart = partResolution.candidates.length > 0
+    return { ...match, resolution: isInPart ? partResolution : resolvePhrase(recipeScope, match.food, phraseTokens) }
+  })
 }

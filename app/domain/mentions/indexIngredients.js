@@ -1,6 +1,7 @@
 import { getFoodLineage } from '../lexicon/findFoods'
 import { describeIngredient } from './describeIngredient'
 import { HEADING_FILLER_WORDS, MEAT_FAMILIES, NAMED_FAMILIES } from './mentionWords'
+import { groupByKeys } from '../lexicon/groupByKeys'
 
 /**
  * `sectionWords` are the words of the heading above the line.
@@ -39,23 +40,12 @@ function listEntries(part, partIndex) {
   })
 }
 
-function groupEntries(entries, listKeys) {
-  const entriesByKey = new Map()
-  for (const entry of entries) {
-    for (const key of new Set(listKeys(entry))) {
-      if (entriesByKey.has(key)) entriesByKey.get(key).push(entry)
-      else entriesByKey.set(key, [entry])
-    }
-  }
-  return entriesByKey
-}
-
 function createScope(entries) {
   return {
     entries,
-    entriesByFoodId: groupEntries(entries, entry => entry.foods.map(food => food.id)),
-    entriesByLineageId: groupEntries(entries, entry => entry.foods.flatMap(listLineageIds)),
-    entriesByKeyword: groupEntries(entries, entry => entry.keywords),
+    entriesByFoodId: groupByKeys(entries, entry => entry.foods.map(food => food.id)),
+    entriesByLineageId: groupByKeys(entries, entry => entry.foods.flatMap(listLineageIds)),
+    entriesByKeyword: groupByKeys(entries, entry => entry.keywords),
     headWords: new Set(entries.flatMap(entry => [...entry.headWords])),
     resolutionCache: new Map(),
   }

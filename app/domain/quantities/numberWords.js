@@ -19,3 +19,6 @@ export const ARTICLES = createWordSet('a an')
 export const FRACTION_CONNECTORS = createWordSet('and & + -')
 
 export const RANGE_CONNECTORS = createWordSet('- – — ‒ ~ to or')
+
+/** May follow a denominator: "1/3rd". */
+export const ORDINAL_SUFFIXES = createWordSet('rd rds th ths')

@@ -1,7 +1,6 @@
-import { Fraction } from 'fraction.js'
-
 import { getTerm, isAttached, skipTerm } from '../text/tokenQueries'
-import { ARTICLES, CARDINAL_VALUES, DENOMINATOR_VALUES, FRACTION_CONNECTORS } from './numberWords'
+import { ARTICLES, CARDINAL_VALUES, DENOMINATOR_VALUES, FRACTION_CONNECTORS, ORDINAL_SUFFIXES } from './numberWords'
+import { Fraction } from 'fraction.js'
 
 const THOUSANDS_GROUPED = /^[1-9]\d{0,2},\d{3}(\.\d{1,6})?$/
 const INTEGER = /^\d{1,6}$/
@@ -44,7 +43,7 @@ function createFraction(numerator, denominator) {
   return isMixedNumber ? new Fraction(lastDigit, denominator).add(Math.floor(numerator / 10)) : null
 }
 
-/** Reads "3/4" or "¾". A ratio such as "80/20" is no fraction. */
+/** Reads "3/4", "3/4th" or "¾". A ratio such as "80/20" is no fraction. */
 function readNumericFraction(tokens, index) {
   if (tokens[index]?.type !== 'number') return null
   const { normalized } = tokens[index]
@@ -53,7 +52,8 @@ function readNumericFraction(tokens, index) {
   const numerator = parseFractionTerm(tokens[index])
   const denominator = parseFractionTerm(tokens[index + 2])
   const value = numerator && DENOMINATORS.includes(denominator) ? createFraction(numerator, denominator) : null
-  return value && { value, endIndex: index + 3 }
+  const hasSuffix = isAttached(tokens, index + 3) && ORDINAL_SUFFIXES.has(getTerm(tokens, index + 3))
+  return value && { value, endIndex: hasSuffix ? index + 4 : index + 3 }
 }
 
 /** Reads "five" or "forty-five". */

@@ -77,6 +77,9 @@ describe.each([
     'sizes',
     [
       ['400g tin hominy', 8, 'metric', '2 x 400g tins hominy'],
+      ['400 ml can kefir', 8, 'imperial', '2 x 13 1/3 oz cans kefir'],
+      ['Two 400g tins hominy', 2, 'metric', '1 x 400g tin hominy'],
+      ['4 quarter-pound patties', 2, 'metric', '2 x 115 g patties'],
       ['1 can (15 oz) hominy', 8, 'imperial', '2 cans (15 oz) hominy'],
       ['1 15-ounce can hominy', 6, 'imperial', '1 1/2 x 15-ounce cans hominy'],
       ['1 15-ounce can hominy', 8, 'metric', '2 x 425 g cans hominy'],
@@ -86,6 +89,30 @@ describe.each([
       ['1 quince, cut into 8 wedges', 8, 'imperial', '2 quinces, cut into 8 wedges'],
       ['1 lb 80/20 beef', 8, 'imperial', '2 lb 80/20 beef'],
       ['1 lb prawns (16/20)', 8, 'imperial', '2 lb prawns (16/20)'],
+    ],
+  ],
+  [
+    'counts without a number',
+    [
+      ['a pinch of mace', 8, 'imperial', 'a pinch of mace'],
+      ['a pinch of mace', 100, 'imperial', '25 pinches of mace'],
+      ['Pinch of mace', 1, 'imperial', 'Pinch of mace'],
+      ['Large pinch mace', 12, 'imperial', '3 large pinches mace'],
+      ['A small handful of lovage', 8, 'imperial', '2 small handfuls of lovage'],
+      ['Can of hominy', 2, 'imperial', '1/2 can of hominy'],
+      ['Thumb-sized piece of galangal', 8, 'imperial', '2 thumb-sized pieces of galangal'],
+      ['Juice of a bergamot', 8, 'imperial', 'Juice of 2 bergamots'],
+      ['Glass noodles', 8, 'imperial', 'Glass noodles'],
+      ['Sprigs of savory', 8, 'imperial', 'Sprigs of savory'],
+    ],
+  ],
+  [
+    'lengths',
+    [
+      ['1 inch galangal', 8, 'imperial', '2 inches galangal'],
+      ['2 inches galangal', 1, 'imperial', '1/2 inch galangal'],
+      ['5cm/2in galangal', 2, 'metric', '2.5cm/1in galangal'],
+      ['9-inch tart shell', 8, 'imperial', '2 x 9-inch tart shells'],
     ],
   ],
   [

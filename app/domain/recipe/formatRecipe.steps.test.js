@@ -40,6 +40,7 @@ test.each([
 test.each([
   ['Add 2 eggs, one at a time.', 'Add 4 eggs, one at a time.'],
   ['Crush 1 garlic clove with 1 egg yolk.', 'Crush 2 garlic cloves with 2 egg yolks.'],
+  ['Separate 2 of the eggs.', 'Separate 4 of the eggs.'],
   ['Reserve a cup of the liquid.', 'Reserve 2 cups of the liquid.'],
   ['Add 1 can (15 oz) hominy.', 'Add 2 cans (15 oz) hominy.'],
   ['Whisk in 2 tbsp pan drippings.', 'Whisk in 4 tbsp pan drippings.'],
@@ -59,6 +60,10 @@ test.each([
   'Pour in the kefir, 1/2 cup at a time.',
   'Ladle 1/3 cup of the batter onto the griddle.',
   'Shape into 2 oz logs.',
+  'Roll into 12 balls of about 2 oz.',
+  'Place a tablespoon of hominy on a tortilla.',
+  'Allow 20 minutes per 2 lb.',
+  'For every 2 cups of juice, add 1 cup sugar.',
   'Lay 1 tortilla on the board.',
   'Fry 2 tortillas. Repeat with the rest.',
   'Mix 2 parts kefir with 1 part water.',
@@ -85,4 +90,8 @@ test.each([
   ['Lower the oven by 25°F.', 'metric', 'Lower the oven by 25°F.'],
 ])('shows %j in %s as %j', (text, units, expected) => {
   expect(formatStep({ text, units })).toBe(expected)
+})
+
+test('does not turn a count of the listed items into a proportion of them', () => {
+  expect(formatStep({ text: 'Beat 1 of the eggs.', servings: 2 })).toBe('Beat 1/2 egg.')
 })

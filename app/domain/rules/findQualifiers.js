@@ -112,6 +112,7 @@ function findPrecedingMatch(tokens, matches, { startIndex, endIndex }) {
  * @param {number} maxGapWordCount How many other words may stand between a qualifier and its food.
  */
 export function applyQualifiers(tokens, matches, qualifiers, maxGapWordCount) {
+  if (qualifiers.length === 0) return matches
   const excludedIdsByMatch = new Map()
   for (const qualifier of qualifiers.filter(({ foodIds }) => foodIds.length > 0)) {
     const precedingMatch = findPrecedingMatch(tokens, matches, qualifier)

@@ -1,11 +1,13 @@
 import { findFoods } from '../lexicon/findFoods'
-import { buildPhraseIndex } from '../lexicon/findPhrases'
+import { buildPhraseIndex, findPhrases } from '../lexicon/findPhrases'
 import { matchPhrase, skipHyphen } from '../lexicon/phraseIndex'
 import { splitList } from '../lexicon/wordLists'
 import { tokenizeText } from '../text/tokenizeText'
 import { RULE_GROUPS } from './ruleGroups'
-import { LIMIT_WORDS, SUBJECT_FILLER_WORDS, SUBJECT_SEPARATOR_WORDS } from './ruleWords'
+import { LIMIT_WORDS, SUBJECT_FILLER_WORDS, SUBJECT_SEPARATOR_WORDS, EXCEPTION_WORDS } from './ruleWords'
 import { joinTerms } from '../text/strings'
+import { findMisspelledFoods } from '../lexicon/findIngredientFoods'
+import { hasLemma } from '../text/tokenQueries'
 
 /**
  * @typedef {object} Subject
@@ -13,7 +15,8 @@ import { joinTerms } from '../text/strings'
  * @property {string[]} typedFoodIds The other lexicon foods that it names.
  * @property {string[]} foodIds Every ruled-out food: those of the groups, and `typedFoodIds`.
  * @property {string[]} phrases Lemma sequences to find literally, each with a space at both ends.
- * @property {boolean} isKnown Whether the lexicon accounts for every word.
+ * @property {boolean} isKnown Whether the lexicon accounts for every word, as it is spelled.
+ * @property {boolean} hasException Whether it allows a food, which matching ignores: "nuts except almonds".
  */
 
 const aliasIndex = buildPhraseIndex(Object.entries(RULE_GROUPS).map(([key, group]) => [splitList(group.aliases), key]))
@@ -56,8 +59,10 @@ function isContentToken(token) {
 
 function parseItem(tokens) {
   if (LIMIT_WORDS.has(tokens[0]?.normalized)) return { terms: [], phrases: [joinLemmas(tokens)], isKnown: false }
-  const foodMatches = findFoods(tokens)
-  const item = { terms: [], phrases: [], isKnown: true }
+  const knownMatches = findFoods(tokens)
+  const guesses = findMisspelledFoods(tokens, [...knownMatches, ...findPhrases(aliasIndex, tokens)])
+  const foodMatches = [...knownMatches, ...guesses]
+  const item = { terms: [], phrases: [], isKnown: guesses.length === 0 }
   for (let index = 0; index < tokens.length;) {
     const term = matchSubjectTerm(tokens, index, foodMatches)
     if (term) item.terms.push(term)
@@ -83,6 +88,7 @@ function buildSubject(subjectText) {
     foodIds: [...new Set(terms.flatMap(term => term.foodIds))],
     phrases: isOnlyFiller ? [joinLemmas(tokens)] : items.flatMap(item => item.phrases),
     isKnown: terms.length > 0 && items.every(item => item.isKnown),
+    hasException: hasLemma(tokens.slice(tokens.findIndex(isContentToken)), EXCEPTION_WORDS),
   }
 }
 

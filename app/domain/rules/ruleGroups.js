@@ -1,6 +1,7 @@
 const SHELLFISH_IDS = ['crustacean', 'mollusk']
 const NON_PESCATARIAN_IDS = ['meat', 'gelatin', 'rennet', 'slaughter product']
 const NON_VEGETARIAN_IDS = [...NON_PESCATARIAN_IDS, 'fish', ...SHELLFISH_IDS]
+const ROOT_VEGETABLE_IDS = ['onion', 'garlic', 'leek', 'potato', 'sweet potato', 'carrot', 'beet', 'radish']
 const RED_MEAT_IDS = ['beef', 'pork', 'lamb', 'goat', 'game']
 
 /**
@@ -18,7 +19,7 @@ export const RULE_GROUPS = {
   nut: { foodIds: ['tree nut', 'peanut'], aliases: 'nut', examples: ['almonds', 'peanuts', 'marzipan'] },
   milk: {
     foodIds: ['milk'],
-    aliases: 'milk, dairy, diary, cow milk, casein, whey, cmpa, cmpi',
+    aliases: 'milk, dairy, diary, cow milk, casein, whey, cmpa, cmpi, df',
     examples: ['butter', 'ghee', 'Parmesan'],
   },
   lactose: { foodIds: ['lactose'], aliases: 'lactose, lactos', examples: ['milk', 'cream', 'ricotta'] },
@@ -62,7 +63,7 @@ export const RULE_GROUPS = {
   },
   vegetarian: {
     foodIds: NON_VEGETARIAN_IDS,
-    aliases: `vegetarian, vegetarianism, vegeterian, vegitarian, veggie, veg, lacto ovo, ovo lacto,
+    aliases: `vegetarian, vegetarianism, vegeterian, vegitarian, vegatarian, veggie, veg, lacto ovo, ovo lacto,
       lacto ovo vegetarian, ovo lacto vegetarian, eggetarian`,
     examples: ['chicken stock', 'anchovies', 'gelatin'],
   },
@@ -75,6 +76,11 @@ export const RULE_GROUPS = {
     foodIds: [...NON_VEGETARIAN_IDS, 'milk'],
     aliases: 'ovo vegetarian',
     examples: ['chicken stock', 'butter', 'gelatin'],
+  },
+  jain: {
+    foodIds: [...NON_VEGETARIAN_IDS, 'egg', 'honey', ...ROOT_VEGETABLE_IDS],
+    aliases: 'jain',
+    examples: ['eggs', 'garlic', 'potatoes'],
   },
   vegan: {
     foodIds: [...NON_VEGETARIAN_IDS, 'milk', 'egg', 'honey', 'animal product'],

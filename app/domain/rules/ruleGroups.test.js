@@ -25,10 +25,10 @@ test.each(
     egg: '2 tbsp mayonnaise; 2 eggs size M; 3 eggs free-range; brioche buns; 12 savoiardi; dairy-free lemon curd',
     milk: `1 cup oat milk or whole milk; whole or oat milk; paneer; white chocolate; lactose-free milk;
       dairy-free or regular milk; regular or vegan butter; butter (or vegan butter); non-vegan butter; buttermilk`,
-    dairy: '2 tbsp ghee',
+    dairy: '2 tbsp ghee; fresh mozz; oat milk (or regular); vegan butter, or real',
     gluten: `2 tbsp soy sauce; pearl barley; seitan; orzo; alcohol-free beer; pasta (gluten-free if needed);
       all-purpose or gluten-free flour; malt vinegar; 4 wraps; for serving rolls`,
-    wheat: '1 cup flour; couscous; spelt flour',
+    wheat: '2 tbsp soy; 1 cup flour; couscous; spelt flour',
     soy: 'tofu; white miso; tamari; edamame; gluten-free soy sauce',
     fish: '1 tbsp Worcestershire sauce; dashi; Caesar dressing; imitation crab; 2 sole fillets; 1 lb char',
     shellfish: 'oyster sauce; belacan; calamari; 8 langoustines; XO sauce',
@@ -57,13 +57,13 @@ test.each(
 test.each(
   listRows({
     shellfish: '2 tbsp red curry paste; kimchi; 1 kg mussles',
-    sesame: '4 burger buns',
-    peanut: 'mixed nuts; granola; nut-free peanut butter',
+    sesame: '4 burger buns; 1 tsp sesme oil',
+    peanut: 'penut butter; mixed nuts; granola; nut-free peanut butter',
     'tree nuts': 'vegan butter; non-dairy milk',
-    milk: 'dark chocolate; margarine; butter-flavored shortening; 8 oz mozzerella',
+    milk: 'non-dairy creamer; dark chocolate; margarine; butter-flavored shortening; 8 oz mozzerella',
     egg: 'egg substitute',
     gluten: 'rolled oats; 1 stock cube; wheat-free bread; vegan sausages',
-    wheat: 'gluten-free flour',
+    wheat: 'gluten-free flour; cauliflower pizza crust; almond flour crackers',
     vegetarian: 'Parmesan; 2 cups stock',
     'no pork': 'gelatin; chicken sausages; 2 porkchops',
   }),
@@ -79,6 +79,7 @@ test.each(
     milk: `1 can coconut milk; 1 tsp cream of tartar; cocoa butter; butter beans; non-dairy milk; non dairy yogurt;
       vegan or dairy-free butter; dairy-free dark chocolate chips; oil instead of butter; vegan cheddar cheese`,
     lactose: 'lactose-free milk',
+    wheat: '6 pie apples; dosa batter; four floury potatoes',
     shellfish: '200 g oyster mushrooms; oyster or shiitake mushrooms; crab apples; vegetarian oyster sauce',
     gluten: `1 cup buckwheat flour; gluten-free all-purpose flour; pasta (gluten-free); rice vermicelli noodles;
       corn tortillas; glutinous rice; 3 tart apples; 2 tbsp sugar, for the crust; gluten and dairy free bread;
@@ -86,7 +87,7 @@ test.each(
     vegetarian: `2 beefsteak tomatoes; goat cheese; 2 duck eggs; kidney beans; kale, ribs removed; 2 ribs celery;
       1 cauliflower, cut into steaks; hamburger buns; lamb's lettuce; vegetarian Parmesan`,
     vegan: '2 tbsp vegan butter; honeydew melon; plant-based mince; dairy-free cream cheese',
-    pescatarian: 'swordfish steaks; crab meat',
+    pescatarian: 'goats’ milk; swordfish steaks; crab meat',
     'no pork': 'turkey bacon; lamb chops',
     'no alcohol': 'red wine vinegar; ginger beer; non-alcoholic gin',
     cherries: 'cherry tomatoes',

@@ -39,11 +39,11 @@ function listFoodExamples(foodId) {
 
 /**
  * Describes what a rule will match, for its confirmation. `isKnown` is false if any part of the subject can be found
- * only as the exact words.
- * @returns {{ isKnown: boolean, examples: string[] }}
+ * only as the exact words, and `hasKnownFood` is false if all of it can.
+ * @returns {{ isKnown: boolean, hasKnownFood: boolean, hasException: boolean, examples: string[] }}
  */
 export function describeSubject({ subject }) {
-  const { isKnown, groupKeys, typedFoodIds } = parseSubject(subject)
+  const { isKnown, hasException, foodIds, groupKeys, typedFoodIds } = parseSubject(subject)
   const examples = [...groupKeys.flatMap(key => RULE_GROUPS[key].examples), ...typedFoodIds.flatMap(listFoodExamples)]
-  return { isKnown, examples: [...new Set(examples)] }
+  return { isKnown, hasKnownFood: foodIds.length > 0, hasException, examples: [...new Set(examples)] }
 }

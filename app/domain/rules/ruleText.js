@@ -3,6 +3,12 @@ import { tokenizeText } from '../text/tokenizeText'
 import { parseSubject } from './parseSubject'
 import { RULE_LABEL_WORDS } from './ruleWords'
 import { capitalizeText } from '../text/strings'
+import { describeSubject } from './ruleSubjects'
+import { hasLemma } from '../text/tokenQueries'
+
+const TRAILING_PUNCTUATION = /[.!]+$/
+// The minimum length leaves the "s" of "cow's" alone.
+const INFLECTABLE_WORD = /\p{L}{2,}/gu
 
 const SOURCE_LABELS = new Map([
   ['tree nut', 'tree nuts'],
@@ -14,11 +20,12 @@ const SOURCE_LABELS = new Map([
 ])
 
 function formatSubject({ kind, subject }) {
-  const text = subject.trim()
-  if (tokenizeText(text).some(token => RULE_LABEL_WORDS.has(token.lemma))) return text
-  const { isKnown } = parseSubject(subject)
+  const text = subject.trim().replace(TRAILING_PUNCTUATION, '')
+  const { isKnown, hasException } = parseSubject(subject)
+  if (kind === 'allergy' && hasException) return `allergy: ${text}`
+  if (hasLemma(tokenizeText(text), RULE_LABEL_WORDS)) return text
   if (kind === 'diet') return isKnown ? `no ${text.toLowerCase()}` : text
-  return `${isKnown ? text.replace(/\p{L}+/gu, word => singularizeWord(word)) : text} allergy`
+  return `${isKnown ? text.replace(INFLECTABLE_WORD, word => singularizeWord(word)) : text} allergy`
 }
 
 /** "Sesame allergy (Maya)", "Vegetarian", "No pork". */
@@ -38,4 +45,29 @@ export function formatViolation(violation) {
   const summary = summarizeViolation(violation)
   const clause = summary.charAt(0).toLowerCase() + summary.slice(1)
   return `“${violation.lineText.trim()}”: ${clause}. ${formatRule(violation.rule)}.`
+}
+
+/** Says what `rule` will and will not match, for its confirmation. */
+export function describeRuleEffect(rule) {
+  const { isKnown, hasKnownFood, hasException, examples } = describeSubject(rule)
+  const exampleText = examples.length > 0 ? `, including foods like ${examples.join(', ')}` : ''
+  if (!hasKnownFood) {
+    return (
+      `Saltbox doesn't know “${rule.subject}”. The assistant is told this rule in full, ` +
+      'but your phone can look only for that exact wording in recipes.'
+    )
+  }
+  if (hasException) {
+    return (
+      `Your phone can't make exceptions. It will flag everything this rule names, even what you allow${exampleText}. ` +
+      'The assistant is told this rule in full.'
+    )
+  }
+  if (!isKnown) {
+    return (
+      `Saltbox knows only part of this wording. It will flag the foods it recognises in every form${exampleText}, ` +
+      'and look for the rest exactly as typed. The assistant is told this rule in full.'
+    )
+  }
+  return `Saltbox will flag it in every recipe${exampleText}. The assistant is told this rule in every request.`
 }

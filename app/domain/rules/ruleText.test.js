@@ -1,5 +1,5 @@
 import { findTextViolations } from './findTextViolations'
-import { formatRule, formatViolation, summarizeViolation } from './ruleText'
+import { formatRule, formatViolation, summarizeViolation, describeRuleEffect } from './ruleText'
 
 test.each([
   [{ kind: 'allergy', subject: 'sesame', member: 'Maya' }, 'Sesame allergy (Maya)'],
@@ -10,6 +10,8 @@ test.each([
   [{ kind: 'diet', subject: 'gluten-free' }, 'Gluten-free'],
   [{ kind: 'diet', subject: 'Mushrooms' }, 'No mushrooms'],
   [{ kind: 'diet', subject: 'keto' }, 'Keto'],
+  [{ kind: 'allergy', subject: 'cow’s milk.' }, 'Cow’s milk allergy'],
+  [{ kind: 'allergy', subject: 'nuts except almonds' }, 'Allergy: nuts except almonds'],
 ])('formatRule(%j) is "%s"', (rule, expected) => {
   expect(formatRule(rule)).toBe(expected)
 })
@@ -27,4 +29,14 @@ test.each([
 test('formatViolation names the line, the rule and the member', () => {
   const [violation] = findTextViolations('3 tbsp tahini', [{ kind: 'allergy', subject: 'sesame', member: 'Maya' }])
   expect(formatViolation(violation)).toBe('“3 tbsp tahini”: contains sesame. Sesame allergy (Maya).')
+})
+
+test.each([
+  ['sesame', 'will flag it in every recipe, including foods like tahini'],
+  ['quandong', 'only for that exact wording'],
+  ['nuts except almonds', 'even what you allow'],
+  ['fish (not shellfish)', 'even what you allow'],
+  ['raw eggs', 'in every form'],
+])('the confirmation of "%s" says "%s"', (subject, expected) => {
+  expect(describeRuleEffect({ kind: 'allergy', subject })).toContain(expected)
 })

@@ -7,7 +7,7 @@ export const SUBJECT_FILLER_WORDS = createWordSet(`
   anaphylaxis anaphylactic reaction disease syndrome diet dietary free no non not never without avoid avoids avoiding
   zero cant cannot can dont doesnt eat eats eating have has is am are i im he she we they my to of from a an the all any
   anything every kind kinds type types form forms other product products food foods protein proteins containing with
-  including especially severe severely mild serious strict strictly very only please keep keeps
+  including especially severe severely mild serious strict strictly very only please keep keeps intolerent
 `)
 
 export const SUBJECT_SEPARATOR_WORDS = createWordSet('and or nor plus also but')
@@ -19,6 +19,8 @@ export const SUBJECT_BY_QUALIFIER = {
   vegetarian: 'vegetarian',
   meatless: 'vegetarian',
   mock: 'vegetarian',
+  violife: 'vegan',
+  daiya: 'vegan',
   'non dairy': 'dairy',
   nondairy: 'dairy',
   dairyfree: 'dairy',
@@ -78,12 +80,14 @@ export const DETERMINER_WORDS = createWordSet(`
 `)
 
 /** A food after one of these prepositions, in a sentence with one of these verbs, is served with the dish. */
-export const SERVING_VERBS = createWordSet('serve served serving enjoy eat accompany accompanied garnish pair')
+export const SERVING_VERBS = createWordSet(`
+  serve served serving enjoy eat accompany accompanied garnish pair spoon pile ladle
+`)
 export const TOPPING_VERBS = createWordSet('top topped sprinkle scatter finish')
-export const SERVING_PREPOSITIONS = createWordSet('with on over in alongside atop')
+export const SERVING_PREPOSITIONS = createWordSet('with on over in alongside atop onto')
 
 /** Food names that are verbs before an object and add none of that food. "Butter the pan" does add butter. */
-export const FOOD_VERBS = createWordSet('cream fish bread milk toast roll wrap chop mince sandwich crumble')
+export const FOOD_VERBS = createWordSet('cream fish bread milk toast roll wrap chop mince sandwich crumble rice')
 export const OBJECT_WORDS = createWordSet('the your each it them together out softened vegan wet')
 export const CLAUSE_OPENING_WORDS = createWordSet('and then to first next now just you lightly finely roughly')
 
@@ -111,7 +115,7 @@ export const LIMIT_WORDS = createWordSet('low lower less reduced limited')
 export const RULE_LABEL_WORDS = createWordSet(`
   allergy allergic intolerance intolerant sensitivity sensitive celiac coeliac disease syndrome no non not avoid without
   free diet based vegan vegetarian veggie veg pescatarian pescetarian eggetarian meatless halal kosher teetotal sober gf
-  cmpa
+  cmpa intolerent df jain
 `)
 
 /** After a food, these show that a verb such as "remove" or "drop" handles it: "remove the shrimp from the pan". */
@@ -129,3 +133,18 @@ export const REPLACEMENT_WORDS = createWordSet('instead place lieu than for not'
 
 /** End the phrase that a food belongs to. */
 export const CONJUNCTIONS = createWordSet('and or with plus')
+
+/** Dishes whose name, before a food of one of COMPONENT_FAMILIES, is only that food's purpose. */
+export const PURPOSE_DISHES = createWordSet('burger cake hamburger pancake pie pizza sandwich soup tart')
+export const COMPONENT_FAMILIES = createWordSet('cheese fruit pickle vegetable')
+
+/** Products whose only certain allergen is the wheat of their flour, which a flour named before them replaces. */
+export const FLOUR_PRODUCT_IDS = new Set(
+  splitList('batter, bread, cookie, cracker, dough, flour tortilla, noodle, pasta, pizza dough'),
+)
+
+/** May stand between "or" and an alternative. */
+export const ALTERNATIVE_FILLERS = createWordSet('just use')
+
+/** After the first food of a subject, these start an exception: "nuts but not almonds". */
+export const EXCEPTION_WORDS = createWordSet('apart but except not other unless')

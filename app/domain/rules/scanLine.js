@@ -1,14 +1,14 @@
-import { findFoods, isFoodName } from '../lexicon/findFoods'
-import { findMisspelledFoods } from '../lexicon/findMisspelledFoods'
-import { skipHyphen } from '../lexicon/phraseIndex'
+import { findFoods, isFoodName, getFood } from '../lexicon/findFoods'
 import { tokenizeText } from '../text/tokenizeText'
 import { applyQualifiers, findQualifiers } from './findQualifiers'
 import { getComposition } from './getComposition'
 import { selectNegatedRanges } from './negation'
-import { IMITATION_SUFFIXES } from './ruleWords'
 import { createWordSet } from '../text/wordSet'
 import { getRangeText } from '../text/tokenQueries'
 import { joinTerms } from '../text/strings'
+import { CONTRAST_WORDS } from './ruleWords'
+import { findIngredientFoods } from '../lexicon/findIngredientFoods'
+import { isAlternative, isImitation, isPurposeModifier } from './wordSenses'
 
 /**
  * @typedef {object} ScannedFood
@@ -34,9 +34,22 @@ const MAX_QUALIFIER_GAP_WORD_COUNTS = { ingredient: 3, step: 1, prose: 1 }
 const WHOLE_FOOD_FAMILIES = createWordSet('vegetable mushroom fruit herb legume fish')
 
 function findLineFoods(tokens, textType) {
-  const matches = findFoods(tokens)
-  if (matches.length > 0 || textType !== 'ingredient') return matches
-  return findMisspelledFoods(tokens).map(match => ({ ...match, isGuess: true }))
+  if (textType !== 'ingredient') return findFoods(tokens)
+  return findIngredientFoods(tokens).filter(
+    (match, index, matches) => !isPurposeModifier(tokens, match, matches[index + 1]),
+  )
+}
+
+/** Returns the ordinary product that "oat milk (or regular)" and "vegan butter or real" also allow. */
+function listOrdinaryAlternatives(tokens, matches) {
+  const lastMatch = matches.at(-1)
+  if (!lastMatch?.excludedIds && !lastMatch?.food.hasNominalParent) return []
+  const startIndex = tokens.findIndex(
+    (token, index) => index > lastMatch.endIndex && CONTRAST_WORDS.has(token.lemma) && isAlternative(tokens, index),
+  )
+  if (startIndex === -1) return []
+  const food = lastMatch.food.hasNominalParent ? getFood(lastMatch.food.parentId) : lastMatch.food
+  return [{ food, startIndex, endIndex: startIndex + 1, isAmbiguous: false }]
 }
 
 /**
@@ -48,21 +61,20 @@ export function analyzeLine(text, textType, tokens = tokenizeText(text)) {
   const foodMatches = findLineFoods(tokens, textType)
   const qualifiers = findQualifiers(tokens, foodMatches)
   const absentRanges = [...qualifiers, ...selectNegatedRanges(tokens, foodMatches, textType === 'prose')]
-  if (absentRanges.length === 0) return { text, tokens, matches: foodMatches, absentRanges }
-
-  const matches = foodMatches.filter(
+  const presentMatches = foodMatches.filter(
     match => !absentRanges.some(range => range.startIndex <= match.startIndex && match.endIndex <= range.endIndex),
   )
-  const qualifiedMatches = applyQualifiers(tokens, matches, qualifiers, MAX_QUALIFIER_GAP_WORD_COUNTS[textType])
-  return { text, tokens, matches: qualifiedMatches, absentRanges }
+  const matches = applyQualifiers(tokens, presentMatches, qualifiers, MAX_QUALIFIER_GAP_WORD_COUNTS[textType])
+  return { text, tokens, matches: matches.concat(listOrdinaryAlternatives(tokens, matches)), absentRanges }
 }
 
-function createScannedFood({ text, tokens }, { food, startIndex, endIndex, excludedIds, isGuess }) {
+function createScannedFood(line, match, previousMatch) {
+  const { food, excludedIds, isGuess } = match
   const scannedFood = { id: food.id }
-  const name = getRangeText({ text, tokens }, { startIndex, endIndex })
+  const name = getRangeText(line, match)
   if (name !== food.id) scannedFood.name = name
   if (excludedIds) scannedFood.excludedIds = excludedIds
-  if (isGuess || IMITATION_SUFFIXES.has(tokens[skipHyphen(tokens, endIndex)]?.lemma)) scannedFood.isUncertain = true
+  if (isGuess || isImitation(line.tokens, match, previousMatch)) scannedFood.isUncertain = true
   return scannedFood
 }
 
@@ -91,7 +103,7 @@ export function createScannedLine(line, location, ignoredMatches = []) {
   return {
     text: line.text,
     location,
-    foods: matches.map(match => createScannedFood(line, match)),
+    foods: matches.map((match, index) => createScannedFood(line, match, matches[index - 1])),
     words: joinWords(line.tokens, matches, line.absentRanges.concat(ignoredMatches)),
   }
 }

@@ -3,12 +3,18 @@ import { CONTRAST_WORDS } from './ruleWords'
 import { analyzeLine, createScannedLine } from './scanLine'
 import { isAccompaniment, isDefinite, isInNote, isStatedResult, isVerb } from './wordSenses'
 import { createWordSet } from '../text/wordSet'
+import { collectSources, isSeparateFood, listFormedNames } from '../lexicon/foodSources'
 
 /** @typedef {{ lines: import('./scanLine').ScannedLine[] }} FoodScan */
 
 /**
  * What the steps can refer to without adding a food: the listed ingredients, and what the recipe makes from them.
- * @typedef {{ foodIds: Set<string>, headWords: Set<string>, dishWords: Set<string> }} Referents
+ * @typedef {object} Referents
+ * @property {Set<string>} foodIds What a step may call each: "oat milk" or "milk"; "cheddar" or "cheese".
+ * @property {Set<string>} headWords
+ * @property {Set<string>} dishWords
+ * @property {Set<string>} sources
+ * @property {Set<string>} formedNames
  */
 
 const DAIRY_FAMILIES = createWordSet('dairy cheese')
@@ -23,15 +29,10 @@ function isRecipeResult({ food, excludedIds }) {
   return food.isDish || isDairySubstitute || (food.hasNominalParent && SUBSTITUTE_FAMILIES.has(food.family))
 }
 
-/** Adds what a step may call each match: "oat milk" or "milk"; "vegan cheddar", "cheddar" or "cheese". */
-function addReferents(referents, { tokens, matches }, isReferent) {
-  for (const match of matches) {
-    if (!isReferent(tokens, match)) continue
-    for (const food of getFoodLineage(match.food)) referents.foodIds.add(food.id)
-    const headWord = tokens[match.endIndex - 1].lemma
-    referents.headWords.add(headWord)
-    if (match.food.family === 'dish') referents.dishWords.add(headWord)
-  }
+function listReferents({ tokens, matches }, isReferent) {
+  return matches
+    .filter(match => isReferent(tokens, match))
+    .map(({ food, endIndex }) => ({ food, headWord: tokens[endIndex - 1].lemma }))
 }
 
 function listTitles(parsed) {
@@ -41,13 +42,23 @@ function listTitles(parsed) {
 
 /** @returns {Referents} */
 function collectReferents(titles, ingredients, steps) {
-  const referents = { foodIds: new Set(), headWords: new Set(), dishWords: new Set() }
-  for (const title of titles)
-    addReferents(referents, analyzeLine(title, 'step'), (tokens, match) => isRecipeResult(match))
-  for (const { line } of ingredients)
-    addReferents(referents, line, (tokens, match) => !match.isGuess && !isInNote(tokens, match))
-  for (const { line } of steps) addReferents(referents, line, isStatedResult)
-  return referents
+  const referents = [
+    ...titles.flatMap(title => listReferents(analyzeLine(title, 'step'), (tokens, match) => isRecipeResult(match))),
+    ...ingredients.flatMap(({ line }) =>
+      listReferents(line, (tokens, match) => !match.isGuess && !isInNote(tokens, match)),
+    ),
+    ...steps.flatMap(({ line }) => listReferents(line, isStatedResult)),
+  ]
+  const foods = referents.map(({ food }) => food)
+  const headWords = referents.map(({ headWord }) => headWord)
+  const formedNames = [...ingredients, ...steps].flatMap(({ line }) => listFormedNames(line.tokens, line.matches))
+  return {
+    foodIds: new Set(foods.flatMap(getFoodLineage).map(({ id }) => id)),
+    headWords: new Set(headWords),
+    dishWords: new Set(referents.filter(({ food }) => food.family === 'dish').map(({ headWord }) => headWord)),
+    sources: collectSources(foods),
+    formedNames: new Set([...headWords, ...formedNames]),
+  }
 }
 
 function isReference(referents, tokens, match) {
@@ -77,7 +88,7 @@ function scanStep({ line, location }, referents) {
     (match, index) =>
       isReference(referents, tokens, match) ||
       isVerb(tokens, match, matches[index + 1]) ||
-      (match.isAmbiguous && !isAccompaniment(tokens, match)),
+      (match.isAmbiguous && !isAccompaniment(tokens, match) && !isSeparateFood(tokens, match, referents)),
   )
   return createScannedLine(line, location, ignoredMatches)
 }

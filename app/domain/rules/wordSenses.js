@@ -10,8 +10,14 @@ import {
   SERVING_VERBS,
   TOPPING_VERBS,
   CONJUNCTIONS,
+  ALTERNATIVE_FILLERS,
+  COMPONENT_FAMILIES,
+  FLOUR_PRODUCT_IDS,
+  IMITATION_SUFFIXES,
+  PURPOSE_DISHES,
 } from './ruleWords'
-import { isSentenceEnd } from '../text/tokenQueries'
+import { isSentenceEnd, getPreviousTerm } from '../text/tokenQueries'
+import { skipHyphen } from '../lexicon/phraseIndex'
 
 const MAX_CONTEXT_WORD_COUNT = 4
 
@@ -77,4 +83,26 @@ export function isInNote(tokens, match) {
   const nextTokens = tokens.slice(match.endIndex, match.endIndex + MAX_CONTEXT_WORD_COUNT)
   const discardIndex = nextTokens.findIndex(token => token.type !== 'word' || DISCARD_WORDS.has(token.normalized))
   return nextTokens[discardIndex]?.type === 'word'
+}
+
+/** Whether `match` only says what the next food is for: "pie apples", "pizza cheese". */
+export function isPurposeModifier(tokens, { startIndex, endIndex }, nextMatch) {
+  const isSingleWord = nextMatch?.startIndex === endIndex && endIndex - startIndex === 1
+  return (
+    isSingleWord && PURPOSE_DISHES.has(tokens[startIndex].normalized) && COMPONENT_FAMILIES.has(nextMatch.food.family)
+  )
+}
+
+/** Whether the product may lack what its name usually has: "egg substitute", "almond flour crackers". */
+export function isImitation(tokens, { food, startIndex, endIndex }, previousMatch) {
+  if (IMITATION_SUFFIXES.has(tokens[skipHyphen(tokens, endIndex)]?.lemma)) return true
+  return (
+    previousMatch?.endIndex === startIndex && previousMatch.food.family === 'flour' && FLOUR_PRODUCT_IDS.has(food.id)
+  )
+}
+
+/** Whether the single word at `index` is offered in place of an earlier food: "or regular)". */
+export function isAlternative(tokens, index) {
+  const nextToken = tokens[skipHyphen(tokens, index + 1)]
+  return getPreviousTerm(tokens, index, ALTERNATIVE_FILLERS) === 'or' && nextToken?.normalized !== 'free'
 }

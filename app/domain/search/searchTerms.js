@@ -32,12 +32,20 @@ export function buildSearchTerms(recipe, tags) {
   return { titleTerms: joinTerms(titleTerms), terms: joinTerms([...new Set([...titleTerms, ...otherTerms])]) }
 }
 
-function listWordAlternatives({ normalized }, food, isComplete) {
-  const singulars = PLURAL_COMPLETIONS.map(suffix => singularizeWord(normalized + suffix))
+/** Returns the singular of each plural that `prefix` may be the start of. */
+function listCompletedSingulars(prefix) {
+  return PLURAL_COMPLETIONS.map(suffix => singularizeWord(prefix + suffix))
+}
+
+function listWordAlternatives({ normalized, lemma }, food, isComplete) {
+  const singulars = isComplete ? [lemma] : [lemma, ...listCompletedSingulars(normalized)]
   const wholeTerms = food ? [...singulars, getFoodTerm(food)] : singulars
   // A food name that is typed in full is no prefix: "pea soup" must not find peanut soup.
   const typedSubstring = food && isComplete ? ` ${normalized} ` : ` ${normalized}`
-  const otherSubstrings = wholeTerms.map(term => ` ${term} `).filter(term => !term.startsWith(typedSubstring))
+  const otherSubstrings = wholeTerms
+    .filter(Boolean)
+    .map(term => ` ${term} `)
+    .filter(term => !term.startsWith(typedSubstring))
   return [typedSubstring, ...new Set(otherSubstrings)]
 }
 

@@ -59,3 +59,10 @@ describe('a recipe with ingredients and tags', () => {
 test.each(['', '  ', '%_\'"'])('the query %j has no words', query => {
   expect(parseSearchQuery(query)).toEqual([])
 })
+
+test.each([
+  ['garlic soup', [[' garlic '], [' soup']]],
+  ['s', [[' s']]],
+])('the query %j has no redundant alternative', (query, expected) => {
+  expect(parseSearchQuery(query)).toEqual(expected)
+})

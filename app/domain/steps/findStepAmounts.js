@@ -1,5 +1,5 @@
 import { getClauseTerms, isEquipmentAmount, isItemSize, isRate } from '../amounts/amountRoles'
-import { APPROXIMATION_TERMS } from '../amounts/amountWords'
+import { APPROXIMATION_TERMS, PORTION_NOUNS } from '../amounts/amountWords'
 import { findAmounts } from '../amounts/findAmounts'
 import { readNounPhrase } from '../amounts/readNounPhrase'
 import { ONE } from '../quantities/readQuantity'
@@ -12,7 +12,10 @@ import {
   PORTIONING_VERBS,
   SHAPING_VERBS,
   PARTITIVE_TERMS,
+  SINGLE_PIECE_TERMS,
+  SIZE_INTRODUCERS,
 } from './stepWords'
+import { singularizeWord } from '../text/inflection'
 
 // In milliliters or grams: enough batter for one large pancake.
 const MAX_PORTION_SIZE = 125
@@ -23,6 +26,14 @@ function isDistributiveEach(tokens, index) {
   return !NON_PORTION_NOUNS.has(getTerm(tokens, index + 1)) && !readUnit(tokens, unitIndex)?.unit.system
 }
 
+/** Whether the amount at `index` is one side of a ratio: "20 minutes per 500 g", "1 cup for every 2 lb". */
+function isRatioTerm(tokens, index) {
+  const termsBefore = getTermsBefore(tokens, index)
+  if (termsBefore[0] === 'per' || termsBefore[0] === 'every') return true
+  const terms = [...termsBefore.reverse(), ...getTermsFrom(tokens, index)]
+  return terms.some((term, offset) => term === 'every' && terms[offset - 1] === 'for')
+}
+
 /** Whether the sentence gives `amount` for each piece: "Top each with 1 tbsp", "Spoon 1/4 cup into each shell". */
 function isPerPiece(tokens, amount) {
   const { startIndex } = amount.measure
@@ -31,22 +42,34 @@ function isPerPiece(tokens, amount) {
   const offsetBefore = getTermsBefore(tokens, startIndex).indexOf('each')
   return (
     isRate(tokens, amount) ||
-    getTerm(tokens, startIndex - 1) === 'every' ||
+    isRatioTerm(tokens, startIndex) ||
     (offsetAfter > 0 && isDistributiveEach(tokens, amount.endIndex + offsetAfter)) ||
     (offsetBefore >= 0 && isDistributiveEach(tokens, startIndex - 1 - offsetBefore))
   )
 }
 
-/** Whether a weight or volume is one portion: "Drop 2 tbsp of dough onto the tray", "Divide into 60 g lumps". */
-function isPortion(tokens, { measure, endIndex }) {
-  const termsBefore = getTermsBefore(tokens, measure.startIndex)
-  if (termsBefore[0] === 'into') return termsBefore.some(term => SHAPING_VERBS.has(term))
-  const { headIndex } = readNounPhrase(tokens, skipTerms(tokens, endIndex, PARTITIVE_TERMS))
-  if (!PORTIONED_FOODS.has(getTerm(tokens, headIndex))) return false
-  return (
-    getBaseValue(measure.value, measure.unit) <= MAX_PORTION_SIZE &&
-    termsBefore.some(term => PORTIONING_VERBS.has(term))
+/** Whether the clause after `amount` names a single piece of a counted ingredient: "on a tortilla". */
+function hasSingleTarget(tokens, amount, ingredientsByNoun) {
+  return getClauseTerms(tokens, amount).some(
+    (term, offset, terms) => SINGLE_PIECE_TERMS.has(terms[offset - 1]) && ingredientsByNoun.get(term)?.unit === null,
   )
+}
+
+/** Whether a weight or volume is the size of what the step shapes: "Divide into 60 g lumps", "into balls of 50 g". */
+function isShapedSize(tokens, { startIndex }) {
+  const previousTerm = getPreviousTerm(tokens, startIndex, SIZE_INTRODUCERS)
+  if (previousTerm !== 'into' && !PORTION_NOUNS.has(singularizeWord(previousTerm))) return false
+  return getTermsBefore(tokens, startIndex).some(term => SHAPING_VERBS.has(term))
+}
+
+/** Whether a weight or volume is one portion: "Drop 2 tbsp of dough onto the tray". */
+function isPortion(tokens, amount, ingredientsByNoun) {
+  const { measure, endIndex } = amount
+  if (isShapedSize(tokens, measure)) return true
+  if (getBaseValue(measure.value, measure.unit) > MAX_PORTION_SIZE) return false
+  if (!getTermsBefore(tokens, measure.startIndex).some(term => PORTIONING_VERBS.has(term))) return false
+  const { headIndex } = readNounPhrase(tokens, skipTerms(tokens, endIndex, PARTITIVE_TERMS))
+  return PORTIONED_FOODS.has(getTerm(tokens, headIndex)) || hasSingleTarget(tokens, amount, ingredientsByNoun)
 }
 
 /** Whether a weight or volume is the size inside a count: "2 (6 oz) fillets", "1 can (14 oz) tomatoes". */
@@ -56,8 +79,10 @@ function isSizeOfCountedItem({ measure }, item) {
 }
 
 /** Returns the listed ingredient that a count refers to, or undefined. */
-function findCountedIngredient(tokens, { item }, ingredientsByNoun) {
-  const foodIndex = item.unit ? skipTerms(tokens, item.foodIndex, PARTITIVE_TERMS) : item.foodIndex
+function findCountedIngredient(tokens, { item, measure }, ingredientsByNoun) {
+  // "2 of the eggs" is a count, and "1/2 of the eggs" a proportion.
+  const foodIndex =
+    item.unit || measure.value.gte(ONE) ? skipTerms(tokens, item.foodIndex, PARTITIVE_TERMS) : item.foodIndex
   const { headIndex } = readNounPhrase(tokens, foodIndex)
   const noun = tokens.slice(foodIndex, headIndex + 1).findLast(token => ingredientsByNoun.has(token.lemma))
   return ingredientsByNoun.get(noun?.lemma)
@@ -94,6 +119,7 @@ export function findStepAmounts(line, ingredientsByNoun) {
   return candidates.flatMap((amount, index) => {
     if (amount.item) return isFoodCount(tokens, amount, { ingredientsByNoun, isRepeated }) ? [amount] : []
     const isSize = isSizeOfCountedItem(amount, candidates[index - 1]?.item) || isItemSize(tokens, amount)
-    return [{ ...amount, isFixed: isSize || isPerPiece(tokens, amount) || isPortion(tokens, amount) }]
+    const isFixed = isSize || isPerPiece(tokens, amount) || isPortion(tokens, amount, ingredientsByNoun)
+    return [{ ...amount, isFixed }]
   })
 }

@@ -11,7 +11,10 @@ import {
   STOVETOP_TERMS,
   SUGAR_TERMS,
   SETTING_FOLLOWERS,
-  SETTING_PREPOSITIONS,
+  SETTING_INTRODUCERS,
+  APPLIANCE_VERBS,
+  REMOVAL_PREPOSITIONS,
+  VERB_INTRODUCERS,
 } from './stepWords'
 
 /**
@@ -39,6 +42,7 @@ const ROTATION_DEGREES = [45, 90, 180, 360]
 // With no scale, a smaller number of degrees is a difference: "it will rise 5 degrees".
 const MIN_UNSCALED_DEGREES = 26
 const FOLLOWING_CONTEXT_LENGTH = 3
+const APPLIANCE_CONTEXT_LENGTH = 6
 
 /** Returns "oven", "food" or null for the term at `index` of `terms`, which run backwards through a sentence. */
 function classifyCue(terms, index, foodTerms) {
@@ -56,6 +60,16 @@ function findNearestCue(termsBefore, foodTerms) {
   return null
 }
 
+/** "Roast at 200°F" and "oven to 200°F" are settings. "Grill to 150°F" and "off the grill at 130°F" are not. */
+function isLowSetting(termsBefore) {
+  const nounIndex = termsBefore.slice(0, APPLIANCE_CONTEXT_LENGTH).findIndex(term => OVEN_NOUNS.has(term))
+  if (nounIndex === -1) return termsBefore[0] === 'at'
+  const [noun, previousTerm, earlierTerm] = termsBefore.slice(nounIndex)
+  if (REMOVAL_PREPOSITIONS.has(previousTerm) || REMOVAL_PREPOSITIONS.has(earlierTerm)) return false
+  const isVerb = APPLIANCE_VERBS.has(noun) && (previousTerm === undefined || VERB_INTRODUCERS.has(previousTerm))
+  return !isVerb || termsBefore[0] === 'at'
+}
+
 function isOvenTemperature(celsius, { termsBefore, termsAfter }) {
   if (OVEN_NOUNS.has(termsAfter[0])) return true
   if (celsius >= MIN_USUAL_OVEN_CELSIUS) {
@@ -66,14 +80,14 @@ function isOvenTemperature(celsius, { termsBefore, termsAfter }) {
     return !isReading && celsius >= MIN_PRESUMED_OVEN_CELSIUS
   }
   if (termsAfter.some(term => DONENESS_TERMS.has(term))) return false
-  // "Roast at 200°F" and "oven to 200°F" set the oven, and "roast to 130°F" does not.
-  const isSetting = termsBefore[0] === 'at' || termsBefore.slice(0, 6).some(term => OVEN_NOUNS.has(term))
-  return isSetting && findNearestCue(termsBefore, DONENESS_TERMS) === 'oven'
+  return isLowSetting(termsBefore) && findNearestCue(termsBefore, DONENESS_TERMS) === 'oven'
 }
 
-/** Whether a bare number is an oven setting: "Bake at 350 for 20 minutes". */
+/** Whether a bare number is an oven setting: "Bake at 350 for 20 minutes", "a 350 oven". */
 function isUnmarkedSetting({ degrees }, { termsBefore, termsAfter }) {
-  if (degrees > UNMARKED_SETTING_RANGE.max || !SETTING_PREPOSITIONS.has(termsBefore[0])) return false
+  if (degrees > UNMARKED_SETTING_RANGE.max) return false
+  if (termsAfter[0] === 'oven') return true
+  if (!SETTING_INTRODUCERS.has(termsBefore[0])) return false
   const endsPhrase = termsAfter.length === 0 || SETTING_FOLLOWERS.has(termsAfter[0])
   return endsPhrase && findNearestCue(termsBefore, DONENESS_TERMS) === 'oven'
 }

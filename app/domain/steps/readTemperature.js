@@ -17,6 +17,12 @@ function isDegreeMark(tokens, index) {
   return DEGREE_TERMS.has(term) || (DEGREE_SUBSTITUTES.has(term) && SCALES_BY_TERM.has(getTerm(tokens, index + 1)))
 }
 
+/** Pasted text turns a superscript degree sign into a letter: "180oC". */
+function getScaleTerm(tokens, index) {
+  const term = getTerm(tokens, index)
+  return tokens[index]?.text === 'oC' || tokens[index]?.text === 'oF' ? term.slice(1) : term
+}
+
 function readFigure(tokens, startIndex) {
   const followsValue =
     isAttached(tokens, startIndex) && tokens[startIndex - 1].text !== '(' && tokens[startIndex - 1].text !== '/'
@@ -27,7 +33,7 @@ function readFigure(tokens, startIndex) {
   const markIndex = skipTerm(tokens, numberIndex + 1, '-')
   const hasDegreeMark = isDegreeMark(tokens, markIndex)
   const scaleIndex = hasDegreeMark ? skipTerms(tokens, markIndex + 1, DEGREE_TERMS) : numberIndex + 1
-  const scaleTerm = getTerm(tokens, scaleIndex)
+  const scaleTerm = getScaleTerm(tokens, scaleIndex)
   const isCups = scaleTerm === 'c' && !hasDegreeMark && !isNegative && degrees < MIN_UNMARKED_DEGREES
   const scale = isCups ? null : (SCALES_BY_TERM.get(scaleTerm) ?? null)
   const endIndex = scale ? skipScaleSuffix(tokens, scaleIndex + 1) : scaleIndex

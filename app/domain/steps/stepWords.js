@@ -5,7 +5,7 @@ export const OVEN_NOUNS = createWordSet('airfryer barbecue bbq broiler convectio
 
 export const OVEN_VERBS = createWordSet('bake baked baking broil preheat preheated reheat roast roasted roasting smoke')
 
-export const FRYING_TERMS = createWordSet('fat fry fryer frying lard oil shortening')
+export const FRYING_TERMS = createWordSet('fat fry fryer frying lard oil shortening ghee tallow')
 
 export const SUGAR_TERMS = createWordSet('ball boil candy caramel crack mixture sugar syrup')
 
@@ -52,10 +52,10 @@ export const SHAPING_VERBS = createWordSet('cut divide form portion roll scoop s
 export const PARTITIVE_TERMS = createWordSet('of the your')
 
 /** May precede an oven setting that has no degree sign or scale. */
-export const SETTING_PREPOSITIONS = createWordSet('at to @')
+export const SETTING_INTRODUCERS = createWordSet('at to @ on bake roast oven')
 
 /** May follow such a setting. */
-export const SETTING_FOLLOWERS = createWordSet('and fan for in or then until while with , ( ) /')
+export const SETTING_FOLLOWERS = createWordSet('and fan for in or then until while with , ( ) / about x *')
 
 export const DEGREE_TERMS = createWordSet('° deg degree degrees')
 
@@ -77,3 +77,15 @@ export const SCALES_BY_TERM = new Map(
     centigrade: 'C',
   }),
 )
+
+/** May stand between a portion and its size: "balls of about 50 g". */
+export const SIZE_INTRODUCERS = createWordSet('of about approximately around roughly weighing , (')
+
+export const SINGLE_PIECE_TERMS = createWordSet('a an one')
+
+/** Appliances that are also verbs at the start of a clause: "Grill to 150°F". */
+export const APPLIANCE_VERBS = createWordSet('barbecue bbq grill')
+export const VERB_INTRODUCERS = createWordSet('and then or , :')
+
+/** Shortly before an appliance, these show that the food leaves it: "Pull from the oven at 125°F". */
+export const REMOVAL_PREPOSITIONS = createWordSet('from off')

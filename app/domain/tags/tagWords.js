@@ -23,7 +23,7 @@ export const COURSE_PHRASES = {
   dessert: `dessert, cake, cupcake, cheesecake, shortcake, cookie, shortbread, snickerdoodle, brownie, blondie, cobbler,
     crumble, mousse, custard, brulee, ice cream, gelato, sorbet, trifle, tiramisu, pavlova, meringue, macaron, macaroon,
     fudge, brittle, toffee, donut, doughnut, panna cotta, posset, flan, baklava, frosting, icing, fondant, sundae, pie,
-    tart, cake roll, cake loaf, swiss roll, smore`,
+    tart, cake roll, swiss roll, smore`,
   sauce: 'sauce, dressing, vinaigrette, gravy, pesto, salsa, chutney, marinade, mayonnaise, aioli, chimichurri, glaze',
   preserve: 'jam, marmalade, pickle, pickled, sauerkraut',
   snack: 'snack, popcorn, energy bite, energy ball, trail mix, granola bar, cracker',

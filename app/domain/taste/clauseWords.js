@@ -27,6 +27,10 @@ export const CIRCUMSTANCE_PHRASES = splitList(`im out of, am out of, were out of
   left over, on hand, in the house, in the fridge, in the pantry, expensive, forgot, guest, visitor, friend, coworker,
   colleague, in law, i added, came out, turned out, need more, step, ingredient list`)
 
+export const NON_CIRCUMSTANCE_PHRASES = splitList('cant get enough, couldnt get enough')
+
+export const NEGATIVE_SUBJECTS = splitList('nobody, no one, none of, neither of')
+
 export const NEGATION_WORDS = createWordSet(`
   not no never dont doesnt didnt isnt arent wasnt aint wont nobody none neither hardly
 `)

@@ -11,6 +11,8 @@ import {
   OTHER_PERSON_WORDS,
   QUESTION_OPENERS,
   RELATIVE_WORDS,
+  NEGATIVE_SUBJECTS,
+  NON_CIRCUMSTANCE_PHRASES,
 } from './clauseWords'
 import { splitSentences } from '../text/strings'
 
@@ -27,8 +29,9 @@ const openerIndex = buildPhraseIndex([
   [QUESTION_OPENERS, 'question'],
   [EXCEPTION_PHRASES, 'exception'],
 ])
+const negativeSubjectIndex = buildPhraseIndex([[NEGATIVE_SUBJECTS]])
 const occasionIndex = buildPhraseIndex([[OCCASION_PHRASES]])
-const circumstanceIndex = buildPhraseIndex([[CIRCUMSTANCE_PHRASES]])
+const circumstanceIndex = buildPhraseIndex([[CIRCUMSTANCE_PHRASES], [NON_CIRCUMSTANCE_PHRASES, null]])
 
 /** Without a question word, a question mark covers what follows the last comma: "I hate dill, thoughts?" */
 function findQuestionIndex(tokens, openers) {
@@ -74,6 +77,12 @@ export function isPersonToken({ normalized, lemma }) {
   return FIRST_PERSON_WORDS.has(normalized) || OTHER_PERSON_WORDS.has(normalized) || RELATIVE_WORDS.has(lemma)
 }
 
+/** Whether the subject that `tokens` end with is like "nobody in my family". */
+function hasNegativeSubject(tokens) {
+  const startIndex = tokens.findLastIndex(token => token.text === ',' || token.normalized === 'and') + 1
+  return hasPhrase(negativeSubjectIndex, tokens.slice(startIndex))
+}
+
 /**
  * Reads backwards from the predicate at `startIndex`, over auxiliaries, adverbs and negations.
  * @returns {{ personIndex: number, isNegated: boolean }} `personIndex` is the token before them, or -1.
@@ -86,5 +95,5 @@ export function readPredicatePrefix(tokens, startIndex) {
     if (NEGATION_WORDS.has(word)) isNegated = true
     else if (!AUXILIARY_WORDS.has(word)) break
   }
-  return { personIndex, isNegated }
+  return { personIndex, isNegated: isNegated || hasNegativeSubject(tokens.slice(0, personIndex + 1)) }
 }

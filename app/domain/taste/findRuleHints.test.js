@@ -23,6 +23,8 @@ test.each([
   ["I don't drink", 'diet', ['no alcohol'], null],
   ['Sam is vegan and gluten-free', 'diet', ['vegan', 'gluten-free'], 'Sam'],
   ["I'm gluten and dairy free", 'diet', ['gluten-free', 'dairy-free'], null],
+  ['My son has to avoid gluten', 'diet', ['gluten-free'], 'Son'],
+  ["We're a nut-free house", 'allergy', ['nut'], null],
   ['We keep kosher', 'diet', ['kosher'], null],
 ])('"%s" suggests a rule', (text, kind, subjects, member) => {
   expect(findRuleHints(text)).toEqual(subjects.map(subject => ({ kind, subject, member })))

@@ -7,6 +7,8 @@ function describeSignals(text, options) {
 describe('a message', () => {
   test.each([
     ['I love garlic', ['like garlic']],
+    ["I'm a big garlic person", ['like garlic']],
+    ["I can't get enough of kimchi", ['like kimchi']],
     ['We really like mushrooms, leeks and fresh dill.', ['like mushroom', 'like leek', 'like dill']],
     ['My kids hate olives', ['dislike olive']],
     ['Maya loves broccoli', ['like broccoli']],
@@ -35,6 +37,8 @@ describe('a message', () => {
     ["I don't like mushrooms", ['dislike mushroom']],
     ['i dont really like olives or capers', ['dislike olive', 'dislike caper']],
     ["I'm not into shellfish", ['dislike shellfish']],
+    ["I'm not a mushroom person", ['dislike mushroom']],
+    ['Nobody in my family likes tofu', ['dislike tofu']],
     ['Not a huge fan of fennel', ['dislike fennel']],
     ["I've never liked beets", ['dislike beet']],
     ["Sam doesn't like peas", ['dislike pea']],

@@ -76,8 +76,18 @@ function readSwap({ tokens, ranges }) {
   ]
 }
 
+function readNounCue(clause, startIndex, cue) {
+  const signals = readListBefore(clause, startIndex, cue)
+  if (signals.length === 0) return []
+  const firstRange = clause.ranges.filter(range => range.endIndex <= startIndex).at(-signals.length)
+  const { personIndex, isNegated } = readPredicatePrefix(clause.tokens, firstRange.startIndex)
+  if (personIndex >= 0 && !isPersonToken(clause.tokens[personIndex])) return []
+  return isNegated ? signals.map(signal => ({ ...signal, ...negateOpinion(cue) })) : signals
+}
+
 function readCue(clause, { value: cue, startIndex, endIndex }) {
   if (cue.type === 'swap') return readSwap(clause)
+  if (cue.type === 'noun') return readNounCue(clause, startIndex, cue)
   const prefix = readPredicatePrefix(clause.tokens, startIndex)
   const opinion = prefix.isNegated ? negateOpinion(cue) : cue
   if (cue.type === 'predicate') return readListBefore(clause, prefix.personIndex + 1, opinion)
@@ -93,7 +103,7 @@ function readCue(clause, { value: cue, startIndex, endIndex }) {
 export function readTasteCues(tokens) {
   const clause = { tokens, ranges: findTasteSubjects(tokens) }
   return findPhrases(cueIndex, tokens).map(match => ({
-    isOpinion: match.value.type === 'verb' || match.value.type === 'predicate',
+    isOpinion: match.value.type !== 'request' && match.value.type !== 'swap',
     signals: readCue(clause, match),
   }))
 }

@@ -4,6 +4,7 @@ import { splitList } from '../lexicon/wordLists'
 import { CUISINE_PHRASES } from '../tags/tagWords'
 import { PHRASES_BY_FLAVOR, PREPARATION_WORDS, COMPOUND_PREPOSITIONS } from './tasteWords'
 import { createWordSet } from '../text/wordSet'
+import { compareRanges } from '../text/tokenQueries'
 
 /** @typedef {{ subject: string, startIndex: number, endIndex: number }} SubjectRange */
 
@@ -21,7 +22,7 @@ function findSimpleSubjects(tokens) {
   )
   return [...foods, ...flavors]
     .map(({ food, value, startIndex, endIndex }) => ({ subject: food?.id ?? value, startIndex, endIndex }))
-    .sort((first, second) => first.startIndex - second.startIndex)
+    .sort(compareRanges)
 }
 
 /** Whether two subjects form one: "chicken curry", "pineapple on pizza". */

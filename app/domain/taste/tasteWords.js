@@ -6,6 +6,7 @@ export const WEIGHTS = { strongOpinion: 0.6, opinion: 0.45, request: 0.2, incide
  * Phrases that express a taste, by `type`:
  * - `verb` needs a person before it and takes the foods after it: "we love garlic".
  * - `predicate` takes the foods before it: "olives are gross".
+ * - `noun` takes the foods before it and needs a person before them: "I'm a cheese person".
  * - `request` takes the foods after it: "extra garlic".
  * - `swap` has one food going out and one coming in.
  */
@@ -14,7 +15,7 @@ export const TASTE_CUES = [
     type: 'verb',
     kind: 'like',
     weight: WEIGHTS.strongOpinion,
-    phrases: 'love, adore, crazy about, mad about, obsessed with, cant get enough',
+    phrases: 'love, luv, adore, crazy about, mad about, obsessed with, cant get enough, sucker for, could live on',
   },
   {
     type: 'verb',
@@ -27,13 +28,14 @@ export const TASTE_CUES = [
     kind: 'dislike',
     weight: WEIGHTS.strongOpinion,
     phrases: `hate, hated, detest, loathe, despise, cant stand, cannot stand, can not stand, cant bear, cant stomach,
-      wont eat, wont touch, will not eat, refuse to eat`,
+      wont eat, wont touch, wont go near, will not eat, refuse to eat`,
   },
   {
     type: 'verb',
     kind: 'dislike',
     weight: WEIGHTS.opinion,
-    phrases: 'dislike, disliked, dont eat, doesnt eat, do not eat, does not eat, never eat, gone off, cant handle',
+    phrases: `dislike, disliked, dont eat, doesnt eat, do not eat, does not eat, never eat, gone off, cant handle,
+      cant do`,
   },
   {
     type: 'predicate',
@@ -46,8 +48,10 @@ export const TASTE_CUES = [
     kind: 'dislike',
     weight: WEIGHTS.opinion,
     phrases: `gross, disgusting, revolting, vile, nasty, awful, horrible, the worst, not my thing, not for me,
-      not for us, isnt my thing, arent my thing, isnt for me, arent for me, taste like soap`,
+      not for us, isnt my thing, arent my thing, isnt for me, arent for me, taste like soap, hard no`,
   },
+  { type: 'noun', kind: 'like', weight: WEIGHTS.opinion, phrases: 'person, people, fan, lover, fiend, addict' },
+  { type: 'noun', kind: 'dislike', weight: WEIGHTS.opinion, phrases: 'hater' },
   {
     type: 'request',
     kind: 'like',

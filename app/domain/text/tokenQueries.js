@@ -112,3 +112,8 @@ export function getTokensAround(tokens, { startIndex, endIndex }, count) {
 export function getRangeText({ text, tokens }, { startIndex, endIndex }) {
   return startIndex < endIndex ? text.slice(tokens[startIndex].start, tokens[endIndex - 1].end) : ''
 }
+
+/** Sorts token ranges into text order. */
+export function compareRanges(first, second) {
+  return first.startIndex - second.startIndex
+}

@@ -12,9 +12,9 @@ import { singularizeWord } from './inflection'
  */
 
 // Unicode classes the ordinal indicator as a letter, but authors type it for a degree sign.
-const WORD = /(?!º)\p{L}[\p{L}\p{M}\u00ad]*(?:['’]\p{L}[\p{L}\p{M}]*)*/u
+const WORD = /(?!º)\p{L}[\p{L}\p{M}\u00ad]*(?:['’]\p{L}[\p{L}\p{M}]*|(?<=s)['’](?=\s))*/u
 const NUMBER = /\d+(?:[.,]\d+)*|[¼-¾⅐-⅞]|[０-９]+|[⁰¹²³⁴-⁹]+(?=[⁄/])|[₀-₉]+/u
-const SYMBOL = /[^\s\u00ad\u200b-\u200f\u2060\ufe0f]/u
+const SYMBOL = /[^\s\u00ad\u200b-\u200f\u2060-\u2064\ufe0f]/u
 const TOKEN = new RegExp(`(${WORD.source})|(${NUMBER.source})|${SYMBOL.source}`, 'gu')
 
 const SYMBOL_VARIANTS = { '‐': '-', '‑': '-', '−': '-', '⁄': '/', '∕': '/', º: '°', '˚': '°' }

@@ -10,13 +10,14 @@ import { isUnitAbbreviation } from './units'
  * @property {boolean} [isAbbreviated]
  * @property {string} [infix] The text between the number and the unit: "", " ", "-" or " heaping ".
  * @property {string | null} [rangeSeparator]
+ * @property {boolean} [isDecimal] Whether a measure with no unit is formatted as a decimal.
  */
 
 // These still read well after a new unit ("15 ml more"). Any other goes in brackets: "30 ml (heaped)".
 const FOOD_MODIFIER = /(additional|extra|more|packed)$/
 
-function formatBounds({ value, maxValue, unit }, rangeSeparator) {
-  const formatValue = unit?.system === 'metric' ? formatDecimal : formatFraction
+function formatBounds({ value, maxValue, unit }, { rangeSeparator, isDecimal }) {
+  const formatValue = isDecimal || unit?.system === 'metric' ? formatDecimal : formatFraction
   if (maxValue === null || maxValue <= value) return formatValue(value)
   // "1 or 2" tripled is "3 to 6".
   const separator = rangeSeparator === ' or ' && maxValue - value > 1 ? ' to ' : rangeSeparator
@@ -28,7 +29,7 @@ function formatUnit({ value, maxValue, unit }, style) {
   if (unit === style.unit) {
     return (
       style.infix +
-      (style.isAbbreviated || style.infix.includes('-') ? style.unitText : inflectWord(style.unitText, count))
+      (style.isAbbreviated || style.infix.endsWith('-') ? style.unitText : inflectWord(style.unitText, count))
     )
   }
   const label = isUnitAbbreviation(unit.label) ? unit.label : inflectWord(unit.label, count)
@@ -43,6 +44,6 @@ function formatUnit({ value, maxValue, unit }, style) {
  * @param {MeasureStyle} [style]
  */
 export function formatMeasure(measure, style = {}) {
-  const bounds = formatBounds(measure, style.rangeSeparator)
+  const bounds = formatBounds(measure, style)
   return measure.unit ? bounds + formatUnit(measure, style) : bounds
 }

@@ -1,12 +1,13 @@
 import { getRelativeError, roundToFraction, roundToStep, SMALLEST_FRACTION } from '../quantities/rounding'
 import { convertValue, getBaseValue, getUnit } from './units'
+import { INDIVISIBLE_UNIT_NAMES } from './unitDefinitions'
 
 /**
  * @import Fraction from 'fraction.js'
  * @import { Unit } from './units'
  * @typedef {{ value: Fraction, maxValue?: Fraction | null, unit: Unit | null }} Measure
  * @typedef {{ value: number, maxValue: number | null, unit: Unit | null }} RoundedMeasure
- * @typedef {{ units: 'imperial' | 'metric', isDrink?: boolean }} UnitOptions
+ * @typedef {{ units: 'imperial' | 'metric', isDrink?: boolean, isPackageSize?: boolean }} UnitOptions
  */
 
 const MAX_FRACTION_ERROR = 0.15
@@ -16,7 +17,6 @@ const METRIC_STEPS = [5, 0.5, 0.1]
 const DRINK_VOLUME_STEPS = [2.5, 0.5, 0.1]
 const LARGE_METRIC_UNIT_SIZE = 1000
 const PINCHES_PER_TEASPOON = 16
-const INDIVISIBLE_UNIT_NAMES = ['dash', 'drop', 'pinch', 'rinse', 'splash', 'topup']
 
 const METRIC_UNIT_NAMES = {
   volume: { small: 'milliliter', large: 'liter' },
@@ -37,6 +37,10 @@ const IMPERIAL_TARGETS = {
     { minSize: 16, name: 'teaspoon' },
     { minSize: 14.5, name: 'tablespoon' },
     { minSize: 0, name: 'teaspoon' },
+  ],
+  packageVolume: [
+    { minSize: 940, name: 'quart' },
+    { minSize: 0, name: 'fluid ounce' },
   ],
   drinkVolume: [
     { minSize: 960, name: 'cup' },
@@ -66,9 +70,15 @@ function roundToMetric(measure, isDrink) {
   return mapBounds(base, unit, baseValue => baseValue / unit.baseSize.valueOf())
 }
 
-function selectImperialUnit({ value, unit }, isDrink) {
+function selectImperialTargets({ dimension }, { isDrink, isPackageSize }) {
+  if (dimension === 'mass') return IMPERIAL_TARGETS.mass
+  if (isPackageSize) return IMPERIAL_TARGETS.packageVolume
+  return isDrink ? IMPERIAL_TARGETS.drinkVolume : IMPERIAL_TARGETS.volume
+}
+
+function selectImperialUnit({ value, unit }, options) {
   if (unit.system === 'imperial') return unit
-  const targets = IMPERIAL_TARGETS[isDrink && unit.dimension === 'volume' ? 'drinkVolume' : unit.dimension]
+  const targets = selectImperialTargets(unit, options)
   const baseValue = getBaseValue(value, unit)
   return getUnit(targets.find(target => baseValue >= target.minSize).name)
 }
@@ -106,12 +116,12 @@ export function needsConversion(unit, units) {
  * @param {UnitOptions} options
  * @returns {RoundedMeasure}
  */
-export function roundMeasure(measure, { units, isDrink = false }) {
+export function roundMeasure(measure, { units, isDrink = false, isPackageSize = false }) {
   const { unit } = measure
-  if (INDIVISIBLE_UNIT_NAMES.includes(unit?.name))
+  if (INDIVISIBLE_UNIT_NAMES.has(unit?.name))
     return mapBounds(measure, unit, value => Math.max(1, Math.round(value.valueOf())))
   if (!unit?.system) return mapBounds(measure, unit, value => roundToFraction(value.valueOf()))
   const system = needsConversion(unit, units) ? units : unit.system
   if (system === 'metric') return roundToMetric(measure, isDrink)
-  return roundToImperial(measure, selectImperialUnit(measure, isDrink), isDrink)
+  return roundToImperial(measure, selectImperialUnit(measure, { isDrink, isPackageSize }), isDrink)
 }

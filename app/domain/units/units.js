@@ -35,7 +35,7 @@ function registerMeasuredUnits(unitDefinitions, system, dimension) {
 }
 
 function registerCountUnits(words, countType) {
-  for (const word of createWordSet(words)) {
+  for (const word of words) {
     const name = definitions.US_UNIT_NAMES[word] ?? word
     unitsByWord.set(word, { name, dimension: 'count', system: null, label: name, countType })
   }
@@ -74,7 +74,7 @@ function findTokenUnit(token) {
 }
 
 /**
- * Reads the unit that starts at token `index`.
+ * Reads the unit that starts at token `index`. It can have several tokens: "fl. oz", "table spoon".
  * @returns {{ unit: Unit, endIndex: number } | null}
  */
 export function readUnit(tokens, index) {
@@ -83,6 +83,8 @@ export function readUnit(tokens, index) {
     const isOunce = findTokenUnit(tokens[ounceIndex])?.name === 'ounce'
     return isOunce ? { unit: getUnit('fluid ounce'), endIndex: ounceIndex + 1 } : null
   }
+  const spoonUnit = tokens[index + 1]?.lemma === 'spoon' && getUnit(`${getTerm(tokens, index)}spoon`)
+  if (spoonUnit) return { unit: spoonUnit, endIndex: index + 2 }
   const unit = findTokenUnit(tokens[index])
   return unit && { unit, endIndex: index + 1 }
 }

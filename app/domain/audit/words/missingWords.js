@@ -5,9 +5,9 @@ import { createWordSet } from '../../text/wordSet'
 export const STAPLE_FOOD_IDS = splitList('water, ice, salt, black pepper, cooking spray')
 
 /** Fat or flour is only for the pan in a sentence with one of GREASING_WORDS. */
-export const GREASE_FOOD_IDS = splitList('oil, butter, shortening, lard, flour, cornmeal, semolina')
+export const GREASE_FOOD_IDS = splitList('oil, butter, shortening, lard, flour, rice flour, cornmeal, semolina')
 export const GREASING_WORDS = createWordSet(`
-  grease greasing spray sprayed respray spritz mist dust dusted dusting floured counter grate sticking sticky
+  grease greasing spray sprayed spritz mist dust dusted dusting floured counter grate sticking sticky
 `)
 
 /** Oil shortly after one of these only coats a pan or a food: "a little oil". */
@@ -18,9 +18,9 @@ export const SUGGESTION_PHRASES = splitList(`serve, served, serving with, servin
   garnish, garnished, decorate, accompany, accompanied, alongside, express, rim, rimming, optional, optionally,
   if desired, if you, you can, you could, you may, can also, can be, feel free, alternatively, substitute, such as,
   like, similar to, for example, eg, suggestion, favorite, favourite, toppings, try, delicious, great, recommend,
-  prefer, for extra, for an extra, share, goes well, traditionally, usually, i use, i used, i love, i add, i had, ive,
-  we, will, should, helps, allows, because, so that, make sure, ensure, to release, to prevent, to avoid, weights,
-  think, if there, if it, if too`)
+  prefer, for extra, for an extra, goes well, traditionally, usually, i use, i used, i love, i add, ive, we, will,
+  should, helps, allows, because, so that, make sure, ensure, to release, to prevent, to avoid, weights, if there,
+  if it, my kid, my family, scoop up with, never add, never use, do not add, do not use, dont add, dont use`)
 
 /** A food shortly before one of these is a suggestion. */
 export const OPTION_PHRASES = splitList(`if, optional, desired, as needed, instead, to serve, for serving, for garnish,
@@ -31,7 +31,7 @@ export const TOPPING_PHRASES = splitList(`top with, topped with, finish with, sp
   drizzle with, dust with, squeeze of, sprinkle of, dollop of, sprig of`)
 
 /** A food after one of OUTCOME_WORDS describes a result, unless one of CLAUSE_STARTERS comes between them. */
-export const OUTCOME_WORDS = createWordSet('until is are')
+export const OUTCOME_WORDS = createWordSet('until is are till til')
 export const CLAUSE_STARTERS = new Set([',', ':', ...splitList('then, add, adding, stir, pour, before, with')])
 
 /** A step whose label has one of these is commentary: "Tip: …". */

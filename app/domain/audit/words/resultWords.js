@@ -28,25 +28,3 @@ export const SOURCE_IDS_BY_FOOD_ID = createListMap({
   aquafaba: 'chickpea',
   gelatin: 'jello',
 })
-
-const PROTEIN_FAMILIES = 'meat, beef, pork, lamb, poultry, game, fish, plant_protein'
-
-/**
- * Names that the lexicon marks as ambiguous, but that are a missing ingredient unless the recipe lists a food of one
- * of these families to make them from.
- */
-export const SOURCE_FAMILIES_BY_AMBIGUOUS_NAME = createListMap({
-  steak: PROTEIN_FAMILIES,
-  mince: PROTEIN_FAMILIES,
-  thigh: PROTEIN_FAMILIES,
-  breast: PROTEIN_FAMILIES,
-  fillet: PROTEIN_FAMILIES,
-  broth: 'water, stock',
-  stock: 'water, stock',
-  pastry: 'flour, pastry',
-  bun: 'flour, pastry, bread',
-  cracker: 'flour, snack',
-  pickle: 'vinegar, pickle',
-  squash: '',
-  dates: '',
-})

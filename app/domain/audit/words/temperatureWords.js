@@ -9,14 +9,14 @@ export const INSTRUCTION_OPENERS = createWordSet(`
 `)
 
 /** In a part that names one of these and no oven, nothing needs an oven temperature. */
-export const APPLIANCE_PHRASES = splitList(`bread machine, bread maker, breadmaker, waffle iron, waffle maker, pizzelle,
-  the iron, air fryer, airfryer, smoker, campfire, spit`)
+export const APPLIANCE_PHRASES = splitList(`bread machine, bread maker, breadmaker, waffle iron, waffle maker, the iron,
+  smoker, campfire, spit`)
 
 /** In a sentence that names one of these, baking or roasting happens outside the oven. */
 export const NON_OVEN_BAKING_PHRASES = splitList(`microwave, slow cooker, pressure cooker, griddle, grill, barbecue,
   coal, ember, stovetop`)
 export const NON_OVEN_ROASTING_PHRASES = splitList(`dry roast, pan roast, skillet, frying pan, dry pan, saucepan, wok,
-  kadai, tawa, flame, burner, fire, stove, hob, broiler, low heat, medium heat, high heat`)
+  kadai, tawa, tava, comal, plancha, flame, burner, fire, stove, hob, broiler, low heat, medium heat, high heat`)
 
 /** A temperature in a sentence with one of these is that of the food's inside. */
 export const DONENESS_WORDS = createWordSet(`
@@ -43,3 +43,6 @@ export const PRECOOKED_MEAT_WORDS = createWordSet(`
 
 /** End the instruction that a finding quotes. */
 export const INSTRUCTION_BOUNDARIES = createWordSet(', ; : ( ) or and then')
+
+/** In a step that sets a low oven, these show that it only holds or proofs the food. */
+export const HOLDING_WORDS = createWordSet('warm proof prove rise')

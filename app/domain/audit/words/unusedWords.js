@@ -29,6 +29,11 @@ export const FAMILIES_BY_GROUP_WORD = createListMap({
   seafood: 'fish, shellfish',
   spirits: 'spirit, liqueur',
   liquids: WET_FAMILIES,
+  sauces: 'sauce',
+  slurry: 'flour',
+  leavening: 'baking',
+  leaveners: 'baking',
+  bird: 'poultry',
 })
 
 /** Adjectives that narrow "ingredients" to some families. */

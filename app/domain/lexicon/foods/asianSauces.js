@@ -1,9 +1,9 @@
 /** Asian, Middle Eastern and African sauces and pastes. */
 export const ASIAN_SAUCES = [
-  { names: 'soy sauce | soya sauce | shoyu | ganjang | toyo', parent: 'sauce', contains: 'soy, wheat' },
+  { names: 'soy sauce | soya sauce | shoyu | ganjang | toyo | see ew', parent: 'sauce', contains: 'soy, wheat' },
   {
     names: `light soy sauce | light soy | usukuchi, dark soy sauce | dark soy,
-      kecap manis | ketjap manis | sweet soy sauce | kecap`,
+      kecap manis | ketjap manis | sweet soy sauce | kecap | kicap manis | kicap`,
     parent: 'soy sauce',
   },
   { names: 'tamari', nominalParent: 'soy sauce', contains: 'soy', mayContain: 'wheat' },
@@ -36,26 +36,26 @@ export const ASIAN_SAUCES = [
   { names: 'hoisin | hoi sin', parent: 'sauce', contains: 'soy, wheat', mayContain: 'sesame, peanut' },
   {
     names: `black bean sauce | black bean paste | black bean garlic sauce,
-      yellow bean sauce | yellow bean paste | taucheo, sweet bean sauce | tianmianjiang | chunjang, chu hou`,
+      yellow bean sauce | yellow bean paste | taucheo | tauco, sweet bean sauce | tianmianjiang | chunjang, chu hou`,
     parent: 'sauce',
     contains: 'soy',
     mayContain: 'wheat, sesame',
   },
   {
-    names: 'miso | miso paste, doenjang | soybean paste | soy bean paste',
+    names: 'miso | miso paste, doenjang | soybean paste | soy bean paste, cheonggukjang',
     contains: 'soy',
     mayContain: 'barley, wheat',
   },
   { names: 'white miso | shiro miso, red miso | aka miso', parent: 'miso' },
   {
-    names: `gochujang | kochujang | gochuchang,
+    names: `gochujang | kochujang | gochuchang | korean chili paste | korean chilli paste | hot pepper paste,
       doubanjiang | toban djan | chili bean paste | chilli bean paste | chili bean sauce | chilli bean sauce`,
     contains: 'chile, soy',
     mayContain: 'wheat, barley',
   },
   { names: 'ssamjang', contains: 'doenjang, gochujang, sesame' },
   {
-    names: `fish sauce | nam pla | nuoc mam | patis | aekjeot | shottsuru | budu | red boat, nuoc cham,
+    names: `fish sauce | nam pla | nuoc mam | patis | aekjeot | shottsuru | budu | red boat | nampla, nuoc cham,
       prik nam pla | nam jim, pla ra | padaek | prahok | mam nem`,
     parent: 'sauce',
     contains: 'anchovy',
@@ -161,7 +161,7 @@ export const ASIAN_SAUCES = [
     mayContain: 'soy sauce',
     isDish: true,
   },
-  { names: 'suya spice | yaji | suya', contains: 'peanut, chile' },
+  { names: 'suya spice | yaji | suya, kuli kuli', contains: 'peanut, chile' },
   { names: 'bean paste | bean sauce', mayContain: 'soy, wheat' },
   { names: 'bang bang sauce', parent: 'sauce', mayContain: 'peanut, sesame, soy sauce, mayonnaise', isDish: true },
 ]

@@ -41,11 +41,11 @@ export const SWEETENERS = [
 export const BAKING_SUPPLIES = [
   {
     names: `baking powder, baking soda | bicarbonate of soda | bicarb | bicarb soda | sodium bicarbonate | bread soda,
-      cream of tartar, yeast, xanthan gum | xanthan | xantham gum, guar gum, agar | agar agar | kanten,
-      pectin | fruit pectin, carrageenan, citric acid, malic acid, ascorbic acid, lactic acid, lye | lye water | kansui,
-      pickling lime | slaked lime, food coloring | food colouring | food color | food colour | food dye,
-      glycerin | glycerine, koji, gold leaf, vegetable rennet | microbial rennet, rose water | rosewater, kewra,
-      caramel color | caramel colour | caramel coloring`,
+      cream of tartar, yeast, xanthan gum | xanthan | xantham gum, guar gum, agar | agar agar | kanten, pectin |
+      fruit pectin, carrageenan, citric acid, malic acid, ascorbic acid, lactic acid, lye | lye water | kansui,
+      pickling lime | slaked lime, food coloring | food colouring | food color | food colour | food dye, glycerin |
+      glycerine, koji, gold leaf, vegetable rennet | microbial rennet, rose water | rosewater, kewra, caramel color |
+      caramel colour | caramel coloring`,
   },
   { names: 'orange blossom water | orange flower water | orange blossom' },
   {
@@ -75,7 +75,7 @@ export const BAKING_SUPPLIES = [
   {
     names: `dark chocolate | bittersweet chocolate | plain chocolate, semisweet chocolate | semi sweet chocolate,
       unsweetened chocolate | baking chocolate, mexican chocolate,
-      chocolate chip | choc chip | chocolate chunk | chocolate morsel | chocolate button`,
+      chocolate chip | choc chip | chocolate chunk | chocolate morsel | chocolate button | morsel`,
     parent: 'chocolate',
   },
   { names: 'milk chocolate, white chocolate, ruby chocolate', parent: 'chocolate', contains: 'milk' },

@@ -30,7 +30,7 @@ export const BREADS = [
     parent: 'roll',
   },
   { names: 'everything bagel', parent: 'bagel', contains: 'sesame, poppy seed, onion, garlic' },
-  { names: 'simit | koulouri, manakish | manoushe', parent: 'bread', contains: 'sesame' },
+  { names: 'simit | koulouri | kaak, manakish | manoushe', parent: 'bread', contains: 'sesame' },
   { names: 'challah | egg bread', parent: 'bread', contains: 'egg', mayContain: 'honey' },
   {
     names: `brioche, milk bread | shokupan, pandoro, concha | pan dulce, hot cross bun, teacake, pandesal, popover,
@@ -67,7 +67,7 @@ export const BREADS = [
     nominalParent: 'tortilla',
     bases: 'almond, cassava, chickpea, coconut, rice',
   },
-  { names: '* wrap', bases: 'lettuce, collard greens' },
+  { names: '* wrap', bases: 'lettuce, collard greens, nori, coconut' },
   { names: 'arepa, sope, gordita', contains: 'corn' },
   { names: 'injera', contains: 'teff', mayContain: 'wheat, barley' },
   { names: 'dosa, idli, uttapam', contains: 'rice, urad dal' },
@@ -85,14 +85,19 @@ export const BREADS = [
     nominalParent: 'breadcrumb',
     contains: 'wheat',
   },
-  { names: 'stuffing | stuffing mix', contains: 'bread', mayContain: 'celery, onion, chicken, egg' },
   {
-    names: `cob loaf, farl, barm cake, stottie, bara brith, barmbrack, malt loaf, anadama, limpa, lefse, zwieback,
-      pane carasau | carta di musica, schiacciata, panino, friselle, mollete, marraqueta, broa, taftan, laffa,
-      markook | saj, bazlama, gozleme, lahmacun, thepla, rumali, shaobing, scallion pancake, banh mi,
-      fry bread | frybread`,
+    names: 'stuffing | stuffing mix | stove top stuffing',
+    contains: 'bread',
+    mayContain: 'celery, onion, chicken, egg',
+  },
+  {
+    names: `cob loaf, malawach, jachnun, farl, barm cake, stottie, bara brith, barmbrack, malt loaf, anadama, limpa,
+      lefse, zwieback, pane carasau | carta di musica, schiacciata, panino, friselle, mollete, marraqueta, broa, taftan,
+      laffa, markook | saj, bazlama, gozleme, lahmacun, thepla, rumali, shaobing, scallion pancake, banh mi, fry bread |
+      frybread`,
     parent: 'bread',
   },
+  { names: '* batter', nominalParent: 'batter', bases: 'dosa, idli, appam' },
 ]
 
 export const PASTRIES = [
@@ -103,7 +108,7 @@ export const PASTRIES = [
   { names: 'pastry | pastry dough', parent: 'dough', mayContain: 'butter, egg, soy' },
   {
     names: `puff pastry | rough puff | pate feuilletee | vol au vent | flaky pastry,
-      crescent roll | crescent dough | crescent roll dough`,
+      crescent roll | crescent dough | crescent roll dough, pillsbury`,
     parent: 'pastry',
   },
   {
@@ -145,6 +150,13 @@ export const PASTRIES = [
     contains: 'frangipane',
   },
   { names: 'crust', mayContain: 'wheat, butter' },
+  {
+    names: 'cauliflower crust | cauliflower pizza crust | cauliflower pizza base',
+    nominalParent: 'pizza dough',
+    contains: 'cauliflower',
+    mayContain: 'wheat, egg, cheese',
+  },
+  { names: 'masa dough', nominalParent: 'dough', contains: 'corn', mayContain: 'lard' },
 ]
 
 export const SNACKS = [

@@ -1,14 +1,14 @@
 export const CHEESES = [
-  { names: 'cheese | queso | fromage | formaggio | queijo | cheesy', contains: 'milk' },
+  { names: 'cheese | queso | fromage | formaggio | queijo | cheesy | cheesey', contains: 'milk' },
   // Fresh
   {
     names: `cream cheese | soft cheese | philadelphia, neufchatel, cottage cheese, ricotta, mascarpone | marscapone,
       quark, fromage frais | fromage blanc, farmer cheese | pot cheese | tvorog | twarog, cheese curd | curd cheese,
-      boursin, paneer | panir | chhena | chenna, queso fresco, queso blanco, queso panela | panela cheese,
-      requeson | requeijao, mozzarella | mozarella | mozzarela | fior di latte, burrata, stracciatella,
-      stracchino | crescenza, feta | fetta | goat feta | sheep feta, halloumi | haloumi,
-      goat cheese | chevre | goat curd | goat log | goat milk cheese, sheep cheese | ewe cheese | sheep milk cheese,
-      brocciu, manouri, mizithra | myzithra, anthotyros, akkawi, nabulsi, sirene, bryndza, petit suisse`,
+      boursin, paneer | panir | chhena | chenna, queso fresco, queso blanco, queso panela | panela cheese, requeson |
+      requeijao, mozzarella | mozarella | mozzarela | fior di latte | mozz | mozza, burrata, stracciatella, stracchino |
+      crescenza, feta | fetta | goat feta | sheep feta, halloumi | haloumi, goat cheese | chevre | goat curd |
+      goat log | goat milk cheese, sheep cheese | ewe cheese | sheep milk cheese, brocciu, manouri, mizithra | myzithra,
+      anthotyros, akkawi, nabulsi, sirene, bryndza, petit suisse`,
     parent: 'cheese',
   },
   { names: 'buffalo mozzarella | mozzarella di bufala, bocconcini | ciliegine, string cheese', parent: 'mozzarella' },

@@ -4,15 +4,16 @@ export const DAIRY = [
   {
     names: `whole milk | full fat milk | full cream milk, skim milk | skimmed milk | nonfat milk | fat free milk,
       low fat milk | semi skimmed milk | reduced fat milk | lowfat milk, cow milk | regular milk, goat milk,
-      sheep milk | ewe milk, buffalo milk, camel milk, evaporated milk, condensed milk | sweetened condensed milk,
-      milk powder | powdered milk | dry milk | dried milk | milk solid, buttermilk | butter milk | chaas, kefir`,
+      sheep milk | ewe milk, buffalo milk, camel milk, evaporated milk, condensed milk | sweetened condensed milk |
+      sweetened condensed | eagle brand | milkmaid, milk powder | powdered milk | dry milk | dried milk | milk solid,
+      buttermilk | butter milk | chaas, kefir, yakult, ryazhenka`,
     parent: 'milk',
   },
   { names: 'malted milk | malted milk powder | horlicks | ovaltine | milo', contains: 'milk, barley, wheat' },
   {
-    names: `butter | buttered | beurre | mantequilla | makhan | kerrygold | lurpak, cream | creme | panna | nata,
-      yogurt | yoghurt | yogourt | yoghourt | chobani | fage | dahi, dairy, curd, whey | whey protein | lactoserum,
-      casein | caseinate, lactalbumin | lactoglobulin | lactoferrin, butterfat | milkfat | butteroil,
+    names: `butter | buttered | beurre | mantequilla | makhan | kerrygold | lurpak, cream | creme | panna | nata |
+      elmlea, yogurt | yoghurt | yogourt | yoghourt | chobani | fage | dahi, dairy, curd, whey | whey protein |
+      lactoserum, casein | caseinate, lactalbumin | lactoglobulin | lactoferrin, butterfat | milkfat | butteroil,
       khoya | khoa | mawa, rabri | rabdi`,
     contains: 'milk',
   },
@@ -22,10 +23,10 @@ export const DAIRY = [
     parent: 'butter',
   },
   {
-    names: `heavy cream | double cream | whipping cream | heavy whipping cream | thickened cream,
-      light cream | single cream | pouring cream | table cream | cooking cream | coffee cream,
-      half and half | half n half, sour cream | soured cream | smetana, creme fraiche, crema | crema mexicana,
-      clotted cream | devonshire cream, whipped cream | chantilly | squirty cream, malai, kaymak | ashta | qishta`,
+    names: `heavy cream | double cream | whipping cream | heavy whipping cream | thickened cream, light cream |
+      single cream | pouring cream | table cream | cooking cream | coffee cream, half and half | half n half,
+      sour cream | soured cream | smetana, creme fraiche, crema | crema mexicana, clotted cream | devonshire cream,
+      whipped cream | chantilly | squirty cream, malai, kaymak | ashta | qishta | kajmak`,
     parent: 'cream',
   },
   {
@@ -44,6 +45,11 @@ export const DAIRY = [
     names: 'margarine | oleo | marg | buttery spread | buttery stick | baking spread',
     nominalParent: 'butter',
     mayContain: 'milk, soy',
+  },
+  // These are often made with a milk protein, whatever their name says.
+  {
+    names: 'non dairy creamer | nondairy creamer, non dairy whipped topping | nondairy whipped topping',
+    mayContain: 'casein, soy, coconut',
   },
 ]
 
@@ -97,7 +103,7 @@ export const PLANT_DAIRY = [
 ]
 
 export const EGGS = [
-  { names: 'egg | huevo | oeuf | uova | uovo | alluovo | hen egg | chicken egg | tamago' },
+  { names: 'egg | huevo | oeuf | uova | uovo | alluovo | hen egg | chicken egg | tamago | ajitama | balut' },
   {
     names: `egg yolk | yolk, egg white | eggwhite | albumen | albumin | ovalbumin, egg wash | eggwash, duck egg,
       quail egg, goose egg, century egg, salted egg, egg powder | powdered egg | dried egg, liquid egg | egg beaters,

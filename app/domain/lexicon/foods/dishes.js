@@ -22,8 +22,8 @@ export const DISHES = [
   { names: 'bulgogi', contains: 'beef, soy sauce, sesame' },
   // Made with eggs or milk
   {
-    names: `omelet | omelette, frittata, shakshuka | shakshouka, tamagoyaki, menemen, avgolemono,
-      spanish tortilla | tortilla espanola`,
+    names: `omelet | omelette, chawanmushi, egg foo young, frittata, shakshuka | shakshouka, tamagoyaki, menemen,
+      avgolemono, spanish tortilla | tortilla espanola`,
     contains: 'egg',
     mayContain: 'milk',
   },
@@ -69,9 +69,10 @@ export const DISHES = [
     mayContain: 'milk, egg, beef',
   },
   { names: 'pakora | bhaji | bhajji', contains: 'chickpea', mayContain: 'wheat' },
-  { names: 'latke | rosti | potato pancake', contains: 'potato', mayContain: 'egg, wheat' },
+  { names: 'latke | rosti | potato pancake, kugel', contains: 'potato', mayContain: 'egg, wheat' },
   {
-    names: 'french fries | french fried potato | fries | oven chip | steak fries, tater tot, hash brown | hashbrown',
+    names: `french fries | french fried potato | fries | oven chip | steak fries | waffle fries, tater tot, hash brown |
+      hashbrown`,
     contains: 'potato',
     mayContain: 'wheat',
   },
@@ -106,4 +107,7 @@ export const DISHES = [
   { names: 'laksa, tom yum | tom yam', contains: 'shrimp, fish sauce' },
   { names: 'takoyaki', contains: 'octopus, wheat, egg, bonito' },
   { names: 'har gow, crab rangoon', contains: 'crustacean, wheat' },
+  { names: 'matzo ball | kneidlach', contains: 'wheat, egg', mayContain: 'schmaltz' },
+  { names: 'satsivi, pkhali', contains: 'walnut', mayContain: 'chicken' },
+  { names: 'leche de tigre | tigers milk', contains: 'lime', mayContain: 'fish, celery' },
 ]

@@ -2,8 +2,9 @@ export const SPIRITS = [
   { names: 'alcohol | liquor | booze | spirit | ethanol' },
   {
     names: `vodka | smirnoff | absolut | titos | grey goose, gin | tanqueray | beefeater | hendricks | bombay sapphire,
-      rum | rhum | ron, tequila, mezcal | mescal, whiskey | whisky, brandy, cachaca, aquavit | akvavit, absinthe, ouzo,
-      raki | arak, arrack, soju, shochu, baijiu, sotol, aguardiente, moonshine | everclear | poitin, bitters`,
+      rum | rhum | ron, tequila | patron | jose cuervo, mezcal | mescal, whiskey | whisky, brandy, cachaca, aquavit |
+      akvavit, absinthe, ouzo, raki | arak, arrack, soju, shochu, baijiu, sotol, aguardiente, moonshine | everclear |
+      poitin, bitters`,
     parent: 'alcohol',
   },
   {
@@ -22,8 +23,8 @@ export const SPIRITS = [
     parent: 'tequila',
   },
   {
-    names: `bourbon | jack daniels | jim beam | makers mark | wild turkey bourbon, rye whiskey | rye whisky,
-      scotch | single malt | malt whisky | malt whiskey, irish whiskey | jameson, fireball`,
+    names: `bourbon | jack daniels | jim beam | makers mark | wild turkey bourbon, rye whiskey | rye whisky, scotch |
+      single malt | malt whisky | malt whiskey, irish whiskey | jameson, canadian whisky | crown royal, fireball`,
     parent: 'whiskey',
   },
   {
@@ -43,9 +44,9 @@ export const LIQUEURS = [
     names: `amaro | averna | montenegro | ramazzotti | nonino, campari, aperol, cynar, fernet | fernet branca, suze,
       picon, chartreuse, benedictine, galliano, strega, sambuca, pastis | pernod | ricard | anisette | herbsaint,
       jagermeister, malort, gran classico, ancho reyes, cardamaro, chinola, becherovka, kummel, pimms, southern comfort,
-      licor 43, allspice dram | pimento dram, italicus, swedish punsch,
-      elderflower liqueur | st germain | saint germain, creme de violette | creme yvette, creme de menthe, midori,
-      creme de mure, creme de banane, creme de peche, creme de fraise, parfait amour`,
+      licor 43, allspice dram | pimento dram, italicus, swedish punsch, elderflower liqueur | st germain |
+      saint germain, creme de violette | creme yvette, creme de menthe, midori, creme de mure, creme de banane,
+      creme de peche, creme de fraise, parfait amour`,
     parent: 'liqueur',
   },
   { names: 'orange liqueur', parent: 'liqueur', contains: 'orange' },
@@ -100,7 +101,8 @@ export const WINES = [
   { names: 'champagne, prosecco, cava, cremant, spumante', parent: 'sparkling wine' },
   { names: 'fino, manzanilla, amontillado, oloroso, pedro ximenez, cream sherry, palo cortado', parent: 'sherry' },
   {
-    names: 'dry vermouth | noilly prat, sweet vermouth | red vermouth | punt e mes | carpano | cinzano | martini rosso',
+    names: `dry vermouth | noilly prat, sweet vermouth | red vermouth | punt e mes | carpano | cinzano | martini rosso |
+      cocchi di torino`,
     parent: 'vermouth',
   },
   { names: 'rice wine', nominalParent: 'wine', contains: 'alcohol, rice' },
@@ -111,12 +113,17 @@ export const WINES = [
     contains: 'wheat',
   },
   { names: 'plum wine | umeshu', nominalParent: 'wine', contains: 'alcohol, plum' },
-  { names: 'hard seltzer, palm wine | palm toddy', parent: 'alcohol' },
+  { names: 'hard seltzer, hard lemonade, pulque, palm wine | palm toddy', parent: 'alcohol' },
   { names: 'mead', parent: 'alcohol', contains: 'honey' },
 ]
 
 export const BEERS = [
-  { names: 'beer | cerveza | heineken | budweiser', parent: 'alcohol', contains: 'barley', mayContain: 'wheat' },
+  {
+    names: 'beer | cerveza | heineken | budweiser | modelo',
+    parent: 'alcohol',
+    contains: 'barley',
+    mayContain: 'wheat',
+  },
   {
     names: 'lager | pilsner | pils, ale | pale ale | ipa, stout | guinness, porter, bock, saison, lambic, shandy',
     parent: 'beer',

@@ -52,6 +52,8 @@ export const FRUITS = [
 export const DRIED_FRUITS = [
   { names: 'dried fruit | mixed dried fruit | mixed fruit', mayContain: 'sulfite' },
   { names: 'raisin | kishmish, currant | zante currant', parent: 'dried fruit', contains: 'grape' },
+  // In Indian recipes this means nuts as well as raisins.
+  { names: 'dry fruit', parent: 'dried fruit', mayContain: 'almond, cashew, pistachio' },
   { names: 'golden raisin | sultana', parent: 'raisin' },
   { names: 'prune | dried plum', parent: 'dried fruit', contains: 'plum' },
   { names: 'craisin', parent: 'dried fruit', contains: 'cranberry' },

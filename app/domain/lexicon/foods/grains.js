@@ -1,10 +1,15 @@
 export const GRAINS = [
   { names: 'grain | whole grain, gluten, rice | arroz | chawal' },
-  { names: 'wheat | whole wheat | wholewheat | wholemeal, barley | jau, rye', parent: 'grain', contains: 'gluten' },
+  {
+    names: 'wheat | whole wheat | wholewheat | wholemeal, barley | jau | tsampa | mugicha, rye',
+    parent: 'grain',
+    contains: 'gluten',
+  },
   {
     names: `wheat berry | wheatberry, bulgur | bulghur | bulgar | burghul | cracked wheat | dalia, farro | emmer,
       spelt | dinkel, einkorn, kamut | khorasan, durum, freekeh | frikeh | farik, wheat germ | wheatgerm, wheat bran,
-      semolina | sooji | suji | rava | rawa | semola, farina | cream of wheat, couscous | cous cous, trahana | tarhana`,
+      semolina | sooji | suji | rava | rawa | semola, farina | cream of wheat, couscous | cous cous, trahana | tarhana,
+      kishk`,
     parent: 'wheat',
   },
   { names: 'pearl couscous | israeli couscous | giant couscous | ptitim | moghrabieh | maftoul', parent: 'couscous' },

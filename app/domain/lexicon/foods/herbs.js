@@ -1,13 +1,13 @@
 export const HERBS = [
   { names: 'herb | mixed herb' },
   {
-    names: `parsley | prezzemolo, basil, thyme, rosemary, sage, oregano, marjoram, tarragon,
-      dill | dill weed | dillweed, mint | pudina, chive, chervil, lovage, summer savory | winter savory | dried savory,
-      salam leaf | daun salam, bay leaf | bay | laurel | tej patta, lemongrass | lemon grass, lemon balm,
-      lemon verbena | verbena, curry leaf | kadi patta, pandan | screwpine, shiso | perilla, epazote, culantro | recao,
-      hoja santa, vietnamese coriander | rau ram | laksa leaf, hyssop, borage, angelica, lavender, chamomile | camomile,
-      hibiscus, elderflower, rose petal | rosebud | rose bud, jasmine flower, edible flower, nasturtium, violet,
-      marigold | calendula, lemon myrtle, milk thistle, wormwood, gentian`,
+    names: `parsley | prezzemolo, basil, thyme, rosemary, sage, oregano, marjoram, tarragon, dill | dill weed |
+      dillweed, mint | pudina, chive, chervil, lovage, summer savory | winter savory | dried savory, salam leaf |
+      daun salam, bay leaf | bay | laurel | tej patta, lemongrass | lemon grass, lemon balm, lemon verbena | verbena,
+      curry leaf | kadi patta, pandan | screwpine, shiso | perilla, mitsuba, epazote, culantro | recao, hoja santa,
+      vietnamese coriander | rau ram | laksa leaf, hyssop, borage, angelica, lavender, chamomile | camomile, hibiscus,
+      elderflower, rose petal | rosebud | rose bud, jasmine flower, edible flower, nasturtium, violet, marigold |
+      calendula, lemon myrtle, milk thistle, wormwood, gentian`,
     parent: 'herb',
   },
   { names: 'flat leaf parsley | italian parsley | continental parsley, curly parsley', parent: 'parsley' },

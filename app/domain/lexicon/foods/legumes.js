@@ -29,7 +29,7 @@ export const LEGUMES = [
   { names: 'lupin | lupine | lupini | lupin bean | lupini bean | tremoco | altramuz', nominalParent: 'bean' },
   { names: 'soy | soya | soybean | soy bean | soya bean | soyabean', nominalParent: 'bean' },
   { names: 'edamame | mukimame, soy nut | soya nut, natto, okara, kinako', parent: 'soy' },
-  { names: 'fermented black bean | douchi | salted black bean', parent: 'soy' },
+  { names: 'fermented black bean | douchi | salted black bean', nominalParent: 'black bean', contains: 'soy' },
   { names: 'refried bean | frijoles refritos', parent: 'bean', mayContain: 'lard' },
   { names: 'baked bean', parent: 'bean', contains: 'tomato', mayContain: 'pork, mustard' },
   { names: 'red bean paste | anko', contains: 'adzuki bean, sugar' },
@@ -38,9 +38,9 @@ export const LEGUMES = [
 
 export const PLANT_PROTEINS = [
   {
-    names: `tofu | bean curd | bean cake | tofu crumble | beancurd | soybean curd | doufu,
-      tempeh | tempe | tempeh crumble, textured vegetable protein | tvp | textured soy protein | soy curl | soya chunk |
-      soy chunk | soya mince | soy mince, soy protein | soya protein`,
+    names: `tofu | bean curd | bean cake | tofu crumble | beancurd | soybean curd | doufu | tahu | dubu, tempeh |
+      tempe | tempeh crumble, textured vegetable protein | tvp | textured soy protein | soy curl | soya chunk |
+      soy chunk | soya mince | soy mince | nutrela | meal maker, soy protein | soya protein`,
     contains: 'soy',
   },
   {
@@ -76,4 +76,6 @@ export const PLANT_PROTEINS = [
     mayContain: 'wheat, egg',
     isDish: true,
   },
+  { names: 'veggie bacon | facon, veggie meatball', nominalParent: 'meat', mayContain: 'soy, wheat, egg' },
+  { names: '* carnitas | * jerky', nominalParent: 'meat', bases: 'jackfruit, mushroom, tofu', mayContain: 'soy sauce' },
 ]

@@ -2,7 +2,7 @@ export const MEATS = [
   { names: 'meat | carne | gosht', isCut: true },
   {
     names: `chops, rib, loin, tenderloin, shank, cutlet | escalope | scaloppine | scallopini, liver, kidney, tongue,
-      tripe, ground meat | minced meat | mince | keema | qeema, stew meat | stewing meat, sweetbread, offal,
+      tripe, ground meat | minced meat | mince | keema | qeema | kheema, stew meat | stewing meat, sweetbread, offal,
       soup bone | neck bone | carcass, dripping | pan dripping, schnitzel, kebab meat | doner | gyro meat`,
     parent: 'meat',
     mayContain: 'pork, beef',
@@ -16,7 +16,7 @@ export const MEATS = [
     parent: 'meat',
     mayContain: 'pork',
   },
-  { names: 'jerky', parent: 'meat', mayContain: 'beef, soy sauce' },
+  { names: 'jerky, slim jim, pemmican', parent: 'meat', mayContain: 'beef, soy sauce' },
   {
     names: 'pate | liver pate | terrine, rillettes',
     parent: 'meat',
@@ -72,11 +72,12 @@ export const BEEF = [
   },
   {
     names: `ground beef | minced beef | beef mince | hamburger meat | ground chuck | ground sirloin | ground round,
-      chuck roast | chuck | pot roast, top round | bottom round | eye of round | round roast | topside | silverside,
-      prime rib | rib roast | standing rib, short rib | flanken | galbi | kalbi, beef tenderloin | beef fillet,
-      stewing beef | beef stew meat | gravy beef, beef shank | beef shin | shin, oxtail | ox tail, roast beef,
-      corned beef | salt beef | bully beef, pastrami, bresaola, biltong, cecina, basturma | pastirma, sucuk | sujuk,
-      bone marrow | marrow bone | marrowbone, veal | calf | vitello, carne asada, barbacoa, machaca`,
+      chuck roast | chuck | pot roast, top round | bottom round | eye of round | round roast | topside | silverside |
+      eye round, prime rib | rib roast | standing rib, short rib | flanken | galbi | kalbi, beef tenderloin |
+      beef fillet, stewing beef | beef stew meat | gravy beef, beef shank | beef shin | shin, oxtail | ox tail,
+      roast beef, corned beef | salt beef | bully beef, pastrami, bresaola, biltong, cecina, basturma | pastirma,
+      sucuk | sujuk, bone marrow | marrow bone | marrowbone, veal | calf | vitello, carne asada, barbacoa, machaca,
+      burnt ends`,
     parent: 'beef',
   },
   { names: 'osso buco | ossobuco | osso bucco | veal shank, ground veal | veal mince', parent: 'veal' },
@@ -88,12 +89,12 @@ export const PORK = [
   { names: 'pork | pig | hog | cerdo | puerco', parent: 'meat' },
   {
     names: `ground pork | minced pork | pork mince, pork chop | chuleta, pork loin, pork tenderloin | pork fillet,
-      pork belly | belly pork, pork shoulder | pork butt | boston butt | picnic shoulder,
-      pork rib | spare rib | sparerib | baby back rib | baby back | st louis rib | country style rib, pulled pork,
-      trotter, chitterling | chitlin, carnitas, pernil, lechon, porchetta,
-      pork rind | chicharron | chicharrones | crackling | pork scratching, salt pork, fatback | fat back, caul fat,
-      bacon | tocineta, ham | jamon | jambon, pancetta, guanciale, lardo, coppa | capicola | capocollo | gabagool, lomo,
-      lonza, spam | luncheon meat, scrapple, head cheese | brawn, tocino`,
+      pork belly | belly pork, pork shoulder | pork butt | boston butt | picnic shoulder, pork rib | spare rib |
+      sparerib | baby back rib | baby back | st louis rib | country style rib, pulled pork, trotter, chitterling |
+      chitlin, carnitas, pernil, lechon, porchetta, pork rind | chicharron | chicharrones | crackling | pork scratching,
+      salt pork, fatback | fat back, caul fat, bacon | tocineta, ham | jamon | jambon, pancetta, guanciale, lardo,
+      coppa | capicola | capocollo | gabagool, lomo, lonza, spam | luncheon meat, scrapple, head cheese | brawn,
+      tocino`,
     parent: 'pork',
   },
   {
@@ -108,11 +109,15 @@ export const PORK = [
     parent: 'bacon',
   },
   {
-    names: `prosciutto | parma ham | proscuitto, serrano ham | jamon serrano, iberico, speck, culatello, gammon, tasso,
-      ham hock | hock | ham bone, country ham, black forest ham`,
+    names: `prosciutto | parma ham | proscuitto | presunto, serrano ham | jamon serrano, iberico, speck, culatello,
+      gammon, tasso, ham hock | hock | ham bone, country ham, black forest ham`,
     parent: 'ham',
   },
-  { names: 'sausage | wurst | salchicha | salsiccia | saucisse', parent: 'pork', mayContain: 'wheat, sulfite' },
+  {
+    names: 'sausage | wurst | salchicha | salsiccia | saucisse | salsicha',
+    parent: 'pork',
+    mayContain: 'wheat, sulfite',
+  },
   {
     names: `italian sausage, breakfast sausage, sausage meat | sausagemeat, banger | snag, chipolata,
       cumberland sausage, bratwurst | brat, knockwurst | knackwurst, weisswurst,
@@ -155,7 +160,8 @@ export const PORK = [
     parent: 'sausage',
   },
   {
-    names: 'kassler, ventreche, jowl, pork roll | taylor ham, samgyeopsal, cha lua, lap yuk, sisig, salo',
+    names: `kassler, rousong, bak kwa, ventreche, jowl, pork roll | taylor ham, samgyeopsal, cha lua, lap yuk, sisig,
+      salo`,
     parent: 'pork',
   },
 ]
@@ -174,14 +180,14 @@ export const LAMB = [
 export const POULTRY = [
   { names: 'poultry | fowl', parent: 'meat' },
   {
-    names: `chicken | pollo | poulet | murgh | hen, turkey, duck | duckling | canard, goose | geese, quail, pheasant,
-      partridge, grouse, guinea fowl | guinea hen | pintade, mallard, snipe, ptarmigan, pigeon | squab, woodcock,
-      ostrich, emu, turducken`,
+    names: `chicken | pollo | poulet | murgh | hen | frango, turkey, duck | duckling | canard, goose | geese, quail,
+      pheasant, partridge, grouse, guinea fowl | guinea hen | pintade, mallard, snipe, ptarmigan, pigeon | squab,
+      woodcock, ostrich, emu, turducken`,
     parent: 'poultry',
   },
   {
-    names: `chicken breast | chicken fillet | chicken cutlet, chicken thigh, chicken wing | drumette | wingette,
-      chicken drumstick, chicken leg | chicken maryland | leg quarter, chicken tender | chicken tenderloin,
+    names: `chicken breast | chicken fillet | chicken cutlet | pechuga, chicken thigh, chicken wing | drumette |
+      wingette, chicken drumstick, chicken leg | chicken maryland | leg quarter, chicken tender | chicken tenderloin,
       chicken liver, ground chicken | minced chicken | chicken mince, whole chicken, rotisserie chicken, capon,
       cornish hen | cornish game hen | game hen | poussin`,
     parent: 'chicken',

@@ -17,10 +17,10 @@ export const OILS = [
       pumpkin seed, wheat germ, truffle, garlic, chile, lemon, orange, peppermint, shiso`,
   },
   { names: '* oil', nominalParent: 'nut oil', bases: 'walnut, hazelnut, almond, macadamia, pistachio, pecan' },
-  { names: 'til oil', parent: 'sesame oil' },
+  { names: 'til oil | nallennai | chamgireum', parent: 'sesame oil' },
   { names: 'rice bran oil', parent: 'oil', contains: 'rice' },
   { names: 'mct oil', parent: 'oil', mayContain: 'coconut' },
-  { names: 'rayu | la yu', parent: 'oil', contains: 'sesame, chile' },
+  { names: 'rayu | la yu, mayu', parent: 'oil', contains: 'sesame, chile' },
   { names: 'wok oil | stir fry oil', parent: 'oil', mayContain: 'sesame, peanut, soy' },
   {
     names: 'shortening | vegetable shortening | crisco | trex | copha | vanaspati | vegetable ghee | vegetable lard',
@@ -33,7 +33,7 @@ export const OILS = [
   { names: 'vegetable suet', nominalParent: 'suet', mayContain: 'wheat' },
   { names: 'schmaltz | chicken fat', contains: 'chicken' },
   { names: '* fat', bases: 'duck, goose' },
-  { names: 'animal fat', contains: 'meat', mayContain: 'pork, beef' },
+  { names: 'animal fat | animal shortening', contains: 'meat', mayContain: 'pork, beef' },
 ]
 
 export const VINEGARS = [

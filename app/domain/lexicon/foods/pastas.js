@@ -2,12 +2,11 @@ export const PASTAS = [
   { names: 'noodle', contains: 'wheat', mayContain: 'egg' },
   { names: 'pasta', nominalParent: 'noodle', contains: 'wheat' },
   {
-    names: `spaghetti | spaghettini | spaghettoni, linguine | linguini, bucatini | perciatelli, vermicelli,
-      angel hair | capellini, penne | mostaccioli, rigatoni, ziti,
-      macaroni | elbow macaroni | elbow pasta | elbows | maccheroni, fusilli, rotini, farfalle | bow tie | bowtie,
-      orecchiette, orzo | risoni, ditalini | ditali | tubetti, gemelli,
-      pasta shell | conchiglie | conchiglioni | jumbo shell | shell pasta | medium shells | small shells, cavatappi,
-      cavatelli, campanelle, casarecce, trofie, strozzapreti, paccheri, radiatori | radiatore, rotelle,
+    names: `spaghetti | spaghettini | spaghettoni, rice a roni, linguine | linguini, bucatini | perciatelli, vermicelli,
+      angel hair | capellini, penne | mostaccioli, rigatoni, ziti, macaroni | elbow macaroni | elbow pasta | elbows |
+      maccheroni, fusilli, rotini, farfalle | bow tie | bowtie, orecchiette, orzo | risoni, ditalini | ditali | tubetti,
+      gemelli, pasta shell | conchiglie | conchiglioni | jumbo shell | shell pasta | medium shells | small shells,
+      cavatappi, cavatelli, campanelle, casarecce, trofie, strozzapreti, paccheri, radiatori | radiatore, rotelle,
       mafaldine | mafalda, lumache, pici, bigoli, tortiglioni, calamarata, anelletti, fregola | fregula, acini di pepe,
       pastina | stelline, malloreddus, trenette, manicotti, fideo | fideua, sevai | seviyan | semiya, pizzoccheri`,
     parent: 'pasta',
@@ -33,7 +32,11 @@ export const PASTAS = [
     contains: 'egg',
   },
   { names: 'ramen | instant noodle | ramyun | ramyeon, yakisoba, pancit canton', parent: 'noodle' },
-  { names: 'udon, somen | somyeon, wheat noodle, kalguksu, misua', nominalParent: 'noodle', contains: 'wheat' },
+  {
+    names: 'udon, biang biang, somen | somyeon, wheat noodle, kalguksu, misua',
+    nominalParent: 'noodle',
+    contains: 'wheat',
+  },
   {
     names: 'soba | buckwheat noodle | naengmyeon',
     nominalParent: 'noodle',
@@ -61,7 +64,7 @@ export const PASTAS = [
   {
     names: '* pasta | * spaghetti | * penne | * fusilli | * rotini | * macaroni',
     nominalParent: 'pasta',
-    bases: 'rice, brown rice, chickpea, lentil, red lentil, quinoa, buckwheat, edamame, cassava',
+    bases: 'rice, brown rice, chickpea, lentil, red lentil, quinoa, buckwheat, edamame, cassava, corn, heart of palm',
     mayContain: 'wheat',
   },
   {

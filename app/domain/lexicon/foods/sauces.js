@@ -59,7 +59,7 @@ export const SAUCES = [
     contains: 'chile',
   },
   { names: 'buffalo sauce | wing sauce | buffalo wing sauce', parent: 'hot sauce', mayContain: 'butter', isDish: true },
-  { names: 'mustard | moutarde | mostaza' },
+  { names: 'mustard | moutarde | mostaza | senf | colmans | maille' },
   {
     names: `dijon mustard | dijon | grey poupon, yellow mustard | american mustard | prepared mustard,
       english mustard | hot mustard, whole grain mustard | wholegrain mustard | grainy mustard | seeded mustard |

@@ -1,23 +1,21 @@
 export const FISH = [
-  { names: 'fish | pescado | pesce | poisson | machli', nominalParent: 'seafood' },
+  { names: 'fish | pescado | pesce | poisson | machli | ikan', nominalParent: 'seafood' },
   { names: 'seafood', contains: 'fish, crustacean, mollusk' },
   { names: 'mixed seafood | seafood mix | frutti di mare | marisco | marinara mix', parent: 'seafood' },
   // Sea fish
   {
     names: `white fish | whitefish, cod | codfish | scrod | skrei, haddock, hake, pollock | pollack, coley | saithe,
-      whiting, ling, lingcod, cusk, hoki | grenadier, pouting, halibut, flounder, fluke, plaice,
-      sole | lemon sole | dover sole, turbot, brill, megrim, sand dab | sanddab,
-      bass | sea bass | seabass | branzino | loup de mer | striped bass, chilean sea bass | toothfish,
-      bream | sea bream | seabream | dorade | daurade | orata | porgy | scup, snapper | red snapper | huachinango,
-      grouper | hapuku, rockfish | redfish | ocean perch, john dory | dory, gurnard, mullet | red mullet | rouget,
-      mahi mahi | mahimahi | mahi | dorado, barramundi, tilefish, orange roughy | roughy,
-      sablefish | black cod | butterfish, pomfret, pompano, croaker | corvina | red drum | meagre, flathead, trevally,
-      wolffish, wrasse | tautog | blackfish, scorpionfish | rascasse, parrotfish, barracuda, cobia, garfish,
-      milkfish | bangus, salmon | salmone | saumon, tuna | tunny | tonno | atun | maguro, mackerel | saba,
-      sardine | pilchard | sardina, herring, sprat | brisling,
-      anchovy | anchovie | anchoa | boquerones | acciughe | alici, whitebait | white bait, smelt | capelin,
-      shad | hilsa, bluefish, bonito, yellowtail | hamachi | amberjack | kampachi | kingfish, wahoo | ono, marlin, opah,
-      escolar, snoek, surmai`,
+      whiting, ling, lingcod, cusk, hoki | grenadier, pouting, halibut, flounder, fluke, plaice, sole | lemon sole |
+      dover sole, turbot, brill, megrim, sand dab | sanddab, bass | sea bass | seabass | branzino | loup de mer |
+      striped bass, chilean sea bass | toothfish, bream | sea bream | seabream | dorade | daurade | orata | porgy |
+      scup, snapper | red snapper | huachinango, grouper | hapuku, rockfish | redfish | ocean perch, john dory | dory,
+      gurnard, mullet | red mullet | rouget, mahi mahi | mahimahi | mahi | dorado, barramundi, tilefish, orange roughy |
+      roughy, sablefish | black cod | butterfish, pomfret, pompano, croaker | corvina | red drum | meagre, flathead,
+      trevally, wolffish, wrasse | tautog | blackfish, scorpionfish | rascasse, parrotfish, barracuda, cobia, garfish,
+      milkfish | bangus, salmon | salmone | saumon, tuna | tunny | tonno | atun | maguro, mackerel | saba, sardine |
+      pilchard | sardina, herring, sprat | brisling, anchovy | anchovie | anchoa | boquerones | acciughe | alici,
+      whitebait | white bait, smelt | capelin, shad | hilsa, bluefish, bonito, yellowtail | hamachi | amberjack |
+      kampachi | kingfish, wahoo | ono, marlin, opah, escolar, snoek, surmai`,
     parent: 'fish',
   },
   // Freshwater fish
@@ -50,7 +48,8 @@ export const FISH = [
     parent: 'roe',
   },
   {
-    names: 'surimi | imitation crab | imitation crabmeat | crab stick | crabstick | seafood stick | kanikama | krab',
+    names: `surimi | imitation crab | imitation crabmeat | crab stick | crabstick | seafood stick | kanikama | krab |
+      kani`,
     nominalParent: 'crab',
     contains: 'fish',
     mayContain: 'crab, egg, wheat, soy',
@@ -78,9 +77,10 @@ export const SHELLFISH = [
   { names: 'shellfish | shell fish', nominalParent: 'seafood', contains: 'crustacean, mollusk' },
   { names: 'crustacean, mollusk | mollusc | bivalve | cephalopod | gastropod', nominalParent: 'shellfish' },
   {
-    names: `shrimp | prawn | gamba | camaron | camarones | crevette | gamberi | ebi | jhinga, crab | cangrejo,
-      lobster | langosta, crayfish | crawfish | crawdad | yabby | marron,
-      langoustine | scampi | langostino | dublin bay prawn, krill, moreton bay bug | balmain bug, barnacle | percebes`,
+    names: `shrimp | prawn | gamba | camaron | camarones | crevette | gamberi | ebi | jhinga | udang | goong | hipon |
+      camarao | gamberetti | chingri, crab | cangrejo | aligue, lobster | langosta, crayfish | crawfish | crawdad |
+      yabby | marron, langoustine | scampi | langostino | dublin bay prawn, krill, moreton bay bug | balmain bug,
+      barnacle | percebes`,
     parent: 'crustacean',
   },
   {
@@ -93,10 +93,10 @@ export const SHELLFISH = [
   },
   { names: 'lobster tail, spiny lobster | rock lobster | langouste, tomalley', parent: 'lobster' },
   {
-    names: `clam | vongole | almeja, mussel | moule | cozze | mejillon, oyster,
-      scallop | coquille saint jacques | coquille st jacques, cockle, whelk, periwinkle | winkle, conch | scungilli,
-      abalone | paua, limpet, snail | escargot, squid | calamari | calamar | calamares | chipirones,
-      octopus | pulpo | polpo | octopi | tako, cuttlefish | sepia | seppia`,
+    names: `clam | vongole | almeja, mussel | moule | cozze | mejillon, oyster, scallop | coquille saint jacques |
+      coquille st jacques | hotate, cockle, whelk, periwinkle | winkle, conch | scungilli, abalone | paua, limpet,
+      snail | escargot, squid | calamari | calamar | calamares | chipirones | ika, octopus | pulpo | polpo | octopi |
+      tako, cuttlefish | sepia | seppia`,
     parent: 'mollusk',
   },
   { names: 'littleneck | little neck, cherrystone, quahog, razor clam, manila clam, geoduck, pipi', parent: 'clam' },

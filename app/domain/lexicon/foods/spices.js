@@ -15,15 +15,14 @@ export const SPICES = [
   },
   { names: 'lemon pepper', contains: 'lemon, black pepper' },
   {
-    names: `cumin | jeera | comino, cinnamon | cassia | canela | dalchini, nutmeg | nut meg | jaiphal, mace,
-      clove | laung, allspice | all spice | allspice berry | pimento berry, cardamom | cardamon | elaichi,
-      turmeric | haldi | tumeric, saffron | kesar, star anise, anise | aniseed | anise seed, caraway | caraway seed,
-      fenugreek | methi | fenugreek seed, nigella | nigella seed | kalonji | black onion seed | black cumin,
-      ajwain | carom | carom seed, sumac | sumach, asafoetida | asafetida | hing, juniper berry | juniper,
-      annatto | achiote | annatto seed, licorice root | liquorice root,
-      sichuan pepper | szechuan pepper | sichuan peppercorn | szechuan peppercorn | sansho | sansho pepper, long pepper,
-      grain of paradise, msg | monosodium glutamate | ajinomoto, liquid smoke, mastic, tonka bean, wattleseed,
-      pine pollen`,
+    names: `cumin | jeera | comino, cinnamon | cassia | canela | dalchini, nutmeg | nut meg | jaiphal, mace, clove |
+      laung, allspice | all spice | allspice berry | pimento berry, cardamom | cardamon | elaichi, turmeric | haldi |
+      tumeric, saffron | kesar, star anise, anise | aniseed | anise seed, caraway | caraway seed, fenugreek | methi |
+      fenugreek seed, nigella | nigella seed | kalonji | black onion seed | black cumin, ajwain | carom | carom seed,
+      sumac | sumach, asafoetida | asafetida | hing, juniper berry | juniper, annatto | achiote | annatto seed,
+      licorice root | liquorice root, sichuan pepper | szechuan pepper | sichuan peppercorn | szechuan peppercorn |
+      sansho | sansho pepper, long pepper, grain of paradise, msg | monosodium glutamate | ajinomoto, liquid smoke,
+      mastic, tonka bean, wattleseed, pine pollen`,
     parent: 'spice',
   },
   // Without a qualifier this is the seed in the US and the leaf elsewhere.
@@ -44,12 +43,15 @@ export const SPICES = [
   { names: 'anardana', contains: 'pomegranate' },
   { names: 'mahlab | mahleb | mahlepi', contains: 'cherry' },
   { names: 'dried lime | black lime | loomi', parent: 'lime' },
-  { names: 'mustard seed | rai, mustard powder | dry mustard | ground mustard | mustard flour', parent: 'mustard' },
+  {
+    names: 'mustard seed | rai | kadugu, mustard powder | dry mustard | ground mustard | mustard flour',
+    parent: 'mustard',
+  },
   {
     names: `cayenne | cayenne pepper | ground red pepper, paprika | pimenton, red pepper flake | chili flake |
       chilli flake | chile flake | crushed red pepper | crushed red pepper flake | pepper flake | hot pepper flake |
       red chili flake | red chilli flake | red chile flake | peperoncino,
-      chili powder | chilli powder | chile powder | red chili powder | red chilli powder,
+      chili powder | chilli powder | chile powder | red chili powder | red chilli powder | red pepper powder,
       kashmiri chili | kashmiri chilli, gochugaru, aleppo pepper | pul biber, urfa biber | urfa pepper,
       espelette | espelette pepper | piment despelette, ancho | ancho pepper, guajillo | guajillo pepper, pasilla,
       chipotle | chipotle pepper | morita, cascabel, mulato, chile de arbol | arbol, piri piri | peri peri`,
@@ -64,7 +66,7 @@ export const SPICES = [
   { names: 'masala', contains: 'cumin, coriander seed' },
   { names: 'garam masala', parent: 'masala', contains: 'cinnamon, cardamom, clove, black pepper' },
   {
-    names: 'chaat masala, tandoori masala, biryani masala, pav bhaji masala, chicken masala powder',
+    names: 'chaat masala, tandoori masala, biryani masala, pav bhaji masala, meat masala | chicken masala powder',
     parent: 'masala',
     contains: 'chile',
   },
@@ -79,8 +81,8 @@ export const SPICES = [
     contains: 'star anise, cinnamon, clove, fennel',
   },
   {
-    names: `pumpkin pie spice | pumpkin spice, apple pie spice, mixed spice, gingerbread spice | speculaas spice,
-      chai spice | chai masala, quatre epices`,
+    names: `pumpkin pie spice | pumpkin spice | pie spice, apple pie spice, mixed spice, gingerbread spice |
+      speculaas spice, chai spice | chai masala, quatre epices`,
     contains: 'cinnamon, nutmeg, ginger, clove',
   },
   {
@@ -112,13 +114,16 @@ export const SPICES = [
   { names: 'pickling spice', contains: 'mustard, coriander seed, allspice' },
   { names: 'tajin | chili lime seasoning', contains: 'chile, lime' },
   {
-    names: `taco seasoning, fajita seasoning, cajun seasoning | cajun spice | creole seasoning | blackening seasoning,
-      steak seasoning | steak rub | steak spice | burger seasoning, barbecue rub | bbq rub | bbq seasoning | rib rub,
-      seasoned salt | seasoning salt, adobo seasoning, sazon, all purpose seasoning, greek seasoning`,
+    names: `taco seasoning, fajita seasoning, cajun seasoning | cajun spice | creole seasoning | blackening seasoning |
+      tony chacheres, steak seasoning | steak rub | steak spice | burger seasoning, barbecue rub | bbq rub |
+      bbq seasoning | rib rub, seasoned salt | seasoning salt, adobo seasoning, sazon, all purpose seasoning,
+      greek seasoning`,
     parent: 'seasoning',
     contains: 'garlic',
     mayContain: 'onion, chile, celery, mustard, wheat',
   },
   { names: 'ranch seasoning | ranch mix | ranch dressing mix | ranch powder', contains: 'buttermilk, garlic, onion' },
   { names: 'chicken salt', mayContain: 'chicken, wheat, celery' },
+  { names: 'goda masala, podi', contains: 'chile', mayContain: 'sesame, peanut, coconut' },
+  { names: 'thandai', contains: 'almond', mayContain: 'cashew, pistachio, milk' },
 ]

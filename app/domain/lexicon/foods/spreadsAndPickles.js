@@ -1,6 +1,7 @@
 export const SPREADS = [
   {
-    names: 'tahini | tahina | tahin | tehini | tehina | sesame paste | sesame butter | sesame seed paste | neri goma',
+    names: `tahini | tahina | tahin | tehini | tehina | sesame paste | sesame butter | sesame seed paste | neri goma |
+      tahine | tehineh | zhi ma jiang`,
     contains: 'sesame',
   },
   { names: 'nut butter', contains: 'tree nut', mayContain: 'peanut' },
@@ -11,7 +12,7 @@ export const SPREADS = [
     bases: `peanut, almond, cashew, hazelnut, walnut, pecan, pistachio, macadamia, sunflower seed, pumpkin seed,
       hemp seed, soy`,
   },
-  { names: 'pb | pbfit | skippy | jif | peanutbutter', parent: 'peanut butter' },
+  { names: 'pb | pbfit | skippy | jif | peanutbutter | pindakaas', parent: 'peanut butter' },
   { names: 'sunbutter | sun butter', parent: 'sunflower seed butter' },
   { names: 'wowbutter | wow butter', parent: 'soy butter' },
   { names: '* butter', bases: 'apple, coconut, pumpkin, pear, plum' },

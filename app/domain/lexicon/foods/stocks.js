@@ -1,7 +1,8 @@
 export const STOCKS = [
   { names: 'stock | broth | brodo | caldo', mayContain: 'chicken, beef, celery, onion, wheat' },
   {
-    names: 'bouillon | boullion | bullion | bouillon cube | stock cube | stock powder | bouillon powder | oxo',
+    names: `bouillon | boullion | bullion | bouillon cube | stock cube | stock powder | bouillon powder | oxo | vegeta |
+      maggi cube | seasoning cube`,
     parent: 'stock',
     mayContain: 'soy',
   },

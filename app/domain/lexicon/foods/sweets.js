@@ -119,7 +119,7 @@ export const CANDIES = [
   },
   { names: 'praline | pralin | nougatine', contains: 'tree nut, sugar', mayContain: 'hazelnut, almond, pecan, milk' },
   {
-    names: 'gianduja | gianduia, ferrero rocher, kinder bueno, baci',
+    names: 'gianduja | gianduia, nocciolata, ferrero rocher, kinder bueno, baci',
     contains: 'hazelnut, milk chocolate',
     mayContain: 'wheat',
   },
@@ -167,4 +167,6 @@ export const CANDIES = [
   { names: 'turkish delight | lokum', parent: 'candy', mayContain: 'pistachio, gelatin' },
   { names: 'licorice | liquorice | twizzler', mayContain: 'wheat' },
   { names: 'honeycomb toffee | cinder toffee | honeycomb candy | hokey pokey', parent: 'candy' },
+  { names: 'raffaello', contains: 'almond, coconut, milk, wheat' },
+  { names: 'pacoca', contains: 'peanut, sugar' },
 ]

@@ -21,7 +21,10 @@ export const VEGETABLES = [
     names: `ginger | ginger root | gingerroot | root ginger | adrak, galangal | galanga, horseradish | horse radish,
       wasabi`,
   },
-  { names: 'potato | spud | aloo, sweet potato | kumara | camote | batata | boniato, yam | ube, carrot | gajar' },
+  {
+    names: `potato | spud | aloo | tatties | taters, sweet potato | kumara | camote | batata | boniato, yam | ube,
+      carrot | gajar`,
+  },
   {
     names: `russet potato | russet | idaho potato | baking potato | floury potato | maris piper | king edward,
       yukon gold potato | yukon gold | gold potato | yellow potato, red potato | red bliss, waxy potato,
@@ -37,7 +40,7 @@ export const VEGETABLES = [
       heart of palm | palm heart | palmito`,
   },
   { names: 'daikon | mooli | white radish, watermelon radish', parent: 'radish' },
-  { names: 'celery | celery rib | rib celery | rib of celery | celery stalk | celery stick | celery heart' },
+  { names: 'celery | celery rib | rib celery | rib of celery | celery stalk | celery stick | celery heart | apio' },
   { names: 'celeriac | celery root, celery leaf, chinese celery', parent: 'celery' },
   { names: 'mirepoix | soffritto | soup greens', contains: 'celery, onion, carrot' },
   { names: 'holy trinity | cajun trinity', contains: 'celery, onion, bell pepper' },
@@ -136,7 +139,11 @@ export const VEGETABLES = [
   },
   { names: 'mustard greens | mustard leaf | gai choy | mustard cress | sarson', parent: 'greens', contains: 'mustard' },
   { names: '* greens | * top', parent: 'greens', bases: 'beet, turnip, radish' },
-  { names: '* steak', bases: 'cauliflower, cabbage, eggplant, celeriac, mushroom, portobello, tofu, watermelon' },
+  {
+    names: '* steak',
+    bases: 'cauliflower, cabbage, eggplant, celeriac, mushroom, portobello, tofu, watermelon',
+    isDish: true,
+  },
   { names: 'cauliflower wing', parent: 'cauliflower', mayContain: 'wheat', isDish: true },
   { names: '* puree', bases: 'pumpkin, sweet potato' },
 ]
