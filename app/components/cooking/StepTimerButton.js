@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useStores } from '../../context/StoresContext'
 import { formatCountdown } from '../../domain/timers/durations'
 import { useAction } from '../../hooks/useAction'
-import { usePermissionGates } from '../../hooks/usePermissionGates'
+import { useReminderGates } from '../../hooks/useReminderGates'
 import { getStepTimerId } from '../../store/CookingStore'
 import { colors, radii, sizes, spacing } from '../../style/tokens'
 import Icon from '../core/Icon'
@@ -14,7 +14,7 @@ import Touchable from '../core/Touchable'
 /** Starts `stepTimer`, one of the timers of a StepView. It is disabled until that timer ends or is cancelled. */
 function StepTimerButton({ session, stepTimer, timerIndex }) {
   const { cookingStore, timerStore } = useStores()
-  const { passNotificationGate } = usePermissionGates()
+  const { passNotificationGate } = useReminderGates()
   const { name, seconds, minSeconds } = stepTimer
   const timer = timerStore.timersById.get(getStepTimerId(session, timerIndex))
   const isStarted = timer !== undefined && timerStore.getStatus(timer) !== 'ended'

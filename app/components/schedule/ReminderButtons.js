@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
 import { useAction } from '../../hooks/useAction'
-import { usePermissionGates } from '../../hooks/usePermissionGates'
+import { useReminderGates } from '../../hooks/useReminderGates'
 import { spacing } from '../../style/tokens'
 import Button from '../core/Button'
 import Notice from '../core/Notice'
@@ -12,7 +12,7 @@ import Notice from '../core/Notice'
 /** Turns the notifications and the calendar events for `serveAt` on and off. A refusal still stores the schedule. */
 function ReminderButtons({ recipe, serveAt }) {
   const { scheduleStore, timerStore } = useStores()
-  const { passCalendarGate, passNotificationGate } = usePermissionGates()
+  const { passCalendarGate, passNotificationGate } = useReminderGates()
   const [isNotificationRefused, setIsNotificationRefused] = useState(false)
   const [isCalendarRefused, setIsCalendarRefused] = useState(false)
   const schedule = scheduleStore.getSchedule(recipe.id)

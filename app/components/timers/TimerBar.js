@@ -8,7 +8,7 @@ import { useStores } from '../../context/StoresContext'
 import { sortTimersByUrgency } from '../../domain/timers/timerState'
 import { useAction } from '../../hooks/useAction'
 import { useOpenDish } from '../../hooks/useOpenDish'
-import { usePermissionGates } from '../../hooks/usePermissionGates'
+import { useReminderGates } from '../../hooks/useReminderGates'
 import { sizes, spacing } from '../../style/tokens'
 import Notice from '../core/Notice'
 import TimerRow from './TimerRow'
@@ -21,7 +21,7 @@ function TimerBar({ targetSize = sizes.control }) {
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined
   const openSheet = useSheet()
   const openDish = useOpenDish()
-  const { passNotificationGate } = usePermissionGates()
+  const { passNotificationGate } = useReminderGates()
 
   const showTimers = useAction(async () => {
     const result = await openSheet(TimersSheet)

@@ -4,12 +4,55 @@ import { addDays } from 'date-fns/addDays'
 import { RAMEN } from '../../../test/multiPartRecipe'
 import { renderApp } from '../../../test/renderApp'
 import { createTestStores, saveRecipe } from '../../../test/testStores'
+import { toLocalDate } from '../../domain/dates/localDate'
+import { formatMonthDay } from '../../domain/schedule/schedule'
+import LibraryScreen from '../library/LibraryScreen'
+
+const SERVE_TIME = addDays(Date.now(), 5).getTime()
+const PLANNED_DAY = addDays(Date.now(), 9)
+
+let stores, recipe
+
+beforeEach(async () => {
+  stores = await createTestStores()
+  recipe = await saveRecipe(stores, RAMEN)
+})
+
+/** Navigates as the planner does. Resolves to a userEvent instance. */
+async function openPlannedSchedule() {
+  const user = await renderApp(stores)
+  const { navigation } = screen.UNSAFE_getByType(LibraryScreen).props
+  await act(async () =>
+    navigation.navigate('BuildSchedule', { recipeId: recipe.id, serveDate: toLocalDate(PLANNED_DAY) }),
+  )
+  return user
+}
+
+function getStoredServeDate() {
+  return toLocalDate(stores.scheduleStore.getSchedule(recipe.id).serveAt)
+}
+
+test('a new schedule serves on the planned date', async () => {
+  const user = await openPlannedSchedule()
+
+  await user.press(await screen.findByRole('button', { name: 'Remind me' }))
+
+  expect(getStoredServeDate()).toBe(toLocalDate(PLANNED_DAY))
+})
+
+test('a stored schedule moves to the planned date only on request', async () => {
+  await stores.scheduleStore.updateSchedule(recipe, { serveAt: SERVE_TIME })
+  const user = await openPlannedSchedule()
+  expect(getStoredServeDate()).toBe(toLocalDate(SERVE_TIME))
+
+  await user.press(await screen.findByRole('button', { name: `Move to ${formatMonthDay(PLANNED_DAY)}` }))
+
+  expect(getStoredServeDate()).toBe(toLocalDate(PLANNED_DAY))
+})
 
 test('a tapped reminder opens the schedule, from which a part opens in Cook mode', async () => {
-  const stores = await createTestStores()
   const { notifications } = stores.services
-  const serveAt = addDays(Date.now(), 5).getTime()
-  await stores.scheduleStore.updateSchedule(await saveRecipe(stores, RAMEN), { serveAt, hasNotifications: true })
+  await stores.scheduleStore.updateSchedule(recipe, { serveAt: SERVE_TIME, hasNotifications: true })
   const user = await renderApp(stores)
 
   await act(async () => notifications.tapNotification(notifications.listScheduled()[1]))

@@ -66,6 +66,17 @@ test('an ended timer alerts until it is dismissed', async () => {
   expect(vibrate).toHaveBeenCalledTimes(2)
 })
 
+test('the timers sheet counts down, and closes when its last timer is cancelled', async () => {
+  await startFirstTimer()
+  await user.press(screen.getByHintText('Shows all timers'))
+  await advanceTime(65)
+  expect(screen.getByRole('timer')).toHaveTextContent(/^0:5\d$/)
+
+  await pressButton('Cancel: Rest')
+
+  expect(screen.getByRole('button', { name: 'Start 2:00 timer: Rest' })).toBeEnabled()
+})
+
 test('after Not now, the next timer does not ask for notifications again', async () => {
   stores.services.notifications.permission = 'requestable'
   await startFirstTimer()

@@ -1,9 +1,6 @@
-import { Linking } from 'react-native'
-
-import ConfirmationSheet from '../components/core/ConfirmationSheet'
 import { useServices } from '../context/ServicesContext'
-import { useSheet } from '../context/SheetContext'
 import { useStores } from '../context/StoresContext'
+import { usePermissionGate } from './usePermissionGate'
 
 const NOTIFICATION_TEXTS = {
   requestable: {
@@ -28,29 +25,11 @@ const CALENDAR_TEXTS = {
   },
 }
 
-/**
- * Each gate explains its permission and then requests it, or offers the phone's settings when only they can grant it.
- * It resolves to whether the permission is granted.
- */
-export function usePermissionGates() {
+/** The permission gates of timers and schedules. Each resolves to whether its permission is granted. */
+export function useReminderGates() {
   const { calendar, notifications } = useServices()
   const { timerStore } = useStores()
-  const openSheet = useSheet()
-
-  async function passGate(service, texts) {
-    const permission = await service.getPermission()
-    if (permission === 'granted') return true
-    const confirmLabel = permission === 'denied' ? 'Open settings' : 'Continue'
-    const isConfirmed = await openSheet(ConfirmationSheet, {
-      ...texts[permission],
-      confirmLabel,
-      cancelLabel: 'Not now',
-    })
-    if (!isConfirmed) return false
-    if (permission === 'requestable') return (await service.requestPermission()) === 'granted'
-    await Linking.openSettings()
-    return false
-  }
+  const passGate = usePermissionGate()
 
   async function passNotificationGate() {
     const isGranted = await passGate(notifications, NOTIFICATION_TEXTS)
