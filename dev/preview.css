@@ -7,3 +7,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A sheet starts below the screen, which must not make the page scrollable. */
+#root {
+  overflow: clip;
+}
