@@ -1,6 +1,6 @@
 import { findFoods } from '../lexicon/findFoods'
 import { tokenizeText } from '../text/tokenizeText'
-import { CONNECTORS, REMARK_STARTERS, VARIETY_WORDS } from './shoppingWords'
+import { CONNECTORS, MIXING_WORDS, REMARK_STARTERS, VARIETY_WORDS } from './shoppingWords'
 
 const NOTE_CLAUSE_SEPARATOR = /[,;()[\]]/
 const TEXT_AFTER_BRACKETS = /^\([^)]*\)([^,;(]+)/
@@ -14,11 +14,14 @@ function findLastFoodEnd(text) {
 }
 
 /** Cuts "butter or 2 tbsp oil" before its second amount, which would not scale as part of a name. */
-function removeLaterAmounts({ text, name, amounts }) {
+function removeLaterAmounts({ text, tokens, name, amounts }) {
   const nameStart = text.indexOf(name)
   const laterAmount = amounts.find(({ measure }) => measure.start > nameStart)
-  const shortName = laterAmount && name.slice(0, laterAmount.measure.start - nameStart)
-  return shortName && findLastFoodEnd(shortName) > 0 ? shortName : name
+  if (!laterAmount) return name
+  const { startIndex } = laterAmount.measure
+  const endIndex = MIXING_WORDS.has(tokens[startIndex - 2]?.normalized) ? startIndex - 2 : startIndex
+  const shortName = name.slice(0, tokens[endIndex].start - nameStart)
+  return findLastFoodEnd(shortName) > 0 ? shortName : name
 }
 
 /** Reads on past the brackets in "pork (Boston) butt". */

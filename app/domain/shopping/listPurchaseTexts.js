@@ -4,7 +4,13 @@ import { findFoods } from '../lexicon/findFoods'
 import { tokenizeText } from '../text/tokenizeText'
 import { findClosingBracket, getPreviousTerm, getTerm } from '../text/tokenQueries'
 import { describeProduct, isTapWater } from './describeProduct'
-import { LIST_SEPARATORS, PREPARATION_WORDS, REMARK_STARTERS } from './shoppingWords'
+import {
+  ACCOMPANIMENT_STARTERS,
+  LIST_SEPARATORS,
+  MIXING_WORDS,
+  PREPARATION_WORDS,
+  REMARK_STARTERS,
+} from './shoppingWords'
 
 const SUB_RECIPE_UNIT_NAMES = ['batch', 'recipe']
 
@@ -51,7 +57,9 @@ function splitFoodList(ingredient, parseLine) {
 function listAdditions({ text, tokens, amounts, name }, parseLine) {
   return amounts.slice(1).flatMap(({ measure, endIndex }) => {
     const introducer = getPreviousTerm(tokens, measure.startIndex, APPROXIMATION_TERMS)
-    if (!ADDITION_TERMS.has(introducer)) return []
+    const isMixedIn =
+      MIXING_WORDS.has(getTerm(tokens, measure.startIndex - 2)) && ACCOMPANIMENT_STARTERS.has(introducer)
+    if (!ADDITION_TERMS.has(introducer) && !isMixedIn) return []
     const addition = parseLine(text.slice(measure.start))
     if (!REMARK_STARTERS.has(getTerm(tokens, endIndex)) && findFoods(tokenizeText(addition.name)).length > 0) {
       return [addition]

@@ -5,6 +5,7 @@ import { buildIngredientLine } from '../recipe/buildDisplayLine'
 import { describeProduct } from './describeProduct'
 import { listMeasures } from './listMeasures'
 import { listPurchaseTexts } from './listPurchaseTexts'
+import { restoreTrailingNoun } from './restoreTrailingNoun'
 
 /**
  * One stored line of the list: an ingredient of a recipe, or a typed item.
@@ -82,7 +83,7 @@ function isPlainFood({ name, note, quantity, unit }, product) {
 }
 
 function parseText({ id, text, recipeId, recipeKind }) {
-  const ingredient = parseIngredient(text, { isDrink: recipeKind === 'drink' })
+  const ingredient = restoreTrailingNoun(parseIngredient(text, { isDrink: recipeKind === 'drink' }))
   const product = describeProduct(ingredient)
   if (recipeId !== null || isPlainFood(ingredient, product)) {
     return { ingredient, product, measures: listMeasures(ingredient, product.food) }

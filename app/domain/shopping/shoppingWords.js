@@ -3,6 +3,9 @@ import { createWordSet } from '../text/wordSet'
 
 // A word that no list here drops keeps two names apart, so an unknown variety is never merged away.
 
+/** Bring a second food into a line: "1/4 cup water mixed with 1 tbsp cornstarch". */
+export const MIXING_WORDS = createWordSet('beaten combined diluted dissolved mixed soaked stirred thinned whisked')
+
 /** Say what the cook does to a food. */
 export const PREPARATION_WORDS = createWordSet(`
   beaten bruised chilled chopped cleaned coarsely cold cored cracked crumbled cubed deseeded deveined diced divided
@@ -12,7 +15,7 @@ export const PREPARATION_WORDS = createWordSet(`
 `)
 
 export const STOP_WORDS = createWordSet(`
-  additional desired favorite favourite good lots more optional preferred pure quality ripe some very your
+  additional desired favorite favourite garnish good lots more optional preferred pure quality ripe some very your
 `)
 
 /** Preparation words that name a product when they describe one of these families: "sliced almonds", "minced beef". */
@@ -24,7 +27,7 @@ export const PRODUCT_FAMILIES_BY_WORD = new Map([
 ])
 
 /** Make no difference to what is bought among PRODUCE_FAMILIES. "Large shrimp" stay large. */
-export const PRODUCE_DESCRIPTORS = createWordSet('big fresh large lg lrg med medium size sized sm small whole')
+export const PRODUCE_DESCRIPTORS = createWordSet('big fresh large lg lrg md med medium size sized sm small whole')
 
 export const PRODUCE_FAMILIES = createWordSet('egg fruit herb mushroom vegetable')
 
@@ -40,7 +43,7 @@ export const VARIETY_WORDS = createWordSet(`
 `)
 
 /** Left at either end of a name once its preparation words are dropped. */
-export const CONNECTORS = createWordSet('& a an and of or the to')
+export const CONNECTORS = createWordSet('& a an and in of or the to with')
 
 export const LIST_SEPARATORS = createWordSet(', & + and')
 
@@ -52,7 +55,7 @@ export const ACCOMPANIMENT_STARTERS = createWordSet('in with')
 
 /** Lemmas that show an herb to be fresh. */
 export const FRESH_HERB_CUES = createWordSet(
-  'bunch chopped cup fresh freshly garnish handful minced sprig stalk stem torn',
+  'bunch chopped cup fresh freshly garnish handful minced sliced snipped sprig stalk stem torn',
 )
 
 export const DRIED_HERB_CUES = createWordSet('dried dry flake frozen ground paste powder rubbed')
