@@ -1,7 +1,5 @@
 import { z } from 'zod'
 
-import { normalizeText } from '../import/plainText/cleanText'
-
 /**
  * A Paprika or Mela recipe under common field names. An absent text is empty.
  * @typedef {object} ArchiveRecipe
@@ -16,10 +14,16 @@ import { normalizeText } from '../import/plainText/cleanText'
  * @property {unknown[]} encodedPhotos In base64, the preferred one first.
  */
 
-const textSchema = z
-  .union([z.string(), z.number()])
-  .nullish()
-  .transform(value => normalizeText(String(value ?? '')).trim())
+/** Unlike normalizeText, it keeps the joiners that emoji and some scripts need in a title or note. */
+function normalizeField(value) {
+  return String(value ?? '')
+    .normalize('NFC')
+    .replace(/\r\n?|\u2028/g, '\n')
+    .replaceAll('\u00a0', ' ')
+    .trim()
+}
+
+const textSchema = z.union([z.string(), z.number()]).nullish().transform(normalizeField)
 
 function createTextFields(names) {
   return Object.fromEntries(names.map(name => [name, textSchema]))

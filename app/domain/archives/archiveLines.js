@@ -1,4 +1,5 @@
 import { splitLines } from '../drafts/splitLines'
+import { normalizeText } from '../import/plainText/cleanText'
 import { formatHeading } from '../text/headings'
 
 /** Paprika's links to its own recipes and photos. */
@@ -28,9 +29,9 @@ function convertLine(line, headingPatterns) {
 }
 
 export function convertIngredients(text) {
-  return splitLines(text).map(line => convertLine(line, INGREDIENT_HEADINGS))
+  return splitLines(normalizeText(text)).map(line => convertLine(line, INGREDIENT_HEADINGS))
 }
 
 export function convertSteps(text) {
-  return splitLines(text).map(line => convertLine(line, STEP_HEADINGS))
+  return splitLines(normalizeText(text)).map(line => convertLine(line, STEP_HEADINGS))
 }

@@ -98,6 +98,15 @@ test.each(["Grandma's card", 'javascript:alert(1)'])('the link %j goes to the no
   })
 })
 
+test('an emoji sequence in a title or note stays whole', async () => {
+  const text = 'Best ever 👩\u200d🍳'
+
+  expect(await convertFile(createMelaRecipe({ title: text, notes: text }))).toMatchObject({
+    recipeText: { title: text },
+    notes: text,
+  })
+})
+
 test('a yield without a count sets 4 servings and says so in the notes', async () => {
   expect(await convertFile(createPaprikaRecipe({ servings: 'a crowd' }))).toMatchObject({
     recipeText: { servings: 4 },
