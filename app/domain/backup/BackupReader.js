@@ -27,7 +27,7 @@ function createWrongFileError(fileNames) {
 /** Reads the parts of a backup one at a time. What it returns has passed its checksum and its schema. */
 export class BackupReader {
   /** @type {z.infer<typeof manifestSchema>} */
-  manifest
+  manifest = null
   #entriesByName
   #photoRecipeIds
 
