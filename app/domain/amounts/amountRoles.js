@@ -1,7 +1,14 @@
 import { getTerm, getTermsFrom, skipTerm, skipTerms } from '../text/tokenQueries'
 import { createWordSet } from '../text/wordSet'
 import { readUnit } from '../units/units'
-import { EQUIPMENT_NOUNS, EQUIPMENT_QUALIFIERS, PORTION_NOUNS, CLAUSE_BOUNDARIES, RATE_TERMS } from './amountWords'
+import {
+  EQUIPMENT_NOUNS,
+  EQUIPMENT_QUALIFIERS,
+  PORTION_NOUNS,
+  CLAUSE_BOUNDARIES,
+  RATE_TERMS,
+  EQUIPMENT_UNIT_NOUNS,
+} from './amountWords'
 import { PHRASE_BOUNDARIES } from './phraseWords'
 import { readNounPhrase, skipDescriptors } from './readNounPhrase'
 
@@ -17,10 +24,9 @@ export function isEquipmentAmount(tokens, amount) {
   const { headIndex } = readNounPhrase(tokens, startIndex)
   if (headIndex < 0) return false
   const { lemma } = tokens[headIndex]
-  // "Muffin tin", "baking sheet" and "measuring cup" end in a word that is also a unit.
-  const isUnitWord = lemma === 'tin' || lemma === 'cup' || lemma === 'sheet'
+
   const qualifier = getTerm(tokens, headIndex - 1)
-  return isUnitWord ? EQUIPMENT_QUALIFIERS.has(qualifier) : EQUIPMENT_NOUNS.has(lemma)
+  return EQUIPMENT_UNIT_NOUNS.has(lemma) ? EQUIPMENT_QUALIFIERS.has(qualifier) : EQUIPMENT_NOUNS.has(lemma)
 }
 
 /** Whether a weight or volume is the size of the package after it: "14 oz can". */

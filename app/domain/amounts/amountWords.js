@@ -51,7 +51,8 @@ export const PORTION_NOUNS = createWordSet(`
   ball dollop increment mound patty piece portion puck round serving size sized
 `)
 
-/** Make equipment of a following "tin", "cup" or "sheet". */
+/** Units that are equipment after one of EQUIPMENT_QUALIFIERS: "muffin tin", "measuring cup". */
+export const EQUIPMENT_UNIT_NOUNS = createWordSet('cup sheet tin')
 export const EQUIPMENT_QUALIFIERS = createWordSet(`
   baking bundt cake cookie custard loaf measuring muffin pie roasting tart
 `)

@@ -69,7 +69,7 @@ function readBracketedEquivalents(line, index) {
   return createEquivalents(line, measures, index - outerBracketCount, closingIndex + 1 + outerBracketCount)
 }
 
-/** Reads a measure that ends an ingredient line: "2 tbsp soy sauce 30 mL". */
+/** Reads a measure that ends an ingredient line: "2 tbsp kefir 30 ml". */
 function readFinalEquivalent(line, index) {
   const measure = readMeasure(line, index)
   if (measure?.endIndex !== line.tokens.length) return null

@@ -1,11 +1,4 @@
-import {
-  findClosingBracket,
-  getTerm,
-  isAttached,
-  isCapitalized,
-  isCompoundHyphen,
-  MAX_CONTEXT_TOKENS,
-} from '../text/tokenQueries'
+import { findClosingBracket, getTerm, isCapitalized, isCompoundHyphen, MAX_CONTEXT_TOKENS } from '../text/tokenQueries'
 import { createWordSet } from '../text/wordSet'
 import { DESCRIPTOR_CONNECTORS, DESCRIPTOR_EXCEPTIONS, DESCRIPTORS, PHRASE_BOUNDARIES } from './phraseWords'
 
@@ -17,17 +10,11 @@ export function isPlural(token) {
   return token.lemma !== token.normalized
 }
 
-function isPossessive(tokens, index) {
-  return (
-    APOSTROPHE.test(tokens[index].text) || (isAttached(tokens, index + 1) && APOSTROPHE.test(tokens[index + 1].text))
-  )
-}
-
 /** Whether the word at `index` describes a food ("large", "chopped", "bone-in") and does not name one. */
 function isDescriptor(tokens, index) {
   const term = getTerm(tokens, index)
   if (term === 'white' && getTerm(tokens, index - 1) === 'egg') return false
-  if (isCompoundHyphen(tokens, index + 1) || isPossessive(tokens, index)) return true
+  if (isCompoundHyphen(tokens, index + 1) || APOSTROPHE.test(tokens[index].text)) return true
   if (isCompoundHyphen(tokens, index - 1) && PHRASE_BOUNDARIES.has(term)) return true
   return DESCRIPTORS.has(term) || (DESCRIPTOR_SUFFIX.test(term) && !DESCRIPTOR_EXCEPTIONS.has(term))
 }

@@ -35,7 +35,7 @@ function assertForAnyRecipe(assertRecipe) {
   )
 }
 
-test('any text is audited, and each finding has its own key', () => {
+test('each finding has its own key', () => {
   assertForAnyRecipe(recipe => {
     const keys = auditRecipe(recipe).map(finding => finding.key)
     expect(new Set(keys).size).toBe(keys.length)
@@ -59,10 +59,15 @@ test('mentions are in order and never overlap', () => {
   })
 })
 
-test('any text gets lower-case tags and a valid style', () => {
+test('any text gets lower-case tags', () => {
+  assertForAnyRecipe(recipe => {
+    expect(suggestTags(recipe).join(' ')).toMatch(/^[a-z\d -]*$/)
+  })
+})
+
+test('any text gets a valid style', () => {
   assertForAnyRecipe(recipe => {
     const { register, effort } = suggestStyle(recipe)
-    expect(suggestTags(recipe).join(' ')).toMatch(/^[a-z\d -]*$/)
     expect([null, ...REGISTERS]).toContain(register)
     expect([null, ...EFFORTS]).toContain(effort)
   })

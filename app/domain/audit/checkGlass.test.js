@@ -3,8 +3,8 @@ import { auditRecipe } from './auditRecipe'
 
 const GIMLET = { title: 'Gimlet', ingredients: ['2 oz gin', '1 oz lime juice'], steps: ['Shake with ice.'] }
 
-function auditDrink({ title, drinkSpec, ...lines }) {
-  return auditRecipe({ ...parseTestRecipe({ kind: 'drink', ...lines }), title, drinkSpec })
+function auditDrink(fields) {
+  return auditRecipe(parseTestRecipe({ kind: 'drink', ...fields }))
 }
 
 test.each([undefined, null, { glass: '' }, { glass: ' ' }])('advises on a cocktail whose spec is %j', drinkSpec => {

@@ -2,8 +2,8 @@ import { getStepLabel } from './analyzeSteps'
 import { createResultMatcher } from './createResultMatcher'
 import { createStepFinding } from './findings'
 import { isDrinkGarnish, listRequiredReferences } from './listRequiredReferences'
-import { NOTE_WORDS } from './words/missingWords'
-import { getRangeText, hasLemma } from '../text/tokenQueries'
+import { NOTE_WORDS, ADDING_VERBS } from './words/missingWords'
+import { getRangeText, hasLemma, getTerm } from '../text/tokenQueries'
 
 /** Returns the steps labelled as notes ("Tip: …"), and every step after a "Notes" heading. */
 function listNoteSteps({ steps }) {
@@ -13,11 +13,26 @@ function listNoteSteps({ steps }) {
   return steps.filter((step, index) => isNote(step) || (headingIndex !== -1 && index > headingIndex))
 }
 
+function isRemark({ tokens, references }) {
+  const isRequired = ({ startIndex, resolution }) =>
+    resolution.candidates.length > 0 || getTerm(tokens, startIndex - 1) === 'the'
+  const hasNumber = tokens.some(token => token.type === 'number')
+  return !ADDING_VERBS.has(tokens[0].lemma) && !hasNumber && !references.some(isRequired)
+}
+
+/** The last step often ends with ideas that use no listed food: "Simmer 5 minutes. Mop up with bread." */
+function dropClosingRemarks(sentences) {
+  const lastIndex = sentences.findLastIndex(
+    (sentence, index) => sentence.step !== sentences[index - 1]?.step || !isRemark(sentence),
+  )
+  return sentences.slice(0, lastIndex + 1)
+}
+
 /** Reports each food that the steps need and the ingredients lack, at its first mention. */
 export function checkMissingIngredients(recipe, sentences) {
   const isRecipeResult = createResultMatcher(recipe, sentences)
   const noteSteps = new Set(recipe.parts.flatMap(listNoteSteps))
-  const instructions = sentences.filter(sentence => !noteSteps.has(sentence.step))
+  const instructions = dropClosingRemarks(sentences.filter(sentence => !noteSteps.has(sentence.step)))
   const findingsByFood = new Map()
   for (const sentence of instructions) {
     for (const reference of listRequiredReferences(sentence, sentence.step === instructions.at(-1).step)) {

@@ -2,7 +2,7 @@ import { parseTestRecipe } from '../../../test/parseTestRecipe'
 import { auditRecipe } from './auditRecipe'
 
 function listMessages({ title = 'Dinner', ingredients = ['1 cup rice'], steps }) {
-  return auditRecipe({ ...parseTestRecipe({ ingredients, steps }), title })
+  return auditRecipe(parseTestRecipe({ title, ingredients, steps }))
     .filter(finding => finding.type === 'missing_ingredient')
     .map(finding => finding.message)
 }
@@ -16,6 +16,7 @@ test.each([
   ['buttermilk', ['1 cup milk'], 'Whisk the milk and buttermilk.'],
   ['honey', ['2 bananas'], 'Mix the bananas (I use ripe ones) and honey.'],
   ['garlic', ['1 onion'], 'While the onion is hot, add the garlic.'],
+  ['honey', ['1 cup rice'], 'Boil the rice. Stir in honey.'],
   ['steak', ['1 onion'], 'Sear the steak with the onion.'],
   ['butter', ['1 onion'], 'Fry the onion until soft, then add the butter.'],
   ['sugar', ['1 cup flour', '1 cup pecans'], 'Mix the flour, sugar and pecans, if using.'],
@@ -31,6 +32,7 @@ test.each([
   ['Peanut butter cookies', 'peanut butter'],
   ['Spaghetti carbonara', 'spaghetti'],
   ['Lemon chicken', 'chicken'],
+  ['Croissant pudding', 'croissants'],
 ])('the title "%s" does not supply the %s', (title, name) => {
   expect(listMessages({ title, steps: [`Add the ${name}.`] })).toEqual([`The ingredients don’t list ${name}.`])
 })
@@ -49,6 +51,11 @@ test.each([
   ['a tool', 'Crush with a potato masher and portion with an ice cream scoop.'],
   ['a negation', 'Cook it without butter.'],
   ['an outcome', 'Blend until it is a thick cream.'],
+  ['a condition', 'If the rice looks dry, add milk.'],
+  ['a prohibition', 'Never add cream.'],
+  ['a result', 'Beat to a thick cream.'],
+  ['smoking wood', 'Smoke over cherry wood.'],
+  ['a closing remark', 'Boil the rice. Mop up with bread.'],
   ['a tip', 'Tip: stir in leftover ham.'],
   ['a preparation', 'Pour the marinade over the dough.'],
 ])('ignores %s', (description, step) => {

@@ -5,8 +5,11 @@ import {
   OPTIONAL_LINE_PHRASES,
   OPTIONAL_SECTION_WORDS,
   TO_TASTE_FAMILIES,
+  SUPPLY_NOUNS,
 } from './words/unusedWords'
 import { buildPhraseIndex, hasPhrase } from '../lexicon/findPhrases'
+import { EQUIPMENT_NOUNS } from '../amounts/amountWords'
+import { hasLemma } from '../text/tokenQueries'
 
 /** In a part with this many measured lines, a line with no amount is added to taste. */
 const MIN_MEASURED_LINE_COUNT = 4
@@ -38,6 +41,11 @@ function isOptional({ ingredient: { tokens }, sectionWords }) {
   return isMarked || sectionWords.some(word => OPTIONAL_SECTION_WORDS.has(word))
 }
 
+/** Authors also list their pans, skewers and paper. */
+function isIngredient({ food, keywords, ingredient: { tokens } }) {
+  return keywords.size > 0 && (food !== null || !(hasLemma(tokens, EQUIPMENT_NOUNS) || hasLemma(tokens, SUPPLY_NOUNS)))
+}
+
 function hasAmount({ ingredient }) {
   return ingredient.quantity !== null
 }
@@ -49,10 +57,11 @@ function listCheckedEntries(entries) {
 }
 
 function createFinding({ ingredient, location, food, keywords }) {
+  const name = /\p{L}/u.test(ingredient.name) ? ingredient.name : food.id
   return {
     type: 'unused_ingredient',
     key: `unused_ingredient:${food?.id ?? [...keywords].sort().join(' ')}`,
-    message: `No step mentions the ${ingredient.name}.`,
+    message: `No step mentions the ${name}.`,
     lineLabel: ingredient.text.trim(),
     lineText: ingredient.text,
     location,
@@ -64,7 +73,7 @@ export function checkUnusedIngredients(recipe, sentences) {
   const mentionedEntries = collectMentionedEntries(sentences)
   return indexIngredients(recipe).partScopes.flatMap(({ entries }, partIndex) => {
     const unmentionedEntries = listCheckedEntries(entries).filter(
-      entry => !mentionedEntries.has(entry) && entry.keywords.size > 0 && !isOptional(entry),
+      entry => !mentionedEntries.has(entry) && isIngredient(entry) && !isOptional(entry),
     )
     if (unmentionedEntries.length === 0) return []
     const partSentences = sentences.filter(sentence => sentence.location.partIndex === partIndex)

@@ -8,10 +8,14 @@ function listUnusedLines(ingredients, step) {
 }
 
 test.each([
+  ['1 cup mozzerella', 'Add the cheese.'],
+  ['1 poblano', 'Dice the pepper.'],
+  ['2 limes', 'Add the zest.'],
+  ['1 lb spinach', 'Wilt the greens.'],
   ['1 anchovy', 'Mash the anchovies.'],
   ['2 courgettes', 'Grate the zucchini.'],
   ['6 bone-in chicken thighs', 'Brown the thighs.'],
-  ['1 cup grated Parmesan cheese', 'Fold in the Parmesan.'],
+  ['35 g shaved Parmesan cheese', 'Fold in the Parmesan.'],
   ['1 tbsp Dijon mustard', 'Add the Dijon.'],
   ['1 lb Gruyère', 'Grate the cheese.'],
   ['1 lb flank steak', 'Slice the beef.'],
@@ -33,7 +37,7 @@ test.each([
   [['1 egg', '1 cup milk'], 'Beat the wet ingredients.'],
   [['1 onion', '1 cup rice'], 'Fry the onion, then add the remaining ingredients.'],
   [['1 onion', '1 cup rice'], 'Fry the onion, then add the rest.'],
-  [['1 banana', '1 cup milk'], 'Put everything in a blender.'],
+  [['1 banana', '1 cup milk'], 'Tip everything into a jug.'],
   [['2 oz gin', '1 oz lime juice'], 'Shake with ice and garnish with lime.'],
   [['1 lettuce', '# Dressing', '1 tbsp vinegar', '1 tsp mustard'], 'Toss the lettuce with the dressing.'],
   [['4 tortillas', '1 lb steak', '1 avocado', '3 radishes'], 'Fill the tortillas with steak and the toppings.'],
@@ -46,6 +50,7 @@ test.each([
   [['2 tbsp parsley, for garnish']],
   [['1 tsp hot sauce, to taste']],
   [['Salt']],
+  [['8 bamboo skewers']],
   [['# To serve', '1 cup yogurt']],
 ])('%j needs no step', lines => {
   expect(listUnusedLines(['1 cup rice', ...lines], 'Boil the rice.')).toEqual([])

@@ -11,6 +11,7 @@ import {
   RESULT_VERBS,
   SOURCE_IDS_BY_FOOD_ID,
   TITLE_FAMILIES,
+  BAKED_FAMILIES,
 } from './words/resultWords'
 import { getTokensBefore, hasLemma } from '../text/tokenQueries'
 import { collectSources, isSeparateFood, listFormedNames } from '../lexicon/foodSources'
@@ -25,9 +26,16 @@ function isPrepared({ id, family, isDish }) {
   return isDish || PREPARED_FAMILIES.has(family) || (FLAVORED_FAMILIES.has(family) && id.includes(' '))
 }
 
+/** In "Cinnamon roll casserole", the rolls are bought. */
+function isBakedIngredient({ food, endIndex }, nextMatch) {
+  return nextMatch?.startIndex === endIndex && BAKED_FAMILIES.has(food.family) && food.parentId !== null
+}
+
 /** "Peanut butter cookies" makes the cookies and not the peanut butter; "Homemade ricotta" makes its last food. */
-function listTitleResults(title) {
-  const foods = listFoodsIn(tokenizeText(title))
+function listTitleResults(title, sources) {
+  const foods = findFoods(tokenizeText(title))
+    .filter((match, index, matches) => sources.has('flour') || !isBakedIngredient(match, matches[index + 1]))
+    .map(match => match.food)
   const isMadeProduct = food => isPrepared(food) || (foods.length === 1 && TITLE_FAMILIES.has(food.family))
   return foods.filter(food => food.isDish || (food === foods.at(-1) && isMadeProduct(food)))
 }
@@ -88,15 +96,16 @@ function isResult(context, tokens, { food, isAmbiguous, startIndex, endIndex }) 
 export function createResultMatcher(recipe, sentences) {
   const scope = indexIngredients(recipe).recipeScope
   const listedFoods = [...new Set(scope.entries.flatMap(entry => entry.foods))]
+  const sources = collectSources(listedFoods)
   const namedResults = [
-    ...listTitleResults(recipe.title),
+    ...listTitleResults(recipe.title, sources),
     ...recipe.parts.flatMap(listHeadingResults),
     ...sentences.flatMap(listStatedResults),
   ]
   const context = {
     scope,
     resultIds: new Set(namedResults.flatMap(listResultIds)),
-    sources: collectSources(listedFoods),
+    sources,
     formedNames: new Set(sentences.flatMap(({ tokens, references }) => listFormedNames(tokens, references))),
     componentIds: new Set(listedFoods.flatMap(food => [...getComposition(food.id).contains])),
   }

@@ -14,6 +14,7 @@ import {
   TOPPING_PHRASES,
   ALTERNATIVE_JOINERS,
   DETERMINERS,
+  OUTCOME_PREPOSITIONS,
 } from './words/missingWords'
 import { buildPhraseIndex, findPhraseStart, hasPhrase } from '../lexicon/findPhrases'
 import { getTokensAround, getTokensBefore, hasLemma } from '../text/tokenQueries'
@@ -77,19 +78,21 @@ function isDescription(tokens, references, index) {
   return isModifier || isParticiple || DESCRIPTION_SUFFIXES.has(tokens[skipHyphen(tokens, endIndex)]?.lemma)
 }
 
-/** Finds the cream in "blend until it is a thick cream". */
+/** Finds the cream in "blend until it is a thick cream" and "beat to a thick cream". */
 function isOutcome(tokens, references, index) {
   const previousTokens = getTokensBefore(tokens, references[index].startIndex, OPTION_DISTANCE)
   const words = previousTokens.map(token => token.normalized)
+  if (words.at(-2) === 'a' && OUTCOME_PREPOSITIONS.has(words.at(-3))) return true
   return OUTCOME_WORDS.has(words.findLast(word => OUTCOME_WORDS.has(word) || CLAUSE_STARTERS.has(word)))
 }
 
-/** Returns a flag for each token. A suggestion runs to the end of its sentence, or of the brackets that it is in. */
+/** Flags each token. A suggestion runs to the end of the brackets that it is in, or else up to "then". */
 function markSuggestedTokens(tokens, phraseIndex) {
   const startIndex = findPhraseStart(phraseIndex, tokens)
   if (startIndex === -1) return []
   const isInBrackets = tokens.slice(0, startIndex).findLast(token => '()'.includes(token.text))?.text === '('
-  const closingIndex = isInBrackets ? tokens.findIndex((token, index) => index > startIndex && token.text === ')') : -1
+  const closingTerm = isInBrackets ? ')' : 'then'
+  const closingIndex = tokens.findIndex((token, index) => index > startIndex && token.lemma === closingTerm)
   return tokens.map((token, index) => index >= startIndex && (closingIndex === -1 || index < closingIndex))
 }
 

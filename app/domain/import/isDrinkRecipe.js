@@ -1,6 +1,7 @@
 import { buildPhraseIndex, findPhrases } from '../lexicon/findPhrases'
-import { createWordSet, splitList } from '../lexicon/wordLists'
+import { splitList } from '../lexicon/wordLists'
 import { tokenizeText } from '../text/tokenizeText'
+import { createWordSet } from '../text/wordSet'
 
 const DRINK_NAMES =
   splitList(`cocktail, mocktail, martini, margarita, mojito, daiquiri, negroni, spritz, spritzer, sangria, punch,
@@ -15,7 +16,7 @@ const BAR_PHRASES =
     stir with ice, with ice and strain, pour over ice, serve over ice, filled with ice, ice filled, with ice cube,
     fresh ice, coupe, highball, collins glass, rock glass, martini glass, cocktail glass, old fashioned glass,
     chilled glass, champagne flute`)
-const KITCHEN_WORDS = createWordSet('oven, bake, fry, saute, skillet, plate, platter, bowl, dough, batter')
+const KITCHEN_WORDS = createWordSet('oven bake fry saute skillet plate platter bowl dough batter')
 
 const nameIndex = buildPhraseIndex([
   [DRINK_NAMES, true],

@@ -1,8 +1,10 @@
-import { ALLERGEN_NAMES, CORRECT_SPELLINGS, FOOD_ID_BY_SHORT_NAME } from './spellingWords'
-import { compareRanges, isCompoundHyphen } from '../text/tokenQueries'
+import { ALLERGEN_NAMES, CORRECT_SPELLINGS, SHORT_NAMES_BY_FOOD_ID } from './spellingWords'
+import { compareRanges } from '../text/tokenQueries'
 import { findFoods, getFood, getFoodByName, listFoodNames } from './findFoods'
 import { groupByKeys } from './groupByKeys'
 import { readUnit } from '../units/units'
+import { DESCRIPTORS } from '../amounts/phraseWords'
+import { buildKeyIndex, findPhrases } from './findPhrases'
 
 const MIN_ALLERGEN_WORD_LENGTH = 4
 // Shorter words are too often one edit from some food.
@@ -10,6 +12,7 @@ const MIN_WORD_LENGTH = 7
 /** An ingredient's name comes early in its line, and the limit bounds the work for a long one. */
 const MAX_TOKEN_COUNT = 12
 
+const shortNameIndex = buildKeyIndex(SHORT_NAMES_BY_FOOD_ID)
 const allergenNamesByInitial = groupByKeys(ALLERGEN_NAMES, name => [name[0]])
 let foodNamesByInitial = null
 
@@ -31,35 +34,39 @@ function listCandidateNames({ normalized, lemma }, hasKnownFood) {
   return foodNamesByInitial.get(lemma[0]) ?? []
 }
 
-/** Whether the token at `index` has only an amount before it and no word after it. */
-function isWholeName(tokens, index) {
-  const followsAmount = index === 0 || tokens[index - 1].type === 'number' || Boolean(readUnit(tokens, index - 1))
-  return followsAmount && tokens[index + 1]?.type !== 'word' && !isCompoundHyphen(tokens, index + 1)
+function isAmountToken({ type, normalized }, index, tokens) {
+  return type !== 'word' || normalized === 'of' || DESCRIPTORS.has(normalized) || Boolean(readUnit(tokens, index))
 }
 
-function createWordMatch(food, index) {
-  return { food, startIndex: index, endIndex: index + 1, isAmbiguous: false }
+/** Whether a token range has only an amount before it, and at most a note after it. */
+function isWholeName(tokens, { startIndex, endIndex }) {
+  const endsName = endIndex === tokens.length || tokens[endIndex].text === ',' || tokens[endIndex].text === '('
+  return endsName && tokens.slice(0, startIndex).every(isAmountToken)
+}
+
+function createGuess(food, index) {
+  return { food, startIndex: index, endIndex: index + 1, isAmbiguous: false, isGuess: true }
 }
 
 function isInMatch({ startIndex, endIndex }, index) {
   return startIndex <= index && index < endIndex
 }
 
+/** With another food in the line, the phrase may only qualify it: "soy, almond or oat milk". */
 function applyShortName(tokens, matches) {
-  const nameIndex = tokens.findIndex(
-    (token, index) => FOOD_ID_BY_SHORT_NAME.has(token.normalized) && isWholeName(tokens, index),
-  )
-  if (nameIndex === -1) return matches
-  const food = getFood(FOOD_ID_BY_SHORT_NAME.get(tokens[nameIndex].normalized))
-  return [...matches.filter(match => !isInMatch(match, nameIndex)), createWordMatch(food, nameIndex)]
+  if (matches.length > 1) return matches
+  const name = findPhrases(shortNameIndex, tokens).find(range => isWholeName(tokens, range))
+  if (!name || !matches.every(match => isInMatch(match, name.startIndex))) return matches
+  return [{ food: getFood(name.value), startIndex: name.startIndex, endIndex: name.endIndex, isAmbiguous: false }]
 }
 
 /** Guesses the words outside `matches`. Each gives a match with `isGuess` for every food that it is one edit from. */
 export function findMisspelledFoods(tokens, matches) {
   return tokens.slice(0, MAX_TOKEN_COUNT).flatMap((token, index) => {
+    if (token.type !== 'word' || matches.some(match => isInMatch(match, index))) return []
     const names = listCandidateNames(token, matches.length > 0).filter(name => isOneEditApart(token.lemma, name))
-    if (names.length === 0 || matches.some(match => isInMatch(match, index))) return []
-    return [...new Set(names.map(getFoodByName))].map(food => ({ ...createWordMatch(food, index), isGuess: true }))
+    if (names.length === 0) return []
+    return [...new Set(names.map(getFoodByName))].map(food => createGuess(food, index))
   })
 }
 

@@ -7,6 +7,8 @@ import { listFoodDefinitions } from './buildLexicon'
 import { findFoods, getFood, isFoodName } from './findFoods'
 import { ENTRIES_BY_FAMILY } from './foods'
 import * as nonFoodWords from './nonFoodWords'
+import * as sourceWords from './sourceWords'
+import * as spellingWords from './spellingWords'
 import { LEXICON_VERSION } from './version'
 
 const definitions = listFoodDefinitions(ENTRIES_BY_FAMILY)
@@ -17,7 +19,8 @@ function findFoodIds(text) {
 }
 
 function hashWordLists() {
-  const json = JSON.stringify([ENTRIES_BY_FAMILY, nonFoodWords, RULE_GROUPS, ruleWords], (key, value) => {
+  const wordLists = [ENTRIES_BY_FAMILY, nonFoodWords, sourceWords, spellingWords, RULE_GROUPS, ruleWords]
+  const json = JSON.stringify(wordLists, (key, value) => {
     if (value instanceof Set || value instanceof Map) return [...value]
     return typeof value === 'string' ? value.replace(/\s+/g, ' ') : value
   })
@@ -40,10 +43,11 @@ test('every name matches its own food and no other', () => {
   expect(mismatchedNames).toEqual([])
 })
 
-test('every id that a food or a rule group refers to exists', () => {
+test('every id that a food, a rule group or a short name refers to exists', () => {
   const referencedIds = [
     ...definitions.flatMap(({ food }) => [food.parentId ?? food.id, ...food.containsIds, ...food.mayContainIds]),
     ...Object.values(RULE_GROUPS).flatMap(group => group.foodIds),
+    ...Object.keys(spellingWords.SHORT_NAMES_BY_FOOD_ID),
   ]
   expect(referencedIds.filter(id => !getFood(id))).toEqual([])
 })
@@ -58,7 +62,16 @@ test('every ambiguous name is a food name', () => {
   expect([...nonFoodWords.AMBIGUOUS_NAMES].filter(name => !isFoodName(name))).toEqual([])
 })
 
+test('every name that misspellings are compared with is a food name', () => {
+  expect([...spellingWords.ALLERGEN_NAMES].filter(name => !isFoodName(name))).toEqual([])
+})
+
+test('every source of an ambiguous name is a food or a family', () => {
+  const sources = [...sourceWords.SOURCES_BY_NAME.values()].flat()
+  expect(sources.filter(source => !getFood(source) && !(source in ENTRIES_BY_FAMILY))).toEqual([])
+})
+
 // Saved recipes are rescanned only when the version changes. Increment it, then update both values here.
 test('LEXICON_VERSION was incremented with the last change to the word lists', () => {
-  expect({ version: LEXICON_VERSION, hash: hashWordLists() }).toEqual({ version: 6, hash: 'af9a73d3d2cafe02' })
+  expect({ version: LEXICON_VERSION, hash: hashWordLists() }).toEqual({ version: 7, hash: 'db1fc715afdb4e73' })
 })

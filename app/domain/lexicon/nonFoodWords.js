@@ -48,5 +48,5 @@ export const AMBIGUOUS_NAMES = new Set([
     roux, gravy, sauce, dressing, vinaigrette, slaw, soup, broth, salad, curry, streusel, crumble topping, fudge,
     truffle, candy, chip, squash, juice, spice, seasoning, herb, vegetable, veggie, veg, fruit, seed, grain, greens,
     syrup, pickle, ice, flatbread, cracker, breading, breaded, stuffing, fries, sprout, liquor, starch, pectin,
-    sourdough, butter cream`),
+    sourdough, butter cream, dairy, citrus, poultry, seafood, legume, masala, compote, carcass, jus`),
 ])

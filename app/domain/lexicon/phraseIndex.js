@@ -2,6 +2,9 @@ import { createWordSet } from '../text/wordSet'
 
 const HYPHENS = createWordSet('- –')
 
+// Shorter words that end in "s" are no plurals: "is", "has".
+const MIN_PLURAL_LENGTH = 4
+
 /** @returns {{ values: Map<string, any>, prefixes: Set<string> }} An empty index for `addPhrase` and `matchPhrase`. */
 export function createPhraseIndex() {
   return { values: new Map(), prefixes: new Set() }
@@ -48,7 +51,7 @@ export function matchPhrase(index, tokens, tokenIndex, prefix = '') {
     match = selectLongerMatch(match, extendMatch(index, tokens, tokenIndex, prefix + token.lemma))
   }
   // English inflection rules give the wrong lemma for many loanwords: "quiches", "rotis".
-  if (word[word.length - 1] === 's') {
+  if (word.length >= MIN_PLURAL_LENGTH && word[word.length - 1] === 's') {
     match = selectLongerMatch(match, extendMatch(index, tokens, tokenIndex, prefix + word.slice(0, -1)))
   }
   return match

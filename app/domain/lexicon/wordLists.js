@@ -3,10 +3,6 @@ export function splitList(list, delimiter = ',') {
   return list ? list.split(delimiter).map(item => item.trim()) : []
 }
 
-export function createWordSet(list) {
-  return new Set(splitList(list))
-}
-
 /** Converts an object of comma-separated lists to a Map of arrays. */
 export function createListMap(listsByKey) {
   return new Map(Object.entries(listsByKey).map(([key, list]) => [key, splitList(list)]))

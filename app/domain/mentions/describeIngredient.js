@@ -1,7 +1,8 @@
-import { findFoods } from '../lexicon/findFoods'
 import { skipHyphen } from '../lexicon/phraseIndex'
 import { tokenizeText } from '../text/tokenizeText'
-import { ALTERNATIVE_OPENERS, DESCRIPTOR_WORDS, REMARK_OPENERS } from './mentionWords'
+import { ALTERNATIVE_OPENERS, DESCRIPTOR_WORDS, REMARK_OPENERS, GENERAL_NAMES_BY_FOOD_ID } from './mentionWords'
+import { findIngredientFoods } from '../lexicon/findIngredientFoods'
+import { getFoodLineage } from '../lexicon/findFoods'
 
 /**
  * The foods and words by which a step can refer to an ingredient line.
@@ -20,16 +21,16 @@ function listKeywords(tokens) {
     .map(token => token.lemma)
 }
 
-/** Finds foods, leaving out the gluten of "gluten-free". */
-export function findPresentFoods(tokens) {
+/** Leaves out of `matches` the gluten of "gluten-free". */
+export function selectPresentFoods(tokens, matches) {
   const isClaim = index => tokens[index]?.lemma === 'free' && tokens[skipHyphen(tokens, index + 1)]?.lemma !== 'range'
-  return findFoods(tokens).filter(match => !isClaim(skipHyphen(tokens, match.endIndex)))
+  return matches.filter(match => !isClaim(skipHyphen(tokens, match.endIndex)))
 }
 
 /** Leaves out the foods in a remark, such as "for frying the chicken" or "not pie filling". */
 function findOfferedFoods(tokens) {
   let isInRemark = false
-  return findPresentFoods(tokens).filter((match, index, matches) => {
+  return selectPresentFoods(tokens, findIngredientFoods(tokens)).filter((match, index, matches) => {
     if (index === 0) return true
     const gapWords = tokens.slice(matches[index - 1].endIndex, match.startIndex).map(token => token.lemma)
     isInRemark ||= gapWords.some(word => REMARK_OPENERS.has(word))
@@ -44,6 +45,12 @@ function selectMainFood(tokens, matches) {
     ({ endIndex }, index) => matches[index + 1]?.startIndex !== endIndex && skipHyphen(tokens, endIndex) === endIndex,
   )
   return (heads.find(match => match.food.family !== 'meat') ?? matches[0])?.food ?? null
+}
+
+function listGeneralNames({ food }) {
+  return getFoodLineage(food).flatMap(
+    ({ id, family }) => (family === food.family && GENERAL_NAMES_BY_FOOD_ID.get(id)) || [],
+  )
 }
 
 function listNameKeywords(name) {
@@ -65,7 +72,7 @@ export function describeIngredient({ tokens, name }) {
   const foodHeadWords = matches
     .map(match => tokens[match.endIndex - 1].lemma)
     .filter(word => !DESCRIPTOR_WORDS.has(word))
-  const headWords = new Set([...nameKeywords.slice(-1), ...foodHeadWords])
+  const headWords = new Set([...nameKeywords.slice(-1), ...foodHeadWords, ...matches.flatMap(listGeneralNames)])
   const keywords = new Set([...headWords, ...nameKeywords, ...foodKeywords])
   // Otherwise "peel the cloves" would name an unlisted spice.
   if (keywords.has('garlic')) keywords.add('clove')

@@ -40,7 +40,7 @@ test.each([
   ['1 cup peas', 'Rub to lumps the size of peas.'],
   ['2 tbsp oil, to coat the dough', 'Knead the dough.'],
   ['1 onion finely chopped', 'Add the chopped stems.'],
-  ['2 bell peppers', 'Season with salt and pepper.'],
+  ['2 bell peppers', 'Rub in some salt and pepper.'],
 ])('finds no mention of "%s" in "%s"', (ingredient, step) => {
   expect(listMentions([ingredient], step)).toEqual([])
 })

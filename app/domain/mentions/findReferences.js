@@ -44,7 +44,7 @@ export function findReferences(recipe, partIndex, tokens) {
   const { partScopes, recipeScope } = indexIngredients(recipe)
   const foodMatches = findFoods(tokens)
   const nounMatches = foodMatches.filter(
-    (match, index) => !isVerb(tokens, match, foodMatches[index + 1]) && !isVerbHomonym(tokens, match),
+    (match, index) => !isVerb(tokens, foodMatches, index) && !isVerbHomonym(tokens, match),
   )
   return [...nounMatches, ...findKeywords(recipeScope, tokens, foodMatches)].sort(compareRanges).map(match => {
     const phraseTokens = tokens.slice(match.startIndex, match.endIndex)

@@ -1,5 +1,5 @@
 import { createWordSet } from '../text/wordSet'
-import { splitList } from '../lexicon/wordLists'
+import { splitList, createListMap } from '../lexicon/wordLists'
 
 /** Words of an ingredient's name that never identify it. Participles and adverbs are recognised by their suffix. */
 export const DESCRIPTOR_WORDS = createWordSet(`
@@ -74,3 +74,16 @@ export const SEASONING_WORDS = createWordSet('salt season seasoning pinch grind 
 
 /** Words of a heading that do not say which section it is: "To make the sauce". */
 export const HEADING_FILLER_WORDS = createWordSet('a the and for to of make making prepare ingredient')
+
+/** What a step may call any kind of a food, although its line lacks the word: a poblano is "the pepper". */
+export const GENERAL_NAMES_BY_FOOD_ID = createListMap({
+  'bell pepper': 'pepper',
+  chile: 'pepper',
+  citrus: 'zest',
+  'coleslaw mix': 'cabbage',
+  craisin: 'cranberry',
+  'dumpling wrapper': 'wrapper',
+  'wonton wrapper': 'wrapper',
+  'rice paper': 'wrapper',
+  'sparkling wine': 'bubbly, fizz',
+})

@@ -101,6 +101,7 @@ export function canStartNumber({ type, normalized }) {
  * @returns {{ value: Fraction, endIndex: number } | null}
  */
 export function readNumber(tokens, index) {
+  if (!tokens[index] || !canStartNumber(tokens[index])) return null
   const fraction = readNumericFraction(tokens, index) ?? readWordedFraction(tokens, index)
   if (fraction) return fraction
   const whole = readDecimal(tokens, index) ?? readCardinal(tokens, index)

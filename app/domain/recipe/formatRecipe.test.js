@@ -40,5 +40,8 @@ test.each([
 
 test.each([0, 101, NaN, null])('rejects %s servings', servings => {
   expect(() => formatRecipe(parseTestRecipe({}), { servings, units: 'metric' })).toThrow(RangeError)
+})
+
+test.each([0, 101, NaN, null])('rejects a recipe that has %s servings', servings => {
   expect(() => formatRecipe(parseTestRecipe({ baseServings: servings }), DOUBLED)).toThrow(RangeError)
 })

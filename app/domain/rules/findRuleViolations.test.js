@@ -1,29 +1,25 @@
-import * as fc from 'fast-check'
-
+import { parseTestRecipe } from '../../../test/parseTestRecipe'
 import { listFoods } from '../lexicon/findFoods'
-import { parseRecipe } from '../recipe/parseRecipe'
 import { findRuleViolations, matchRules } from './findRuleViolations'
 import { buildFoodIndex, getRuleFilter } from './foodIndex'
 import { COMMON_RULES } from './ruleSubjects'
 import { scanRecipeFoods } from './scanRecipeFoods'
-
-function createRecipe({ title = 'Supper', ingredients = [], steps = [], ...fields }) {
-  const parts = [{ name: '', leadTimeMinutes: 0, ingredients, steps }]
-  return parseRecipe({ title, kind: 'food', servings: 4, parts, ...fields })
-}
+import * as fc from 'fast-check'
 
 function createRule(subject) {
   return { kind: 'allergy', subject, active: true }
 }
 
 function listFlaggedNames(subject, fields) {
-  return findRuleViolations(createRecipe(fields), [createRule(subject)]).map(violation => violation.foodName)
+  return findRuleViolations(parseTestRecipe(fields), [createRule(subject)]).map(violation => violation.foodName)
 }
 
 describe('findRuleViolations', () => {
   test('reports the rule, the food, the line and its location', () => {
     const rule = createRule('sesame')
-    expect(findRuleViolations(createRecipe({ ingredients: ['# Sauce', '1 lemon', '3 tbsp Tahini'] }), [rule])).toEqual([
+    expect(
+      findRuleViolations(parseTestRecipe({ ingredients: ['# Sauce', '1 lemon', '3 tbsp Tahini'] }), [rule]),
+    ).toEqual([
       {
         severity: 'contains',
         rule,
@@ -36,7 +32,7 @@ describe('findRuleViolations', () => {
   })
 
   test('reports a line once for each rule, at the higher severity', () => {
-    const recipe = createRecipe({ ingredients: ['curry paste, shrimp paste or dried shrimp'] })
+    const recipe = parseTestRecipe({ ingredients: ['curry paste, shrimp paste or dried shrimp'] })
     expect(findRuleViolations(recipe, ['shellfish', 'peanut'].map(createRule))).toMatchObject([
       { severity: 'contains', foodName: 'shrimp paste' },
       { severity: 'check_label', foodName: 'curry paste' },
@@ -79,6 +75,7 @@ describe('a step', () => {
     ['peanut', ['1 cup rice'], 'Top with crushed peanuts, if you like.', 'peanuts'],
     ['milk', ['1 cup oat milk'], 'Thin it with regular milk.', 'regular milk'],
     ['milk', ['1 cup peanut butter'], 'Grease the pan with butter.', 'butter'],
+    ['milk', ['2 eggs'], 'Whisk the eggs and milk together.', 'milk'],
     ['milk', ['1 cup rice'], 'Butter the dish.', 'Butter'],
     ['milk', ['1 tsp cream of tartar'], 'Serve with cream.', 'cream'],
     ['vegetarian', ['1 cup rice'], 'Top with sliced steak.', 'steak'],
@@ -97,10 +94,11 @@ describe('a step', () => {
 
   test.each([
     ['milk', ['1 cup oat milk'], 'Warm the milk.'],
-    ['milk', ['1 cup non-dairy milk'], 'Add 1/2 cup milk.'],
+    ['milk', ['900 ml non-dairy milk'], 'Add 1/2 cup milk.'],
     ['milk', ['1 can coconut cream'], 'Fold in the whipped cream.'],
     ['vegan', ['1/2 cup vegan butter', '1/2 cup maple syrup'], 'Cream the butter with the syrup.'],
     ['vegan', ['1/2 cup vegan butter', '1 cup sugar'], 'Cream butter and sugar.'],
+    ['vegan', ['1/2 cup vegan butter', '1 cup sugar'], 'In a bowl, cream together the butter and sugar.'],
     ['vegan', ['1 cup vegan cheddar'], 'Scatter the cheese on top.'],
     ['gluten', ['1 lb gluten-free penne'], 'Boil the pasta.'],
     ['gluten', ['2 cups almond flour'], 'Roll the dough, wrap it, then bake the cookies.'],
@@ -158,7 +156,7 @@ describe('a stored scan', () => {
     fc.assert(
       fc.property(lines, lines, fc.array(subject, { maxLength: 3 }), (ingredients, steps, subjects) => {
         const rules = subjects.map(createRule)
-        const scan = JSON.parse(JSON.stringify(scanRecipeFoods(createRecipe({ ingredients, steps }))))
+        const scan = JSON.parse(JSON.stringify(scanRecipeFoods(parseTestRecipe({ ingredients, steps }))))
         const index = buildFoodIndex(scan)
         const filter = getRuleFilter(rules)
         const isFiltered = ['groups', 'words'].some(column => filter[column].some(term => index[column].includes(term)))

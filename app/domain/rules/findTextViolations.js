@@ -4,7 +4,7 @@ import { selectNegatedRanges } from './negation'
 import { SERVING_PREPOSITIONS } from './ruleWords'
 import { analyzeLine, createScannedLine } from './scanLine'
 import { isVerb } from './wordSenses'
-import { splitSentences } from '../text/strings'
+import { splitStatements } from '../text/sentences'
 
 const MARKDOWN_EMPHASIS = /[*_]+/g
 
@@ -31,7 +31,7 @@ function scanSentence(line, absentIds) {
   const { tokens } = line
   const matches = line.matches.map(match => excludeFromDish(match, absentIds))
   const ignoredMatches = matches.filter(
-    (match, index) => isVerb(tokens, match, matches[index + 1]) || isNonFoodHomonym(tokens, match, matches[index - 1]),
+    (match, index) => isVerb(tokens, matches, index) || isNonFoodHomonym(tokens, match, matches[index - 1]),
   )
   const absentRanges = [...line.absentRanges, ...findNegatedWords(tokens)]
   return createScannedLine({ ...line, matches, absentRanges }, null, ignoredMatches)
@@ -45,9 +45,7 @@ function scanSentence(line, absentIds) {
  */
 export function findTextViolations(text, rules) {
   if (rules.length === 0) return []
-  const lines = splitSentences(text.replace(MARKDOWN_EMPHASIS, '')).map(sentence =>
-    analyzeLine(sentence.trim(), 'prose'),
-  )
+  const lines = splitStatements(text.replace(MARKDOWN_EMPHASIS, '')).map(sentence => analyzeLine(sentence, 'prose'))
   const absentRanges = lines.flatMap(line => line.absentRanges)
   const absentIds = [...new Set(absentRanges.flatMap(range => range.foodIds ?? range.food.id))]
   return matchRules({ lines: lines.map(line => scanSentence(line, absentIds)) }, rules)

@@ -1,11 +1,10 @@
+import { parseTestRecipe } from '../../../test/parseTestRecipe'
 import { splitList } from '../lexicon/wordLists'
-import { parseRecipe } from '../recipe/parseRecipe'
 import { findRuleViolations } from './findRuleViolations'
 import { RULE_GROUPS } from './ruleGroups'
 
 function getSeverity(subject, ingredient) {
-  const parts = [{ name: '', leadTimeMinutes: 0, ingredients: [ingredient], steps: [] }]
-  const recipe = parseRecipe({ title: 'Supper', kind: 'food', servings: 4, parts })
+  const recipe = parseTestRecipe({ ingredients: [ingredient] })
   return findRuleViolations(recipe, [{ kind: 'allergy', subject }])[0]?.severity ?? 'none'
 }
 
@@ -28,7 +27,7 @@ test.each(
     dairy: '2 tbsp ghee; fresh mozz; oat milk (or regular); vegan butter, or real',
     gluten: `2 tbsp soy sauce; pearl barley; seitan; orzo; alcohol-free beer; pasta (gluten-free if needed);
       all-purpose or gluten-free flour; malt vinegar; 4 wraps; for serving rolls`,
-    wheat: '2 tbsp soy; 1 cup flour; couscous; spelt flour',
+    wheat: '2 cups self-rising; 1 cup (wheat-free) flour; 2 tbsp soy; 1 cup flour; couscous; spelt flour',
     soy: 'tofu; white miso; tamari; edamame; gluten-free soy sauce',
     fish: '1 tbsp Worcestershire sauce; dashi; Caesar dressing; imitation crab; 2 sole fillets; 1 lb char',
     shellfish: 'oyster sauce; belacan; calamari; 8 langoustines; XO sauce',
@@ -79,7 +78,7 @@ test.each(
     milk: `1 can coconut milk; 1 tsp cream of tartar; cocoa butter; butter beans; non-dairy milk; non dairy yogurt;
       vegan or dairy-free butter; dairy-free dark chocolate chips; oil instead of butter; vegan cheddar cheese`,
     lactose: 'lactose-free milk',
-    wheat: '6 pie apples; dosa batter; four floury potatoes',
+    wheat: 'soy, almond or rice milk; 6 pie apples; dosa batter; four floury potatoes',
     shellfish: '200 g oyster mushrooms; oyster or shiitake mushrooms; crab apples; vegetarian oyster sauce',
     gluten: `1 cup buckwheat flour; gluten-free all-purpose flour; pasta (gluten-free); rice vermicelli noodles;
       corn tortillas; glutinous rice; 3 tart apples; 2 tbsp sugar, for the crust; gluten and dairy free bread;

@@ -39,7 +39,7 @@ export const NON_CLAIM_WORDS = createWordSet('range run roaming of from form')
 /** A qualifier does not reach a food across one of these: "dairy-free or regular milk". */
 export const QUALIFIER_BOUNDARIES = createWordSet(`
   or and but with without if unless for in on of as plus then so than not the a an is are use uses using add try like
-  love need needs regular normal real ordinary otherwise version option , ; . ( / ! ? & + —
+  love need needs regular normal real ordinary otherwise version option , ; . ( / ! ? & + — )
 `)
 
 /** Phrases that negate the food after them in any text. */
@@ -80,15 +80,15 @@ export const DETERMINER_WORDS = createWordSet(`
 `)
 
 /** A food after one of these prepositions, in a sentence with one of these verbs, is served with the dish. */
-export const SERVING_VERBS = createWordSet(`
-  serve served serving enjoy eat accompany accompanied garnish pair spoon pile ladle
-`)
+export const SERVING_VERBS = createWordSet('serve served serving enjoy eat accompany accompanied garnish pair')
 export const TOPPING_VERBS = createWordSet('top topped sprinkle scatter finish')
 export const SERVING_PREPOSITIONS = createWordSet('with on over in alongside atop onto')
 
 /** Food names that are verbs before an object and add none of that food. "Butter the pan" does add butter. */
-export const FOOD_VERBS = createWordSet('cream fish bread milk toast roll wrap chop mince sandwich crumble rice')
-export const OBJECT_WORDS = createWordSet('the your each it them together out softened vegan wet')
+export const FOOD_VERBS = createWordSet('cream fish bread milk toast roll wrap chop mince sandwich crumble rice squash')
+/** Before another food, these are nouns: "Fish tacos". */
+export const RARE_FOOD_VERBS = createWordSet('bread fish milk rice')
+export const OBJECT_WORDS = createWordSet('the your each it them out softened vegan wet')
 export const CLAUSE_OPENING_WORDS = createWordSet('and then to first next now just you lightly finely roughly')
 
 /** After a food, these leave it open whether the product has any: "egg substitute", "butter-flavored". */
@@ -102,7 +102,7 @@ export const CONTRAST_WORDS = createWordSet('regular real normal ordinary standa
 export const DEFINITE_WORDS = createWordSet('the each your remaining reserved')
 
 /** Verbs whose object the recipe makes: "prepare the béchamel". */
-export const RESULT_WORDS = createWordSet('make making prepare preparing prep assemble')
+export const RESULT_VERBS = createWordSet('make making prepare preparing prep assemble')
 
 /** In an ingredient line, these start a note on what the ingredient is for or how it is cut. */
 export const PURPOSE_WORDS = createWordSet('for into from the')

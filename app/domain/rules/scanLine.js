@@ -30,8 +30,8 @@ import { isAlternative, isImitation, isPurposeModifier } from './wordSenses'
 const OMITTED_WORD = '_'
 const MAX_QUALIFIER_GAP_WORD_COUNTS = { ingredient: 3, step: 1, prose: 1 }
 
-/** In these families a food's name inside a longer one is only a likeness: cherry tomato, oyster mushroom. */
-const WHOLE_FOOD_FAMILIES = createWordSet('vegetable mushroom fruit herb legume fish')
+/** In these families a food's name inside a longer one is only a comparison: cherry tomato, oyster mushroom. */
+const UNPROCESSED_FAMILIES = createWordSet('vegetable mushroom fruit herb legume fish')
 
 function findLineFoods(tokens, textType) {
   if (textType !== 'ingredient') return findFoods(tokens)
@@ -79,7 +79,7 @@ function createScannedFood(line, match, previousMatch) {
 }
 
 function omitMisleadingWords(words, { food, startIndex, endIndex, excludedIds }) {
-  const isComparison = endIndex - startIndex > 1 && WHOLE_FOOD_FAMILIES.has(food.family)
+  const isComparison = endIndex - startIndex > 1 && UNPROCESSED_FAMILIES.has(food.family)
   const isExcluded = excludedIds && !getComposition(food.id, excludedIds).contains.has(food.id)
   if (!isComparison && !isExcluded) return
   for (let index = startIndex; index < endIndex; index++) {

@@ -87,7 +87,7 @@ function scanStep({ line, location }, referents) {
   const ignoredMatches = matches.filter(
     (match, index) =>
       isReference(referents, tokens, match) ||
-      isVerb(tokens, match, matches[index + 1]) ||
+      isVerb(tokens, matches, index) ||
       (match.isAmbiguous && !isAccompaniment(tokens, match) && !isSeparateFood(tokens, match, referents)),
   )
   return createScannedLine(line, location, ignoredMatches)

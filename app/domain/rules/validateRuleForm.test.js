@@ -3,10 +3,12 @@ import { MAX_RULE_COUNT, MAX_SUBJECT_LENGTH, validateRuleForm } from './validate
 const FORM = { kind: 'allergy', subject: 'peanut', member: '', endsOn: null }
 const SAVED_RULE = { ...FORM, id: 'rule-1', member: null }
 
-test('trims the subject and turns an empty member into null', () => {
-  const { rule } = validateRuleForm({ ...FORM, subject: ' tree\u00A0 nuts ', member: ' ' }, [])
+test('collapses the whitespace of the subject', () => {
+  expect(validateRuleForm({ ...FORM, subject: ' tree\u00A0 nuts ' }, []).rule.subject).toBe('tree nuts')
+})
 
-  expect(rule).toMatchObject({ subject: 'tree nuts', member: null })
+test('turns an empty member into null', () => {
+  expect(validateRuleForm({ ...FORM, member: ' ' }, []).rule.member).toBeNull()
 })
 
 test.each([

@@ -5,7 +5,7 @@ import {
   FOOD_VERBS,
   OBJECT_WORDS,
   PURPOSE_WORDS,
-  RESULT_WORDS,
+  RESULT_VERBS,
   SERVING_PREPOSITIONS,
   SERVING_VERBS,
   TOPPING_VERBS,
@@ -15,8 +15,9 @@ import {
   FLOUR_PRODUCT_IDS,
   IMITATION_SUFFIXES,
   PURPOSE_DISHES,
+  RARE_FOOD_VERBS,
 } from './ruleWords'
-import { isSentenceEnd, getPreviousTerm } from '../text/tokenQueries'
+import { isSentenceEnd, getPreviousTerm, getTerm } from '../text/tokenQueries'
 import { skipHyphen } from '../lexicon/phraseIndex'
 
 const MAX_CONTEXT_WORD_COUNT = 4
@@ -31,16 +32,27 @@ function listPrecedingWords(tokens, { startIndex }) {
   return words
 }
 
-/** Whether `match` is a verb: "cream the butter", or "Cream butter and sugar" at the start of a clause. */
-export function isVerb(tokens, match, nextMatch) {
-  const { startIndex, endIndex } = match
-  if (endIndex - startIndex > 1 || !FOOD_VERBS.has(tokens[startIndex].normalized)) return false
+/** Whether a verb's object starts at token `index`. "Cream butter" has one, but "Cream sauce" is a dish. */
+function hasObject(tokens, nextMatch, index) {
+  const isFood = nextMatch?.startIndex === index && !nextMatch.isAmbiguous && !nextMatch.food.isDish
+  return isFood || OBJECT_WORDS.has(getTerm(tokens, index))
+}
+
+/** Whether `matches[index]` is a verb: "cream the butter", or "Cream butter and sugar" at the start of a clause. */
+export function isVerb(tokens, matches, index) {
+  const { startIndex, endIndex } = matches[index]
+  const word = tokens[startIndex].normalized
+  if (endIndex - startIndex > 1 || !FOOD_VERBS.has(word)) return false
   const previousToken = tokens[startIndex - 1]
-  const startsClause = previousToken?.type !== 'word' || CLAUSE_OPENING_WORDS.has(previousToken.normalized)
-  // "Cream butter" is an instruction, but "Fish tacos" and "Cream sauce" are dishes.
-  const hasFoodObject = nextMatch?.startIndex === endIndex && !nextMatch.isAmbiguous && !nextMatch.food?.isDish
-  const takesBareObject = tokens[startIndex].normalized !== 'fish'
-  return startsClause && (OBJECT_WORDS.has(tokens[endIndex]?.normalized) || (hasFoodObject && takesBareObject))
+  if (previousToken?.type === 'word' && !CLAUSE_OPENING_WORDS.has(previousToken.normalized)) return false
+  const nextWord = getTerm(tokens, endIndex)
+  // In "beat the eggs and cream together", it ends a list of foods.
+  if (nextWord === 'together') {
+    const precedesObject =
+      tokens[endIndex + 1]?.type === 'number' || hasObject(tokens, matches[index + 1], endIndex + 1)
+    return precedesObject || previousToken?.normalized !== 'and'
+  }
+  return RARE_FOOD_VERBS.has(word) ? OBJECT_WORDS.has(nextWord) : hasObject(tokens, matches[index + 1], endIndex)
 }
 
 /** Whether `match` is a separate food to serve the dish with: "serve on toast", but not "serve over the cake". */
@@ -69,7 +81,7 @@ export function isStatedResult(tokens, match) {
   const articleIndex = words.indexOf('the')
   if (articleIndex !== 0 && articleIndex !== 1) return false
   const isLabel = words[articleIndex + 1] === 'for' && match.startIndex === articleIndex + 2
-  return isLabel || RESULT_WORDS.has(words[articleIndex + 1])
+  return isLabel || RESULT_VERBS.has(words[articleIndex + 1])
 }
 
 /**

@@ -2,7 +2,7 @@ import { parseTestRecipe } from '../../../test/parseTestRecipe'
 import { buildSearchTerms, parseSearchQuery } from './searchTerms'
 
 function buildTerms({ title = 'Dinner', ingredients = [], tags = [] }) {
-  return buildSearchTerms({ ...parseTestRecipe({ ingredients }), title }, tags)
+  return buildSearchTerms(parseTestRecipe({ title, ingredients }), tags)
 }
 
 function matchesQuery(terms, query) {
@@ -47,8 +47,12 @@ test.each([
 describe('a recipe with ingredients and tags', () => {
   const { titleTerms, terms } = buildTerms({ ingredients: ['# Filling', '2 cups cheddar'], tags: ['slow cooker'] })
 
-  test.each(['cheddar', 'cheese', 'slow cooker', 'dinner cheddar'])('matches "%s", but not by title', query => {
-    expect([matchesQuery(terms, query), matchesQuery(titleTerms, query)]).toEqual([true, false])
+  test.each(['cheddar', 'cheese', 'slow cooker', 'dinner cheddar'])('matches "%s"', query => {
+    expect(matchesQuery(terms, query)).toBe(true)
+  })
+
+  test.each(['cheddar', 'slow cooker'])('does not match "%s" by title', query => {
+    expect(matchesQuery(titleTerms, query)).toBe(false)
   })
 
   test.each(['cups', 'filling'])('is not found by the unit or heading "%s"', query => {

@@ -3,7 +3,14 @@ import { APPROXIMATION_TERMS, PORTION_NOUNS } from '../amounts/amountWords'
 import { findAmounts } from '../amounts/findAmounts'
 import { readNounPhrase } from '../amounts/readNounPhrase'
 import { ONE } from '../quantities/readQuantity'
-import { getPreviousTerm, getTerm, getTermsBefore, getTermsFrom, skipTerms } from '../text/tokenQueries'
+import {
+  getPreviousTerm,
+  getTerm,
+  getTermsBefore,
+  getTermsFrom,
+  skipTerms,
+  getTokensBefore,
+} from '../text/tokenQueries'
 import { getBaseValue, getUnit, readUnit } from '../units/units'
 import {
   NON_PORTION_NOUNS,
@@ -19,6 +26,8 @@ import { singularizeWord } from '../text/inflection'
 
 // In milliliters or grams: enough batter for one large pancake.
 const MAX_PORTION_SIZE = 125
+// From "steps" to the last number of "steps 1 and 2".
+const STEP_NUMBER_DISTANCE = 3
 
 /** Rules out "on each side" and "1 tsp each salt and pepper". */
 function isDistributiveEach(tokens, index) {
@@ -98,7 +107,8 @@ function isFoodCount(tokens, amount, { ingredientsByNoun, isRepeated }) {
   const ingredient = findCountedIngredient(tokens, amount, ingredientsByNoun)
   if (!ingredient || isProportion(amount, ingredient) || isRate(tokens, amount)) return false
   const introducer = getPreviousTerm(tokens, startIndex, APPROXIMATION_TERMS)
-  if (PIECE_COUNT_INTRODUCERS.has(introducer)) return false
+  const isStepNumber = getTokensBefore(tokens, startIndex, STEP_NUMBER_DISTANCE).some(({ lemma }) => lemma === 'step')
+  if (PIECE_COUNT_INTRODUCERS.has(introducer) || (isStepNumber && introducer === 'and')) return false
   const { quantity } = ingredient
   if (quantity && value.equals(quantity.num, quantity.den)) return true
   // "Place one tortilla in the pan" and "Dip 2 slices ... Repeat" describe one round of work.

@@ -1,4 +1,4 @@
-import { getTerm, getTermsBefore, getTermsFrom } from '../text/tokenQueries'
+import { getTermsBefore, getTermsFrom } from '../text/tokenQueries'
 import { convertTemperature } from '../units/temperature'
 import { readTemperature } from './readTemperature'
 import {
@@ -138,7 +138,7 @@ function createTemperature(tokens, figure, defaultScale) {
 export function findTemperatures(tokens, defaultScale) {
   const temperatures = []
   for (let index = 0; index < tokens.length; index++) {
-    if (tokens[index].type !== 'number' && (index === 0 || getTerm(tokens, index) !== '-')) continue
+    if (tokens[index].type !== 'number' && (index === 0 || tokens[index].normalized !== '-')) continue
     const figure = readTemperature(tokens, index)
     if (!figure) continue
     const temperature = createTemperature(tokens, figure, defaultScale)

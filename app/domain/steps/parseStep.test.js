@@ -4,7 +4,7 @@ const parseStepText = (text, ingredients) => parseTestRecipe({ ingredients, step
 
 test.each([
   ['Set the oven to 425°F.', 220],
-  ['Set the oven to 350ºF (180ºC).', 180],
+  ['Bring your oven up to 350ºF (180ºC).', 180],
   ['Set the oven to 200C/180C fan.', 200],
   ['Set the oven to gas mark 6.', 205],
   ['Bake at 375 until set.', 190],

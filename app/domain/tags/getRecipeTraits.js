@@ -1,7 +1,8 @@
-import { findPresentFoods } from '../mentions/describeIngredient'
 import { indexIngredients } from '../mentions/indexIngredients'
 import { tokenizeText } from '../text/tokenizeText'
 import { DISH_NAME_BOUNDARIES } from './tagWords'
+import { findFoods } from '../lexicon/findFoods'
+import { selectPresentFoods } from '../mentions/describeIngredient'
 
 /**
  * What tags and styles are suggested from.
@@ -20,7 +21,7 @@ export function getRecipeTraits(recipe) {
   return {
     titleTokens,
     dishTokens: boundaryIndex === -1 ? titleTokens : titleTokens.slice(0, boundaryIndex),
-    titleFoods: findPresentFoods(titleTokens).map(match => match.food),
+    titleFoods: selectPresentFoods(titleTokens, findFoods(titleTokens)).map(match => match.food),
     entries: indexIngredients(recipe).recipeScope.entries.filter(entry => entry.food !== null),
     steps: recipe.parts.flatMap(part => part.steps),
   }

@@ -2,7 +2,7 @@ import { parseTestRecipe } from '../../../test/parseTestRecipe'
 import { suggestTags } from './suggestTags'
 
 function listTags(title, ingredients, step, kind = 'food') {
-  return suggestTags({ ...parseTestRecipe({ kind, ingredients, steps: [step] }), title })
+  return suggestTags(parseTestRecipe({ title, kind, ingredients, steps: [step] }))
 }
 
 test.each([

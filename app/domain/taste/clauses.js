@@ -14,7 +14,7 @@ import {
   NEGATIVE_SUBJECTS,
   NON_CIRCUMSTANCE_PHRASES,
 } from './clauseWords'
-import { splitSentences } from '../text/strings'
+import { splitStatements } from '../text/sentences'
 
 /**
  * @typedef {object} Clause
@@ -70,7 +70,7 @@ function splitSentenceClauses(sentence) {
 
 /** @returns {Clause[]} */
 export function splitClauses(text) {
-  return splitSentences(text).flatMap(splitSentenceClauses)
+  return splitStatements(text).flatMap(splitSentenceClauses)
 }
 
 export function isPersonToken({ normalized, lemma }) {

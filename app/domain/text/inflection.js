@@ -1,18 +1,5 @@
+import { INVARIANT_WORDS, IRREGULAR_PLURALS, REGULAR_WORDS } from './textWords'
 import pluralize from 'pluralize'
-
-import { createWordSet } from './wordSet'
-
-// Kitchen words that the general English rules of `pluralize` get wrong.
-const INVARIANT_WORDS = createWordSet(`
-  anise asparagus bass biscotti bok broccoli calvados cannoli cassis celery choi choy cinnamon citrus corn couscous
-  dozen fennel galangal garlic ginger gnocchi gras haddock haggis halibut hibiscus hummus kohlrabi kombu lemongrass molasses
-  naan nori okra pastis ravioli schnapps shrimp squash squid swiss tilapia turmeric watercress zucchini
-`)
-const REGULAR_WORDS = createWordSet(`
-  aioli base blondie brie brioche brownie calorie chile chive ciabatta cookie endive ganache kiwi mousse olive pierogi
-  quiche roti salami smoothie veggie
-`)
-const IRREGULAR_PLURALS = { chili: 'chilies', chilli: 'chillies', mango: 'mangoes', octopus: 'octopuses' }
 
 INVARIANT_WORDS.forEach(word => pluralize.addUncountableRule(word))
 REGULAR_WORDS.forEach(word => pluralize.addIrregularRule(word, `${word}s`))

@@ -1,6 +1,6 @@
 import { inflectWord } from './inflection'
 
-test.each([
+const WORD_FORMS = [
   ['leaf', 'leaves'],
   ['clove', 'cloves'],
   ['olive', 'olives'],
@@ -15,7 +15,12 @@ test.each([
   ['shrimp', 'shrimp'],
   ['asparagus', 'asparagus'],
   ['Cup', 'Cups'],
-])('inflects %s and %s in both directions', (singular, plural) => {
+]
+
+test.each(WORD_FORMS)('inflects %s to %s for a count above 1', (singular, plural) => {
   expect(inflectWord(singular, 1.5)).toBe(plural)
+})
+
+test.each(WORD_FORMS)('returns %s for %s and a count below 1', (singular, plural) => {
   expect(inflectWord(plural, 0.5)).toBe(singular)
 })

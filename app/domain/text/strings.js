@@ -1,12 +1,5 @@
-const SENTENCE = /(?:[^.!?;\r\n]|\.(?=\d))+[.!?]*/g
-
 export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1)
-}
-
-/** Splits prose at line breaks, semicolons and sentence terminators. A decimal point is no terminator. */
-export function splitSentences(text) {
-  return text.match(SENTENCE) ?? []
 }
 
 /** Puts a space on each side of every term, so that a substring search can be anchored to a term's start or end. */

@@ -1,8 +1,8 @@
 import { createWordSet } from './wordSet'
+import { ABBREVIATIONS } from './textWords'
 
 const DASHES = createWordSet('- – — ‒')
 const SENTENCE_TERMINATORS = createWordSet('. ! ? ;')
-const ABBREVIATIONS = createWordSet('approx c deg fl hr hrs in lb lbs min mins oz pkg pt qt sec t tbs tbsp tsp')
 const CLOSING_BRACKETS = new Map([
   ['(', ')'],
   ['[', ']'],

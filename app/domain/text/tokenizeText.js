@@ -12,7 +12,7 @@ import { singularizeWord } from './inflection'
  */
 
 // Unicode classes the ordinal indicator as a letter, but authors type it for a degree sign.
-const WORD = /(?!º)\p{L}[\p{L}\p{M}\u00ad]*(?:['’]\p{L}[\p{L}\p{M}]*|(?<=s)['’](?=\s))*/u
+const WORD = /(?!º)\p{L}[\p{L}\p{M}\u00ad]*(?:['’]\p{L}[\p{L}\p{M}]*|(?<=s)['’](?=[\s-]))*/u
 const NUMBER = /\d+(?:[.,]\d+)*|[¼-¾⅐-⅞]|[０-９]+|[⁰¹²³⁴-⁹]+(?=[⁄/])|[₀-₉]+/u
 const SYMBOL = /[^\s\u00ad\u200b-\u200f\u2060-\u2064\ufe0f]/u
 const TOKEN = new RegExp(`(${WORD.source})|(${NUMBER.source})|${SYMBOL.source}`, 'gu')
@@ -57,5 +57,8 @@ function createToken(match) {
  * @returns {Token[]}
  */
 export function tokenizeText(source) {
-  return Array.from(source.matchAll(TOKEN), createToken)
+  const tokens = []
+  // `matchAll` would copy the pattern on each call.
+  for (let match = TOKEN.exec(source); match; match = TOKEN.exec(source)) tokens.push(createToken(match))
+  return tokens
 }

@@ -7,6 +7,7 @@ import {
   NOUN_FOLLOWERS,
   PROCESS_VERBS,
 } from './timerWords'
+import { capitalizeText } from '../text/strings'
 
 const DEFAULT_LABEL = 'Timer'
 const VERB_SUFFIX = /(ing|ed|s)$/
@@ -71,5 +72,5 @@ export function findTimerLabel(tokens, index) {
   // "This takes about 10 minutes" refers to the previous sentence.
   const verb = findVerb(termsBefore) ?? findVerb(getTermsBefore(tokens, index - termsBefore.length - 1))
   if (!verb) return DEFAULT_LABEL
-  return LABEL_OVERRIDES.get(verb) ?? verb[0].toUpperCase() + verb.slice(1)
+  return LABEL_OVERRIDES.get(verb) ?? capitalizeText(verb)
 }

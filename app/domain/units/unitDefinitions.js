@@ -87,3 +87,5 @@ export const COUNT_UNIT_ABBREVIATIONS = {
 }
 
 export const US_UNIT_NAMES = { pack: 'package', packet: 'package', tin: 'can' }
+
+export const FLUID_PREFIXES = createWordSet('fl fluid fld')

@@ -15,7 +15,6 @@ import * as definitions from './unitDefinitions'
  * @property {'package' | 'approximate' | 'piece'} [countType]
  */
 
-const FLUID_PREFIXES = createWordSet('fl fluid fld')
 const PREFIX_SEPARATORS = createWordSet('. -')
 
 const unitsByWord = new Map()
@@ -78,7 +77,7 @@ function findTokenUnit(token) {
  * @returns {{ unit: Unit, endIndex: number } | null}
  */
 export function readUnit(tokens, index) {
-  if (FLUID_PREFIXES.has(getTerm(tokens, index))) {
+  if (definitions.FLUID_PREFIXES.has(getTerm(tokens, index))) {
     const ounceIndex = skipTerms(tokens, index + 1, PREFIX_SEPARATORS)
     const isOunce = findTokenUnit(tokens[ounceIndex])?.name === 'ounce'
     return isOunce ? { unit: getUnit('fluid ounce'), endIndex: ounceIndex + 1 } : null

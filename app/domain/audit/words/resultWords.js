@@ -13,6 +13,9 @@ export const FLAVORED_FAMILIES = createWordSet('dairy sweetener spice oil baking
 /** In these it can make a food that is the only one in its title: "Homemade ricotta", "Sangria". */
 export const TITLE_FAMILIES = createWordSet('cheese dairy baking wine liqueur')
 
+/** A recipe with no flour does not make the foods of these families that only qualify its title. */
+export const BAKED_FAMILIES = createWordSet('bread dessert pastry')
+
 /** With a listed food before it, one of these names a mixture of the two: "cinnamon sugar". */
 export const CARRIER_WORDS = createWordSet('sugar butter oil cream mayo mayonnaise yogurt')
 
@@ -27,4 +30,14 @@ export const SOURCE_IDS_BY_FOOD_ID = createListMap({
   breadcrumb: 'bread',
   aquafaba: 'chickpea',
   gelatin: 'jello',
+  burger: 'meat',
+  'whipped topping': 'cream',
+  meringue: 'egg',
+  'mashed potato': 'potato',
+  'oat flour': 'oat',
+  'almond flour': 'almond',
+  mirepoix: 'celery',
+  'pork rind': 'pork',
+  popcorn: 'corn',
+  espresso: 'coffee',
 })

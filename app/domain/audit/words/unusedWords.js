@@ -6,7 +6,9 @@ export const OPTIONAL_LINE_PHRASES = splitList(`optional, optionally, garnish, g
   to serve, serve with, for serving, decorate, decorating, decoration, for topping, to top, for dusting, to dust,
   for sprinkling, for drizzling, for greasing, to grease, for frying, for cooking, for the pan, for pan, for dipping,
   to finish, for finishing, as needed, if needed, as required, desired, if using, you like, accompaniment,
-  cooking spray, oil spray, stick spray, nonstick spray, baking spray, lemon wedge, lime wedge`)
+  cooking spray, oil spray, stick spray, nonstick spray, baking spray, lemon wedge, lime wedge, for brushing,
+  for rolling, for coating the pan, for the tin, for the dish, for the bowl, for the grill, for boiling, for soaking,
+  on the side`)
 export const OPTIONAL_SECTION_WORDS = createWordSet('optional garnish serve serving decorate decoration')
 
 const DRY_FAMILIES = 'flour, baking, sweetener, spice, grain, nut, seed, dried_fruit, herb, candy, bread, snack'
@@ -62,3 +64,8 @@ export const LIST_OPENERS = createWordSet(': like such')
 
 /** A line of these families that has no amount is added to taste. */
 export const TO_TASTE_FAMILIES = createWordSet('spice herb oil water')
+
+/** Lemmas of kitchen supplies that are not food. */
+export const SUPPLY_NOUNS = createWordSet(`
+  cheesecloth foil liner paper parchment skewer string thermometer toothpick twine
+`)

@@ -3,7 +3,7 @@ import { buildPhraseIndex, findPhrases } from '../../lexicon/findPhrases'
 import { matchPhrase, skipHyphen } from '../../lexicon/phraseIndex'
 import { tokenizeText } from '../../text/tokenizeText'
 import { readUnit } from '../../units/units'
-import { cleanLine, splitSentences } from './cleanText'
+import { cleanLine } from './cleanText'
 import { findYieldText } from './findYieldText'
 import { hasInstruction } from './instructions'
 import { parseLabel } from './labels'
@@ -15,6 +15,7 @@ import {
   NUTRIENT_LABELS,
   PROMOTION_PHRASES,
 } from './sectionWords'
+import { splitSentences } from '../../text/sentences'
 
 /**
  * A line's type depends on its words alone, never on letter case, bullets or numbering.

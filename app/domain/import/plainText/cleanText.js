@@ -1,4 +1,4 @@
-import { ABBREVIATIONS, INCOMPLETE_ENDINGS } from './methodWords'
+import { INCOMPLETE_ENDINGS } from './methodWords'
 
 /** Format characters such as the byte-order mark, emoji variation selectors, and NUL. */
 const INVISIBLE_CHARACTERS = /\p{Cf}|\ufe0e|\ufe0f|\0/gu
@@ -18,7 +18,6 @@ const HEADING_MARKUP = /^#{1,6} |^(\*\*|__)[^*_]+\1:?$/
 const EMPHASIS_MARKUP = /^#{1,6} |\*\*|__/g
 const BULLET = /^(?:[-–—•·‣⁃*+>] ?|\[[ x]?\] ?)+/i
 const LIST_NUMBER = /^(?:(?:step ?\d{1,2}\b ?[-–—.:)]?|\(?\d{1,2}(?:\.?\)|[.:](?!\d)| [-–—] (?!\d))) ?)+/i
-const SENTENCE_END = /[.!?…]+ /g
 
 /** Gives text one form whatever saved it: line ends, spaces, composed accents, and "1." for a keycap emoji. */
 export function normalizeText(text) {
@@ -57,21 +56,4 @@ export function cleanLine(line) {
 
 export function hasListNumber(line) {
   return LIST_NUMBER.test(line)
-}
-
-/** Cuts `text` at each of the ascending `offsets`, and drops the blank pieces. */
-export function splitAtOffsets(text, offsets) {
-  return [0, ...offsets].map((offset, index) => text.slice(offset, offsets[index]).trim()).filter(Boolean)
-}
-
-export function splitSentences(text) {
-  const sentenceEnds = Array.from(text.matchAll(SENTENCE_END)).filter(({ index }) => {
-    const lastWord = /[a-z]*$/.exec(text.slice(Math.max(0, index - 8), index).toLowerCase())[0]
-    const isCelsius = lastWord === 'c' && /(\d\d|°) ?c$/i.test(text.slice(Math.max(0, index - 4), index))
-    return isCelsius || !ABBREVIATIONS.has(lastWord)
-  })
-  return splitAtOffsets(
-    text,
-    sentenceEnds.map(match => match.index + match[0].length),
-  )
 }

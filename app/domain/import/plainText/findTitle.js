@@ -1,7 +1,8 @@
 import { findFoods } from '../../lexicon/findFoods'
 import { tokenizeText } from '../../text/tokenizeText'
-import { splitSentences } from './cleanText'
 import { CONVERSATION_WORDS } from './sectionWords'
+import { capitalizeText } from '../../text/strings'
+import { splitSentences } from '../../text/sentences'
 
 const MAX_NAME_LENGTH = 90
 const NAME_OPENERS = 'this is|these are|this|these|my|our|make|making|made|recipe for'
@@ -50,7 +51,7 @@ export function findTitle(lines) {
   const startsWithName = names[0] === sentences[0] && !/[.!]$/.test(names[0])
   const title = (startsWithName ? names[0] : (names.find(hasFood) ?? findNameInSentences(sentences) ?? names[0])) ?? ''
   const name = title.replace(NAME_DECORATION, '')
-  return name.charAt(0).toUpperCase() + name.slice(1)
+  return capitalizeText(name)
 }
 
 function isBasicFood(text) {

@@ -1,4 +1,5 @@
-import { createWordSet, splitList } from '../../lexicon/wordLists'
+import { splitList } from '../../lexicon/wordLists'
+import { createWordSet } from '../../text/wordSet'
 
 export const INGREDIENT_LABELS =
   splitList(`ingredient, ingredient list, youll need, you need, you will need, what you need, what youll need,
@@ -16,20 +17,19 @@ export const OTHER_LABELS =
     why i`)
 
 /** Words that may accompany a label on a line that is not marked as a heading: "Recipe notes". */
-export const LABEL_MODIFIER_WORDS =
-  createWordSet(`the, recipe, cooking, baking, cook, chef, pro, top, special, full, here, and, fact, info, information,
-    needed, list, article, post`)
+export const LABEL_MODIFIER_WORDS = createWordSet(`
+  the recipe cooking baking cook chef pro top special full here and fact info information needed list article post
+`)
 
 /** After one of these, a label word belongs to its sentence: "mix the dry ingredients: flour and salt". */
-export const SENTENCE_CONTEXT_WORDS =
-  createWordSet(`the, dry, wet, all, remaining, other, following, these, this, package, packet, of, few, simple, sauce,
-    marinade, dressing, oven, stovetop, microwave, fryer, cooker`)
+export const SENTENCE_CONTEXT_WORDS = createWordSet(`
+  the dry wet all remaining other following these this package packet of few simple sauce marinade dressing oven
+  stovetop microwave fryer cooker
+`)
 
-export const YIELD_LABELS = createWordSet(
-  'serves, servings, makes, yield, yields, feeds, portions, porciones, portionen',
-)
+export const YIELD_LABELS = createWordSet('serves servings makes yield yields feeds portions porciones portionen')
 
-export const YIELD_UNITS = createWordSet('serving, portion, person, persona, personen, portionen, porcione')
+export const YIELD_UNITS = createWordSet('serving portion person persona personen portionen porcione')
 
 /** At the start of a line, before a figure or a colon, these describe the recipe: "Prep time: 5 min". */
 export const METADATA_LABELS =
@@ -43,9 +43,10 @@ export const NUTRIENT_LABELS = splitList(`protein, carb, carbohydrate, fat, tota
   sodium, fiber, fibre, total fiber, potassium, calcium, iron`)
 
 /** After a number, these show that it is no ingredient amount: "15-minute noodles", "3 comments". */
-export const NON_AMOUNT_WORDS =
-  createWordSet(`minute, min, hour, hr, second, day, week, ingredient, step, way, star, vote, review, rating, comment,
-    like, share, view, calorie, cal, kcal, from, kb`)
+export const NON_AMOUNT_WORDS = createWordSet(`
+  minute min hour hr second day week ingredient step way star vote review rating comment like share view calorie cal
+  kcal from kb
+`)
 
 export const PROMOTION_PHRASES = splitList(`follow me, follow us, follow for, follow @, follow along, for more recipe,
   for more easy, like and follow, like and share, like and save, like and subscribe, subscribe, link in bio, in my bio,
@@ -59,10 +60,12 @@ export const PROMOTION_PHRASES = splitList(`follow me, follow us, follow for, fo
   edit source, shopping list`)
 
 /** A line with one of these talks to the reader, and so names no dish or ingredient. */
-export const CONVERSATION_WORDS = createWordSet(`i, im, ive, we, you, youll, youre, this, these, it, its, is, are, was,
-  hi, hey, hello, omg, guys, heres, pov`)
+export const CONVERSATION_WORDS = createWordSet(`
+  i im ive we you youll youre this these it its is are was hi hey hello omg guys heres pov
+`)
 
 /** Whole lines that are a page's or an app's controls. */
-export const CONTROL_LINES =
-  createWordSet(`print, save, share, pin, pin it, email, like, follow, more, advertisement, ad, metric, imperial, us,
-    us customary, us customary metric, metric us customary, cook mode, scale, units, x, x x x, kg, step`)
+export const CONTROL_LINES = new Set(
+  splitList(`print, save, share, pin, pin it, email, like, follow, more, advertisement, ad, metric, imperial, us,
+    us customary, us customary metric, metric us customary, cook mode, scale, units, x, x x x, kg, step`),
+)

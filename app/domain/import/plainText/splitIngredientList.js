@@ -1,8 +1,9 @@
 import { findFoods } from '../../lexicon/findFoods'
 import { tokenizeText } from '../../text/tokenizeText'
-import { splitAtOffsets } from './cleanText'
 import { hasInstruction, isCookingVerb } from './instructions'
 import { AMOUNT_CONNECTORS, OBJECT_WORDS } from './methodWords'
+
+import { splitAtOffsets } from '../../text/sentences'
 
 const TRAILING_SEPARATOR = /[,;]?(?: and| &)?\.?$/i
 const DEPTH_CHANGES = new Map([

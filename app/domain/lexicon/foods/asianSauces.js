@@ -151,7 +151,7 @@ export const ASIAN_SAUCES = [
   { names: 'ginger garlic paste | garlic ginger paste', contains: 'ginger, garlic' },
   { names: '* paste | * puree | * concentrate', bases: 'garlic, ginger, tamarind, lemongrass, annatto' },
   { names: 'wasabi paste | wasabi powder', parent: 'wasabi', contains: 'horseradish', mayContain: 'mustard' },
-  { names: 'harissa | rose harissa, shatta, adjika', contains: 'chile, garlic' },
+  { names: 'harissa | rose harissa, shatta, adjika', parent: 'chili paste', contains: 'garlic' },
   { names: 'zhug | zhoug | schug, green chutney | hari chutney', contains: 'chile, cilantro', isDish: true },
   { names: 'amba', contains: 'mango, fenugreek, mustard' },
   { names: 'tarator | taratour', parent: 'sauce', contains: 'tahini', mayContain: 'walnut, yogurt', isDish: true },

@@ -108,7 +108,7 @@ export const PASTRIES = [
   { names: 'pastry | pastry dough', parent: 'dough', mayContain: 'butter, egg, soy' },
   {
     names: `puff pastry | rough puff | pate feuilletee | vol au vent | flaky pastry,
-      crescent roll | crescent dough | crescent roll dough, pillsbury`,
+      crescent roll | crescent dough | crescent roll dough`,
     parent: 'pastry',
   },
   {
@@ -195,4 +195,5 @@ export const SNACKS = [
   { names: 'bombay mix | chevda | chivda', contains: 'chickpea, peanut', mayContain: 'cashew, wheat' },
   { names: 'trail mix', contains: 'peanut, tree nut', mayContain: 'raisin, milk chocolate, almond, cashew' },
   { names: 'granola bar | cereal bar | muesli bar, protein bar | energy bar', contains: 'granola', mayContain: 'soy' },
+  { names: 'snack mix | party mix | chex mix', contains: 'wheat', mayContain: 'peanut, tree nut, milk, soy' },
 ]

@@ -5,8 +5,8 @@ export const DAIRY = [
     names: `whole milk | full fat milk | full cream milk, skim milk | skimmed milk | nonfat milk | fat free milk,
       low fat milk | semi skimmed milk | reduced fat milk | lowfat milk, cow milk | regular milk, goat milk,
       sheep milk | ewe milk, buffalo milk, camel milk, evaporated milk, condensed milk | sweetened condensed milk |
-      sweetened condensed | eagle brand | milkmaid, milk powder | powdered milk | dry milk | dried milk | milk solid,
-      buttermilk | butter milk | chaas, kefir, yakult, ryazhenka`,
+      sweetened condensed | eagle brand | milkmaid, milk powder | powdered milk | dry milk | dried milk | milk solid |
+      nido, buttermilk | butter milk | chaas, kefir, yakult, ryazhenka`,
     parent: 'milk',
   },
   { names: 'malted milk | malted milk powder | horlicks | ovaltine | milo', contains: 'milk, barley, wheat' },
@@ -26,7 +26,7 @@ export const DAIRY = [
     names: `heavy cream | double cream | whipping cream | heavy whipping cream | thickened cream, light cream |
       single cream | pouring cream | table cream | cooking cream | coffee cream, half and half | half n half,
       sour cream | soured cream | smetana, creme fraiche, crema | crema mexicana, clotted cream | devonshire cream,
-      whipped cream | chantilly | squirty cream, malai, kaymak | ashta | qishta | kajmak`,
+      whipped cream | chantilly | squirty cream | reddi wip, malai, kaymak | ashta | qishta | kajmak`,
     parent: 'cream',
   },
   {

@@ -50,7 +50,8 @@ export const GRAINS = [
   { names: 'cheerios', parent: 'cereal', contains: 'oat' },
   { names: 'chex', parent: 'cereal' },
   {
-    names: 'weetabix | weet bix, shredded wheat, bran flake | all bran, wheaties, shreddies, special k, grape nuts',
+    names: `weetabix | weet bix, froot loops, shredded wheat, bran flake | all bran, wheaties, shreddies, special k,
+      grape nuts`,
     parent: 'cereal',
     contains: 'wheat',
   },
@@ -105,4 +106,5 @@ export const FLOURS = [
   },
   { names: 'tapioca | tapioca pearl | boba | sabudana | sago, farofa | garri | polvilho', contains: 'cassava' },
   { names: 'arrowroot | arrowroot powder, kudzu | kuzu' },
+  { names: 'keto flour, paleo flour', nominalParent: 'flour', mayContain: 'almond, coconut, wheat, lupin' },
 ]

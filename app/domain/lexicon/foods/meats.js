@@ -119,11 +119,11 @@ export const PORK = [
     mayContain: 'wheat, sulfite',
   },
   {
-    names: `italian sausage, breakfast sausage, sausage meat | sausagemeat, banger | snag, chipolata,
-      cumberland sausage, bratwurst | brat, knockwurst | knackwurst, weisswurst,
-      kielbasa | polish sausage | kabanos | kransky, andouille, andouillette, boudin, linguica, longaniza | longganisa,
-      butifarra | botifarra, cotechino, saveloy, liverwurst | braunschweiger, smoked sausage,
-      cocktail sausage | little smokies | lil smokies, sausage casing | hog casing`,
+    names: `italian sausage | italian link, breakfast sausage | jimmy dean, sausage meat | sausagemeat, banger | snag,
+      chipolata, cumberland sausage, bratwurst | brat, knockwurst | knackwurst, weisswurst, kielbasa | polish sausage |
+      kabanos | kransky, andouille, andouillette, boudin, linguica, longaniza | longganisa, butifarra | botifarra,
+      cotechino, saveloy, liverwurst | braunschweiger, smoked sausage, cocktail sausage | little smokies | lil smokies,
+      sausage casing | hog casing`,
     parent: 'sausage',
   },
   { names: 'chinese sausage | lap cheong | lap chong', parent: 'sausage', contains: 'soy sauce' },

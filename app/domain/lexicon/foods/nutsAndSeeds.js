@@ -3,7 +3,7 @@ export const NUTS = [
   { names: 'mixed nut | nut mix', parent: 'nut' },
   {
     names: `tree nut, peanut | groundnut | monkey nut | goober | arachis | cacahuete | cacahuate | moongphali |
-      mungfali | beer nut | mani | shengdana | kacang tanah | moongfali | pea nut | amendoim`,
+      mungfali | beer nut | mani | shengdana | kacang tanah | moongfali | pea nut | amendoim | arachide`,
     nominalParent: 'nut',
   },
   {

@@ -6,9 +6,10 @@ export const PASTAS = [
       angel hair | capellini, penne | mostaccioli, rigatoni, ziti, macaroni | elbow macaroni | elbow pasta | elbows |
       maccheroni, fusilli, rotini, farfalle | bow tie | bowtie, orecchiette, orzo | risoni, ditalini | ditali | tubetti,
       gemelli, pasta shell | conchiglie | conchiglioni | jumbo shell | shell pasta | medium shells | small shells,
-      cavatappi, cavatelli, campanelle, casarecce, trofie, strozzapreti, paccheri, radiatori | radiatore, rotelle,
-      mafaldine | mafalda, lumache, pici, bigoli, tortiglioni, calamarata, anelletti, fregola | fregula, acini di pepe,
-      pastina | stelline, malloreddus, trenette, manicotti, fideo | fideua, sevai | seviyan | semiya, pizzoccheri`,
+      cavatappi, cavatelli, campanelle, casarecce, trofie, strozzapreti, paccheri, radiatori | radiatore, rotelle |
+      wagon wheel pasta, mafaldine | mafalda, lumache, pici, bigoli, tortiglioni, calamarata, anelletti, fregola |
+      fregula, acini di pepe, pastina | stelline, malloreddus, trenette, manicotti, fideo | fideua, sevai | seviyan |
+      semiya, pizzoccheri`,
     parent: 'pasta',
   },
   {
@@ -31,7 +32,7 @@ export const PASTAS = [
     parent: 'noodle',
     contains: 'egg',
   },
-  { names: 'ramen | instant noodle | ramyun | ramyeon, yakisoba, pancit canton', parent: 'noodle' },
+  { names: 'ramen | instant noodle | ramyun | ramyeon | indomie, yakisoba, pancit canton', parent: 'noodle' },
   {
     names: 'udon, biang biang, somen | somyeon, wheat noodle, kalguksu, misua',
     nominalParent: 'noodle',

@@ -73,7 +73,7 @@ export const SAUCES = [
     mayContain: 'mustard, soy',
     isDish: true,
   },
-  { names: 'kewpie, miracle whip, salad cream', parent: 'mayonnaise' },
+  { names: 'kewpie, sandwich spread, miracle whip, salad cream', parent: 'mayonnaise' },
   { names: 'vegenaise | veganaise', nominalParent: 'mayonnaise', mayContain: 'mustard, soy' },
   { names: 'aioli | alioli | allioli, rouille', parent: 'mayonnaise', contains: 'garlic', isDish: true },
   {

@@ -50,13 +50,14 @@ export const SPICES = [
   {
     names: `cayenne | cayenne pepper | ground red pepper, paprika | pimenton, red pepper flake | chili flake |
       chilli flake | chile flake | crushed red pepper | crushed red pepper flake | pepper flake | hot pepper flake |
-      red chili flake | red chilli flake | red chile flake | peperoncino,
+      red chili flake | red chilli flake | red chile flake | chili pepper flake | red chili pepper flake | peperoncino,
       chili powder | chilli powder | chile powder | red chili powder | red chilli powder | red pepper powder,
-      kashmiri chili | kashmiri chilli, gochugaru, aleppo pepper | pul biber, urfa biber | urfa pepper,
-      espelette | espelette pepper | piment despelette, ancho | ancho pepper, guajillo | guajillo pepper, pasilla,
-      chipotle | chipotle pepper | morita, cascabel, mulato, chile de arbol | arbol, piri piri | peri peri`,
+      kashmiri chili | kashmiri chilli, espelette | espelette pepper | piment despelette, ancho | ancho pepper,
+      guajillo | guajillo pepper, pasilla, chipotle | chipotle pepper | morita, cascabel, mulato, chile de arbol |
+      arbol, piri piri | peri peri`,
     parent: 'chile',
   },
+  { names: 'gochugaru, aleppo pepper | pul biber, urfa biber | urfa pepper', parent: 'red pepper flake' },
   { names: 'smoked paprika, sweet paprika, hot paprika', parent: 'paprika' },
   {
     names: 'curry powder | madras curry | vadouvan',
@@ -103,6 +104,7 @@ export const SPICES = [
   },
   {
     names: 'italian seasoning | italian herb, herbes de provence | herb de provence',
+    nominalParent: 'herb',
     contains: 'thyme, oregano, rosemary',
   },
   { names: 'poultry seasoning', contains: 'sage, thyme', mayContain: 'celery' },
@@ -112,7 +114,7 @@ export const SPICES = [
     mayContain: 'mustard',
   },
   { names: 'pickling spice', contains: 'mustard, coriander seed, allspice' },
-  { names: 'tajin | chili lime seasoning', contains: 'chile, lime' },
+  { names: 'tajin | chili lime seasoning', parent: 'seasoning', contains: 'chile, lime' },
   {
     names: `taco seasoning, fajita seasoning, cajun seasoning | cajun spice | creole seasoning | blackening seasoning |
       tony chacheres, steak seasoning | steak rub | steak spice | burger seasoning, barbecue rub | bbq rub |

@@ -74,7 +74,7 @@ export const VEGETABLES = [
       shishito | shishito pepper, padron | padron pepper, ghost pepper, aji amarillo, rocoto`,
     parent: 'chile',
   },
-  { names: 'cucumber | kheera, squash, okra | bhindi, artichoke | globe artichoke, asparagus' },
+  { names: 'cucumber | kheera | cuke, squash, okra | bhindi, artichoke | globe artichoke, asparagus' },
   { names: 'english cucumber | hothouse cucumber, persian cucumber | lebanese cucumber, kirby', parent: 'cucumber' },
   { names: 'artichoke heart | artichoke bottom', parent: 'artichoke' },
   {
@@ -108,7 +108,8 @@ export const VEGETABLES = [
   { names: 'sprout, microgreen | micro green | micro herb' },
   { names: 'alfalfa sprout | alfalfa, brussels sprout | brussel sprout | brussels', nominalParent: 'sprout' },
   { names: 'bean sprout | beansprout | mung bean sprout', parent: 'sprout', contains: 'mung bean' },
-  { names: 'cabbage, broccoli | calabrese, cauliflower | gobi | cauli, lettuce, kale, spinach | palak' },
+  { names: 'cabbage, broccoli | calabrese, cauliflower | gobi | cauli' },
+  { names: 'lettuce, kale, spinach | palak', parent: 'greens' },
   {
     names: `green cabbage | white cabbage, red cabbage | purple cabbage, savoy cabbage | savoy,
       napa cabbage | chinese cabbage | chinese leaf | wombok | napa, pointed cabbage | hispi | sweetheart cabbage`,
