@@ -73,5 +73,5 @@ test('every source of an ambiguous name is a food or a family', () => {
 
 // Saved recipes are rescanned only when the version changes. Increment it, then update both values here.
 test('LEXICON_VERSION was incremented with the last change to the word lists', () => {
-  expect({ version: LEXICON_VERSION, hash: hashWordLists() }).toEqual({ version: 7, hash: 'db1fc715afdb4e73' })
+  expect({ version: LEXICON_VERSION, hash: hashWordLists() }).toEqual({ version: 8, hash: 'bb628dedc69b9600' })
 })

@@ -17,7 +17,8 @@ export const NON_FOOD_PHRASES = splitList(`cake pan, cake tin, cake stand, cake 
   coffee filter, coffee cup, coffee mug, wine glass, champagne glass, champagne flute, champagne coupe, beer glass,
   beer mug, whiskey glass, whisky glass, brandy glass, brandy snifter, sherry glass, baking bean, ceramic bean,
   wood chip, water bath, ice bath, plastic wrap, cling wrap, saran wrap, food wrap, beeswax wrap, wafer thin, sake of,
-  at bay, sole purpose, game changer, game day, sweet baby ray, selfish, unselfish, standoffish`)
+  at bay, sole purpose, seed and rib, stem and rib, rib and seed, rib and leaf, white rib, game changer, game day,
+  sweet baby ray, selfish, unselfish, standoffish`)
 
 /** After a food's name, these make it a tool or a measure: "potato masher", "walnut sized". */
 export const NON_FOOD_SUFFIXES = createWordSet(`

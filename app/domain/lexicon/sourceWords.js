@@ -15,6 +15,7 @@ const SOURCE_ROWS = [
   { names: 'breast, giblet, poultry, thigh, wing', sources: 'poultry, plant_protein' },
   { names: 'meat', sources: `${PROTEINS}, shellfish, coconut, jackfruit, winter squash` },
   { names: 'meatball', sources: `${PROTEINS}, legume` },
+  { names: 'burger', sources: `${PROTEINS}, beet, cheese, grain, legume, mushroom, nut, potato, sweet potato` },
   { names: 'rib', sources: `${PROTEINS}, bell pepper, cabbage, celery, chile, greens, kale, lettuce` },
   { names: 'perch, pike, skate, sole', sources: 'fish' },
   { names: 'biscuit, bun, cookie, cracker, crumb, dough, dumpling, flatbread, pastry, roux', sources: STARCHES },

@@ -40,6 +40,7 @@ test.each([
 test.each([
   ['Add 2 eggs, one at a time.', 'Add 4 eggs, one at a time.'],
   ['Crush 1 garlic clove with 1 egg yolk.', 'Crush 2 garlic cloves with 2 egg yolks.'],
+  ['Cut the lard into 1 cup of the hominy.', 'Cut the lard into 2 cups of the hominy.'],
   ['Separate 2 of the eggs.', 'Separate 4 of the eggs.'],
   ['Reserve a cup of the liquid.', 'Reserve 2 cups of the liquid.'],
   ['Add 1 can (15 oz) hominy.', 'Add 2 cans (15 oz) hominy.'],

@@ -107,6 +107,7 @@ describe('a step', () => {
     ['tree nuts', ['1 cup rice'], 'Shape into balls the size of a walnut.'],
     ['vegetarian', ['1 cauliflower'], 'Cut into thick steaks. Sear the steaks.'],
     ['vegetarian', ['1 lb soy mince'], 'Brown the mince.'],
+    ['vegetarian', ['4 large peppers'], 'Scrape out the seeds and ribs.'],
     ['vegetarian', ['1 bunch kale'], 'Discard the ribs.'],
     ['vegetarian', ['4 garlic cloves'], 'Peel and mince.'],
     ['fish', ['1 bay leaf'], 'Char the leeks and fish out the bay leaf.'],

@@ -37,7 +37,7 @@ test.each(
     sulphites: 'dry white wine; balsamic vinegar',
     vegetarian: '1 tsp gelatin; chicken or vegetable stock; lardons; nduja; suet; 200 g cold turkey; fish sauce',
     vegan: '1 tbsp honey; egg noodles; whey powder; dairy-free mayonnaise',
-    pescatarian: 'pancetta; duck fat',
+    pescatarian: 'vegetarian-fed capon; fat from the steak; pancetta; duck fat',
     'no pork': 'chorizo; lard; prosciutto; 4 sausages',
     'no alcohol': 'mirin; 2 dashes Angostura; Shaoxing wine; Marsala',
     kiwi: '2 kiwis, sliced',

@@ -17,6 +17,8 @@ export const SUBJECT_BY_QUALIFIER = {
   vegan: 'vegan',
   'plant based': 'vegan',
   vegetarian: 'vegetarian',
+  // This describes the animal's feed, and so excludes nothing.
+  'vegetarian fed': '',
   meatless: 'vegetarian',
   mock: 'vegetarian',
   violife: 'vegan',

@@ -75,8 +75,11 @@ function isReference(referents, tokens, match) {
 
 function scanIngredient({ line, location }, referents) {
   const { tokens, matches } = line
+  // "Fat from the steak" adds a food unless the recipe lists one that the steak can be.
+  const isOwnFood = match =>
+    match.isAmbiguous && !(isDefinite(tokens, match) && isSeparateFood(tokens, match, referents))
   const ignoredMatches = matches.filter(
-    match => isInNote(tokens, match) && (match.isAmbiguous || isReference(referents, tokens, match)),
+    match => isInNote(tokens, match) && (isOwnFood(match) || isReference(referents, tokens, match)),
   )
   return createScannedLine(line, location, ignoredMatches)
 }

@@ -74,10 +74,11 @@ function isShapedSize(tokens, { startIndex }) {
 /** Whether a weight or volume is one portion: "Drop 2 tbsp of dough onto the tray". */
 function isPortion(tokens, amount, ingredientsByNoun) {
   const { measure, endIndex } = amount
-  if (isShapedSize(tokens, measure)) return true
+  const { headIndex } = readNounPhrase(tokens, skipTerms(tokens, endIndex, PARTITIVE_TERMS))
+  // "Cut the butter into 2 cups flour" shapes nothing.
+  if (isShapedSize(tokens, measure)) return !ingredientsByNoun.has(tokens[headIndex]?.lemma)
   if (getBaseValue(measure.value, measure.unit) > MAX_PORTION_SIZE) return false
   if (!getTermsBefore(tokens, measure.startIndex).some(term => PORTIONING_VERBS.has(term))) return false
-  const { headIndex } = readNounPhrase(tokens, skipTerms(tokens, endIndex, PARTITIVE_TERMS))
   return PORTIONED_FOODS.has(getTerm(tokens, headIndex)) || hasSingleTarget(tokens, amount, ingredientsByNoun)
 }
 
