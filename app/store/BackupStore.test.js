@@ -1,9 +1,12 @@
+import { mockAiReplies } from '../../test/aiReplies'
 import { corruptFile, createArchive, createPaprikaRecipe, importFile, PHOTO_BYTES } from '../../test/archives'
 import { createBackup, omitBackupTime, openBackup, packBackup, restoreBackup, unpackBackup } from '../../test/backups'
 import { createVersion1Contents } from '../../test/backupVersion1'
+import { createRecipeText } from '../../test/recipes'
 import { countRows, failInserts } from '../../test/sqliteConnection'
 import { createTestStores, enableAssistant, saveRecipe } from '../../test/testStores'
 import { updateRecipe } from '../database/recipeRepository'
+import { SECTION_NAMES } from '../domain/backup/backupFormat'
 
 const MANIFEST = 'saltbox-backup.json'
 const RECIPES = 'data/recipes-1.json'
@@ -42,6 +45,28 @@ describe('a backup restored into an empty app', () => {
       expect(await selectRows(emptyStores)).toEqual(await selectRows(stores))
     },
   )
+
+  test('has what every feature wrote through its own store', async () => {
+    const { chatStore, clockStore, cookingStore, plannerStore, ruleStore, shoppingStore } = stores
+    await enableAssistant(stores)
+    await ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame' })
+    const recipe = await saveRecipe(stores)
+    mockAiReplies(stores, { suggestedChanges: ['Add lemon zest'] }, { recipe: createRecipeText({ servings: 2.5 }) })
+    const recipeChat = await chatStore.openRecipeChat(recipe)
+    await recipeChat.sendMessage({ text: 'We love lemon', isTyped: true })
+    await chatStore.askChat.sendMessage({ text: 'Pancakes', isTyped: true })
+    await cookingStore.openSession(recipe)
+    await cookingStore.finishSession(recipe.id)
+    await plannerStore.planRecipe(clockStore.today, recipe.id)
+    await shoppingStore.addRecipe(recipe.id, 6)
+    await shoppingStore.addTypedText('Foil')
+    const emptyStores = await createTestStores()
+
+    const addedCounts = await restoreBackup(emptyStores, await createBackup(stores))
+
+    expect(SECTION_NAMES.filter(sectionName => addedCounts[sectionName] === 0)).toEqual([])
+    expect(await getContents(emptyStores)).toEqual(await getContents(stores))
+  })
 
   test('has every recipe of a library that takes several pages', async () => {
     const files = Array.from({ length: 101 }, (_, index) => createPaprikaRecipe({ name: `Dish ${index}` }))

@@ -1,22 +1,22 @@
 // Version 1 of the format in docs/backup.md. Every later release must open it, so give a new field a default, and
-// never tighten or remove one.
+// never tighten or remove one. A schema must also accept all that the app can store, or making a backup fails.
 import { z } from 'zod'
 
 import { DRINK_METHODS } from '../drinks/drinkMethods'
 import { MAX_LINE_COUNT, MAX_LINE_LENGTH, MAX_PART_COUNT, MAX_SERVINGS, MIN_SERVINGS } from '../recipe/limits'
 import { EFFORTS, REGISTERS } from '../recipe/styles'
-import { MAX_MEMBER_LENGTH, MAX_SUBJECT_LENGTH } from '../rules/validateRuleForm'
 import { foldText } from '../text/foldText'
 
 export const BACKUP_FORMAT = 'saltbox-backup'
 export const BACKUP_VERSION = 1
 export const MANIFEST_NAME = 'saltbox-backup.json'
 
-const idSchema = z.string().regex(/^[\w-]{1,100}$/)
+const idSchema = z.string().min(1)
 const instantSchema = z.iso.datetime()
 const servingsSchema = z.int().min(MIN_SERVINGS).max(MAX_SERVINGS)
 const textsSchema = z.array(z.string())
-const linesSchema = z.array(z.string().max(MAX_LINE_LENGTH)).max(MAX_LINE_COUNT)
+const lineSchema = z.string().max(MAX_LINE_LENGTH)
+const linesSchema = z.array(lineSchema).max(MAX_LINE_COUNT)
 const styleFields = { register: z.enum(REGISTERS).nullable(), effort: z.enum(EFFORTS).nullable() }
 
 const partSchema = z.object({
@@ -96,7 +96,7 @@ const recipeSchema = z
 
 const preferenceFields = {
   id: idSchema,
-  subject: z.string().min(1).max(MAX_SUBJECT_LENGTH),
+  subject: lineSchema.min(1),
   active: z.boolean(),
   createdAt: instantSchema,
 }
@@ -106,7 +106,7 @@ const ruleSchema = z.object({
   kind: z.enum(['allergy', 'diet']),
   confidence: z.literal(1),
   source: z.literal('stated'),
-  member: z.string().max(MAX_MEMBER_LENGTH).nullable(),
+  member: lineSchema.nullable(),
   endsOn: z.iso.date().nullable(),
 })
 
@@ -167,7 +167,7 @@ const shoppingLineSchema = z.object({
   id: idSchema,
   recipeId: idSchema.nullable(),
   planEntryId: idSchema.nullable(),
-  text: z.string().max(MAX_LINE_LENGTH),
+  text: lineSchema,
   servings: servingsSchema,
   baseServings: servingsSchema,
   isChecked: z.boolean(),

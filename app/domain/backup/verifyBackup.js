@@ -1,6 +1,8 @@
 import { DamagedFileError } from '../files/bytes'
-import { MAX_RULE_COUNT } from '../rules/validateRuleForm'
 import { BACKUP_SECTIONS, SECTION_NAMES } from './backupFormat'
+
+// Each rule becomes a row for the cook to confirm.
+const MAX_REVIEWED_RULE_COUNT = 500
 
 /** Checks that ids are unique within their section, and that each reference names an id that was added before. */
 class IdRegistry {
@@ -49,7 +51,7 @@ export async function verifyBackup(reader, task) {
     }
     await reader.readSection(sectionName, verifyPage, task.yieldControl)
   }
-  if (rules.length > MAX_RULE_COUNT) throw new DamagedFileError(`it has over ${MAX_RULE_COUNT} rules`)
+  if (rules.length > MAX_REVIEWED_RULE_COUNT) throw new DamagedFileError(`it has over ${MAX_REVIEWED_RULE_COUNT} rules`)
 
   for (const recipeId of photoRecipeIds) {
     registry.assertReference('recipes', recipeId)
