@@ -1,3 +1,4 @@
+import { createTaskQueue } from '../domain/createTaskQueue'
 import { UserFacingError } from '../domain/errors'
 
 const OUT_OF_SPACE_MESSAGE = /disk is full|no space left|enough space|out of space/i
@@ -19,7 +20,7 @@ export class StorageError extends UserFacingError {
  */
 export class Database {
   #connection
-  #queue = Promise.resolve()
+  #enqueueTask = createTaskQueue()
 
   /** @param {import('expo-sqlite').SQLiteDatabase} connection */
   constructor(connection) {
@@ -50,7 +51,7 @@ export class Database {
    * @param {(transaction: Database) => Promise<*>} task
    */
   runTransaction(task) {
-    return this.#enqueue(async () => {
+    return this.#enqueueTask(async () => {
       let taskResult
       try {
         await this.#connection.withTransactionAsync(() => {
@@ -67,14 +68,8 @@ export class Database {
   }
 
   #enqueueStatement(operation) {
-    return this.#enqueue(operation).catch(error => {
+    return this.#enqueueTask(operation).catch(error => {
       throw new StorageError(error)
     })
-  }
-
-  #enqueue(operation) {
-    const result = this.#queue.then(operation)
-    this.#queue = Promise.allSettled([result])
-    return result
   }
 }

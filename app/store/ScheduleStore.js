@@ -3,7 +3,7 @@ import { makeAutoObservable, observableShallow, reaction, runInAction } from 'mo
 import { deleteSchedule, findSchedule, listSchedules, upsertSchedule } from '../database/kitchenRepository'
 import { UserFacingError } from '../domain/errors'
 import { listReminders } from '../domain/schedule/schedule'
-import { createTaskQueue } from './createTaskQueue'
+import { createTaskQueue } from '../domain/createTaskQueue'
 
 /**
  * @typedef {object} Schedule

@@ -3,7 +3,7 @@ import { makeAutoObservable, observableShallow, runInAction } from 'mobx'
 import { deleteTimer, listTimerIds, listTimers, upsertTimer } from '../database/kitchenRepository'
 import { UserFacingError } from '../domain/errors'
 import { createRunningTimer, extendTimer, getTimerStatus, pauseTimer, resumeTimer } from '../domain/timers/timerState'
-import { createTaskQueue } from './createTaskQueue'
+import { createTaskQueue } from '../domain/createTaskQueue'
 
 /** @import { Timer } from '../domain/timers/timerState' */
 

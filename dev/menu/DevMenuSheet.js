@@ -22,9 +22,8 @@ export default function DevMenuSheet({ onClose }) {
   })
 
   const loadSamples = useAction(async () => {
-    for (const recipeText of SAMPLE_RECIPES) {
-      await draftStore.saveDraft(draftStore.startDraft({ origin: 'editor', recipeText }))
-    }
+    const draftIds = SAMPLE_RECIPES.map(recipeText => draftStore.startDraft({ origin: 'editor', recipeText }))
+    await Promise.all(draftIds.map(draftId => draftStore.saveDraft(draftId)))
     onClose()
     showToast(`Added ${SAMPLE_RECIPES.length} sample recipes`)
   })

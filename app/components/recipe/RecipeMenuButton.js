@@ -3,17 +3,15 @@ import { useNavigation } from '@react-navigation/native'
 import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
 import { useAction } from '../../hooks/useAction'
-import { useErrorHandler } from '../../hooks/useErrorHandler'
-import { UNDO_WINDOW_MS } from '../../store/DeletionStore'
+import { useUndoToast } from '../../hooks/useUndoToast'
 import ChoiceSheet from '../core/ChoiceSheet'
 import IconButton from '../core/IconButton'
-import { showToast } from '../core/toasts'
 
 export default function RecipeMenuButton({ recipe }) {
   const { deletionStore, draftStore } = useStores()
   const navigation = useNavigation()
   const openSheet = useSheet()
-  const handleError = useErrorHandler()
+  const showUndoToast = useUndoToast()
 
   function checkRecipe() {
     navigation.navigate('Audit', { draftId: draftStore.startDraft({ origin: 'check', recipe }) })
@@ -22,8 +20,7 @@ export default function RecipeMenuButton({ recipe }) {
   async function deleteRecipe() {
     navigation.popToTop()
     await deletionStore.deleteRecipe(recipe.id)
-    const action = { label: 'Undo', onPress: () => deletionStore.undoDeletion(recipe.id).catch(handleError) }
-    showToast('Recipe deleted', { action, durationMs: UNDO_WINDOW_MS })
+    showUndoToast('Recipe deleted', () => deletionStore.undoDeletion(recipe.id))
   }
 
   const openMenu = useAction(async () => {

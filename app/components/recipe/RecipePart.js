@@ -1,5 +1,4 @@
-import { getPartName } from '../../domain/library/parts'
-import { formatDuration } from '../../domain/timers/durations'
+import { describeLeadTime, getPartName } from '../../domain/library/parts'
 import Notice from '../core/Notice'
 import Section from '../core/Section'
 import IngredientList from './IngredientList'
@@ -8,7 +7,7 @@ import StepList from './StepList'
 
 /** One DisplayPart of a recipe that has `partCount` of them. `action` sits in the header of a multi-part recipe. */
 export default function RecipePart({ part, partIndex, partCount, violations, action }) {
-  const leadTime = part.leadTimeMinutes > 0 ? `Start ${formatDuration(part.leadTimeMinutes)} ahead` : null
+  const leadTime = describeLeadTime(part)
   const hasHeader = partCount > 1 || part.name !== ''
   const flaggedIndexes = violations
     .filter(({ location }) => location?.partIndex === partIndex && location.field === 'ingredients')

@@ -1,5 +1,6 @@
+import { LABEL_REMINDER } from '../../domain/rules/warningText'
 import Notice from '../core/Notice'
 
 export default function LabelReminder() {
-  return <Notice>Always check product labels for allergens yourself.</Notice>
+  return <Notice>{LABEL_REMINDER}</Notice>
 }

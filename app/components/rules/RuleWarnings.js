@@ -1,3 +1,4 @@
+import { WARNING_TITLES } from '../../domain/rules/warningText'
 import AlertCard from '../core/AlertCard'
 import ViolationList from './ViolationList'
 
@@ -7,7 +8,7 @@ export default function RuleWarnings({ violations, children }) {
   const certainViolations = violations.filter(violation => violation.severity === 'contains')
   const labelChecks = violations.filter(violation => violation.severity !== 'contains')
   return (
-    <AlertCard title={certainViolations.length > 0 ? 'Breaks a household rule' : 'Check the label'}>
+    <AlertCard title={certainViolations.length > 0 ? WARNING_TITLES.contains : WARNING_TITLES.check_label}>
       <ViolationList violations={[...certainViolations, ...labelChecks]} />
       {children}
     </AlertCard>

@@ -1,12 +1,12 @@
 import { describeDrink } from '../drinks/describeDrink'
-import { getPartName } from '../library/parts'
+import { describeLeadTime, getPartName } from '../library/parts'
 import { formatServings } from '../library/servings'
 import { buildDisplayRecipe } from '../recipe/formatRecipe'
 import { getScalingAdvice } from '../recipe/scalingAdvice'
 import { EFFORT_LABELS, REGISTER_LABELS } from '../recipe/styles'
 import { findRuleViolations } from '../rules/findRuleViolations'
 import { formatViolation } from '../rules/ruleText'
-import { formatDuration } from '../timers/durations'
+import { LABEL_REMINDER, WARNING_TITLES } from '../rules/warningText'
 
 /**
  * The content of a printed or shared recipe, which renderHtml and renderText lay out.
@@ -30,9 +30,6 @@ import { formatDuration } from '../timers/durations'
  * @property {DisplayLine[]} ingredients
  * @property {(DisplayLine & { number?: number })[]} steps A heading has no `number`.
  */
-
-const WARNING_TITLES = { contains: 'Breaks a household rule', check_label: 'Check the label' }
-const LABEL_REMINDER = 'Always check product labels for allergens yourself.'
 
 function formatSubtitle({ register, effort, servings: baseServings }, servings) {
   const servingsText = formatServings(servings) + (servings === baseServings ? '' : ` (scaled from ${baseServings})`)
@@ -61,7 +58,7 @@ function buildDocumentPart(part, partIndex, parts) {
   let stepCount = 0
   return {
     title: parts.length > 1 ? getPartName(part, partIndex) : part.name,
-    leadTime: part.leadTimeMinutes > 0 ? `Start ${formatDuration(part.leadTimeMinutes)} ahead` : null,
+    leadTime: describeLeadTime(part),
     ingredients: part.ingredients,
     steps: part.steps.map(step => (step.isHeading ? step : { ...step, number: ++stepCount })),
   }

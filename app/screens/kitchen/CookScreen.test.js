@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { Text as NativeText, Vibration, View } from 'react-native'
 
+import { pressButton } from '../../../test/pressButton'
 import { renderApp } from '../../../test/renderApp'
 import { createTestStores, relaunchStores, saveRecipe } from '../../../test/testStores'
 
@@ -13,10 +14,6 @@ beforeEach(async () => {
 })
 
 afterEach(() => jest.restoreAllMocks())
-
-async function pressButton(name) {
-  await user.press(await screen.findByRole('button', { name }))
-}
 
 function advanceTime(seconds) {
   return act(() => jest.advanceTimersByTimeAsync(seconds * 1000))

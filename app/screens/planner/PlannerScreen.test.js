@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
 
+import { pressButton } from '../../../test/pressButton'
 import { renderApp } from '../../../test/renderApp'
 import { createTestStores, enableAssistant, saveRecipe, signIn } from '../../../test/testStores'
 
@@ -15,10 +16,6 @@ beforeEach(async () => {
   await user.press(screen.getByRole('tab', { name: 'Planner' }))
   await pressButton(/^Change dinner/)
 })
-
-async function pressButton(name) {
-  await user.press(await screen.findByRole('button', { name }))
-}
 
 function endSubscription() {
   return act(() => signIn(stores, { plan: 'free', expiresAt: '2020-01-01T00:00:00Z' }))

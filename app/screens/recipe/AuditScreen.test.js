@@ -1,20 +1,15 @@
 import { screen } from '@testing-library/react-native'
 
+import { pressButton } from '../../../test/pressButton'
 import { renderApp } from '../../../test/renderApp'
 import { createTestStores, saveRecipe } from '../../../test/testStores'
-
-let user
 
 beforeEach(async () => {
   const stores = await createTestStores()
   await saveRecipe(stores, { ingredients: ['1 cup flour', '2 eggs'], steps: ['Sift the flour.'] })
-  user = await renderApp(stores)
+  await renderApp(stores)
   await pressButton(/^Pancakes/)
 })
-
-async function pressButton(name) {
-  await user.press(await screen.findByRole('button', { name }))
-}
 
 async function checkRecipe() {
   await pressButton('More actions')

@@ -1,4 +1,4 @@
-import { createTaskQueue } from '../createTaskQueue'
+import { createTaskQueue } from '../../domain/createTaskQueue'
 
 /** Wraps the async `task` so that runs never overlap, and all calls made during a run share one further run. */
 export function coalesceCalls(task) {

@@ -1,0 +1,56 @@
+import PaywallScreen from '../screens/account/PaywallScreen'
+import SignInScreen from '../screens/account/SignInScreen'
+import ChatHistoryScreen from '../screens/assistant/ChatHistoryScreen'
+import ElevateScreen from '../screens/assistant/ElevateScreen'
+import RecipeChatScreen from '../screens/assistant/RecipeChatScreen'
+import RegeneratePartScreen from '../screens/assistant/RegeneratePartScreen'
+import ArchiveImportScreen from '../screens/backup/ArchiveImportScreen'
+import BackupScreen from '../screens/backup/BackupScreen'
+import RestoreScreen from '../screens/backup/RestoreScreen'
+import ImportScreen from '../screens/import/ImportScreen'
+import SourceTextScreen from '../screens/import/SourceTextScreen'
+import BuildScheduleScreen from '../screens/kitchen/BuildScheduleScreen'
+import CookScreen from '../screens/kitchen/CookScreen'
+import ChooseDinnerScreen from '../screens/planner/ChooseDinnerScreen'
+import EditRuleScreen from '../screens/preferences/EditRuleScreen'
+import SettingsScreen from '../screens/preferences/SettingsScreen'
+import AuditScreen from '../screens/recipe/AuditScreen'
+import EditRecipeScreen from '../screens/recipe/EditRecipeScreen'
+import RecipeDetailScreen from '../screens/recipe/RecipeDetailScreen'
+import ShoppingListScreen from '../screens/shopping/ShoppingListScreen'
+
+export const FROM_RIGHT = { animation: 'slide_from_right' }
+
+// A native modal presentation would cover the sheets and toasts on iOS, so editors are ordinary screens that slide up.
+const FROM_BOTTOM = { animation: 'slide_from_bottom' }
+
+/** The screens that open over the tabs, by route name. */
+export const ROUTES = {
+  RecipeDetail: { component: RecipeDetailScreen },
+  EditRecipe: { component: EditRecipeScreen, options: FROM_BOTTOM },
+  Audit: { component: AuditScreen },
+
+  Cook: { component: CookScreen, options: FROM_BOTTOM },
+  BuildSchedule: { component: BuildScheduleScreen },
+
+  RecipeChat: { component: RecipeChatScreen },
+  ChatHistory: { component: ChatHistoryScreen },
+  Elevate: { component: ElevateScreen, options: FROM_BOTTOM },
+  RegeneratePart: { component: RegeneratePartScreen, options: FROM_BOTTOM },
+
+  // Each share gets its own screen, so that it does not interrupt an import that is running.
+  Import: { component: ImportScreen, options: FROM_BOTTOM, getId: ({ params }) => params?.importId },
+  SourceText: { component: SourceTextScreen },
+
+  ChooseDinner: { component: ChooseDinnerScreen, options: FROM_BOTTOM },
+  ShoppingList: { component: ShoppingListScreen },
+
+  Settings: { component: SettingsScreen },
+  EditRule: { component: EditRuleScreen, options: FROM_BOTTOM },
+  SignIn: { component: SignInScreen, options: FROM_BOTTOM },
+  Paywall: { component: PaywallScreen, options: FROM_BOTTOM },
+
+  ArchiveImport: { component: ArchiveImportScreen },
+  Backup: { component: BackupScreen },
+  Restore: { component: RestoreScreen },
+}
