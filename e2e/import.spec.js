@@ -1,3 +1,6 @@
+import { createArchive, createPaprikaRecipe, PHOTO_BASE64 } from '../test/archives'
+import { omitBackupTime, packBackup, unpackBackup } from '../test/backups'
+import { createVersion1Contents } from '../test/backupVersion1'
 import {
   addAllergy,
   getButton,
@@ -7,9 +10,11 @@ import {
   getSheet,
   getText,
   launchApp,
+  loadSampleRecipes,
   pressButton,
   signInAs,
 } from './support/actions'
+import { chooseFile, downloadBackup, openFromSettings, restoreFile } from './support/fileActions'
 import { expect, test } from './support/fixtures'
 
 const INPUT_LABEL = 'Link or recipe text'
@@ -182,4 +187,47 @@ test.describe('a Premium user', () => {
 
     await expect(getField(page, 'Title')).toHaveValue("Aunt Nell's Soda Bread")
   })
+})
+
+test('a Paprika file brings in its recipes, skips a duplicate and lists a failure', async ({ page }) => {
+  const soup = createPaprikaRecipe({
+    name: 'Leek soup',
+    ingredients: 'For the base:\n3 leeks\n4 cups stock',
+    directions: '1. Simmer the leeks in the stock for 20 minutes.',
+    notes: 'Better the next day.',
+    categories: ['Winter'],
+    photo_data: PHOTO_BASE64,
+  })
+  const bookmark = createPaprikaRecipe({ name: 'Bookmark', ingredients: '', directions: '' })
+  await launchApp(page)
+
+  await openFromSettings(page, 'Import from Paprika or Mela')
+  await chooseFile(page, 'Choose a file', createArchive([soup, createPaprikaRecipe(), soup, bookmark]))
+
+  await expect(getText(page, '2 recipes added')).toBeVisible()
+  await expect(getText(page, '1 recipe already in your library')).toBeVisible()
+  await expect(getText(page, 'It has no ingredients or steps.')).toBeVisible()
+  await pressButton(page, 'Go to the library')
+  await expect(getRecipeRow(page, 'Leek soup')).toContainText('winter')
+  await getRecipeRow(page, 'Leek soup').click()
+  await expect(getText(page, '4 cups stock')).toBeVisible()
+  await expect(getField(page, 'Your notes')).toHaveValue('Better the next day.')
+})
+
+test('a backup restored into an empty app has equal content', async ({ page, browser }) => {
+  await launchApp(page)
+  await loadSampleRecipes(page)
+  await addAllergy(page, 'Peanut', { member: 'Theo' })
+  await restoreFile(page, packBackup(createVersion1Contents()), 'Restore and add 2 rules')
+  const backup = await downloadBackup(page)
+
+  const newPhone = await browser.newPage()
+  await launchApp(newPhone)
+  await restoreFile(newPhone, backup, 'Restore and add 3 rules')
+
+  await expect(getHeading(newPhone, 'No recipes yet')).toBeHidden()
+  const restoredContents = unpackBackup(await downloadBackup(newPhone))
+  expect(omitBackupTime(restoredContents)).toEqual(omitBackupTime(unpackBackup(backup)))
+  expect(Object.keys(restoredContents)).toEqual(expect.arrayContaining(Object.keys(createVersion1Contents())))
+  await newPhone.close()
 })
