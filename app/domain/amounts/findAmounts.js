@@ -28,8 +28,8 @@ import { skipLength } from './skipSize'
 const MIN_ATTACHED_FOOD_LENGTH = 4
 const MAX_PACKAGE_RANGE_RATIO = 2
 
-function readMeasuredAmount(line, index) {
-  const measure = readMeasure(line, index)
+function readMeasuredAmount(line, index, quantity) {
+  const measure = readMeasure(line, index, quantity)
   if (!measure) return null
   const adjacentEquivalents = readAdjacentEquivalents(line, measure)
   const equivalents = adjacentEquivalents ?? readTrailingEquivalents(line, measure)
@@ -77,7 +77,8 @@ function isCountAndPackageSize(tokens, amount) {
 /** Returns the amount that starts at token `index`, if any, and the index at which the scan continues. */
 function scanAmount(line, index) {
   const { tokens } = line
-  const measuredAmount = readMeasuredAmount(line, index)
+  const quantity = readQuantity(tokens, index)
+  const measuredAmount = readMeasuredAmount(line, index, quantity)
   if (measuredAmount && isCountAndPackageSize(tokens, measuredAmount)) {
     const { value, endIndex } = readNumber(tokens, index)
     return {
@@ -87,7 +88,6 @@ function scanAmount(line, index) {
   }
   if (measuredAmount)
     return { amount: measuredAmount, nextIndex: (measuredAmount.equivalents ?? measuredAmount).endIndex }
-  const quantity = readQuantity(tokens, index)
   if (!quantity) return { amount: null, nextIndex: index + 1 }
   const lengthEndIndex = skipLength(tokens, index)
   if (lengthEndIndex > index) return { amount: null, nextIndex: lengthEndIndex }

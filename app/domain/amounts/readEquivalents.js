@@ -1,4 +1,4 @@
-import { findClosingBracket, getTerm, getTermsFrom, skipTerms } from '../text/tokenQueries'
+import { findClosingBracket, getTerm, skipTerms, MAX_CONTEXT_TOKENS, isSentenceEnd } from '../text/tokenQueries'
 import { createWordSet } from '../text/wordSet'
 import { getBaseValue, getUnit } from '../units/units'
 import { APPROXIMATION_TERMS, EQUIVALENT_SEPARATORS, FOOD_SEPARATORS } from './amountWords'
@@ -80,8 +80,8 @@ function readFinalEquivalent(line, index) {
 /** Reads an exact restatement that follows the food: "1 cup peas (250 ml)". */
 function readDetachedEquivalents(line, measure) {
   const { tokens } = line
-  const limit = measure.endIndex + getTermsFrom(tokens, measure.endIndex).length
-  for (let index = measure.endIndex; index < limit; index++) {
+  const limit = Math.min(tokens.length, measure.endIndex + MAX_CONTEXT_TOKENS)
+  for (let index = measure.endIndex; index < limit && !isSentenceEnd(tokens, index); index++) {
     const { type, normalized, lemma } = tokens[index]
     if (FOOD_SEPARATORS.has(normalized) || APPROXIMATION_TERMS.has(normalized)) return null
     if (getUnit(lemma)?.countType === 'package') return null

@@ -101,9 +101,8 @@ function applyThousandsPoint(tokens, measure) {
     : measure
 }
 
-function readSimpleMeasure(line, index) {
+function readSimpleMeasure(line, index, number = readQuantity(line.tokens, index)) {
   const { tokens } = line
-  const number = readQuantity(tokens, index)
   const quantity = number ?? readArticle(tokens, index)
   if (!quantity) return null
   const unitIndex = isDash(tokens, quantity.endIndex)
@@ -149,10 +148,11 @@ function readAddend(line, { unit, endIndex, maxValue }) {
 /**
  * Reads the weight or volume that starts at token `index`: "2 heaping cups", "250g", "1/2 cup plus 1 tbsp".
  * @param {SourceLine} line
+ * @param {import('../quantities/readQuantity').Quantity | null} [quantity] The one at `index`, if already read.
  * @returns {SourceMeasure | null}
  */
-export function readMeasure(line, index) {
-  const measure = readSimpleMeasure(line, index)
+export function readMeasure(line, index, quantity) {
+  const measure = readSimpleMeasure(line, index, quantity)
   if (!measure) return null
   const addend = readAddend(line, measure)
   if (!addend) return extendToRange(line, measure)

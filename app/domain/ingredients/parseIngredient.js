@@ -123,5 +123,6 @@ export function parseIngredient(text, { isDrink = false } = {}) {
   const leadIndex = skipTerms(tokens, startIndex, LEAD_IN_TERMS)
   const amounts = findIngredientAmounts(line, { startIndex, leadIndex })
   const temperatures = findTemperatures(tokens, null)
-  return { text, tokens, isHeading: false, ...describeLine(line, amounts, leadIndex), amounts, temperatures }
+  const { quantity, quantityMax, unit, name, note, noteStart } = describeLine(line, amounts, leadIndex)
+  return { text, tokens, isHeading: false, quantity, quantityMax, unit, name, note, noteStart, amounts, temperatures }
 }

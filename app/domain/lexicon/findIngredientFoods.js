@@ -5,6 +5,7 @@ import { groupByKeys } from './groupByKeys'
 import { readUnit } from '../units/units'
 import { DESCRIPTORS } from '../amounts/phraseWords'
 import { buildKeyIndex, findPhrases } from './findPhrases'
+import { matchPhrase } from './phraseIndex'
 
 const MIN_ALLERGEN_WORD_LENGTH = 4
 // Shorter words are too often one edit from some food.
@@ -27,11 +28,11 @@ function isOneEditApart(word, name) {
 }
 
 /** The whole lexicon is searched only in a line with no known food. */
-function listCandidateNames({ normalized, lemma }, hasKnownFood) {
-  if (normalized.length < MIN_ALLERGEN_WORD_LENGTH || CORRECT_SPELLINGS.has(lemma)) return []
-  if (hasKnownFood || normalized.length < MIN_WORD_LENGTH) return allergenNamesByInitial.get(lemma[0]) ?? []
+function getCandidateNames({ normalized, lemma }, hasKnownFood) {
+  if (normalized.length < MIN_ALLERGEN_WORD_LENGTH || CORRECT_SPELLINGS.has(lemma)) return undefined
+  if (hasKnownFood || normalized.length < MIN_WORD_LENGTH) return allergenNamesByInitial.get(lemma[0])
   foodNamesByInitial ??= groupByKeys(listFoodNames(), name => [name[0]])
-  return foodNamesByInitial.get(lemma[0]) ?? []
+  return foodNamesByInitial.get(lemma[0])
 }
 
 function isAmountToken({ type, normalized }, index, tokens) {
@@ -54,20 +55,23 @@ function isInMatch({ startIndex, endIndex }, index) {
 
 /** With another food in the line, the phrase may only qualify it: "soy, almond or oat milk". */
 function applyShortName(tokens, matches) {
-  if (matches.length > 1) return matches
+  if (matches.some(match => !matchPhrase(shortNameIndex, tokens, match.startIndex))) return matches
   const name = findPhrases(shortNameIndex, tokens).find(range => isWholeName(tokens, range))
   if (!name || !matches.every(match => isInMatch(match, name.startIndex))) return matches
   return [{ food: getFood(name.value), startIndex: name.startIndex, endIndex: name.endIndex, isAmbiguous: false }]
 }
 
-/** Guesses the words outside `matches`. Each gives a match with `isGuess` for every food that it is one edit from. */
+/** Guesses the words outside `matches`. Each gives a match with `isGuess` for every name that it is one edit from. */
 export function findMisspelledFoods(tokens, matches) {
-  return tokens.slice(0, MAX_TOKEN_COUNT).flatMap((token, index) => {
-    if (token.type !== 'word' || matches.some(match => isInMatch(match, index))) return []
-    const names = listCandidateNames(token, matches.length > 0).filter(name => isOneEditApart(token.lemma, name))
-    if (names.length === 0) return []
-    return [...new Set(names.map(getFoodByName))].map(food => createGuess(food, index))
-  })
+  const guesses = []
+  for (let index = 0; index < tokens.length && index < MAX_TOKEN_COUNT; index++) {
+    const names = getCandidateNames(tokens[index], matches.length > 0)
+    if (!names || matches.some(match => isInMatch(match, index))) continue
+    for (const name of names) {
+      if (isOneEditApart(tokens[index].lemma, name)) guesses.push(createGuess(getFoodByName(name), index))
+    }
+  }
+  return guesses
 }
 
 /**
@@ -76,5 +80,6 @@ export function findMisspelledFoods(tokens, matches) {
  */
 export function findIngredientFoods(tokens) {
   const matches = applyShortName(tokens, findFoods(tokens))
-  return [...matches, ...findMisspelledFoods(tokens, matches)].sort(compareRanges)
+  const guesses = findMisspelledFoods(tokens, matches)
+  return guesses.length === 0 ? matches : [...matches, ...guesses].sort(compareRanges)
 }

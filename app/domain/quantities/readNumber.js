@@ -102,9 +102,10 @@ export function canStartNumber({ type, normalized }) {
  */
 export function readNumber(tokens, index) {
   if (!tokens[index] || !canStartNumber(tokens[index])) return null
-  const fraction = readNumericFraction(tokens, index) ?? readWordedFraction(tokens, index)
+  const isWorded = tokens[index].type === 'word'
+  const fraction = isWorded ? readWordedFraction(tokens, index) : readNumericFraction(tokens, index)
   if (fraction) return fraction
-  const whole = readDecimal(tokens, index) ?? readCardinal(tokens, index)
+  const whole = isWorded ? readCardinal(tokens, index) : readDecimal(tokens, index)
   if (!whole) return null
   const fractionalPart = readFractionalPart(tokens, whole.endIndex)
   return fractionalPart ? { value: whole.value.add(fractionalPart.value), endIndex: fractionalPart.endIndex } : whole

@@ -75,7 +75,7 @@ function appendQualifier(qualifiers, tokens, qualifier) {
 export function findQualifiers(tokens, foodMatches) {
   const qualifiers = []
   for (let index = 0; index < tokens.length; index++) {
-    const qualifier = matchQualifier(tokens, index, foodMatches)
+    const qualifier = tokens[index].type === 'word' && matchQualifier(tokens, index, foodMatches)
     if (!qualifier) continue
     if (isNegatedOrOptional(tokens, qualifier, foodMatches.concat(qualifiers))) qualifier.foodIds = []
     appendQualifier(qualifiers, tokens, qualifier)
