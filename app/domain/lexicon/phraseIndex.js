@@ -51,7 +51,7 @@ export function matchPhrase(index, tokens, tokenIndex, prefix = '') {
     match = selectLongerMatch(match, extendMatch(index, tokens, tokenIndex, prefix + token.lemma))
   }
   // English inflection rules give the wrong lemma for many loanwords: "quiches", "rotis".
-  if (word.length >= MIN_PLURAL_LENGTH && word.endsWith('s') && word.slice(0, -1) !== token.lemma) {
+  if (word[word.length - 1] === 's' && word.length >= MIN_PLURAL_LENGTH && word.slice(0, -1) !== token.lemma) {
     match = selectLongerMatch(match, extendMatch(index, tokens, tokenIndex, prefix + word.slice(0, -1)))
   }
   return match

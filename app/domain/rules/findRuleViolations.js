@@ -55,18 +55,20 @@ function matchWords(line, subject) {
  * @returns {Violation[]} In line order.
  */
 export function matchRules(scan, rules) {
-  const subjects = rules.map(rule => parseSubject(rule.subject))
+  const subjects = rules.map(rule => ({ ...parseSubject(rule.subject), rule }))
+  const literalSubjects = subjects.filter(subject => subject.phrases.length > 0)
   const ruledOutIds = new Set(subjects.flatMap(subject => subject.foodIds))
   const violations = []
   for (const line of scan.lines) {
     const foodsBySeverity = indexLineFoods(line, ruledOutIds)
-    subjects.forEach((subject, index) => {
+    const hasRuledOutFood = foodsBySeverity.contains.size + foodsBySeverity.check_label.size > 0
+    for (const subject of hasRuledOutFood ? subjects : literalSubjects) {
       const match =
         matchFoods(foodsBySeverity, 'contains', subject) ??
         matchWords(line, subject) ??
         matchFoods(foodsBySeverity, 'check_label', subject)
-      if (match) violations.push({ ...match, rule: rules[index], lineText: line.text, location: line.location })
-    })
+      if (match) violations.push({ ...match, rule: subject.rule, lineText: line.text, location: line.location })
+    }
   }
   return violations
 }
