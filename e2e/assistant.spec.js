@@ -51,7 +51,7 @@ async function askForSatay(page, fakeServer, mode) {
 
 test.beforeEach(({ page }) => launchApp(page))
 
-test('check 4: Fix on a missing oven temperature shows a free user the Paywall', async ({ page, fakeServer }) => {
+test('Fix on a missing oven temperature shows a free user the Paywall', async ({ page, fakeServer }) => {
   await typeRecipe(page, BAKE_WITHOUT_TEMPERATURE)
   await pressButton(page, 'Save')
   await expect(getHeading(page, 'No oven temperature')).toBeVisible()
@@ -77,7 +77,7 @@ test('a Premium cook fixes a finding in two taps', async ({ page }) => {
   await expect(getText(page, 'Heat the oven to 375°F.')).toBeVisible()
 })
 
-test('check 7: agreed changes alter nothing until Rebuild, which adds one variant', async ({ page, fakeServer }) => {
+test('agreed changes alter nothing until Rebuild, which adds one variant', async ({ page, fakeServer }) => {
   await signInAs(page, 'Premium')
   await createRecipe(page, OMELETTE)
   await pressButton(page, 'Chat')
@@ -111,7 +111,7 @@ for (const { mode, requestCount } of [
   { mode: 'normal', requestCount: 1 },
   { mode: 'rule_violation_once', requestCount: 2 },
 ]) {
-  test(`check 8: satay has no peanuts under a peanut rule (model mode ${mode})`, async ({ page, fakeServer }) => {
+  test(`satay has no peanuts under a peanut rule (model mode ${mode})`, async ({ page, fakeServer }) => {
     await askForSatay(page, fakeServer, mode)
     await pressButton(page, 'Save')
 
@@ -133,7 +133,7 @@ test('a satay that ignores the peanut rule twice cannot be saved', async ({ page
   expect(await fakeServer.getModelRequests()).toHaveLength(2)
 })
 
-test('check 9: a passing remark creates no rule and no lasting taste', async ({ page }) => {
+test('a passing remark creates no rule and no lasting taste', async ({ page }) => {
   await signInAs(page, 'Premium')
   await openTab(page, 'Ask')
   await sendMessage(page, "I'm not into shellfish tonight")
@@ -147,7 +147,7 @@ test('check 9: a passing remark creates no rule and no lasting taste', async ({ 
   await expect(getHeading(page, 'Nothing learned yet')).toBeVisible()
 })
 
-test('check 10: Elevate shows a free user the Paywall, and the library and printing still work', async ({ page }) => {
+test('Elevate shows a free user the Paywall, and the library and printing still work', async ({ page }) => {
   await createRecipe(page, OMELETTE)
 
   await pressButton(page, 'Elevate')
@@ -161,7 +161,7 @@ test('check 10: Elevate shows a free user the Paywall, and the library and print
   await expect(getRecipeRow(page, OMELETTE.title)).toBeVisible()
 })
 
-test('check 11: the first AI action asks for consent, and declining sends nothing', async ({ page }) => {
+test('the first AI action asks for consent, and declining sends nothing', async ({ page }) => {
   const aiRequests = []
   page.on('request', request => request.url().endsWith('/ai/chat') && aiRequests.push(request))
   await openTab(page, 'Ask')

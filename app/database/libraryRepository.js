@@ -32,8 +32,14 @@ function matchSubstrings(columnName, substrings) {
   return joinConditions(conditions, 'OR')
 }
 
+/** GLOB skips ahead to the first character of its pattern, whereas `instr` tests every position. */
+function matchQueryWord(columnName, alternatives) {
+  const conditions = alternatives.map(substring => ({ sql: `${columnName} GLOB ?`, parameters: [`*${substring}*`] }))
+  return joinConditions(conditions, 'OR')
+}
+
 function matchQueryWords(columnName, queryWords) {
-  const conditions = queryWords.map(alternatives => matchSubstrings(columnName, alternatives))
+  const conditions = queryWords.map(alternatives => matchQueryWord(columnName, alternatives))
   // SQLite stops at the first word that a row lacks, so the cheapest words go first.
   conditions.sort((first, second) => first.parameters.length - second.parameters.length)
   return joinConditions(conditions, 'AND')

@@ -2,10 +2,15 @@ import { UserFacingError } from '../domain/errors'
 import { Database } from './Database'
 import { MIGRATIONS } from './migrations'
 
+// Holds the search index of 10,000 recipes. SQLite allocates it only as pages are read.
+const CACHE_SIZE_KIB = 16_000
+
 /** Configures `connection` and applies the migrations that it lacks, each in its own transaction. */
 export async function openDatabase(connection, migrations = MIGRATIONS) {
   const database = new Database(connection)
-  await database.runScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON')
+  await database.runScript(
+    `PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -${CACHE_SIZE_KIB}`,
+  )
 
   const { user_version: schemaVersion } = await database.getFirst('PRAGMA user_version')
   if (schemaVersion > migrations.length) {

@@ -36,6 +36,8 @@ export default function TabBar({ state, navigation, insets }) {
           variant='caption'
           color={isSelected ? 'text' : 'textMuted'}
           numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.label}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {route.name}
@@ -68,5 +70,6 @@ const styles = StyleSheet.create({
   tabGroup: { flex: 1, flexDirection: 'row' },
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.surface },
   selectedTab: { backgroundColor: colors.surface },
+  label: { fontSize: 12 },
   addButton: { marginTop: -spacing.xs },
 })

@@ -36,6 +36,7 @@ test.each([
   ['every word of a query must match', { query: 'anchovy romaine' }, ['Caesar salad']],
   ['a register filters', { register: 'diner' }, ['Hummus', 'Caesar salad']],
   ['a query combines with the chips', { query: 'anchovy', effort: 'quick' }, ['Anchovy toast']],
+  ['a wildcard in a query is text', { query: 'hum*us' }, []],
   ['SQL in a query is text', { query: "x%' OR 1=1 --" }, []],
 ])('%s', async (_, filter, expected) => {
   expect(await listTitles(filter)).toEqual(expected)

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.surface - spacing.xs,
   },
   selectedSegment: { backgroundColor: colors.text },

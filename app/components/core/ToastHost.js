@@ -32,10 +32,12 @@ function renderNotice({ isVisible, text1: message, props: { action }, hide }) {
 
 const TOAST_CONFIG = { notice: renderNotice }
 
-/** Shows toasts above the tab bar or a screen's footer. */
+// Clears the tab bar and a footer or composer above it.
+const BOTTOM_OFFSET = sizes.tabBar + sizes.control + 3 * spacing.md
+
 export default function ToastHost() {
   const insets = useSafeAreaInsets()
-  return <Toast config={TOAST_CONFIG} position='bottom' bottomOffset={insets.bottom + sizes.tabBar + spacing.xxl} />
+  return <Toast config={TOAST_CONFIG} position='bottom' bottomOffset={insets.bottom + BOTTOM_OFFSET} />
 }
 
 const styles = StyleSheet.create({

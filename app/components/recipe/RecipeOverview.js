@@ -72,6 +72,6 @@ export default observer(RecipeOverview)
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  stepper: { flexGrow: 4 },
-  unitsToggle: { flexGrow: 1 },
+  stepper: { flexGrow: 1 },
+  unitsToggle: { flexGrow: 4 },
 })

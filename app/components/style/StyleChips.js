@@ -5,7 +5,7 @@ import { registerColors } from '../../style/tokens'
 import Chip from '../core/Chip'
 import ChipRow from '../core/ChipRow'
 
-/** A row of registers and a row of effort levels, with at most one of each selected. `children` follow the efforts. */
+/** A row of registers and a row of effort levels, with at most one of each selected. `children` precede the efforts. */
 export default function StyleChips({ value, onChange, isScrollable = false, isRaised = false, children }) {
   const { register: selectedRegister, effort: selectedEffort } = value
   return (
@@ -25,6 +25,7 @@ export default function StyleChips({ value, onChange, isScrollable = false, isRa
         ))}
       </ChipRow>
       <ChipRow isScrollable={isScrollable}>
+        {children}
         {EFFORTS.map(effort => (
           <Chip
             key={effort}
@@ -34,7 +35,6 @@ export default function StyleChips({ value, onChange, isScrollable = false, isRa
             onPress={() => onChange({ register: selectedRegister, effort: effort === selectedEffort ? null : effort })}
           />
         ))}
-        {children}
       </ChipRow>
     </View>
   )

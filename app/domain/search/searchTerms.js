@@ -1,8 +1,8 @@
 import { findFoods, getFoodLineage } from '../lexicon/findFoods'
 import { singularizeWord } from '../text/inflection'
+import { capitalizeText } from '../text/strings'
 import { tokenizeText } from '../text/tokenizeText'
 import { PLURAL_COMPLETIONS, STOP_WORDS } from './searchWords'
-import { joinTerms } from '../text/strings'
 
 function isSearchable(token) {
   return token.type !== 'symbol'
@@ -20,6 +20,18 @@ function collectTerms(text) {
 }
 
 /**
+ * A capital letter marks the start of a term, and a space its end. Each capital is rarer than a space, so SQLite scans
+ * for "Leek" about twice as fast as for " leek".
+ */
+function formatTerm(term) {
+  return `${capitalizeText(term)} `
+}
+
+function formatTerms(terms) {
+  return [...new Set(terms)].map(formatTerm).join('')
+}
+
+/**
  * Builds the strings that `parseSearchQuery`'s substrings are matched against.
  * @param {import('../recipe/types').ParsedRecipe} recipe
  * @param {string[]} tags
@@ -27,9 +39,9 @@ function collectTerms(text) {
  */
 export function buildSearchTerms(recipe, tags) {
   const ingredients = recipe.parts.flatMap(part => part.ingredients).filter(ingredient => !ingredient.isHeading)
-  const titleTerms = [...new Set(collectTerms(recipe.title))]
+  const titleTerms = collectTerms(recipe.title)
   const otherTerms = [...ingredients.map(ingredient => ingredient.name), ...tags].flatMap(collectTerms)
-  return { titleTerms: joinTerms(titleTerms), terms: joinTerms([...new Set([...titleTerms, ...otherTerms])]) }
+  return { titleTerms: formatTerms(titleTerms), terms: formatTerms([...titleTerms, ...otherTerms]) }
 }
 
 /** Returns the singular of each plural that `prefix` may be the start of. */
@@ -41,17 +53,17 @@ function listWordAlternatives({ normalized, lemma }, food, isComplete) {
   const singulars = isComplete ? [lemma] : [lemma, ...listCompletedSingulars(normalized)]
   const wholeTerms = food ? [...singulars, getFoodTerm(food)] : singulars
   // A food name that is typed in full is no prefix: "pea soup" must not find peanut soup.
-  const typedSubstring = food && isComplete ? ` ${normalized} ` : ` ${normalized}`
+  const typedSubstring = food && isComplete ? formatTerm(normalized) : capitalizeText(normalized)
   const otherSubstrings = wholeTerms
     .filter(Boolean)
-    .map(term => ` ${term} `)
+    .map(formatTerm)
     .filter(term => !term.startsWith(typedSubstring))
   return [typedSubstring, ...new Set(otherSubstrings)]
 }
 
 /**
  * Returns one list of alternative substrings for each word of `query`. A recipe matches when its terms contain an
- * alternative of every word. A query with no word gives an empty list.
+ * alternative of every word. A query with no word gives an empty list. No substring has a GLOB wildcard.
  * @returns {string[][]}
  */
 export function parseSearchQuery(query) {

@@ -65,8 +65,8 @@ test.each(['', '  ', '%_\'"'])('the query %j has no words', query => {
 })
 
 test.each([
-  ['garlic soup', [[' garlic '], [' soup']]],
-  ['s', [[' s']]],
+  ['garlic soup', [['Garlic '], ['Soup']]],
+  ['s', [['S']]],
 ])('the query %j has no redundant alternative', (query, expected) => {
   expect(parseSearchQuery(query)).toEqual(expected)
 })
