@@ -5,7 +5,7 @@ import { buildFix } from '../domain/assistant/buildFix'
 import { buildReplyDraft } from '../domain/assistant/buildReplyDraft'
 import { describeViolations, findReplyViolations } from '../domain/assistant/findReplyViolations'
 import { applyStyle, getStyle } from '../domain/assistant/recipeStyle'
-import { replacePart } from '../domain/assistant/replacePart'
+import { listCopiedLines, replacePart } from '../domain/assistant/replacePart'
 import { validateRecipeForm } from '../domain/drafts/validateRecipeForm'
 import { UserFacingError } from '../domain/errors'
 import { EMPTY_STYLE, REGISTER_LABELS } from '../domain/recipe/styles'
@@ -71,7 +71,8 @@ export class AssistantStore {
     const isPart = options.task === 'regenerate_part'
     const recipeText = isPart ? replacePart(parentText, context.partIndex, reply.recipe.parts[0]) : reply.recipe
     const fields = buildReplyDraft({ ...reply, recipe: applyStyle(recipeText, style) }, recipe)
-    return this.draftStore.addDraft({ ...fields, agreedChangeIds })
+    const userLines = isPart ? listCopiedLines(recipeText, context.partIndex) : []
+    return this.draftStore.addDraft({ ...fields, userLines, agreedChangeIds })
   }
 
   /**

@@ -109,16 +109,26 @@ describe('requestDraft', () => {
     await expect(stores.draftStore.saveDraft(draftId)).rejects.toThrow('breaks one of your rules')
   })
 
-  test("a kept line of the cook's own warns and does not block", async () => {
+  test.each(['elevate', 'rebuild'])('%s cannot keep a rule-breaking line of the parent', async task => {
     const recipe = await saveRecipe(stores, PEANUT_LINES)
     mockAiReplies(stores, PEANUT_REPLY)
 
-    const draftId = await assistantStore.requestDraft({ task: 'elevate', recipe })
+    const draftId = await assistantStore.requestDraft({ task, recipe })
 
-    expect(reviewDraftById(draftId)).toMatchObject({
-      isBlockedByRule: false,
-      certainViolations: [{ sourceName: 'peanut' }],
-    })
+    await expect(stores.draftStore.saveDraft(draftId)).rejects.toThrow('breaks one of your rules')
+  })
+
+  test.each([
+    ['only a copied part', false, CLEAN_REPLY],
+    ['the regenerated part too', true, PEANUT_REPLY],
+  ])('with a rule-breaking line in %s, isBlockedByRule is %s', async (_, isBlockedByRule, reply) => {
+    const parts = ['Sauce', 'Topping'].map(name => ({ name, leadTimeMinutes: 0, ...PEANUT_LINES }))
+    const recipe = await saveRecipe(stores, { parts })
+    mockAiReplies(stores, reply)
+
+    const draftId = await assistantStore.requestDraft({ task: 'regenerate_part', recipe, context: { partIndex: 1 } })
+
+    expect(reviewDraftById(draftId).isBlockedByRule).toBe(isBlockedByRule)
   })
 
   test("an elevated variant keeps its parent's source link and style", async () => {

@@ -1,5 +1,4 @@
 import { isTaste } from '../taste/tasteText'
-import { listRecipeLines } from './listRecipeLines'
 import { applyStyle, getStyle } from './recipeStyle'
 
 /** A parent's tastes still shape the lines that are kept. Its rules are not inherited, since they may have ended. */
@@ -23,6 +22,5 @@ export function buildReplyDraft(reply, recipe) {
     label: reply.variantLabel ?? '',
     changeSummary: reply.changeSummary ?? '',
     shapedBy: mergePreferences(parentPreferences, reply.shapedBy),
-    userLines: listRecipeLines(parentText),
   }
 }
