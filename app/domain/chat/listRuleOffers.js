@@ -7,6 +7,8 @@ function isCoveredByRule(hint, rule) {
   // A diet that omits a food says nothing about traces of it, so it does not cover an allergy.
   if (hint.kind === 'allergy' && rule.kind === 'diet') return false
 
+  // A guest's rule will end, and would leave anyone else with the same restriction unprotected.
+  if (rule.endsOn && (!hint.member || hint.member !== rule.member)) return false
   const { foodIds, phrases } = parseSubject(hint.subject)
   const ruleSubject = parseSubject(rule.subject)
   if (foodIds.length === 0) return phrases.every(phrase => ruleSubject.phrases.includes(phrase))

@@ -17,6 +17,16 @@ test.each([
   expect(listOfferKeys(text, [{ kind, subject }])).toEqual(expected)
 })
 
+test.each([
+  ['Maya is allergic to peanuts', ['Peanut allergy (Maya)']],
+  ["I'm allergic to peanuts", ['Peanut allergy']],
+  ['Sam is allergic to peanuts', []],
+])('"%s" beside a rule for Sam that has an end date offers %j', (text, expected) => {
+  const rule = { kind: 'allergy', subject: 'peanut', member: 'Sam', endsOn: '2030-01-01' }
+
+  expect(listOfferKeys(text, [rule])).toEqual(expected)
+})
+
 test('an answered offer is not made again', () => {
   const fields = { answeredHintKeys: ['Egg allergy'] }
 
