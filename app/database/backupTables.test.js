@@ -32,6 +32,7 @@ const EXCLUDED_TABLES = [
   'drafts',
   'pendingImports',
   'cookSessions',
+  'revisionInstructions',
   // These stand for notifications and calendar events on one phone.
   'timers',
   'schedules',

@@ -1,4 +1,5 @@
 import { sendAiRequest } from '../api/aiApi'
+import { getInstructionText, saveInstruction } from '../database/instructionRepository'
 import { findVariant } from '../database/variantRepository'
 import { buildAiRequest } from '../domain/assistant/buildAiRequest'
 import { buildFix } from '../domain/assistant/buildFix'
@@ -93,11 +94,27 @@ export class AssistantStore {
     return findVariant(this.database, variantId)
   }
 
+  /**
+   * Reads the text that was typed for a revision.
+   * @param options As for requestDraft, with `recipe`.
+   */
+  loadInstruction(options) {
+    return getInstructionText(this.database, getInstructionId(options))
+  }
+
+  saveInstruction(options, text) {
+    return saveInstruction(this.database, { id: getInstructionId(options), recipeId: options.recipe.id, text })
+  }
+
   async sendAndCheck(options, signal) {
     const request = this.buildRequest(options)
     const reply = await sendAiRequest(this.apiClient, request, signal)
     return { request, reply, violations: findReplyViolations(reply, request) }
   }
+}
+
+function getInstructionId({ recipe, context }) {
+  return `${recipe.variant.id}.${context?.partIndex ?? 'all'}`
 }
 
 /** Every rule shapes a reply; a taste does only where the model says that it used it. */

@@ -1,50 +1,45 @@
-import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native'
-import { useState } from 'react'
+import { useNavigation } from '@react-navigation/native'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { Keyboard } from 'react-native'
 
-import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
 import { findMessageError } from '../../domain/assistant/findMessageError'
 import { useAiRequest } from '../../hooks/api/useAiRequest'
+import { useErrorHandler } from '../../hooks/useErrorHandler'
 import { useOpenDraft } from '../../hooks/useOpenDraft'
 import Button from '../core/Button'
-import ConfirmationSheet from '../core/ConfirmationSheet'
 import RequestStatus from '../core/RequestStatus'
 import Screen from '../core/Screen'
 import ScrollBody from '../core/ScrollBody'
 import Text from '../core/Text'
 import TextField from '../core/TextField'
 
-const DISCARD_CONFIRMATION = {
-  title: 'Discard what you typed?',
-  message: 'The recipe stays as it is.',
-  confirmLabel: 'Discard',
-  isDestructive: true,
-}
-
 /**
  * A screen that takes an optional instruction, requests the next variant of a recipe and opens it in Audit.
+ * The instruction is stored from the first keystroke until the draft exists.
  * @param {object} props.options The options of AssistantStore.requestDraft, without `input`.
  * @param {{ title, subject, field, placeholder, submit, progress }} props.labels
  */
 export default function RevisionForm({ options, labels, pinnedContent, children }) {
   const { assistantStore } = useStores()
   const navigation = useNavigation()
-  const isFocused = useIsFocused()
-  const openSheet = useSheet()
+  const handleError = useErrorHandler()
   const openDraft = useOpenDraft()
   const [inputText, setInputText] = useState('')
   const input = inputText.trim()
   const inputError = findMessageError(input)
   const request = useAiRequest(async (_, signal) => {
     Keyboard.dismiss()
-    openDraft(await assistantStore.requestDraft({ ...options, input }, signal))
+    const draftId = await assistantStore.requestDraft({ ...options, input }, signal)
+    assistantStore.saveInstruction(options, '').catch(handleError)
+    // If the cook has moved on to another screen, the draft waits in the Library.
+    if (navigation.isFocused()) openDraft(draftId)
   })
+  const loadInput = useEffectEvent(() => assistantStore.loadInstruction(options).then(setInputText, handleError))
 
-  // Saving in Audit also removes this screen, and must not ask.
-  usePreventRemove(isFocused && input !== '', async ({ data }) => {
-    if (await openSheet(ConfirmationSheet, DISCARD_CONFIRMATION)) navigation.dispatch(data.action)
-  })
+  useEffect(() => {
+    loadInput()
+  }, [])
 
   const footer =
     request.isPending || request.error ? (
@@ -56,6 +51,7 @@ export default function RevisionForm({ options, labels, pinnedContent, children 
   function changeInput(text) {
     request.clearError()
     setInputText(text)
+    assistantStore.saveInstruction(options, text).catch(handleError)
   }
 
   return (

@@ -28,4 +28,12 @@ export default `
     status TEXT NOT NULL CHECK (status IN ('suggested', 'skipped', 'pending', 'removed', 'applied'))
   );
   CREATE INDEX chatChangesByMessage ON chatChanges (messageId);
+
+-- What is typed on the Elevate or Redo screen, until its request has given a draft.
+CREATE TABLE revisionInstructions (
+  id TEXT PRIMARY KEY,
+  recipeId TEXT NOT NULL REFERENCES recipes ON DELETE CASCADE,
+  text TEXT NOT NULL
+);
+CREATE INDEX revisionInstructionsByRecipe ON revisionInstructions (recipeId);
 `

@@ -4,7 +4,8 @@ import { mockAiReplies } from '../../../test/aiReplies'
 import { pressButton } from '../../../test/pressButton'
 import { createRecipeText } from '../../../test/recipes'
 import { renderApp } from '../../../test/renderApp'
-import { createTestStores, enableAssistant, saveRecipe } from '../../../test/testStores'
+import { countRows } from '../../../test/sqliteConnection'
+import { createTestStores, enableAssistant, relaunchStores, saveRecipe } from '../../../test/testStores'
 import { ApiError } from '../../api/ApiError'
 
 let stores
@@ -13,11 +14,24 @@ beforeEach(async () => {
   stores = await createTestStores()
   await enableAssistant(stores)
   await saveRecipe(stores, { register: 'diner' })
-  await renderApp(stores)
-  await pressButton(/Pancakes/)
-  await pressButton('Elevate')
-  fireEvent.changeText(screen.getByLabelText(/Anything you’re after/), 'Fluffier')
+  await openElevateScreen()
+  fireEvent.changeText(getInstructionField(), 'Fluffier')
 })
+
+async function openElevateScreen() {
+  await renderApp(stores)
+  await pressButton(/^Pancakes/)
+  await pressButton('Elevate')
+}
+
+async function relaunchApp() {
+  screen.unmount()
+  stores = await relaunchStores(stores)
+}
+
+function getInstructionField() {
+  return screen.getByLabelText(/Anything you’re after/)
+}
 
 test('a retry sends the same instruction and style, and the result saves as a variant', async () => {
   const recipe = createRecipeText({ techniqueSummary: 'Rest the batter for 30 minutes.' })
@@ -31,11 +45,18 @@ test('a retry sends the same instruction and style, and the result saves as a va
   expect(requests[1]).toMatchObject({ task: 'elevate', input: 'Fluffier', style: { register: 'diner' } })
 })
 
-test('closing asks before it drops a typed instruction', async () => {
-  await pressButton('Close')
-  expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen()
+test('a typed instruction survives a killed app', async () => {
+  await relaunchApp()
 
-  await pressButton('Discard')
+  await openElevateScreen()
 
-  expect(await screen.findByRole('button', { name: 'Variant: Original, 1 of 1' })).toBeOnTheScreen()
+  expect(getInstructionField()).toHaveDisplayValue('Fluffier')
+})
+
+test('an instruction that has given a draft is no longer stored', async () => {
+  mockAiReplies(stores, { recipe: createRecipeText() })
+
+  await pressButton('Elevate this recipe')
+
+  expect(await countRows(stores.database, 'revisionInstructions')).toBe(0)
 })
