@@ -23,6 +23,7 @@ function AgreedChangesDrawer({ chat, request, isDisabled }) {
   const [isCollapsed, setIsCollapsed] = useState(false)
   const hasChanges = pendingChanges.length > 0
   const isExpanded = hasChanges && !isCollapsed && !isKeyboardVisible
+  const hasStatus = usableChanges.length > 0 && (request.isPending || Boolean(request.error))
 
   function setExpanded(shouldExpand) {
     if (shouldExpand) Keyboard.dismiss()
@@ -61,13 +62,14 @@ function AgreedChangesDrawer({ chat, request, isDisabled }) {
           </View>
         </View>
       </GestureDetector>
-      {isExpanded && (
+      {(isExpanded || hasStatus) && !isKeyboardVisible && (
         // Remounted when a rebuild starts or ends, so that its status at the top is in view.
         <ScrollView key={request.isPending} style={[styles.list, { maxHeight: windowHeight * MAX_HEIGHT_FRACTION }]}>
-          {usableChanges.length > 0 && <RequestStatus request={request} message='Rebuilding the recipe…' />}
-          {pendingChanges.map(change => (
-            <AgreedChangeRow key={change.id} chat={chat} change={change} isDisabled={request.isPending} />
-          ))}
+          {hasStatus && <RequestStatus request={request} message='Rebuilding the recipe…' />}
+          {isExpanded &&
+            pendingChanges.map(change => (
+              <AgreedChangeRow key={change.id} chat={chat} change={change} isDisabled={request.isPending} />
+            ))}
         </ScrollView>
       )}
     </View>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
@@ -20,10 +21,15 @@ import RecipeShortcuts from './RecipeShortcuts'
  * `bottomInset` is the safe area that Screen pads, which the keyboard covers.
  */
 function ChatView({ chat, title, actions, bottomInset = 0 }) {
+  const navigation = useNavigation()
   const handleError = useErrorHandler()
   const openDraft = useOpenDraft()
   const replyRequest = useAiRequest((message, signal) => chat.sendMessage(message, signal))
-  const rebuildRequest = useAiRequest(async (_, signal) => openDraft(await chat.rebuildRecipe(signal)))
+  const rebuildRequest = useAiRequest(async (_, signal) => {
+    const draftId = await chat.rebuildRecipe(signal)
+    // If the cook has moved on to another screen, the next press of Rebuild opens the draft.
+    if (navigation.isFocused()) openDraft(draftId)
+  })
   const isBusy = replyRequest.isPending || rebuildRequest.isPending
   const isNewAskChat = !chat.recipeId && chat.messages.length === 0
 

@@ -4,6 +4,9 @@ import { Renderer, useMarkdown } from 'react-native-marked'
 
 import { colors, fonts, typography } from '../../style/tokens'
 
+// Two of these would pair up as Markdown and vanish, so that "2~3 min, then 4~5 min" read as 23 and 45 minutes.
+const MARKER_BETWEEN_DIGITS = /(\d)([~*])(?=\d)/g
+
 /** A model can be led to put a household's data in a URL, so an image is never fetched and a link is plain text. */
 class ReplyRenderer extends Renderer {
   link(children) {
@@ -27,7 +30,8 @@ class ReplyRenderer extends Renderer {
 /** Renders the Markdown of a reply as a list of blocks. */
 export default function ReplyText({ text }) {
   const renderer = useMemo(() => new ReplyRenderer(), [])
-  return useMarkdown(text, { renderer, styles: MARKDOWN_STYLES, colorScheme: 'light' })
+  const escapedText = text.replace(MARKER_BETWEEN_DIGITS, '$1\\$2')
+  return useMarkdown(escapedText, { renderer, styles: MARKDOWN_STYLES, colorScheme: 'light' })
 }
 
 // Each weight is its own font family. Android falls back to the system font if a weight or slant is also set.

@@ -95,6 +95,17 @@ test('a reply renders bold text and lists, and neither links nor images', async 
   expect(screen.getByText('A roast')).toBeOnTheScreen()
 })
 
+test.each(['Sear 2~3 min, then rest 4~5 min.', 'Use a 9*13 or 8*8 pan.'])(
+  'a reply shows "%s" as written',
+  async text => {
+    mockAiReplies(stores, { text })
+
+    await sendMessage('Any tips?')
+
+    expect(await screen.findByText(text)).toBeOnTheScreen()
+  },
+)
+
 test('stored prose gets a warning from a later rule, unless it only negates the food', async () => {
   mockAiReplies(stores, { text: 'There is no sesame here.' }, { text: 'Finish it with tahini.' })
   await sendMessage('A dressing?')

@@ -1,9 +1,11 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 
 import { mockAiReplies } from '../../../test/aiReplies'
 import { pressButton } from '../../../test/pressButton'
+import { createRecipeText } from '../../../test/recipes'
 import { renderApp } from '../../../test/renderApp'
 import { createTestStores, enableAssistant, saveRecipe, signIn } from '../../../test/testStores'
+import { ApiError } from '../../api/ApiError'
 
 let stores
 let requests
@@ -58,4 +60,32 @@ test('deleting the chat leaves an empty one on the same recipe', async () => {
 
   expect(await screen.findByText('Agreed changes (0)')).toBeOnTheScreen()
   expect(screen.queryByText('Lemon, please')).toBeNull()
+})
+
+describe('a running rebuild', () => {
+  let resolveReply
+
+  beforeEach(async () => {
+    mockAiReplies(stores, new Promise(resolve => (resolveReply = resolve)))
+    await openChat()
+    await pressButton('Rebuild')
+  })
+
+  test('shows its failure in a collapsed drawer', async () => {
+    await pressButton('Agreed changes (1)')
+
+    await act(async () => resolveReply(new ApiError('timeout')))
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen()
+  })
+
+  test('does not open Audit over a screen that the cook has since opened', async () => {
+    const soup = await act(() => saveRecipe(stores, { title: 'Soup' }))
+    await act(async () => stores.services.notifications.tapNotification({ kind: 'timer', recipeId: soup.id }))
+
+    await act(async () => resolveReply({ recipe: createRecipeText() }))
+
+    expect(stores.draftStore.storedDrafts).toHaveLength(1)
+    expect(screen.queryByRole('heading', { name: 'Before you save' })).toBeNull()
+  })
 })
