@@ -1,9 +1,10 @@
 import { makeAutoObservable, observableShallow, reaction, runInAction } from 'mobx'
 
 import { deleteSchedule, findSchedule, listSchedules, upsertSchedule } from '../database/kitchenRepository'
+import { findVariant } from '../database/variantRepository'
+import { createTaskQueue } from '../domain/createTaskQueue'
 import { UserFacingError } from '../domain/errors'
 import { listReminders } from '../domain/schedule/schedule'
-import { createTaskQueue } from '../domain/createTaskQueue'
 
 /**
  * @typedef {object} Schedule
@@ -14,12 +15,16 @@ import { createTaskQueue } from '../domain/createTaskQueue'
  * @property {import('../services/calendar').EventReference[]} calendarEvents
  */
 
+function buildNotification(recipeId, { partIndex, title, body, startsAt }) {
+  return { id: `${recipeId}.${partIndex}`, kind: 'reminder', recipeId, title, body, firesAt: startsAt }
+}
+
 /** Each recipe's serve time, and the notifications and calendar events that were created for it. */
 export class ScheduleStore {
   /** @type {Map<string, Schedule>} */
   schedulesByRecipeId = new Map()
 
-  constructor({ database, services, clockStore, recipeStore }) {
+  constructor({ database, services, clockStore, recipeStore, timerStore }) {
     makeAutoObservable(this, { schedulesByRecipeId: observableShallow })
     this.database = database
     this.calendar = services.calendar
@@ -31,6 +36,11 @@ export class ScheduleStore {
     reaction(
       () => recipeStore.revision,
       () => this.updateStaleSchedules().catch(services.errorReporter.reportError),
+    )
+    // The permission is first read at launch.
+    reaction(
+      () => timerStore.notificationPermission === 'granted',
+      isGranted => isGranted && this.restoreNotifications().catch(services.errorReporter.reportError),
     )
   }
 
@@ -94,10 +104,21 @@ export class ScheduleStore {
     }
   }
 
-  async replaceNotifications({ recipeId, notificationIds }, reminders) {
-    const requests = reminders.map(({ partIndex, title, body, startsAt }) => {
-      return { id: `${recipeId}.${partIndex}`, kind: 'reminder', recipeId, title, body, firesAt: startsAt }
+  /** Schedules the notifications that are still due again, since Android's Force stop clears them. */
+  restoreNotifications() {
+    return this.enqueueTask(async () => {
+      for (const { recipeId, variantId, serveAt, notificationIds } of await listSchedules(this.database)) {
+        if (notificationIds.length === 0 || serveAt <= Date.now()) continue
+        const { recipeText } = await findVariant(this.database, variantId)
+        for (const reminder of listReminders(recipeText, serveAt, Date.now())) {
+          await this.notifications.scheduleNotification(buildNotification(recipeId, reminder))
+        }
+      }
     })
+  }
+
+  async replaceNotifications({ recipeId, notificationIds }, reminders) {
+    const requests = reminders.map(reminder => buildNotification(recipeId, reminder))
     for (const id of notificationIds) await this.notifications.cancelNotification(id)
     // The ids are stored first, so that no notification exists which a later update could not cancel.
     await this.saveSchedule(recipeId, { notificationIds: requests.map(request => request.id) })

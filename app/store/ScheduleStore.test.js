@@ -59,6 +59,24 @@ test('rescheduling after a relaunch replaces the reminders', async () => {
   expectReminderTimes(STARTS_FOR_SUNDAY)
 })
 
+test.each([
+  [true, ['Saturday 17:00']],
+  [false, []],
+])(
+  'with hasNotifications %s, a launch on Thursday after Force stop schedules %j',
+  async (hasNotifications, expected) => {
+    const { notifications } = stores.services
+    await scheduleStore.updateSchedule(recipe, { serveAt: SATURDAY, hasNotifications })
+    await Promise.all(notifications.listScheduled().map(({ id }) => notifications.cancelNotification(id)))
+    jest.setSystemTime(new Date('2027-02-04T12:00'))
+
+    await (await relaunchStores(stores)).timerStore.refreshPermission()
+    await jest.advanceTimersByTimeAsync(0)
+
+    expect(listNotificationTimes()).toEqual(expected)
+  },
+)
+
 test('turning notifications off leaves the calendar events', async () => {
   await addReminders()
 

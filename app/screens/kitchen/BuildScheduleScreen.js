@@ -67,7 +67,7 @@ function BuildScheduleScreen({ navigation, route }) {
             />
           </Card>
         )}
-        {partStarts[0].startsAt <= now && (
+        {partStarts[0].startsAt <= now && !cookingStore.isInProgress(recipeId) && (
           <PastStartAlert earliestServeAt={getEarliestServeTime(recipeText, now)} onAccept={reschedule} />
         )}
         <Timeline partStarts={partStarts} now={now} onOpenPart={openPart.run} />

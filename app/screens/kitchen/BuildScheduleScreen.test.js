@@ -60,3 +60,14 @@ test('a tapped reminder opens the schedule, from which a part opens in Cook mode
 
   expect(await screen.findByText('Step 2 of 3 · Noodles')).toBeOnTheScreen()
 })
+
+test('a later serve time is offered only until the build is in progress', async () => {
+  await stores.scheduleStore.updateSchedule(recipe, { serveAt: addDays(Date.now(), 1).getTime() })
+  await stores.cookingStore.openSession(recipe)
+  await openPlannedSchedule()
+  expect(await screen.findByRole('button', { name: 'Serve then' })).toBeOnTheScreen()
+
+  await act(() => stores.cookingStore.goToStep(recipe.id, 1))
+
+  expect(screen.queryByRole('button', { name: 'Serve then' })).toBeNull()
+})
