@@ -20,21 +20,27 @@ function usePlanChange(handler) {
 
 /** What the cook can do with a slot without the assistant. */
 export function useEntryActions() {
-  const { plannerStore, recipeStore } = useStores()
+  const { cookingStore, plannerStore, recipeStore } = useStores()
   const navigation = useNavigation()
   const openSheet = useSheet()
   const showUndoToast = useUndoToast()
   const handleError = useErrorHandler()
 
-  const { run: openRecipe } = useAction(async ({ recipeId, servings }) => {
-    // Detail and Cook mode then show the planned amounts.
+  /** Makes Detail and Cook mode show the planned amounts, unless that would change those of a dish in progress. */
+  async function selectPlannedServings({ recipeId, servings }) {
+    if (cookingStore.isInProgress(recipeId)) return
     if (await recipeStore.loadRecipe(recipeId)) await recipeStore.selectServings(recipeId, servings)
-    navigation.navigate('RecipeDetail', { recipeId })
+  }
+
+  const { run: openRecipe } = useAction(async entry => {
+    await selectPlannedServings(entry)
+    navigation.navigate('RecipeDetail', { recipeId: entry.recipeId })
   })
 
-  function openSchedule({ recipeId, date }) {
-    navigation.navigate('BuildSchedule', { recipeId, serveDate: date })
-  }
+  const { run: openSchedule } = useAction(async entry => {
+    await selectPlannedServings(entry)
+    navigation.navigate('BuildSchedule', { recipeId: entry.recipeId, serveDate: entry.date })
+  })
 
   const chooseRecipe = usePlanChange(date => navigation.navigate('ChooseDinner', { date }))
 

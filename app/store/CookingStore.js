@@ -77,7 +77,9 @@ export class CookingStore {
     if (!this.isInProgress(recipe.id)) {
       this.setSession(createSession(recipe))
     } else if (session.variantId === recipe.variant.id) {
-      this.updateSession(recipe.id, { variant: recipe.variant, servings: getCurrentServings(recipe) })
+      const servings = getCurrentServings(recipe)
+      this.updateSession(recipe.id, { variant: recipe.variant, servings })
+      if (servings !== session.servings) await upsertCookSession(this.database, this.getSession(recipe.id))
     } else {
       this.updateSession(recipe.id, { variant: await findVariant(this.database, session.variantId) })
     }

@@ -120,3 +120,12 @@ test('discarding a session cancels its timers and logs nothing', async () => {
   expect(stores.services.notifications.listScheduled()).toEqual([])
   expect(await countRows(stores.database, 'cookLog')).toBe(0)
 })
+
+test('servings changed midway survive an edit and a relaunch', async () => {
+  await cookingStore.goToStep(recipe.id, 1)
+  await cookingStore.openSession({ ...recipe, selectedServings: 8 })
+
+  await editRecipe(stores, recipe, { title: 'Shoyu ramen' })
+
+  expect((await reopenSessionAfterRelaunch()).servings).toBe(8)
+})

@@ -1,16 +1,18 @@
 import { act, screen } from '@testing-library/react-native'
 
+import { RAMEN } from '../../../test/multiPartRecipe'
 import { pressButton } from '../../../test/pressButton'
 import { renderApp } from '../../../test/renderApp'
 import { createTestStores, enableAssistant, saveRecipe, signIn } from '../../../test/testStores'
 
 let stores
+let recipe
 let user
 
 beforeEach(async () => {
   stores = await createTestStores()
   await enableAssistant(stores)
-  const recipe = await saveRecipe(stores, { title: 'Pancakes' })
+  recipe = await saveRecipe(stores, { title: 'Pancakes' })
   await stores.plannerStore.planRecipe(stores.clockStore.today, recipe.id)
   user = await renderApp(stores)
   await user.press(screen.getByRole('tab', { name: 'Planner' }))
@@ -40,6 +42,26 @@ test('a planned recipe opens at the planned servings', async () => {
   await pressButton(/^Pancakes/)
 
   expect(await screen.findByText('For 5 servings')).toBeOnTheScreen()
+})
+
+test('a planned build is cooked from its schedule at the planned servings', async () => {
+  await act(async () => stores.plannerStore.planRecipe(stores.clockStore.today, (await saveRecipe(stores, RAMEN)).id))
+  await pressButton('More servings')
+
+  await pressButton('Build schedule')
+  await pressButton(/^Pork/)
+
+  expect(await screen.findByText('2 1/2 lb pork belly')).toBeOnTheScreen()
+})
+
+test('opening a planned recipe leaves the servings of a dish in progress', async () => {
+  await act(() => stores.cookingStore.openSession(recipe))
+  await act(() => stores.cookingStore.goToStep(recipe.id, 0))
+  await pressButton('More servings')
+
+  await pressButton(/^Pancakes/)
+
+  expect(await screen.findByText('For 4 servings')).toBeOnTheScreen()
 })
 
 test.each(['More servings', 'Swap', 'Choose', 'Move', 'Clear'])(
