@@ -3,26 +3,31 @@ import { StyleSheet, View } from 'react-native'
 
 import { buildStepView } from '../../domain/cooking/buildStepView'
 import { formatProgress } from '../../domain/cooking/listCookSteps'
+import { selectLineViolations } from '../../domain/cooking/selectLineViolations'
 import { spacing } from '../../style/tokens'
 import Card from '../core/Card'
 import Span from '../core/Span'
 import Text from '../core/Text'
+import ViolationSummary from '../rules/ViolationSummary'
 import CookIngredients from './CookIngredients'
 import StepTimerButton from './StepTimerButton'
 
-/** The text of `step` in large type, with its ingredients and its timer buttons. */
+/** The text of `step` in large type, with its ingredients, the rules that it breaks and its timer buttons. */
 export default function CurrentStep({ session, step, displayRecipe, violations }) {
   const { parsedRecipe } = session.variant
   const { spans, ingredients, timers } = useMemo(
     () => buildStepView(parsedRecipe, displayRecipe, step),
     [parsedRecipe, displayRecipe, step],
   )
+  const locations = [{ ...step, field: 'steps' }, ...ingredients.map(({ location }) => location)]
+  const stepViolations = locations.flatMap(location => selectLineViolations(violations, location))
 
   return (
     <>
       <Text variant='caption' color='textMuted'>
         {formatProgress(session, step.section)}
       </Text>
+      <ViolationSummary violations={stepViolations} />
       <Text variant='step'>
         {spans.map(({ text, isIngredient }, index) => (
           <Span key={index} isBold={isIngredient}>

@@ -106,6 +106,19 @@ test('a broken rule is shown at the start', async () => {
   expect(screen.getByText('Breaks a household rule')).toBeOnTheScreen()
 })
 
+test.each([
+  ['a listed ingredient', 'milk', 'Stir in the milk.'],
+  ['an unlisted food', 'sesame', 'Serve with tahini.'],
+])('a later step warns about %s', async (_, subject, stepText) => {
+  await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject })
+  await openRecipe({ steps: ['Sift the flour.', stepText] })
+  await pressButton('Cook')
+
+  await pressButton('Next step')
+
+  expect(screen.getByText(new RegExp(`^Contains ${subject}`))).toBeOnTheScreen()
+})
+
 test('notes are stored as they are typed and shown at the first step', async () => {
   await openRecipe()
 
