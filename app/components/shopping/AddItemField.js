@@ -16,8 +16,14 @@ export default function AddItemField({ style }) {
 
   const addItem = useAction(async () => {
     if (isBlank) return
-    await shoppingStore.addTypedText(text)
+    // Cleared before the write, so that the first letters of the next item are not cleared with it.
     setText('')
+    try {
+      await shoppingStore.addTypedText(text)
+    } catch (error) {
+      setText(nextText => `${text} ${nextText}`.trim())
+      throw error
+    }
     setAddedText(text.trim())
   })
 

@@ -1,14 +1,19 @@
 import { selectionAsync } from 'expo-haptics'
+import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
+import { useStores } from '../../context/StoresContext'
+import { findItemViolations } from '../../domain/shopping/findItemViolations'
 import { colors, sizes, spacing } from '../../style/tokens'
 import Icon from '../core/Icon'
 import IconButton from '../core/IconButton'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
+import ViolationSummary from '../rules/ViolationSummary'
 
-export default function ShoppingItemRow({ item, onToggle, onShowDetails }) {
+function ShoppingItemRow({ item, onToggle, onShowDetails }) {
   const { name, amountText, recipeTitles, isChecked } = item
+  const violations = findItemViolations(name, useStores().ruleStore.rulesInForce)
   const color = isChecked ? 'textMuted' : 'text'
 
   function handlePress() {
@@ -17,46 +22,56 @@ export default function ShoppingItemRow({ item, onToggle, onShowDetails }) {
   }
 
   return (
-    <View style={styles.row}>
-      <Touchable
-        role='checkbox'
-        aria-checked={isChecked}
-        aria-label={amountText ? `${name}, ${amountText}` : name}
-        accessibilityHint={recipeTitles.join(', ')}
-        onPress={handlePress}
-        style={styles.checkbox}
-      >
-        {isChecked ? <Icon name='check-circle' color='accent' /> : <Icon name='circle-outline' />}
-        <View style={styles.texts}>
-          <View style={styles.summary}>
-            <Text color={color} style={[styles.text, isChecked && styles.checkedName]}>
-              {name}
-            </Text>
-            <Text isBold color={color} style={styles.text}>
-              {amountText}
-            </Text>
+    <View style={styles.item}>
+      <View style={styles.row}>
+        <Touchable
+          role='checkbox'
+          aria-checked={isChecked}
+          aria-label={amountText ? `${name}, ${amountText}` : name}
+          accessibilityHint={recipeTitles.join(', ')}
+          onPress={handlePress}
+          style={styles.checkbox}
+        >
+          {isChecked ? <Icon name='check-circle' color='accent' /> : <Icon name='circle-outline' />}
+          <View style={styles.texts}>
+            <View style={styles.summary}>
+              <Text color={color} style={[styles.text, isChecked && styles.checkedName]}>
+                {name}
+              </Text>
+              <Text isBold color={color} style={styles.text}>
+                {amountText}
+              </Text>
+            </View>
+            {recipeTitles.length > 0 && (
+              <Text variant='caption' color='textMuted' numberOfLines={1}>
+                {recipeTitles.length > 1 && `${recipeTitles.length} recipes: `}
+                {recipeTitles.join(' · ')}
+              </Text>
+            )}
           </View>
-          {recipeTitles.length > 0 && (
-            <Text variant='caption' color='textMuted' numberOfLines={1}>
-              {recipeTitles.length > 1 && `${recipeTitles.length} recipes: `}
-              {recipeTitles.join(' · ')}
-            </Text>
-          )}
+        </Touchable>
+        <IconButton
+          icon='dots-vertical'
+          label={`Details of ${name}`}
+          iconSize={20}
+          onPress={() => onShowDetails(item)}
+        />
+      </View>
+      {violations.length > 0 && (
+        <View style={styles.warning}>
+          <ViolationSummary violations={violations} />
         </View>
-      </Touchable>
-      <IconButton icon='dots-vertical' label={`Details of ${name}`} iconSize={20} onPress={() => onShowDetails(item)} />
+      )}
     </View>
   )
 }
 
+export default observer(ShoppingItemRow)
+
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: spacing.xs,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.divider,
-  },
+  item: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.divider },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
+  warning: { paddingLeft: spacing.lg + sizes.icon + spacing.md, paddingRight: spacing.lg, paddingBottom: spacing.sm },
   checkbox: {
     flex: 1,
     minHeight: sizes.control,

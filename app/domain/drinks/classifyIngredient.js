@@ -57,7 +57,7 @@ export function classifyIngredient(ingredient) {
   const food = foods.at(-1)
   if ((food && isAddedAtServing(food)) || hasWord(mainTokens, TOPPER_WORDS)) return { role: 'topper', food }
 
-  const measures = listMeasures(ingredient, { food, factor: 1 })
+  const measures = listMeasures(ingredient, food)
   const volumeMl = getVolumeMl(measures, isLiquid)
   if (volumeMl === null) return isLiquid && measures.length > 0 ? { role: 'unmeasured', food } : { role: 'excluded' }
   return { role: foods.length === 1 && isKindOf(food, 'water') ? 'water' : 'liquid', volumeMl, food }

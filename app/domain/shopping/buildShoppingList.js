@@ -1,7 +1,9 @@
 import { formatServings } from '../library/servings'
 import { formatShortDate } from '../planner/weeks'
+import { summarizeViolation } from '../rules/ruleText'
 import { inflectWord } from '../text/inflection'
 import { AISLES, getAisle } from './aisles'
+import { findItemViolations } from './findItemViolations'
 import { groupItems } from './groupItems'
 import { getSourceId, isUnplanned } from './shoppingLines'
 import { sumMeasures } from './sumMeasures'
@@ -99,8 +101,15 @@ export function describeSource(source) {
   return source.planDate ? `${servingsText} for ${formatShortDate(source.planDate)}` : servingsText
 }
 
-/** Formats the result of groupByAisle as plain text for sharing. */
-export function formatShoppingList(aisles) {
-  const formatItem = ({ name, amountText }) => (amountText ? `- ${name}: ${amountText}` : `- ${name}`)
-  return aisles.map(({ title, items }) => [title, ...items.map(formatItem)].join('\n')).join('\n\n')
+function formatItem({ name, amountText }, rules) {
+  const text = amountText ? `- ${name}: ${amountText}` : `- ${name}`
+  const warnings = [...new Set(findItemViolations(name, rules).map(summarizeViolation))]
+  return warnings.length > 0 ? `${text} (${warnings.join('. ')})` : text
+}
+
+/** Formats the result of groupByAisle as plain text for sharing. Its warnings name no household member. */
+export function formatShoppingList(aisles, rules) {
+  return aisles
+    .map(({ title, items }) => [title, ...items.map(item => formatItem(item, rules))].join('\n'))
+    .join('\n\n')
 }

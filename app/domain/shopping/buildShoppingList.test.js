@@ -82,6 +82,12 @@ test.each([
   ['1 cup (120 g) flour', { units: 'metric' }, 'Flour: 120 g'],
   ['450 g spaghetti', {}, 'Spaghetti: 1 lb'],
   ['2 oz gin', { kind: 'drink', units: 'metric' }, 'Gin: 60 ml'],
+  ['1 large or 2 small onions', { servings: 8 }, 'Onions: 2'],
+  ['1 cup chocolate chips (nut-free)', {}, 'Nut-free chocolate chips: 1 cup'],
+  ['1 cup oats (certified gluten-free)', {}, 'Certified gluten-free oats: 1 cup'],
+  ['1 cup milk, non-dairy', {}, 'Non-dairy milk: 1 cup'],
+  ['1 cup milk (oat)', {}, 'Oat milk: 1 cup'],
+  ['2 tbsp butter (or vegan butter)', {}, 'Butter: 2 tbsp'],
 ])('"%s" with %j is bought as "%s"', (ingredient, options, expected) => {
   expect(formatItems(buildItems([ingredient], options))).toEqual([expected])
 })
@@ -163,9 +169,17 @@ test.each([
 test('the shared text lists the aisles in the order of a shop', () => {
   const aisles = groupByAisle(buildItems(['Salt', '2 tbsp butter', '1 onion']))
 
-  expect(formatShoppingList(aisles)).toBe(
+  expect(formatShoppingList(aisles, [])).toBe(
     'Fruit and vegetables\n- Onion: 1\n\nDairy and chilled\n- Butter: 2 tbsp\n\nSpices\n- Salt',
   )
+})
+
+test('the shared text warns about a ruled-out food without naming the member', () => {
+  const rule = { kind: 'allergy', subject: 'milk', member: 'Maya' }
+
+  const text = formatShoppingList(groupByAisle(buildItems(['2 tbsp butter'])), [rule])
+
+  expect(text).toBe('Dairy and chilled\n- Butter: 2 tbsp (Contains milk)')
 })
 
 test('any line gives items with a name and a readable amount', () => {

@@ -1,5 +1,6 @@
 import { FRUIT_PARTS } from '../amounts/phraseWords'
 import { findFoods, getFoodLineage, isKindOf } from '../lexicon/findFoods'
+import { capitalizeText } from '../text/strings'
 import { tokenizeText } from '../text/tokenizeText'
 import { isAttached, isCapitalized } from '../text/tokenQueries'
 import { getFullName } from './getFullName'
@@ -95,8 +96,7 @@ function findHeadFood(tokens) {
 
 function formatName(prefix, text, tokens) {
   const isTitleCase = tokens.every(token => token.type !== 'word' || isCapitalized(token))
-  const name = prefix + (isTitleCase ? text.toLowerCase() : text)
-  return name.replace(/^./u, letter => letter.toUpperCase())
+  return capitalizeText(prefix + (isTitleCase ? text.toLowerCase() : text))
 }
 
 /**

@@ -1,10 +1,12 @@
 import { findFoods } from '../lexicon/findFoods'
+import { findQualifiers } from '../rules/findQualifiers'
 import { tokenizeText } from '../text/tokenizeText'
 import { CONNECTORS, MIXING_WORDS, REMARK_STARTERS, VARIETY_WORDS } from './shoppingWords'
 
 const NOTE_CLAUSE_SEPARATOR = /[,;()[\]]/
 const TEXT_AFTER_BRACKETS = /^\([^)]*\)([^,;(]+)/
 const BRACKETS = /[()[\]]/g
+const CLAIM_PREFIX = /^\s*certified\b/i
 // The parser reads a leading "extra" as "more".
 const EXTRA_GRADE = /^\W*extra\W(?=firm|lean|sharp|virgin)/i
 
@@ -13,7 +15,10 @@ function findLastFoodEnd(text) {
   return tokens[findFoods(tokens).at(-1)?.endIndex - 1]?.end ?? 0
 }
 
-/** Cuts "butter or 2 tbsp oil" before its second amount, which would not scale as part of a name. */
+/**
+ * Cuts "butter or 2 tbsp oil" before its second amount, which would not scale as part of a name, and "large or 2 small
+ * onions" after it.
+ */
 function removeLaterAmounts({ text, tokens, name, amounts }) {
   const nameStart = text.indexOf(name)
   const laterAmount = amounts.find(({ measure }) => measure.start > nameStart)
@@ -21,7 +26,7 @@ function removeLaterAmounts({ text, tokens, name, amounts }) {
   const { startIndex } = laterAmount.measure
   const endIndex = MIXING_WORDS.has(tokens[startIndex - 2]?.normalized) ? startIndex - 2 : startIndex
   const shortName = name.slice(0, tokens[endIndex].start - nameStart)
-  return findLastFoodEnd(shortName) > 0 ? shortName : name
+  return findLastFoodEnd(shortName) > 0 ? shortName : name.slice(laterAmount.measure.end - nameStart)
 }
 
 /** Reads on past the brackets in "pork (Boston) butt". */
@@ -41,11 +46,35 @@ function extendToFirstFood({ text, tokens, amounts, name }) {
   return text.slice(tokens[startIndex].start, tokens[match.endIndex - 1].end).replace(BRACKETS, ' ')
 }
 
-function listVarieties(note) {
-  return note.split(NOTE_CLAUSE_SEPARATOR).filter(clause => {
-    const tokens = tokenizeText(clause).filter(token => token.type !== 'symbol')
-    return tokens.length > 0 && tokens.every(token => VARIETY_WORDS.has(token.normalized))
-  })
+function coversTokens(range, tokens) {
+  return range?.startIndex === 0 && range.endIndex === tokens.length
+}
+
+/** Whether all of `clause` is a claim such as "nut-free" or "non-dairy". */
+function isDietaryClaim(clause) {
+  const tokens = tokenizeText(clause.replace(CLAIM_PREFIX, ''))
+  return coversTokens(findQualifiers(tokens, findFoods(tokens))[0], tokens)
+}
+
+function isFoodName(text) {
+  const tokens = tokenizeText(text)
+  return coversTokens(findFoods(tokens)[0], tokens)
+}
+
+/** Whether `clause` names what the product is made of: "milk (oat)", "tortillas (corn)". */
+function isSourceFood(clause, name) {
+  return isFoodName(clause) && isFoodName(`${clause} ${name}`)
+}
+
+function hasOnlyVarietyWords(clause) {
+  const tokens = tokenizeText(clause).filter(token => token.type !== 'symbol')
+  return tokens.length > 0 && tokens.every(token => VARIETY_WORDS.has(token.normalized))
+}
+
+function listVarieties(name, note) {
+  return note
+    .split(NOTE_CLAUSE_SEPARATOR)
+    .filter(clause => hasOnlyVarietyWords(clause) || isDietaryClaim(clause) || isSourceFood(clause, name))
 }
 
 /**
@@ -57,5 +86,5 @@ export function getFullName(ingredient) {
   const name = appendTextAfterBrackets(removeLaterAmounts(ingredient), note)
   if (findLastFoodEnd(name) === 0) return extendToFirstFood(ingredient).trim() || ingredient.text.trim()
   const grade = EXTRA_GRADE.test(ingredient.text) && !EXTRA_GRADE.test(name) ? ['extra'] : []
-  return [...listVarieties(note), ...grade, name].join(' ').trim()
+  return [...listVarieties(name, note), ...grade, name].join(' ').trim()
 }

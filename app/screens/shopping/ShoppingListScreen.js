@@ -20,13 +20,15 @@ import { spacing } from '../../style/tokens'
 const TITLE = 'Shopping list'
 
 function ShoppingListScreen({ navigation }) {
-  const { shoppingStore } = useStores()
+  const { ruleStore, shoppingStore } = useStores()
   const { sharing } = useServices()
   const openSheet = useSheet()
   const removeLines = useLineRemoval()
   const isEmpty = shoppingStore.lines.length === 0
 
-  const shareList = useAction(() => sharing.shareText({ title: TITLE, text: formatShoppingList(shoppingStore.aisles) }))
+  const shareList = useAction(() =>
+    sharing.shareText({ title: TITLE, text: formatShoppingList(shoppingStore.aisles, ruleStore.rulesInForce) }),
+  )
 
   const clearList = useAction(async () => {
     const isConfirmed = await openSheet(ConfirmationSheet, {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { renderApp } from '../../../test/renderApp'
 import { failInserts } from '../../../test/sqliteConnection'
@@ -45,4 +45,21 @@ test('an item that cannot be stored stays in the field', async () => {
 
   expect(await screen.findByText(/out of storage/)).toBeOnTheScreen()
   expect(screen.getByLabelText('Add an item')).toHaveDisplayValue('foil')
+})
+
+test('text typed while an item is being stored stays in the field', async () => {
+  const field = screen.getByLabelText('Add an item')
+  fireEvent.changeText(field, 'foil')
+
+  fireEvent(field, 'submitEditing')
+  fireEvent.changeText(field, 'eg')
+
+  expect(await screen.findByRole('checkbox', { name: 'foil' })).toBeOnTheScreen()
+  expect(field).toHaveDisplayValue('eg')
+})
+
+test('an item warns about a rule that is added later', async () => {
+  await act(() => stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'milk' }))
+
+  expect(screen.getByText(/^Contains milk/)).toBeOnTheScreen()
 })
