@@ -44,6 +44,26 @@ describe('JSON-LD', () => {
     ['a raw line break in a string', wrapScript(RECIPE_JSON.replace('2 leeks', '2 leeks\n\t'))],
     ['a trailing comma and semicolon', wrapScript(RECIPE_JSON.replace(/}$/, ',};'))],
     ['a CDATA wrapper', wrapScript(`//<![CDATA[\n${RECIPE_JSON}\n//]]>`)],
+    ['a bare CDATA section', wrapScript(`<![CDATA[${RECIPE_JSON}]]>`)],
+    ['an HTML comment around the JSON', wrapScript(`<!--${RECIPE_JSON}-->`)],
+    ['quotes escaped as HTML', wrapScript(RECIPE_JSON.replaceAll('"', '&quot;'))],
+    ['single quotes', wrapScript(RECIPE_JSON.replaceAll('"', "'"))],
+    ['a control character in a string', wrapScript(RECIPE_JSON.replace('2 leeks', '2 leeks\u0003'))],
+    ['two documents in one script', wrapScript(`{"@type":"WebSite"}${RECIPE_JSON}`)],
+    ['properties in another letter case', wrapScript(RECIPE_JSON.replaceAll('"recipeI', '"Recipei'))],
+    ['properties with a namespace', wrapScript(RECIPE_JSON.replaceAll('"recipeI', '"schema:recipeI'))],
+    ['a misspelled property', wrapScript(RECIPE_JSON.replace('recipeIngredient', 'recipeIngredients'))],
+    ['a @value object', createJsonLdPage({ name: { '@value': 'Leek soup', '@language': 'en' } })],
+    ['a list with numeric keys', createJsonLdPage({ recipeIngredient: { 0: INGREDIENTS[0], 2: INGREDIENTS[1] } })],
+    ['a list that was encoded twice', createJsonLdPage({ recipeIngredient: JSON.stringify(INGREDIENTS) })],
+    [
+      'steps that are each named after the recipe',
+      createJsonLdPage({ recipeInstructions: STEPS.map(text => ({ name: 'Leek soup', text })) }),
+    ],
+    [
+      'one recipe split over two scripts',
+      createJsonLdPage({ recipeInstructions: null }) + createJsonLdPage({ recipeIngredient: null }),
+    ],
     ['a script after an unreadable one', wrapScript('{:"Recipe"') + createJsonLdPage()],
     ['a recipe after a teaser', wrapScript('{"@type":"Recipe","name":"Teaser"}') + createJsonLdPage()],
     [
@@ -52,6 +72,12 @@ describe('JSON-LD', () => {
     ],
   ])('reads %s', (_, html) => {
     expect(extractRecipe(html)).toMatchObject(EXPECTED_RECIPE)
+  })
+
+  test('takes no steps from a recipe with another title', () => {
+    const html =
+      createJsonLdPage({ recipeInstructions: null }) + createJsonLdPage({ name: 'Pie', recipeIngredient: null })
+    expect(extractRecipe(html).parts[0].steps).toEqual([])
   })
 
   test('resolves a reference to another node of the graph', () => {
@@ -88,6 +114,22 @@ describe('microdata', () => {
           'li',
           'itemprop="recipeInstructions" itemscope itemtype="https://schema.org/HowToStep"',
         ),
+      },
+    ],
+    ['past the name of an author with no scope', { extra: '<p itemprop="author"><b itemprop="name">Ada</b></p>' }],
+    ['an empty content attribute', { ingredients: INGREDIENTS_HTML.replaceAll('<li', '<li content=""') }],
+    [
+      'a property on a list and on its entries',
+      { steps: `<div itemprop="recipeInstructions">Print${STEPS_HTML}</div>` },
+    ],
+    ['lists that are marked up twice', { extra: INGREDIENTS_HTML + STEPS_HTML }],
+    ['lists after a stray end tag', { name: `${NAME_HTML}</div>` }],
+    ['lists inside an unclosed item', { name: `${NAME_HTML}<div itemscope itemtype="http://schema.org/Rating">` }],
+    [
+      'amounts beside the marked food',
+      {
+        ingredients: `<li>2 <a itemprop="ingredients">leeks</a></li>
+          <table><tr><td>500 ml</td><td itemprop="ingredients">stock</td></tr></table>`,
       },
     ],
     [
@@ -133,6 +175,7 @@ describe('incomplete markup', () => {
       'under labels that share a wrapper with controls',
       `<div><h3>Ingredients</h3><a>Metric</a></div>${INGREDIENT_LIST}<p><b>Directions:</b></p>${wrapEach(STEPS, 'p')}`,
     ],
+    ['under a label with the servings', LABELLED_LISTS.replace('Ingredients', 'Ingredients (for 4 people)')],
     [
       'by class name',
       `<div class="recipeIngredients">${INGREDIENT_LIST}</div>${wrapEach(STEPS, 'p', 'class="card__step"')}`,

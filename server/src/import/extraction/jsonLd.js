@@ -1,3 +1,4 @@
+import { decodeHTML } from 'entities'
 import { jsonrepair } from 'jsonrepair'
 
 import { parseJson } from '../parseJson.js'
@@ -5,10 +6,17 @@ import { isRecipeType, toArray } from './schemaOrg.js'
 
 const SCRIPT_ELEMENT = /<script\b[^<>]*?ld(?:\+|&#x2b;|&#43;)json[^<>]*>([^]*?)(?:<\/script|$)/gi
 const REFERENCE_PROPERTIES = ['image', 'recipeIngredient', 'recipeInstructions']
+const CONTROL_CHARACTERS = /[^\P{Cc}\n\r]/gu
 
-/** Templates often emit raw line breaks, trailing commas, comments or a final semicolon. */
-function parseLenientJson(source) {
-  return parseJson(source) ?? parseJson(source.trim().replace(/;$/, ''), jsonrepair)
+/** Returns the objects in `source` as one list, without the comment, CDATA section or semicolon around them. */
+function wrapObjects(source) {
+  return `[${source.slice(source.indexOf('{'), source.lastIndexOf('}') + 1)}]`
+}
+
+/** Templates often emit raw line breaks, trailing commas or unescaped quotes, or escape the whole script as HTML. */
+function parseMalformedJson(source) {
+  const json = (source.includes('"') ? source : decodeHTML(source)).replace(CONTROL_CHARACTERS, ' ')
+  return parseJson(json, jsonrepair) ?? parseJson(wrapObjects(json), jsonrepair)
 }
 
 /** Breadth first, so that the page's own recipe precedes those nested in lists of related recipes. */
@@ -28,14 +36,16 @@ function isReference(value) {
 
 function resolveReferences(recipeNode, nodesById) {
   const resolveValue = value => (isReference(value) ? (nodesById.get(value['@id']) ?? value) : value)
-  const entries = REFERENCE_PROPERTIES.map(property => [property, toArray(recipeNode[property]).map(resolveValue)])
+  const properties = REFERENCE_PROPERTIES.filter(property => property in recipeNode)
+  const entries = properties.map(property => [property, toArray(recipeNode[property]).map(resolveValue)])
   return { ...recipeNode, ...Object.fromEntries(entries) }
 }
 
 /** Returns the schema.org Recipe nodes of a page's JSON-LD scripts. Scans the source text and builds no DOM. */
 export function findJsonLdRecipes(html) {
   const sources = Array.from(html.matchAll(SCRIPT_ELEMENT), match => match[1])
-  const nodes = listNodes(sources.filter(source => /recipe"/i.test(source)).map(parseLenientJson))
+  const recipeSources = sources.filter(source => /recipe["'&]/i.test(source))
+  const nodes = listNodes(recipeSources.map(source => parseJson(source) ?? parseMalformedJson(source)))
   const nodesById = new Map(nodes.filter(node => node['@id'] && !isReference(node)).map(node => [node['@id'], node]))
   return nodes.filter(node => toArray(node['@type']).some(isRecipeType)).map(node => resolveReferences(node, nodesById))
 }

@@ -15,6 +15,9 @@ const NON_TEXT_TAGS = createTagSet(
 const MAX_ROW_LENGTH = 100
 const ROW_TAGS = createTagSet('li tr')
 const ROW_SEPARATOR_TAGS = new Set(['br', ...ROW_TAGS, ...HEADING_TAGS])
+const HIDDEN_CLASS = /(?<!\S)(?:sr-only|screen-reader-text|visually-?hidden|material-icons)(?!\S)/
+// Longer hidden text is content behind a "read more" control.
+const MAX_HIDDEN_LABEL_LENGTH = 30
 
 // Markers in the rendered text. Within a short row, a soft break becomes a space.
 const HARD_BREAK = '\n'
@@ -28,6 +31,12 @@ function isStyledSeparately({ prev, attribs }) {
 /** Without a space, 1<sup>1</sup>/<sub>2</sub> would read as 11/2. */
 function isNumerator(element, text) {
   return element.name === 'sup' && /^\d/.test(text) && /\d$/.test(element.prev?.data ?? '')
+}
+
+/** A label for screen readers, an icon's name, or the amount in the other unit system. Hidden blocks are tabs. */
+function isHiddenLabel({ name, attribs }, text) {
+  if (!['span', 'i'].includes(name) || attribs.itemprop || text.length > MAX_HIDDEN_LABEL_LENGTH) return false
+  return 'hidden' in attribs || /display: ?none/.test(attribs.style) || HIDDEN_CLASS.test(attribs.class)
 }
 
 function getSeparator(tagName) {
@@ -51,6 +60,7 @@ function renderNode(node, keepsNewlines) {
   let text = ''
   for (const child of node.children) text += renderNode(child, keepsNewlines || node.name === 'pre')
   if (!node.attribs) return text
+  if (isHiddenLabel(node, text)) return ''
   const separator = getSeparator(node.name)
   const gap = isStyledSeparately(node) || isNumerator(node, text) ? ' ' : ''
   return gap + separator + formatContent(node.name, text) + separator

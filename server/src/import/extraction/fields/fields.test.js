@@ -17,6 +17,12 @@ describe('readLines', () => {
     ['keeps a superscript fraction apart from its whole number', '1<sup>1</sup>/<sub>2</sub> cups', ['1 1/2 cups']],
     ['splits at any line ending', 'a\r\nb\rc\n\nd<br>e', ['a', 'b', 'c', 'd', 'e']],
     ['normalises spaces and accents', '\ufeff 2\u00a0 jalapen\u0303os\u200b ', ['2 jalapeños']],
+    ['decodes JSON escapes that were escaped twice', 'Use a 9\\" tin.\\r\\nBake.', ['Use a 9" tin.', 'Bake.']],
+    ['removes Markdown links and bold', 'Add **all** the [stock](/stock).', ['Add all the stock.']],
+    ['keeps footnote marks', '1 egg** and salt**', ['1 egg** and salt**']],
+    ['drops a label for screen readers', '<span class="sr-only">Select</span>1 egg', ['1 egg']],
+    ['drops a hidden amount', '500 ml<span style="display: none">2 cups</span> stock', ['500 ml stock']],
+    ['keeps the text of a hidden tab', '<div hidden>Bake.</div>', ['Bake.']],
     ['drops lines without words', ['', '&nbsp;', '---'], []],
   ])('%s', (_, value, expected) => {
     expect(readLines(value)).toEqual(expected)
@@ -44,6 +50,15 @@ describe('normalizeIngredients', () => {
       ['1 leek', '2 eggs, beaten.', '1.5 cups milk'],
     ],
     ['keeps a single ingredient with two amounts', '1 chicken, 2 kg', ['1 chicken, 2 kg']],
+    ['marks a decorated heading', ['--- Sauce ---', '1 egg'], ['# Sauce', '1 egg']],
+    ['keeps a label that holds an ingredient', ['Ingredients: 2 eggs'], ['Ingredients: 2 eggs']],
+    ['removes doubled parentheses around others', ['1 egg ((large (60 g)))'], ['1 egg (large (60 g))']],
+    ['removes unset template values', ['2 null leeks', 'salt undefined', 'null'], ['2 leeks', 'salt']],
+    ['joins the columns of an entry', ['2\n leeks', '<p>1 l</p><p>stock</p>'], ['2 leeks', '1 l stock']],
+    ['splits entries that are lists', ['1 egg\n2 leeks', 'oil\nsalt'], ['1 egg', '2 leeks', 'oil', 'salt']],
+    ['keeps a heading apart from its entry', ['Sauce:\n1 egg', 'salt'], ['# Sauce', '1 egg', 'salt']],
+    ['reads a named group', [{ name: 'Sauce', ingredients: [{ item: '1 egg' }] }], ['# Sauce', '1 egg']],
+    ['joins a quantity, a unit and a food', [{ quantity: 1, unit: 'l', ingredient: 'stock' }], ['1 l stock']],
     ['joins a PropertyValue', [{ value: 2, unitText: 'cups', name: 'flour' }], ['2 cups flour']],
     ['flattens an ItemList', { itemListElement: ['1 egg', { name: 'salt' }] }, ['1 egg', 'salt']],
   ])('%s', (_, value, expected) => {
@@ -75,10 +90,21 @@ describe('normalizeSteps', () => {
         { name: 'cake step 2', text: 'Bake.' },
       ],
     ],
+    ['numbers with no space after them', ['1.Mix well.', '2)Bake.']],
+    ['step labels within one line', 'Step 1: Mix well. Step 2: Bake.'],
+    ['a step with a line break inside its sentence', [{ text: 'Mix\r\nwell.\nBake.' }]],
+    ['a HowTo', { '@type': 'HowTo', step: [{ text: 'Mix well.' }, { text: 'Bake.' }] }],
+    ['a step with text and a tip', [{ text: 'Mix well.', itemListElement: { text: 'Bake.' } }]],
+    ['a section whose text repeats its steps', [{ text: 'Mix well. Bake.', itemListElement: ['Mix well.', 'Bake.'] }]],
+    ['a step made of directions', [{ '@type': 'HowToStep', name: 'Mix', itemListElement: ['Mix well.', 'Bake.'] }]],
     ['an ItemList of ListItems', { itemListElement: [{ item: { text: 'Mix well.' } }, { item: 'Bake.' }] }],
     ['a section named after the list', [{ name: 'Instructions', itemListElement: ['Mix well.', 'Bake.'] }]],
   ])('reads %s', (_, value) => {
     expect(normalizeSteps(value)).toEqual(['Mix well.', 'Bake.'])
+  })
+
+  test.each(['Step 2 of 5', 'Krok 2', '2. lépés', 'Instructions'])('makes no heading of the step name %j', name => {
+    expect(normalizeSteps(['Mix.', { name, text: 'Bake.' }])).toEqual(['Mix.', 'Bake.'])
   })
 
   test.each([

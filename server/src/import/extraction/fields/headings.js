@@ -7,14 +7,17 @@ const HEADING_PATTERNS = [
   // "For the sauce", "For the brown butter icing:"
   /^for the( [^\p{N}.,:\s]+){1,4} ?:?$/iu,
 ]
+// "--- Sauce ---", "== Sauce =="
+const DECORATED_HEADING = /^[-=*_]{2,10} ?(\p{L}[^=*_]*?) ?[-=*_]{2,10}$/u
 
-function isUnmarkedHeading(line) {
+export function isUnmarkedHeading(line) {
   return HEADING_PATTERNS.some(pattern => pattern.test(line))
 }
 
 /** Marks section headings with "# ", and drops the list's own label ("Ingredients"). */
 export function normalizeHeadings(lines) {
   return lines
+    .map(line => line.replace(DECORATED_HEADING, (_, text) => formatHeading(text)))
     .filter((line, index) => index > 0 || getFieldForLabel(line) === null)
     .map((line, index, { length }) => (index < length - 1 && isUnmarkedHeading(line) ? formatHeading(line) : line))
 }

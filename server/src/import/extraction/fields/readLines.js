@@ -6,6 +6,19 @@ import { hasWords, splitLines } from '../../html/textLines.js'
 import { toArray } from '../schemaOrg.js'
 
 const HTML_TAG = /<\/?[a-z][a-z\d:]*(?:\s[^<>]*)?\/?>/i
+const ESCAPED_LINE_BREAK = /\\[rn]/g
+const ESCAPED_QUOTE = /\\(['"])/g
+const MARKDOWN_LINK = /\[([^[\]]+)\]\((?:https?:)?\/[^\s()]*\)/g
+const MARKDOWN_BOLD = /(?<!\S)\*\*([\p{L}\p{N}][^*]*)\*\*/gu
+
+/** Removes what remains of JSON that was escaped twice, and of a content management system's Markdown. */
+function removeSourceSyntax(text) {
+  return text
+    .replace(ESCAPED_LINE_BREAK, '\n')
+    .replace(ESCAPED_QUOTE, '$1')
+    .replace(MARKDOWN_LINK, '$1')
+    .replace(MARKDOWN_BOLD, '$1')
+}
 
 function decodeMarkup(text) {
   return HTML_TAG.test(text) ? renderLines(parseHtml(text), { keepsNewlines: true }).join('\n') : decodeHTML(text)
@@ -17,7 +30,7 @@ export function readLines(value) {
     toArray(value)
       .filter(item => ['string', 'number'].includes(typeof item))
       // Two passes, because many templates escape text that is already HTML: "&amp;frac12;", "&lt;p&gt;".
-      .flatMap(item => splitLines(decodeMarkup(decodeMarkup(String(item)))))
+      .flatMap(item => splitLines(removeSourceSyntax(decodeMarkup(decodeMarkup(String(item))))))
       .filter(hasWords)
   )
 }

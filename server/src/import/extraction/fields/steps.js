@@ -1,17 +1,20 @@
 import { formatHeading, hasWords, removeBullet, removeHeadingPrefix } from '../../html/textLines.js'
 import { toArray } from '../schemaOrg.js'
+import { getFieldForLabel, STEP_WORDS } from '../sectionLabels.js'
 import { normalizeHeadings } from './headings.js'
 import { readFirstLines, readLines } from './readLines.js'
 
-// "1. ", "2) ", "Step 3: ", but not "1.5 cups".
-const STEP_NUMBER = /^(?:step ?\d+(?: ?[.:)–-])?|\d{1,2}[.)])(?: |$)/i
-// "3", "Step 3", "Schritt 3:"
-const STEP_NUMBER_LABEL = /^(?:(?:step|stap|steg|schritt|étape|paso|passo) ?)?\d{1,2}[.:]?$/i
+// "1. ", "2) ", "Step 3: ", "4.Mix", but not "1.5 cups".
+const STEP_NUMBER = /^(?:(?:[Ss]tep|STEP) ?\d+(?: ?[.:)–-])?|\d{1,2}[.)])(?: |$|(?=\p{Lu}))/u
+// "3", "Step 3 of 8", "Schritt 3:", "3. lépés"
+const STEP_WORD = `(?:${STEP_WORDS.join('|')})`
+const STEP_NUMBER_LABEL = new RegExp(`^${STEP_WORD}? ?\\d{1,2}(?: of \\d+|/\\d+)?[.:]? ?${STEP_WORD}?$`, 'iu')
 // A name that only identifies the step: "soup step 2"
 const STEP_IDENTIFIER = /\bstep ?\d+$/i
-const INLINE_STEP_NUMBER = /(?<=[.!?]) ?(?=\d{1,2}[.)] \p{Lu})/u
+const INLINE_STEP_NUMBER = /(?<=[.!?]) ?(?=(?:Step )?\d{1,2}[.:)] \p{Lu})/u
 // Sentences with nothing or only a comma between them, where the site stripped tags or joined an array.
 const STRIPPED_LINE_BREAK = /(?<=\p{Ll}{2}[.!]),?(?=\p{Lu}\p{Ll})/u
+const WRAPPED_LINE_BREAK = /(?<=[\p{L}\p{N},])\n(?=\p{Ll})/gu
 const COMPARED_PREFIX_LENGTH = 30
 
 function removeNumbering(line) {
@@ -25,25 +28,40 @@ function getComparisonKey(text) {
     .slice(0, COMPARED_PREFIX_LENGTH)
 }
 
+/** Text pasted from an email or a PDF keeps that source's line breaks within its sentences. */
+function joinWrappedLines(lines) {
+  return lines.at(-1)?.endsWith('.') ? lines.join('\n').replace(WRAPPED_LINE_BREAK, ' ').split('\n') : lines
+}
+
 /** Most plugins fill a step's name with its text, whole or truncated. Any other is a title or a first sentence. */
-function readStep(step) {
-  const lines = readFirstLines(step.text, step.description, step.name, step.textContent)
+function prependStepName(step, lines) {
   const name = step.name === step.text ? '' : removeNumbering(readLines(step.name).join(' '))
-  if (!name || STEP_IDENTIFIER.test(name)) return lines
+  if (!name || STEP_IDENTIFIER.test(name) || getFieldForLabel(name) === 'steps') return lines
   const repeatsText = getComparisonKey(removeNumbering(lines.join(' '))).startsWith(getComparisonKey(name))
   if (repeatsText) return lines
   return [name.endsWith('.') ? name : formatHeading(name), ...lines]
 }
 
-function readSection(section) {
-  const lines = toArray(section.itemListElement).flatMap(readInstruction)
-  return lines.length > 0 ? [...readLines(section.name).map(formatHeading), ...lines] : readStep(section)
+function readStep(step) {
+  const lines = readFirstLines(step.text, step.description, step.name, step.textContent)
+  return prependStepName(step, joinWrappedLines(lines))
+}
+
+/** Reads a section, or a step made of directions and tips. Its own text is kept unless its members repeat it. */
+function readGroup(group, memberLines) {
+  const memberKey = getComparisonKey(memberLines[0])
+  const ownLines = readLines(group.text)
+  const lines = getComparisonKey(ownLines.join(' ')).startsWith(memberKey) ? memberLines : [...ownLines, ...memberLines]
+  if (group['@type'] === 'HowToStep') return prependStepName(group, lines)
+  return [...readLines(group.name).map(formatHeading), ...lines]
 }
 
 function readInstruction(instruction) {
   if (typeof instruction !== 'object') return readLines(instruction)
   if (instruction.item) return toArray(instruction.item).flatMap(readInstruction)
-  return instruction.itemListElement ? readSection(instruction) : readStep(instruction)
+  const members = toArray(instruction.itemListElement ?? instruction.step ?? instruction.steps)
+  const memberLines = members.flatMap(readInstruction)
+  return memberLines.length > 0 ? readGroup(instruction, memberLines) : readStep(instruction)
 }
 
 /** "1. Mix. 2. Bake." and "Mix.Bake." each hold two steps. */
