@@ -2,12 +2,16 @@ import { MAX_REDIRECT_COUNT } from '../import.constants.js'
 import { createImportError } from '../import.errors.js'
 
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308]
-const REFUSAL_STATUSES = [401, 403, 429, 503]
 const NOT_FOUND_STATUSES = [404, 410]
 
+/** Bot protection answers with 402, 405, 406 and 451 as well as 403. */
+function isRefusalStatus(status) {
+  return (status >= 400 && status < 500) || status === 503
+}
+
 function assertPageResponse({ status, body }) {
-  if (REFUSAL_STATUSES.includes(status)) throw createImportError('site_refused')
   if (NOT_FOUND_STATUSES.includes(status)) throw createImportError('page_not_found')
+  if (isRefusalStatus(status)) throw createImportError('site_refused')
   if (status >= 300) throw createImportError('site_unreachable')
   if (!body) throw createImportError('unsupported_media_type')
 }

@@ -70,7 +70,9 @@ describe('redirects', () => {
 describe('failures', () => {
   test.each([
     [401, 'site_refused'],
+    [402, 'site_refused'],
     [403, 'site_refused'],
+    [406, 'site_refused'],
     [429, 'site_refused'],
     [503, 'site_refused'],
     [404, 'page_not_found'],
