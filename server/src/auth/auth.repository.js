@@ -38,11 +38,22 @@ async function findOrCreateAccount(transaction, email) {
   return account
 }
 
+/** Every authenticated request runs this query, so it is built and planned once. */
+function prepareSessionQuery(database) {
+  return database
+    .select({ account: accounts, expiresAt: sessions.expiresAt })
+    .from(sessions)
+    .innerJoin(accounts, eq(accounts.id, sessions.accountId))
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, sql.placeholder('now'))))
+    .prepare('find_unexpired_session')
+}
+
 @Injectable()
 @Dependencies(DATABASE)
 export class AuthRepository {
   constructor(database) {
     this.database = database
+    this.sessionQuery = prepareSessionQuery(database)
   }
 
   /** Replaces the email's previous code, if any. */
@@ -64,11 +75,7 @@ export class AuthRepository {
   }
 
   async findUnexpiredSession(tokenHash) {
-    const [session] = await this.database
-      .select({ account: accounts, expiresAt: sessions.expiresAt })
-      .from(sessions)
-      .innerJoin(accounts, eq(accounts.id, sessions.accountId))
-      .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, new Date())))
+    const [session] = await this.sessionQuery.execute({ tokenHash, now: new Date() })
     return session ?? null
   }
 

@@ -10,6 +10,7 @@ export const DATABASE = Symbol('DATABASE')
 
 const POOL_SIZE = 10
 const TIMEOUT_MS = 10_000
+const KEEP_ALIVE_DELAY_MS = 60_000
 
 function createDatabase(config) {
   const logger = new Logger('Database')
@@ -20,7 +21,10 @@ function createDatabase(config) {
     statement_timeout: TIMEOUT_MS,
     // Also bounds a query on a connection that has gone silent.
     query_timeout: TIMEOUT_MS + 1000,
+    // Idle connections stay open; otherwise a burst of requests after a quiet period waits for new ones.
+    idleTimeoutMillis: 0,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   })
   // An 'error' event without a listener ends the process. A dropped connection emits one on its client and,
   // if the client was idle, a duplicate on the pool.
