@@ -3,9 +3,9 @@ import { ApiOkResponse } from '@nestjs/swagger'
 import { CurrentAccount } from '../auth/auth.decorators.js'
 import { RequirePremium } from '../entitlements/premium.js'
 import { BodyLimit } from '../http/bodyLimit.decorator.js'
+import { createDisconnectSignal } from '../http/disconnectSignal.js'
 import { aiReplySchema, aiRequestSchema } from './ai.schemas.js'
 import { AiService } from './ai.service.js'
-import { createDisconnectSignal } from './disconnectSignal.js'
 import { MAX_BODY_MEGABYTES } from './limits.js'
 
 const BODY_LIMIT = {

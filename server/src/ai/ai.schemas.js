@@ -46,10 +46,9 @@ export const recipeTextSchema = z
   })
   .meta({ id: 'RecipeText' })
 
-export const extractedRecipeSchema = recipeTextSchema.extend({
-  servings: recipeTextSchema.shape.servings.nullable(),
-  yieldText: titleSchema.nullable(),
-})
+export const importedRecipeSchema = recipeTextSchema
+  .extend({ servings: recipeTextSchema.shape.servings.nullable(), yieldText: z.string().nullable() })
+  .meta({ id: 'ImportedRecipe' })
 
 const ruleSchema = z
   .object({

@@ -1,4 +1,4 @@
-import { aiReplySchema, extractedRecipeSchema } from './ai.schemas.js'
+import { aiReplySchema, importedRecipeSchema } from './ai.schemas.js'
 import { createModelError } from './modelErrors.js'
 
 const EMPTY_REPLY = {
@@ -50,6 +50,9 @@ export function buildReply(request, output) {
   })
 }
 
-export function buildExtractedRecipe(output) {
-  return validateOutput(extractedRecipeSchema.nullable(), output.recipe)
+/** A yield outside the servings range ("Makes 120 truffles") gives null `servings`, so that the app asks. */
+export function buildExtractedRecipe({ recipe }) {
+  if (!recipe) return null
+  const servings = importedRecipeSchema.shape.servings.safeParse(recipe.servings).data ?? null
+  return validateOutput(importedRecipeSchema, { ...recipe, servings })
 }

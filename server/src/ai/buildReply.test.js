@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest'
 import { createAiRequest, createModelOutput, RECIPE } from '../../test/support/aiFixtures.js'
-import { buildReply } from './buildReply.js'
+import { buildExtractedRecipe, buildReply } from './buildReply.js'
 
 const INVALID_REPLY_ERROR = expect.objectContaining({ code: 'model_invalid_reply' })
 
@@ -30,6 +30,12 @@ test('lists each used preference once, and none that was not sent', () => {
   const reply = buildTaskReply('chat', { request, output: { usedPreferenceIds: ['p2', 'p9', 'p2'] } })
 
   expect(reply.usedPreferenceIds).toEqual(['p2'])
+})
+
+test('keeps an extracted recipe whose yield is past the servings limit', () => {
+  const recipe = { ...RECIPE, servings: 120, yieldText: 'Makes 120' }
+
+  expect(buildExtractedRecipe({ recipe })).toEqual({ ...recipe, servings: null })
 })
 
 describe('recipe', () => {

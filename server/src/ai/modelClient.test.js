@@ -52,6 +52,26 @@ test.each(Object.keys(OUTPUT_SCHEMAS))('sends a strict schema with only portable
   expect(PORTABLE_KEYWORDS).toEqual(expect.arrayContaining(listSubschemas(schema).flatMap(Object.keys)))
 })
 
+test('asks for whole minutes and servings, since the API refuses a fractional lead time', async () => {
+  model.setOutput(createModelOutput({ task: 'rebuild' }))
+
+  await generateOutput('rebuild')
+
+  const { servings, parts } = model.requests[0].body.response_format.json_schema.schema.properties.recipe.properties
+  expect([servings.type, parts.items.properties.leadTimeMinutes.type]).toEqual(['integer', 'integer'])
+})
+
+test.each([
+  ['chat', 'a part without steps', [RECIPE.parts[0], { ...RECIPE.parts[1], steps: [] }]],
+  ['elevate', 'a part without steps', [RECIPE.parts[0], { ...RECIPE.parts[1], steps: [] }]],
+  ['rebuild', 'no steps', [{ ...RECIPE.parts[0], steps: [] }]],
+  ['fix_finding', 'no ingredients', [{ ...RECIPE.parts[0], ingredients: [] }]],
+])('accepts a recipe from %s with %s, as the editor does', async (task, _, parts) => {
+  model.setOutput(createModelOutput({ task, recipe: { ...RECIPE, parts } }))
+
+  expect((await generateOutput(task)).recipe.parts).toEqual(parts)
+})
+
 test.each([
   ['a blank text', { task: 'chat', text: ' ' }],
   ['a new recipe without steps', { task: 'chat', recipe: { ...RECIPE, parts: [{ ...RECIPE.parts[0], steps: [] }] } }],

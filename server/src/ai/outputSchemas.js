@@ -4,46 +4,48 @@
 import { z } from 'zod'
 import { DRINK_METHODS, EFFORTS, RECIPE_KINDS, REGISTERS } from './ai.schemas.js'
 
-const hasItems = items => items.length > 0
+const hasIngredients = part => part.ingredients.length > 0
+const hasSteps = part => part.steps.length > 0
 
 const requiredTextSchema = z.string().refine(text => text.trim() !== '')
 const textListSchema = z.array(z.string())
+// z.int() would emit bounds.
+const integerSchema = z.number().meta({ type: 'integer' })
 
 const partSchema = z.object({
   name: z.string(),
-  leadTimeMinutes: z.number().describe('Whole minutes from starting this part to serving the dish.'),
+  leadTimeMinutes: integerSchema.describe('Whole minutes from starting this part to serving the dish.'),
   ingredients: textListSchema,
   steps: textListSchema,
 })
 
-const writtenPartSchema = partSchema.refine(part => hasItems(part.steps))
 const ladderSchema = z.array(z.object({ ingredient: z.string(), options: textListSchema }))
 const drinkSpecSchema = z.object({ glass: z.string(), method: z.enum(DRINK_METHODS), dilutionPct: z.number() })
 
 const recipeSchema = z.object({
   title: requiredTextSchema,
   kind: z.enum(RECIPE_KINDS),
-  servings: z.number().describe('A whole number from 1 to 100.'),
+  servings: integerSchema.describe('A whole number from 1 to 100.'),
   register: z.enum(REGISTERS).nullable(),
   effort: z.enum(EFFORTS).nullable(),
-  parts: z.array(writtenPartSchema).refine(parts => parts.some(part => hasItems(part.ingredients))),
+  parts: z.array(partSchema).refine(parts => parts.some(hasIngredients) && parts.some(hasSteps)),
   drinkSpec: drinkSpecSchema.nullable(),
   techniqueSummary: z.string().nullable(),
   substitutionLadder: ladderSchema,
 })
 
-// A cook's own recipe can have a part without steps, which a revision must be free to leave as it is.
+// A cook's own recipe can lack ingredients or steps, which a revision must be free to leave as it is.
 const revisedRecipeSchema = recipeSchema.extend({
-  parts: z.array(partSchema).refine(parts => parts.some(part => hasItems(part.ingredients))),
+  parts: z.array(partSchema).refine(parts => parts.some(hasIngredients) || parts.some(hasSteps)),
 })
 
 const elevatedRecipeSchema = recipeSchema.extend({
   techniqueSummary: requiredTextSchema,
-  substitutionLadder: ladderSchema.refine(hasItems),
+  substitutionLadder: ladderSchema.refine(ladder => ladder.length > 0),
 })
 
 const transcribedRecipeSchema = revisedRecipeSchema.pick({ title: true, kind: true, parts: true }).extend({
-  servings: z.number().nullable(),
+  servings: integerSchema.nullable(),
   yieldText: z.string().nullable(),
 })
 
@@ -65,7 +67,7 @@ export const OUTPUT_SCHEMAS = {
   }),
   rebuild: z.object({ recipe: revisedRecipeSchema, ...variantShape }),
   elevate: z.object({ recipe: elevatedRecipeSchema, ...variantShape }),
-  regenerate_part: z.object({ part: writtenPartSchema, ...variantShape }),
+  regenerate_part: z.object({ part: partSchema.refine(hasSteps), ...variantShape }),
   fix_finding: z.object({ recipe: revisedRecipeSchema, ...variantShape }),
   fill_week: z.object({
     planSuggestions: z.array(z.object({ date: z.string(), recipeId: z.string().nullable(), title: z.string() })),

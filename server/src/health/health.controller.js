@@ -2,21 +2,23 @@ import { Controller, Dependencies, Get } from '@nestjs/common'
 import { ApiOkResponse } from '@nestjs/swagger'
 import { z } from 'zod'
 import { Public } from '../auth/auth.decorators.js'
-import { HealthService } from './health.service.js'
+import { HealthRepository } from './health.repository.js'
 
 const healthSchema = z.object({ status: z.literal('ok') }).meta({ id: 'Health' })
 
 @Controller('health')
-@Dependencies(HealthService)
+@Dependencies(HealthRepository)
 export class HealthController {
-  constructor(healthService) {
-    this.healthService = healthService
+  constructor(healthRepository) {
+    this.healthRepository = healthRepository
   }
 
+  /** SMTP and the model are not checked: without either, an instance still serves the other routes. */
   @Get()
   @Public()
   @ApiOkResponse({ description: 'The instance can reach its database.', standardSchema: healthSchema })
-  checkHealth() {
-    return this.healthService.checkHealth()
+  async checkHealth() {
+    await this.healthRepository.pingDatabase()
+    return { status: 'ok' }
   }
 }

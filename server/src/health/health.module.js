@@ -1,7 +1,6 @@
 import { Module } from '@nestjs/common'
 import { HealthController } from './health.controller.js'
 import { HealthRepository } from './health.repository.js'
-import { HealthService } from './health.service.js'
 
-@Module({ controllers: [HealthController], providers: [HealthRepository, HealthService] })
+@Module({ controllers: [HealthController], providers: [HealthRepository] })
 export class HealthModule {}

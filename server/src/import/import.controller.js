@@ -1,9 +1,9 @@
 import { Bind, Body, Controller, Dependencies, HttpCode, HttpStatus, Post, Res } from '@nestjs/common'
 import { ApiOkResponse } from '@nestjs/swagger'
 
-import { createDisconnectSignal } from '../ai/disconnectSignal.js'
 import { CurrentAccount } from '../auth/auth.decorators.js'
 import { BodyLimit } from '../http/bodyLimit.decorator.js'
+import { createDisconnectSignal } from '../http/disconnectSignal.js'
 import { MAX_REQUEST_BYTES } from './import.constants.js'
 import { importRequestSchema, importResultSchema } from './import.schemas.js'
 import { ImportService } from './import.service.js'

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { recipeTextSchema, rulesSchema } from '../ai/ai.schemas.js'
+import { importedRecipeSchema, rulesSchema } from '../ai/ai.schemas.js'
 import { MAX_SOURCE_TEXT_LENGTH } from '../ai/limits.js'
 import { MAX_URL_LENGTH } from './import.constants.js'
 
@@ -24,10 +24,6 @@ export const importRequestSchema = z
   })
   .refine(({ url, text }) => url || text, 'Add a link to the recipe, or paste its text.')
   .meta({ id: 'ImportRequest' })
-
-const importedRecipeSchema = recipeTextSchema
-  .extend({ servings: recipeTextSchema.shape.servings.nullable(), yieldText: z.string().nullable() })
-  .meta({ id: 'ImportedRecipe' })
 
 export const importResultSchema = z
   .object({
