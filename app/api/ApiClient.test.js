@@ -55,6 +55,17 @@ test('a request without a response times out', async () => {
   await expect(request).rejects.toMatchObject({ code: 'timeout' })
 })
 
+test('a response that keeps arriving slowly times out', async () => {
+  handleRequest.mockImplementation((request, response) => {
+    const interval = setInterval(() => response.write(' '), 10)
+    response.on('close', () => clearInterval(interval))
+  })
+
+  const request = createClient({ timeoutMs: 200 }).sendRequest({ url: '/account' })
+
+  await expect(request).rejects.toMatchObject({ code: 'timeout' })
+})
+
 test('an aborted request is cancelled', async () => {
   const request = createClient().sendRequest({ url: '/account', signal: AbortSignal.abort() })
 

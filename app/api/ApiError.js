@@ -28,7 +28,6 @@ export class ApiError extends UserFacingError {
 /** Drops `axiosError` itself, since it holds the request body and the session token. */
 export function toApiError(axiosError) {
   if (axiosError.code === AxiosError.ERR_CANCELED) return new ApiError('cancelled')
-  if (axiosError.code === AxiosError.ETIMEDOUT) return new ApiError('timeout')
   if (!axiosError.response) return new ApiError('offline')
 
   const { status, data } = axiosError.response
