@@ -1,8 +1,16 @@
+import { useEffect } from 'react'
+import { AccessibilityInfo } from 'react-native'
+
 import { describeError } from '../../domain/errors'
 import AlertCard from './AlertCard'
 import Button from './Button'
 
 export default function ErrorCard({ error, onRetry, children }) {
+  // Unlike a browser, VoiceOver announces nothing for the alert role or a live region.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(describeError(error))
+  }, [error])
+
   return (
     <AlertCard icon='alert-circle-outline' title={describeError(error)}>
       {children}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native'
+import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast from 'react-native-toast-message'
 
@@ -37,10 +38,22 @@ const BOTTOM_OFFSET = sizes.tabBar + sizes.control + 3 * spacing.md
 
 export default function ToastHost() {
   const insets = useSafeAreaInsets()
-  return <Toast config={TOAST_CONFIG} position='bottom' bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+
+  // Toast's own `avoidKeyboard` does nothing on Android, and on iOS covers a footer that is above the keyboard.
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom + sizes.tabBar }} style={styles.overlay}>
+      <Toast
+        config={TOAST_CONFIG}
+        position='bottom'
+        bottomOffset={insets.bottom + BOTTOM_OFFSET}
+        avoidKeyboard={false}
+      />
+    </KeyboardStickyView>
+  )
 }
 
 const styles = StyleSheet.create({
+  overlay: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',

@@ -6,7 +6,14 @@ import IconButton from '../core/IconButton'
 /** `menu` comes from usePhotoMenu. */
 export default function PhotoButton({ menu, style, ...buttonProps }) {
   if (menu.isSaving) {
-    return <ActivityIndicator aria-label='Saving the photo' color={colors.accent} style={[styles.indicator, style]} />
+    return (
+      <ActivityIndicator
+        accessible
+        accessibilityLabel='Saving the photo'
+        color={colors.accent}
+        style={[styles.indicator, style]}
+      />
+    )
   }
   return <IconButton onPress={menu.openMenu} style={style} {...buttonProps} />
 }
