@@ -14,14 +14,25 @@ export class AccountStore {
     makeAutoObservable(this)
     this.apiClient = apiClient
     this.tokenStorage = services.tokenStorage
+    this.errorReporter = services.errorReporter
     this.clockStore = clockStore
     this.settingsStore = settingsStore
   }
 
   async load() {
     // The iOS keychain outlives an uninstall, so a token counts only with the account that was stored beside it.
-    const token = this.account && (await this.tokenStorage.getToken())
+    const token = this.account && (await this.readToken())
     runInAction(() => (this.token = token))
+  }
+
+  /** Resolves to null if the keystore fails, so that the app still opens, with an expired session. */
+  async readToken() {
+    try {
+      return await this.tokenStorage.getToken()
+    } catch (error) {
+      this.errorReporter.reportError(error)
+      return null
+    }
   }
 
   get account() {

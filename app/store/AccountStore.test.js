@@ -29,6 +29,14 @@ test('a token left by an earlier install is ignored', async () => {
   expect(accountStore.isSignedIn).toBe(false)
 })
 
+test('a keystore failure at launch counts as an expired session', async () => {
+  jest.spyOn(stores.services.tokenStorage, 'getToken').mockRejectedValue(new Error('Could not decrypt the value'))
+
+  const { accountStore } = await relaunchStores(stores)
+
+  expect(accountStore.isSessionExpired).toBe(true)
+})
+
 test('the cached entitlement holds offline', async () => {
   const { accountStore } = await relaunchStores(stores)
 

@@ -13,10 +13,6 @@ export class BillingStore {
     return this.billing.canPurchase
   }
 
-  async refreshEntitlement() {
-    await this.accountStore.setEntitlement(await this.billing.getEntitlement())
-  }
-
   async purchasePlan(planId) {
     await this.accountStore.setEntitlement(await this.billing.purchase(planId))
   }
