@@ -1,10 +1,10 @@
 import { isSameRecipeText } from '../domain/drafts/recipeForm'
-import { addTags } from '../domain/library/tagEdits'
+import { addTags, mergeTagEdits } from '../domain/library/tagEdits'
 import { createChildVariant, createFirstVariant } from '../domain/library/variant'
 import { markChangesApplied } from './chatRepository'
 import { deleteDraft } from './draftRepository'
 import { saveFindings } from './findingRepository'
-import { appendVariant, insertRecipes, setCurrentVariant, updateRecipe } from './recipeRepository'
+import { appendVariant, findRecipe, insertRecipes, setCurrentVariant, updateRecipe } from './recipeRepository'
 import { findVariant } from './variantRepository'
 
 async function saveNewRecipe(transaction, variantFields, tagEdits) {
@@ -13,17 +13,21 @@ async function saveNewRecipe(transaction, variantFields, tagEdits) {
   return variant
 }
 
-async function saveNextVariant(transaction, variantFields, tagEdits) {
+async function saveNextVariant(transaction, variantFields, draftEdits) {
+  // Another draft of the recipe may have been saved since this one started.
+  const { variant: currentVariant, tagEdits: savedEdits } = await findRecipe(transaction, variantFields.recipeId)
+  const tagEdits = mergeTagEdits({ baseEdits: variantFields.baseTagEdits, draftEdits, savedEdits })
+
   const parentVariant = await findVariant(transaction, variantFields.parentVariantId)
   // Tags and dismissals create no variant.
   if (isSameRecipeText(parentVariant.recipeText, variantFields.recipeText)) {
-    await setCurrentVariant(transaction, parentVariant, tagEdits)
+    await setCurrentVariant(transaction, currentVariant, tagEdits)
     return parentVariant
   }
 
   const variant = createChildVariant(parentVariant, variantFields)
   await appendVariant(transaction, variant, tagEdits)
-  if (variant.recipeText.servings !== parentVariant.recipeText.servings) {
+  if (variant.recipeText.servings !== currentVariant.recipeText.servings) {
     await updateRecipe(transaction, variant.recipeId, { selectedServings: null })
   }
   return variant

@@ -189,3 +189,31 @@ describe('saving an edit', () => {
     expect(reviewDraft(nextDraft, []).findings).toMatchObject([{ key: finding.key, state: 'dismissed' }])
   })
 })
+
+describe('saving a draft after another draft of the same recipe', () => {
+  let olderDraftId
+
+  beforeEach(async () => {
+    const recipe = await saveRecipe(stores)
+    olderDraftId = await draftStore.addDraft({ origin: 'check', recipe })
+    await editRecipe(recipe, { title: 'Crêpes' }, { tagInput: 'party' })
+  })
+
+  async function saveOlderDraft() {
+    return stores.recipeStore.loadRecipe(await draftStore.saveDraft(olderDraftId))
+  }
+
+  test('keeps the tags that both added', async () => {
+    await draftStore.updateDraft(olderDraftId, { tagInput: 'kids' })
+
+    const recipe = await saveOlderDraft()
+
+    expect(recipe.tagEdits.added).toEqual(['party', 'kids'])
+  })
+
+  test('keeps the newer variant current if it changed no text', async () => {
+    const recipe = await saveOlderDraft()
+
+    expect(recipe.variant.recipeText.title).toBe('Crêpes')
+  })
+})

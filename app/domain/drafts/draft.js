@@ -17,6 +17,7 @@ import { createRecipeForm } from './recipeForm'
  * @property {string} changeSummary
  * @property {PreferenceRef[]} shapedBy
  * @property {TagEdits} tagEdits
+ * @property {TagEdits} baseTagEdits Those of the recipe when the draft started.
  * @property {string} tagInput Tags that are typed but not yet submitted. A save includes them.
  * @property {string[]} dismissedFindingKeys
  * @property {string[] | null} userLines The lines that the assistant did not write, or null if it wrote none.
@@ -45,6 +46,7 @@ export function createDraft({ recipe, recipeText = recipe?.variant.recipeText ??
     changeSummary: '',
     shapedBy: recipe?.variant.shapedBy ?? [],
     tagEdits: recipe?.tagEdits ?? EMPTY_TAG_EDITS,
+    baseTagEdits: recipe?.tagEdits ?? EMPTY_TAG_EDITS,
     tagInput: '',
     dismissedFindingKeys: recipe?.dismissedFindingKeys ?? [],
     userLines: fields.origin === 'assistant' ? [] : null,

@@ -33,3 +33,10 @@ export function addTags({ added, removed }, text) {
 export function removeTag({ added, removed }, removedTag) {
   return { added: added.filter(tag => tag !== removedTag), removed: [...removed, removedTag] }
 }
+
+/** Applies to `savedEdits` what `draftEdits` changed since `baseEdits`, so that a draft undoes no later save. */
+export function mergeTagEdits({ baseEdits, draftEdits, savedEdits }) {
+  const addedTags = draftEdits.added.filter(tag => !baseEdits.added.includes(tag))
+  const removedTags = draftEdits.removed.filter(tag => !baseEdits.removed.includes(tag))
+  return removedTags.reduce(removeTag, addTags(savedEdits, addedTags.join(',')))
+}
