@@ -21,6 +21,7 @@ test.each([
   ['blank lines and indentation', '\n  2 eggs\n\n\t1.5 cups milk  '],
   ['a byte-order mark', '\uFEFF2 eggs\n1.5 cups milk'],
   ['bullets', '• 2 eggs\n- 1.5 cups milk'],
+  ['checkboxes and bullets without a space', '[ ] 2 eggs\n-1.5 cups milk'],
   ['numbering', '1. 2 eggs\n2) 1.5 cups milk'],
 ])('a list pasted with %s gives the same lines', (_, ingredients) => {
   expect(validatePart({ ingredients }).recipeText.parts[0].ingredients).toEqual(['2 eggs', '1.5 cups milk'])

@@ -108,6 +108,8 @@ describe('ingredients', () => {
   test.each([
     '1.5 cups stock',
     '2 - 3 shallots',
+    '2 - large eggs',
+    '(2) 14 oz cans beans',
     'Brown sugar',
     'Butter, for the pan',
     'Squeeze of lime',

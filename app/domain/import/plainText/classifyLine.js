@@ -1,6 +1,7 @@
 import { findFoods } from '../../lexicon/findFoods'
 import { buildPhraseIndex, findPhrases } from '../../lexicon/findPhrases'
 import { matchPhrase, skipHyphen } from '../../lexicon/phraseIndex'
+import { splitSentences } from '../../text/sentences'
 import { tokenizeText } from '../../text/tokenizeText'
 import { readUnit } from '../../units/units'
 import { cleanLine } from './cleanText'
@@ -15,7 +16,6 @@ import {
   NUTRIENT_LABELS,
   PROMOTION_PHRASES,
 } from './sectionWords'
-import { splitSentences } from '../../text/sentences'
 
 /**
  * A line's type depends on its words alone, never on letter case, bullets or numbering.
@@ -41,6 +41,8 @@ const TIME_OR_TEMPERATURE = /\d ?(?:min|hour|hr|sec|°|degree)/i
 const TIMING_LINE = /^(?:(?:prep|cook|total):? ?)?(?:\d+ ?(?:hours?|hrs?|h|minutes?|mins?|m)\b ?)+$/i
 /** A handle and a remark. A handle and a word or two is a brand: "@acme peanut butter". */
 const COMMENT = /^@[\w.]+(?:$|:|(?: \S+){4}|.*[!?])/
+/** It numbers a step ("2 - Stir well") but counts an ingredient ("2 - large eggs", "(2) 14 oz cans beans"). */
+const AMBIGUOUS_NUMBER = /^(?:\(\d{1,2}\.?\) ?|\d{1,2} [-–—] (?!\d))/
 
 const promotionIndex = buildPhraseIndex([[PROMOTION_PHRASES]])
 const metadataIndex = buildPhraseIndex([
@@ -124,11 +126,18 @@ function classifyText(text, tokens, isMarkedHeading) {
   return { ...line, type: isYieldLine ? 'noise' : type }
 }
 
-/** @returns {Line} */
-export function classifyLine(rawLine) {
-  const { text, isHeading } = cleanLine(rawLine)
+function classifyCleanText(text, isHeading) {
   const tokens = tokenizeText(text)
   if (!isPromotion(tokens)) return classifyText(text, tokens, isHeading)
   const remainder = removePromotions(text)
   return classifyText(remainder, tokenizeText(remainder), isHeading)
+}
+
+/** @returns {Line} */
+export function classifyLine(rawLine) {
+  const { text, isHeading } = cleanLine(rawLine)
+  const [number = ''] = AMBIGUOUS_NUMBER.exec(text) ?? []
+  const line = classifyCleanText(text.slice(number.length), isHeading)
+  const isIngredient = line.type === 'measured' || line.type === 'food'
+  return isIngredient && !SENTENCE_END.test(text) ? { ...line, text: number + line.text } : line
 }

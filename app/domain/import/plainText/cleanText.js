@@ -1,3 +1,4 @@
+import { removeListMarker } from '../../text/listMarkers'
 import { INCOMPLETE_ENDINGS } from './methodWords'
 
 /** Format characters such as the byte-order mark, emoji variation selectors, and NUL. */
@@ -16,8 +17,6 @@ const HASHTAG = /^#\d*\p{L}/u
 const REPLY_PREFIX = /^replying to @\S+/i
 const HEADING_MARKUP = /^#{1,6} |^(\*\*|__)[^*_]+\1:?$/
 const EMPHASIS_MARKUP = /^#{1,6} |\*\*|__/g
-const BULLET = /^(?:[-–—•·‣⁃*+>] ?|\[[ x]?\] ?)+/i
-const LIST_NUMBER = /^(?:(?:step ?\d{1,2}\b ?[-–—.:)]?|\(?\d{1,2}(?:\.?\)|[.:](?!\d)| [-–—] (?!\d))) ?)+/i
 
 /** Gives text one form whatever saved it: line ends, spaces, composed accents, and "1." for a keycap emoji. */
 export function normalizeText(text) {
@@ -49,11 +48,7 @@ function removeHashtags(line) {
 export function cleanLine(line) {
   const plainLine = removeHashtags(line.replace(PICTOGRAPHS, ' ').replace(LINK, '').replace(REPLY_PREFIX, ''))
   return {
-    text: plainLine.replace(EMPHASIS_MARKUP, '').replace(BULLET, '').replace(LIST_NUMBER, '').trim(),
+    text: removeListMarker(plainLine.replace(EMPHASIS_MARKUP, '')).trim(),
     isHeading: HEADING_MARKUP.test(plainLine),
   }
-}
-
-export function hasListNumber(line) {
-  return LIST_NUMBER.test(line)
 }

@@ -1,11 +1,11 @@
+import { hasListNumber } from '../../text/listMarkers'
+import { splitAtOffsets, splitSentences } from '../../text/sentences'
 import { tokenizeText } from '../../text/tokenizeText'
-import { hasListNumber, PICTOGRAPHS } from './cleanText'
+import { PICTOGRAPHS } from './cleanText'
 import { findLabelPhrases } from './labels'
 import { ADVERBS, COOKING_VERBS, PHRASE_OPENERS } from './methodWords'
 import { SENTENCE_CONTEXT_WORDS, YIELD_LABELS } from './sectionWords'
 import { splitIngredientList } from './splitIngredientList'
-
-import { splitAtOffsets, splitSentences } from '../../text/sentences'
 
 /** A text of at most this many lines may be a caption whose line breaks were removed. */
 const MAX_RUN_ON_LINE_COUNT = 3
