@@ -17,6 +17,11 @@ export async function isPhotoInUse(database, photoId) {
   return (await database.getFirst('SELECT 1 FROM recipes WHERE photoId = ?', [photoId])) !== null
 }
 
+export async function listPhotoIdsInUse(database) {
+  const rows = await database.getAll('SELECT photoId FROM recipes WHERE photoId IS NOT NULL')
+  return rows.map(row => row.photoId)
+}
+
 /** @param {{ recipeId: string, imageUrl: string, createdAt: string }} download */
 export function insertDownload(database, download) {
   return insertRows(database, 'photoDownloads', [download], { onConflict: 'REPLACE' })

@@ -1,13 +1,16 @@
-import { File, Paths } from 'expo-file-system'
+import { Directory, File, Paths } from 'expo-file-system'
 
 import { StorageError } from '../database/Database'
 import { encodeJpeg } from './encodeJpeg'
 
 export { createDataUri } from './encodeJpeg'
 
+const DIRECTORY_NAME = 'photos'
+const EXTENSION = '.jpg'
+
 // Only the id is stored, since iOS moves the document directory when the app is updated.
 function getPhotoFile(photoId) {
-  return new File(Paths.document, 'photos', `${photoId}.jpg`)
+  return new File(Paths.document, DIRECTORY_NAME, photoId + EXTENSION)
 }
 
 /** Calls `writeFile(file)`, and leaves no partial file if it fails. */
@@ -20,6 +23,11 @@ async function createPhotoFile(photoId, writeFile) {
     await deletePhoto(photoId)
     throw new StorageError(error)
   }
+}
+
+export async function listPhotoIds() {
+  const directory = new Directory(Paths.document, DIRECTORY_NAME)
+  return directory.exists ? directory.list().map(file => file.name.replace(EXTENSION, '')) : []
 }
 
 /** Resolves to null if the file is missing. */

@@ -1,7 +1,15 @@
 import { File, Paths } from 'expo-file-system'
 
 import { encodeJpeg } from './encodeJpeg'
-import { createUploadPart, deletePhoto, findPhotoUri, readPhoto, saveImage, writePhoto } from './photoFiles'
+import {
+  createUploadPart,
+  deletePhoto,
+  findPhotoUri,
+  listPhotoIds,
+  readPhoto,
+  saveImage,
+  writePhoto,
+} from './photoFiles'
 
 jest.mock('./encodeJpeg')
 
@@ -22,6 +30,12 @@ test('a photo is stored unchanged in the document directory', async () => {
 
   expect(await findPhotoUri('written')).toBe(new File(Paths.document, 'photos', 'written.jpg').uri)
   expect(await readPhoto('written')).toEqual(ORIGINAL_BYTES)
+})
+
+test('a stored photo is listed by its id', async () => {
+  await writePhoto('listed', ORIGINAL_BYTES)
+
+  expect(await listPhotoIds()).toContain('listed')
 })
 
 test('a deleted photo reads as null, and can be deleted again', async () => {

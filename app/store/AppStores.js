@@ -3,6 +3,7 @@ import { openDatabase } from '../database/openDatabase'
 import { AccountStore } from './AccountStore'
 import { ArchiveStore } from './ArchiveStore'
 import { AssistantStore } from './AssistantStore'
+import { deleteUncommittedPhotos } from './backup/photoRollback'
 import { BackupStore } from './BackupStore'
 import { BillingStore } from './BillingStore'
 import { ChatStore } from './ChatStore'
@@ -87,6 +88,7 @@ export class AppStores {
 export async function openStores(services) {
   const database = await openDatabase(await services.connectDatabase())
   const stores = new AppStores(services, database)
+  await deleteUncommittedPhotos(stores).catch(services.errorReporter.reportError)
   await stores.load()
   return stores
 }

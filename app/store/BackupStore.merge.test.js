@@ -1,4 +1,4 @@
-import { createBackup, openBackup, packBackup, restoreBackup } from '../../test/backups'
+import { createBackup, omitBackupTime, openBackup, packBackup, restoreBackup, unpackBackup } from '../../test/backups'
 import { createVersion1Contents } from '../../test/backupVersion1'
 import { createTestStores } from '../../test/testStores'
 import { deleteChat, insertMessage, listChanges, listMessages } from '../database/chatRepository'
@@ -32,13 +32,13 @@ describe('after a first restore', () => {
 
   test('a second one adds nothing', async () => {
     const writePhoto = jest.spyOn(stores.services.photoFiles, 'writePhoto')
-    const getChangeCount = () => stores.database.getFirst('SELECT total_changes()')
-    const initialChangeCount = await getChangeCount()
+    const getContents = async () => omitBackupTime(unpackBackup(await createBackup(stores)))
+    const initialContents = await getContents()
 
     const addedCounts = await restoreBackup(stores, BACKUP)
 
     expect(new Set(Object.values(addedCounts))).toEqual(new Set([0]))
-    expect(await getChangeCount()).toEqual(initialChangeCount)
+    expect(await getContents()).toEqual(initialContents)
     expect(writePhoto).not.toHaveBeenCalled()
   })
 

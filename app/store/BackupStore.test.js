@@ -4,9 +4,10 @@ import { createBackup, omitBackupTime, openBackup, packBackup, restoreBackup, un
 import { createVersion1Contents } from '../../test/backupVersion1'
 import { createRecipeText } from '../../test/recipes'
 import { countRows, failInserts } from '../../test/sqliteConnection'
-import { createTestStores, enableAssistant, saveRecipe } from '../../test/testStores'
+import { createTestStores, enableAssistant, relaunchStores, saveRecipe } from '../../test/testStores'
 import { updateRecipe } from '../database/recipeRepository'
 import { SECTION_NAMES } from '../domain/backup/backupFormat'
+import { runWithPhotoRollback } from './backup/photoRollback'
 
 const MANIFEST = 'saltbox-backup.json'
 const RECIPES = 'data/recipes-1.json'
@@ -131,6 +132,19 @@ describe('making a backup', () => {
     expect(await result).toBeNull()
     expect(stores.services.documents).toMatchObject({ sharedFiles: [], openDocumentCount: 0 })
   })
+})
+
+test('after the app is killed during a restore, the next launch deletes only the uncommitted photos', async () => {
+  await restoreBackup(stores, BACKUP)
+  const { photoFiles } = stores.services
+  const committedPhotoIds = photoFiles.listPhotoIds()
+  await new Promise(resolve => {
+    runWithPhotoRollback(stores, addPhoto => new Promise(() => addPhoto(PHOTO_BYTES).then(resolve)))
+  })
+
+  await relaunchStores(stores)
+
+  expect(photoFiles.listPhotoIds()).toEqual(committedPhotoIds)
 })
 
 describe('a restore that cannot finish changes nothing', () => {

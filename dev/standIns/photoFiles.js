@@ -18,6 +18,12 @@ async function encodeJpegBlob(sourceUri) {
   return response.blob()
 }
 
+export async function listPhotoIds() {
+  const cache = await openCache()
+  const requests = await cache.keys()
+  return requests.map(request => request.url.split('/').at(-1))
+}
+
 export async function findPhotoUri(photoId) {
   const blob = await findPhotoBlob(photoId)
   return blob && URL.createObjectURL(blob)

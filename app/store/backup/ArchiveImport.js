@@ -11,7 +11,7 @@ import { findRuleViolations } from '../../domain/rules/findRuleViolations'
 import { formatViolation } from '../../domain/rules/ruleText'
 import { DuplicateIndex } from './DuplicateIndex'
 import { CancellationError } from './FileTask'
-import { runWithPhotoRollback } from './runWithPhotoRollback'
+import { runWithPhotoRollback } from './photoRollback'
 import { RECIPES_PER_TIME_SLICE, splitIntoBatches } from './splitIntoBatches'
 
 // A commit waits for the disk, so it covers many recipes.
@@ -80,7 +80,7 @@ export class ArchiveImport {
   async importEntries(entries) {
     this.task.startCounting(entries.length)
     for (const batch of splitIntoBatches(entries, RECIPES_PER_TRANSACTION)) {
-      await runWithPhotoRollback(this.services, addPhoto => this.importBatch(batch, addPhoto))
+      await runWithPhotoRollback(this, addPhoto => this.importBatch(batch, addPhoto))
     }
   }
 

@@ -7,7 +7,7 @@ import {
   sortMergedChats,
 } from '../../database/backupRepository'
 import { BACKUP_SECTIONS, SECTION_NAMES } from '../../domain/backup/backupFormat'
-import { runWithPhotoRollback } from './runWithPhotoRollback'
+import { runWithPhotoRollback } from './photoRollback'
 import { RECIPES_PER_TIME_SLICE, splitIntoBatches } from './splitIntoBatches'
 
 const FLAT_SECTION_NAMES = SECTION_NAMES.filter(sectionName => sectionName !== 'recipes' && sectionName !== 'rules')
@@ -72,7 +72,7 @@ async function mergeSections(context, confirmedRules) {
  * @returns {Promise<Record<string, number>>} How many records each section gained, with `variants` and `photos`.
  */
 export function mergeBackup({ database, services }, { reader, confirmedRules, task }) {
-  return runWithPhotoRollback(services, addPhoto =>
+  return runWithPhotoRollback({ database, services }, addPhoto =>
     database.runTransaction(transaction => mergeSections({ transaction, reader, task, addPhoto }, confirmedRules)),
   )
 }
