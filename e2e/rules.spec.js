@@ -47,6 +47,7 @@ test('cancelling the confirmation adds no rule', async ({ page }) => {
 
   await pressButton(page, 'Cancel')
   await pressButton(page, 'Close')
+  await pressButton(page, 'Leave')
 
   await expect(getHeading(page, 'No rules yet')).toBeVisible()
 })

@@ -5,34 +5,43 @@ const SheetContext = createContext(null)
 
 /**
  * Returns `openSheet(Component, props)`. It shows `Component` with an added `onClose(result)` prop and resolves to
- * that result. A sheet that is opened while another shows waits for it to close.
+ * that result. A sheet that is opened while another shows waits for it to close. One with the `Component` and `title`
+ * of an open sheet comes from a double tap, and resolves as dismissed.
  */
 export function useSheet() {
   return use(SheetContext)
 }
 
 export function SheetProvider({ children }) {
-  const [sheets, setSheets] = useState([])
-  const nextKey = useRef(0)
+  const queueRef = useRef([])
+  const nextKeyRef = useRef(0)
+  const [visibleSheet, setVisibleSheet] = useState()
 
-  const openSheet = useCallback((Component, props) => {
+  const openSheet = useCallback(async (Component, props = {}) => {
+    if (queueRef.current.some(sheet => sheet.type === Component && sheet.props.title === props.title)) return undefined
+
+    function setQueue(sheets) {
+      queueRef.current = sheets
+      setVisibleSheet(sheets[0])
+    }
+
     Keyboard.dismiss()
-    const key = nextKey.current++
     return new Promise(resolve => {
-      function onClose(result) {
-        setSheets(current => current.filter(sheet => sheet.key !== key))
+      const sheet = <Component key={nextKeyRef.current++} {...props} onClose={closeSheet} />
+      function closeSheet(result) {
+        setQueue(queueRef.current.filter(other => other !== sheet))
         resolve(result)
       }
-      setSheets(current => [...current, { key, element: <Component key={key} {...props} onClose={onClose} /> }])
+      setQueue([...queueRef.current, sheet])
     })
   }, [])
 
   return (
     <SheetContext value={openSheet}>
-      <View aria-hidden={sheets.length > 0} collapsable={false} style={styles.content}>
+      <View aria-hidden={Boolean(visibleSheet)} collapsable={false} style={styles.content}>
         {children}
       </View>
-      {sheets[0]?.element}
+      {visibleSheet}
     </SheetContext>
   )
 }

@@ -3,12 +3,13 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import ConfirmationSheet from '../components/core/ConfirmationSheet'
 import { useSheet } from '../context/SheetContext'
 
-/** While `isWorking`, asks before the screen closes and so stops its work. */
-export function useLeaveConfirmation(isWorking, { title, message }) {
+/** While `isEnabled`, asks before the screen closes. `sheetProps` are those of ConfirmationSheet. */
+export function useLeaveConfirmation(isEnabled, sheetProps) {
   const navigation = useNavigation()
   const openSheet = useSheet()
-  usePreventRemove(isWorking, async ({ data }) => {
+
+  usePreventRemove(isEnabled, async ({ data }) => {
     const labels = { confirmLabel: 'Stop', cancelLabel: 'Keep going' }
-    if (await openSheet(ConfirmationSheet, { title, message, ...labels })) navigation.dispatch(data.action)
+    if (await openSheet(ConfirmationSheet, { ...labels, ...sheetProps })) navigation.dispatch(data.action)
   })
 }

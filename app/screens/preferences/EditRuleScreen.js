@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 
 import Button from '../../components/core/Button'
 import Chip from '../../components/core/Chip'
@@ -13,6 +13,7 @@ import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
 import { COMMON_RULES } from '../../domain/rules/ruleSubjects'
 import { MAX_MEMBER_LENGTH, validateRuleForm } from '../../domain/rules/validateRuleForm'
+import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation'
 
 const KIND_OPTIONS = [
   { value: 'allergy', label: 'Allergy' },
@@ -26,8 +27,21 @@ function createRuleForm({ id, kind = 'allergy', subject = '', member, endsOn = n
 export default function EditRuleScreen({ navigation, route }) {
   const { ruleStore } = useStores()
   const openSheet = useSheet()
-  const [form, setForm] = useState(() => createRuleForm(ruleStore.getRule(route.params.ruleId)))
+  const [initialForm] = useState(() => createRuleForm(ruleStore.getRule(route.params.ruleId)))
+  const [form, setForm] = useState(initialForm)
   const [subjectError, setSubjectError] = useState(null)
+  const [isSaved, setIsSaved] = useState(false)
+  const hasChanges = Object.keys(form).some(field => form[field] !== initialForm[field])
+
+  useLeaveConfirmation(hasChanges && !isSaved, {
+    title: 'Leave without saving?',
+    message: form.id ? 'The rule stays as it was.' : "This rule hasn't been added, so nothing is checked against it.",
+    confirmLabel: 'Leave',
+  })
+
+  useEffect(() => {
+    if (isSaved) navigation.goBack()
+  }, [isSaved, navigation])
 
   function changeForm(changes) {
     setForm({ ...form, ...changes })
@@ -37,7 +51,7 @@ export default function EditRuleScreen({ navigation, route }) {
   async function submitForm() {
     const { rule, error } = validateRuleForm(form, ruleStore.rules)
     setSubjectError(error)
-    if (!error && (await openSheet(RuleConfirmationSheet, { rule }))) navigation.goBack()
+    if (!error && (await openSheet(RuleConfirmationSheet, { rule }))) setIsSaved(true)
   }
 
   return (
