@@ -1,18 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { createImportResult, PAGE_URL, PLAIN_RECIPE } from '../../../test/imports'
+import { pressButton } from '../../../test/pressButton'
 import { renderApp } from '../../../test/renderApp'
-import { createTestStores, saveRecipe, signIn } from '../../../test/testStores'
+import { createTestStores, enableAssistant, saveRecipe, signIn } from '../../../test/testStores'
 import { ApiError } from '../../api/ApiError'
 import { MAX_TEXT_LENGTH } from '../../domain/import/splitRecipeText'
 
 let stores
-let user
 let postImport
 
 beforeEach(async () => {
   stores = await createTestStores()
-  user = await renderApp(stores)
+  await renderApp(stores)
   postImport = jest.fn(async () => createImportResult('markup'))
   jest.spyOn(stores.apiClient, 'sendRequest').mockImplementation(async config => {
     if (config.url !== '/import') throw new ApiError('offline')
@@ -22,7 +22,6 @@ beforeEach(async () => {
 })
 
 const getInputField = () => screen.getByLabelText('Link or recipe text')
-const pressButton = async name => user.press(await screen.findByRole('button', { name }))
 const sendShare = text => act(() => stores.services.shareIntake.sendShare(text))
 
 test('a copied link is offered without reading the clipboard, and pasted on a press', async () => {
@@ -120,4 +119,16 @@ test('declining consent splits the text on the device and sends nothing', async 
 
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Pancakes')
   expect(postImport).not.toHaveBeenCalled()
+})
+
+test('editing a shared recipe leaves the editor that the share interrupted beneath it', async () => {
+  await act(() => enableAssistant(stores))
+  await pressButton('New')
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Toast')
+  await sendShare(PAGE_URL)
+
+  await pressButton('Edit recipe')
+  await pressButton('Close')
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Toast')
 })

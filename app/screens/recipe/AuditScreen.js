@@ -24,6 +24,10 @@ function summarizeReview({ recipeText, openFindings, violations }) {
   return `${count} ${count === 1 ? 'thing' : 'things'} to look at in ${recipeText.title}.`
 }
 
+function hasEditorRoute({ routes }, draftId) {
+  return routes.some(({ name, params }) => name === 'EditRecipe' && params.draftId === draftId)
+}
+
 function AuditScreen({ navigation, route }) {
   const { draftStore, ruleStore } = useStores()
   const { draftId } = route.params
@@ -39,7 +43,9 @@ function AuditScreen({ navigation, route }) {
   function openEditor({ location, message } = {}) {
     draftStore.normalizeForm(draftId)
     const target = location ? { location, message, requestedAt: Date.now() } : undefined
-    navigation.popTo('EditRecipe', { draftId, target })
+    // popTo alone would also return to the editor of another draft, as when a share has interrupted it.
+    if (hasEditorRoute(navigation.getState(), draftId)) navigation.popTo('EditRecipe', { draftId, target })
+    else navigation.replace('EditRecipe', { draftId, target })
   }
 
   const actions = (
