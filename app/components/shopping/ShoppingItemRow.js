@@ -13,7 +13,7 @@ import ViolationSummary from '../rules/ViolationSummary'
 
 function ShoppingItemRow({ item, onToggle, onShowDetails }) {
   const { name, amountText, recipeTitles, isChecked } = item
-  const violations = findItemViolations(name, useStores().ruleStore.rulesInForce)
+  const violations = findItemViolations(item, useStores().ruleStore.rulesInForce)
   const color = isChecked ? 'textMuted' : 'text'
 
   function handlePress() {

@@ -101,9 +101,10 @@ export function describeSource(source) {
   return source.planDate ? `${servingsText} for ${formatShortDate(source.planDate)}` : servingsText
 }
 
-function formatItem({ name, amountText }, rules) {
+function formatItem(item, rules) {
+  const { name, amountText } = item
   const text = amountText ? `- ${name}: ${amountText}` : `- ${name}`
-  const warnings = [...new Set(findItemViolations(name, rules).map(summarizeViolation))]
+  const warnings = [...new Set(findItemViolations(item, rules).map(summarizeViolation))]
   return warnings.length > 0 ? `${text} (${warnings.join('. ')})` : text
 }
 

@@ -87,6 +87,7 @@ test.each([
   ['1 cup oats (certified gluten-free)', {}, 'Certified gluten-free oats: 1 cup'],
   ['1 cup milk, non-dairy', {}, 'Non-dairy milk: 1 cup'],
   ['1 cup milk (oat)', {}, 'Oat milk: 1 cup'],
+  ['1 cup nuts (walnuts, pecans)', {}, 'Nuts: 1 cup'],
   ['2 tbsp butter (or vegan butter)', {}, 'Butter: 2 tbsp'],
 ])('"%s" with %j is bought as "%s"', (ingredient, options, expected) => {
   expect(formatItems(buildItems([ingredient], options))).toEqual([expected])
@@ -174,12 +175,16 @@ test('the shared text lists the aisles in the order of a shop', () => {
   )
 })
 
-test('the shared text warns about a ruled-out food without naming the member', () => {
+test.each([
+  ['2 tbsp butter', '- Butter: 2 tbsp (Contains milk)'],
+  ['1 cup shortening (or butter)', '- Shortening: 1 cup (Check the label for milk)'],
+  ['2 tbsp butter (dairy-free)', '- Dairy-free butter: 2 tbsp'],
+])(`with Maya's milk allergy, "%s" is shared as "%s"`, (ingredient, expected) => {
   const rule = { kind: 'allergy', subject: 'milk', member: 'Maya' }
 
-  const text = formatShoppingList(groupByAisle(buildItems(['2 tbsp butter'])), [rule])
+  const text = formatShoppingList(groupByAisle(buildItems([ingredient])), [rule])
 
-  expect(text).toBe('Dairy and chilled\n- Butter: 2 tbsp (Contains milk)')
+  expect(text.split('\n')[1]).toBe(expected)
 })
 
 test('any line gives items with a name and a readable amount', () => {

@@ -26,7 +26,8 @@ function removeLaterAmounts({ text, tokens, name, amounts }) {
   const { startIndex } = laterAmount.measure
   const endIndex = MIXING_WORDS.has(tokens[startIndex - 2]?.normalized) ? startIndex - 2 : startIndex
   const shortName = name.slice(0, tokens[endIndex].start - nameStart)
-  return findLastFoodEnd(shortName) > 0 ? shortName : name.slice(laterAmount.measure.end - nameStart)
+  if (findLastFoodEnd(shortName) > 0) return shortName
+  return tokens[startIndex - 1]?.normalized === 'or' ? name.slice(laterAmount.measure.end - nameStart) : name
 }
 
 /** Reads on past the brackets in "pork (Boston) butt". */
@@ -61,20 +62,17 @@ function isFoodName(text) {
   return coversTokens(findFoods(tokens)[0], tokens)
 }
 
-/** Whether `clause` names what the product is made of: "milk (oat)", "tortillas (corn)". */
-function isSourceFood(clause, name) {
-  return isFoodName(clause) && isFoodName(`${clause} ${name}`)
-}
-
 function hasOnlyVarietyWords(clause) {
   const tokens = tokenizeText(clause).filter(token => token.type !== 'symbol')
   return tokens.length > 0 && tokens.every(token => VARIETY_WORDS.has(token.normalized))
 }
 
 function listVarieties(name, note) {
-  return note
-    .split(NOTE_CLAUSE_SEPARATOR)
-    .filter(clause => hasOnlyVarietyWords(clause) || isDietaryClaim(clause) || isSourceFood(clause, name))
+  const clauses = note.split(NOTE_CLAUSE_SEPARATOR)
+  const noteText = clauses.join(' ').trim()
+  // A one-word note may say what the product is made of: "milk (oat)", "tortillas (corn)".
+  if (!noteText.includes(' ') && isFoodName(noteText) && isFoodName(`${noteText} ${name}`)) return [noteText]
+  return clauses.filter(clause => hasOnlyVarietyWords(clause) || isDietaryClaim(clause))
 }
 
 /**
