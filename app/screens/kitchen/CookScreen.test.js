@@ -74,6 +74,18 @@ test('the timers sheet counts down, and closes when its last timer is cancelled'
   expect(screen.getByRole('button', { name: 'Start 2:00 timer: Rest' })).toBeEnabled()
 })
 
+test('Undo restores a cancelled timer with its end time', async () => {
+  const { notifications } = stores.services
+  await startFirstTimer()
+  const [{ firesAt }] = notifications.listScheduled()
+  await user.press(screen.getByHintText('Shows all timers'))
+  await pressButton('Cancel: Rest')
+
+  await pressButton('Undo')
+
+  expect(notifications.listScheduled()).toMatchObject([{ firesAt }])
+})
+
 test('after Not now, the next timer does not ask for notifications again', async () => {
   stores.services.notifications.permission = 'requestable'
   await startFirstTimer()
