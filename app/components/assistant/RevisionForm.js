@@ -57,7 +57,9 @@ export default function RevisionForm({ options, labels, pinnedContent, children 
   return (
     <Screen isModal title={labels.title} pinnedContent={pinnedContent} footer={footer}>
       <ScrollBody>
-        <Text variant='display'>{labels.subject}</Text>
+        <Text variant='display' numberOfLines={2}>
+          {labels.subject}
+        </Text>
         <TextField
           multiline
           label={labels.field}

@@ -55,7 +55,9 @@ function BuildScheduleScreen({ navigation, route }) {
   return (
     <Screen title='Build schedule' footer={<ReminderButtons recipe={recipe} serveAt={serveAt} />}>
       <ScrollBody>
-        <Text variant='display'>{recipeText.title}</Text>
+        <Text variant='display' numberOfLines={2}>
+          {recipeText.title}
+        </Text>
         <ServeTimeCard serveAt={serveAt} minDate={today} onChange={reschedule} />
         {plannedServeAt !== serveAt && plannedServeAt > now && (
           <Card isOutlined>
