@@ -85,6 +85,7 @@ test.each([
   ['1 large or 2 small onions', { servings: 8 }, 'Onions: 2'],
   ['1 cup chocolate chips (nut-free)', {}, 'Nut-free chocolate chips: 1 cup'],
   ['1 cup oats (certified gluten-free)', {}, 'Certified gluten-free oats: 1 cup'],
+  ['2 cups measure for measure gluten-free flour', {}, 'Measure for measure gluten-free flour: 2 cups'],
   ['1 cup milk, non-dairy', {}, 'Non-dairy milk: 1 cup'],
   ['1 cup milk (oat)', {}, 'Oat milk: 1 cup'],
   ['1 cup nuts (walnuts, pecans)', {}, 'Nuts: 1 cup'],

@@ -1,5 +1,6 @@
 import { findFoods } from '../lexicon/findFoods'
 import { findQualifiers } from '../rules/findQualifiers'
+import { analyzeLine } from '../rules/scanLine'
 import { tokenizeText } from '../text/tokenizeText'
 import { CONNECTORS, MIXING_WORDS, REMARK_STARTERS, VARIETY_WORDS } from './shoppingWords'
 
@@ -41,7 +42,8 @@ function appendTextAfterBrackets(name, note) {
 
 /** Reads on to the first food of "4 boneless (skinless chicken breasts)", whose parsed name has none. */
 function extendToFirstFood({ text, tokens, amounts, name }) {
-  const [match] = findFoods(tokens)
+  // Unlike findFoods, this skips the gluten of "gluten-free".
+  const [match] = analyzeLine(text, 'ingredient', tokens).matches
   if (!match) return name
   const startIndex = amounts.findLast(amount => amount.endIndex <= match.startIndex)?.endIndex ?? 0
   return text.slice(tokens[startIndex].start, tokens[match.endIndex - 1].end).replace(BRACKETS, ' ')
