@@ -90,6 +90,13 @@ export function readFractionalPart(tokens, index) {
   return readNumericFraction(tokens, index + 1) ?? readWordedFraction(tokens, index + 1)
 }
 
+/** Reads "1/4 + 1/8" as one number. "And" is no plus sign here: "between 1/4 and 1/2 cup". */
+function addSecondFraction(tokens, fraction) {
+  const isSum = ['+', 'plus'].includes(getTerm(tokens, fraction.endIndex))
+  const addend = isSum && readNumericFraction(tokens, fraction.endIndex + 1)
+  return addend ? { value: fraction.value.add(addend.value), endIndex: addend.endIndex } : fraction
+}
+
 /** A cheap test that lets a scan skip the tokens at which no number or article can start. */
 export function canStartNumber({ type, normalized }) {
   if (type !== 'word') return type === 'number' || normalized === '.'
@@ -104,7 +111,7 @@ export function readNumber(tokens, index) {
   if (!tokens[index] || !canStartNumber(tokens[index])) return null
   const isWorded = tokens[index].type === 'word'
   const fraction = isWorded ? readWordedFraction(tokens, index) : readNumericFraction(tokens, index)
-  if (fraction) return fraction
+  if (fraction) return addSecondFraction(tokens, fraction)
   const whole = isWorded ? readCardinal(tokens, index) : readDecimal(tokens, index)
   if (!whole) return null
   const fractionalPart = readFractionalPart(tokens, whole.endIndex)

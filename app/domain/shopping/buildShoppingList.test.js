@@ -73,6 +73,7 @@ test.each([
   ['4 beef short ribs', { servings: 6 }, 'Beef short ribs: 6'],
   ['2 celery ribs', {}, 'Celery: 2 ribs'],
   ['2-3 carrots', {}, 'Carrots: 3'],
+  ['1/4 + 1/8 teaspoon fine sea salt', { servings: 8 }, 'Fine sea salt: 3/4 tsp'],
   ['1 (14 oz) can coconut milk', { servings: 6 }, 'Coconut milk: 2 cans (14 oz each)'],
   ['1 pork shoulder (about 4 lb)', { servings: 6 }, 'Pork shoulder: 6 lb'],
   ['Juice of 1 lemon', { servings: 8 }, 'Lemons: 2'],
