@@ -1,7 +1,7 @@
 import { once } from 'node:events'
 import fc from 'fast-check'
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
-import { createAiRequest, createModelOutput, PEANUT_RULE } from '../../test/support/aiFixtures.js'
+import { createAiRequest, createModelOutput, PEANUT_RULE, RECIPE } from '../../test/support/aiFixtures.js'
 import { dumpDatabase } from '../../test/support/testDatabase.js'
 import { createCompletion, startModelServer } from '../../test/support/testModelServer.js'
 import { startTestServer } from '../../test/support/testServer.js'
@@ -99,6 +99,19 @@ describe('invalid requests', () => {
 
     expect(body.message).toContain(field)
     expect(model.requests).toEqual([])
+  })
+
+  const longText = 'a'.repeat(limits.MAX_LINE_LENGTH + 1)
+
+  test.each([
+    ['technique note', { context: { recipe: { ...RECIPE, techniqueSummary: longText } } }],
+    ['source link', { context: { recipe: { ...RECIPE, sourceUrl: longText } } }],
+    ['your rules', { rules: [{ ...PEANUT_RULE, subject: longText }] }],
+    ['agreed changes', { context: { changes: Array(limits.MAX_LIST_LENGTH + 1).fill('Add salt') } }],
+  ])('says "%s" for a limit that a cook can exceed', async (expectedText, fields) => {
+    const { body } = await postRequest(fields).expect(400)
+
+    expect(body.message).toContain(expectedText)
   })
 
   test.each([

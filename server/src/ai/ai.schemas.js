@@ -11,12 +11,20 @@ const LEFTOVER_IDEA_COUNT = 3
 
 const createListSchema = (itemSchema, maxLength = limits.MAX_LIST_LENGTH) => z.array(itemSchema).max(maxLength)
 
+/** For a field that the app stores at any length. The cook sees the message, so `label` is in their words. */
+function createLabelledTextSchema(label, maxLength) {
+  const limit = `${maxLength.toLocaleString('en-US')} characters`
+  return z.string().max(maxLength, `${label} is too long for the assistant. Shorten it to ${limit}.`)
+}
+
 const idSchema = z.string().max(limits.MAX_ID_LENGTH)
 const titleSchema = z.string().max(limits.MAX_TITLE_LENGTH)
-const subjectSchema = z.string().min(1).max(limits.MAX_SUBJECT_LENGTH)
+const subjectSchema = createLabelledTextSchema('One of your rules or tastes', limits.MAX_SUBJECT_LENGTH).min(1)
 const messageTextSchema = z.string().max(limits.MAX_MESSAGE_LENGTH)
 const diagnosticSchema = z.string().max(limits.MAX_DIAGNOSTIC_LENGTH)
-const changesSchema = createListSchema(z.string().min(1).max(limits.MAX_CHANGE_LENGTH))
+const changesSchema = z
+  .array(z.string().min(1).max(limits.MAX_CHANGE_LENGTH))
+  .max(limits.MAX_LIST_LENGTH, `The assistant can take ${limits.MAX_LIST_LENGTH} agreed changes at once. Remove some.`)
 const lineSchema = z.string().max(limits.MAX_LINE_LENGTH)
 const linesSchema = createListSchema(lineSchema, limits.MAX_LINE_COUNT)
 const styleShape = { register: z.enum(REGISTERS).nullish(), effort: z.enum(EFFORTS).nullish() }
@@ -40,9 +48,9 @@ export const recipeTextSchema = z
     drinkSpec: z
       .object({ glass: titleSchema, method: z.enum(DRINK_METHODS), dilutionPct: z.number().min(0) })
       .nullish(),
-    techniqueSummary: lineSchema.nullish(),
+    techniqueSummary: createLabelledTextSchema("The recipe's technique note", limits.MAX_LINE_LENGTH).nullish(),
     substitutionLadder: createListSchema(ladderEntrySchema).nullish(),
-    sourceUrl: lineSchema.nullish(),
+    sourceUrl: createLabelledTextSchema("The recipe's source link", limits.MAX_LINE_LENGTH).nullish(),
   })
   .meta({ id: 'RecipeText' })
 
