@@ -41,7 +41,11 @@ export default function ToastHost() {
 
   // Toast's own `avoidKeyboard` does nothing on Android, and on iOS covers a footer that is above the keyboard.
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom + sizes.tabBar }} style={styles.overlay}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom + sizes.tabBar }}
+      pointerEvents='box-none'
+      style={StyleSheet.absoluteFill}
+    >
       <Toast
         config={TOAST_CONFIG}
         position='bottom'
@@ -53,7 +57,6 @@ export default function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',
