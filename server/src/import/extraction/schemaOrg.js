@@ -18,10 +18,8 @@ function unwrapValue(value) {
 
 /** Any schema.org property may hold nothing, one value or a list. */
 export function toArray(value) {
-  return [value]
-    .flat(Infinity)
-    .flatMap(unwrapValue)
-    .filter(item => item !== null && item !== undefined)
+  const content = unwrapValue(value) ?? []
+  return Array.isArray(content) ? content.flatMap(toArray) : [content]
 }
 
 /** "schema:Recipe" and "https://schema.org/Recipe" both give "Recipe". */
