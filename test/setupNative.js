@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup'
+import { clearTimers as clearMobxTimers } from 'mobx-react-lite'
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
@@ -12,4 +13,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 84 }),
 }))
 
-afterEach(() => jest.useRealTimers())
+afterEach(() => {
+  clearMobxTimers()
+  jest.useRealTimers()
+})

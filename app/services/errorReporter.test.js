@@ -10,6 +10,8 @@ const mockEnvelopes = []
 
 // The real SDK, with a transport that records what it would send.
 jest.mock('@sentry/react-native', () => {
+  // The SDK starts cleanup intervals on import and in init, and close() does not clear them.
+  jest.spyOn(global, 'setInterval').mockReturnValue(0)
   const sdk = jest.requireActual('@sentry/react-native')
   const transport = () => ({ send: async envelope => mockEnvelopes.push(envelope), flush: async () => true })
   return { ...sdk, init: options => sdk.init({ ...options, transport }) }
