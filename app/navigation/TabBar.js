@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
   tabGroup: { flex: 1, flexDirection: 'row' },
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.surface },
   selectedTab: { backgroundColor: colors.surface },
-  label: { fontSize: 12 },
+  label: { paddingHorizontal: spacing.xs, fontSize: 12 },
   addButton: { marginTop: -spacing.xs },
 })

@@ -48,5 +48,8 @@ export const shadows = { floating: '0 2px 10px rgba(41, 37, 33, 0.22)' }
 
 export const durations = { fade: 250 }
 
-/** The limit for text in bars of fixed width or height. All other text follows the system size without one. */
+/** The limit for text in bars of fixed width or height. */
 export const MAX_BAR_FONT_SCALE = 1.3
+
+/** Any larger, `display` text breaks inside words on a small phone. All other text follows the system size. */
+export const MAX_DISPLAY_FONT_SCALE = 1.4

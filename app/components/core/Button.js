@@ -1,6 +1,8 @@
+import { use } from 'react'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 
 import { colors, radii, sizes, spacing } from '../../style/tokens'
+import { IsInButtonRowContext } from './ButtonRow'
 import Icon from './Icon'
 import Text from './Text'
 import Touchable from './Touchable'
@@ -17,11 +19,18 @@ const VARIANTS = {
 /** Unlike Paper's Button, it wraps its label, so large system text is never cut off. */
 export default function Button({ label, icon, variant = 'primary', isBusy, isDisabled, style, ...touchableProps }) {
   const { background, foreground } = VARIANTS[variant]
+  const isInRow = use(IsInButtonRowContext)
   return (
     <Touchable
       isDisabled={isDisabled || isBusy}
       aria-busy={isBusy}
-      style={[styles.button, { backgroundColor: colors[background] }, isDisabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        { backgroundColor: colors[background] },
+        isInRow && styles.rowButton,
+        isDisabled && styles.disabled,
+        style,
+      ]}
       {...touchableProps}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
@@ -44,6 +53,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
   },
+  rowButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
   disabled: { opacity: 0.4 },
   label: { flexShrink: 1, textAlign: 'center' },
 })

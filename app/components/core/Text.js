@@ -1,6 +1,6 @@
 import { Text as NativeText } from 'react-native'
 
-import { colors, fonts, typography } from '../../style/tokens'
+import { colors, fonts, MAX_DISPLAY_FONT_SCALE, typography } from '../../style/tokens'
 
 /**
  * Text in a serif `variant` is announced as a heading.
@@ -11,6 +11,7 @@ export default function Text({ variant = 'body', color = 'text', isBold = false,
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
+      maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : undefined}
       style={[typography[variant], { color: colors[color] }, isBold && { fontFamily: fonts.bold }, style]}
       {...textProps}
     />

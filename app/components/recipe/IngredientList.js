@@ -15,7 +15,11 @@ export default function IngredientList({ lines, flaggedIndexes = [] }) {
         ) : (
           <View key={index} style={styles.row}>
             <LineText line={line} style={styles.text} />
-            {flaggedIndexes.includes(index) && <Icon name='alert-outline' color='error' />}
+            {flaggedIndexes.includes(index) && (
+              <View accessible role='img' aria-label='Rule warning'>
+                <Icon name='alert-outline' color='error' />
+              </View>
+            )}
           </View>
         ),
       )}

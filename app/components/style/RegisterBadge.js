@@ -16,5 +16,5 @@ export default function RegisterBadge({ register }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: spacing.sm, paddingVertical: 1, borderRadius: radii.pill },
+  badge: { maxWidth: '100%', paddingHorizontal: spacing.sm, paddingVertical: 1, borderRadius: radii.pill },
 })
