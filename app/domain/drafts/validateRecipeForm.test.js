@@ -27,6 +27,13 @@ test.each([
   expect(validatePart({ ingredients }).recipeText.parts[0].ingredients).toEqual(['2 eggs', '1.5 cups milk'])
 })
 
+test.each(['2 - large eggs', '(2) 14 oz cans beans', '1:1 simple syrup', '*Or use honey'])(
+  'the start of %p is not a list marker',
+  line => {
+    expect(validatePart({ ingredients: line }).recipeText.parts[0].ingredients).toEqual([line])
+  },
+)
+
 test.each(['', '0', '101', '2.5', '4-6', 'four'])('servings %p is an error', servings => {
   expect(validateFields({ servings }).errors).toEqual({ servings: expect.stringContaining('from 1 to 100') })
 })

@@ -1,5 +1,5 @@
-// Two asterisks open bold Markdown.
-const BULLET = /^(?:(?:[-–—•·‣⁃▢☐▪◦●+>]|\*(?!\*)|\[[ x]?\])\s*)+/i
+// An asterisk without a space starts a footnote or bold Markdown.
+const BULLET = /^(?:(?:[-–—•·‣⁃▢☐▪◦●+>]|\*\s|\[[ x]?\])\s*)+/i
 const LIST_NUMBER = /^(?:(?:step ?\d{1,2}\b ?[-–—.:)]?|\d{1,2}(?:\.?\)|[.:](?!\p{N})))\s*)+/iu
 
 /** Removes the bullet, checkbox or number that starts a trimmed `line`. */

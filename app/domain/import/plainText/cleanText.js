@@ -16,7 +16,7 @@ const HASH_SIGN = /#(?=\d*\p{L})/gu
 const HASHTAG = /^#\d*\p{L}/u
 const REPLY_PREFIX = /^replying to @\S+/i
 const HEADING_MARKUP = /^#{1,6} |^(\*\*|__)[^*_]+\1:?$/
-const EMPHASIS_MARKUP = /^#{1,6} |\*\*|__/g
+const EMPHASIS_MARKUP = /^#{1,6} |\*\*|__|^\* ?/g
 
 /** Gives text one form whatever saved it: line ends, spaces, composed accents, and "1." for a keycap emoji. */
 export function normalizeText(text) {
