@@ -6,12 +6,24 @@ import Text from './Text'
 import Touchable from './Touchable'
 
 /** `trailing` is part of the row's touch target; `action` is a separate control beside it. */
-export default function ListRow({ icon, title, description, color, trailing, action, onPress, ...contentProps }) {
+export default function ListRow({
+  icon,
+  title,
+  maxTitleLineCount,
+  description,
+  color,
+  trailing,
+  action,
+  onPress,
+  ...contentProps
+}) {
   const content = (
     <>
       {icon && <Icon name={icon} color={color} />}
       <View style={styles.texts}>
-        <Text color={color}>{title}</Text>
+        <Text color={color} numberOfLines={maxTitleLineCount}>
+          {title}
+        </Text>
         {Boolean(description) && (
           <Text variant='caption' color='textMuted'>
             {description}

@@ -14,7 +14,11 @@ const ORIGIN_LABELS = {
 }
 
 function describeDraft(draft) {
-  return { title: draft.form.title.trim() || 'Untitled recipe', description: ORIGIN_LABELS[draft.origin] }
+  return {
+    title: draft.form.title.trim() || 'Untitled recipe',
+    maxTitleLineCount: 2,
+    description: ORIGIN_LABELS[draft.origin],
+  }
 }
 
 function UnfinishedDrafts() {

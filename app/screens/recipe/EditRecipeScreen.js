@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
-import { Keyboard } from 'react-native'
+import { AccessibilityInfo, Keyboard } from 'react-native'
 
 import Button from '../../components/core/Button'
 import IconButton from '../../components/core/IconButton'
@@ -36,10 +36,16 @@ function EditRecipeScreen({ navigation, route }) {
   const changeForm = changes => draftStore.updateForm(draftId, changes).catch(handleError)
   const changeDraft = changes => draftStore.updateDraft(draftId, changes).catch(handleError)
 
+  function showErrors() {
+    const [firstError] = Object.values(validateRecipeForm(draft.form).errors)
+    AccessibilityInfo.announceForAccessibility(firstError)
+    setShowsErrors(true)
+  }
+
   function submitForm() {
     Keyboard.dismiss()
     const review = reviewDraft(draft, ruleStore.rulesInForce)
-    if (!review) setShowsErrors(true)
+    if (!review) showErrors()
     else if (needsAudit(draft, review)) navigation.navigate('Audit', { draftId })
     else save.run(review)
   }

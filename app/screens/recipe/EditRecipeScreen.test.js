@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 
 import { renderApp } from '../../../test/renderApp'
 import { failInserts } from '../../../test/sqliteConnection'
@@ -37,6 +38,14 @@ test('an invalid field shows its error and keeps its text', async () => {
 
   expect(screen.getByText(/Enter a whole number from 1 to 100/)).toBeOnTheScreen()
   expect(screen.getByLabelText('Servings')).toHaveDisplayValue('4-6')
+})
+
+test('a refused save announces the first error to a screen reader', async () => {
+  fillForm({ Title: '' })
+
+  await pressSave()
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Give the recipe a title.')
 })
 
 test('a failed save names the cause and keeps the form', async () => {
