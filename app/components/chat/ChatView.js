@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 
 import { useAiRequest } from '../../hooks/api/useAiRequest'
@@ -24,7 +24,10 @@ function ChatView({ chat, title, actions, bottomInset = 0 }) {
   const navigation = useNavigation()
   const handleError = useErrorHandler()
   const openDraft = useOpenDraft()
-  const replyRequest = useAiRequest((message, signal) => chat.sendMessage(message, signal))
+  const replyRequest = useAiRequest(async (message, signal) => {
+    await chat.sendMessage(message, signal)
+    AccessibilityInfo.announceForAccessibility('The assistant has replied')
+  })
   const rebuildRequest = useAiRequest(async (_, signal) => {
     const draftId = await chat.rebuildRecipe(signal)
     // If the cook has moved on to another screen, the next press of Rebuild opens the draft.

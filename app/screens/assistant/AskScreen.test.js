@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { runInAction } from 'mobx'
+import { AccessibilityInfo } from 'react-native'
 
 import { mockAiReplies } from '../../../test/aiReplies'
 import { pressButton } from '../../../test/pressButton'
@@ -31,6 +32,15 @@ async function sendMessage(text) {
 function addSesameRule() {
   return act(() => stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame' }))
 }
+
+test('a reply is announced to a screen reader', async () => {
+  mockAiReplies(stores, { text: 'Braise them.' })
+
+  await sendMessage('Something with leeks')
+  await screen.findByText('Braise them.')
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('The assistant has replied')
+})
 
 test("a free user's message opens the Paywall and stays in the composer", async () => {
   await act(() => signIn(stores))
