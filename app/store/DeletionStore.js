@@ -20,8 +20,8 @@ export class DeletionStore {
 
   async deleteRecipe(recipeId) {
     await this.setDeletedAt(recipeId, new Date().toISOString())
-    const purge = () => this.purgeRecipe(recipeId).catch(this.errorReporter.reportError)
-    this.purgeTimers.set(recipeId, setTimeout(purge, UNDO_WINDOW_MS))
+    const runPurge = () => this.purgeRecipe(recipeId).catch(this.errorReporter.reportError)
+    this.purgeTimers.set(recipeId, setTimeout(runPurge, UNDO_WINDOW_MS))
   }
 
   async undoDeletion(recipeId) {

@@ -14,12 +14,12 @@ import { useRequest } from '../../hooks/api/useRequest'
 function SignInStep({ introduction, fieldProps, submitLabel, request, children }) {
   const isFieldError = request.error?.status === 400
   const isEmpty = fieldProps.value.trim() === ''
-  const submit = () => request.start()
+  const submitStep = () => request.start()
   return (
     <Screen
       isModal
       title='Sign in'
-      footer={<Button label={submitLabel} isDisabled={isEmpty} isBusy={request.isPending} onPress={submit} />}
+      footer={<Button label={submitLabel} isDisabled={isEmpty} isBusy={request.isPending} onPress={submitStep} />}
     >
       <ScrollBody>
         <Text>{introduction}</Text>
@@ -28,10 +28,10 @@ function SignInStep({ introduction, fieldProps, submitLabel, request, children }
           autoCapitalize='none'
           autoCorrect={false}
           error={isFieldError ? request.error.message : undefined}
-          onSubmitEditing={submit}
+          onSubmitEditing={submitStep}
           {...fieldProps}
         />
-        {request.error && !isFieldError && <ErrorCard error={request.error} onRetry={submit} />}
+        {request.error && !isFieldError && <ErrorCard error={request.error} onRetry={submitStep} />}
         {children}
       </ScrollBody>
     </Screen>

@@ -32,7 +32,7 @@ function BuildScheduleScreen({ navigation, route }) {
   const handleError = useErrorHandler()
 
   // The store queues updates, whereas useAction would drop a time that is chosen while the last one is being applied.
-  const reschedule = serveAt => scheduleStore.updateSchedule(recipe, { serveAt }).catch(handleError)
+  const changeServeTime = serveAt => scheduleStore.updateSchedule(recipe, { serveAt }).catch(handleError)
   const openPart = useAction(async partIndex => {
     await cookingStore.openPart(recipe, partIndex)
     navigation.navigate('Cook', { recipeId })
@@ -58,19 +58,19 @@ function BuildScheduleScreen({ navigation, route }) {
         <Text variant='display' numberOfLines={2}>
           {recipeText.title}
         </Text>
-        <ServeTimeCard serveAt={serveAt} minDate={today} onChange={reschedule} />
+        <ServeTimeCard serveAt={serveAt} minDate={today} onChange={changeServeTime} />
         {plannedServeAt !== serveAt && plannedServeAt > now && (
           <Card isOutlined>
             <Text>Your planner has this dish on another day.</Text>
             <Button
               variant='secondary'
               label={`Move to ${formatMonthDay(plannedServeAt)}`}
-              onPress={() => reschedule(plannedServeAt)}
+              onPress={() => changeServeTime(plannedServeAt)}
             />
           </Card>
         )}
         {partStarts[0].startsAt <= now && !cookingStore.isInProgress(recipeId) && (
-          <PastStartAlert earliestServeAt={getEarliestServeTime(recipeText, now)} onAccept={reschedule} />
+          <PastStartAlert earliestServeAt={getEarliestServeTime(recipeText, now)} onAccept={changeServeTime} />
         )}
         <Timeline partStarts={partStarts} now={now} onOpenPart={openPart.run} />
         {schedule && <Button variant='text' label='Delete schedule' onPress={deleteSchedule.run} />}

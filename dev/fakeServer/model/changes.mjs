@@ -2,7 +2,7 @@ import { Fraction } from 'fraction.js'
 
 import { appendToLastPart, getIngredientName, listIngredients, mapParts, mapRecipeLines } from './recipeLines.mjs'
 import { applyRules } from './rules.mjs'
-import { capitalize, containsPhrase, createPhrasePattern } from './text.mjs'
+import { capitalizeText, containsPhrase, createPhrasePattern } from './text.mjs'
 
 /** @typedef {{ type: string, food: string, replacement?: string }} Change */
 
@@ -51,7 +51,7 @@ function replaceFood(recipe, { food, replacement }) {
   const isOtherIngredient = match => names.some(name => name !== targetName && name === match.toLowerCase())
   const replaceInLine = line =>
     line.replace(createPhrasePattern([food, ...names]), match => (isOtherIngredient(match) ? match : replacement))
-  return { ...mapRecipeLines(recipe, replaceInLine), title: capitalize(replaceInLine(recipe.title)) }
+  return { ...mapRecipeLines(recipe, replaceInLine), title: capitalizeText(replaceInLine(recipe.title)) }
 }
 
 function removeClauses(sentence, food) {
@@ -60,7 +60,7 @@ function removeClauses(sentence, food) {
     .replace(/\.$/, '')
     .split(', ')
     .filter(clause => !containsPhrase(clause, food))
-  return clauses.length > 0 ? `${capitalize(clauses.join(', '))}.` : ''
+  return clauses.length > 0 ? `${capitalizeText(clauses.join(', '))}.` : ''
 }
 
 /** Takes `food` out of a list of ingredients in `step`, or else drops the clause that names it. */
@@ -120,5 +120,5 @@ export const applyChange = (recipe, change) => CHANGE_TYPES[change.type].apply(r
 export function applyInstruction(recipe, instruction) {
   const changes = parseChanges(instruction).filter(change => change.type !== 'replace' || change.replacement)
   if (changes.length > 0) return changes.reduce(applyChange, recipe)
-  return appendToLastPart(recipe, { steps: [`${capitalize(instruction).replace(/\.$/, '')}.`] })
+  return appendToLastPart(recipe, { steps: [`${capitalizeText(instruction).replace(/\.$/, '')}.`] })
 }

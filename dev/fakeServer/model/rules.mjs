@@ -1,6 +1,6 @@
 import { FOODS } from './foods.mjs'
 import { listRecipeLines, mapRecipeLines } from './recipeLines.mjs'
-import { capitalize, containsPhrase, createPhrasePattern, singularize } from './text.mjs'
+import { capitalizeText, containsPhrase, createPhrasePattern, singularizePhrase } from './text.mjs'
 
 const FOODS_BY_NAME = new Map(FOODS.map(food => [food.name, food]))
 const FOOD_PATTERN = createPhrasePattern([...FOODS_BY_NAME.keys()])
@@ -41,7 +41,7 @@ function replaceExcludedFoods(text, rules, formatReplacement = name => name) {
 export function applyRules(recipe, rules) {
   return {
     ...mapRecipeLines(recipe, line => replaceExcludedFoods(line, rules)),
-    title: capitalize(replaceExcludedFoods(recipe.title, rules, singularize)),
+    title: capitalizeText(replaceExcludedFoods(recipe.title, rules, singularizePhrase)),
   }
 }
 

@@ -1,13 +1,13 @@
 // Dishes that take any main ingredient. They answer leftovers and ingredients that no fixed recipe uses.
 
-import { capitalize, singularize } from '../text.mjs'
+import { capitalizeText, singularizePhrase } from '../text.mjs'
 import { createRecipe } from './createRecipe.mjs'
 
 function createHash(food) {
   return {
     introduction: 'Crisp potatoes and sweet onion, all from one skillet.',
     recipe: createRecipe({
-      title: `${capitalize(singularize(food))} hash`,
+      title: `${capitalizeText(singularizePhrase(food))} hash`,
       effort: 'quick',
       ingredients: [
         '1 lb potatoes, finely diced',
@@ -30,7 +30,7 @@ function createTacos(food) {
   return {
     introduction: 'Browned hard with cumin and piled onto a sharp lime slaw.',
     recipe: createRecipe({
-      title: `${capitalize(singularize(food))} tacos`,
+      title: `${capitalizeText(singularizePhrase(food))} tacos`,
       effort: 'quick',
       ingredients: [
         '3 cups shredded cabbage',
@@ -54,7 +54,7 @@ function createSoup(food) {
   return {
     introduction: 'A brothy bowl with white beans that stretches a little a long way.',
     recipe: createRecipe({
-      title: `${capitalize(singularize(food))} and white bean soup`,
+      title: `${capitalizeText(singularizePhrase(food))} and white bean soup`,
       effort: 'quick',
       ingredients: [
         '1 leek, sliced',

@@ -1,6 +1,6 @@
 import { applyInstruction, parseChanges } from '../changes.mjs'
 import { appendLines, getIngredientName } from '../recipeLines.mjs'
-import { capitalize } from '../text.mjs'
+import { capitalizeText } from '../text.mjs'
 import { createVariantOutput } from './createVariantOutput.mjs'
 
 const MAX_LABEL_LENGTH = 40
@@ -14,7 +14,7 @@ function createLabel(changeTexts) {
     .slice(0, 2)
     .map(({ type, food, replacement }) => `${LABEL_PREFIXES[type]} ${getIngredientName(replacement ?? food)}`.trim())
     .join(', ')
-  return label && label.length <= MAX_LABEL_LENGTH ? capitalize(label) : 'Your changes'
+  return label && label.length <= MAX_LABEL_LENGTH ? capitalizeText(label) : 'Your changes'
 }
 
 export function createRebuildOutput({ rules, context: { recipe, changes } }) {
