@@ -2,9 +2,9 @@ import initSqlJs from 'sql.js'
 
 const sqlJsPromise = initSqlJs()
 
-/** An in-memory SQLite database behind the expo-sqlite methods that Database uses. */
-export async function createSqliteConnection() {
-  const database = new (await sqlJsPromise).Database()
+/** An in-memory SQLite database, empty or loaded from `fileBytes`, behind the expo-sqlite methods that Database uses. */
+export async function createSqliteConnection(fileBytes) {
+  const database = new (await sqlJsPromise).Database(fileBytes)
 
   function selectRows(sql, parameters) {
     const rows = []
