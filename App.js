@@ -8,7 +8,7 @@ import { PaperProvider } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
 import ErrorBoundary from './app/components/core/ErrorBoundary'
-import { useStoreLoader } from './app/hooks/useStoreLoader'
+import { useStoreLoader } from './app/hooks/lifecycle/useStoreLoader'
 import NavigationRoot from './app/navigation/NavigationRoot'
 import RecoveryScreen from './app/screens/RecoveryScreen'
 import { FONT_SOURCES } from './app/style/fontSources'

@@ -2,25 +2,9 @@ const expoConfig = require('eslint-config-expo/flat')
 const { defineConfig } = require('eslint/config')
 const globals = require('globals')
 
+const layerZones = require('./eslint.layers')
+
 const TEST_FILES = ['**/*.test.js', 'test/**']
-
-// A directory may import from its own layer and from the layers after it.
-const LAYERS = [
-  ['navigation'],
-  ['screens'],
-  ['components', 'hooks'],
-  ['context'],
-  ['store'],
-  ['database', 'api', 'services'],
-]
-
-const layerZones = LAYERS.slice(1).map((directories, index) => ({
-  target: directories.map(directory => `./app/${directory}`),
-  from: LAYERS.slice(0, index + 1)
-    .flat()
-    .map(directory => `./app/${directory}`),
-  message: 'Imports run one way: screens, components and hooks, store, database and api, domain.',
-}))
 
 const HERMES_MESSAGE = 'Hermes does not implement this.'
 const HERMES_MISSING_PROPERTIES = [
@@ -54,7 +38,6 @@ module.exports = defineConfig([
         {
           zones: [
             ...layerZones,
-            { target: './app/domain', from: './app', except: ['./domain'], message: 'app/domain is self-contained.' },
             { target: '.', from: ['./dev', './test'], message: 'Production code never imports dev/ or test/.' },
           ],
         },
@@ -74,14 +57,17 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['app/domain/**'],
+    files: ['app/domain/**', 'app/lib/**'],
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '^@?(react|expo|mobx)', message: 'app/domain holds pure functions only.' }] },
+        { patterns: [{ regex: '^@?(react|expo|mobx)', message: 'app/domain and app/lib hold pure functions only.' }] },
       ],
     },
   },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
-  { files: ['**/*.mjs', '**/*.config.js', 'e2e/**', 'bench/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.mjs', '**/*.config.js', 'eslint.layers.js', 'e2e/**', 'bench/**'],
+    languageOptions: { globals: globals.node },
+  },
 ])

@@ -11,7 +11,14 @@ const ES_MODULE_PACKAGES = [
   'marked',
   'github-slugger',
   'color',
+  'p-limit',
+  'yocto-queue',
 ]
+const transformIgnorePatterns = [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`]
+
+// Metro's caller for Hermes. Babel's default profile rewrites /u regular expressions, which splits emoji differently.
+const caller = { name: 'metro', bundler: 'metro', platform: 'ios', engine: 'hermes' }
+const transform = { '\\.m?js$': ['babel-jest', { caller }] }
 
 module.exports = {
   testTimeout: 60_000,
@@ -21,14 +28,17 @@ module.exports = {
       displayName: 'logic',
       testEnvironment: 'node',
       roots: ['<rootDir>/app'],
-      testMatch: ['<rootDir>/app/{api,database,domain,store}/**/*.test.js'],
+      testMatch: ['<rootDir>/app/{api,database,domain,lib,store}/**/*.test.js'],
+      transform,
+      transformIgnorePatterns,
     },
     {
       displayName: 'dev',
       testEnvironment: 'node',
       roots: ['<rootDir>/dev'],
       modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
-      transform: { '\\.m?js$': 'babel-jest' },
+      transform,
+      transformIgnorePatterns,
     },
     {
       displayName: 'native',
@@ -37,7 +47,7 @@ module.exports = {
       testMatch: ['<rootDir>/app/{components,hooks,navigation,screens,services}/**/*.test.js'],
       resolver: 'react-native-worklets/jest/resolver',
       setupFilesAfterEnv: ['<rootDir>/test/setupNative.js'],
-      transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+      transformIgnorePatterns,
     },
   ],
 }

@@ -1,6 +1,6 @@
 import { AxiosError } from 'axios'
 
-import { UserFacingError } from '../domain/errors'
+import { UserFacingError } from '../lib/errors'
 
 const CLIENT_ERROR_MESSAGES = {
   offline: "You're offline; try again when connected",

@@ -1,5 +1,5 @@
-import { createTaskQueue } from '../domain/createTaskQueue'
-import { UserFacingError } from '../domain/errors'
+import { createTaskQueue } from '../lib/createTaskQueue'
+import { UserFacingError } from '../lib/errors'
 
 const OUT_OF_SPACE_MESSAGE = /disk is full|no space left|enough space|out of space/i
 

@@ -1,4 +1,4 @@
-import { buildRecipeSummary } from '../domain/library/recipeSummary'
+import { buildRecipeSummary } from '../domain/features/library/recipeSummary'
 import { parseRecipe } from '../domain/recipe/parseRecipe'
 import { SECTION_TABLES } from './backupTables'
 import { insertRows, parseJsonColumns } from './rows'

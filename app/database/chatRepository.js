@@ -1,6 +1,6 @@
 import { deleteRow, insertRows } from './rows'
 
-/** @import { ChatChange, ChatMessage, ChatState } from '../domain/chat/types' */
+/** @import { ChatChange, ChatMessage, ChatState } from '../domain/features/chat/types' */
 
 /** @returns {Promise<ChatState | null>} */
 export function findChat(database, chatId) {

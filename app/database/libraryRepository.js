@@ -1,7 +1,7 @@
-import { buildRecipeIndex } from '../domain/library/recipeSummary'
-import { LEXICON_VERSION } from '../domain/lexicon/version'
-import { getRuleFilter } from '../domain/rules/foodIndex'
-import { parseSearchQuery } from '../domain/search/searchTerms'
+import { buildRecipeIndex } from '../domain/features/library/recipeSummary'
+import { getRuleFilter } from '../domain/features/rules/foodIndex'
+import { parseSearchQuery } from '../domain/features/search/searchTerms'
+import { LEXICON_VERSION } from '../domain/foods/version'
 import { parseJsonColumns, updateRow } from './rows'
 import { findVariant } from './variantRepository'
 

@@ -1,4 +1,4 @@
-import { UserFacingError } from '../domain/errors'
+import { UserFacingError } from '../lib/errors'
 import { Database } from './Database'
 import { MIGRATIONS } from './migrations'
 

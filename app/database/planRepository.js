@@ -1,9 +1,9 @@
-import { createPlanEntry } from '../domain/planner/planEntries'
-import { DINNER_TAGS, NON_DINNER_TAGS } from '../domain/planner/suggestions'
+import { createPlanEntry } from '../domain/features/planner/planEntries'
+import { DINNER_TAGS, NON_DINNER_TAGS } from '../domain/features/planner/suggestions'
 import { excludeViolations } from './libraryRepository'
 import { deleteRow, insertRows, parseJsonColumns, updateRow } from './rows'
 
-/** @import { PlanEntry } from '../domain/planner/planEntries' */
+/** @import { PlanEntry } from '../domain/features/planner/planEntries' */
 
 const LEAD_TIME = '(SELECT max(leadTimeMinutes) FROM parts WHERE variantId = currentVariantId)'
 

@@ -1,10 +1,10 @@
-import { buildRecipeSummary } from '../domain/library/recipeSummary'
+import { buildRecipeSummary } from '../domain/features/library/recipeSummary'
 import { listDismissedFindingKeys } from './findingRepository'
 import { deleteRow, insertRows, parseJsonColumns, updateRow } from './rows'
 import { findVariant, insertVariants, listVariantSummaries } from './variantRepository'
 
-/** @import { TagEdits } from '../domain/library/tagEdits' */
-/** @import { Variant } from '../domain/library/variant' */
+/** @import { TagEdits } from '../domain/features/library/tagEdits' */
+/** @import { Variant } from '../domain/features/library/variant' */
 
 /**
  * @typedef {object} Recipe

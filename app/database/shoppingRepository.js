@@ -1,6 +1,6 @@
 import { insertRows } from './rows'
 
-/** @import { ShoppingLine } from '../domain/shopping/shoppingLines' */
+/** @import { ShoppingLine } from '../domain/features/shopping/shoppingLines' */
 
 const MATCH_IDS = 'id IN (SELECT value FROM json_each(?))'
 

@@ -1,7 +1,7 @@
 import { parseRecipe } from '../domain/recipe/parseRecipe'
 import { insertRows, parseJsonColumns } from './rows'
 
-/** @import { Variant } from '../domain/library/variant' */
+/** @import { Variant } from '../domain/features/library/variant' */
 
 function toVariantRow({ id, recipeId, parentVariantId, createdAt, label, changeSummary, shapedBy, recipeText }) {
   const { title, kind, servings, register, effort, sourceUrl, drinkSpec, techniqueSummary, substitutionLadder } =

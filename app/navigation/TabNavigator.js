@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 
-import { useNotificationTaps } from '../hooks/useNotificationTaps'
-import { useShareIntake } from '../hooks/useShareIntake'
-import { useTimerAlarm } from '../hooks/useTimerAlarm'
+import { useTimerAlarm } from '../hooks/cooking/useTimerAlarm'
+import { useNotificationTaps } from '../hooks/lifecycle/useNotificationTaps'
+import { useShareIntake } from '../hooks/lifecycle/useShareIntake'
 import AskScreen from '../screens/assistant/AskScreen'
 import LibraryScreen from '../screens/library/LibraryScreen'
 import PlannerScreen from '../screens/planner/PlannerScreen'

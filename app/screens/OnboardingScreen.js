@@ -11,7 +11,7 @@ import Text from '../components/core/Text'
 import UnitsToggle from '../components/recipe/UnitsToggle'
 import RuleList from '../components/rules/RuleList'
 import { useStores } from '../context/StoresContext'
-import { useAction } from '../hooks/useAction'
+import { useAction } from '../hooks/core/useAction'
 import { spacing } from '../style/tokens'
 
 export default function OnboardingScreen() {

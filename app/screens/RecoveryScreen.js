@@ -4,7 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 import Button from '../components/core/Button'
 import EmptyState from '../components/core/EmptyState'
 import ScrollBody from '../components/core/ScrollBody'
-import { describeError } from '../domain/errors'
+import { describeError } from '../lib/errors'
 import { colors } from '../style/tokens'
 
 /** Replaces the whole app after a failed launch or a render error. */

@@ -1,5 +1,5 @@
 import { fetchAccount } from '../api/accountApi'
-import { UserFacingError } from '../domain/errors'
+import { UserFacingError } from '../lib/errors'
 
 /** @import { Entitlement } from '../api/types' */
 

@@ -3,7 +3,7 @@ import { addMinutes } from 'date-fns/addMinutes'
 import * as Calendar from 'expo-calendar'
 import { Platform } from 'react-native'
 
-import { UserFacingError } from '../domain/errors'
+import { UserFacingError } from '../lib/errors'
 import { toPermission } from './permissions'
 
 /** @typedef {{ id: string, startsAt: number }} EventReference */

@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto'
 import { openDatabaseAsync } from 'expo-sqlite'
 
-import { API_URL, SENTRY_DSN } from '../config/environment'
-import { createAccountBilling } from './billing'
 import * as calendar from './calendar'
 import * as clipboard from './clipboard'
 import * as documents from './documents'
+import { API_URL, SENTRY_DSN } from '../config/environment'
+import { createAccountBilling } from './billing'
 import { createErrorReporter } from './errorReporter'
 import * as locale from './locale'
 import * as network from './network'

@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing'
 
 import { StorageError } from '../database/Database'
 
-/** @import { InputDocument, OutputDocument } from '../domain/files/types' */
+/** @import { InputDocument, OutputDocument } from '../lib/files/types' */
 
 /** Also removes the previous document, which a killed app or a finished share leaves behind. */
 function recreateCacheDirectory(name) {

@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 
-import { UnreadableImageError } from '../domain/photos/UnreadableImageError'
+import { UnreadableImageError } from '../lib/UnreadableImageError'
 
 const DEFAULT_MAX_DIMENSION = 1600
 const JPEG_QUALITY = 0.8

@@ -1,6 +1,6 @@
 import * as Sentry from '@sentry/react-native'
 
-import { UserFacingError } from '../domain/errors'
+import { UserFacingError } from '../lib/errors'
 
 const ERROR_INTEGRATION_NAMES = ['ReactNativeErrorHandlers', 'RewriteFrames', 'Release', 'SdkInfo']
 

@@ -1,6 +1,6 @@
 import * as Sentry from '@sentry/react-native'
 
-import { UserFacingError } from '../domain/errors'
+import { UserFacingError } from '../lib/errors'
 import { createErrorReporter } from './errorReporter'
 
 const DSN = 'https://publickey@sentry.invalid/1'

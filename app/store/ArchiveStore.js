@@ -1,6 +1,6 @@
 import { makeAutoObservable, observableRef } from 'mobx'
 
-import { listRecipeEntries } from '../domain/archives/readArchive'
+import { listRecipeEntries } from '../domain/features/archives/readArchive'
 import { ArchiveImport } from './backup/ArchiveImport'
 import { FileTask } from './backup/FileTask'
 

@@ -1,15 +1,15 @@
 import { sendAiRequest } from '../api/aiApi'
 import { getInstructionText, saveInstruction } from '../database/instructionRepository'
 import { findVariant } from '../database/variantRepository'
-import { buildAiRequest } from '../domain/assistant/buildAiRequest'
-import { buildFix } from '../domain/assistant/buildFix'
-import { buildReplyDraft } from '../domain/assistant/buildReplyDraft'
-import { describeViolations, findReplyViolations } from '../domain/assistant/findReplyViolations'
-import { applyStyle, getStyle } from '../domain/assistant/recipeStyle'
-import { listCopiedLines, replacePart } from '../domain/assistant/replacePart'
-import { validateRecipeForm } from '../domain/drafts/validateRecipeForm'
-import { UserFacingError } from '../domain/errors'
+import { buildAiRequest } from '../domain/features/assistant/buildAiRequest'
+import { buildFix } from '../domain/features/assistant/buildFix'
+import { buildReplyDraft } from '../domain/features/assistant/buildReplyDraft'
+import { describeViolations, findReplyViolations } from '../domain/features/assistant/findReplyViolations'
+import { applyStyle, getStyle } from '../domain/features/assistant/recipeStyle'
+import { listCopiedLines, replacePart } from '../domain/features/assistant/replacePart'
+import { validateRecipeForm } from '../domain/features/drafts/validateRecipeForm'
 import { EMPTY_STYLE, REGISTER_LABELS } from '../domain/recipe/styles'
+import { UserFacingError } from '../lib/errors'
 
 /** Sends AI requests and checks their replies against the register and the household's rules. */
 export class AssistantStore {
@@ -78,7 +78,7 @@ export class AssistantStore {
 
   /**
    * Requests a fix for one audit finding, and leaves the draft unchanged.
-   * @returns {Promise<import('../domain/assistant/buildFix').Fix>}
+   * @returns {Promise<import('../domain/features/assistant/buildFix').Fix>}
    */
   async requestFix(draftId, finding, signal) {
     const draft = this.draftStore.getDraft(draftId)

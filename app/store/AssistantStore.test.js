@@ -2,8 +2,8 @@ import { mockAiReplies } from '../../test/aiReplies'
 import { createRecipeText } from '../../test/recipes'
 import { createTestStores, enableAssistant, relaunchStores, saveRecipe } from '../../test/testStores'
 import { ApiError } from '../api/ApiError'
-import { buildAvoidList } from '../domain/assistant/avoidLists'
-import { reviewDraft } from '../domain/drafts/reviewDraft'
+import { buildAvoidList } from '../domain/features/assistant/avoidLists'
+import { reviewDraft } from '../domain/features/drafts/reviewDraft'
 
 const DINER = { register: 'diner', effort: 'quick' }
 const [FOREIGN_CONVENTION] = buildAvoidList('diner')

@@ -1,9 +1,9 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
-import { BackupReader } from '../domain/backup/BackupReader'
-import { verifyBackup } from '../domain/backup/verifyBackup'
-import { UserFacingError } from '../domain/errors'
-import { isSameRule, MAX_RULE_COUNT } from '../domain/rules/validateRuleForm'
+import { BackupReader } from '../domain/features/backup/BackupReader'
+import { verifyBackup } from '../domain/features/backup/verifyBackup'
+import { isSameRule, MAX_RULE_COUNT } from '../domain/features/rules/validateRuleForm'
+import { UserFacingError } from '../lib/errors'
 import { FileTask } from './backup/FileTask'
 import { mergeBackup } from './backup/mergeBackup'
 import { writeBackup } from './backup/writeBackup'
@@ -11,7 +11,7 @@ import { writeBackup } from './backup/writeBackup'
 /**
  * A verified backup that awaits the cook's confirmation.
  * @typedef {object} OpenedBackup
- * @property {import('../domain/files/types').InputDocument} document
+ * @property {import('../lib/files/types').InputDocument} document
  * @property {BackupReader} reader
  * @property {Record<string, number>} counts The records of each section, and `photos`.
  * @property {object[]} rules

@@ -6,7 +6,7 @@ import { createRecipeText } from '../../test/recipes'
 import { countRows, failInserts } from '../../test/sqliteConnection'
 import { createTestStores, enableAssistant, relaunchStores, saveRecipe } from '../../test/testStores'
 import { updateRecipe } from '../database/recipeRepository'
-import { SECTION_NAMES } from '../domain/backup/backupFormat'
+import { SECTION_NAMES } from '../domain/features/backup/backupFormat'
 import { runWithPhotoRollback } from './backup/photoRollback'
 
 const MANIFEST = 'saltbox-backup.json'

@@ -1,15 +1,15 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
 import * as chatRepository from '../database/chatRepository'
-import { buildReplyDraft } from '../domain/assistant/buildReplyDraft'
-import { applyStyle, getStyle } from '../domain/assistant/recipeStyle'
-import { buildChatHistory } from '../domain/chat/buildChatHistory'
-import { checkProposal } from '../domain/chat/checkProposal'
-import { findTurnSignals } from '../domain/chat/findTurnSignals'
-import { mergeReplyChanges } from '../domain/chat/mergeReplyChanges'
-import { reviewDraft } from '../domain/drafts/reviewDraft'
+import { buildReplyDraft } from '../domain/features/assistant/buildReplyDraft'
+import { applyStyle, getStyle } from '../domain/features/assistant/recipeStyle'
+import { buildChatHistory } from '../domain/features/chat/buildChatHistory'
+import { checkProposal } from '../domain/features/chat/checkProposal'
+import { findTurnSignals } from '../domain/features/chat/findTurnSignals'
+import { mergeReplyChanges } from '../domain/features/chat/mergeReplyChanges'
+import { reviewDraft } from '../domain/features/drafts/reviewDraft'
 
-/** @import { ChatChange, ChatMessage, ChatState } from '../domain/chat/types' */
+/** @import { ChatChange, ChatMessage, ChatState } from '../domain/features/chat/types' */
 
 const NO_CHANGES = { newChanges: [], acceptedSuggestions: [] }
 

@@ -1,8 +1,8 @@
 import { makeAutoObservable, observableRef, observableShallow, reaction, runInAction } from 'mobx'
 
 import { deleteChat, findChat, findLatestAskChat, listChatSummaries } from '../database/chatRepository'
-import { getStyle } from '../domain/assistant/recipeStyle'
-import { toLocalDate } from '../domain/dates/localDate'
+import { getStyle } from '../domain/features/assistant/recipeStyle'
+import { toLocalDate } from '../lib/localDate'
 import { ChatSession } from './ChatSession'
 
 /** Opens, lists and deletes chats. A recipe has one chat, which shares its id. */

@@ -1,6 +1,6 @@
 import { makeAutoObservable } from 'mobx'
 
-import { toLocalDate } from '../domain/dates/localDate'
+import { toLocalDate } from '../lib/localDate'
 
 /** Makes the passing of time observable, for rules and entitlements that expire while the app is open. */
 export class ClockStore {

@@ -2,7 +2,7 @@ import { subDays } from 'date-fns/subDays'
 import { makeAutoObservable, observableRef, observableShallow, runInAction } from 'mobx'
 
 import { getCookSummary, listDinnersSince } from '../database/cookLogRepository'
-import { parseLocalDate, toLocalDate } from '../domain/dates/localDate'
+import { parseLocalDate, toLocalDate } from '../lib/localDate'
 
 const RECENT_DAY_COUNT = 14
 

@@ -3,9 +3,9 @@ import { makeAutoObservable, observableShallow, runInAction } from 'mobx'
 import { deleteCookLogEntry, insertCookLogEntry } from '../database/cookLogRepository'
 import { deleteCookSession, listCookSessions, upsertCookSession } from '../database/kitchenRepository'
 import { findVariant } from '../database/variantRepository'
-import { listCookSteps } from '../domain/cooking/listCookSteps'
-import { toLocalDate } from '../domain/dates/localDate'
-import { getCurrentServings } from '../domain/library/servings'
+import { listCookSteps } from '../domain/features/cooking/listCookSteps'
+import { getCurrentServings } from '../domain/recipe/servings'
+import { toLocalDate } from '../lib/localDate'
 
 /**
  * The cook's position in one recipe.
@@ -16,7 +16,7 @@ import { getCurrentServings } from '../domain/library/servings'
  * @property {number} servings
  * @property {number} stepIndex An index into the result of listCookSteps.
  * @property {number} stepCount
- * @property {import('../domain/library/variant').Variant} [variant] Set by openSession.
+ * @property {import('../domain/features/library/variant').Variant} [variant] Set by openSession.
  * @property {boolean} isStored True from the first move or timer until the session ends. An ended session stays in
  *   memory, so that its screen can still render while it slides away.
  */

@@ -1,5 +1,5 @@
 import { listDeletedRecipeIds, purgeRecipe, updateRecipe } from '../database/recipeRepository'
-import { UserFacingError } from '../domain/errors'
+import { UserFacingError } from '../lib/errors'
 
 export const UNDO_WINDOW_MS = 5000
 

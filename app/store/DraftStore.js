@@ -2,13 +2,13 @@ import { makeAutoObservable, observableShallow, runInAction } from 'mobx'
 
 import { commitDraft } from '../database/commitDraft'
 import { deleteDraft, listDrafts, upsertDraft } from '../database/draftRepository'
-import { createDraft } from '../domain/drafts/draft'
-import { createRecipeForm } from '../domain/drafts/recipeForm'
-import { reviewDraft } from '../domain/drafts/reviewDraft'
-import { validateRecipeForm } from '../domain/drafts/validateRecipeForm'
-import { UserFacingError } from '../domain/errors'
+import { createDraft } from '../domain/features/drafts/draft'
+import { createRecipeForm } from '../domain/features/drafts/recipeForm'
+import { reviewDraft } from '../domain/features/drafts/reviewDraft'
+import { validateRecipeForm } from '../domain/features/drafts/validateRecipeForm'
+import { UserFacingError } from '../lib/errors'
 
-/** @import { Draft } from '../domain/drafts/draft' */
+/** @import { Draft } from '../domain/features/drafts/draft' */
 
 export class DraftStore {
   /** @type {Map<string, Draft>} A closed draft stays, so that its screen can still render while it slides away. */

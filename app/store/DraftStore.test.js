@@ -2,8 +2,8 @@ import { createRecipeText } from '../../test/recipes'
 import { countRows, failInserts } from '../../test/sqliteConnection'
 import { createTestStores, relaunchStores, saveRecipe } from '../../test/testStores'
 import { findVariant } from '../database/variantRepository'
-import { reviewDraft } from '../domain/drafts/reviewDraft'
-import { removeTag } from '../domain/library/tagEdits'
+import { reviewDraft } from '../domain/features/drafts/reviewDraft'
+import { removeTag } from '../domain/features/library/tagEdits'
 
 const BEEF_CHILI = { title: 'Chili', ingredients: ['1 lb ground beef'], steps: ['Brown the beef for 10 minutes.'] }
 

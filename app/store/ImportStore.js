@@ -7,18 +7,18 @@ import {
   listPendingImports,
   upsertPendingImport,
 } from '../database/importRepository'
-import { buildExtraction, isUnreadablePageError, RecipeNotFoundError } from '../domain/import/importResult'
+import { buildExtraction, isUnreadablePageError, RecipeNotFoundError } from '../domain/features/import/importResult'
 import {
   hasContent,
   hasIngredientList,
   mergeUnreadInput,
   selectImportSource,
   suggestFallbackText,
-} from '../domain/import/pendingImport'
+} from '../domain/features/import/pendingImport'
 import { MAX_TITLE_LENGTH } from '../domain/recipe/limits'
 
-/** @import { Extraction } from '../domain/import/importResult' */
-/** @import { PendingImport } from '../domain/import/pendingImport' */
+/** @import { Extraction } from '../domain/features/import/importResult' */
+/** @import { PendingImport } from '../domain/features/import/pendingImport' */
 
 const EMPTY_FIELDS = { input: '', fallbackText: null, sharedTitle: null }
 

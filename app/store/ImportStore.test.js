@@ -1,7 +1,7 @@
 import { createImportError, createImportResult, INGREDIENT_LIST, PAGE_URL, PLAIN_RECIPE } from '../../test/imports'
 import { failInserts } from '../../test/sqliteConnection'
 import { createTestStores, enableAssistant, relaunchStores, saveRecipe, signIn } from '../../test/testStores'
-import { RecipeNotFoundError } from '../domain/import/importResult'
+import { RecipeNotFoundError } from '../domain/features/import/importResult'
 
 const IMPORT_ID = 'import-1'
 

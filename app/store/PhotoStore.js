@@ -2,8 +2,8 @@ import { makeAutoObservable, runInAction } from 'mobx'
 
 import { ApiError } from '../api/ApiError'
 import { deleteDownload, isPhotoInUse, replaceRecipePhoto } from '../database/photoRepository'
-import { UnreadableImageError } from '../domain/photos/UnreadableImageError'
-import { coalesceCalls } from './photos/coalesceCalls'
+import { coalesceCalls } from '../lib/coalesceCalls'
+import { UnreadableImageError } from '../lib/UnreadableImageError'
 import { DownloadQueue } from './photos/DownloadQueue'
 import { PhotoUploadStore } from './photos/PhotoUploadStore'
 

@@ -11,19 +11,19 @@ import {
   updateEntry,
   upsertEntries,
 } from '../database/planRepository'
-import { MAX_ITEM_COUNTS } from '../domain/assistant/limits'
-import { UserFacingError } from '../domain/errors'
-import { buildDays } from '../domain/planner/buildDays'
-import { getEntryTitle } from '../domain/planner/planEntries'
+import { MAX_ITEM_COUNTS } from '../domain/features/assistant/limits'
+import { buildDays } from '../domain/features/planner/buildDays'
+import { getEntryTitle } from '../domain/features/planner/planEntries'
 import {
   listRecentDinners,
   REPEAT_INTERVAL_DAYS,
   selectOfferedRecipes,
   selectValidSuggestions,
-} from '../domain/planner/suggestions'
-import { DAYS_PER_WEEK, getWeekStart, listWeekDates, shiftDate } from '../domain/planner/weeks'
+} from '../domain/features/planner/suggestions'
+import { DAYS_PER_WEEK, getWeekStart, listWeekDates, shiftDate } from '../domain/features/planner/weeks'
+import { selectRulesInForce } from '../domain/features/rules/selectRulesInForce'
 import { EMPTY_STYLE } from '../domain/recipe/styles'
-import { selectRulesInForce } from '../domain/rules/selectRulesInForce'
+import { UserFacingError } from '../lib/errors'
 
 const MAX_REJECTED_ENTRY_COUNT = 30
 

@@ -1,7 +1,7 @@
 import { createRecipeText } from '../../test/recipes'
 import { createTestStores, enableAssistant, relaunchStores, saveRecipe } from '../../test/testStores'
 import { insertRows } from '../database/rows'
-import { getEntryTitle } from '../domain/planner/planEntries'
+import { getEntryTitle } from '../domain/features/planner/planEntries'
 
 // The week runs from Sunday 7 to Saturday 13 March, and today is Thursday.
 const [THURSDAY, FRIDAY, SATURDAY] = ['2027-03-11', '2027-03-12', '2027-03-13']

@@ -1,6 +1,6 @@
 /** @jest-environment ./test/timeZoneEnvironment.js */
 import { createTestStores, relaunchStores, saveRecipe } from '../../test/testStores'
-import { formatWeekday } from '../domain/planner/weeks'
+import { formatWeekday } from '../domain/features/planner/weeks'
 
 const { setTimeZone } = globalThis
 

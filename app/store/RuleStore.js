@@ -1,7 +1,7 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
 import { deletePreference, listPreferences, savePreference } from '../database/preferenceRepository'
-import { selectRulesInForce } from '../domain/rules/selectRulesInForce'
+import { selectRulesInForce } from '../domain/features/rules/selectRulesInForce'
 
 /** The household's allergies and diets. */
 export class RuleStore {

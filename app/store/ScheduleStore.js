@@ -2,9 +2,9 @@ import { makeAutoObservable, observableShallow, reaction, runInAction } from 'mo
 
 import { deleteSchedule, findSchedule, listSchedules, upsertSchedule } from '../database/kitchenRepository'
 import { findVariant } from '../database/variantRepository'
-import { createTaskQueue } from '../domain/createTaskQueue'
-import { UserFacingError } from '../domain/errors'
-import { listReminders } from '../domain/schedule/schedule'
+import { listReminders } from '../domain/features/schedule/schedule'
+import { createTaskQueue } from '../lib/createTaskQueue'
+import { UserFacingError } from '../lib/errors'
 
 /**
  * @typedef {object} Schedule

@@ -1,8 +1,8 @@
 import { editRecipe } from '../../test/editRecipe'
 import { RAMEN } from '../../test/multiPartRecipe'
 import { createTestStores, relaunchStores, saveRecipe } from '../../test/testStores'
-import { createRecipeForm } from '../domain/drafts/recipeForm'
-import { formatWeekdayTime } from '../domain/schedule/schedule'
+import { createRecipeForm } from '../domain/features/drafts/recipeForm'
+import { formatWeekdayTime } from '../domain/features/schedule/schedule'
 
 const SATURDAY = new Date('2027-02-06T19:00').getTime()
 const SUNDAY = new Date('2027-02-07T19:00').getTime()

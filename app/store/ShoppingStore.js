@@ -7,7 +7,7 @@ import {
   listShoppingLines,
   setShoppingLinesChecked,
 } from '../database/shoppingRepository'
-import { groupByAisle, listSources, mergeLines } from '../domain/shopping/buildShoppingList'
+import { groupByAisle, listSources, mergeLines } from '../domain/features/shopping/buildShoppingList'
 import {
   carryOverChecks,
   createLineParser,
@@ -15,11 +15,11 @@ import {
   createTypedLines,
   getSourceId,
   isUnplanned,
-} from '../domain/shopping/shoppingLines'
+} from '../domain/features/shopping/shoppingLines'
 
 /** The shopping list. Its lines are parsed and merged only when a screen reads the items. */
 export class ShoppingStore {
-  /** @type {import('../domain/shopping/shoppingLines').ShoppingLine[]} */
+  /** @type {import('../domain/features/shopping/shoppingLines').ShoppingLine[]} */
   lines = []
 
   constructor({ database, services, plannerStore, recipeStore, settingsStore }) {

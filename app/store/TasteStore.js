@@ -1,7 +1,7 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
 import { deletePreference, listPreferences, savePreference } from '../database/preferenceRepository'
-import { applyTasteSignal } from '../domain/taste/applyTasteSignal'
+import { applyTasteSignal } from '../domain/features/taste/applyTasteSignal'
 
 const TASTE_KINDS = ['like', 'dislike']
 
@@ -26,7 +26,7 @@ export class TasteStore {
     return this.tastes.find(taste => taste.id === tasteId)
   }
 
-  /** @param {import('../domain/taste/findTasteSignals').TasteSignal[]} signals At most one for each subject. */
+  /** @param {import('../domain/features/taste/findTasteSignals').TasteSignal[]} signals At most one for each subject. */
   async applySignals(signals) {
     if (signals.length === 0) return
     await this.database.runTransaction(async transaction => {

@@ -1,11 +1,17 @@
 import { makeAutoObservable, observableShallow, runInAction } from 'mobx'
 
 import { deleteTimer, listTimerIds, listTimers, upsertTimer } from '../database/kitchenRepository'
-import { UserFacingError } from '../domain/errors'
-import { createRunningTimer, extendTimer, getTimerStatus, pauseTimer, resumeTimer } from '../domain/timers/timerState'
-import { createTaskQueue } from '../domain/createTaskQueue'
+import {
+  createRunningTimer,
+  extendTimer,
+  getTimerStatus,
+  pauseTimer,
+  resumeTimer,
+} from '../domain/features/cooking/timerState'
+import { createTaskQueue } from '../lib/createTaskQueue'
+import { UserFacingError } from '../lib/errors'
 
-/** @import { Timer } from '../domain/timers/timerState' */
+/** @import { Timer } from '../domain/features/cooking/timerState' */
 
 function buildNotification({ id, recipeId, name, description, endsAt }) {
   return { id, kind: 'timer', recipeId, title: `Time's up: ${name}`, body: description, firesAt: endsAt }

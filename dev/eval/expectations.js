@@ -1,6 +1,6 @@
 // What a reply must contain to answer its scenario. Each expectation is `{ description, isMet(reply, request) }`.
 
-import { auditRecipe } from '../../app/domain/audit/auditRecipe'
+import { auditRecipe } from '../../app/domain/features/audit/auditRecipe'
 import { parseRecipe } from '../../app/domain/recipe/parseRecipe'
 
 const DAY_MINUTES = 1440

@@ -1,4 +1,4 @@
-import { describeViolations } from '../../app/domain/assistant/findReplyViolations'
+import { describeViolations } from '../../app/domain/features/assistant/findReplyViolations'
 
 const ATTEMPT_NAMES = ['first reply', 'retry']
 

@@ -1,7 +1,7 @@
-import { buildAiRequest } from '../../app/domain/assistant/buildAiRequest'
-import { describeViolations, findReplyViolations } from '../../app/domain/assistant/findReplyViolations'
-import { replacePart } from '../../app/domain/assistant/replacePart'
-import { auditRecipe } from '../../app/domain/audit/auditRecipe'
+import { buildAiRequest } from '../../app/domain/features/assistant/buildAiRequest'
+import { describeViolations, findReplyViolations } from '../../app/domain/features/assistant/findReplyViolations'
+import { replacePart } from '../../app/domain/features/assistant/replacePart'
+import { auditRecipe } from '../../app/domain/features/audit/auditRecipe'
 import { parseRecipe } from '../../app/domain/recipe/parseRecipe'
 
 /**

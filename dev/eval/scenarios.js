@@ -1,4 +1,4 @@
-import { auditRecipe } from '../../app/domain/audit/auditRecipe'
+import { auditRecipe } from '../../app/domain/features/audit/auditRecipe'
 import { parseRecipe } from '../../app/domain/recipe/parseRecipe'
 import * as expectations from './expectations'
 import { CHICKEN_PIE, FAULTY_CORNBREAD, PORK_CHOPS, UNDERCOOKED_CHICKEN } from './recipes'

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query'
 
 import Chip from '../../app/components/core/Chip'
 import ChipRow from '../../app/components/core/ChipRow'
-import { useAction } from '../../app/hooks/useAction'
+import { useAction } from '../../app/hooks/core/useAction'
 import { fakeServerClient } from '../fakeServerClient'
 
 async function fetchModelMode() {

@@ -1,5 +1,5 @@
 import { SAMPLE_RECIPES } from '.'
-import { auditRecipe, isBlockingFinding } from '../../app/domain/audit/auditRecipe'
+import { auditRecipe, isBlockingFinding } from '../../app/domain/features/audit/auditRecipe'
 import { parseRecipe } from '../../app/domain/recipe/parseRecipe'
 import { EFFORTS, REGISTERS } from '../../app/domain/recipe/styles'
 

@@ -1,4 +1,4 @@
-import { UnreadableImageError } from '../../app/domain/photos/UnreadableImageError'
+import { UnreadableImageError } from '../../app/lib/UnreadableImageError'
 
 const PHOTO_URI_PREFIX = 'file:///photos/'
 const JPEG_FIRST_BYTE = 0xff

@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState } from 'react'
 
 import { useStores } from '../../context/StoresContext'
-import { diffRecipes } from '../../domain/assistant/diffRecipes'
-import { useErrorHandler } from '../../hooks/useErrorHandler'
+import { diffRecipes } from '../../domain/features/assistant/diffRecipes'
+import { useErrorHandler } from '../../hooks/core/useErrorHandler'
 import Notice from '../core/Notice'
 import Section from '../core/Section'
 import Text from '../core/Text'

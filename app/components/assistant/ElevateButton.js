@@ -1,4 +1,4 @@
-import { useOpenAiScreen } from '../../hooks/useOpenAiScreen'
+import { useOpenAiScreen } from '../../hooks/assistant/useOpenAiScreen'
 import Button from '../core/Button'
 
 export default function ElevateButton({ recipe }) {

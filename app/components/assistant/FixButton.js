@@ -1,6 +1,6 @@
 import { useSheet } from '../../context/SheetContext'
-import { useAction } from '../../hooks/useAction'
-import { useAiGate } from '../../hooks/useAiGate'
+import { useAction } from '../../hooks/core/useAction'
+import { useAiGate } from '../../hooks/gates/useAiGate'
 import Button from '../core/Button'
 import FixSheet from './FixSheet'
 

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react'
 
 import { useStores } from '../../context/StoresContext'
 import { useRequest } from '../../hooks/api/useRequest'
-import { useAction } from '../../hooks/useAction'
+import { useAction } from '../../hooks/core/useAction'
 import Button from '../core/Button'
 import ButtonRow from '../core/ButtonRow'
 import RequestStatus from '../core/RequestStatus'

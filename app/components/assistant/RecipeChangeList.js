@@ -30,7 +30,7 @@ function ChangedLine({ text, isRemoved = false }) {
   )
 }
 
-/** @param {{ changes: import('../../domain/assistant/diffRecipes').RecipeChange[] }} props */
+/** @param {{ changes: import('../../domain/features/assistant/diffRecipes').RecipeChange[] }} props */
 export default function RecipeChangeList({ changes }) {
   return (
     <Card isOutlined style={styles.card}>

@@ -1,5 +1,5 @@
-import { getPartName } from '../../domain/library/parts'
-import { useOpenAiScreen } from '../../hooks/useOpenAiScreen'
+import { getPartName } from '../../domain/recipe/parts'
+import { useOpenAiScreen } from '../../hooks/assistant/useOpenAiScreen'
 import Button from '../core/Button'
 
 export default function RegeneratePartButton({ recipe, partIndex }) {

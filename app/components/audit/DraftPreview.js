@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
 
-import { formatServings } from '../../domain/library/servings'
-import { useRecipeView } from '../../hooks/useRecipeView'
+import { formatServings } from '../../domain/recipe/servings'
+import { useRecipeView } from '../../hooks/recipe/useRecipeView'
 import PartHeader from '../recipe/PartHeader'
 import RecipeBody from '../recipe/RecipeBody'
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 
-import { isFixable } from '../../domain/assistant/buildFix'
+import { isFixable } from '../../domain/features/assistant/buildFix'
 import FixButton from '../assistant/FixButton'
 import Button from '../core/Button'
 import ButtonRow from '../core/ButtonRow'

@@ -1,5 +1,5 @@
 import { useStores } from '../../context/StoresContext'
-import { useErrorHandler } from '../../hooks/useErrorHandler'
+import { useErrorHandler } from '../../hooks/core/useErrorHandler'
 import Button from '../core/Button'
 import ListRow from '../core/ListRow'
 import Section from '../core/Section'

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
 
 import { useStores } from '../../context/StoresContext'
-import { formatLocalDate, toLocalDate } from '../../domain/dates/localDate'
+import { formatLocalDate, toLocalDate } from '../../lib/localDate'
 import Icon from '../core/Icon'
 import IconList from '../core/IconList'
 import Section from '../core/Section'

@@ -3,7 +3,7 @@ import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
-import { findTextViolations } from '../../domain/rules/findTextViolations'
+import { findTextViolations } from '../../domain/features/rules/findTextViolations'
 import { spacing } from '../../style/tokens'
 import Card from '../core/Card'
 import RuleWarnings from '../rules/RuleWarnings'

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite'
 
 import { useStores } from '../../context/StoresContext'
-import { checkProposal } from '../../domain/chat/checkProposal'
-import { useAction } from '../../hooks/useAction'
+import { checkProposal } from '../../domain/features/chat/checkProposal'
+import { useAction } from '../../hooks/core/useAction'
 import Button from '../core/Button'
 import ButtonRow from '../core/ButtonRow'
 import Card from '../core/Card'

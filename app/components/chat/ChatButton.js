@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 
 import { useStores } from '../../context/StoresContext'
-import { useAction } from '../../hooks/useAction'
-import { useAiGate } from '../../hooks/useAiGate'
-import { useRecipeChat } from '../../hooks/useRecipeChat'
+import { useRecipeChat } from '../../hooks/assistant/useRecipeChat'
+import { useAction } from '../../hooks/core/useAction'
+import { useAiGate } from '../../hooks/gates/useAiGate'
 import Button from '../core/Button'
 
 /** A chat that has content opens without the AI gate, so that it stays readable after Premium lapses. */

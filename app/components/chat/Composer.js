@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite'
 import { StyleSheet } from 'react-native'
 
-import { findMessageError } from '../../domain/assistant/findMessageError'
-import { useErrorHandler } from '../../hooks/useErrorHandler'
+import { findMessageError } from '../../domain/features/assistant/findMessageError'
+import { useErrorHandler } from '../../hooks/core/useErrorHandler'
 import { sizes } from '../../style/tokens'
 import IconButton from '../core/IconButton'
 import TextField from '../core/TextField'

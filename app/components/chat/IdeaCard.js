@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
-import { checkProposal } from '../../domain/chat/checkProposal'
+import { checkProposal } from '../../domain/features/chat/checkProposal'
 import { radii, spacing } from '../../style/tokens'
 import Card from '../core/Card'
 import Icon from '../core/Icon'

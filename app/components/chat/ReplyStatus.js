@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite'
 
-import { useAction } from '../../hooks/useAction'
+import { useAction } from '../../hooks/core/useAction'
 import Button from '../core/Button'
 import ButtonRow from '../core/ButtonRow'
 import Card from '../core/Card'

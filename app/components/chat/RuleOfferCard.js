@@ -1,6 +1,6 @@
 import { useSheet } from '../../context/SheetContext'
-import { formatRule } from '../../domain/rules/ruleText'
-import { useAction } from '../../hooks/useAction'
+import { formatRule } from '../../domain/features/rules/ruleText'
+import { useAction } from '../../hooks/core/useAction'
 import Button from '../core/Button'
 import ButtonRow from '../core/ButtonRow'
 import Card from '../core/Card'

@@ -1,8 +1,8 @@
 import { View } from 'react-native'
 
-import { getPartName } from '../../domain/library/parts'
-import { formatServings } from '../../domain/library/servings'
-import { sortPartsByLeadTime } from '../../domain/schedule/schedule'
+import { sortPartsByLeadTime } from '../../domain/features/schedule/schedule'
+import { getPartName } from '../../domain/recipe/parts'
+import { formatServings } from '../../domain/recipe/servings'
 import Text from '../core/Text'
 import PartHeader from '../recipe/PartHeader'
 import CookIngredients from './CookIngredients'

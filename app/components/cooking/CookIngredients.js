@@ -1,4 +1,4 @@
-import { selectLineViolations } from '../../domain/cooking/selectLineViolations'
+import { selectLineViolations } from '../../domain/features/cooking/selectLineViolations'
 import IngredientList from '../recipe/IngredientList'
 
 /** Lists `ingredients`, each a `{ location, line }`, and flags those that are in `violations`. */

@@ -1,9 +1,9 @@
 import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { buildStepView } from '../../domain/cooking/buildStepView'
-import { formatProgress } from '../../domain/cooking/listCookSteps'
-import { selectLineViolations } from '../../domain/cooking/selectLineViolations'
+import { buildStepView } from '../../domain/features/cooking/buildStepView'
+import { formatProgress } from '../../domain/features/cooking/listCookSteps'
+import { selectLineViolations } from '../../domain/features/cooking/selectLineViolations'
 import { spacing } from '../../style/tokens'
 import Card from '../core/Card'
 import Span from '../core/Span'

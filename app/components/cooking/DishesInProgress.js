@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite'
 
 import { useStores } from '../../context/StoresContext'
-import { formatProgress } from '../../domain/cooking/listCookSteps'
-import { useDishPicker } from '../../hooks/useDishPicker'
-import { useOpenDish } from '../../hooks/useOpenDish'
+import { formatProgress } from '../../domain/features/cooking/listCookSteps'
+import { useDishPicker } from '../../hooks/cooking/useDishPicker'
+import { useOpenDish } from '../../hooks/cooking/useOpenDish'
 import LibraryBanner from '../library/LibraryBanner'
 
 function DishesInProgress() {

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { formatProgress } from '../../domain/cooking/listCookSteps'
+import { formatProgress } from '../../domain/features/cooking/listCookSteps'
 import { sizes } from '../../style/tokens'
 import Icon from '../core/Icon'
 import ListRow from '../core/ListRow'

@@ -1,5 +1,5 @@
 import { useStores } from '../../context/StoresContext'
-import { useAction } from '../../hooks/useAction'
+import { useAction } from '../../hooks/core/useAction'
 import Card from '../core/Card'
 import Text from '../core/Text'
 import RuleWarnings from '../rules/RuleWarnings'

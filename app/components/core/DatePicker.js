@@ -1,7 +1,7 @@
 import { DatePickerModal, en, registerTranslation } from 'react-native-paper-dates'
 
 import { useServices } from '../../context/ServicesContext'
-import { parseLocalDate, toLocalDate } from '../../domain/dates/localDate'
+import { parseLocalDate, toLocalDate } from '../../lib/localDate'
 
 registerTranslation('en', en)
 

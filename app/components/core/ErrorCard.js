@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
 import { AccessibilityInfo } from 'react-native'
 
-import { describeError } from '../../domain/errors'
+import { describeError } from '../../lib/errors'
 import AlertCard from './AlertCard'
 import Button from './Button'
 

@@ -1,7 +1,7 @@
 import { render } from '@testing-library/react-native'
 import { AccessibilityInfo } from 'react-native'
 
-import { UserFacingError } from '../../domain/errors'
+import { UserFacingError } from '../../lib/errors'
 import ErrorCard from './ErrorCard'
 
 test('the error is announced to a screen reader', () => {

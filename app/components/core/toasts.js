@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native'
 import Toast from 'react-native-toast-message'
 
-import { describeError } from '../../domain/errors'
+import { describeError } from '../../lib/errors'
 
 const DEFAULT_DURATION_MS = 3500
 const ERROR_DURATION_MS = 6000

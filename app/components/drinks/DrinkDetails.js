@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
-import { describeDrink } from '../../domain/drinks/describeDrink'
+import { describeDrink } from '../../domain/features/drinks/describeDrink'
 import { colors, spacing } from '../../style/tokens'
 import Card from '../core/Card'
 import Text from '../core/Text'

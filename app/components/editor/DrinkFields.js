@@ -1,4 +1,4 @@
-import { DRINK_METHODS } from '../../domain/drinks/drinkMethods'
+import { DRINK_METHODS } from '../../domain/recipe/drinkMethods'
 import Chip from '../core/Chip'
 import ChipRow from '../core/ChipRow'
 import Notice from '../core/Notice'

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import { getLineRange } from '../../domain/drafts/recipeForm'
+import { getLineRange } from '../../domain/features/drafts/recipeForm'
 import TextField from '../core/TextField'
 
 /** A field with one item per line. If it mounts with a `focusedLineIndex`, it takes focus and selects that line. */

@@ -1,5 +1,5 @@
 import { useSheet } from '../../context/SheetContext'
-import { EMPTY_PART_FORM } from '../../domain/drafts/recipeForm'
+import { EMPTY_PART_FORM } from '../../domain/features/drafts/recipeForm'
 import { MAX_PART_COUNT } from '../../domain/recipe/limits'
 import Button from '../core/Button'
 import ConfirmationSheet from '../core/ConfirmationSheet'

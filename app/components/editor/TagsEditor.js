@@ -1,9 +1,9 @@
 import { useMemo } from 'react'
 
-import { validateRecipeForm } from '../../domain/drafts/validateRecipeForm'
-import { addTags, buildTags, MAX_TAG_INPUT_LENGTH, removeTag } from '../../domain/library/tagEdits'
+import { validateRecipeForm } from '../../domain/features/drafts/validateRecipeForm'
+import { addTags, buildTags, MAX_TAG_INPUT_LENGTH, removeTag } from '../../domain/features/library/tagEdits'
 import { parseRecipe } from '../../domain/recipe/parseRecipe'
-import { useDebouncedValue } from '../../hooks/useDebouncedValue'
+import { useDebouncedValue } from '../../hooks/core/useDebouncedValue'
 import Chip from '../core/Chip'
 import ChipRow from '../core/ChipRow'
 import IconButton from '../core/IconButton'

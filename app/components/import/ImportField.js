@@ -1,5 +1,5 @@
-import { getLengthError } from '../../domain/import/pendingImport'
-import { useErrorHandler } from '../../hooks/useErrorHandler'
+import { getLengthError } from '../../domain/features/import/pendingImport'
+import { useErrorHandler } from '../../hooks/core/useErrorHandler'
 import TextField from '../core/TextField'
 import PasteButton from './PasteButton'
 

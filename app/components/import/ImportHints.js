@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite'
 
 import { useStores } from '../../context/StoresContext'
-import { useAction } from '../../hooks/useAction'
-import { usePremiumGate } from '../../hooks/usePremiumGate'
+import { useAction } from '../../hooks/core/useAction'
+import { usePremiumGate } from '../../hooks/gates/usePremiumGate'
 import Icon from '../core/Icon'
 import ListRow from '../core/ListRow'
 import Notice from '../core/Notice'

@@ -1,8 +1,8 @@
 import { useState } from 'react'
 
 import { useServices } from '../../context/ServicesContext'
-import { useAction } from '../../hooks/useAction'
-import { useForegroundEffect } from '../../hooks/useForegroundEffect'
+import { useAction } from '../../hooks/core/useAction'
+import { useForegroundEffect } from '../../hooks/lifecycle/useForegroundEffect'
 import Button from '../core/Button'
 import { showToast } from '../core/toasts'
 

@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite'
 
 import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
-import { formatImportLabel } from '../../domain/import/pendingImport'
+import { formatImportLabel } from '../../domain/features/import/pendingImport'
 import ChoiceSheet from '../core/ChoiceSheet'
 import LibraryBanner from '../library/LibraryBanner'
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { StyleSheet } from 'react-native'
 
 import { useSheet } from '../../context/SheetContext'
-import { useNewRecipe } from '../../hooks/useNewRecipe'
+import { useNewRecipe } from '../../hooks/drafts/useNewRecipe'
 import { colors } from '../../style/tokens'
 import ChoiceSheet from '../core/ChoiceSheet'
 import IconButton from '../core/IconButton'

@@ -5,7 +5,7 @@ import { useCallback, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
-import { useRecipeSearch } from '../../hooks/useRecipeSearch'
+import { useRecipeSearch } from '../../hooks/library/useRecipeSearch'
 import { spacing } from '../../style/tokens'
 import Button from '../core/Button'
 import Chip from '../core/Chip'

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
-import { matchRules } from '../../domain/rules/findRuleViolations'
+import { matchRules } from '../../domain/features/rules/findRuleViolations'
 import { colors, radii, spacing } from '../../style/tokens'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 
 import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
-import { useOpenDraft } from '../../hooks/useOpenDraft'
+import { useOpenDraft } from '../../hooks/drafts/useOpenDraft'
 import ChoiceSheet from '../core/ChoiceSheet'
 import LibraryBanner from './LibraryBanner'
 

@@ -2,9 +2,9 @@ import { observer } from 'mobx-react-lite'
 
 import { useStores } from '../../context/StoresContext'
 import { inflectWord } from '../../domain/text/inflection'
-import { useAction } from '../../hooks/useAction'
-import { usePhotoConsent } from '../../hooks/usePhotoConsent'
-import { useSignInGate } from '../../hooks/useSignInGate'
+import { useAction } from '../../hooks/core/useAction'
+import { usePhotoConsent } from '../../hooks/gates/usePhotoConsent'
+import { useSignInGate } from '../../hooks/gates/useSignInGate'
 import Notice from '../core/Notice'
 import SwitchRow from '../core/SwitchRow'
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
-import { usePhotoMenu } from '../../hooks/usePhotoMenu'
+import { usePhotoMenu } from '../../hooks/photos/usePhotoMenu'
 import { sizes, typography } from '../../style/tokens'
 import PhotoButton from './PhotoButton'
 import PhotoFrame from './PhotoFrame'

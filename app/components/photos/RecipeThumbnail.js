@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { usePhotoUri } from '../../hooks/usePhotoUri'
+import { usePhotoUri } from '../../hooks/photos/usePhotoUri'
 import { colors, radii, sizes } from '../../style/tokens'
 import RegisterTile from '../style/RegisterTile'
 

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native'
 
-import { formatShortDate } from '../../domain/planner/weeks'
+import { formatShortDate } from '../../domain/features/planner/weeks'
 import { colors, radii, sizes, spacing } from '../../style/tokens'
 import Icon from '../core/Icon'
 import Span from '../core/Span'

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
-import { formatLocalDate, parseLocalDate } from '../../domain/dates/localDate'
+import { formatLocalDate, parseLocalDate } from '../../lib/localDate'
 import { colors, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../../style/tokens'
 import Text from '../core/Text'
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
-import { formatWeekday } from '../../domain/planner/weeks'
+import { formatWeekday } from '../../domain/features/planner/weeks'
 import { colors, radii, sizes, spacing } from '../../style/tokens'
 import Icon from '../core/Icon'
 import Text from '../core/Text'

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
-import { formatServings } from '../../domain/library/servings'
-import { formatShortDate, formatWeekday } from '../../domain/planner/weeks'
+import { formatShortDate, formatWeekday } from '../../domain/features/planner/weeks'
+import { formatServings } from '../../domain/recipe/servings'
 import { colors, radii, spacing } from '../../style/tokens'
 import IconButton from '../core/IconButton'
 import Text from '../core/Text'

@@ -1,5 +1,5 @@
-import { getEntryTitle } from '../../domain/planner/planEntries'
-import { DAYS_PER_WEEK, formatShortDate, formatWeekday, shiftDate } from '../../domain/planner/weeks'
+import { getEntryTitle } from '../../domain/features/planner/planEntries'
+import { DAYS_PER_WEEK, formatShortDate, formatWeekday, shiftDate } from '../../domain/features/planner/weeks'
 import ChoiceSheet from '../core/ChoiceSheet'
 
 /** Closes with the date to move `entry` to: another of `days`, or its own weekday a week later. */

@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite'
 
 import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
-import { useAction } from '../../hooks/useAction'
+import { useAction } from '../../hooks/core/useAction'
 import Button from '../core/Button'
 import ShopWeekSheet from './ShopWeekSheet'
 

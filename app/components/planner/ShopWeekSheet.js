@@ -1,7 +1,7 @@
 import { useState } from 'react'
 
-import { formatServings } from '../../domain/library/servings'
-import { formatWeekday } from '../../domain/planner/weeks'
+import { formatWeekday } from '../../domain/features/planner/weeks'
+import { formatServings } from '../../domain/recipe/servings'
 import Button from '../core/Button'
 import Icon from '../core/Icon'
 import ListRow from '../core/ListRow'

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
-import { useOpenDraft } from '../../hooks/useOpenDraft'
+import { useOpenDraft } from '../../hooks/drafts/useOpenDraft'
 import { spacing } from '../../style/tokens'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'

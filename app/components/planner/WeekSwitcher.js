@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
-import { formatWeekRange, getRelativeWeekName } from '../../domain/planner/weeks'
+import { formatWeekRange, getRelativeWeekName } from '../../domain/features/planner/weeks'
 import { colors, spacing } from '../../style/tokens'
 import Button from '../core/Button'
 import IconButton from '../core/IconButton'

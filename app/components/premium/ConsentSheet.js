@@ -1,5 +1,5 @@
 import { useStores } from '../../context/StoresContext'
-import { useAction } from '../../hooks/useAction'
+import { useAction } from '../../hooks/core/useAction'
 import ConfirmationSheet from '../core/ConfirmationSheet'
 import IconList from '../core/IconList'
 import Text from '../core/Text'

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
 
 import { useStores } from '../../context/StoresContext'
-import { UserFacingError } from '../../domain/errors'
 import { useRequest } from '../../hooks/api/useRequest'
-import { useSignInGate } from '../../hooks/useSignInGate'
+import { useSignInGate } from '../../hooks/gates/useSignInGate'
+import { UserFacingError } from '../../lib/errors'
 import Button from '../core/Button'
 import Notice from '../core/Notice'
 import RequestStatus from '../core/RequestStatus'

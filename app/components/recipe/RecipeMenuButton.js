@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native'
 
 import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
-import { useAction } from '../../hooks/useAction'
-import { useUndoToast } from '../../hooks/useUndoToast'
+import { useAction } from '../../hooks/core/useAction'
+import { useUndoToast } from '../../hooks/core/useUndoToast'
 import ChoiceSheet from '../core/ChoiceSheet'
 import IconButton from '../core/IconButton'
 

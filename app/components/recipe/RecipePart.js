@@ -1,4 +1,4 @@
-import { describeLeadTime, getPartName } from '../../domain/library/parts'
+import { describeLeadTime, getPartName } from '../../domain/recipe/parts'
 import Notice from '../core/Notice'
 import Section from '../core/Section'
 import IngredientList from './IngredientList'

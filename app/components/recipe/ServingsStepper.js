@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useSheet } from '../../context/SheetContext'
-import { formatServings, listBatchSizes } from '../../domain/library/servings'
 import { MAX_SERVINGS, MIN_SERVINGS } from '../../domain/recipe/limits'
+import { formatServings, listBatchSizes } from '../../domain/recipe/servings'
 import { colors, radii, sizes } from '../../style/tokens'
 import ChoiceSheet from '../core/ChoiceSheet'
 import IconButton from '../core/IconButton'

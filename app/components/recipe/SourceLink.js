@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking'
 
-import { useAction } from '../../hooks/useAction'
+import { useAction } from '../../hooks/core/useAction'
 import Icon from '../core/Icon'
 import ListRow from '../core/ListRow'
 

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
 
 import { useStores } from '../../context/StoresContext'
-import { useErrorHandler } from '../../hooks/useErrorHandler'
+import { useErrorHandler } from '../../hooks/core/useErrorHandler'
 import SegmentedControl from '../core/SegmentedControl'
 
 const UNIT_OPTIONS = [

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
 
 import { useStores } from '../../context/StoresContext'
-import { formatLocalDate } from '../../domain/dates/localDate'
+import { formatLocalDate } from '../../lib/localDate'
 import DatePicker from '../core/DatePicker'
 import IconButton from '../core/IconButton'
 import ListRow from '../core/ListRow'

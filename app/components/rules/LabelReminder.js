@@ -1,4 +1,4 @@
-import { LABEL_REMINDER } from '../../domain/rules/warningText'
+import { LABEL_REMINDER } from '../../domain/features/rules/warningText'
 import Notice from '../core/Notice'
 
 export default function LabelReminder() {

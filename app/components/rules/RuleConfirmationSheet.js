@@ -1,6 +1,6 @@
 import { useStores } from '../../context/StoresContext'
-import { describeRuleEffect } from '../../domain/rules/ruleText'
-import { useAction } from '../../hooks/useAction'
+import { describeRuleEffect } from '../../domain/features/rules/ruleText'
+import { useAction } from '../../hooks/core/useAction'
 import ConfirmationSheet from '../core/ConfirmationSheet'
 import RuleSummary from './RuleSummary'
 

@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite'
 
 import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
-import { formatRule } from '../../domain/rules/ruleText'
+import { formatRule } from '../../domain/features/rules/ruleText'
 import Button from '../core/Button'
 import IconButton from '../core/IconButton'
 import LabelReminder from './LabelReminder'

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite'
 
 import { useStores } from '../../context/StoresContext'
-import { formatLocalDate } from '../../domain/dates/localDate'
-import { formatRule } from '../../domain/rules/ruleText'
+import { formatRule } from '../../domain/features/rules/ruleText'
+import { formatLocalDate } from '../../lib/localDate'
 import ListRow from '../core/ListRow'
 
 function describeEndDate(endsOn, today) {

@@ -1,4 +1,4 @@
-import { WARNING_TITLES } from '../../domain/rules/warningText'
+import { WARNING_TITLES } from '../../domain/features/rules/warningText'
 import AlertCard from '../core/AlertCard'
 import ViolationList from './ViolationList'
 

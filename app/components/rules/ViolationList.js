@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 
-import { formatRule, summarizeViolation } from '../../domain/rules/ruleText'
+import { formatRule, summarizeViolation } from '../../domain/features/rules/ruleText'
 import Text from '../core/Text'
 
 /** Names the line, the rule and the household member of each violation. */

@@ -1,4 +1,4 @@
-import { formatRule, summarizeViolation } from '../../domain/rules/ruleText'
+import { formatRule, summarizeViolation } from '../../domain/features/rules/ruleText'
 import Notice from '../core/Notice'
 
 /** The most serious of `violations` in one line, for a row in a list. */

@@ -1,4 +1,4 @@
-import { formatServeTime } from '../../domain/schedule/schedule'
+import { formatServeTime } from '../../domain/features/schedule/schedule'
 import AlertCard from '../core/AlertCard'
 import Button from '../core/Button'
 import Span from '../core/Span'

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 
 import { useStores } from '../../context/StoresContext'
-import { formatServeTime, getLongestLeadTime } from '../../domain/schedule/schedule'
-import { formatDuration } from '../../domain/timers/durations'
+import { formatServeTime, getLongestLeadTime } from '../../domain/features/schedule/schedule'
+import { formatDuration } from '../../domain/parsing/durations/durations'
 import Icon from '../core/Icon'
 import ListRow from '../core/ListRow'
 

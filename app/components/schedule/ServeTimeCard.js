@@ -2,8 +2,13 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { TimePickerModal } from 'react-native-paper-dates'
 
-import { toLocalDate } from '../../domain/dates/localDate'
-import { combineDateAndTime, formatMonthDay, formatWeekdayTime, getTimeOfDay } from '../../domain/schedule/schedule'
+import {
+  combineDateAndTime,
+  formatMonthDay,
+  formatWeekdayTime,
+  getTimeOfDay,
+} from '../../domain/features/schedule/schedule'
+import { toLocalDate } from '../../lib/localDate'
 import { spacing } from '../../style/tokens'
 import Button from '../core/Button'
 import ButtonRow from '../core/ButtonRow'

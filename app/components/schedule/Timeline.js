@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
-import { formatMonthDay, formatWeekdayTime } from '../../domain/schedule/schedule'
-import { formatDuration } from '../../domain/timers/durations'
+import { formatMonthDay, formatWeekdayTime } from '../../domain/features/schedule/schedule'
+import { formatDuration } from '../../domain/parsing/durations/durations'
 import { colors, radii, spacing } from '../../style/tokens'
 import ListRow from '../core/ListRow'
 import Text from '../core/Text'

@@ -1,6 +1,6 @@
 import { useSheet } from '../../context/SheetContext'
-import { useAction } from '../../hooks/useAction'
-import { useRecipeExport } from '../../hooks/useRecipeExport'
+import { useAction } from '../../hooks/core/useAction'
+import { useRecipeExport } from '../../hooks/recipe/useRecipeExport'
 import ChoiceSheet from '../core/ChoiceSheet'
 import IconButton from '../core/IconButton'
 

@@ -1,8 +1,8 @@
 import { useState } from 'react'
 
 import { useStores } from '../../context/StoresContext'
-import { MAX_TYPED_TEXT_LENGTH } from '../../domain/shopping/shoppingLines'
-import { useAction } from '../../hooks/useAction'
+import { MAX_TYPED_TEXT_LENGTH } from '../../domain/features/shopping/shoppingLines'
+import { useAction } from '../../hooks/core/useAction'
 import IconButton from '../core/IconButton'
 import TextField from '../core/TextField'
 

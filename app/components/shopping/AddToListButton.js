@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 
 import { useStores } from '../../context/StoresContext'
-import { formatServings, getCurrentServings } from '../../domain/library/servings'
-import { describeSource } from '../../domain/shopping/buildShoppingList'
-import { useAction } from '../../hooks/useAction'
+import { describeSource } from '../../domain/features/shopping/buildShoppingList'
+import { formatServings, getCurrentServings } from '../../domain/recipe/servings'
+import { useAction } from '../../hooks/core/useAction'
 import ListRow from '../core/ListRow'
 import { showToast } from '../core/toasts'
 

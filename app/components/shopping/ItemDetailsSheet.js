@@ -1,4 +1,4 @@
-import { formatShoppingLine } from '../../domain/shopping/shoppingLines'
+import { formatShoppingLine } from '../../domain/features/shopping/shoppingLines'
 import Button from '../core/Button'
 import ListRow from '../core/ListRow'
 import Sheet from '../core/Sheet'

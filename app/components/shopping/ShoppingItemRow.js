@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
-import { findItemViolations } from '../../domain/shopping/findItemViolations'
+import { findItemViolations } from '../../domain/features/shopping/findItemViolations'
 import { colors, sizes, spacing } from '../../style/tokens'
 import Icon from '../core/Icon'
 import IconButton from '../core/IconButton'

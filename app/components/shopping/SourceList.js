@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
-import { describeSource } from '../../domain/shopping/buildShoppingList'
+import { describeSource } from '../../domain/features/shopping/buildShoppingList'
 import { spacing } from '../../style/tokens'
 import IconButton from '../core/IconButton'
 import ListRow from '../core/ListRow'

@@ -1,6 +1,6 @@
 import { useStores } from '../../context/StoresContext'
-import { formatTaste } from '../../domain/taste/tasteText'
-import { useAction } from '../../hooks/useAction'
+import { formatTaste } from '../../domain/features/taste/tasteText'
+import { useAction } from '../../hooks/core/useAction'
 import ChoiceSheet from '../core/ChoiceSheet'
 import { showToast } from '../core/toasts'
 

@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native'
 import { useCallback, useSyncExternalStore } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { formatCountdown } from '../../domain/timers/durations'
-import { getRemainingMs } from '../../domain/timers/timerState'
+import { getRemainingMs } from '../../domain/features/cooking/timerState'
+import { formatCountdown } from '../../domain/parsing/durations/durations'
 import { MAX_BAR_FONT_SCALE, typography } from '../../style/tokens'
 import Text from '../core/Text'
 

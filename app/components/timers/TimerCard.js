@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
-import { useTimerControls } from '../../hooks/useTimerControls'
+import { useTimerControls } from '../../hooks/cooking/useTimerControls'
 import { sizes, spacing } from '../../style/tokens'
 import LargeButton from '../cooking/LargeButton'
 import ButtonRow from '../core/ButtonRow'

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
-import { useTimerControls } from '../../hooks/useTimerControls'
+import { useTimerControls } from '../../hooks/cooking/useTimerControls'
 import { colors, radii, spacing } from '../../style/tokens'
 import Icon from '../core/Icon'
 import BarButton from './BarButton'

@@ -1,10 +1,10 @@
-import { buildAmountEdits, createIdentityEdit } from '../amounts/buildAmountEdits'
-import { ONE } from '../quantities/readQuantity'
-import { buildTemperatureEdits } from '../steps/buildTemperatureEdits'
+import { buildAmountEdits, createIdentityEdit } from '../parsing/amounts/buildAmountEdits'
+import { ONE } from '../parsing/quantities/readQuantity'
+import { buildTemperatureEdits } from '../parsing/steps/buildTemperatureEdits'
 import { getHeadingTitle } from '../text/headings'
 
 /**
- * @import { DisplayOptions } from '../amounts/buildAmountEdits'
+ * @import { DisplayOptions } from '../parsing/amounts/buildAmountEdits'
  * @import { DisplayLine, Ingredient, Step } from './types'
  */
 

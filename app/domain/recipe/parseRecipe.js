@@ -1,6 +1,6 @@
-import { parseIngredient } from '../ingredients/parseIngredient'
-import { createStepContext } from '../steps/createStepContext'
-import { parseStep } from '../steps/parseStep'
+import { parseIngredient } from '../parsing/ingredients/parseIngredient'
+import { createStepContext } from '../parsing/steps/createStepContext'
+import { parseStep } from '../parsing/steps/parseStep'
 
 /**
  * Parses every line of a recipe. Parts and lines keep their indexes, headings included.

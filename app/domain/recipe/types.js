@@ -38,8 +38,8 @@
  * @property {string | null} note
  * @property {number | null} noteStart Offset in `text` at which the note starts.
  * @property {import('../text/tokenizeText').Token[]} tokens
- * @property {import('../amounts/findAmounts').Amount[]} amounts Every amount that scales or converts.
- * @property {import('../steps/findTemperatures').Temperature[]} temperatures
+ * @property {import('../parsing/amounts/findAmounts').Amount[]} amounts Every amount that scales or converts.
+ * @property {import('../parsing/steps/findTemperatures').Temperature[]} temperatures
  */
 
 /**
@@ -50,8 +50,8 @@
  * @property {{ seconds: number, minSeconds: number | null, label: string }[]} timers `minSeconds` is the lower bound
  *   of a range.
  * @property {import('../text/tokenizeText').Token[]} tokens
- * @property {import('../amounts/findAmounts').Amount[]} amounts Every amount that scales or converts.
- * @property {import('../steps/findTemperatures').Temperature[]} temperatures
+ * @property {import('../parsing/amounts/findAmounts').Amount[]} amounts Every amount that scales or converts.
+ * @property {import('../parsing/steps/findTemperatures').Temperature[]} temperatures
  */
 
 /**

@@ -1,4 +1,4 @@
-import { createWordSet } from '../text/wordSet'
+import { createWordSet } from '../text/wordLists'
 
 /** Precede a number of servings: "Serves 4". */
 export const SERVING_VERBS = createWordSet('feeds serve serves servings')

@@ -1,4 +1,4 @@
-import { createWordSet } from './wordSet'
+import { createWordSet } from './wordLists'
 
 /** Kitchen words with no plural form, which `pluralize` would give one. */
 export const INVARIANT_WORDS = createWordSet(`

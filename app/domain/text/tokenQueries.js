@@ -1,5 +1,5 @@
-import { createWordSet } from './wordSet'
 import { ABBREVIATIONS } from './textWords'
+import { createWordSet } from './wordLists'
 
 const DASHES = createWordSet('- – — ‒')
 const SENTENCE_TERMINATORS = createWordSet('. ! ? ;')
@@ -116,4 +116,8 @@ export function getRangeText({ text, tokens }, { startIndex, endIndex }) {
 /** Sorts token ranges into text order. */
 export function compareRanges(first, second) {
   return first.startIndex - second.startIndex
+}
+
+export function isInRange({ startIndex, endIndex }, index) {
+  return startIndex <= index && index < endIndex
 }

@@ -1,4 +1,4 @@
-import { useAiGate } from '../useAiGate'
+import { useAiGate } from '../gates/useAiGate'
 import { useRequest } from './useRequest'
 
 /** useRequest behind the AI gate. */

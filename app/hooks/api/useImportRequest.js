@@ -1,8 +1,8 @@
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native'
 
 import { useStores } from '../../context/StoresContext'
-import { useImportGate } from '../useImportGate'
-import { useOpenDraft } from '../useOpenDraft'
+import { useOpenDraft } from '../drafts/useOpenDraft'
+import { useImportGate } from '../gates/useImportGate'
 import { useRequest } from './useRequest'
 
 /**

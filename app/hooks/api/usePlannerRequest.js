@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native'
 
 import { showToast } from '../../components/core/toasts'
 import { useStores } from '../../context/StoresContext'
-import { formatWeekday } from '../../domain/planner/weeks'
-import { useOpenDraft } from '../useOpenDraft'
-import { useUndoToast } from '../useUndoToast'
+import { formatWeekday } from '../../domain/features/planner/weeks'
+import { useUndoToast } from '../core/useUndoToast'
+import { useOpenDraft } from '../drafts/useOpenDraft'
 import { useAiRequest } from './useAiRequest'
 
 /** The Planner's AI actions. They share one `request`, whose `variables.message` says which of them is running. */

@@ -4,7 +4,7 @@ import { useEffect, useRef } from 'react'
 
 import { useServices } from '../../context/ServicesContext'
 import { useStores } from '../../context/StoresContext'
-import { useAction } from '../useAction'
+import { useAction } from '../core/useAction'
 
 /**
  * Runs one backend call at a time, with cancel and retry. Unmounting cancels it; a 401 or 403 opens the Paywall.

@@ -9,7 +9,7 @@ import Section from '../../components/core/Section'
 import Text from '../../components/core/Text'
 import PlanPicker from '../../components/premium/PlanPicker'
 import { useStores } from '../../context/StoresContext'
-import { useSignInGate } from '../../hooks/useSignInGate'
+import { useSignInGate } from '../../hooks/gates/useSignInGate'
 
 const PREMIUM_FEATURES = [
   { icon: 'chat-outline', text: 'Chat about food and drinks, in your style and within your rules' },

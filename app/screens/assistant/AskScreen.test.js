@@ -7,7 +7,7 @@ import { pressButton } from '../../../test/pressButton'
 import { renderApp } from '../../../test/renderApp'
 import { createTestStores, enableAssistant, signIn } from '../../../test/testStores'
 import { ApiError } from '../../api/ApiError'
-import { MAX_MESSAGE_LENGTH } from '../../domain/assistant/limits'
+import { MAX_MESSAGE_LENGTH } from '../../domain/features/assistant/limits'
 
 const IDEAS = [
   { title: 'Chicken hash', description: 'Crisp it with potatoes.' },

@@ -5,8 +5,8 @@ import RevisionForm from '../../components/assistant/RevisionForm'
 import IconList from '../../components/core/IconList'
 import MissingRecipe from '../../components/recipe/MissingRecipe'
 import StyleBar from '../../components/style/StyleBar'
-import { getStyle } from '../../domain/assistant/recipeStyle'
-import { useRecipe } from '../../hooks/useRecipe'
+import { getStyle } from '../../domain/features/assistant/recipeStyle'
+import { useRecipe } from '../../hooks/recipe/useRecipe'
 
 const LABELS = {
   title: 'Elevate',

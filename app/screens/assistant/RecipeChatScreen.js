@@ -4,9 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import ChatView from '../../components/chat/ChatView'
 import IconButton from '../../components/core/IconButton'
 import MissingRecipe from '../../components/recipe/MissingRecipe'
-import { useDeleteChat } from '../../hooks/useDeleteChat'
-import { useRecipe } from '../../hooks/useRecipe'
-import { useRecipeChat } from '../../hooks/useRecipeChat'
+import { useDeleteChat } from '../../hooks/assistant/useDeleteChat'
+import { useRecipeChat } from '../../hooks/assistant/useRecipeChat'
+import { useRecipe } from '../../hooks/recipe/useRecipe'
 
 function RecipeChatScreen({ route }) {
   const recipe = useRecipe(route.params.recipeId)

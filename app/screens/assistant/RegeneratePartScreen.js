@@ -3,8 +3,8 @@ import { observer } from 'mobx-react-lite'
 import RevisionForm from '../../components/assistant/RevisionForm'
 import IconList from '../../components/core/IconList'
 import MissingRecipe from '../../components/recipe/MissingRecipe'
-import { getStyle } from '../../domain/assistant/recipeStyle'
-import { useRecipe } from '../../hooks/useRecipe'
+import { getStyle } from '../../domain/features/assistant/recipeStyle'
+import { useRecipe } from '../../hooks/recipe/useRecipe'
 
 const LABELS = {
   title: 'Redo one part',

@@ -13,8 +13,8 @@ import Screen from '../../components/core/Screen'
 import ScrollBody from '../../components/core/ScrollBody'
 import { useStores } from '../../context/StoresContext'
 import { formatCount } from '../../domain/text/formatCount'
-import { useFileAction } from '../../hooks/useFileAction'
-import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation'
+import { useFileAction } from '../../hooks/backup/useFileAction'
+import { useLeaveConfirmation } from '../../hooks/core/useLeaveConfirmation'
 
 const TITLE = 'Paprika or Mela'
 

@@ -13,8 +13,8 @@ import ScrollBody from '../../components/core/ScrollBody'
 import Text from '../../components/core/Text'
 import { useStores } from '../../context/StoresContext'
 import { formatCount } from '../../domain/text/formatCount'
-import { useFileAction } from '../../hooks/useFileAction'
-import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation'
+import { useFileAction } from '../../hooks/backup/useFileAction'
+import { useLeaveConfirmation } from '../../hooks/core/useLeaveConfirmation'
 
 const ICON = 'backup-restore'
 

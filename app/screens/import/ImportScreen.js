@@ -15,9 +15,9 @@ import SupportedSources from '../../components/import/SupportedSources'
 import { useServices } from '../../context/ServicesContext'
 import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
-import { hasContent, selectImportSource } from '../../domain/import/pendingImport'
+import { hasContent, selectImportSource } from '../../domain/features/import/pendingImport'
 import { useImportRequest } from '../../hooks/api/useImportRequest'
-import { useAction } from '../../hooks/useAction'
+import { useAction } from '../../hooks/core/useAction'
 
 function ImportScreen({ navigation, route }) {
   const { accountStore, importStore } = useStores()

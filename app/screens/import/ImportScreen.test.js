@@ -5,7 +5,7 @@ import { pressButton } from '../../../test/pressButton'
 import { renderApp } from '../../../test/renderApp'
 import { createTestStores, enableAssistant, saveRecipe, signIn } from '../../../test/testStores'
 import { ApiError } from '../../api/ApiError'
-import { MAX_TEXT_LENGTH } from '../../domain/import/splitRecipeText'
+import { MAX_TEXT_LENGTH } from '../../domain/features/import/splitRecipeText'
 
 let stores
 let postImport

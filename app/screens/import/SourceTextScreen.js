@@ -5,7 +5,7 @@ import Screen from '../../components/core/Screen'
 import Text from '../../components/core/Text'
 import SourceLink from '../../components/recipe/SourceLink'
 import { useStores } from '../../context/StoresContext'
-import { parseSharedText } from '../../domain/import/parseSharedText'
+import { parseSharedText } from '../../domain/features/import/parseSharedText'
 import { spacing } from '../../style/tokens'
 
 // At most 40 lines, since iOS leaves a very tall text view blank.

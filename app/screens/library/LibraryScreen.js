@@ -8,7 +8,7 @@ import PendingImports from '../../components/import/PendingImports'
 import RecipeBrowser from '../../components/library/RecipeBrowser'
 import UnfinishedDrafts from '../../components/library/UnfinishedDrafts'
 import ShoppingListButton from '../../components/shopping/ShoppingListButton'
-import { useNewRecipe } from '../../hooks/useNewRecipe'
+import { useNewRecipe } from '../../hooks/drafts/useNewRecipe'
 
 export default function LibraryScreen({ navigation }) {
   const openNewRecipe = useNewRecipe()

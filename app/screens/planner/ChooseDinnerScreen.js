@@ -3,9 +3,9 @@ import EmptyState from '../../components/core/EmptyState'
 import Screen from '../../components/core/Screen'
 import RecipeBrowser from '../../components/library/RecipeBrowser'
 import { useStores } from '../../context/StoresContext'
-import { formatWeekday } from '../../domain/planner/weeks'
-import { useAction } from '../../hooks/useAction'
-import { useNewRecipe } from '../../hooks/useNewRecipe'
+import { formatWeekday } from '../../domain/features/planner/weeks'
+import { useAction } from '../../hooks/core/useAction'
+import { useNewRecipe } from '../../hooks/drafts/useNewRecipe'
 
 export default function ChooseDinnerScreen({ navigation, route }) {
   const { plannerStore } = useStores()

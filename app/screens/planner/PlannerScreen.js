@@ -11,7 +11,7 @@ import ShoppingListButton from '../../components/shopping/ShoppingListButton'
 import StyleBar from '../../components/style/StyleBar'
 import { useStores } from '../../context/StoresContext'
 import { usePlannerRequest } from '../../hooks/api/usePlannerRequest'
-import { useEntryActions } from '../../hooks/useEntryActions'
+import { useEntryActions } from '../../hooks/planner/useEntryActions'
 
 function PlannerScreen() {
   const { accountStore, clockStore, plannerStore } = useStores()

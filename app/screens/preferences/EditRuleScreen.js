@@ -11,9 +11,9 @@ import EndDateField from '../../components/rules/EndDateField'
 import RuleConfirmationSheet from '../../components/rules/RuleConfirmationSheet'
 import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
-import { COMMON_RULES } from '../../domain/rules/ruleSubjects'
-import { MAX_MEMBER_LENGTH, validateRuleForm } from '../../domain/rules/validateRuleForm'
-import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation'
+import { COMMON_RULES } from '../../domain/features/rules/ruleSubjects'
+import { MAX_MEMBER_LENGTH, validateRuleForm } from '../../domain/features/rules/validateRuleForm'
+import { useLeaveConfirmation } from '../../hooks/core/useLeaveConfirmation'
 
 const KIND_OPTIONS = [
   { value: 'allergy', label: 'Allergy' },

@@ -11,7 +11,7 @@ import ConsentSheet from '../../components/premium/ConsentSheet'
 import UnitsToggle from '../../components/recipe/UnitsToggle'
 import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
-import { useAction } from '../../hooks/useAction'
+import { useAction } from '../../hooks/core/useAction'
 
 function SettingsScreen() {
   const { settingsStore } = useStores()

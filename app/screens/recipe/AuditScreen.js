@@ -14,9 +14,9 @@ import SourceTextRow from '../../components/import/SourceTextRow'
 import LabelReminder from '../../components/rules/LabelReminder'
 import RuleWarnings from '../../components/rules/RuleWarnings'
 import { useStores } from '../../context/StoresContext'
-import { reviewDraft } from '../../domain/drafts/reviewDraft'
-import { formatViolation } from '../../domain/rules/ruleText'
-import { useDraftActions } from '../../hooks/useDraftActions'
+import { reviewDraft } from '../../domain/features/drafts/reviewDraft'
+import { formatViolation } from '../../domain/features/rules/ruleText'
+import { useDraftActions } from '../../hooks/drafts/useDraftActions'
 
 function summarizeReview({ recipeText, openFindings, violations }) {
   const count = openFindings.length + violations.length

@@ -11,10 +11,10 @@ import RecipeFields from '../../components/editor/RecipeFields'
 import SourceTextRow from '../../components/import/SourceTextRow'
 import StyleBar from '../../components/style/StyleBar'
 import { useStores } from '../../context/StoresContext'
-import { reviewDraft } from '../../domain/drafts/reviewDraft'
-import { validateRecipeForm } from '../../domain/drafts/validateRecipeForm'
-import { useDraftActions } from '../../hooks/useDraftActions'
-import { useErrorHandler } from '../../hooks/useErrorHandler'
+import { reviewDraft } from '../../domain/features/drafts/reviewDraft'
+import { validateRecipeForm } from '../../domain/features/drafts/validateRecipeForm'
+import { useErrorHandler } from '../../hooks/core/useErrorHandler'
+import { useDraftActions } from '../../hooks/drafts/useDraftActions'
 
 /** An import always stops at Audit, which also shows what will be saved. */
 function needsAudit(draft, { openFindings, certainViolations }) {

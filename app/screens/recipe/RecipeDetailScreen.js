@@ -11,7 +11,7 @@ import RecipeMenuButton from '../../components/recipe/RecipeMenuButton'
 import RecipeOverview from '../../components/recipe/RecipeOverview'
 import ShareActions from '../../components/sharing/ShareActions'
 import { useStores } from '../../context/StoresContext'
-import { useRecipe } from '../../hooks/useRecipe'
+import { useRecipe } from '../../hooks/recipe/useRecipe'
 
 function RecipeDetailScreen({ navigation, route }) {
   const { draftStore } = useStores()

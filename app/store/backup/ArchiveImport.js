@@ -2,17 +2,17 @@ import { makeAutoObservable, observableRef, observableShallow, runInAction, when
 
 import { StorageError } from '../../database/Database'
 import { insertRecipes } from '../../database/recipeRepository'
-import { ASSUMED_SERVINGS, convertArchiveRecipe } from '../../domain/archives/convertArchiveRecipe'
-import { decodePhoto } from '../../domain/archives/decodePhoto'
-import { getEntryTitle, readArchiveRecipe } from '../../domain/archives/readArchive'
-import { describeError, UserFacingError } from '../../domain/errors'
-import { createFirstVariant } from '../../domain/library/variant'
-import { findRuleViolations } from '../../domain/rules/findRuleViolations'
-import { formatViolation } from '../../domain/rules/ruleText'
+import { ASSUMED_SERVINGS, convertArchiveRecipe } from '../../domain/features/archives/convertArchiveRecipe'
+import { decodePhoto } from '../../domain/features/archives/decodePhoto'
+import { getEntryTitle, readArchiveRecipe } from '../../domain/features/archives/readArchive'
+import { createFirstVariant } from '../../domain/features/library/variant'
+import { findRuleViolations } from '../../domain/features/rules/findRuleViolations'
+import { formatViolation } from '../../domain/features/rules/ruleText'
+import { splitIntoBatches } from '../../lib/collections'
+import { describeError, UserFacingError } from '../../lib/errors'
 import { DuplicateIndex } from './DuplicateIndex'
-import { CancellationError } from './FileTask'
+import { CancellationError, RECIPES_PER_TIME_SLICE } from './FileTask'
 import { runWithPhotoRollback } from './photoRollback'
-import { RECIPES_PER_TIME_SLICE, splitIntoBatches } from './splitIntoBatches'
 
 // A commit waits for the disk, so it covers many recipes.
 const RECIPES_PER_TRANSACTION = 50

@@ -1,5 +1,8 @@
 import { makeAutoObservable } from 'mobx'
 
+/** The recipes that are parsed or indexed without yielding. */
+export const RECIPES_PER_TIME_SLICE = 10
+
 // Long enough that waiting for the next frame's timer costs little, short enough that a tap feels immediate.
 const TIME_SLICE_MS = 30
 
@@ -36,7 +39,7 @@ export class FileTask {
     return this.yieldControl()
   }
 
-  /** @type {import('../../domain/files/types').YieldControl} */
+  /** @type {import('../../lib/files/types').YieldControl} */
   yieldControl = async () => {
     if (performance.now() - this.sliceStartTime >= TIME_SLICE_MS) {
       await new Promise(resolve => setTimeout(resolve))

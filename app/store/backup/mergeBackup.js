@@ -6,9 +6,10 @@ import {
   selectNewRecords,
   sortMergedChats,
 } from '../../database/backupRepository'
-import { BACKUP_SECTIONS, SECTION_NAMES } from '../../domain/backup/backupFormat'
+import { BACKUP_SECTIONS, SECTION_NAMES } from '../../domain/features/backup/backupFormat'
+import { splitIntoBatches } from '../../lib/collections'
+import { RECIPES_PER_TIME_SLICE } from './FileTask'
 import { runWithPhotoRollback } from './photoRollback'
-import { RECIPES_PER_TIME_SLICE, splitIntoBatches } from './splitIntoBatches'
 
 const FLAT_SECTION_NAMES = SECTION_NAMES.filter(sectionName => sectionName !== 'recipes' && sectionName !== 'rules')
 

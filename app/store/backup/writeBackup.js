@@ -7,8 +7,8 @@ import {
   getPhotoName,
   MANIFEST_NAME,
   SECTION_NAMES,
-} from '../../domain/backup/backupFormat'
-import { ZipWriter } from '../../domain/files/ZipWriter'
+} from '../../domain/features/backup/backupFormat'
+import { ZipWriter } from '../../lib/files/ZipWriter'
 
 async function writeSections(transaction, zipWriter, task) {
   task.startCounting(await countRecipesAndPhotos(transaction))

@@ -1,8 +1,8 @@
 import { ApiError } from '../../api/ApiError'
 import { downloadImage } from '../../api/downloadImage'
 import { deleteDownload, insertDownload, listDownloads } from '../../database/photoRepository'
-import { UnreadableImageError } from '../../domain/photos/UnreadableImageError'
-import { coalesceCalls } from './coalesceCalls'
+import { coalesceCalls } from '../../lib/coalesceCalls'
+import { UnreadableImageError } from '../../lib/UnreadableImageError'
 
 const RETRY_PERIOD_MS = 7 * 24 * 60 * 60 * 1000
 

@@ -1,9 +1,9 @@
 import { makeAutoObservable, runInAction } from 'mobx'
 
-import { deleteMedia, fetchMedia, uploadMedia } from '../../api/mediaApi'
 import * as photoRepository from '../../database/photoRepository'
-import { UnreadableImageError } from '../../domain/photos/UnreadableImageError'
-import { coalesceCalls } from './coalesceCalls'
+import { deleteMedia, fetchMedia, uploadMedia } from '../../api/mediaApi'
+import { coalesceCalls } from '../../lib/coalesceCalls'
+import { UnreadableImageError } from '../../lib/UnreadableImageError'
 
 const REJECTED_FILE_CODES = ['invalid_request', 'too_large']
 

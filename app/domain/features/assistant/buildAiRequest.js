@@ -1,0 +1,27 @@
+import { EMPTY_STYLE } from '../../recipe/styles'
+import { buildAvoidList } from './avoidLists'
+import { trimContext } from './trimContext'
+
+/**
+ * Builds the request for every AI task. `rules` and `input` are never trimmed; see `trimContext` for what is.
+ * An import is a transcription, so it carries no style, no avoid-list and no context but the units.
+ * @param {object} options
+ * @param {'chat' | 'rebuild' | 'elevate' | 'regenerate_part' | 'fix_finding' | 'fill_week' | 'import'} options.task
+ * @param {object[]} options.rules Every rule in force. Required, so that no caller can omit the rules by accident.
+ * @param {string[]} [options.violations] On a retry, the result of `describeViolations` for the rejected reply.
+ */
+export function buildAiRequest({ task, input = '', style, rules, violations = [], context = {} }) {
+  if (!Array.isArray(rules)) throw new TypeError(`rules must be an array, got ${typeof rules}`)
+
+  const isImport = task === 'import'
+  const requestStyle = isImport ? EMPTY_STYLE : { ...EMPTY_STYLE, ...style }
+  return {
+    task,
+    input,
+    style: requestStyle,
+    avoidList: buildAvoidList(requestStyle.register, { ...context, input }),
+    rules: rules.map(rule => ({ ...rule })),
+    violations,
+    context: trimContext(isImport ? { units: context.units } : context),
+  }
+}

@@ -1,0 +1,47 @@
+import { getRangeText, getTerm, hasLemma } from '../../text/tokenQueries'
+import { getStepLabel } from './analyzeSteps'
+import { createResultMatcher } from './createResultMatcher'
+import { createStepFinding } from './findings'
+import { isDrinkGarnish, listRequiredReferences } from './listRequiredReferences'
+import { ADDING_VERBS, NOTE_WORDS } from './words/missingWords'
+
+/** Returns the steps labelled as notes ("Tip: …"), and every step after a "Notes" heading. */
+function listNoteSteps({ steps }) {
+  const isNote = step => hasLemma(getStepLabel(step), NOTE_WORDS)
+  const isNotesHeading = step => isNote(step) && step.tokens.length <= getStepLabel(step).length + 1
+  const headingIndex = steps.findIndex((step, index) => index > 0 && isNotesHeading(step))
+  return steps.filter((step, index) => isNote(step) || (headingIndex !== -1 && index > headingIndex))
+}
+
+function isRemark({ tokens, references }) {
+  const isRequired = ({ startIndex, resolution }) =>
+    resolution.candidates.length > 0 || getTerm(tokens, startIndex - 1) === 'the'
+  const hasNumber = tokens.some(token => token.type === 'number')
+  return !ADDING_VERBS.has(tokens[0].lemma) && !hasNumber && !references.some(isRequired)
+}
+
+/** The last step often ends with ideas that use no listed food: "Simmer 5 minutes. Mop up with bread." */
+function dropClosingRemarks(sentences) {
+  const lastIndex = sentences.findLastIndex(
+    (sentence, index) => sentence.step !== sentences[index - 1]?.step || !isRemark(sentence),
+  )
+  return sentences.slice(0, lastIndex + 1)
+}
+
+/** Reports each food that the steps need and the ingredients lack, at its first mention. */
+export function checkMissingIngredients(recipe, sentences) {
+  const isRecipeResult = createResultMatcher(recipe, sentences)
+  const noteSteps = new Set(recipe.parts.flatMap(listNoteSteps))
+  const instructions = dropClosingRemarks(sentences.filter(sentence => !noteSteps.has(sentence.step)))
+  const findingsByFood = new Map()
+  for (const sentence of instructions) {
+    for (const reference of listRequiredReferences(sentence, sentence.step === instructions.at(-1).step)) {
+      const { food } = reference
+      if (findingsByFood.has(food) || isRecipeResult(sentence, reference)) continue
+      if (recipe.kind === 'drink' && isDrinkGarnish(sentence, reference)) continue
+      const message = `The ingredients don’t list ${getRangeText(sentence, reference)}.`
+      findingsByFood.set(food, createStepFinding(sentence, { type: 'missing_ingredient', subject: food.id, message }))
+    }
+  }
+  return [...findingsByFood.values()]
+}

@@ -1,0 +1,77 @@
+import { z } from 'zod'
+
+import { UserFacingError } from '../../../lib/errors'
+import { DamagedFileError, parseJsonBytes } from '../../../lib/files/bytes'
+import { isZip, listZipEntries } from '../../../lib/files/listZipEntries'
+import { findRecipeSchema } from '../archives/archiveFormats'
+import {
+  BACKUP_SECTIONS,
+  BACKUP_VERSION,
+  getPageName,
+  getPhotoName,
+  MANIFEST_NAME,
+  manifestSchema,
+  versionSchema,
+} from './backupFormat'
+
+/** @import { InputDocument, YieldControl } from '../../../lib/files/types' */
+
+function createWrongFileError(fileNames) {
+  return new UserFacingError(
+    fileNames.some(findRecipeSchema)
+      ? 'That file is from Paprika or Mela. Open it with “Import from Paprika or Mela” in Settings.'
+      : "That isn't a Saltbox backup. Choose the .zip file whose name starts with “Saltbox backup”.",
+  )
+}
+
+/** Reads the parts of a backup one at a time. What it returns has passed its checksum and its schema. */
+export class BackupReader {
+  /** @type {z.infer<typeof manifestSchema>} */
+  manifest = null
+  #entriesByName
+  #photoRecipeIds
+
+  /**
+   * @param {InputDocument} document
+   * @param {YieldControl} yieldControl
+   */
+  async openDocument(document, yieldControl) {
+    const entries = (await isZip(document)) ? await listZipEntries(document) : []
+    this.#entriesByName = new Map(entries.map(entry => [entry.name, entry]))
+    if (!this.#entriesByName.has(MANIFEST_NAME))
+      throw createWrongFileError([document.name, ...this.#entriesByName.keys()])
+
+    const { version } = await this.#readJsonFile(MANIFEST_NAME, versionSchema, yieldControl)
+    if (version > BACKUP_VERSION) {
+      throw new UserFacingError('This backup was made by a newer Saltbox. Update the app to restore it.')
+    }
+    this.manifest = await this.#readJsonFile(MANIFEST_NAME, manifestSchema, yieldControl)
+    this.#photoRecipeIds = new Set(this.manifest.photoRecipeIds)
+  }
+
+  /** Awaits `handlePage(records)` for each page of the section, in order. */
+  async readSection(sectionName, handlePage, yieldControl) {
+    const pageSchema = z.array(BACKUP_SECTIONS[sectionName].schema)
+    const pageCount = this.manifest.pageCounts[sectionName] ?? 0
+    for (let pageNumber = 1; pageNumber <= pageCount; pageNumber++) {
+      await handlePage(await this.#readJsonFile(getPageName(sectionName, pageNumber), pageSchema, yieldControl))
+    }
+  }
+
+  /** Resolves to null for a recipe without a photo. */
+  async readPhoto(recipeId, yieldControl) {
+    return this.#photoRecipeIds.has(recipeId) ? this.#readFile(getPhotoName(recipeId), yieldControl) : null
+  }
+
+  #readFile(fileName, yieldControl) {
+    if (!this.#entriesByName.has(fileName)) throw new DamagedFileError(`${fileName} is missing`)
+    return this.#entriesByName.get(fileName).readBytes(yieldControl)
+  }
+
+  async #readJsonFile(fileName, schema, yieldControl) {
+    const { data, error } = schema.safeParse(parseJsonBytes(await this.#readFile(fileName, yieldControl)))
+    if (!error) return data
+    const fieldName = error.issues[0].path.findLast(key => typeof key === 'string') ?? 'record'
+    throw new DamagedFileError(`${fileName} has an invalid ${fieldName}`)
+  }
+}

@@ -1,0 +1,62 @@
+import { DamagedFileError } from '../../../lib/files/bytes'
+import { BACKUP_SECTIONS, SECTION_NAMES } from './backupFormat'
+
+// Each rule becomes a row for the cook to confirm.
+const MAX_REVIEWED_RULE_COUNT = 500
+
+/** Checks that ids are unique within their section, and that each reference names an id that was added before. */
+class IdRegistry {
+  #idsBySection = Object.fromEntries([...SECTION_NAMES, 'variants'].map(sectionName => [sectionName, new Set()]))
+
+  addRecord(sectionName, record) {
+    const { references = {} } = BACKUP_SECTIONS[sectionName]
+    Object.entries(references).forEach(([field, target]) => this.assertReference(target, record[field]))
+    this.#addId(sectionName, record.id)
+    record.variants?.forEach(variant => this.#addId('variants', variant.id))
+  }
+
+  assertReference(sectionName, id) {
+    if (id !== null && !this.#idsBySection[sectionName].has(id)) {
+      throw new DamagedFileError(`one of its ${sectionName} is missing`)
+    }
+  }
+
+  getCounts() {
+    return Object.fromEntries(SECTION_NAMES.map(sectionName => [sectionName, this.#idsBySection[sectionName].size]))
+  }
+
+  #addId(sectionName, id) {
+    if (this.#idsBySection[sectionName].has(id)) throw new DamagedFileError(`one of its ${sectionName} appears twice`)
+    this.#idsBySection[sectionName].add(id)
+  }
+}
+
+/**
+ * Reads all of a backup, photos included, and rejects if any part is damaged.
+ * @param {import('./BackupReader').BackupReader} reader
+ * @param {{ startCounting: Function, completeItems: Function, yieldControl: Function }} task
+ * @returns {Promise<{ counts: Record<string, number>, rules: object[] }>} `counts` has each section and `photos`.
+ */
+export async function verifyBackup(reader, task) {
+  const { pageCounts, photoRecipeIds } = reader.manifest
+  task.startCounting(Object.values(pageCounts).reduce((sum, pageCount) => sum + pageCount, photoRecipeIds.length))
+
+  const registry = new IdRegistry()
+  const rules = []
+  for (const sectionName of SECTION_NAMES) {
+    const verifyPage = records => {
+      records.forEach(record => registry.addRecord(sectionName, record))
+      if (sectionName === 'rules') records.forEach(rule => rules.push(rule))
+      return task.completeItems(1)
+    }
+    await reader.readSection(sectionName, verifyPage, task.yieldControl)
+  }
+  if (rules.length > MAX_REVIEWED_RULE_COUNT) throw new DamagedFileError(`it has over ${MAX_REVIEWED_RULE_COUNT} rules`)
+
+  for (const recipeId of photoRecipeIds) {
+    registry.assertReference('recipes', recipeId)
+    await reader.readPhoto(recipeId, task.yieldControl)
+    await task.completeItems(1)
+  }
+  return { counts: { ...registry.getCounts(), photos: photoRecipeIds.length }, rules }
+}

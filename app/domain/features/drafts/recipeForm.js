@@ -1,0 +1,68 @@
+import { DRINK_METHODS } from '../../recipe/drinkMethods'
+
+/** @import { RecipeText } from '../../recipe/types' */
+
+/**
+ * RecipeText as the editor holds it: exactly what was typed, valid or not.
+ * @typedef {object} RecipeForm
+ * @property {string} title
+ * @property {'food' | 'drink'} kind
+ * @property {string} servings
+ * @property {string | null} register
+ * @property {string | null} effort
+ * @property {{ name: string, leadTimeHours: string, ingredients: string, steps: string }[]} parts
+ * @property {{ method: string | null, glass: string, dilutionPct: string }} drinkSpec
+ * @property {string} techniqueSummary
+ * @property {{ ingredient: string, options: string[] }[]} substitutionLadder
+ * @property {string} sourceUrl
+ */
+
+export const EMPTY_PART_FORM = { name: '', leadTimeHours: '', ingredients: '', steps: '' }
+
+function createPartForm({ name, leadTimeMinutes, ingredients, steps }) {
+  return {
+    name,
+    // Two decimals are enough to round back to the same minute.
+    leadTimeHours: leadTimeMinutes > 0 ? String(Number((leadTimeMinutes / 60).toFixed(2))) : '',
+    ingredients: ingredients.join('\n'),
+    steps: steps.join('\n'),
+  }
+}
+
+function createDrinkSpecForm(drinkSpec) {
+  if (!drinkSpec) return { method: null, glass: '', dilutionPct: '' }
+  const { method, glass, dilutionPct } = drinkSpec
+  // The default stays an empty field, so that it follows a change of method.
+  const isDefaultDilution = dilutionPct === DRINK_METHODS[method].defaultDilutionPct
+  return { method, glass, dilutionPct: isDefaultDilution ? '' : String(dilutionPct) }
+}
+
+/**
+ * @param {RecipeText} recipeText Its `servings` may be null.
+ * @returns {RecipeForm}
+ */
+export function createRecipeForm(recipeText) {
+  return {
+    title: recipeText.title,
+    kind: recipeText.kind,
+    servings: String(recipeText.servings ?? ''),
+    register: recipeText.register ?? null,
+    effort: recipeText.effort ?? null,
+    parts: recipeText.parts.map(createPartForm),
+    drinkSpec: createDrinkSpecForm(recipeText.drinkSpec),
+    techniqueSummary: recipeText.techniqueSummary ?? '',
+    substitutionLadder: recipeText.substitutionLadder ?? [],
+    sourceUrl: recipeText.sourceUrl ?? '',
+  }
+}
+
+export function isSameRecipeText(first, second) {
+  return JSON.stringify(createRecipeForm(first)) === JSON.stringify(createRecipeForm(second))
+}
+
+/** Returns the character range of line `lineIndex` in the text of a multi-line field. */
+export function getLineRange(fieldText, lineIndex) {
+  const lines = fieldText.split('\n').slice(0, lineIndex + 1)
+  const end = lines.join('\n').length
+  return { start: end - lines.at(-1).length, end }
+}

@@ -1,0 +1,98 @@
+import { findFoods, isKindOf } from '../../foods/findFoods'
+import { tokenizeText } from '../../text/tokenizeText'
+import { findRuleViolations } from '../rules/findRuleViolations'
+import { findTextViolations } from '../rules/findTextViolations'
+import { formatRule } from '../rules/ruleText'
+
+const MAX_QUOTE_LENGTH = 200
+const MIN_EXCERPT_WORD_COUNT = 4
+
+function indexSource(sourceText) {
+  const tokens = tokenizeText(sourceText)
+  return {
+    foods: [...new Set(findFoods(tokens).map(match => match.food))],
+    lemmas: new Set(tokens.map(token => token.lemma)),
+    phrases: joinLemmas(tokens),
+  }
+}
+
+function joinLemmas(tokens) {
+  return ` ${tokens.flatMap(token => (token.type === 'word' ? token.lemma : [])).join(' ')} `
+}
+
+/** A known food has to appear by name, as a synonym or as one of its kinds. An unknown one needs its last word. */
+function isInSource(source, ingredientName) {
+  const tokens = tokenizeText(ingredientName)
+  const foodMatches = findFoods(tokens)
+  if (foodMatches.length === 0) {
+    const lastWord = tokens.filter(token => token.type === 'word').at(-1)
+    return !lastWord || source.lemmas.has(lastWord.lemma)
+  }
+  return foodMatches.some(
+    ({ food, startIndex, endIndex }) =>
+      source.foods.some(sourceFood => isKindOf(sourceFood, food.id)) ||
+      source.phrases.includes(joinLemmas(tokens.slice(startIndex, endIndex))),
+  )
+}
+
+function findAddedIngredients(parsed, sourceText) {
+  const source = indexSource(sourceText)
+  return parsed.parts.flatMap((part, partIndex) =>
+    part.ingredients.flatMap(({ isHeading, name, text }, lineIndex) => {
+      if (isHeading || isInSource(source, name)) return []
+      return {
+        type: 'other',
+        key: `other:not_in_source:${name.toLowerCase()}`,
+        message: 'The original doesn’t mention this ingredient.',
+        lineLabel: text,
+        lineText: text,
+        location: { partIndex, field: 'ingredients', lineIndex },
+      }
+    }),
+  )
+}
+
+/**
+ * Whether the recipe has `sentence` word for word, as it has a title or a step such as "Frost the cake". A shorter
+ * sentence has to be a whole line, since "milk" is not copied by "oat milk".
+ */
+function isCopied(recipeLines, sentence) {
+  const words = joinLemmas(tokenizeText(sentence))
+  const isShort = words.trim().split(' ').length < MIN_EXCERPT_WORD_COUNT
+  return recipeLines.some(line => (isShort ? line === words : line.includes(words)))
+}
+
+function findDroppedFoods(parsed, sourceText, rules) {
+  const recipeLines = [
+    { text: parsed.title },
+    ...parsed.parts.flatMap(part => [...part.ingredients, ...part.steps]),
+  ].map(line => joinLemmas(tokenizeText(line.text)))
+  const recipeViolations = findRuleViolations(parsed, rules).filter(({ severity }) => severity === 'contains')
+  const isInRecipe = ({ rule, sourceName }) =>
+    recipeViolations.some(violation => violation.rule === rule && violation.sourceName === sourceName)
+  return findTextViolations(sourceText, rules)
+    .filter(violation => violation.severity === 'contains' && !isInRecipe(violation))
+    .filter(violation => !isCopied(recipeLines, violation.lineText))
+    .map(({ rule, foodName, sourceName, lineText }) => ({
+      type: 'other',
+      key: `other:not_in_result:${formatRule(rule)}:${sourceName}`,
+      message: `The original mentions ${foodName}, but this copy doesn’t. Check the original before you cook.`,
+      lineLabel: formatRule(rule),
+      lineText: lineText.length <= MAX_QUOTE_LENGTH ? lineText : foodName,
+      location: null,
+    }))
+}
+
+/**
+ * Compares a recipe that the model extracted with its source. It reports each ingredient that the source doesn't
+ * mention, and each ruled-out food that the source names but the recipe lacks.
+ * @param {import('../../recipe/types').ParsedRecipe} parsed
+ * @returns {import('../audit/findings').Finding[]}
+ */
+export function findExtractionFindings(parsed, sourceText, rules) {
+  const findingsByKey = new Map()
+  for (const finding of [...findDroppedFoods(parsed, sourceText, rules), ...findAddedIngredients(parsed, sourceText)]) {
+    if (!findingsByKey.has(finding.key)) findingsByKey.set(finding.key, finding)
+  }
+  return [...findingsByKey.values()]
+}

@@ -1,0 +1,82 @@
+import { addDays } from 'date-fns/addDays'
+import { lightFormat } from 'date-fns/lightFormat'
+import { set as setDateFields } from 'date-fns/set'
+
+import { formatLocalDate, parseLocalDate, toLocalDate } from '../../../lib/localDate'
+import { getPartName } from '../../recipe/parts'
+
+// Every instant here is in milliseconds since the epoch.
+
+const MINUTE_MS = 60_000
+const SERVE_TIME_STEP_MS = 5 * MINUTE_MS
+const DINNER_TIME = { hours: 19, minutes: 0 }
+
+/** Adds `partIndex` to each part and puts the longest lead time first. Equal lead times keep their written order. */
+export function sortPartsByLeadTime(parts) {
+  return parts
+    .map((part, partIndex) => ({ ...part, partIndex }))
+    .sort((first, second) => second.leadTimeMinutes - first.leadTimeMinutes || first.partIndex - second.partIndex)
+}
+
+export function getLongestLeadTime({ parts }) {
+  return Math.max(...parts.map(part => part.leadTimeMinutes))
+}
+
+/**
+ * Returns when each part starts, earliest first. A lead time is elapsed time, also across a clock change.
+ * @returns {{ partIndex: number, name: string, leadTimeMinutes: number, startsAt: number }[]}
+ */
+export function listPartStarts({ title, parts }, serveAt) {
+  return sortPartsByLeadTime(parts).map(part => ({
+    partIndex: part.partIndex,
+    name: parts.length > 1 ? getPartName(part, part.partIndex) : title,
+    leadTimeMinutes: part.leadTimeMinutes,
+    startsAt: serveAt - part.leadTimeMinutes * MINUTE_MS,
+  }))
+}
+
+/** Returns the first multiple of five minutes for which every part starts more than a minute after `now`. */
+export function getEarliestServeTime(recipe, now) {
+  const readyAt = now + (getLongestLeadTime(recipe) + 1) * MINUTE_MS
+  return (Math.floor(readyAt / SERVE_TIME_STEP_MS) + 1) * SERVE_TIME_STEP_MS
+}
+
+export function getTimeOfDay(instant) {
+  const date = new Date(instant)
+  return { hours: date.getHours(), minutes: date.getMinutes() }
+}
+
+export function combineDateAndTime(localDate, { hours, minutes }) {
+  return setDateFields(parseLocalDate(localDate), { hours, minutes }).getTime()
+}
+
+/** Returns dinner time on `serveDate`, or without one, on the first day that leaves time for every part. */
+export function suggestServeTime(recipe, now, serveDate) {
+  if (serveDate) return combineDateAndTime(serveDate, DINNER_TIME)
+  const earliestServeAt = getEarliestServeTime(recipe, now)
+  const dinnerAt = combineDateAndTime(toLocalDate(earliestServeAt), DINNER_TIME)
+  return dinnerAt >= earliestServeAt ? dinnerAt : addDays(dinnerAt, 1).getTime()
+}
+
+/** Formats an instant as "Saturday 19:00". */
+export function formatWeekdayTime(instant) {
+  return `${formatLocalDate(toLocalDate(instant), { weekday: 'long' })} ${lightFormat(instant, 'HH:mm')}`
+}
+
+/** Formats an instant as "March 13", in the order of the phone's locale. */
+export function formatMonthDay(instant) {
+  return formatLocalDate(toLocalDate(instant), { day: 'numeric', month: 'long' })
+}
+
+/** Formats an instant as "Saturday 19:00 (March 13)". */
+export function formatServeTime(instant) {
+  return `${formatWeekdayTime(instant)} (${formatMonthDay(instant)})`
+}
+
+/** Returns what a notification or a calendar event says about each part that starts after `now`. */
+export function listReminders(recipe, serveAt, now) {
+  const body = `To serve ${recipe.title} on ${formatServeTime(serveAt)}.`
+  return listPartStarts(recipe, serveAt)
+    .filter(({ startsAt }) => startsAt > now)
+    .map(({ partIndex, name, startsAt }) => ({ partIndex, title: `Time to start: ${name}`, body, startsAt }))
+}

@@ -1,0 +1,81 @@
+import { findFoods, getFoodLineage } from '../../foods/findFoods'
+import { singularizeWord } from '../../text/inflection'
+import { capitalizeText } from '../../text/strings'
+import { tokenizeText } from '../../text/tokenizeText'
+import { PLURAL_COMPLETIONS, STOP_WORDS } from './searchWords'
+
+function isSearchable(token) {
+  return token.type !== 'symbol'
+}
+
+function getFoodTerm(food) {
+  return food.id.replaceAll(' ', '_')
+}
+
+/** A food is also indexed under its ancestors, so that "cheese" finds cheddar. */
+function collectTerms(text) {
+  const tokens = tokenizeText(text)
+  const foodTerms = findFoods(tokens).flatMap(({ food }) => getFoodLineage(food).map(getFoodTerm))
+  return [...tokens.filter(isSearchable).map(token => token.lemma), ...foodTerms]
+}
+
+/**
+ * A capital letter marks the start of a term, and a space its end. Each capital is rarer than a space, so SQLite scans
+ * for "Leek" about twice as fast as for " leek".
+ */
+function formatTerm(term) {
+  return `${capitalizeText(term)} `
+}
+
+function formatTerms(terms) {
+  return [...new Set(terms)].map(formatTerm).join('')
+}
+
+/**
+ * Builds the strings that `parseSearchQuery`'s substrings are matched against.
+ * @param {import('../../recipe/types').ParsedRecipe} recipe
+ * @param {string[]} tags
+ * @returns {{ titleTerms: string, terms: string }} `terms` covers the title, the ingredient names and `tags`.
+ */
+export function buildSearchTerms(recipe, tags) {
+  const ingredients = recipe.parts.flatMap(part => part.ingredients).filter(ingredient => !ingredient.isHeading)
+  const titleTerms = collectTerms(recipe.title)
+  const otherTerms = [...ingredients.map(ingredient => ingredient.name), ...tags].flatMap(collectTerms)
+  return { titleTerms: formatTerms(titleTerms), terms: formatTerms([...titleTerms, ...otherTerms]) }
+}
+
+/** Returns the singular of each plural that `prefix` may be the start of. */
+function listCompletedSingulars(prefix) {
+  return PLURAL_COMPLETIONS.map(suffix => singularizeWord(prefix + suffix))
+}
+
+function listWordAlternatives({ normalized, lemma }, food, isComplete) {
+  const singulars = isComplete ? [lemma] : [lemma, ...listCompletedSingulars(normalized)]
+  const wholeTerms = food ? [...singulars, getFoodTerm(food)] : singulars
+  // A food name that is typed in full is no prefix: "pea soup" must not find peanut soup.
+  const typedSubstring = food && isComplete ? formatTerm(normalized) : capitalizeText(normalized)
+  const otherSubstrings = wholeTerms
+    .filter(Boolean)
+    .map(formatTerm)
+    .filter(term => !term.startsWith(typedSubstring))
+  return [typedSubstring, ...new Set(otherSubstrings)]
+}
+
+/**
+ * Returns one list of alternative substrings for each word of `query`. A recipe matches when its terms contain an
+ * alternative of every word. A query with no word gives an empty list. No substring has a GLOB wildcard.
+ * @returns {string[][]}
+ */
+export function parseSearchQuery(query) {
+  const tokens = tokenizeText(query)
+  const foodByToken = new Map(
+    findFoods(tokens).flatMap(({ food, startIndex, endIndex }) =>
+      tokens.slice(startIndex, endIndex).map(token => [token, food]),
+    ),
+  )
+  const words = tokens.filter(isSearchable)
+  const keywords = words.filter(token => !STOP_WORDS.has(token.lemma))
+  return (keywords.length > 0 ? keywords : words).map(token =>
+    listWordAlternatives(token, foodByToken.get(token), token.end < query.length),
+  )
+}

@@ -1,0 +1,86 @@
+import { buildDisplayRecipe } from '../../recipe/buildDisplayRecipe'
+import { describeLeadTime, getPartName } from '../../recipe/parts'
+import { getScalingAdvice } from '../../recipe/scalingAdvice'
+import { formatServings } from '../../recipe/servings'
+import { EFFORT_LABELS, REGISTER_LABELS } from '../../recipe/styles'
+import { describeDrink } from '../drinks/describeDrink'
+import { findRuleViolations } from '../rules/findRuleViolations'
+import { formatViolation } from '../rules/ruleText'
+import { LABEL_REMINDER, WARNING_TITLES } from '../rules/warningText'
+
+/**
+ * The content of a printed or shared recipe, which renderHtml and renderText lay out.
+ * @typedef {object} RecipeDocument
+ * @property {string} title
+ * @property {string} subtitle
+ * @property {{ title: string, lines: string[] }[]} warnings
+ * @property {string | null} scalingAdvice
+ * @property {import('../drinks/describeDrink').DrinkDescription | null} drink
+ * @property {string | null} techniqueSummary
+ * @property {DocumentPart[]} parts
+ * @property {{ ingredient: string, options: string[] }[]} substitutionLadder
+ * @property {string[]} footerLines
+ */
+
+/**
+ * @import { DisplayLine } from '../../recipe/types'
+ * @typedef {object} DocumentPart
+ * @property {string} title Empty for the unnamed part of a one-part recipe.
+ * @property {string | null} leadTime
+ * @property {DisplayLine[]} ingredients
+ * @property {(DisplayLine & { number?: number })[]} steps A heading has no `number`.
+ */
+
+function formatSubtitle({ register, effort, servings: baseServings }, servings) {
+  const servingsText = formatServings(servings) + (servings === baseServings ? '' : ` (scaled from ${baseServings})`)
+  return [servingsText, REGISTER_LABELS[register], EFFORT_LABELS[effort]].filter(Boolean).join(' · ')
+}
+
+/** Quotes each line as displayed, so that a warning never contradicts the scaled ingredient list. */
+function formatWarningLine(violation, displayParts) {
+  const { location } = violation
+  if (!location) return formatViolation(violation)
+  const { text } = displayParts[location.partIndex][location.field][location.lineIndex]
+  return formatViolation({ ...violation, lineText: text })
+}
+
+function listWarnings(violations, displayParts) {
+  const warnings = Object.entries(WARNING_TITLES).map(([severity, title]) => ({
+    title,
+    lines: violations
+      .filter(violation => violation.severity === severity)
+      .map(violation => formatWarningLine(violation, displayParts)),
+  }))
+  return warnings.filter(warning => warning.lines.length > 0)
+}
+
+function buildDocumentPart(part, partIndex, parts) {
+  let stepCount = 0
+  return {
+    title: parts.length > 1 ? getPartName(part, partIndex) : part.name,
+    leadTime: describeLeadTime(part),
+    ingredients: part.ingredients,
+    steps: part.steps.map(step => (step.isHeading ? step : { ...step, number: ++stepCount })),
+  }
+}
+
+/**
+ * @param {import('../../recipe/types').ParsedRecipe} parsedRecipe
+ * @param {{ servings: number, units: 'imperial' | 'metric', rules: object[] }} options
+ * @returns {RecipeDocument}
+ */
+export function buildRecipeDocument(parsedRecipe, { servings, units, rules }) {
+  const { title, drinkSpec, techniqueSummary, substitutionLadder, sourceUrl } = parsedRecipe
+  const { parts } = buildDisplayRecipe(parsedRecipe, { servings, units })
+  return {
+    title,
+    subtitle: formatSubtitle(parsedRecipe, servings),
+    warnings: listWarnings(findRuleViolations(parsedRecipe, rules), parts),
+    scalingAdvice: getScalingAdvice(parsedRecipe, servings),
+    drink: drinkSpec ? describeDrink(parsedRecipe, { servings, units }) : null,
+    techniqueSummary: techniqueSummary ?? null,
+    parts: parts.map(buildDocumentPart),
+    substitutionLadder: substitutionLadder ?? [],
+    footerLines: sourceUrl ? [LABEL_REMINDER, `From ${sourceUrl}`] : [LABEL_REMINDER],
+  }
+}

@@ -1,0 +1,204 @@
+import * as fc from 'fast-check'
+
+import { parseTestRecipe } from '../../../../test/parseTestRecipe'
+import { parseRecipe } from '../../recipe/parseRecipe'
+import { formatShoppingList, groupByAisle, mergeLines } from './buildShoppingList'
+import { listPurchaseTexts } from './listPurchaseTexts'
+import { createLineParser, createRecipeLines, createTypedLines } from './shoppingLines'
+
+function buildItems(ingredients, { servings = 4, units = 'imperial', kind = 'food' } = {}) {
+  const variant = { recipeId: 'recipe-1', parsedRecipe: parseTestRecipe({ ingredients, kind }) }
+  const lines = createRecipeLines(variant, { servings }).map(line => ({ ...line, recipeKind: kind }))
+  return mergeLines(createLineParser()(lines), units)
+}
+
+function formatItems(items) {
+  return items.map(({ name, amountText }) => (amountText ? `${name}: ${amountText}` : name)).sort()
+}
+
+test.each([
+  [['2 tbsp butter', '1/4 cup butter, melted'], 'Butter: 6 tbsp'],
+  [['1 stick butter', '1/4 cup softened butter'], 'Butter: 3/4 cup'],
+  [['1 onion', '2 large onions, diced'], 'Onions: 3'],
+  [['1/2 onion', '1/2 onion'], 'Onion: 1'],
+  [['1 onion', '1/2 cup chopped onion'], 'Onion: 1 whole + 1/2 cup'],
+  [['2 cloves garlic', '3 garlic cloves, minced'], 'Garlic: 5 cloves'],
+  [['2 scallions', '3 spring onions'], 'Spring onions: 5'],
+  [['1 cup chicken broth', '2 cups chicken stock'], 'Chicken broth: 3 cups'],
+  [['1 tsp cumin', '2 tsp ground cumin'], 'Cumin: 1 tbsp'],
+  [['4 oz cheddar', '4 oz grated cheddar cheese'], 'Cheddar cheese: 8 oz'],
+  [['12 oz ground beef', '1 lb 4 oz beef mince'], 'Ground beef: 2 lb'],
+  [['1 tbsp olive oil', 'Extra-virgin olive oil, to serve'], 'Extra virgin olive oil: 1 tbsp + extra'],
+  [['2 tbsp chopped parsley', '2 tbsp fresh parsley leaves'], 'Fresh parsley: 1/4 cup'],
+  [['1 (15-ounce) can chickpeas', '2 (15 oz) cans garbanzo beans'], 'Garbanzo beans: 3 cans (15 oz each)'],
+  [['1 (14 oz) can tomatoes', '1 (28 oz) can tomatoes'], 'Tomatoes: 1 can (14 oz) + 1 can (28 oz)'],
+  [['1 dozen eggs', '2 large eggs'], 'Eggs: 14'],
+  [['1\u00a0JALAPEÑO ', '2 jalapen\u0303os'], 'Jalapeños: 3'],
+])('%j merge into "%s"', (ingredients, expected) => {
+  expect(formatItems(buildItems(ingredients)).map(text => text.normalize())).toEqual([expected])
+})
+
+test.each([
+  ['1 tbsp olive oil', '1 tbsp sesame oil'],
+  ['1 tsp fresh thyme', '1 tsp dried thyme'],
+  ['1 tsp thyme, fresh', '1 tsp thyme (dried)'],
+  ['1 tbsp parsley', '1 tbsp dried parsley'],
+  ['1 red onion', '1 yellow onion'],
+  ['1 cup peas', '1 cup peas (frozen)'],
+  ['2 tbsp butter, salted', '2 tbsp butter, unsalted'],
+  ['1 lb tomatoes', '1 (14 oz) can tomatoes'],
+  ['1 can diced tomatoes', '1 can whole tomatoes'],
+  ['1 tsp grated ginger', '1 tsp ground ginger'],
+  ['1 lb beef', '1 lb minced beef'],
+  ['1 cup almonds', '1 cup sliced almonds'],
+  ['1 cup rice', '1 cup cooked rice'],
+  ['1 cup flour', '1 cup gluten-free flour'],
+  ['1 cup milk', '1 cup oat milk'],
+  ['1 cup chocolate milk', '1 cup milk chocolate'],
+  ['2 chicken thighs', '2 chicken breasts'],
+  ['2 salmon fillets', '2 salmon steaks'],
+  ['1 lb large shrimp', '1 lb small shrimp'],
+  ['2 cinnamon sticks', '1 tsp cinnamon'],
+  ['4 pork ribs', '1 lb pork'],
+  ['3 cloves', '3 cloves garlic'],
+  ['1 lb pork', '1 lb pork (Boston) butt'],
+  ['1 tsp zorblax', '1 tsp constructor'],
+])('"%s" and "%s" stay apart', (first, second) => {
+  expect(buildItems([first, second])).toHaveLength(2)
+})
+
+test.each([
+  ['3 eggs', { servings: 6 }, 'Eggs: 5'],
+  ['1 lemon', { servings: 1 }, 'Lemon: 1'],
+  ['4 beef short ribs', { servings: 6 }, 'Beef short ribs: 6'],
+  ['2 celery ribs', {}, 'Celery: 2 ribs'],
+  ['2-3 carrots', {}, 'Carrots: 3'],
+  ['1/4 + 1/8 teaspoon fine sea salt', { servings: 8 }, 'Fine sea salt: 3/4 tsp'],
+  ['1 (14 oz) can coconut milk', { servings: 6 }, 'Coconut milk: 2 cans (14 oz each)'],
+  ['1 pork shoulder (about 4 lb)', { servings: 6 }, 'Pork shoulder: 6 lb'],
+  ['Juice of 1 lemon', { servings: 8 }, 'Lemons: 2'],
+  ['2 tbsp butter or 1 tbsp oil', { servings: 8 }, 'Butter: 1/4 cup'],
+  ['1 1/2 cups milk', { units: 'metric' }, 'Milk: 360 ml'],
+  ['4 lb potatoes', { units: 'metric' }, 'Potatoes: 1.8 kg'],
+  ['1 cup (120 g) flour', { units: 'metric' }, 'Flour: 120 g'],
+  ['450 g spaghetti', {}, 'Spaghetti: 1 lb'],
+  ['2 oz gin', { kind: 'drink', units: 'metric' }, 'Gin: 60 ml'],
+  ['1 large or 2 small onions', { servings: 8 }, 'Onions: 2'],
+  ['1 cup chocolate chips (nut-free)', {}, 'Nut-free chocolate chips: 1 cup'],
+  ['1 cup oats (certified gluten-free)', {}, 'Certified gluten-free oats: 1 cup'],
+  ['2 cups measure for measure gluten-free flour', {}, 'Measure for measure gluten-free flour: 2 cups'],
+  ['1 cup milk, non-dairy', {}, 'Non-dairy milk: 1 cup'],
+  ['1 cup milk (oat)', {}, 'Oat milk: 1 cup'],
+  ['1 cup nuts (walnuts, pecans)', {}, 'Nuts: 1 cup'],
+  ['2 tbsp butter (or vegan butter)', {}, 'Butter: 2 tbsp'],
+])('"%s" with %j is bought as "%s"', (ingredient, options, expected) => {
+  expect(formatItems(buildItems([ingredient], options))).toEqual([expected])
+})
+
+test.each([
+  ['Salt and freshly ground black pepper, to taste', ['Black pepper', 'Salt']],
+  ['1 tsp each cumin and paprika', ['Cumin: 1 tsp', 'Paprika: 1 tsp']],
+  ['To serve: rice (optional), lime wedges and cilantro', ['Fresh cilantro', 'Lime', 'Rice']],
+  ['2 eggs plus 1 egg yolk', ['Egg yolk: 1', 'Eggs: 2']],
+  ['1 cup flour, plus 2 tbsp for the chicken', ['Flour: 1 1/8 cups']],
+  ['1/4 cup water mixed with 1 tbsp cornstarch', ['Cornstarch: 1 tbsp']],
+  ['1 egg, beaten with 1 tbsp milk', ['Egg: 1', 'Milk: 1 tbsp']],
+  ['2 tbsp butter, or replace with 1 tbsp oil', ['Butter: 2 tbsp']],
+  ['Half and half, to serve', ['Half and half']],
+  ['Oil, for frying the onions and peppers', ['Oil']],
+  ['Pinch of salt, (if the butter is unsalted)', ['Salt']],
+])('"%s" gives %j', (ingredient, expected) => {
+  expect(formatItems(buildItems([ingredient]))).toEqual(expected)
+})
+
+test.each([
+  '4 cups water',
+  '1/2 cup lukewarm tap water',
+  'Boiling water',
+  '1 cup reserved pasta water',
+  'Ice',
+  '# Sauce',
+])('"%s" is not shopped for', ingredient => expect(buildItems([ingredient])).toEqual([]))
+
+test.each(['1 cup sparkling water', '1 tsp rose water', '2 cups stock or water', '1 can water chestnuts'])(
+  '"%s" is shopped for',
+  ingredient => expect(buildItems([ingredient])).toHaveLength(1),
+)
+
+test('what another part of the recipe makes is not shopped for', () => {
+  const parts = [
+    { name: 'Pesto', leadTimeMinutes: 0, ingredients: ['2 cups basil'], steps: [] },
+    { name: 'Pasta', leadTimeMinutes: 0, ingredients: ['1 lb pasta', '1 batch pesto'], steps: [] },
+  ]
+
+  const texts = listPurchaseTexts(parseRecipe({ title: 'Pasta with pesto', kind: 'food', servings: 4, parts }))
+
+  expect(texts).toEqual(['2 cups basil', '1 lb pasta'])
+})
+
+test.each([
+  ['2 sprigs thyme', 'Fruit and vegetables'],
+  ['1 tsp dried thyme', 'Spices'],
+  ['1 cup frozen peas', 'Frozen'],
+  ['1 can black beans', 'Cans and jars'],
+  ['1 cup dried black beans', 'Pasta, rice and beans'],
+  ['1 tbsp garlic infused oil', 'Oils and sauces'],
+  ['2 cups chicken stock or water', 'Cans and jars'],
+  ['4 chicken sausages with apple', 'Meat and fish'],
+  ['8 wooden skewers', 'Other'],
+])('"%s" is under %s', (ingredient, aisle) => {
+  expect(buildItems([ingredient])[0].aisle).toBe(aisle)
+})
+
+test.each([
+  ['2 lemons', ['Lemons: 2']],
+  ['milk, 6 eggs', ['Eggs: 6', 'Milk']],
+  ['water', ['Water']],
+  ['1,5 kg potatoes', ['Potatoes: 1.5 kg']],
+  ['large eggs', ['large eggs']],
+  ['bread, the seeded one', ['bread, the seeded one']],
+  ['salt and vinegar chips', ['Salt and vinegar chips']],
+  ['batteries (AA)', ['batteries (AA)']],
+  ['size 4 diapers', ['size 4 diapers']],
+  ['🧻', ['🧻']],
+  ['  ', []],
+])('typing "%s" gives %j', (text, expected) => {
+  let idCount = 0
+  const lines = createTypedLines(text, () => `line-${idCount++}`)
+
+  expect(formatItems(mergeLines(createLineParser()(lines), 'metric'))).toEqual(expected)
+})
+
+test('the shared text lists the aisles in the order of a shop', () => {
+  const aisles = groupByAisle(buildItems(['Salt', '2 tbsp butter', '1 onion']))
+
+  expect(formatShoppingList(aisles, [])).toBe(
+    'Fruit and vegetables\n- Onion: 1\n\nDairy and chilled\n- Butter: 2 tbsp\n\nSpices\n- Salt',
+  )
+})
+
+test.each([
+  ['2 tbsp butter', '- Butter: 2 tbsp (Contains milk)'],
+  ['1 cup shortening (or butter)', '- Shortening: 1 cup (Check the label for milk)'],
+  ['2 tbsp butter (dairy-free)', '- Dairy-free butter: 2 tbsp'],
+])(`with Maya's milk allergy, "%s" is shared as "%s"`, (ingredient, expected) => {
+  const rule = { kind: 'allergy', subject: 'milk', member: 'Maya' }
+
+  const text = formatShoppingList(groupByAisle(buildItems([ingredient])), [rule])
+
+  expect(text.split('\n')[1]).toBe(expected)
+})
+
+test('any line gives items with a name and a readable amount', () => {
+  const words = '0 1 1/2 2-3 14 oz g cup can stick dozen each plus and or of ( ) , : + water butter thyme eggs diced x'
+  const line = fc.array(fc.constantFrom(...words.split(' ')), { minLength: 1 }).map(terms => terms.join(' '))
+  const units = fc.constantFrom('imperial', 'metric')
+  fc.assert(
+    fc.property(fc.array(line), fc.integer({ min: 1, max: 100 }), units, (ingredients, servings, unitSystem) => {
+      for (const item of buildItems(ingredients, { servings, units: unitSystem })) {
+        expect(item.name.trim()).not.toBe('')
+        expect(item.amountText).not.toMatch(/NaN|undefined|null|^0(?!\.)/)
+      }
+    }),
+  )
+})

@@ -1,0 +1,124 @@
+import { findFoods, getFoodLineage, isKindOf } from '../../foods/findFoods'
+import { FRUIT_PARTS } from '../../parsing/amounts/phraseWords'
+import { capitalizeText } from '../../text/strings'
+import { tokenizeText } from '../../text/tokenizeText'
+import { isAttached, isCapitalized } from '../../text/tokenQueries'
+import { getFullName } from './getFullName'
+import * as words from './shoppingWords'
+
+/**
+ * What an ingredient line asks the cook to buy.
+ * @typedef {object} Product
+ * @property {string} key Equal for two lines only if one purchase serves both.
+ * @property {string} name The author's words, without preparation.
+ * @property {import('../../foods/findFoods').Food | null} food
+ * @property {string[]} terms The lemmas that make up `key`.
+ */
+
+const EDGE_SYMBOLS = /^[^\p{L}\p{N}]+|[^\p{L}\p{M}\p{N}%]+$/gu
+
+function isCannedLine({ tokens, noteStart }) {
+  return tokens.some(({ lemma, start }) => words.CAN_WORDS.has(lemma) && start < (noteStart ?? Infinity))
+}
+
+function isFreshHerb(food, ingredient, terms) {
+  if (food?.family !== 'herb' || food.id === 'bay leaf') return false
+  if (terms.some(term => words.DRIED_HERB_CUES.has(term))) return false
+  // What follows "or" is an alternative: "1 tsp thyme, or 1 tbsp fresh".
+  const cue = ingredient.tokens.find(({ lemma }) => lemma === 'or' || words.FRESH_HERB_CUES.has(lemma))
+  return (cue !== undefined && cue.lemma !== 'or') || words.SOFT_HERB_IDS.some(id => isKindOf(food, id))
+}
+
+/** Returns a predicate for the words of a name that make no difference to the purchase. */
+function createFillerTest(food, { quantity, unit }, isCanned) {
+  const family = food?.family
+  // A can of diced tomatoes is not a can of whole ones.
+  if (isCanned) return term => words.STOP_WORDS.has(term)
+  return term => {
+    if (words.STOP_WORDS.has(term) || words.IMPLIED_WORDS_BY_FOOD_ID.get(food?.id)?.includes(term)) return true
+    if (words.PREPARATION_WORDS.has(term)) return !words.PRODUCT_FAMILIES_BY_WORD.get(term)?.has(family)
+    if (words.PRODUCE_DESCRIPTORS.has(term)) return words.PRODUCE_FAMILIES.has(family)
+    if (family === 'herb') return words.HERB_PARTS.has(term) && !food.id.endsWith('leaf')
+    // "1 lemon zest and juice" counts lemons, and "lime wedges" are bought as limes.
+    if (family === 'fruit') return quantity === null ? term === 'wedges' : unit === null && FRUIT_PARTS.has(term)
+    return false
+  }
+}
+
+/** Groups the tokens that no space separates, so that "oil-packed" is kept or dropped whole. */
+function groupAttachedTokens(tokens) {
+  const groups = []
+  tokens.forEach((token, index) => (isAttached(tokens, index) ? groups.at(-1).push(token) : groups.push([token])))
+  return groups
+}
+
+function removeFillers(text, tokens, isFiller) {
+  const hasOnly = (group, test) => group.every(token => token.type === 'symbol' || test(token.normalized))
+  const isContent = group => !hasOnly(group, term => words.CONNECTORS.has(term))
+  const groups = groupAttachedTokens(tokens).filter(group => group[0].text === '&' || !hasOnly(group, isFiller))
+  return groups
+    .slice(groups.findIndex(isContent), groups.findLastIndex(isContent) + 1)
+    .map(group => text.slice(group[0].start, group.at(-1).end))
+    .join(' ')
+    .replace(EDGE_SYMBOLS, '')
+}
+
+function listMatchTerms(tokens, { food, startIndex, endIndex }) {
+  if (words.SYNONYMOUS_FOOD_IDS.has(food.id)) return (words.GENERAL_NAMES_BY_FOOD_ID.get(food.id) ?? food.id).split(' ')
+  const terms = listTokenTerms(tokens.slice(startIndex, endIndex))
+  // "Cheddar cheese" is cheddar.
+  const isClassified = getFoodLineage(food).some(ancestor => terms.join(' ') === `${food.id} ${ancestor.id}`)
+  return isClassified ? food.id.split(' ') : terms
+}
+
+function listTokenTerms(tokens) {
+  return tokens.filter(token => token.type !== 'symbol').map(({ lemma }) => words.WORD_SYNONYMS.get(lemma) ?? lemma)
+}
+
+function listTerms(tokens, matches) {
+  const terms = matches.flatMap((match, index) => [
+    ...listTokenTerms(tokens.slice(matches[index - 1]?.endIndex ?? 0, match.startIndex)),
+    ...listMatchTerms(tokens, match),
+  ])
+  return [...terms, ...listTokenTerms(tokens.slice(matches.at(-1)?.endIndex ?? 0))]
+}
+
+/** The last food before any "with" or "in": the sausage in "chicken sausage with apple". */
+function findHeadFood(tokens) {
+  const matches = findFoods(tokens)
+  const endIndex = tokens.findIndex(
+    (token, index) => index >= matches[0]?.endIndex && words.ACCOMPANIMENT_STARTERS.has(token.normalized),
+  )
+  const heads = matches.filter(match => endIndex < 0 || match.startIndex < endIndex)
+  // "Stock or water" is shopped for as stock.
+  return (heads.findLast(match => match.food.family !== 'water') ?? heads[0])?.food ?? null
+}
+
+function formatName(prefix, text, tokens) {
+  const isTitleCase = tokens.every(token => token.type !== 'word' || isCapitalized(token))
+  return capitalizeText(prefix + (isTitleCase ? text.toLowerCase() : text))
+}
+
+/**
+ * @param {import('../../recipe/types').Ingredient} ingredient
+ * @returns {Product}
+ */
+export function describeProduct(ingredient) {
+  const fullName = getFullName(ingredient)
+  const fullTokens = tokenizeText(fullName)
+  const food = findHeadFood(fullTokens)
+  const isCanned = isCannedLine(ingredient)
+  const shortName = removeFillers(fullName, fullTokens, createFillerTest(food, ingredient, isCanned)) || fullName
+  const tokens = tokenizeText(shortName)
+  const terms = listTerms(tokens, findFoods(tokens))
+  const isFresh = !isCanned && isFreshHerb(food, ingredient, terms)
+  if (isFresh) terms.unshift('fresh')
+  if (isCanned && words.PRESERVED_FAMILIES.has(food?.family)) terms.unshift('canned')
+  const key = [...new Set(terms)].join(' ') || shortName
+  return { key, name: formatName(isFresh ? 'fresh ' : '', shortName, tokens), food, terms }
+}
+
+/** @param {Product} product */
+export function isTapWater({ food, terms }) {
+  return food?.family === 'water' && terms.every(term => words.TAP_WATER_WORDS.has(term))
+}

@@ -1,0 +1,52 @@
+import { findFoods } from '../../foods/findFoods'
+import { buildPhraseIndex, findPhrases } from '../../text/findPhrases'
+import { compareRanges } from '../../text/tokenQueries'
+import { createWordSet, splitList } from '../../text/wordLists'
+import { CUISINE_PHRASES } from '../tags/tagWords'
+import { COMPOUND_PREPOSITIONS, PHRASES_BY_FLAVOR, PREPARATION_WORDS } from './tasteWords'
+
+/** @typedef {{ subject: string, startIndex: number, endIndex: number }} SubjectRange */
+
+const FLAVORLESS_FOOD_IDS = createWordSet('water ice')
+
+const flavorIndex = buildPhraseIndex([
+  ...Object.entries(PHRASES_BY_FLAVOR).map(([flavor, phrases]) => [splitList(phrases), flavor]),
+  ...Object.keys(CUISINE_PHRASES).map(cuisine => [[`${cuisine} food`, `${cuisine} cooking`], `${cuisine} food`]),
+])
+
+function findSimpleSubjects(tokens) {
+  const foods = findFoods(tokens).filter(match => !FLAVORLESS_FOOD_IDS.has(match.food.id))
+  const flavors = findPhrases(flavorIndex, tokens).filter(
+    flavor => !foods.some(food => food.startIndex < flavor.endIndex && flavor.startIndex < food.endIndex),
+  )
+  return [...foods, ...flavors]
+    .map(({ food, value, startIndex, endIndex }) => ({ subject: food?.id ?? value, startIndex, endIndex }))
+    .sort(compareRanges)
+}
+
+/** Whether two subjects form one: "chicken curry", "pineapple on pizza". */
+function isCompound(tokens, first, second) {
+  const gapLength = second.startIndex - first.endIndex
+  return gapLength === 0 || (gapLength === 1 && COMPOUND_PREPOSITIONS.has(tokens[first.endIndex].normalized))
+}
+
+/**
+ * Finds the foods and flavors in `tokens`. A food is named by its lexicon id, so that synonyms share one taste.
+ * @returns {SubjectRange[]}
+ */
+export function findTasteSubjects(tokens) {
+  const ranges = []
+  for (const range of findSimpleSubjects(tokens)) {
+    const previous = ranges.at(-1)
+    const previousWord = tokens[range.startIndex - 1]?.normalized
+    if (previous && isCompound(tokens, previous, range)) {
+      const compoundWords = tokens.slice(previous.startIndex, range.endIndex).map(token => token.normalized)
+      Object.assign(previous, { subject: compoundWords.join(' '), endIndex: range.endIndex })
+    } else if (PREPARATION_WORDS.has(previousWord)) {
+      ranges.push({ ...range, subject: `${previousWord} ${range.subject}`, startIndex: range.startIndex - 1 })
+    } else {
+      ranges.push(range)
+    }
+  }
+  return ranges
+}

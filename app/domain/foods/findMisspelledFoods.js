@@ -1,0 +1,51 @@
+import { groupByKeys } from '../../lib/collections'
+import { isInRange } from '../text/tokenQueries'
+import { getFoodByName, listFoodNames } from './findFoods'
+import { ALLERGEN_NAMES, CORRECT_SPELLINGS } from './spellingWords'
+
+const MIN_ALLERGEN_WORD_LENGTH = 4
+
+// Shorter words are too often one edit from some food.
+const MIN_WORD_LENGTH = 7
+
+/** An ingredient's name comes early in its line, and the limit bounds the work for a long one. */
+const MAX_TOKEN_COUNT = 12
+
+const allergenNamesByInitial = groupByKeys(ALLERGEN_NAMES, name => [name[0]])
+
+let foodNamesByInitial = null
+
+/** Whether one deletion, insertion, substitution or transposition turns `word` into `name`. */
+function isOneEditApart(word, name) {
+  if (Math.abs(word.length - name.length) > 1 || word === name) return false
+  let offset = 0
+  while (word[offset] === name[offset]) offset++
+  const isTransposed = word[offset] === name[offset + 1] && word[offset + 1] === name[offset]
+  const hasSameSuffix = (wordSkip, nameSkip) => word.slice(offset + wordSkip) === name.slice(offset + nameSkip)
+  return hasSameSuffix(1, 0) || hasSameSuffix(0, 1) || hasSameSuffix(1, 1) || (isTransposed && hasSameSuffix(2, 2))
+}
+
+/** The whole lexicon is searched only in a line with no known food. */
+function getCandidateNames({ normalized, lemma }, hasKnownFood) {
+  if (normalized.length < MIN_ALLERGEN_WORD_LENGTH || CORRECT_SPELLINGS.has(lemma)) return undefined
+  if (hasKnownFood || normalized.length < MIN_WORD_LENGTH) return allergenNamesByInitial.get(lemma[0])
+  foodNamesByInitial ??= groupByKeys(listFoodNames(), name => [name[0]])
+  return foodNamesByInitial.get(lemma[0])
+}
+
+function createGuess(food, index) {
+  return { food, startIndex: index, endIndex: index + 1, isAmbiguous: false, isGuess: true }
+}
+
+/** Guesses the words outside `matches`. Each gives a match with `isGuess` for every name that it is one edit from. */
+export function findMisspelledFoods(tokens, matches) {
+  const guesses = []
+  for (let index = 0; index < tokens.length && index < MAX_TOKEN_COUNT; index++) {
+    const names = getCandidateNames(tokens[index], matches.length > 0)
+    if (!names || matches.some(match => isInRange(match, index))) continue
+    for (const name of names) {
+      if (isOneEditApart(tokens[index].lemma, name)) guesses.push(createGuess(getFoodByName(name), index))
+    }
+  }
+  return guesses
+}

@@ -1,9 +1,0 @@
-import { formatDuration } from '../timers/durations'
-
-export function getPartName(part, partIndex) {
-  return part.name || `Part ${partIndex + 1}`
-}
-
-export function describeLeadTime({ leadTimeMinutes }) {
-  return leadTimeMinutes > 0 ? `Start ${formatDuration(leadTimeMinutes)} ahead` : null
-}

@@ -1,0 +1,70 @@
+import { createWordSet } from '../../text/wordLists'
+
+/** May stand between a number and its unit: "2 heaping cups". */
+export const UNIT_MODIFIERS = createWordSet(`
+  additional extra firmly full generous good heaped heaping large level lightly loosely more packed rounded scant
+  slightly small tightly us very well
+`)
+
+/** May precede an amount without changing it. */
+export const APPROXIMATION_TERMS = createWordSet('about approx approximately around ca generous roughly scant ~ ≈ .')
+
+/** Join the two parts of "1/2 cup plus 1 tbsp". */
+export const ADDITION_TERMS = createWordSet('plus + and &')
+
+/** Separate the equivalents in "(1/2 stick/56 g)". */
+export const EQUIVALENT_SEPARATORS = createWordSet('/ | , ; = or')
+
+export const MULTIPLICATION_TERMS = createWordSet('x ×')
+
+export const METRIC_LENGTH_UNITS = createWordSet('cm mm centimeter centimetre millimeter millimetre')
+export const LENGTH_UNITS = new Set([...METRIC_LENGTH_UNITS, ...createWordSet('inch foot " ” ″')])
+
+/** Lemmas after a number that make it something other than an amount of food. */
+export const NON_AMOUNT_UNITS = createWordSet(`
+  % ° ℃ ℉ : / abv am c calorie count ct day deg degree f grain hour hr kcal min minute month nd people percent person pm
+  proof rd sec second serving spice st th time up week year
+`)
+
+/** The foods that US packages divide into 4 oz sticks. */
+export const STICK_FATS = createWordSet('butter margarine')
+
+/** Lemmas of what a drink recipe weighs, so that an ounce of it is no fluid ounce. */
+export const DRINK_SOLIDS = createWordSet(`
+  acid almond apple banana bean berry blackberry blueberry butter cashew cherry chip chocolate chunk cocoa cranberry
+  cucumber flower fruit ginger grape ice leaf mango melon mint nut oat peach peel pineapple powder raspberry rhubarb
+  rice root salt seed spinach strawberry sugar watermelon zest
+`)
+
+/** Lemmas that turn the unit word before them into part of a name: "rib eye", "strip steak", "sheet pan". */
+export const UNIT_COMPOUND_HEADS = createWordSet('chop eye pan roast steak tin')
+
+/** Lemmas of equipment, whose capacity is neither scaled nor converted. */
+export const EQUIPMENT_NOUNS = createWordSet(`
+  baker basin blender bowl bundt capacity casserole cooker coupe crock crockpot dish fryer glass jigger jug ladle
+  measure mold mould mug oven pan pitcher plate pot processor ramekin saucepan scoop scooper shaker skillet spoon
+  stockpot tray wok
+`)
+
+/** Lemmas of the pieces that food is divided into; a weight before one is the size of each. */
+export const PORTION_NOUNS = createWordSet(`
+  ball dollop increment mound patty piece portion puck round serving size sized
+`)
+
+/** Units that are equipment after one of EQUIPMENT_QUALIFIERS: "muffin tin", "measuring cup". */
+export const EQUIPMENT_UNIT_NOUNS = createWordSet('cup sheet tin')
+export const EQUIPMENT_QUALIFIERS = createWordSet(`
+  baking bundt cake cookie custard loaf measuring muffin pie roasting tart
+`)
+
+/** End the clause that an amount belongs to. */
+export const CLAUSE_BOUNDARIES = createWordSet(', ( ) and then until or')
+
+/** Later in its clause, these make an amount a rate: "2 tbsp per cookie". */
+export const RATE_TERMS = createWordSet('per apiece')
+
+/** After one of these, a bracketed amount may belong to another food. */
+export const FOOD_SEPARATORS = createWordSet('and or plus with from in into to for )')
+
+/** Join the figures of a length: "9 x 13", "5cm/2in". */
+export const DIMENSION_CONNECTORS = createWordSet('- x × by /')

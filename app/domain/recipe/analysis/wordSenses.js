@@ -1,0 +1,120 @@
+import { skipHyphen } from '../../text/phraseIndex'
+import { getPreviousTerm, getTerm, isSentenceEnd } from '../../text/tokenQueries'
+import {
+  ALTERNATIVE_FILLERS,
+  CLAUSE_OPENING_WORDS,
+  COMPONENT_FAMILIES,
+  CONJUNCTIONS,
+  DEFINITE_WORDS,
+  DISCARD_WORDS,
+  FLOUR_PRODUCT_IDS,
+  FOOD_VERBS,
+  IMITATION_SUFFIXES,
+  OBJECT_WORDS,
+  PURPOSE_DISHES,
+  PURPOSE_WORDS,
+  RARE_FOOD_VERBS,
+  RESULT_VERBS,
+  SERVING_PREPOSITIONS,
+  SERVING_VERBS,
+  TOPPING_VERBS,
+} from './senseWords'
+
+const MAX_CONTEXT_WORD_COUNT = 4
+
+/** Lists the few words before `match` in its own phrase, nearest first. */
+function listPrecedingWords(tokens, { startIndex }) {
+  const words = []
+  for (let index = startIndex - 1; index >= 0 && words.length < MAX_CONTEXT_WORD_COUNT; index--) {
+    if (tokens[index].type !== 'word' || CONJUNCTIONS.has(tokens[index].normalized)) break
+    words.push(tokens[index].normalized)
+  }
+  return words
+}
+
+/** Whether a verb's object starts at token `index`. "Cream butter" has one, but "Cream sauce" is a dish. */
+function hasObject(tokens, nextMatch, index) {
+  const isFood = nextMatch?.startIndex === index && !nextMatch.isAmbiguous && !nextMatch.food.isDish
+  return isFood || OBJECT_WORDS.has(getTerm(tokens, index))
+}
+
+/** Whether `matches[index]` is a verb: "cream the butter", or "Cream butter and sugar" at the start of a clause. */
+export function isVerb(tokens, matches, index) {
+  const { startIndex, endIndex } = matches[index]
+  const word = tokens[startIndex].normalized
+  if (endIndex - startIndex > 1 || !FOOD_VERBS.has(word)) return false
+  const previousToken = tokens[startIndex - 1]
+  if (previousToken?.type === 'word' && !CLAUSE_OPENING_WORDS.has(previousToken.normalized)) return false
+  const nextWord = getTerm(tokens, endIndex)
+  // In "beat the eggs and cream together", it ends a list of foods.
+  if (nextWord === 'together') {
+    const precedesObject =
+      tokens[endIndex + 1]?.type === 'number' || hasObject(tokens, matches[index + 1], endIndex + 1)
+    return precedesObject || previousToken?.normalized !== 'and'
+  }
+  return RARE_FOOD_VERBS.has(word) ? OBJECT_WORDS.has(nextWord) : hasObject(tokens, matches[index + 1], endIndex)
+}
+
+/** Whether `match` is a separate food to serve the dish with: "serve on toast", but not "serve over the cake". */
+export function isAccompaniment(tokens, match) {
+  let hasPreposition = false
+  for (let index = match.startIndex - 1; index >= 0 && !isSentenceEnd(tokens, index); index--) {
+    const word = tokens[index].normalized
+    // A dish after "top with" is usually the recipe's own frosting or batter.
+    if (SERVING_VERBS.has(word) || (TOPPING_VERBS.has(word) && !match.food.isDish)) return hasPreposition
+    if (hasPreposition) continue
+    if (DEFINITE_WORDS.has(word) || match.startIndex - index > MAX_CONTEXT_WORD_COUNT) return false
+    hasPreposition = SERVING_PREPOSITIONS.has(word)
+  }
+  return false
+}
+
+/** Whether `match` follows "the" or the like, and so is something that the reader already has. */
+export function isDefinite(tokens, match) {
+  return DEFINITE_WORDS.has(tokens[match.startIndex - 1]?.normalized)
+}
+
+/** Whether a step says that the recipe makes this dish: "make the pesto", "For the lemon curd:". */
+export function isStatedResult(tokens, match) {
+  if (!match.food.isDish) return false
+  const words = listPrecedingWords(tokens, match)
+  const articleIndex = words.indexOf('the')
+  if (articleIndex !== 0 && articleIndex !== 1) return false
+  const isLabel = words[articleIndex + 1] === 'for' && match.startIndex === articleIndex + 2
+  return isLabel || RESULT_VERBS.has(words[articleIndex + 1])
+}
+
+/**
+ * Whether `match`, in an ingredient line, is part of a note rather than something to buy: "sugar, for the crust",
+ * "cauliflower, cut into steaks", "kale, ribs removed".
+ */
+export function isInNote(tokens, match) {
+  const words = listPrecedingWords(tokens, match)
+  if (words.some(word => PURPOSE_WORDS.has(word))) return !words.some(word => SERVING_VERBS.has(word))
+  if (match.food.id !== 'rib') return false
+  const nextTokens = tokens.slice(match.endIndex, match.endIndex + MAX_CONTEXT_WORD_COUNT)
+  const discardIndex = nextTokens.findIndex(token => token.type !== 'word' || DISCARD_WORDS.has(token.normalized))
+  return nextTokens[discardIndex]?.type === 'word'
+}
+
+/** Whether `match` only says what the next food is for: "pie apples", "pizza cheese". */
+export function isPurposeModifier(tokens, { startIndex, endIndex }, nextMatch) {
+  const isSingleWord = nextMatch?.startIndex === endIndex && endIndex - startIndex === 1
+  return (
+    isSingleWord && PURPOSE_DISHES.has(tokens[startIndex].normalized) && COMPONENT_FAMILIES.has(nextMatch.food.family)
+  )
+}
+
+/** Whether the product may lack what its name usually has: "egg substitute", "almond flour crackers". */
+export function isImitation(tokens, { food, startIndex, endIndex }, previousMatch) {
+  if (IMITATION_SUFFIXES.has(tokens[skipHyphen(tokens, endIndex)]?.lemma)) return true
+  return (
+    previousMatch?.endIndex === startIndex && previousMatch.food.family === 'flour' && FLOUR_PRODUCT_IDS.has(food.id)
+  )
+}
+
+/** Whether the single word at `index` is offered in place of an earlier food: "or regular)". */
+export function isAlternative(tokens, index) {
+  const nextToken = tokens[skipHyphen(tokens, index + 1)]
+  return getPreviousTerm(tokens, index, ALTERNATIVE_FILLERS) === 'or' && nextToken?.normalized !== 'free'
+}

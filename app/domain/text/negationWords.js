@@ -1,0 +1,48 @@
+import { createWordSet, splitList } from './wordLists'
+
+/** Phrases that negate the food after them in any text. */
+export const NEGATION_PHRASES = splitList(`no, not, non, nor, neither, without, instead of, in place of, in lieu of,
+  rather than, free of, free from, substitute for, replacement for, alternative to, stand in for, size of, resemble,
+  resembling, consistency of, texture of, thickness of, color of, colour of, look like, feel like, thick like,
+  thick as`)
+
+/** Phrases that also negate in conversation. In a recipe's steps they handle the food: "remove the shrimp". */
+export const PROSE_NEGATION_PHRASES = splitList(`skip, skipped, skipping, omit, omitted, omitting, avoid, avoided,
+  avoiding, leave out, left out, leaving out, take out, took out, taken out, remove, removed, removing, drop, dropped,
+  ditch, ditched, exclude, excluded, excluding, replace, replaced, replacing, swap out, swapped out, swapping out,
+  allergic to, allergy to, intolerant to, sensitive to, clear of, away from, rule out, ruled out, zero, never, mimic,
+  not use, not using, not contain, not include, not have, not eat, not add, not need, dont use, dont need, dont add,
+  doesnt use, doesnt contain, doesnt have, doesnt include, doesnt need, doesnt eat, didnt use, wont use, wont need,
+  wont add, wont include, wont miss, cant use, cant have, cant eat, cant add, cant include, cannot use, cannot have,
+  cannot eat, never use, no need for`)
+
+/** Verbs whose object is the replaced food only in "swap X for Y" and "substitute X with Y". */
+export const PREPOSITIONS_BY_SWAP_VERB = new Map([
+  ...splitList('swap, swaps, swapped, swapping, switch, switched, trade, traded').map(verb => [verb, ['for', 'with']]),
+  ...splitList('substitute, substituted, substituting, sub, subbed').map(verb => [verb, ['with']]),
+])
+
+/** Phrases that, in conversation, negate the food before them: "her peanut allergy". */
+export const PROSE_NEGATION_SUFFIXES = splitList(`allergy, allergic, intolerance, intolerant, sensitivity, rule,
+  restriction, is out, are out, is off, are off, is gone, are gone, is left out, are left out, is replaced,
+  are replaced, was replaced, were replaced, is omitted, are omitted, was removed, were removed, is ruled out,
+  are ruled out, out of it, out of this, out entirely, out altogether`)
+
+/** Before a negation, these cancel it: "don't skip the peanuts", "with or without peanuts", "why not peanuts". */
+export const NEGATION_CANCEL_PHRASES = splitList('dont, not, never, wouldnt, cant, why, with or, same, complete')
+
+/** Words that may stand between a negation and its food: "without any of the usual peanuts". */
+export const DETERMINER_WORDS = createWordSet(`
+  the a an any all of more added actual real usual traditional regular those these that your her his their fine coarse
+  large small thick soft fresh whole chopped crushed toasted roasted grated ground
+`)
+
+/** After a food, these show that a verb such as "remove" or "drop" handles it: "remove the shrimp from the pan". */
+export const DESTINATION_PHRASES = splitList(`into, onto, to a, from the pan, from the pot, from the wok,
+  from the skillet, from the heat, from the oven, from the grill, from the marinade, from the water, from the fridge`)
+
+/** Join the foods that one negation covers. */
+export const LIST_JOINERS = createWordSet(', / and or nor')
+
+/** The last significant word of a negation that names a replaced food: "in place of". */
+export const REPLACEMENT_WORDS = createWordSet('instead place lieu than for not')

@@ -1,0 +1,20 @@
+import { useState } from 'react'
+
+import { useServices } from '../../context/ServicesContext'
+import { useAction } from '../core/useAction'
+
+/** A useAction for long work on a file. Its `result` or `error` stays until the next run, where a toast would pass. */
+export function useFileAction(handler) {
+  const { errorReporter } = useServices()
+  const [outcome, setOutcome] = useState({})
+  const action = useAction(async () => {
+    setOutcome({})
+    try {
+      setOutcome({ result: await handler() })
+    } catch (error) {
+      setOutcome({ error })
+      errorReporter.reportError(error)
+    }
+  })
+  return { ...action, ...outcome }
+}

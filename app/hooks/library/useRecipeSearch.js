@@ -1,0 +1,12 @@
+import { useEffect, useState } from 'react'
+
+import { useStores } from '../../context/StoresContext'
+import { RecipeSearchStore } from '../../store/RecipeSearchStore'
+
+/** Returns a RecipeSearchStore that stays current while the calling component is mounted. */
+export function useRecipeSearch() {
+  const stores = useStores()
+  const [searchStore] = useState(() => new RecipeSearchStore(stores))
+  useEffect(() => searchStore.watchRecipes(), [searchStore])
+  return searchStore
+}

@@ -1,0 +1,28 @@
+import { useEffect } from 'react'
+
+import { useServices } from '../../context/ServicesContext'
+import { useStores } from '../../context/StoresContext'
+import { useForegroundEffect } from './useForegroundEffect'
+
+const CLOCK_INTERVAL_MS = 60_000
+
+/** Runs the work that keeps stored state current, after the first screen is showing. */
+export function useMaintenance() {
+  const { accountStore, clockStore, deletionStore, recipeStore } = useStores()
+  const { errorReporter } = useServices()
+
+  useEffect(() => {
+    deletionStore.purgeDeletedRecipes().catch(errorReporter.reportError)
+    recipeStore.reindexRecipes().catch(errorReporter.reportError)
+  }, [deletionStore, recipeStore, errorReporter])
+
+  useEffect(() => {
+    const interval = setInterval(() => clockStore.updateTime(), CLOCK_INTERVAL_MS)
+    return () => clearInterval(interval)
+  }, [clockStore])
+
+  useForegroundEffect(async () => {
+    clockStore.updateTime()
+    await accountStore.refreshAccount()
+  })
+}

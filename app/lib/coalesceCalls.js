@@ -1,0 +1,14 @@
+import { createTaskQueue } from './createTaskQueue'
+
+/** Wraps the async `task` so that runs never overlap, and all calls made during a run share one further run. */
+export function coalesceCalls(task) {
+  const enqueueTask = createTaskQueue()
+  let pendingRun = null
+  return function requestRun() {
+    pendingRun ??= enqueueTask(() => {
+      pendingRun = null
+      return task()
+    })
+    return pendingRun
+  }
+}
