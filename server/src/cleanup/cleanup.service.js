@@ -1,4 +1,5 @@
 import { Dependencies, Injectable, Logger } from '@nestjs/common'
+import { Interval } from '@nestjs/schedule'
 import { CleanupRepository } from './cleanup.repository.js'
 
 const CLEANUP_INTERVAL_MS = 15 * 60_000
@@ -14,13 +15,9 @@ export class CleanupService {
 
   async onApplicationBootstrap() {
     await this.runCleanup()
-    this.timer = setInterval(() => this.runCleanup(), CLEANUP_INTERVAL_MS)
   }
 
-  onModuleDestroy() {
-    clearInterval(this.timer)
-  }
-
+  @Interval(CLEANUP_INTERVAL_MS)
   async runCleanup() {
     try {
       await this.cleanupRepository.deleteExpiredRows()

@@ -1,3 +1,5 @@
+import { StandardSchemaValidationPipe } from '@nestjs/common'
+import { z } from 'zod'
 import { ApiError } from './apiError.js'
 
 function describeIssue({ code, path, maximum }) {
@@ -8,11 +10,10 @@ function describeIssue({ code, path, maximum }) {
 }
 
 /** Validates a parameter declared as `Body({ schema })`. A message in the schema overrides the default one. */
-export class ZodValidationPipe {
-  transform(value, { schema }) {
-    if (!schema) return value
-    const result = schema.safeParse(value, { error: describeIssue })
-    if (!result.success) throw new ApiError('invalid_request', result.error.issues[0].message)
-    return result.data
-  }
+export function createValidationPipe() {
+  // The Standard Schema interface takes no error map, so the default message is global.
+  z.config({ customError: describeIssue })
+  return new StandardSchemaValidationPipe({
+    exceptionFactory: ([issue]) => new ApiError('invalid_request', issue.message),
+  })
 }
