@@ -1,4 +1,4 @@
-import { openStores } from '../app/store/AppStores'
+import { openStores } from '../app/store/openStores'
 import { createRecipeText } from './recipes'
 import { createTestServices } from './testServices'
 

@@ -2,7 +2,7 @@ import { createContext, use } from 'react'
 
 export const StoresContext = createContext(null)
 
-/** @returns {import('../store/AppStores').AppStores} */
+/** @returns {import('../store/openStores').Stores} */
 export function useStores() {
   return use(StoresContext)
 }

@@ -1,6 +1,8 @@
-import { createTaskQueue } from '../lib/createTaskQueue'
+import pLimit from 'p-limit'
+
 import { UserFacingError } from '../lib/errors'
 
+const WRITTEN_TABLE_NAME = /^\s*(?:INSERT|UPDATE|DELETE)(?: OR \w+)?(?: INTO| FROM)? (\w+)/
 const OUT_OF_SPACE_MESSAGE = /disk is full|no space left|enough space|out of space/i
 
 export class StorageError extends UserFacingError {
@@ -20,11 +22,30 @@ export class StorageError extends UserFacingError {
  */
 export class Database {
   #connection
-  #enqueueTask = createTaskQueue()
+  #onListenerError
+  #enqueueTask = pLimit(1)
+  #subscriptions = new Set()
 
-  /** @param {import('expo-sqlite').SQLiteDatabase} connection */
-  constructor(connection) {
+  /**
+   * @param {import('expo-sqlite').SQLiteDatabase} connection
+   * @param {(error: Error) => void} [onListenerError] A failed listener does not fail the committed write.
+   */
+  constructor(connection, onListenerError) {
     this.#connection = connection
+    this.#onListenerError = onListenerError
+  }
+
+  /**
+   * Calls `listener` after each commit that wrote to one of `tableNames`. A cascading delete counts only for the table
+   * that it starts from. Listeners run in order of subscription, and the write resolves once their promises have.
+   * @param {string[] | null} tableNames Null for every table.
+   * @param {(changedTableNames: string[]) => Promise<void> | void} listener
+   * @returns {() => void} Unsubscribes.
+   */
+  subscribe(tableNames, listener) {
+    const subscription = { tableNames, listener }
+    this.#subscriptions.add(subscription)
+    return () => void this.#subscriptions.delete(subscription)
   }
 
   getAll(sql, parameters = []) {
@@ -36,11 +57,18 @@ export class Database {
     return this.#enqueueStatement(() => this.#connection.getFirstAsync(sql, parameters))
   }
 
-  /** @returns {Promise<{ changes: number }>} */
-  runStatement(sql, parameters = []) {
-    return this.#enqueueStatement(() => this.#connection.runAsync(sql, parameters))
+  /**
+   * @param {string} sql Starts with INSERT, UPDATE or DELETE.
+   * @returns {Promise<{ changes: number }>}
+   */
+  async runStatement(sql, parameters = []) {
+    const [, tableName] = WRITTEN_TABLE_NAME.exec(sql)
+    const result = await this.#enqueueStatement(() => this.#connection.runAsync(sql, parameters))
+    if (result.changes > 0) await this.#notifyListeners([tableName])
+    return result
   }
 
+  /** Notifies no listener. */
   runScript(sql) {
     return this.#enqueueStatement(() => this.#connection.execAsync(sql))
   }
@@ -50,21 +78,36 @@ export class Database {
    * this one waits until the transaction ends.
    * @param {(transaction: Database) => Promise<*>} task
    */
-  runTransaction(task) {
-    return this.#enqueueTask(async () => {
-      let taskResult
+  async runTransaction(task) {
+    const transaction = new Database(this.#connection)
+    const changedTableNames = new Set()
+    transaction.subscribe(null, ([tableName]) => void changedTableNames.add(tableName))
+    const result = await this.#enqueueTask(() => this.#commitTask(() => task(transaction)))
+    await this.#notifyListeners([...changedTableNames])
+    return result
+  }
+
+  async #commitTask(task) {
+    let taskResult
+    try {
+      await this.#connection.withTransactionAsync(() => (taskResult = task()))
+    } catch (error) {
+      // The task's own error, if it has one, explains more than a failed ROLLBACK.
+      await taskResult
+      throw new StorageError(error)
+    }
+    return taskResult
+  }
+
+  async #notifyListeners(changedTableNames) {
+    for (const { tableNames, listener } of [...this.#subscriptions]) {
+      if (tableNames && !tableNames.some(name => changedTableNames.includes(name))) continue
       try {
-        await this.#connection.withTransactionAsync(() => {
-          taskResult = task(new Database(this.#connection))
-          return taskResult
-        })
+        await listener(changedTableNames)
       } catch (error) {
-        // The task's own error, if it has one, explains more than a failed ROLLBACK.
-        await taskResult
-        throw new StorageError(error)
+        this.#onListenerError(error)
       }
-      return taskResult
-    })
+    }
   }
 
   #enqueueStatement(operation) {

@@ -4,9 +4,12 @@ import { openDatabase } from './openDatabase'
 import { insertRows } from './rows'
 
 let database
+let onListenerError
 
 beforeEach(async () => {
-  database = await openDatabase(await createSqliteConnection(), ['CREATE TABLE notes (text TEXT)'])
+  onListenerError = jest.fn()
+  const migrations = ['CREATE TABLE notes (text TEXT)']
+  database = await openDatabase(await createSqliteConnection(), { migrations, onListenerError })
 })
 
 function insertNote(target, text) {
@@ -53,3 +56,75 @@ test.each(["'); DROP TABLE notes; --", '["json"]', '007', 'null', 'crème 🍮 "
     expect(await listNotes()).toEqual([text])
   },
 )
+
+describe('a listener', () => {
+  function addListener(tableName = 'notes') {
+    const listener = jest.fn()
+    database.subscribe([tableName], listener)
+    return listener
+  }
+
+  test.each(["INSERT OR IGNORE INTO notes VALUES ('b')", "UPDATE notes SET text = 'b'", 'DELETE FROM notes'])(
+    'is called after %s',
+    async sql => {
+      await insertNote(database, 'a')
+      const listener = addListener()
+
+      await database.runStatement(sql)
+
+      expect(listener.mock.calls).toEqual([[['notes']]])
+    },
+  )
+
+  test('is called once for a transaction', async () => {
+    const listener = addListener()
+
+    await database.runTransaction(target => Promise.all([insertNote(target, 'a'), insertNote(target, 'b')]))
+
+    expect(listener).toHaveBeenCalledTimes(1)
+  })
+
+  test('has read the committed rows when the write resolves', async () => {
+    let notes
+    database.subscribe(['notes'], async () => (notes = await listNotes()))
+
+    await database.runTransaction(target => insertNote(target, 'a'))
+
+    expect(notes).toEqual(['a'])
+  })
+
+  test('is not called after a rollback', async () => {
+    const listener = addListener()
+
+    await Promise.allSettled([runFailingTransaction()])
+
+    expect(listener).not.toHaveBeenCalled()
+  })
+
+  test('is not called for another table', async () => {
+    const listener = addListener('recipes')
+
+    await insertNote(database, 'a')
+
+    expect(listener).not.toHaveBeenCalled()
+  })
+
+  test('is not called after it has unsubscribed', async () => {
+    const listener = jest.fn()
+    const unsubscribe = database.subscribe(['notes'], listener)
+
+    unsubscribe()
+    await insertNote(database, 'a')
+
+    expect(listener).not.toHaveBeenCalled()
+  })
+
+  test('has its error reported instead of failing the write', async () => {
+    const error = new Error('listener failed')
+    addListener().mockRejectedValue(error)
+
+    await insertNote(database, 'a')
+
+    expect(onListenerError).toHaveBeenCalledWith(error)
+  })
+})

@@ -4,6 +4,7 @@ import { createChildVariant, createFirstVariant } from '../domain/features/libra
 import { markChangesApplied } from './chatRepository'
 import { deleteDraft } from './draftRepository'
 import { saveFindings } from './findingRepository'
+import { linkEntryToRecipe } from './planRepository'
 import { appendVariant, findRecipe, insertRecipes, setCurrentVariant, updateRecipe } from './recipeRepository'
 import { findVariant } from './variantRepository'
 
@@ -42,6 +43,7 @@ export function commitDraft(database, draft, { recipeId, recipeText, findings })
     const variant = await saveVariant(transaction, variantFields, tagEdits)
     await saveFindings(transaction, { recipeId, variantId: variant.id, findings })
     await markChangesApplied(transaction, draft.agreedChangeIds)
+    await linkEntryToRecipe(transaction, draft.id, variant)
     await deleteDraft(transaction, draft.id)
   })
 }

@@ -6,8 +6,8 @@ import { MIGRATIONS } from './migrations'
 const CACHE_SIZE_KIB = 16_000
 
 /** Configures `connection` and applies the migrations that it lacks, each in its own transaction. */
-export async function openDatabase(connection, migrations = MIGRATIONS) {
-  const database = new Database(connection)
+export async function openDatabase(connection, { migrations = MIGRATIONS, onListenerError } = {}) {
+  const database = new Database(connection, onListenerError)
   await database.runScript(
     `PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -${CACHE_SIZE_KIB}`,
   )

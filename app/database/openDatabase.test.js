@@ -20,18 +20,20 @@ test('applies every migration to a new database', async () => {
 
 test('applies only the missing migrations and keeps stored rows', async () => {
   const connection = await createSqliteConnection()
-  await openDatabase(connection, [CREATE_NOTES])
+  await openDatabase(connection, { migrations: [CREATE_NOTES] })
 
-  const database = await openDatabase(connection, [CREATE_NOTES, ADD_COLUMN])
+  const database = await openDatabase(connection, { migrations: [CREATE_NOTES, ADD_COLUMN] })
 
   expect(await database.getAll('SELECT * FROM notes')).toEqual([{ text: 'kept', author: null }])
 })
 
 test('rolls back a migration that fails midway', async () => {
   const connection = await createSqliteConnection()
-  const database = await openDatabase(connection, [CREATE_NOTES])
+  const database = await openDatabase(connection, { migrations: [CREATE_NOTES] })
 
-  await expect(openDatabase(connection, [CREATE_NOTES, 'DELETE FROM notes; INVALID SQL'])).rejects.toThrow()
+  await expect(
+    openDatabase(connection, { migrations: [CREATE_NOTES, 'DELETE FROM notes; INVALID SQL'] }),
+  ).rejects.toThrow()
 
   expect(await countRows(database, 'notes')).toBe(1)
   expect(await getSchemaVersion(connection)).toBe(1)
@@ -39,7 +41,7 @@ test('rolls back a migration that fails midway', async () => {
 
 test('refuses a database from a newer version of the app', async () => {
   const connection = await createSqliteConnection()
-  await openDatabase(connection, [CREATE_NOTES, ADD_COLUMN])
+  await openDatabase(connection, { migrations: [CREATE_NOTES, ADD_COLUMN] })
 
-  await expect(openDatabase(connection, [CREATE_NOTES])).rejects.toThrow('saved by a newer Saltbox')
+  await expect(openDatabase(connection, { migrations: [CREATE_NOTES] })).rejects.toThrow('saved by a newer Saltbox')
 })

@@ -46,6 +46,14 @@ export function updateEntry(database, entryId, fields) {
   return updateRow(database, 'planEntries', entryId, fields)
 }
 
+/** Replaces the suggestion that `draftId` was written for with the saved `variant`. */
+export function linkEntryToRecipe(database, draftId, { recipeId, recipeText }) {
+  return database.runStatement(
+    'UPDATE planEntries SET recipeId = ?, servings = ?, suggestionTitle = NULL, draftId = NULL WHERE draftId = ?',
+    [recipeId, recipeText.servings, draftId],
+  )
+}
+
 export function deleteEntry(database, entryId) {
   return deleteRow(database, 'planEntries', entryId)
 }

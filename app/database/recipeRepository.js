@@ -1,7 +1,6 @@
 import { buildRecipeSummary } from '../domain/features/library/recipeSummary'
-import { listDismissedFindingKeys } from './findingRepository'
 import { deleteRow, insertRows, parseJsonColumns, updateRow } from './rows'
-import { findVariant, insertVariants, listVariantSummaries } from './variantRepository'
+import { findVariant, insertVariants } from './variantRepository'
 
 /** @import { TagEdits } from '../domain/features/library/tagEdits' */
 /** @import { Variant } from '../domain/features/library/variant' */
@@ -19,21 +18,26 @@ import { findVariant, insertVariants, listVariantSummaries } from './variantRepo
  * @property {string[]} dismissedFindingKeys
  */
 
+/** @returns {Promise<(Omit<Recipe, 'variant'> & { currentVariantId: string })[]>} Without unknown or deleted recipes. */
+export async function listRecipeRows(database, recipeIds) {
+  const rows = await database.getAll(
+    `SELECT id, currentVariantId, tags, tagEdits, selectedServings, photoId, notes,
+       (SELECT json_group_array(
+          json_object('id', id, 'label', label, 'changeSummary', changeSummary, 'createdAt', createdAt)
+          ORDER BY createdAt, rowid
+        ) FROM variants WHERE recipeId = recipes.id) AS variantSummaries,
+       (SELECT json_group_array(key) FROM auditFindings WHERE recipeId = recipes.id AND state = 'dismissed')
+         AS dismissedFindingKeys
+     FROM (SELECT value AS id FROM json_each(?)) CROSS JOIN recipes USING (id) WHERE deletedAt IS NULL`,
+    [JSON.stringify(recipeIds)],
+  )
+  return rows.map(row => parseJsonColumns(row, ['tags', 'tagEdits', 'variantSummaries', 'dismissedFindingKeys']))
+}
+
 /** @returns {Promise<Recipe | null>} Null for a recipe that is unknown or deleted. */
 export async function findRecipe(database, recipeId) {
-  const row = await database.getFirst(
-    `SELECT id, currentVariantId, tags, tagEdits, selectedServings, photoId, notes
-     FROM recipes WHERE id = ? AND deletedAt IS NULL`,
-    [recipeId],
-  )
-  if (!row) return null
-  const { currentVariantId, ...recipe } = parseJsonColumns(row, ['tags', 'tagEdits'])
-  return {
-    ...recipe,
-    variant: await findVariant(database, currentVariantId),
-    variantSummaries: await listVariantSummaries(database, recipeId),
-    dismissedFindingKeys: await listDismissedFindingKeys(database, recipeId),
-  }
+  const [row] = await listRecipeRows(database, [recipeId])
+  return row ? { ...row, variant: await findVariant(database, row.currentVariantId) } : null
 }
 
 /**

@@ -33,3 +33,14 @@ export function deleteRow(database, tableName, id) {
 export function parseJsonColumns(row, columnNames) {
   return { ...row, ...Object.fromEntries(columnNames.map(columnName => [columnName, JSON.parse(row[columnName])])) }
 }
+
+export function upsertRow(database, tableName, row) {
+  return insertRows(database, tableName, [row], { onConflict: 'REPLACE' })
+}
+
+/** A join could make SQLite scan every recipe; the subquery looks up one per row. */
+export function listRowsOfSavedRecipes(database, tableName) {
+  return database.getAll(
+    `SELECT * FROM ${tableName} WHERE (SELECT deletedAt FROM recipes WHERE recipes.id = recipeId) IS NULL`,
+  )
+}

@@ -82,10 +82,3 @@ export async function listUnparsedVariants(database, recipeIds) {
   )
   return rows.map(fromVariantRow)
 }
-
-export function listVariantSummaries(database, recipeId) {
-  return database.getAll(
-    'SELECT id, label, changeSummary, createdAt FROM variants WHERE recipeId = ? ORDER BY createdAt, rowid',
-    [recipeId],
-  )
-}

@@ -1,8 +1,8 @@
-import { createTaskQueue } from './createTaskQueue'
+import pLimit from 'p-limit'
 
 /** Wraps the async `task` so that runs never overlap, and all calls made during a run share one further run. */
 export function coalesceCalls(task) {
-  const enqueueTask = createTaskQueue()
+  const enqueueTask = pLimit(1)
   let pendingRun = null
   return function requestRun() {
     pendingRun ??= enqueueTask(() => {

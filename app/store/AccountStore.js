@@ -19,7 +19,7 @@ export class AccountStore {
     this.settingsStore = settingsStore
   }
 
-  async load() {
+  async loadToken() {
     // The iOS keychain outlives an uninstall, so a token counts only with the account that was stored beside it.
     const token = this.account && (await this.readToken())
     runInAction(() => (this.token = token))

@@ -9,11 +9,10 @@ export class ArchiveStore {
   /** @type {ArchiveImport | null} The running import, or the last one until its report has been seen. */
   currentImport = null
 
-  constructor({ database, services, recipeStore, ruleStore }) {
+  constructor({ database, services, ruleStore }) {
     makeAutoObservable(this, { currentImport: observableRef })
     this.database = database
     this.services = services
-    this.recipeStore = recipeStore
     this.ruleStore = ruleStore
     this.task = null
   }
@@ -33,7 +32,6 @@ export class ArchiveStore {
       const archiveImport = new ArchiveImport({ database, services, task, rules: this.ruleStore.rulesInForce })
       this.setCurrentImport(archiveImport)
       await archiveImport.importArchive(entries)
-      await this.recipeStore.publishChanges([])
     } finally {
       document.close()
     }

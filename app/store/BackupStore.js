@@ -23,14 +23,12 @@ export class BackupStore {
   /** @type {OpenedBackup | null} */
   openedBackup = null
 
-  constructor({ database, services, clockStore, recipeStore, ruleStore }, reloadStores) {
+  constructor({ database, services, clockStore, ruleStore }) {
     makeAutoObservable(this, { task: observableRef, openedBackup: observableRef })
     this.database = database
     this.services = services
     this.clockStore = clockStore
-    this.recipeStore = recipeStore
     this.ruleStore = ruleStore
-    this.reloadStores = reloadStores
   }
 
   /** The rules of the opened backup that the phone lacks. */
@@ -76,10 +74,7 @@ export class BackupStore {
     const { reader, counts } = this.openedBackup
     return this.runTask(async task => {
       task.startCounting(counts.recipes)
-      const addedCounts = await mergeBackup(this, { reader, confirmedRules, task })
-      await this.reloadStores()
-      await this.recipeStore.publishChanges()
-      return addedCounts
+      return mergeBackup(this, { reader, confirmedRules, task })
     })
   }
 

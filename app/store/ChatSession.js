@@ -40,7 +40,7 @@ export class ChatSession {
     this.tasteStore = tasteStore
   }
 
-  async load() {
+  async loadMessages() {
     const [messages, changes] = await Promise.all([
       chatRepository.listMessages(this.database, this.id),
       chatRepository.listChanges(this.database, this.id),
@@ -110,7 +110,7 @@ export class ChatSession {
     const { id, text } = this.unansweredMessage
     await this.updateState({ inputText: `${text}\n${this.inputText}`.trim() })
     await chatRepository.deleteMessage(this.database, id)
-    await this.load()
+    await this.loadMessages()
   }
 
   async agreeChange(changeId) {
@@ -123,7 +123,7 @@ export class ChatSession {
 
   async setChangeStatus(changeId, status) {
     await chatRepository.setChangeStatus(this.database, [changeId], status)
-    await this.load()
+    await this.loadMessages()
   }
 
   /** Resolves to the id of a draft that applies the usable changes. They stay pending until that draft is saved. */
@@ -186,12 +186,12 @@ export class ChatSession {
       await chatRepository.insertChanges(transaction, changeRows)
       await chatRepository.setChangeStatus(transaction, acceptedIds, 'pending')
     })
-    await this.load()
+    await this.loadMessages()
   }
 
   async updateMessage(messageId, details) {
     await chatRepository.updateMessageDetails(this.database, messageId, details)
-    await this.load()
+    await this.loadMessages()
   }
 
   /** A failure is only reported: the turn itself is stored, and a Retry would send it again. */

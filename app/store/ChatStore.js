@@ -1,9 +1,10 @@
-import { makeAutoObservable, observableRef, observableShallow, reaction, runInAction } from 'mobx'
+import { makeAutoObservable, observableRef, observableShallow, runInAction } from 'mobx'
 
 import { deleteChat, findChat, findLatestAskChat, listChatSummaries } from '../database/chatRepository'
 import { getStyle } from '../domain/features/assistant/recipeStyle'
 import { toLocalDate } from '../lib/localDate'
-import { ChatSession } from './ChatSession'
+
+/** @import { ChatSession } from './ChatSession' */
 
 /** Opens, lists and deletes chats. A recipe has one chat, which shares its id. */
 export class ChatStore {
@@ -14,25 +15,20 @@ export class ChatStore {
   /** Null until loadSummaries has run. */
   summaries = null
 
-  constructor(stores) {
+  /** `createSession(state)` returns a ChatSession. */
+  constructor({ database, services, clockStore, createSession }) {
     makeAutoObservable(this, { askChat: observableRef, chatsByRecipeId: observableShallow, summaries: observableRef })
-    const { database, services, clockStore, recipeStore } = stores
     this.database = database
     this.createId = services.createId
     this.clockStore = clockStore
-    this.createSession = state => new ChatSession(stores, state)
+    this.createSession = createSession
 
     // Saving a draft applies agreed changes and links a reply to its recipe, and a deletion unlinks it.
-    reaction(
-      () => recipeStore.revision,
-      () => this.reloadChats(chat => chat.messages.length > 0).catch(services.errorReporter.reportError),
-    )
+    database.subscribe(['recipes', 'chatMessages'], () => this.reloadChats(() => true))
   }
 
   /** The Ask tab resumes the last chat if it is unfinished or from today, and otherwise starts a new one. */
-  async load() {
-    if (this.askChat) return this.reloadChats(() => true)
-
+  async loadAskChat() {
     const state = await findLatestAskChat(this.database)
     if (!state) return this.startAskChat()
     const chat = await this.loadSession(state)
@@ -84,12 +80,12 @@ export class ChatStore {
 
   async loadSession({ updatedAt, ...state }) {
     const chat = this.createSession(state)
-    await chat.load()
+    await chat.loadMessages()
     return chat
   }
 
   async reloadChats(shouldReload) {
     const chats = [this.askChat, ...this.chatsByRecipeId.values()].filter(chat => chat && shouldReload(chat))
-    await Promise.all(chats.map(chat => chat.load()))
+    await Promise.all(chats.map(chat => chat.loadMessages()))
   }
 }

@@ -12,16 +12,20 @@ export class CookLogStore {
   /** @type {Map<string, { cookCount: number, lastDate: string | null }>} Of the recipes that screens have opened. */
   summariesByRecipeId = new Map()
 
-  constructor({ database, clockStore, recipeStore }) {
+  constructor({ database, clockStore }) {
     makeAutoObservable(this, { loadedDinners: observableRef, summariesByRecipeId: observableShallow })
     this.database = database
     this.clockStore = clockStore
-    this.recipeStore = recipeStore
+    database.subscribe(['cookLog', 'recipes'], () => this.loadDinners())
+    database.subscribe(['cookLog'], () => this.reloadSummaries())
   }
 
-  async load() {
+  async loadDinners() {
     const dinners = await listDinnersSince(this.database, this.firstRecentDate)
     runInAction(() => (this.loadedDinners = dinners))
+  }
+
+  async reloadSummaries() {
     await Promise.all([...this.summariesByRecipeId.keys()].map(recipeId => this.loadSummary(recipeId)))
   }
 
@@ -39,8 +43,6 @@ export class CookLogStore {
    * @returns {{ recipeId: string, variantId: string, title: string, date: string }[]}
    */
   get recentDinners() {
-    return this.loadedDinners.filter(
-      ({ recipeId, date }) => date >= this.firstRecentDate && this.recipeStore.recipesById.get(recipeId) !== null,
-    )
+    return this.loadedDinners.filter(({ date }) => date >= this.firstRecentDate)
   }
 }

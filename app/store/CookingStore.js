@@ -1,7 +1,7 @@
 import { makeAutoObservable, observableShallow, runInAction } from 'mobx'
 
 import { deleteCookLogEntry, insertCookLogEntry } from '../database/cookLogRepository'
-import { deleteCookSession, listCookSessions, upsertCookSession } from '../database/kitchenRepository'
+import { deleteCookSession, listCookSessions, upsertCookSession } from '../database/cookSessionRepository'
 import { findVariant } from '../database/variantRepository'
 import { listCookSteps } from '../domain/features/cooking/listCookSteps'
 import { getCurrentServings } from '../domain/recipe/servings'
@@ -44,16 +44,15 @@ export class CookingStore {
   /** @type {Map<string, CookSession>} */
   sessionsByRecipeId = new Map()
 
-  constructor({ database, services, cookLogStore, recipeStore, timerStore }) {
+  constructor({ database, services, recipeStore, timerStore }) {
     makeAutoObservable(this, { sessionsByRecipeId: observableShallow })
     this.database = database
     this.createId = services.createId
-    this.cookLogStore = cookLogStore
     this.recipeStore = recipeStore
     this.timerStore = timerStore
   }
 
-  async load() {
+  async loadSessions() {
     const sessions = await listCookSessions(this.database)
     const unknownSessions = sessions.filter(session => !this.sessionsByRecipeId.has(session.recipeId))
     runInAction(() => unknownSessions.forEach(session => this.setSession({ ...session, isStored: true })))
@@ -125,7 +124,6 @@ export class CookingStore {
       await deleteCookSession(transaction, recipeId)
     })
     this.updateSession(recipeId, { isStored: false })
-    await this.cookLogStore.load()
     return logEntryId
   }
 
@@ -136,7 +134,6 @@ export class CookingStore {
       if (session.isStored) await upsertCookSession(transaction, session)
     })
     this.setSession(session)
-    await this.cookLogStore.load()
   }
 
   /** Ends the session and cancels its timers, without logging a cook. */

@@ -8,13 +8,13 @@ export class DeletionStore {
   purgeTimers = new Map()
 
   /**
-   * @param {{ releaseRecipe: (recipeId: string) => Promise<void> }[]} resourceOwners The stores that hold something
-   *   for a recipe outside SQLite, such as a file or a scheduled notification.
+   * @param {object} dependencies
+   * @param {{ releaseRecipe: (recipeId: string) => Promise<void> }[]} dependencies.resourceOwners The stores that
+   *   hold something for a recipe outside SQLite, such as a file or a scheduled notification.
    */
-  constructor({ database, services, recipeStore }, resourceOwners) {
+  constructor({ database, services, resourceOwners }) {
     this.database = database
     this.errorReporter = services.errorReporter
-    this.recipeStore = recipeStore
     this.resourceOwners = resourceOwners
   }
 
@@ -39,7 +39,6 @@ export class DeletionStore {
 
   async setDeletedAt(recipeId, deletedAt) {
     await updateRecipe(this.database, recipeId, { deletedAt })
-    await this.recipeStore.publishChanges([recipeId])
   }
 
   async purgeRecipe(recipeId) {

@@ -25,7 +25,7 @@ export class DraftStore {
     this.ruleStore = ruleStore
   }
 
-  async load() {
+  async loadDrafts() {
     const drafts = await listDrafts(this.database)
     runInAction(() => drafts.forEach(draft => this.setDraft(draft, 'stored')))
   }
@@ -97,7 +97,6 @@ export class DraftStore {
 
     const recipeId = draft.recipeId ?? this.createId()
     await this.closeDraft(draftId, () => commitDraft(this.database, draft, { recipeId, recipeText, findings }))
-    await this.recipeStore.publishChanges([recipeId])
     if (draft.source?.imageUrl) await this.photoStore.importPhoto(recipeId, draft.source.imageUrl)
     return recipeId
   }

@@ -38,16 +38,15 @@ export class ImportStore {
     this.assistantStore = assistantStore
     this.draftStore = draftStore
     this.settingsStore = settingsStore
-    this.shareSubscription = null
   }
 
   /** Also starts receiving shares, since the system drops one that arrives with no listener, as during onboarding. */
-  async load() {
+  async loadImports() {
     const pendingImports = await listPendingImports(this.database)
     runInAction(() => pendingImports.forEach(pendingImport => this.importsById.set(pendingImport.id, pendingImport)))
 
     const { shareIntake, errorReporter } = this.services
-    this.shareSubscription ??= shareIntake.addShareListener(share =>
+    shareIntake.addShareListener(share =>
       this.receiveShare(share).catch(errorReporter.reportError),
     )
   }

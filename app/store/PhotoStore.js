@@ -11,16 +11,13 @@ import { PhotoUploadStore } from './photos/PhotoUploadStore'
 export class PhotoStore {
   /** @type {Map<string, string | null>} The photos that screens have asked for. Null marks a missing file. */
   urisByPhotoId = new Map()
-  /** Increases when a download or the deletion of a copy is queued. */
-  queueRevision = 0
 
-  constructor({ database, services, apiClient, accountStore, settingsStore, recipeStore }) {
+  constructor({ database, services, apiClient, accountStore, settingsStore }) {
     makeAutoObservable(this)
     this.database = database
     this.createId = services.createId
     this.errorReporter = services.errorReporter
     this.photoFiles = services.photoFiles
-    this.recipeStore = recipeStore
     this.uploadStore = new PhotoUploadStore({ database, services, apiClient, accountStore, settingsStore })
     this.downloadQueue = new DownloadQueue({ database, services }, (recipeId, bytes) =>
       this.saveDownload(recipeId, bytes),
@@ -58,7 +55,6 @@ export class PhotoStore {
 
   async removePhoto(recipeId) {
     await this.releaseRecipe(recipeId)
-    await this.recipeStore.publishChanges([recipeId])
   }
 
   /** Deletes the recipe's photo file. The server's copy is deleted by the next sync. */
@@ -70,7 +66,6 @@ export class PhotoStore {
   /** Queues `imageUrl` as the recipe's photo. It does not wait for the download, and never rejects. */
   async importPhoto(recipeId, imageUrl) {
     await this.downloadQueue.enqueueDownload(recipeId, imageUrl).catch(this.errorReporter.reportError)
-    runInAction(() => this.queueRevision++)
   }
 
   /** Works through the queued downloads, deletions, uploads and restores. It never rejects. */
@@ -102,7 +97,6 @@ export class PhotoStore {
     let unusedPhotoId = photoId
     try {
       unusedPhotoId = await storePhoto(photoId)
-      await this.recipeStore.publishChanges([recipeId])
     } finally {
       await this.deleteFile(unusedPhotoId)
     }
@@ -124,7 +118,6 @@ export class PhotoStore {
   async deleteFile(photoId) {
     if (photoId === null) return
     this.urisByPhotoId.delete(photoId)
-    this.queueRevision++
     await this.photoFiles.deletePhoto(photoId)
   }
 }

@@ -38,7 +38,7 @@ export class PlannerStore {
   /** The dinners swapped out since launch, so that a second swap does not bring the first one back. */
   rejectedEntries = []
 
-  constructor({ database, services, assistantStore, clockStore, cookLogStore, recipeStore, ruleStore, scheduleStore }) {
+  constructor({ database, services, assistantStore, clockStore, cookLogStore, ruleStore, scheduleStore }) {
     makeAutoObservable(this, {
       week: observableRef,
       error: observableRef,
@@ -51,13 +51,13 @@ export class PlannerStore {
     this.assistantStore = assistantStore
     this.clockStore = clockStore
     this.cookLogStore = cookLogStore
-    this.recipeStore = recipeStore
     this.ruleStore = ruleStore
     this.scheduleStore = scheduleStore
     this.week = { weekStart: this.weekStart, entries: [] }
+    database.subscribe(['planEntries', 'recipes'], () => this.loadWeek())
   }
 
-  async load() {
+  async loadWeek() {
     const { weekStart } = this
     try {
       const entries = await listEntriesWithLaterBuilds(this.database, weekStart, listWeekDates(weekStart).at(-1))
@@ -67,10 +67,13 @@ export class PlannerStore {
     }
   }
 
-  /** Reloads the week whenever another is selected or a recipe changes. Returns a function that stops this. */
+  /** Reloads the week whenever another is selected. Returns a function that stops this. */
   watchWeek() {
-    const getDependencies = () => [this.weekStart, this.recipeStore.revision]
-    return reaction(getDependencies, () => this.load(), { fireImmediately: true })
+    return reaction(
+      () => this.weekStart,
+      () => this.loadWeek(),
+      { fireImmediately: true },
+    )
   }
 
   get currentWeekStart() {
@@ -107,7 +110,7 @@ export class PlannerStore {
 
   /** Plans a saved recipe at the servings at which the cook last viewed it. */
   planRecipe(date, recipeId) {
-    return this.updatePlan(async transaction => {
+    return this.database.runTransaction(async transaction => {
       const servings = await findCurrentServings(transaction, recipeId)
       await upsertEntries(transaction, [{ id: this.createId(), date, recipeId, servings }])
     })
@@ -118,24 +121,24 @@ export class PlannerStore {
     const entries = this.week.entries.map(entry => (entry.id === entryId ? { ...entry, servings } : entry))
     this.week = { ...this.week, entries }
     return updateEntry(this.database, entryId, { servings }).catch(async error => {
-      await this.load()
+      await this.loadWeek()
       throw error
     })
   }
 
   /** A dinner that is already on `toDate` moves to `fromDate`. */
   moveEntry(fromDate, toDate) {
-    return this.updatePlan(transaction => exchangeEntries(transaction, fromDate, toDate))
+    return this.database.runTransaction(transaction => exchangeEntries(transaction, fromDate, toDate))
   }
 
   clearEntry(entryId) {
-    return this.updatePlan(transaction => deleteEntry(transaction, entryId))
+    return this.database.runTransaction(transaction => deleteEntry(transaction, entryId))
   }
 
   /** Undoes clearEntry or swapEntry. */
   restoreEntry(entry) {
     this.rejectedEntries = this.rejectedEntries.filter(({ id }) => id !== entry.id)
-    return this.updatePlan(transaction => upsertEntries(transaction, [entry]))
+    return this.database.runTransaction(transaction => upsertEntries(transaction, [entry]))
   }
 
   /** Resolves to the number of slots left empty because their suggestion still broke a rule after the retry. */
@@ -156,7 +159,7 @@ export class PlannerStore {
   async draftRecipe(entry, signal) {
     const input = `Write the recipe for ${entry.suggestionTitle}.`
     const draftId = await this.assistantStore.requestDraft({ task: 'chat', input, style: this.style }, signal)
-    await this.updatePlan(transaction => updateEntry(transaction, entry.id, { draftId }))
+    await this.database.runTransaction(transaction => updateEntry(transaction, entry.id, { draftId }))
     return draftId
   }
 
@@ -196,15 +199,10 @@ export class PlannerStore {
   }
 
   saveSuggestions(suggestions, replacedEntryId) {
-    return this.updatePlan(async transaction => {
+    return this.database.runTransaction(async transaction => {
       for (const suggestion of suggestions) {
         await insertSuggestion(transaction, { id: this.createId(), ...suggestion }, replacedEntryId)
       }
     })
-  }
-
-  async updatePlan(task) {
-    await this.database.runTransaction(task)
-    await this.load()
   }
 }

@@ -56,7 +56,6 @@ function saveDinner(title, fields) {
 
 async function logCook({ id, variant }, date) {
   await insertRows(stores.database, 'cookLog', [{ id: date, recipeId: id, variantId: variant.id, date }])
-  await stores.cookLogStore.load()
 }
 
 function listTitles() {
@@ -217,7 +216,6 @@ describe('after Fill week', () => {
 
     const recipeId = await relaunched.draftStore.saveDraft(draftId)
 
-    await relaunched.plannerStore.load()
     expect(relaunched.plannerStore.days.at(-1).entry).toMatchObject({ recipeId, servings: 6, suggestionTitle: null })
   })
 })

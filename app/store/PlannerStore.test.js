@@ -97,7 +97,7 @@ test('a failed move loses no dinner', async () => {
 
   await expect(plannerStore.moveEntry(WEDNESDAY, THURSDAY)).rejects.toThrow('out of storage')
 
-  await plannerStore.load()
+  await plannerStore.loadWeek()
   expect(getTitlesByDate()).toEqual({ [WEDNESDAY]: 'Noodles' })
 })
 

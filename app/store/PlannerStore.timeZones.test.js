@@ -66,7 +66,7 @@ describe.each(CLOCK_CHANGES)('across the clock change in $timeZone on $date', ({
   test('three weeks list 21 consecutive dates', async () => {
     const dates = []
     for (let weekIndex = 0; weekIndex < 3; weekIndex++) {
-      await stores.plannerStore.load()
+      await stores.plannerStore.loadWeek()
       dates.push(...stores.plannerStore.days.map(day => day.date))
       stores.plannerStore.shiftWeek(1)
     }

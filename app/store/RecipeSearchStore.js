@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx'
+import { makeAutoObservable, observableRef, observableStruct, reaction, runInAction } from 'mobx'
 
 import { searchRecipes } from '../database/libraryRepository'
 
@@ -18,17 +18,21 @@ export class RecipeSearchStore {
   hasNextPage = false
   latestSearchId = 0
 
-  constructor({ database, recipeStore, ruleStore }) {
-    makeAutoObservable(this, { filter: observableRef, recipes: observableRef, error: observableRef })
+  constructor({ database, ruleStore }) {
+    makeAutoObservable(this, { filter: observableRef, recipes: observableStruct, error: observableRef })
     this.database = database
-    this.recipeStore = recipeStore
     this.ruleStore = ruleStore
   }
 
   /** Loads the list and reloads it whenever recipes or rules change. Returns a function that stops this. */
   watchRecipes() {
-    const getDependencies = () => [this.recipeStore.revision, this.ruleStore.rulesInForce]
-    return reaction(getDependencies, () => this.reloadRecipes(), { fireImmediately: true })
+    const reloadRecipes = () => this.reloadRecipes()
+    const unsubscribe = this.database.subscribe(['recipes'], reloadRecipes)
+    const disposeReaction = reaction(() => this.ruleStore.rulesInForce, reloadRecipes, { fireImmediately: true })
+    return () => {
+      unsubscribe()
+      disposeReaction()
+    }
   }
 
   updateFilter(changes) {

@@ -1,7 +1,7 @@
-import { makeAutoObservable, observableShallow, runInAction } from 'mobx'
+import { compareStructural, makeAutoObservable, observableShallow, runInAction } from 'mobx'
 
 import { reindexStaleRecipes } from '../database/libraryRepository'
-import { findRecipe, setCurrentVariant, updateRecipe } from '../database/recipeRepository'
+import { listRecipeRows, setCurrentVariant, updateRecipe } from '../database/recipeRepository'
 import { findVariant } from '../database/variantRepository'
 
 /** @import { Recipe } from '../database/recipeRepository' */
@@ -13,38 +13,55 @@ const REINDEX_BATCH_SIZE = 10
 export class RecipeStore {
   /** @type {Map<string, Recipe | null>} Null marks a recipe that is unknown or deleted. */
   recipesById = new Map()
-  /** Increases after every write that a list of recipes may need to show. */
-  revision = 0
+  /** The edits that are shown but not yet committed, oldest first. */
+  pendingEdits = new Set()
 
   constructor({ database }) {
-    makeAutoObservable(this, { recipesById: observableShallow })
+    makeAutoObservable(this, { recipesById: observableShallow, pendingEdits: false })
     this.database = database
+    database.subscribe(['recipes', 'auditFindings'], () => this.loadRecipes([...this.recipesById.keys()]))
   }
 
   async loadRecipe(recipeId) {
-    const recipe = await findRecipe(this.database, recipeId)
-    runInAction(() => this.recipesById.set(recipeId, recipe))
-    return recipe
+    await this.loadRecipes([recipeId])
+    return this.recipesById.get(recipeId)
   }
 
-  /** Call after writing to recipes elsewhere. Without `recipeIds`, every opened recipe is read again. */
-  async publishChanges(recipeIds = [...this.recipesById.keys()]) {
-    await Promise.all(recipeIds.map(recipeId => this.loadRecipe(recipeId)))
-    runInAction(() => this.revision++)
+  async loadRecipes(recipeIds) {
+    const rows = await listRecipeRows(this.database, recipeIds)
+    for (const recipeId of recipeIds) {
+      const row = rows.find(({ id }) => id === recipeId)
+      if (row) this.setRecipe(row, await this.loadCurrentVariant(row))
+      else runInAction(() => this.recipesById.set(recipeId, null))
+    }
+  }
+
+  /** A variant never changes, so the loaded one is not parsed again. */
+  async loadCurrentVariant({ id, currentVariantId }) {
+    const loadedVariant = this.recipesById.get(id)?.variant
+    return loadedVariant?.id === currentVariantId ? loadedVariant : findVariant(this.database, currentVariantId)
+  }
+
+  /** Keeps the object of an unchanged recipe, so that its screens do not render again. */
+  setRecipe(row, variant) {
+    const edits = [...this.pendingEdits].filter(edit => edit.id === row.id)
+    const recipe = Object.assign({ ...row, variant }, ...edits)
+    if (!compareStructural(recipe, this.recipesById.get(row.id))) this.recipesById.set(row.id, recipe)
   }
 
   /** Brings the search and rule index of every recipe up to the current lexicon. */
   async reindexRecipes() {
-    const reindexBatch = transaction => reindexStaleRecipes(transaction, REINDEX_BATCH_SIZE)
-    let batchCount = 0
-    while ((await this.database.runTransaction(reindexBatch)) > 0) batchCount++
-    if (batchCount > 0) await this.publishChanges([])
+    let recipeCount
+    do {
+      recipeCount = await this.database.runTransaction(transaction =>
+        reindexStaleRecipes(transaction, REINDEX_BATCH_SIZE),
+      )
+    } while (recipeCount > 0)
   }
 
   async selectVariant(recipeId, variantId) {
     const variant = await findVariant(this.database, variantId)
     await setCurrentVariant(this.database, variant, this.recipesById.get(recipeId).tagEdits)
-    await this.publishChanges([recipeId])
   }
 
   selectServings(recipeId, selectedServings) {
@@ -55,8 +72,10 @@ export class RecipeStore {
     return this.updateOptimistically(recipeId, { notes })
   }
 
-  updateOptimistically(recipeId, fields) {
+  async updateOptimistically(recipeId, fields) {
+    const edit = { id: recipeId, ...fields }
+    this.pendingEdits.add(edit)
     this.recipesById.set(recipeId, { ...this.recipesById.get(recipeId), ...fields })
-    return updateRecipe(this.database, recipeId, fields)
+    await updateRecipe(this.database, recipeId, fields).finally(() => this.pendingEdits.delete(edit))
   }
 }

@@ -13,9 +13,10 @@ export class RuleStore {
     this.database = database
     this.createId = services.createId
     this.clockStore = clockStore
+    database.subscribe(['preferences'], () => this.loadRules())
   }
 
-  async load() {
+  async loadRules() {
     const rules = await listPreferences(this.database, ['allergy', 'diet'])
     runInAction(() => (this.rules = rules))
   }
@@ -33,11 +34,9 @@ export class RuleStore {
     const createdAt = this.getRule(id)?.createdAt ?? new Date().toISOString()
     const rule = { id, kind, subject, member, endsOn, confidence: 1, source: 'stated', active: true, createdAt }
     await savePreference(this.database, rule)
-    await this.load()
   }
 
   async removeRule(ruleId) {
     await deletePreference(this.database, ruleId)
-    await this.load()
   }
 }

@@ -1,9 +1,9 @@
 import { makeAutoObservable, observableShallow, reaction, runInAction } from 'mobx'
+import pLimit from 'p-limit'
 
-import { deleteSchedule, findSchedule, listSchedules, upsertSchedule } from '../database/kitchenRepository'
+import { deleteSchedule, findSchedule, listSchedules, upsertSchedule } from '../database/scheduleRepository'
 import { findVariant } from '../database/variantRepository'
 import { listReminders } from '../domain/features/schedule/schedule'
-import { createTaskQueue } from '../lib/createTaskQueue'
 import { UserFacingError } from '../lib/errors'
 
 /**
@@ -32,11 +32,8 @@ export class ScheduleStore {
     this.clockStore = clockStore
     this.recipeStore = recipeStore
     // Overlapping updates would each create their own events.
-    this.enqueueTask = createTaskQueue()
-    reaction(
-      () => recipeStore.revision,
-      () => this.updateStaleSchedules().catch(services.errorReporter.reportError),
-    )
+    this.enqueueTask = pLimit(1)
+    database.subscribe(['recipes'], () => this.updateStaleSchedules())
     // The permission is first read at launch.
     reaction(
       () => timerStore.notificationPermission === 'granted',
@@ -44,7 +41,7 @@ export class ScheduleStore {
     )
   }
 
-  async load() {
+  async loadSchedules() {
     const schedules = await listSchedules(this.database)
     runInAction(() => this.schedulesByRecipeId.replace(schedules.map(schedule => [schedule.recipeId, schedule])))
   }

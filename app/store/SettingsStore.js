@@ -23,7 +23,7 @@ export class SettingsStore {
     this.units = services.locale.getDefaultUnits()
   }
 
-  async load() {
+  async loadSettings() {
     const settings = await getSettings(this.database)
     runInAction(() => Object.assign(this, settings))
   }

@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx'
+import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
 import { findRecipe } from '../database/recipeRepository'
 import {
@@ -22,20 +22,17 @@ export class ShoppingStore {
   /** @type {import('../domain/features/shopping/shoppingLines').ShoppingLine[]} */
   lines = []
 
-  constructor({ database, services, plannerStore, recipeStore, settingsStore }) {
+  constructor({ database, services, settingsStore }) {
     makeAutoObservable(this, { lines: observableRef })
     this.database = database
     this.createId = services.createId
     this.settingsStore = settingsStore
     this.parseLines = createLineParser()
     // A line shows its recipe's title and its dinner's date.
-    reaction(
-      () => [recipeStore.revision, plannerStore.week],
-      () => this.load().catch(services.errorReporter.reportError),
-    )
+    database.subscribe(['shoppingLines', 'recipes', 'planEntries'], () => this.loadLines())
   }
 
-  async load() {
+  async loadLines() {
     const lines = await listShoppingLines(this.database)
     runInAction(() => (this.lines = lines))
   }
@@ -65,13 +62,13 @@ export class ShoppingStore {
 
   /** Replaces what an earlier call added for the same recipe. Resolves to the number of lines to buy. */
   addRecipe(recipeId, servings) {
-    return this.updateLines(transaction => replaceSources(transaction, [{ recipeId, servings }]))
+    return this.database.runTransaction(transaction => replaceSources(transaction, [{ recipeId, servings }]))
   }
 
   /** Adds the recipes of plan `entries` as addRecipe does, and removes the dinners that have left the plan. */
   addPlanEntries(entries) {
     const sources = entries.map(({ id, recipeId, servings }) => ({ planEntryId: id, recipeId, servings }))
-    return this.updateLines(async transaction => {
+    return this.database.runTransaction(async transaction => {
       const lines = await listShoppingLines(transaction)
       await deleteShoppingLines(transaction, lines.filter(isUnplanned))
       return replaceSources(transaction, sources)
@@ -84,21 +81,15 @@ export class ShoppingStore {
 
   /** Also undoes removeLines. */
   addLines(lines) {
-    return this.updateLines(transaction => insertShoppingLines(transaction, lines))
+    return this.database.runTransaction(transaction => insertShoppingLines(transaction, lines))
   }
 
   setLinesChecked(lines, isChecked) {
-    return this.updateLines(transaction => setShoppingLinesChecked(transaction, lines, isChecked))
+    return this.database.runTransaction(transaction => setShoppingLinesChecked(transaction, lines, isChecked))
   }
 
   removeLines(lines) {
-    return this.updateLines(transaction => deleteShoppingLines(transaction, lines))
-  }
-
-  async updateLines(task) {
-    const result = await this.database.runTransaction(task)
-    await this.load()
-    return result
+    return this.database.runTransaction(transaction => deleteShoppingLines(transaction, lines))
   }
 }
 

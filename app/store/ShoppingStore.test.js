@@ -104,7 +104,7 @@ test('a failed update leaves the list as it was', async () => {
 
   await expect(shoppingStore.addRecipe(soup.id, 8)).rejects.toThrow('out of storage')
 
-  await shoppingStore.load()
+  await shoppingStore.loadLines()
   expect(getAmounts()).toEqual({ Onions: '2', Butter: '1/4 cup' })
 })
 

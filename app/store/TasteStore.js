@@ -14,9 +14,10 @@ export class TasteStore {
     makeAutoObservable(this, { tastes: observableRef })
     this.database = database
     this.createId = services.createId
+    database.subscribe(['preferences'], () => this.loadTastes())
   }
 
-  async load() {
+  async loadTastes() {
     const tastes = await listPreferences(this.database, TASTE_KINDS)
     tastes.sort((first, second) => second.confidence - first.confidence)
     runInAction(() => (this.tastes = tastes))
@@ -38,18 +39,15 @@ export class TasteStore {
         else if (storedTaste) await deletePreference(transaction, storedTaste.id)
       }
     })
-    await this.load()
   }
 
   /** Records the cook's own answer, which later signals do not change. */
   async confirmTaste(tasteId, kind) {
     await savePreference(this.database, { ...this.getTaste(tasteId), kind, confidence: 1, source: 'stated' })
-    await this.load()
   }
 
   async removeTaste(tasteId) {
     await deletePreference(this.database, tasteId)
-    await this.load()
   }
 
   createLearnedTaste() {

@@ -1,6 +1,7 @@
 import { makeAutoObservable, observableShallow, runInAction } from 'mobx'
+import pLimit from 'p-limit'
 
-import { deleteTimer, listTimerIds, listTimers, upsertTimer } from '../database/kitchenRepository'
+import { deleteTimer, listTimerIds, listTimers, upsertTimer } from '../database/timerRepository'
 import {
   createRunningTimer,
   extendTimer,
@@ -8,7 +9,6 @@ import {
   pauseTimer,
   resumeTimer,
 } from '../domain/features/cooking/timerState'
-import { createTaskQueue } from '../lib/createTaskQueue'
 import { UserFacingError } from '../lib/errors'
 
 /** @import { Timer } from '../domain/features/cooking/timerState' */
@@ -33,10 +33,10 @@ export class TimerStore {
     this.database = database
     this.notifications = services.notifications
     this.recipeStore = recipeStore
-    this.enqueueTask = createTaskQueue()
+    this.enqueueTask = pLimit(1)
   }
 
-  async load() {
+  async loadTimers() {
     const timers = await listTimers(this.database)
     runInAction(() => this.timersById.replace(timers.map(timer => [timer.id, timer])))
   }

@@ -5,6 +5,7 @@ import kitchen from './04-kitchen'
 import photos from './05-photos'
 import imports from './06-imports'
 import plans from './07-plans'
+import dropPlanTrigger from './08-dropPlanTrigger'
 
 /** SQL scripts in order. `PRAGMA user_version` counts those applied, so append; never edit a released one. */
-export const MIGRATIONS = [recipes, preferences, chats, kitchen, photos, imports, plans]
+export const MIGRATIONS = [recipes, preferences, chats, kitchen, photos, imports, plans, dropPlanTrigger]

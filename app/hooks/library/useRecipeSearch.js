@@ -5,8 +5,8 @@ import { RecipeSearchStore } from '../../store/RecipeSearchStore'
 
 /** Returns a RecipeSearchStore that stays current while the calling component is mounted. */
 export function useRecipeSearch() {
-  const stores = useStores()
-  const [searchStore] = useState(() => new RecipeSearchStore(stores))
+  const { database, ruleStore } = useStores()
+  const [searchStore] = useState(() => new RecipeSearchStore({ database, ruleStore }))
   useEffect(() => searchStore.watchRecipes(), [searchStore])
   return searchStore
 }

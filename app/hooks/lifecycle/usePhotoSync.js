@@ -7,23 +7,23 @@ import { useForegroundEffect } from './useForegroundEffect'
 
 /** Syncs photos at launch, in the foreground, on reconnecting, and after each change that may queue work. */
 export function usePhotoSync() {
-  const { photoStore, recipeStore } = useStores()
+  const { database, photoStore } = useStores()
   const { network } = useServices()
 
   useForegroundEffect(() => photoStore.syncPhotos())
 
   useEffect(() => {
     const { uploadStore } = photoStore
-    const syncPhotos = () => photoStore.syncPhotos()
+    // Returns no promise, so that a write never waits for the network.
+    const syncPhotos = () => void photoStore.syncPhotos()
+    const unsubscribe = database.subscribe(['recipes', 'photoDownloads'], syncPhotos)
     const subscription = network.addReconnectListener(syncPhotos)
-    // A reaction, so that a save does not re-render the navigator that calls this hook.
-    const disposeReaction = reaction(
-      () => [recipeStore.revision, photoStore.queueRevision, uploadStore.accountId, uploadStore.consent],
-      syncPhotos,
-    )
+    // A reaction, so that a sign-in does not re-render the navigator that calls this hook.
+    const disposeReaction = reaction(() => [uploadStore.accountId, uploadStore.consent], syncPhotos)
     return () => {
+      unsubscribe()
       subscription.remove()
       disposeReaction()
     }
-  }, [network, photoStore, recipeStore])
+  }, [database, network, photoStore])
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 
-import { openStores } from '../../store/AppStores'
+import { openStores } from '../../store/openStores'
 
 /** Opens the database and loads the stores. Both `stores` and `error` are undefined until that has settled. */
 export function useStoreLoader(services) {

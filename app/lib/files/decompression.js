@@ -1,4 +1,5 @@
-import { Gunzip, Inflate, ZipPassThrough } from 'fflate'
+import CRC32 from 'crc-32'
+import { Gunzip, Inflate } from 'fflate'
 
 import { createDataView, DamagedFileError, hasSignature } from './bytes'
 import { assertEntrySize } from './limits'
@@ -7,12 +8,9 @@ import { assertEntrySize } from './limits'
 const INPUT_CHUNK_SIZE = 16_384
 const GZIP_TRAILER_SIZE = 8
 
-/** fflate verifies no checksum, and exposes its CRC-32 only as a field of a ZIP input stream. */
+/** fflate verifies no checksum. */
 export function assertChecksum(bytes, expectedCrc) {
-  const stream = new ZipPassThrough('')
-  stream.ondata = () => {}
-  stream.push(bytes, true)
-  if (stream.crc >>> 0 !== expectedCrc) throw new DamagedFileError()
+  if (CRC32.buf(bytes) >>> 0 !== expectedCrc) throw new DamagedFileError()
 }
 
 async function decompressBytes(Decompressor, input, { size, crc }, yieldControl) {

@@ -35,7 +35,7 @@ function PlannerScreen() {
         actions={actions}
         isAssistantBusy={request.isPending}
       >
-        {plannerStore.error && <ErrorCard error={plannerStore.error} onRetry={() => plannerStore.load()} />}
+        {plannerStore.error && <ErrorCard error={plannerStore.error} onRetry={() => plannerStore.loadWeek()} />}
         {!accountStore.isPremium && <Notice icon='star-outline'>Changing the plan needs Premium.</Notice>}
       </DayList>
     </Screen>

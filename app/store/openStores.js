@@ -1,0 +1,145 @@
+import { ApiClient } from '../api/ApiClient'
+import { openDatabase } from '../database/openDatabase'
+import { AccountStore } from './AccountStore'
+import { ArchiveStore } from './ArchiveStore'
+import { AssistantStore } from './AssistantStore'
+import { deleteUncommittedPhotos } from './backup/photoRollback'
+import { BackupStore } from './BackupStore'
+import { BillingStore } from './BillingStore'
+import { ChatSession } from './ChatSession'
+import { ChatStore } from './ChatStore'
+import { ClockStore } from './ClockStore'
+import { CookingStore } from './CookingStore'
+import { CookLogStore } from './CookLogStore'
+import { DeletionStore } from './DeletionStore'
+import { DraftStore } from './DraftStore'
+import { ImportStore } from './ImportStore'
+import { PhotoStore } from './PhotoStore'
+import { PlannerStore } from './PlannerStore'
+import { RecipeStore } from './RecipeStore'
+import { RuleStore } from './RuleStore'
+import { ScheduleStore } from './ScheduleStore'
+import { SettingsStore } from './SettingsStore'
+import { ShoppingStore } from './ShoppingStore'
+import { TasteStore } from './TasteStore'
+import { TimerStore } from './TimerStore'
+
+function createStores(services, database) {
+  const { apiUrl, network } = services
+  const session = { getToken: () => accountStore.token, onExpired: token => accountStore.expireSession(token) }
+  const apiClient = new ApiClient({ apiUrl, network, session })
+
+  const clockStore = new ClockStore()
+  const settingsStore = new SettingsStore({ database, services })
+  const accountStore = new AccountStore({ apiClient, services, clockStore, settingsStore })
+  const billingStore = new BillingStore({ apiClient, services, accountStore })
+
+  const ruleStore = new RuleStore({ database, services, clockStore })
+  const tasteStore = new TasteStore({ database, services })
+
+  const recipeStore = new RecipeStore({ database })
+  const photoStore = new PhotoStore({ apiClient, database, services, accountStore, settingsStore })
+  const draftStore = new DraftStore({ database, services, photoStore, recipeStore, ruleStore })
+
+  const cookLogStore = new CookLogStore({ database, clockStore })
+  const timerStore = new TimerStore({ database, services, recipeStore })
+  const cookingStore = new CookingStore({ database, services, recipeStore, timerStore })
+  const scheduleStore = new ScheduleStore({ database, services, clockStore, recipeStore, timerStore })
+
+  const resourceOwners = [photoStore, timerStore, scheduleStore]
+  const deletionStore = new DeletionStore({ database, services, resourceOwners })
+
+  const assistantStore = new AssistantStore({
+    apiClient,
+    database,
+    cookLogStore,
+    draftStore,
+    ruleStore,
+    settingsStore,
+    tasteStore,
+  })
+  const createSession = state =>
+    new ChatSession({ database, services, assistantStore, draftStore, recipeStore, ruleStore, tasteStore }, state)
+  const chatStore = new ChatStore({ database, services, clockStore, createSession })
+
+  const importStore = new ImportStore({
+    apiClient,
+    database,
+    services,
+    accountStore,
+    assistantStore,
+    draftStore,
+    settingsStore,
+  })
+
+  const plannerStore = new PlannerStore({
+    database,
+    services,
+    assistantStore,
+    clockStore,
+    cookLogStore,
+    ruleStore,
+    scheduleStore,
+  })
+  const shoppingStore = new ShoppingStore({ database, services, settingsStore })
+
+  const archiveStore = new ArchiveStore({ database, services, ruleStore })
+  const backupStore = new BackupStore({ database, services, clockStore, ruleStore })
+
+  return {
+    apiClient,
+    database,
+    services,
+    accountStore,
+    archiveStore,
+    assistantStore,
+    backupStore,
+    billingStore,
+    chatStore,
+    clockStore,
+    cookingStore,
+    cookLogStore,
+    deletionStore,
+    draftStore,
+    importStore,
+    photoStore,
+    plannerStore,
+    recipeStore,
+    ruleStore,
+    scheduleStore,
+    settingsStore,
+    shoppingStore,
+    tasteStore,
+    timerStore,
+  }
+}
+
+async function loadStoredState(stores) {
+  await stores.settingsStore.loadSettings()
+  await Promise.all([
+    stores.accountStore.loadToken(),
+    stores.ruleStore.loadRules(),
+    stores.tasteStore.loadTastes(),
+    stores.draftStore.loadDrafts(),
+    stores.cookLogStore.loadDinners(),
+    stores.timerStore.loadTimers(),
+    stores.cookingStore.loadSessions(),
+    stores.scheduleStore.loadSchedules(),
+    stores.chatStore.loadAskChat(),
+    stores.importStore.loadImports(),
+    stores.plannerStore.loadWeek(),
+    stores.shoppingStore.loadLines(),
+  ])
+}
+
+/** @typedef {ReturnType<typeof createStores>} Stores */
+
+/** @returns {Promise<Stores>} */
+export async function openStores(services) {
+  const { reportError } = services.errorReporter
+  const database = await openDatabase(await services.connectDatabase(), { onListenerError: reportError })
+  await deleteUncommittedPhotos({ database, services }).catch(reportError)
+  const stores = createStores(services, database)
+  await loadStoredState(stores)
+  return stores
+}
