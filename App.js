@@ -12,14 +12,15 @@ import { useStoreLoader } from './app/hooks/lifecycle/useStoreLoader'
 import NavigationRoot from './app/navigation/NavigationRoot'
 import RecoveryScreen from './app/screens/RecoveryScreen'
 import { FONT_SOURCES } from './app/style/fontSources'
-import { paperTheme } from './app/style/themes'
 import { durations } from './app/style/tokens'
+import { useTheme } from './app/style/useTheme'
 
 SplashScreen.preventAutoHideAsync()
 SplashScreen.setOptions({ fade: true, duration: durations.fade })
 
 /** `children` are drawn over every screen, with access to the services and stores. */
 export default function App({ services, children }) {
+  const { paperTheme } = useTheme()
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES)
   const { stores, error, retry } = useStoreLoader(services)
   const isReady = Boolean((areFontsLoaded || fontError) && (stores || error))
@@ -35,7 +36,7 @@ export default function App({ services, children }) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <PaperProvider theme={paperTheme}>
-            <StatusBar style='dark' />
+            <StatusBar style='auto' />
             <ErrorBoundary
               onError={services.errorReporter.reportError}
               renderFallback={(renderError, reset) => <RecoveryScreen error={renderError} onRetry={reset} />}

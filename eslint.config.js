@@ -65,6 +65,18 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['app/{components,hooks,navigation,screens}/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [{ regex: '/style/', importNamePattern: '^(light|dark)', message: 'Read colours from useTheme.' }],
+        },
+      ],
+    },
+  },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
     files: ['**/*.mjs', '**/*.config.js', 'eslint.layers.js', 'e2e/**', 'bench/**'],

@@ -6,10 +6,11 @@ import ToastHost from '../components/core/ToastHost'
 import { ServicesContext } from '../context/ServicesContext'
 import { SheetProvider } from '../context/SheetContext'
 import { StoresContext } from '../context/StoresContext'
-import { navigationTheme } from '../style/themes'
+import { useTheme } from '../style/useTheme'
 import StackNavigator from './StackNavigator'
 
 export default function NavigationRoot({ services, stores, children }) {
+  const { navigationTheme } = useTheme()
   return (
     <ServicesContext value={services}>
       <StoresContext value={stores}>

@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import Icon from '../components/core/Icon'
 import Text from '../components/core/Text'
 import Touchable from '../components/core/Touchable'
 import AddRecipeButton from '../components/library/AddRecipeButton'
-import { colors, MAX_BAR_FONT_SCALE, radii, shadows, sizes, spacing } from '../style/tokens'
+import { createStyles } from '../style/createStyles'
+import { MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../style/tokens'
 
 const TAB_ICONS = {
   Library: 'book-open-outline',
@@ -14,6 +15,7 @@ const TAB_ICONS = {
 }
 
 export default function TabBar({ state, navigation, insets }) {
+  const styles = useStyles()
   const tabs = state.routes.map((route, index) => {
     const isSelected = index === state.index
 
@@ -55,7 +57,7 @@ export default function TabBar({ state, navigation, insets }) {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors, shadows }) => ({
   bar: {
     height: sizes.tabBar,
     flexDirection: 'row',
@@ -72,4 +74,4 @@ const styles = StyleSheet.create({
   selectedTab: { backgroundColor: colors.surface },
   label: { paddingHorizontal: spacing.xs, fontSize: 12 },
   addButton: { marginTop: -spacing.xs },
-})
+}))

@@ -1,14 +1,14 @@
-import { StyleSheet } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
 import Button from '../components/core/Button'
 import EmptyState from '../components/core/EmptyState'
 import ScrollBody from '../components/core/ScrollBody'
 import { describeError } from '../lib/errors'
-import { colors } from '../style/tokens'
+import { createStyles } from '../style/createStyles'
 
 /** Replaces the whole app after a failed launch or a render error. */
 export default function RecoveryScreen({ error, onRetry }) {
+  const styles = useStyles()
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollBody>
@@ -24,6 +24,6 @@ export default function RecoveryScreen({ error, onRetry }) {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-})
+}))

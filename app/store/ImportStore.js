@@ -46,9 +46,7 @@ export class ImportStore {
     runInAction(() => pendingImports.forEach(pendingImport => this.importsById.set(pendingImport.id, pendingImport)))
 
     const { shareIntake, errorReporter } = this.services
-    shareIntake.addShareListener(share =>
-      this.receiveShare(share).catch(errorReporter.reportError),
-    )
+    shareIntake.addShareListener(share => this.receiveShare(share).catch(errorReporter.reportError))
   }
 
   /** Oldest first. */

@@ -1,4 +1,6 @@
-import { colors, fonts } from './tokens'
+import { fonts, lightPalette } from './tokens'
+
+const { colors } = lightPalette
 
 export const PAGE_MARGIN_PT = 44
 
@@ -14,7 +16,7 @@ const PAGE_RULES = `
   h1, h2, .logo { font-family: Title, serif; font-weight: 500; line-height: 1.1 }
   h2, h3, h4 { break-after: avoid }
   h1 { font-size: 30pt; text-wrap: balance }
-  h2 { margin-bottom: 8pt; padding-bottom: 4pt; border-bottom: 1pt solid ${colors.accentLight}; font-size: 18pt }
+  h2 { margin-bottom: 8pt; padding-bottom: 4pt; border-bottom: 1pt solid ${colors.accentInverse}; font-size: 18pt }
   h3 { font-size: 8pt; letter-spacing: 0.08em; text-transform: uppercase; color: ${colors.accent} }
   h4 { margin-top: 8pt; font: 500 13pt/1.3 Title, serif }
   small { font: 9pt/1.4 Body, sans-serif }

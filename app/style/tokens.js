@@ -1,26 +1,57 @@
-export const colors = {
-  background: '#fafaf7',
-  surface: '#efede3',
-  raised: '#ffffff',
-  text: '#292521',
-  textMuted: '#706b57',
-  textInverse: '#ffffff',
-  accent: '#b34b29',
-  /** Too light for text on `background`. For decoration, and for links on `text`. */
-  accentLight: '#d97757',
-  error: '#cb2f26',
-  errorSurface: '#fdf0ee',
-  divider: '#dcd8c8',
-  transparent: 'transparent',
+export const lightPalette = {
+  colors: {
+    background: '#fafaf7',
+    surface: '#efede3',
+    raised: '#ffffff',
+    text: '#292521',
+    textMuted: '#706b57',
+    /** For text on `text`, `accent`, `error` and the register colours. */
+    textInverse: '#ffffff',
+    accent: '#b34b29',
+    /** Has too little contrast for text on `background`. For decoration, and for links on `text`. */
+    accentInverse: '#d97757',
+    error: '#cb2f26',
+    errorSurface: '#fdf0ee',
+    divider: '#dcd8c8',
+    backdrop: '#29252166',
+    transparent: 'transparent',
+  },
+  registerColors: {
+    weeknight: '#4f6b3a',
+    sunday_supper: '#8a5a1f',
+    backyard_fire: '#a8381f',
+    diner: '#1f6b73',
+    bistro: '#7a2f45',
+    chefs_table: '#34384f',
+  },
+  shadows: { floating: '0 2px 10px rgba(41, 37, 33, 0.22)' },
 }
 
-export const registerColors = {
-  weeknight: '#4f6b3a',
-  sunday_supper: '#8a5a1f',
-  backyard_fire: '#a8381f',
-  diner: '#1f6b73',
-  bistro: '#7a2f45',
-  chefs_table: '#34384f',
+export const darkPalette = {
+  colors: {
+    background: '#1c1a17',
+    surface: '#2a2723',
+    raised: '#38342e',
+    text: '#f3f0e7',
+    textMuted: '#b5ae9a',
+    textInverse: '#1c1a17',
+    accent: '#ec9472',
+    accentInverse: '#a84424',
+    error: '#ff8f85',
+    errorSurface: '#3a211e',
+    divider: '#48433a',
+    backdrop: '#00000099',
+    transparent: 'transparent',
+  },
+  registerColors: {
+    weeknight: '#a0c284',
+    sunday_supper: '#deb06e',
+    backyard_fire: '#f59a80',
+    diner: '#72c3cc',
+    bistro: '#e59db2',
+    chefs_table: '#b0b6de',
+  },
+  shadows: { floating: '0 2px 10px rgba(0, 0, 0, 0.5)' },
 }
 
 export const fonts = {
@@ -44,7 +75,7 @@ export const radii = { button: 5, thumbnail: 8, surface: 12, pill: 999 }
 
 export const sizes = { touchTarget: 44, control: 48, cookTouchTarget: 64, tabBar: 64, thumbnail: 52, icon: 22 }
 
-export const shadows = { floating: '0 2px 10px rgba(41, 37, 33, 0.22)' }
+export const breakpoints = { wide: 700 }
 
 export const durations = { fade: 250 }
 

@@ -1,12 +1,14 @@
-import { Pressable, StyleSheet } from 'react-native'
+import { Pressable } from 'react-native'
 
 import Icon from '../../app/components/core/Icon'
 import { useSheet } from '../../app/context/SheetContext'
-import { colors, radii, sizes, spacing } from '../../app/style/tokens'
+import { createStyles } from '../../app/style/createStyles'
+import { radii, sizes, spacing } from '../../app/style/tokens'
 import DevMenuSheet from './DevMenuSheet'
 
 /** A tab in the screen's right margin, where it covers no content. */
 export default function DevMenuButton() {
+  const styles = useStyles()
   const openSheet = useSheet()
   return (
     <Pressable role='button' aria-label='Dev menu' onPress={() => openSheet(DevMenuSheet)} style={styles.tab}>
@@ -15,7 +17,7 @@ export default function DevMenuButton() {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   tab: {
     position: 'absolute',
     top: '45%',
@@ -28,4 +30,4 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.button,
     backgroundColor: colors.textMuted,
   },
-})
+}))

@@ -1,14 +1,18 @@
 import { observer } from 'mobx-react-lite'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { ProgressBar } from 'react-native-paper'
 
-import { colors, radii, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { radii, spacing } from '../../style/tokens'
+import { useTheme } from '../../style/useTheme'
 import KeepAwake from '../cooking/KeepAwake'
 import Button from '../core/Button'
 import EmptyState from '../core/EmptyState'
 
 /** Fills a screen with the progress of a FileTask. The screen stays awake, since a locked phone suspends the work. */
 function TaskProgress({ task, icon, title, message }) {
+  const { colors } = useTheme()
+  const styles = useStyles()
   return (
     <EmptyState icon={icon} title={title} message={message}>
       <KeepAwake />
@@ -22,7 +26,7 @@ function TaskProgress({ task, icon, title, message }) {
 
 export default observer(TaskProgress)
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   track: { height: spacing.sm, marginBottom: spacing.lg },
   bar: { height: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.divider },
-})
+}))

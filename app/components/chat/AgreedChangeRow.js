@@ -1,15 +1,17 @@
 import { observer } from 'mobx-react-lite'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
 import { checkProposal } from '../../domain/features/chat/checkProposal'
 import { useAction } from '../../hooks/core/useAction'
-import { colors, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { spacing } from '../../style/tokens'
 import IconButton from '../core/IconButton'
 import Text from '../core/Text'
 import ViolationSummary from '../rules/ViolationSummary'
 
 function AgreedChangeRow({ chat, change, isDisabled }) {
+  const styles = useStyles()
   const { ruleStore } = useStores()
   const { violations, isUsable } = checkProposal([change.text], ruleStore.rulesInForce)
   const remove = useAction(() => chat.setChangeStatus(change.id, 'removed'))
@@ -32,7 +34,7 @@ function AgreedChangeRow({ chat, change, isDisabled }) {
 
 export default observer(AgreedChangeRow)
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderBottomColor: colors.divider },
   texts: { flex: 1, paddingVertical: spacing.xs },
-})
+}))

@@ -1,10 +1,11 @@
 import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 
-import { colors, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../../style/tokens'
 import Button from '../core/Button'
 import Icon from '../core/Icon'
 import RequestStatus from '../core/RequestStatus'
@@ -17,6 +18,7 @@ const MIN_DRAG_DISTANCE = 12
 
 /** The chat's pending changes, and Rebuild, which starts `request`. The list gives way to the keyboard. */
 function AgreedChangesDrawer({ chat, request, isDisabled }) {
+  const styles = useStyles()
   const { pendingChanges, usableChanges } = chat
   const { height: windowHeight } = useWindowDimensions()
   const isKeyboardVisible = useKeyboardState(state => state.isVisible)
@@ -78,17 +80,17 @@ function AgreedChangesDrawer({ chat, request, isDisabled }) {
 
 export default observer(AgreedChangesDrawer)
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   handle: {
     width: 40,
     height: 5,
     alignSelf: 'center',
     marginBottom: spacing.xs,
     borderRadius: radii.pill,
-    backgroundColor: colors.accentLight,
+    backgroundColor: colors.accentInverse,
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   toggle: { flex: 1, minHeight: sizes.control, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flexShrink: 1 },
   list: { flexGrow: 0, marginTop: spacing.xs },
-})
+}))

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native'
+import { AccessibilityInfo, Keyboard, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 
 import { useAiRequest } from '../../hooks/api/useAiRequest'
 import { useErrorHandler } from '../../hooks/core/useErrorHandler'
 import { useOpenDraft } from '../../hooks/drafts/useOpenDraft'
-import { colors, radii, shadows, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { radii, spacing } from '../../style/tokens'
 import Screen from '../core/Screen'
 import StyleBar from '../style/StyleBar'
 import TimerBar from '../timers/TimerBar'
@@ -21,6 +22,7 @@ import RecipeShortcuts from './RecipeShortcuts'
  * `bottomInset` is the safe area that Screen pads, which the keyboard covers.
  */
 function ChatView({ chat, title, actions, bottomInset = 0 }) {
+  const styles = useStyles()
   const navigation = useNavigation()
   const handleError = useErrorHandler()
   const openDraft = useOpenDraft()
@@ -77,7 +79,7 @@ function ChatView({ chat, title, actions, bottomInset = 0 }) {
 
 export default observer(ChatView)
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors, shadows }) => ({
   container: { flex: 1 },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.lg },
   drawer: {
@@ -87,4 +89,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
     boxShadow: shadows.floating,
   },
-})
+}))

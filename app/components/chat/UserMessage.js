@@ -1,14 +1,16 @@
 import { observer } from 'mobx-react-lite'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
 import { listRuleOffers } from '../../domain/features/chat/listRuleOffers'
-import { colors, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { spacing } from '../../style/tokens'
 import Card from '../core/Card'
 import Text from '../core/Text'
 import RuleOfferCard from './RuleOfferCard'
 
 function UserMessage({ chat, message }) {
+  const styles = useStyles()
   const { ruleStore } = useStores()
   return (
     <View style={styles.message}>
@@ -26,7 +28,7 @@ function UserMessage({ chat, message }) {
 
 export default observer(UserMessage)
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   message: { gap: spacing.md },
   bubble: { alignSelf: 'flex-end', maxWidth: '88%', paddingVertical: spacing.md, backgroundColor: colors.text },
-})
+}))

@@ -1,12 +1,13 @@
 import { observer } from 'mobx-react-lite'
 import { useMemo, useState } from 'react'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { AccessibilityInfo, View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
 import { listCookSteps } from '../../domain/features/cooking/listCookSteps'
 import { useErrorHandler } from '../../hooks/core/useErrorHandler'
 import { useRecipeView } from '../../hooks/recipe/useRecipeView'
-import { colors, sizes, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { sizes, spacing } from '../../style/tokens'
 import Screen from '../core/Screen'
 import ScrollBody from '../core/ScrollBody'
 import Section from '../core/Section'
@@ -20,6 +21,7 @@ import StepButtons from './StepButtons'
 
 /** Cook mode for a `session` that CookingStore has opened. */
 function CookSession({ recipe, session }) {
+  const styles = useStyles()
   const { cookingStore } = useStores()
   const handleError = useErrorHandler()
   const { stepIndex, stepCount } = session
@@ -72,7 +74,7 @@ function CookSession({ recipe, session }) {
 
 export default observer(CookSession)
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   progressTrack: { backgroundColor: colors.divider },
   progress: { height: spacing.xs, backgroundColor: colors.accent },
-})
+}))

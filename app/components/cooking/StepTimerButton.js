@@ -1,18 +1,20 @@
 import { observer } from 'mobx-react-lite'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
 import { formatCountdown } from '../../domain/parsing/durations/durations'
 import { useAction } from '../../hooks/core/useAction'
 import { useReminderGates } from '../../hooks/gates/useReminderGates'
 import { getStepTimerId } from '../../store/CookingStore'
-import { colors, radii, sizes, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { radii, sizes, spacing } from '../../style/tokens'
 import Icon from '../core/Icon'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 
 /** Starts `stepTimer`, one of the timers of a StepView. It is disabled until that timer ends or is cancelled. */
 function StepTimerButton({ session, stepTimer, timerIndex }) {
+  const styles = useStyles()
   const { cookingStore, timerStore } = useStores()
   const { passNotificationGate } = useReminderGates()
   const { name, seconds, minSeconds } = stepTimer
@@ -58,7 +60,7 @@ function StepTimerButton({ session, stepTimer, timerIndex }) {
 
 export default observer(StepTimerButton)
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   button: {
     minHeight: sizes.cookTouchTarget,
     flexDirection: 'row',
@@ -73,4 +75,4 @@ const styles = StyleSheet.create({
   },
   startedButton: { borderColor: colors.divider, backgroundColor: colors.background },
   texts: { flexShrink: 1 },
-})
+}))

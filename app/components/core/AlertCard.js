@@ -1,11 +1,13 @@
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
-import { colors, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { spacing } from '../../style/tokens'
 import Card from './Card'
 import Icon from './Icon'
 import Text from './Text'
 
 export default function AlertCard({ title, icon = 'alert-outline', children }) {
+  const styles = useStyles()
   return (
     <Card role='alert' aria-live='polite' style={styles.card}>
       <View style={styles.header}>
@@ -19,8 +21,8 @@ export default function AlertCard({ title, icon = 'alert-outline', children }) {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   card: { backgroundColor: colors.errorSurface },
   header: { flexDirection: 'row', gap: spacing.sm },
   title: { flex: 1 },
-})
+}))

@@ -1,7 +1,8 @@
 import { use } from 'react'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 
-import { colors, radii, sizes, spacing } from '../../style/tokens'
+import { radii, sizes, spacing } from '../../style/tokens'
+import { useTheme } from '../../style/useTheme'
 import { IsInButtonRowContext } from './ButtonRow'
 import Icon from './Icon'
 import Text from './Text'
@@ -18,6 +19,7 @@ const VARIANTS = {
 
 /** Unlike Paper's Button, it wraps its label, so large system text is never cut off. */
 export default function Button({ label, icon, variant = 'primary', isBusy, isDisabled, style, ...touchableProps }) {
+  const { colors } = useTheme()
   const { background, foreground } = VARIANTS[variant]
   const isInRow = use(IsInButtonRowContext)
   return (

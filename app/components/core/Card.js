@@ -1,12 +1,14 @@
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
-import { colors, radii, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { radii, spacing } from '../../style/tokens'
 
 export default function Card({ isOutlined = false, style, ...viewProps }) {
+  const styles = useStyles()
   return <View style={[styles.card, isOutlined && styles.outlined, style]} {...viewProps} />
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   card: { gap: spacing.sm, padding: spacing.lg, borderRadius: radii.surface, backgroundColor: colors.surface },
   outlined: { backgroundColor: colors.raised, borderWidth: 1, borderColor: colors.divider },
-})
+}))

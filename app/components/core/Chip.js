@@ -1,7 +1,8 @@
 import { selectionAsync } from 'expo-haptics'
 import { Pressable, StyleSheet, View } from 'react-native'
 
-import { colors, radii, sizes, spacing } from '../../style/tokens'
+import { radii, sizes, spacing } from '../../style/tokens'
+import { useTheme } from '../../style/useTheme'
 import Icon from './Icon'
 import Text from './Text'
 
@@ -9,13 +10,14 @@ import Text from './Text'
 export default function Chip({
   label,
   isSelected,
-  selectedColor = colors.text,
+  selectedColor,
   isRaised = false,
   icon,
   trailingIcon,
   onPress,
   ...pressableProps
 }) {
+  const { colors } = useTheme()
   const foreground = isSelected ? 'textInverse' : 'text'
   const unselectedColor = isRaised ? colors.raised : colors.surface
   const leadingIcon = isSelected ? 'check' : icon
@@ -33,7 +35,7 @@ export default function Chip({
       style={({ pressed }) => [styles.touchTarget, pressed && styles.pressed]}
       {...pressableProps}
     >
-      <View style={[styles.chip, { backgroundColor: isSelected ? selectedColor : unselectedColor }]}>
+      <View style={[styles.chip, { backgroundColor: isSelected ? (selectedColor ?? colors.text) : unselectedColor }]}>
         {leadingIcon && <Icon name={leadingIcon} color={foreground} size={16} />}
         <Text color={foreground} style={styles.label}>
           {label}

@@ -8,7 +8,7 @@ import Text from './Text'
 export default function EmptyState({ icon, title, message, children }) {
   return (
     <View style={styles.container}>
-      <Icon name={icon} color='accentLight' size={48} style={styles.centered} />
+      <Icon name={icon} color='accentInverse' size={48} style={styles.centered} />
       <Text variant='title' style={styles.centered}>
         {title}
       </Text>

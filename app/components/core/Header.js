@@ -1,11 +1,13 @@
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { colors, MAX_BAR_FONT_SCALE, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { MAX_BAR_FONT_SCALE, spacing } from '../../style/tokens'
 import Text from './Text'
 
 /** `title` is a string or an element. `children` are pinned beneath the title. */
 export default function Header({ title, leading, actions, children }) {
+  const styles = useStyles()
   const insets = useSafeAreaInsets()
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
@@ -27,10 +29,10 @@ export default function Header({ title, leading, actions, children }) {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   header: { backgroundColor: colors.surface },
   bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
   title: { flex: 1, marginHorizontal: spacing.xs },
   leadingTitle: { marginLeft: spacing.md },
   pinnedContent: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-})
+}))

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
-import { colors, radii, sizes, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { radii, sizes, spacing } from '../../style/tokens'
 import Icon from './Icon'
 import Text from './Text'
 import Touchable from './Touchable'
@@ -17,6 +18,7 @@ export default function ListRow({
   onPress,
   ...contentProps
 }) {
+  const styles = useStyles()
   const content = (
     <>
       {icon && <Icon name={icon} color={color} />}
@@ -47,7 +49,7 @@ export default function ListRow({
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -66,4 +68,4 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   action: { marginRight: spacing.xs },
-})
+}))

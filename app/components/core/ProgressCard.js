@@ -1,11 +1,13 @@
 import { ActivityIndicator, StyleSheet } from 'react-native'
 
-import { colors, spacing } from '../../style/tokens'
+import { spacing } from '../../style/tokens'
+import { useTheme } from '../../style/useTheme'
 import Button from './Button'
 import Card from './Card'
 import Text from './Text'
 
 export default function ProgressCard({ message, onCancel }) {
+  const { colors } = useTheme()
   return (
     <Card aria-live='polite' style={styles.card}>
       <ActivityIndicator aria-hidden color={colors.accent} />

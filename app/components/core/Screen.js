@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
 import { useNavigation } from '@react-navigation/native'
 import { use } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { colors, sizes, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { sizes, spacing } from '../../style/tokens'
 import TimerBar from '../timers/TimerBar'
 import Header from './Header'
 import IconButton from './IconButton'
@@ -24,6 +25,7 @@ export default function Screen({
   backButtonSize = sizes.touchTarget,
   children,
 }) {
+  const styles = useStyles()
   const navigation = useNavigation()
   const insets = useSafeAreaInsets()
   const isTab = use(BottomTabBarHeightContext) !== undefined
@@ -54,7 +56,7 @@ export default function Screen({
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
   footer: {
@@ -63,4 +65,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     backgroundColor: colors.background,
   },
-})
+}))

@@ -1,11 +1,13 @@
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
-import { colors, radii, sizes, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { radii, sizes, spacing } from '../../style/tokens'
 import Text from './Text'
 import Touchable from './Touchable'
 
 /** @param {{ label: string, options: { value: string, label: string }[], value: string }} props */
 export default function SegmentedControl({ label, options, value, onChange, style }) {
+  const styles = useStyles()
   return (
     <View role='radiogroup' aria-label={label} style={[styles.control, style]}>
       {options.map(option => {
@@ -28,7 +30,7 @@ export default function SegmentedControl({ label, options, value, onChange, styl
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   control: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.surface, backgroundColor: colors.surface },
   touchTarget: { flexGrow: 1, minHeight: sizes.control, padding: spacing.xs, borderRadius: radii.surface },
   segment: {
@@ -39,4 +41,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.surface - spacing.xs,
   },
   selectedSegment: { backgroundColor: colors.text },
-})
+}))

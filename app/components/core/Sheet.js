@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import { useEffect } from 'react'
-import { BackHandler, StyleSheet, View } from 'react-native'
+import { BackHandler, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { colors, durations, radii, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { durations, radii, spacing } from '../../style/tokens'
 import IconButton from './IconButton'
 import Text from './Text'
 
@@ -14,15 +15,18 @@ function Backdrop(props) {
 }
 
 function Background({ style }) {
+  const styles = useStyles()
   return <View style={[style, styles.background]} />
 }
 
 function Handle() {
+  const styles = useStyles()
   return <View style={styles.handle} />
 }
 
 /** The frame of a component that is opened with useSheet. Dismissing it calls `onClose` with no result. */
 export default function Sheet({ title, onClose, children }) {
+  const styles = useStyles()
   const insets = useSafeAreaInsets()
 
   useEffect(() => {
@@ -60,7 +64,7 @@ export default function Sheet({ title, onClose, children }) {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   background: {
     borderTopLeftRadius: radii.surface,
     borderTopRightRadius: radii.surface,
@@ -72,9 +76,9 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     marginTop: spacing.md,
     borderRadius: radii.pill,
-    backgroundColor: colors.accentLight,
+    backgroundColor: colors.accentInverse,
   },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
   title: { flex: 1 },
-})
+}))

@@ -1,9 +1,11 @@
 import { Text as NativeText } from 'react-native'
 
-import { colors, fonts } from '../../style/tokens'
+import { fonts } from '../../style/tokens'
+import { useTheme } from '../../style/useTheme'
 
 /** A run inside a Text. It inherits everything that it does not set. */
 export default function Span({ color, isBold = false, children }) {
+  const { colors } = useTheme()
   return (
     <NativeText style={[color && { color: colors[color] }, isBold && { fontFamily: fonts.bold }]}>
       {children}

@@ -1,7 +1,9 @@
 import { useState } from 'react'
-import { StyleSheet, TextInput, View } from 'react-native'
+import { TextInput, View } from 'react-native'
 
-import { colors, fonts, radii, sizes, spacing, typography } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { fonts, radii, sizes, spacing, typography } from '../../style/tokens'
+import { useTheme } from '../../style/useTheme'
 import Icon from './Icon'
 import Text from './Text'
 
@@ -17,6 +19,8 @@ export default function TextField({
   inputStyle,
   ...inputProps
 }) {
+  const { colors } = useTheme()
+  const styles = useStyles()
   const [isFocused, setIsFocused] = useState(false)
   return (
     <View style={[styles.field, style]}>
@@ -32,7 +36,7 @@ export default function TextField({
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
-          selectionColor={colors.accentLight}
+          selectionColor={colors.accentInverse}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, inputProps.multiline && styles.multilineInput, inputStyle]}
@@ -49,7 +53,7 @@ export default function TextField({
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   field: { gap: spacing.xs },
   box: {
     flexDirection: 'row',
@@ -77,4 +81,4 @@ const styles = StyleSheet.create({
     lineHeight: typography.body.lineHeight,
     textAlignVertical: 'top',
   },
-})
+}))

@@ -3,11 +3,13 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast from 'react-native-toast-message'
 
-import { colors, radii, shadows, sizes, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { radii, sizes, spacing } from '../../style/tokens'
 import Text from './Text'
 import Touchable from './Touchable'
 
-function renderNotice({ isVisible, text1: message, props: { action }, hide }) {
+function ToastNotice({ isVisible, text1: message, props: { action }, hide }) {
+  const styles = useStyles()
   if (!isVisible) return null
 
   function handleActionPress() {
@@ -22,7 +24,7 @@ function renderNotice({ isVisible, text1: message, props: { action }, hide }) {
       </Text>
       {action && (
         <Touchable onPress={handleActionPress} style={styles.action}>
-          <Text isBold color='accentLight'>
+          <Text isBold color='accentInverse'>
             {action.label}
           </Text>
         </Touchable>
@@ -31,7 +33,7 @@ function renderNotice({ isVisible, text1: message, props: { action }, hide }) {
   )
 }
 
-const TOAST_CONFIG = { notice: renderNotice }
+const TOAST_CONFIG = { notice: props => <ToastNotice {...props} /> }
 
 // Clears the tab bar and a footer or composer above it.
 const BOTTOM_OFFSET = sizes.tabBar + sizes.control + 3 * spacing.md
@@ -56,7 +58,7 @@ export default function ToastHost() {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors, shadows }) => ({
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',
@@ -68,4 +70,4 @@ const styles = StyleSheet.create({
   },
   message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md, pointerEvents: 'none' },
   action: { justifyContent: 'center', paddingHorizontal: spacing.lg, borderRadius: radii.surface },
-})
+}))

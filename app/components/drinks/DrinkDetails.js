@@ -1,13 +1,15 @@
 import { observer } from 'mobx-react-lite'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
 import { describeDrink } from '../../domain/features/drinks/describeDrink'
-import { colors, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { spacing } from '../../style/tokens'
 import Card from '../core/Card'
 import Text from '../core/Text'
 
 function DrinkDetails({ parsedRecipe, servings }) {
+  const styles = useStyles()
   const { settingsStore } = useStores()
   const { attributes, batchAdvice } = describeDrink(parsedRecipe, { servings, units: settingsStore.units })
   return (
@@ -36,9 +38,9 @@ function DrinkDetails({ parsedRecipe, servings }) {
 
 export default observer(DrinkDetails)
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   card: { gap: spacing.md, paddingVertical: spacing.md },
   attributes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.sm },
   attribute: { flexGrow: 1, flexShrink: 1 },
   batchAdvice: { gap: spacing.xs, paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.divider },
-})
+}))

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
-import { StyleSheet } from 'react-native'
 
 import { useSheet } from '../../context/SheetContext'
 import { useNewRecipe } from '../../hooks/drafts/useNewRecipe'
-import { colors } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
 import ChoiceSheet from '../core/ChoiceSheet'
 import IconButton from '../core/IconButton'
 
 export default function AddRecipeButton({ style }) {
+  const styles = useStyles()
   const navigation = useNavigation()
   const openSheet = useSheet()
   const openNewRecipe = useNewRecipe()
@@ -38,6 +38,6 @@ export default function AddRecipeButton({ style }) {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   button: { width: 52, height: 52, backgroundColor: colors.accent },
-})
+}))

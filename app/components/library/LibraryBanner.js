@@ -1,11 +1,13 @@
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
-import { colors, radii, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { radii, spacing } from '../../style/tokens'
 import Icon from '../core/Icon'
 import ListRow from '../core/ListRow'
 
 /** A row above the recipes that leads back to unfinished work. Takes the props of ListRow. */
 export default function LibraryBanner(rowProps) {
+  const styles = useStyles()
   return (
     <View style={styles.banner}>
       <ListRow trailing={<Icon name='chevron-right' />} {...rowProps} />
@@ -13,6 +15,6 @@ export default function LibraryBanner(rowProps) {
   )
 }
 
-const styles = StyleSheet.create({
-  banner: { marginBottom: spacing.sm, borderWidth: 1, borderColor: colors.accentLight, borderRadius: radii.surface },
-})
+const useStyles = createStyles(({ colors }) => ({
+  banner: { marginBottom: spacing.sm, borderWidth: 1, borderColor: colors.accentInverse, borderRadius: radii.surface },
+}))

@@ -1,9 +1,10 @@
 import { observer } from 'mobx-react-lite'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
 import { matchRules } from '../../domain/features/rules/findRuleViolations'
-import { colors, radii, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { radii, spacing } from '../../style/tokens'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 import RecipeThumbnail from '../photos/RecipeThumbnail'
@@ -12,6 +13,7 @@ import ViolationSummary from '../rules/ViolationSummary'
 
 /** `recipe` is a row from searchRecipes. */
 function RecipeRow({ recipe, onSelect }) {
+  const styles = useStyles()
   const { ruleStore } = useStores()
   return (
     <Touchable onPress={() => onSelect(recipe)} style={styles.row}>
@@ -27,7 +29,7 @@ function RecipeRow({ recipe, onSelect }) {
 
 export default observer(RecipeRow)
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -38,4 +40,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   texts: { flex: 1, gap: spacing.xs },
-})
+}))

@@ -1,10 +1,12 @@
 import { ActivityIndicator, StyleSheet } from 'react-native'
 
-import { colors, radii, sizes } from '../../style/tokens'
+import { radii, sizes } from '../../style/tokens'
+import { useTheme } from '../../style/useTheme'
 import IconButton from '../core/IconButton'
 
 /** `menu` comes from usePhotoMenu. */
 export default function PhotoButton({ menu, style, ...buttonProps }) {
+  const { colors } = useTheme()
   if (menu.isSaving) {
     return (
       <ActivityIndicator

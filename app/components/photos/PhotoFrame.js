@@ -1,19 +1,21 @@
 import { Image } from 'expo-image'
 import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
 import { useAction } from '../../hooks/core/useAction'
 import { usePhotoConsent } from '../../hooks/gates/usePhotoConsent'
 import { usePhotoUri } from '../../hooks/photos/usePhotoUri'
-import { colors, durations, radii, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { durations, radii, spacing } from '../../style/tokens'
 import Icon from '../core/Icon'
 import ListRow from '../core/ListRow'
 import PhotoButton from './PhotoButton'
 
 /** The photo of a `recipe` that has one. `menu` comes from usePhotoMenu. */
 function PhotoFrame({ recipe, menu }) {
+  const styles = useStyles()
   const { photoStore } = useStores()
   const uri = usePhotoUri(recipe.photoId)
   const [unreadableUri, setUnreadableUri] = useState(null)
@@ -52,8 +54,8 @@ function PhotoFrame({ recipe, menu }) {
 
 export default observer(PhotoFrame)
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   frame: { borderRadius: radii.surface, backgroundColor: colors.surface, overflow: 'hidden' },
   image: { width: '100%', aspectRatio: 16 / 10 },
   button: { position: 'absolute', right: spacing.sm, bottom: spacing.sm, backgroundColor: colors.raised },
-})
+}))

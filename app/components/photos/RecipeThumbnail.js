@@ -1,13 +1,14 @@
 import { Image } from 'expo-image'
 import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
-import { StyleSheet } from 'react-native'
 
 import { usePhotoUri } from '../../hooks/photos/usePhotoUri'
-import { colors, radii, sizes } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { radii, sizes } from '../../style/tokens'
 import RegisterTile from '../style/RegisterTile'
 
 function RecipeThumbnail({ recipe }) {
+  const styles = useStyles()
   const uri = usePhotoUri(recipe.photoId)
   // A URI in place of a flag, since a recycled row keeps its state.
   const [unreadableUri, setUnreadableUri] = useState(null)
@@ -28,11 +29,11 @@ function RecipeThumbnail({ recipe }) {
 
 export default observer(RecipeThumbnail)
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   image: {
     width: sizes.thumbnail,
     height: sizes.thumbnail,
     borderRadius: radii.thumbnail,
     backgroundColor: colors.divider,
   },
-})
+}))

@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native'
-
 import { formatShortDate } from '../../domain/features/planner/weeks'
-import { colors, radii, sizes, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { radii, sizes, spacing } from '../../style/tokens'
 import Icon from '../core/Icon'
 import Span from '../core/Span'
 import Text from '../core/Text'
@@ -9,6 +8,7 @@ import Touchable from '../core/Touchable'
 
 /** Shows a multi-day build on the day on which its first part starts. */
 export default function BuildStartRow({ entry, onPress }) {
+  const styles = useStyles()
   return (
     <Touchable accessibilityHint='Opens the build schedule' onPress={onPress} style={styles.row}>
       <Icon name='calendar-clock-outline' color='accent' />
@@ -20,7 +20,7 @@ export default function BuildStartRow({ entry, onPress }) {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
@@ -29,8 +29,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderWidth: 1,
-    borderColor: colors.accentLight,
+    borderColor: colors.accentInverse,
     borderRadius: radii.surface,
   },
   text: { flex: 1 },
-})
+}))

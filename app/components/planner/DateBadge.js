@@ -1,10 +1,12 @@
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { formatLocalDate, parseLocalDate } from '../../lib/localDate'
-import { colors, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../../style/tokens'
 import Text from '../core/Text'
 
 export default function DateBadge({ date, today }) {
+  const styles = useStyles()
   const isToday = date === today
   const fullDate = formatLocalDate(date, { weekday: 'long', day: 'numeric', month: 'long' })
   const dayColor = date < today ? 'textMuted' : 'text'
@@ -26,7 +28,7 @@ export default function DateBadge({ date, today }) {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   badge: { width: sizes.touchTarget, alignItems: 'center', paddingVertical: spacing.xs, borderRadius: radii.surface },
   today: { backgroundColor: colors.accent },
-})
+}))

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { formatWeekday } from '../../domain/features/planner/weeks'
-import { colors, radii, sizes, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { radii, sizes, spacing } from '../../style/tokens'
 import Icon from '../core/Icon'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
@@ -11,6 +12,7 @@ import DinnerCard from './DinnerCard'
 
 /** One PlanDay: its dinner slot, and the builds that start on it. `cardProps` are those of DinnerCard. */
 export default function DayRow({ day, today, actions, onLayout, ...cardProps }) {
+  const styles = useStyles()
   const { date, entry, violations, startingEntries } = day
   return (
     <View role='group' aria-label={formatWeekday(date)} onLayout={onLayout} style={styles.row}>
@@ -36,7 +38,7 @@ export default function DayRow({ day, today, actions, onLayout, ...cardProps }) 
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   slots: { flex: 1, gap: spacing.xs },
   emptySlot: {
@@ -49,4 +51,4 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     borderRadius: radii.surface,
   },
-})
+}))

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { formatShortDate, formatWeekday } from '../../domain/features/planner/weeks'
 import { formatServings } from '../../domain/recipe/servings'
-import { colors, radii, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { radii, spacing } from '../../style/tokens'
 import IconButton from '../core/IconButton'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
@@ -13,6 +14,7 @@ import SuggestionSummary from './SuggestionSummary'
 
 /** A filled slot. Expanding it shows the controls that change it. */
 export default function DinnerCard({ entry, violations, actions, isAssistantBusy, isExpanded, onExpandedChange }) {
+  const styles = useStyles()
   const { date, startDate, recipe, servings } = entry
   return (
     <View style={styles.card}>
@@ -61,7 +63,7 @@ export default function DinnerCard({ entry, violations, actions, isAssistantBusy
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   card: { borderRadius: radii.surface, backgroundColor: colors.surface, overflow: 'hidden' },
   header: { flexDirection: 'row', alignItems: 'center' },
   recipe: {
@@ -74,4 +76,4 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   section: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
-})
+}))

@@ -1,11 +1,10 @@
-import { StyleSheet } from 'react-native'
-
-import { colors } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
 import Button from '../core/Button'
 import ButtonRow from '../core/ButtonRow'
 import ServingsStepper from '../recipe/ServingsStepper'
 
 export default function DinnerControls({ entry, actions, isAssistantBusy, onClose }) {
+  const styles = useStyles()
   const { date, startDate, recipe, servings } = entry
 
   function closeAndRun(action, argument) {
@@ -61,6 +60,6 @@ export default function DinnerControls({ entry, actions, isAssistantBusy, onClos
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   stepper: { backgroundColor: colors.raised },
-})
+}))

@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
 import { formatWeekRange, getRelativeWeekName } from '../../domain/features/planner/weeks'
-import { colors, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { spacing } from '../../style/tokens'
 import Button from '../core/Button'
 import IconButton from '../core/IconButton'
 import Text from '../core/Text'
 
 function WeekSwitcher() {
+  const styles = useStyles()
   const { clockStore, plannerStore } = useStores()
   const { weekStart, currentWeekStart } = plannerStore
   const weekName = getRelativeWeekName(weekStart, currentWeekStart)
@@ -35,7 +37,7 @@ function WeekSwitcher() {
 
 export default observer(WeekSwitcher)
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -45,4 +47,4 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
   },
   label: { flex: 1, paddingVertical: spacing.xs },
-})
+}))

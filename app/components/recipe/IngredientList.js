@@ -1,12 +1,14 @@
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
-import { colors, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { spacing } from '../../style/tokens'
 import Icon from '../core/Icon'
 import LineHeading from './LineHeading'
 import LineText from './LineText'
 
 /** `flaggedIndexes` are the indexes of the `lines` that break a rule. */
 export default function IngredientList({ lines, flaggedIndexes = [] }) {
+  const styles = useStyles()
   return (
     <View>
       {lines.map((line, index) =>
@@ -27,7 +29,7 @@ export default function IngredientList({ lines, flaggedIndexes = [] }) {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     gap: spacing.sm,
@@ -36,4 +38,4 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.divider,
   },
   text: { flex: 1 },
-})
+}))

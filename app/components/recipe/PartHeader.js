@@ -1,9 +1,11 @@
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
-import { colors, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { spacing } from '../../style/tokens'
 import Text from '../core/Text'
 
 export default function PartHeader({ title, caption, action }) {
+  const styles = useStyles()
   return (
     <View style={styles.header}>
       <View style={styles.texts}>
@@ -19,14 +21,14 @@ export default function PartHeader({ title, caption, action }) {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     marginTop: spacing.lg,
     paddingBottom: spacing.sm,
     borderBottomWidth: 2,
-    borderBottomColor: colors.accentLight,
+    borderBottomColor: colors.accentInverse,
   },
   texts: { flex: 1 },
-})
+}))

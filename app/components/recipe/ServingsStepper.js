@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { useSheet } from '../../context/SheetContext'
 import { MAX_SERVINGS, MIN_SERVINGS } from '../../domain/recipe/limits'
 import { formatServings, listBatchSizes } from '../../domain/recipe/servings'
-import { colors, radii, sizes } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { radii, sizes } from '../../style/tokens'
 import ChoiceSheet from '../core/ChoiceSheet'
 import IconButton from '../core/IconButton'
 import Text from '../core/Text'
@@ -11,6 +12,7 @@ import Touchable from '../core/Touchable'
 
 /** Pressing the number offers multiples of `baseServings`. */
 export default function ServingsStepper({ value, baseServings, onChange, style }) {
+  const styles = useStyles()
   const openSheet = useSheet()
 
   async function chooseBatchSize() {
@@ -50,7 +52,7 @@ export default function ServingsStepper({ value, baseServings, onChange, style }
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.surface, backgroundColor: colors.surface },
   value: { flexGrow: 1, minHeight: sizes.control, alignItems: 'center', justifyContent: 'center' },
-})
+}))

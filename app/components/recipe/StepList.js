@@ -1,11 +1,13 @@
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
-import { colors, radii, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { radii, spacing } from '../../style/tokens'
 import Text from '../core/Text'
 import LineHeading from './LineHeading'
 import LineText from './LineText'
 
 export default function StepList({ lines }) {
+  const styles = useStyles()
   const steps = lines.filter(line => !line.isHeading)
   return (
     <View style={styles.list}>
@@ -27,7 +29,7 @@ export default function StepList({ lines }) {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   list: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   number: {
@@ -39,4 +41,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accent,
   },
   text: { flex: 1 },
-})
+}))

@@ -1,8 +1,10 @@
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { formatMonthDay, formatWeekdayTime } from '../../domain/features/schedule/schedule'
 import { formatDuration } from '../../domain/parsing/durations/durations'
-import { colors, radii, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { radii, spacing } from '../../style/tokens'
+import { useTheme } from '../../style/useTheme'
 import ListRow from '../core/ListRow'
 import Text from '../core/Text'
 
@@ -10,6 +12,8 @@ const DOT_SIZE = spacing.md
 const LINE_WIDTH = 2
 
 function TimelineEntry({ partStart: { name, leadTimeMinutes, startsAt }, isPast, onPress }) {
+  const { colors } = useTheme()
+  const styles = useStyles()
   const color = isPast ? 'error' : 'accent'
   const leadTime = (
     <Text variant='caption' color='textMuted'>
@@ -34,6 +38,7 @@ function TimelineEntry({ partStart: { name, leadTimeMinutes, startsAt }, isPast,
 
 /** `partStarts` is the result of listPartStarts. */
 export default function Timeline({ partStarts, now, onOpenPart }) {
+  const styles = useStyles()
   return (
     <View role='list' style={styles.timeline}>
       {partStarts.map(partStart => (
@@ -48,7 +53,7 @@ export default function Timeline({ partStarts, now, onOpenPart }) {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   timeline: { marginLeft: DOT_SIZE / 2, borderLeftWidth: LINE_WIDTH, borderLeftColor: colors.divider },
   entry: { gap: spacing.xs, paddingLeft: spacing.lg, paddingBottom: spacing.lg },
   header: { flexDirection: 'row', alignItems: 'center' },
@@ -60,4 +65,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   startTime: { flex: 1 },
-})
+}))

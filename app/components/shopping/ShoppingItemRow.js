@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
 import { findItemViolations } from '../../domain/features/shopping/findItemViolations'
-import { colors, sizes, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { sizes, spacing } from '../../style/tokens'
 import Icon from '../core/Icon'
 import IconButton from '../core/IconButton'
 import Text from '../core/Text'
@@ -12,6 +13,7 @@ import Touchable from '../core/Touchable'
 import ViolationSummary from '../rules/ViolationSummary'
 
 function ShoppingItemRow({ item, onToggle, onShowDetails }) {
+  const styles = useStyles()
   const { name, amountText, recipeTitles, isChecked } = item
   const violations = findItemViolations(item, useStores().ruleStore.rulesInForce)
   const color = isChecked ? 'textMuted' : 'text'
@@ -68,7 +70,7 @@ function ShoppingItemRow({ item, onToggle, onShowDetails }) {
 
 export default observer(ShoppingItemRow)
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   item: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.divider },
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
   warning: { paddingLeft: spacing.lg + sizes.icon + spacing.md, paddingRight: spacing.lg, paddingBottom: spacing.sm },
@@ -85,4 +87,4 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
   text: { flexShrink: 1 },
   checkedName: { textDecorationLine: 'line-through' },
-})
+}))

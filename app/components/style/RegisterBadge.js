@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native'
 
 import { REGISTER_LABELS } from '../../domain/recipe/styles'
-import { radii, registerColors, spacing } from '../../style/tokens'
+import { radii, spacing } from '../../style/tokens'
+import { useTheme } from '../../style/useTheme'
 import Text from '../core/Text'
 
 export default function RegisterBadge({ register }) {
+  const { registerColors } = useTheme()
   if (!register) return null
   return (
     <View style={[styles.badge, { backgroundColor: registerColors[register] }]}>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
-import { colors, radii, registerColors, sizes } from '../../style/tokens'
+import { radii, sizes } from '../../style/tokens'
+import { useTheme } from '../../style/useTheme'
 import Icon from '../core/Icon'
 
 const REGISTER_ICONS = {
@@ -16,6 +17,7 @@ const TINT_ALPHA_HEX = '22'
 
 /** Stands in for the photo of a recipe that has none. */
 export default function RegisterTile({ register, kind }) {
+  const { colors, registerColors } = useTheme()
   const color = registerColors[register] ?? colors.textMuted
   const icon = kind === 'drink' ? 'glass-cocktail' : (REGISTER_ICONS[register] ?? 'silverware-fork-knife')
   return (

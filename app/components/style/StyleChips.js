@@ -1,12 +1,13 @@
 import { View } from 'react-native'
 
 import { EFFORT_LABELS, EFFORTS, REGISTER_LABELS, REGISTERS } from '../../domain/recipe/styles'
-import { registerColors } from '../../style/tokens'
+import { useTheme } from '../../style/useTheme'
 import Chip from '../core/Chip'
 import ChipRow from '../core/ChipRow'
 
 /** A row of registers and a row of effort levels, with at most one of each selected. `children` precede the efforts. */
 export default function StyleChips({ value, onChange, isScrollable = false, isRaised = false, children }) {
+  const { registerColors } = useTheme()
   const { register: selectedRegister, effort: selectedEffort } = value
   return (
     <View>

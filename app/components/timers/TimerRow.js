@@ -1,8 +1,9 @@
 import { observer } from 'mobx-react-lite'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { useTimerControls } from '../../hooks/cooking/useTimerControls'
-import { colors, radii, spacing } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { radii, spacing } from '../../style/tokens'
 import Icon from '../core/Icon'
 import BarButton from './BarButton'
 import BarText from './BarText'
@@ -10,6 +11,7 @@ import Countdown from './Countdown'
 
 /** One timer with its most used controls, each `targetSize` square. */
 function TimerRow({ timer, targetSize, onPress }) {
+  const styles = useStyles()
   const { status, pauseControl, extendControl, removeControl } = useTimerControls(timer)
   const isEnded = status === 'ended'
 
@@ -30,7 +32,7 @@ function TimerRow({ timer, targetSize, onPress }) {
           {isEnded ? (
             <BarText isBold>{"Time's up"}</BarText>
           ) : (
-            <Countdown timer={timer} color={status === 'paused' ? 'accentLight' : 'textInverse'} />
+            <Countdown timer={timer} color={status === 'paused' ? 'accentInverse' : 'textInverse'} />
           )}
         </View>
       </BarButton>
@@ -49,7 +51,7 @@ function TimerRow({ timer, targetSize, onPress }) {
 
 export default observer(TimerRow)
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', borderRadius: radii.surface, backgroundColor: colors.text },
   endedRow: { backgroundColor: colors.error },
   summary: { flex: 1, flexDirection: 'row', gap: spacing.sm, paddingLeft: spacing.md },
@@ -64,4 +66,4 @@ const styles = StyleSheet.create({
   },
   name: { maxWidth: '100%' },
   dismissLabel: { paddingLeft: spacing.sm, paddingRight: spacing.lg },
-})
+}))

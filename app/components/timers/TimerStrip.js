@@ -1,8 +1,9 @@
 import { observer } from 'mobx-react-lite'
-import { ScrollView, StyleSheet } from 'react-native'
+import { ScrollView } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
-import { colors, radii, spacing, typography } from '../../style/tokens'
+import { createStyles } from '../../style/createStyles'
+import { radii, spacing, typography } from '../../style/tokens'
 import Icon from '../core/Icon'
 import BarButton from './BarButton'
 import BarText from './BarText'
@@ -12,6 +13,7 @@ const MAX_NAME_WIDTH = 88
 
 /** Any number of timers on one line, which scrolls when they do not fit. */
 function TimerStrip({ timers, targetSize, onPress }) {
+  const styles = useStyles()
   const { timerStore } = useStores()
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
@@ -26,10 +28,10 @@ function TimerStrip({ timers, targetSize, onPress }) {
             style={[styles.cell, status === 'ended' && styles.endedCell]}
           >
             <BarText variant='caption' style={styles.name}>
-              {status === 'paused' && <Icon name='pause' color='accentLight' size={typography.caption.fontSize} />}
+              {status === 'paused' && <Icon name='pause' color='accentInverse' size={typography.caption.fontSize} />}
               {timer.name}
             </BarText>
-            <Countdown timer={timer} color={status === 'paused' ? 'accentLight' : 'textInverse'} />
+            <Countdown timer={timer} color={status === 'paused' ? 'accentInverse' : 'textInverse'} />
           </BarButton>
         )
       })}
@@ -39,7 +41,7 @@ function TimerStrip({ timers, targetSize, onPress }) {
 
 export default observer(TimerStrip)
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   strip: { flexGrow: 1, gap: spacing.xs },
   cell: {
     flexGrow: 1,
@@ -50,4 +52,4 @@ const styles = StyleSheet.create({
   },
   endedCell: { backgroundColor: colors.error },
   name: { maxWidth: MAX_NAME_WIDTH },
-})
+}))
