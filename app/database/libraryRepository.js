@@ -1,11 +1,16 @@
 import { buildRecipeIndex } from '../domain/features/library/recipeSummary'
 import { getRuleFilter } from '../domain/features/rules/foodIndex'
-import { parseSearchQuery } from '../domain/features/search/searchTerms'
+import { scanRecipeFoods } from '../domain/features/rules/scanRecipeFoods'
+import { parseSearchQuery, parseWholeFoodQuery } from '../domain/features/search/searchTerms'
 import { LEXICON_VERSION } from '../domain/foods/version'
 import { parseJsonColumns, updateRow } from './rows'
 import { findVariant } from './variantRepository'
 
 /** @typedef {{ sql: string, parameters: string[] }} Condition */
+
+// Unlike `!=`, two ranges can use the index.
+const IS_STALE = `lexiconVersion < ${LEXICON_VERSION} OR lexiconVersion > ${LEXICON_VERSION}`
+const PREFIX_RANK = 2
 
 function joinConditions(conditions, operator) {
   const identity = operator === 'AND' ? 'TRUE' : 'FALSE'
@@ -45,19 +50,44 @@ function matchQueryWords(columnName, queryWords) {
   return joinConditions(conditions, 'AND')
 }
 
+/** With any `rules`, also excludes the recipes that await re-indexing, whose index may lack a food. */
 export function excludeViolations(rules) {
   const { groups, words } = getRuleFilter(rules)
-  const violation = joinConditions([matchSubstrings('foodGroups', groups), matchSubstrings('foodWords', words)], 'OR')
-  return negateCondition(violation)
+  const isStale = {
+    sql: rules.length > 0 ? `id IN (SELECT id FROM recipes WHERE ${IS_STALE})` : 'FALSE',
+    parameters: [],
+  }
+  return negateCondition(
+    joinConditions([matchSubstrings('foodGroups', groups), matchSubstrings('foodWords', words), isStale], 'OR'),
+  )
+}
+
+/** Replaces the `foodScan` of a recipe that awaits re-indexing with a current one. */
+export async function refreshFoodScan(database, { lexiconVersion, currentVariantId, ...recipe }) {
+  if (lexiconVersion === LEXICON_VERSION) return recipe
+  const variant = await findVariant(database, currentVariantId)
+  return { ...recipe, foodScan: scanRecipeFoods(variant.parsedRecipe) }
+}
+
+/** Returns disjoint conditions, best first: the title, the other terms, then words that only start with a typed food. */
+function listQueryRanks(query) {
+  const prefixWords = parseSearchQuery(query)
+  const wholeWords = parseWholeFoodQuery(query)
+  const titleMatch = matchQueryWords('titleTerms', wholeWords ?? prefixWords)
+  const termMatch = matchQueryWords('terms', wholeWords ?? prefixWords)
+  const ranks = [titleMatch, joinConditions([termMatch, negateCondition(titleMatch)], 'AND')]
+  if (wholeWords) ranks.push(joinConditions([matchQueryWords('terms', prefixWords), negateCondition(termMatch)], 'AND'))
+  return ranks
 }
 
 /** The index has this order, so the scan stops at the `limit`-th match. */
-function selectNewestMatches(conditions, limit) {
+async function listNewestIds(database, conditions, limit) {
   const { sql, parameters } = joinConditions(conditions, 'AND')
-  return {
-    sql: `SELECT id, updatedAt FROM recipes WHERE deletedAt IS NULL AND ${sql} ORDER BY updatedAt DESC, id LIMIT ?`,
-    parameters: [...parameters, limit],
-  }
+  const rows = await database.getAll(
+    `SELECT id FROM recipes WHERE deletedAt IS NULL AND ${sql} ORDER BY updatedAt DESC, id LIMIT ?`,
+    [...parameters, limit],
+  )
+  return rows.map(row => row.id)
 }
 
 /**
@@ -66,32 +96,31 @@ function selectNewestMatches(conditions, limit) {
  *   `rules` is left out.
  */
 export async function searchRecipes(database, { query, register, effort, rules }, { limit, offset }) {
-  const queryWords = parseSearchQuery(query)
-  const titleMatch = matchQueryWords('titleTerms', queryWords)
-  const otherMatch = joinConditions([matchQueryWords('terms', queryWords), negateCondition(titleMatch)], 'AND')
-  const [titleMatches, otherMatches] = [titleMatch, otherMatch].map(queryMatch =>
-    selectNewestMatches([matchColumns({ register, effort }), queryMatch, excludeViolations(rules)], offset + limit),
-  )
-
+  const matches = []
+  for (const [rank, queryMatch] of listQueryRanks(query).entries()) {
+    if (matches.length === offset + limit) break
+    const conditions = [matchColumns({ register, effort }), queryMatch, excludeViolations(rules)]
+    const ids = await listNewestIds(database, conditions, offset + limit - matches.length)
+    matches.push(...ids.map(id => ({ id, isPrefixMatch: rank === PREFIX_RANK })))
+  }
+  const page = matches.slice(offset)
   const rows = await database.getAll(
-    `WITH page AS (
-       SELECT *, 1 AS rank FROM (${titleMatches.sql}) UNION ALL SELECT *, 2 AS rank FROM (${otherMatches.sql})
-       ORDER BY rank, updatedAt DESC, id LIMIT ? OFFSET ?
-     )
-     SELECT id, title, kind, register, effort, tags, photoId, foodScan
-     FROM page CROSS JOIN recipes USING (id) ORDER BY rank, page.updatedAt DESC, id`,
-    [...titleMatches.parameters, ...otherMatches.parameters, limit, offset],
+    `SELECT id, title, kind, register, effort, tags, photoId, foodScan, lexiconVersion, currentVariantId, pageIndex
+     FROM (SELECT key AS pageIndex, value AS id FROM json_each(?)) CROSS JOIN recipes USING (id) ORDER BY pageIndex`,
+    [JSON.stringify(page.map(match => match.id))],
   )
-  return rows.map(row => parseJsonColumns(row, ['tags', 'foodScan']))
+  const recipes = rows.map(({ pageIndex, ...row }) => ({
+    ...parseJsonColumns(row, ['tags', 'foodScan']),
+    ...page[pageIndex],
+  }))
+  return Promise.all(recipes.map(recipe => refreshFoodScan(database, recipe)))
 }
 
 /** Rebuilds the index of up to `limit` recipes that another lexicon version indexed. Returns their count. */
 export async function reindexStaleRecipes(transaction, limit) {
-  // Unlike `!=`, two ranges can use the index.
-  const rows = await transaction.getAll(
-    `SELECT id, currentVariantId, tags FROM recipes WHERE lexiconVersion < ?1 OR lexiconVersion > ?1 LIMIT ?2`,
-    [LEXICON_VERSION, limit],
-  )
+  const rows = await transaction.getAll(`SELECT id, currentVariantId, tags FROM recipes WHERE ${IS_STALE} LIMIT ?`, [
+    limit,
+  ])
   for (const row of rows) {
     const variant = await findVariant(transaction, row.currentVariantId)
     await updateRow(transaction, 'recipes', row.id, buildRecipeIndex(variant.parsedRecipe, JSON.parse(row.tags)))

@@ -1,6 +1,6 @@
 import { createPlanEntry } from '../domain/features/planner/planEntries'
 import { DINNER_TAGS, NON_DINNER_TAGS } from '../domain/features/planner/suggestions'
-import { excludeViolations } from './libraryRepository'
+import { excludeViolations, refreshFoodScan } from './libraryRepository'
 import { deleteRow, insertRows, parseJsonColumns, updateRow } from './rows'
 
 /** @import { PlanEntry } from '../domain/features/planner/planEntries' */
@@ -11,13 +11,16 @@ async function selectEntries(database, condition, parameters) {
   const rows = await database.getAll(
     `SELECT planEntries.*, iif(recipeId IS NULL, NULL, json_object(
        'id', recipeId, 'title', title, 'kind', kind, 'register', register, 'photoId', photoId,
-       'baseServings', baseServings, 'leadTimeMinutes', ${LEAD_TIME}, 'foodScan', json(foodScan)
+       'baseServings', baseServings, 'leadTimeMinutes', ${LEAD_TIME}, 'foodScan', json(foodScan),
+       'lexiconVersion', lexiconVersion, 'currentVariantId', currentVariantId
      )) AS recipe
      FROM planEntries LEFT JOIN recipes ON recipes.id = recipeId
      WHERE deletedAt IS NULL AND ${condition} ORDER BY date`,
     parameters,
   )
-  return rows.map(row => parseJsonColumns(row, ['recipe']))
+  const entries = rows.map(row => parseJsonColumns(row, ['recipe']))
+  for (const entry of entries) entry.recipe &&= await refreshFoodScan(database, entry.recipe)
+  return entries
 }
 
 /** @returns {Promise<PlanEntry[]>} Both bounds are inclusive. */

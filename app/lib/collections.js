@@ -20,3 +20,10 @@ export function splitIntoBatches(items, batchSize) {
   const batchCount = Math.ceil(items.length / batchSize)
   return Array.from({ length: batchCount }, (_, index) => items.slice(index * batchSize, (index + 1) * batchSize))
 }
+
+/** Keeps the items that satisfy `predicate`, or all of them if none does. */
+export function narrowItems(items, predicate) {
+  if (items.length < 2) return items
+  const matchingItems = items.filter(predicate)
+  return matchingItems.length > 0 ? matchingItems : items
+}

@@ -155,7 +155,7 @@ describe('requestDraft', () => {
     const recipeId = await stores.draftStore.saveDraft(await assistantStore.requestDraft(CHAT))
     await stores.ruleStore.removeRule(stores.ruleStore.rules[0].id)
 
-    const recipe = stores.recipeStore.recipesById.get(recipeId)
+    const recipe = await stores.recipeStore.loadRecipe(recipeId)
     const draftId = await assistantStore.requestDraft({ task: 'elevate', recipe })
 
     expect(stores.draftStore.getDraft(draftId).shapedBy).toMatchObject([{ subject: 'garlic' }])

@@ -69,3 +69,15 @@ test('a watched list shows a newly saved recipe', async () => {
 
   expect(searchStore.recipes[0].title).toBe('Waffles')
 })
+
+test('a food precedes the longer words that start with its name', async () => {
+  await saveRecipe(stores, { title: 'Risotto', ingredients: ['1 cup peas'] })
+  await saveRecipe(stores, { title: 'Pear tart', ingredients: ['2 pears'] })
+
+  await searchStore.updateFilter({ query: 'pea' })
+
+  expect(searchStore.recipes).toMatchObject([
+    { title: 'Risotto', isPrefixMatch: false },
+    { title: 'Pear tart', isPrefixMatch: true },
+  ])
+})

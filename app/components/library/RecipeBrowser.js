@@ -11,6 +11,7 @@ import Button from '../core/Button'
 import Chip from '../core/Chip'
 import EmptyState from '../core/EmptyState'
 import ErrorCard from '../core/ErrorCard'
+import Text from '../core/Text'
 import StyleChips from '../style/StyleChips'
 import RecipeRow from './RecipeRow'
 import SearchField from './SearchField'
@@ -41,6 +42,19 @@ function RecipeBrowser({ onSelect, header, emptyState }) {
     searchStore.clearFilter()
   }
 
+  function renderRecipe({ item, index }) {
+    return (
+      <>
+        {item.isPrefixMatch && !recipes[index - 1]?.isPrefixMatch && (
+          <Text variant='caption' color='textMuted' style={styles.divider}>
+            Longer words that start with “{filter.query}”
+          </Text>
+        )}
+        <RecipeRow recipe={item} onSelect={onSelect} />
+      </>
+    )
+  }
+
   const noMatchState = (
     <EmptyState icon='magnify' title='Nothing matches' message='Try another word, or fewer filters.'>
       <Button variant='secondary' label='Clear search and filters' onPress={clearFilter} />
@@ -68,7 +82,7 @@ function RecipeBrowser({ onSelect, header, emptyState }) {
           ref={listRef}
           data={recipes}
           keyExtractor={recipe => recipe.id}
-          renderItem={({ item }) => <RecipeRow recipe={item} onSelect={onSelect} />}
+          renderItem={renderRecipe}
           ListHeaderComponent={isFiltered ? null : header}
           ListEmptyComponent={isFiltered ? noMatchState : emptyState}
           onEndReached={() => searchStore.loadNextPage()}
@@ -87,5 +101,6 @@ export default observer(RecipeBrowser)
 
 const styles = StyleSheet.create({
   filters: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  divider: { paddingVertical: spacing.sm },
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 })

@@ -2,7 +2,7 @@ import { addPhrase, createPhraseIndex } from '../text/phraseIndex'
 import { createWordSet, splitList } from '../text/wordLists'
 
 /**
- * One row of a module in foods/. Every field but `names` applies to each food in the row. Lists are comma-separated.
+ * One row of a module in data/. Every field but `names` applies to each food in the row. Lists are comma-separated.
  * @typedef {object} FoodEntry
  * @property {string} names The foods, each as "id | synonym | synonym".
  * @property {string} [parent] The id of the food that these are kinds of. They inherit its ingredients.
@@ -18,7 +18,7 @@ import { createWordSet, splitList } from '../text/wordLists'
  * @typedef {object} Food
  * @property {string} id The singular US name.
  * @property {string | null} parentId
- * @property {string} family One of FOOD_FAMILIES.
+ * @property {string} family A key of ENTRIES_BY_FAMILY.
  * @property {boolean} hasNominalParent Whether the food shares only the name of its parent.
  * @property {boolean} isDish
  * @property {boolean} isCut

@@ -1,8 +1,6 @@
-import { matchPhrase, skipHyphen } from '../text/phraseIndex'
-import { createWordSet } from '../text/wordLists'
-import { buildLexicon } from './buildLexicon'
-import { ENTRIES_BY_FAMILY } from './data'
-import { AMBIGUOUS_NAMES, HYPHENATED_NON_FOOD_SUFFIXES, NON_FOOD_PHRASES, NON_FOOD_SUFFIXES } from './nonFoodWords'
+import { skipHyphen } from '../text/phraseIndex'
+import { getFoodByName, getFoodLineage, hasTrait, isKindOf, matchFoodName } from './foodTable'
+import { AMBIGUOUS_NAMES, HYPHENATED_NON_FOOD_SUFFIXES, NON_FOOD_SUFFIXES } from './nonFoodWords'
 
 /**
  * @typedef {import('./buildLexicon').Food} Food
@@ -13,73 +11,15 @@ import { AMBIGUOUS_NAMES, HYPHENATED_NON_FOOD_SUFFIXES, NON_FOOD_PHRASES, NON_FO
  * @property {boolean} isAmbiguous Whether the name is one of AMBIGUOUS_NAMES.
  */
 
-/** Every value of `Food.family`. */
-export const FOOD_FAMILIES = Object.keys(ENTRIES_BY_FAMILY)
-
-export const ANIMAL_FAMILIES = createWordSet('beef pork lamb poultry game fish shellfish')
-
 /** An unlisted compound is read as its last part, so "oarfish" is fish and "Teewurst" is sausage. */
 const COMPOUND_ENDING = /.{3}(fish|wurst|burger|cheese|milk|butter|bread|cake|flour|berry|nut)$/
 const MIN_COMPOUND_LENGTH = 6
 /** The longest first alternative with its hyphens, in tokens: "all-purpose" in "all-purpose or rice flour". */
 const MAX_ALTERNATIVE_TOKEN_COUNT = 3
 
-let lexicon = null
-
-/** The tables are built on first use, which keeps them out of the app's start-up time. */
-function getLexicon() {
-  lexicon ??= buildLexicon(ENTRIES_BY_FAMILY, NON_FOOD_PHRASES)
-  return lexicon
-}
-
-/** @returns {Food | null} */
-export function getFood(id) {
-  return getLexicon().foodsById.get(id) ?? null
-}
-
-/** @returns {Food[]} */
-export function listFoods() {
-  return [...getLexicon().foodsById.values()]
-}
-
-/** @returns {Food | null} The food that has `name`, in lower case and singular, as its id or as a synonym. */
-export function getFoodByName(name) {
-  return getLexicon().nameIndex.values.get(name) ?? null
-}
-
-/** @returns {string[]} Every id and synonym. */
-export function listFoodNames() {
-  return [...getLexicon().nameIndex.values.keys()].filter(isFoodName)
-}
-
-export function isFoodName(name) {
-  return getFoodByName(name) !== null
-}
-
-/** @returns {Food[]} `food`, then its ancestors: cheddar, cheese. */
-export function getFoodLineage(food) {
-  const lineage = []
-  for (let current = food; current; current = getFood(current.parentId)) lineage.push(current)
-  return lineage
-}
-
-/** Whether `food` is `ancestorId` or a true kind of it. Brown rice is a kind of rice; oat milk is no kind of milk. */
-export function isKindOf(food, ancestorId) {
-  if (food.id === ancestorId) return true
-  return food.parentId !== null && !food.hasNominalParent && isKindOf(getFood(food.parentId), ancestorId)
-}
-
-export function isKindOfAny(food, ancestorIds) {
-  return ancestorIds.some(ancestorId => isKindOf(food, ancestorId))
-}
-
-function matchName(tokens, startIndex) {
-  return matchPhrase(getLexicon().nameIndex, tokens, startIndex)
-}
-
 /** Returns the food whose name is the whole of `nameTokens`, or null. */
 function findFoodByTokens(nameTokens) {
-  const match = matchName(nameTokens, 0)
+  const match = matchFoodName(nameTokens, 0)
   return match?.endIndex === nameTokens.length ? match.value : null
 }
 
@@ -102,7 +42,7 @@ function sharesLastWord(tokens, { food, startIndex, endIndex }) {
   if (lastIndex === startIndex) return false
   const lastWordFood = getFoodByName(tokens[lastIndex].lemma)
   if (!lastWordFood || !isKindOf(food, lastWordFood.id)) return false
-  const nextMatch = matchName(tokens, lastIndex)
+  const nextMatch = matchFoodName(tokens, lastIndex)
   return nextMatch.value !== null && nextMatch.endIndex > endIndex
 }
 
@@ -117,7 +57,7 @@ function createFoodMatch(tokens, startIndex, { value, phrase, endIndex }) {
 
 /** Whether `nextFood` only classifies the `food` before it: "cheddar cheese", "salmon steak", "crab meat". */
 function isClassifier(food, nextFood) {
-  return (nextFood.isCut && ANIMAL_FAMILIES.has(food.family)) || getFoodLineage(food).includes(nextFood)
+  return (nextFood.isCut && hasTrait(food, 'animal')) || getFoodLineage(food).includes(nextFood)
 }
 
 /** Reads the first alternative of "whole or oat milk" and "kidney or pinto beans" with the last word of `match`. */
@@ -171,7 +111,7 @@ export function findFoods(tokens) {
   let index = 0
   while (index < tokens.length) {
     const token = tokens[index]
-    const nameMatch = token.type === 'symbol' ? null : (matchName(tokens, index) ?? matchCompound(token, index))
+    const nameMatch = token.type === 'symbol' ? null : (matchFoodName(tokens, index) ?? matchCompound(token, index))
     const isFood = nameMatch?.value && !hasNonFoodSuffix(tokens, nameMatch.endIndex)
     const match = isFood ? createFoodMatch(tokens, index, nameMatch) : null
     if (match) appendMatch(matches, tokens, match)

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check'
 
 import { tokenizeText } from '../text/tokenizeText'
-import { findFoods, getFood, getFoodLineage, isKindOf, listFoods } from './findFoods'
+import { findFoods } from './findFoods'
+import { getFood, getFoodLineage, isKindOf, listFoods } from './foodTable'
 
 function findFoodIds(text) {
   return findFoods(tokenizeText(text)).map(match => match.food.id)

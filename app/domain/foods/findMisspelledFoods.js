@@ -1,6 +1,6 @@
 import { groupByKeys } from '../../lib/collections'
 import { isInRange } from '../text/tokenQueries'
-import { getFoodByName, listFoodNames } from './findFoods'
+import { getFoodByName, listFoodNames } from './foodTable'
 import { ALLERGEN_NAMES, CORRECT_SPELLINGS } from './spellingWords'
 
 const MIN_ALLERGEN_WORD_LENGTH = 4

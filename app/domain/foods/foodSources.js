@@ -1,5 +1,5 @@
 import { getTerm, getTokensBefore } from '../text/tokenQueries'
-import { getFoodLineage } from './findFoods'
+import { getFoodLineage } from './foodTable'
 import { HOMONYMS } from './nonFoodWords'
 import { FORMING_BOUNDARIES, FORMING_WORDS, NOUN_MARKERS, SOURCES_BY_NAME } from './sourceWords'
 

@@ -1,13 +1,19 @@
 import { createHash } from 'node:crypto'
 
-import * as ruleWords from '../features/rules/ruleWords'
 import * as nonFoodWords from './nonFoodWords'
 import * as sourceWords from './sourceWords'
 import * as spellingWords from './spellingWords'
 import { tokenizeText } from '../text/tokenizeText'
+import { splitList } from '../text/wordLists'
 import { listFoodDefinitions } from './buildLexicon'
 import { ENTRIES_BY_FAMILY } from './data'
-import { findFoods, getFood, isFoodName } from './findFoods'
+import { AISLES_BY_FOOD_ID } from './data/aisles'
+import { IMPLIED_WORDS_BY_FOOD_ID, SYNONYMOUS_FOOD_IDS } from './data/products'
+import { STEP_NAMES_BY_FOOD_ID } from './data/stepNames'
+import { TAG_BY_FOOD_ID } from './data/tags'
+import { TRAITS } from './data/traits'
+import { findFoods } from './findFoods'
+import { getFood, getFoodAisle, isFoodName } from './foodTable'
 import { RULE_GROUPS } from './ruleGroups'
 import { LEXICON_VERSION } from './version'
 
@@ -19,7 +25,7 @@ function findFoodIds(text) {
 }
 
 function hashWordLists() {
-  const wordLists = [ENTRIES_BY_FAMILY, nonFoodWords, sourceWords, spellingWords, RULE_GROUPS, ruleWords]
+  const wordLists = [ENTRIES_BY_FAMILY, nonFoodWords, sourceWords, spellingWords, RULE_GROUPS, TRAITS]
   const json = JSON.stringify(wordLists, (key, value) => {
     if (value instanceof Set || value instanceof Map) return [...value]
     return typeof value === 'string' ? value.replace(/\s+/g, ' ') : value
@@ -71,7 +77,26 @@ test('every source of an ambiguous name is a food or a family', () => {
   expect(sources.filter(source => !getFood(source) && !(source in ENTRIES_BY_FAMILY))).toEqual([])
 })
 
+test('every attribute is for a known food', () => {
+  const traitIds = Object.values(TRAITS).flatMap(({ foods, exceptions }) => [
+    ...splitList(foods),
+    ...splitList(exceptions),
+  ])
+  const tables = [
+    SYNONYMOUS_FOOD_IDS,
+    IMPLIED_WORDS_BY_FOOD_ID,
+    AISLES_BY_FOOD_ID,
+    TAG_BY_FOOD_ID,
+    STEP_NAMES_BY_FOOD_ID,
+  ]
+  expect([...traitIds, ...tables.flatMap(table => [...table.keys()])].filter(id => !getFood(id))).toEqual([])
+})
+
+test('every family has an aisle', () => {
+  expect(Object.keys(ENTRIES_BY_FAMILY).filter(family => !getFoodAisle({ family }))).toEqual([])
+})
+
 // Saved recipes are rescanned only when the version changes. Increment it, then update both values here.
 test('LEXICON_VERSION was incremented with the last change to the word lists', () => {
-  expect({ version: LEXICON_VERSION, hash: hashWordLists() }).toEqual({ version: 8, hash: '2607e5401083917f' })
+  expect({ version: LEXICON_VERSION, hash: hashWordLists() }).toEqual({ version: 9, hash: 'a17b47c3a368f70f' })
 })

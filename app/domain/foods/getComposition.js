@@ -1,4 +1,4 @@
-import { getFood, isKindOf } from './findFoods'
+import { getFood, isKindOf } from './foodTable'
 
 /** What a product is often made with when the key is left out of it: vegan butter may be made from cashews. */
 const REPLACEMENT_IDS = new Map([

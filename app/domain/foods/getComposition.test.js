@@ -1,4 +1,4 @@
-import { getFoodLineage, listFoods } from './findFoods'
+import { getFoodLineage, listFoods } from './foodTable'
 import { getComposition } from './getComposition'
 
 test('follows ingredients and parents to any depth', () => {

@@ -19,6 +19,7 @@ function appendSegment(segments, type, text) {
 function applyEdits(line, edits) {
   const noteStart = line.noteStart ?? line.text.length
   const segments = []
+  const appliedEdits = []
   let offset = 0
   const appendSourceUpTo = end => {
     appendSegment(segments, 'text', line.text.slice(offset, Math.min(end, noteStart)))
@@ -29,14 +30,15 @@ function applyEdits(line, edits) {
     if (edit.start < offset) continue
     appendSourceUpTo(edit.start)
     appendSegment(segments, edit.start < noteStart ? edit.type : 'note', edit.text)
+    appliedEdits.push(edit)
     offset = edit.end
   }
   appendSourceUpTo(line.text.length)
-  return { text: segments.map(segment => segment.text).join(''), isHeading: false, segments }
+  return { text: segments.map(segment => segment.text).join(''), isHeading: false, segments, edits: appliedEdits }
 }
 
 function createHeadingLine(title) {
-  return { text: title, isHeading: true, segments: [{ type: 'text', text: title }] }
+  return { text: title, isHeading: true, segments: [{ type: 'text', text: title }], edits: [] }
 }
 
 function buildEditedLine(line, options) {
@@ -65,4 +67,10 @@ export function buildIngredientLine(ingredient, options) {
  */
 export function buildStepLine(step, options) {
   return step.isHeading ? createHeadingLine(getHeadingTitle(step.text)) : buildEditedLine(step, options)
+}
+
+/** Converts an `offset` in the text as written to the same position in the text of `displayLine`. */
+export function getDisplayOffset(displayLine, offset) {
+  const earlierEdits = displayLine.edits.filter(edit => edit.start < offset)
+  return earlierEdits.reduce((sum, { start, end, text }) => sum + text.length - (Math.min(end, offset) - start), offset)
 }

@@ -35,3 +35,11 @@ test.each([0, 101, NaN, null])('rejects %s servings', servings => {
 test.each([0, 101, NaN, null])('rejects a recipe that has %s servings', servings => {
   expect(() => buildDisplayRecipe(parseTestRecipe({ baseServings: servings }), DOUBLED)).toThrow(RangeError)
 })
+
+test.each([
+  ['ingredients', '１／２ cup milk', '1 cup milk'],
+  ['ingredients', '１．５ cups milk', '3 cups milk'],
+  ['steps', 'Bake at １８０°C.', 'Bake at 355°F.'],
+])('reads full-width digits in %s: "%s"', (field, text, expected) => {
+  expect(buildDisplayRecipe(parseTestRecipe({ [field]: [text] }), DOUBLED).parts[0][field][0].text).toBe(expected)
+})

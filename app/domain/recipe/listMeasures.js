@@ -1,33 +1,33 @@
-import { ANIMAL_FAMILIES } from '../foods/findFoods'
+import { hasTrait } from '../foods/foodTable'
 import { APPROXIMATION_TERMS } from '../parsing/amounts/amountWords'
 import { BUTTER_STICK, convertValue, getUnit } from '../parsing/units/units'
 import { getPreviousTerm } from '../text/tokenQueries'
 
 /**
  * One way to state how much a line needs.
- * @typedef {object} ShoppingMeasure
+ * @typedef {object} LineMeasure
  * @property {import('fraction.js').default} value The upper bound, for a range.
  * @property {import('../parsing/units/units').Unit | null} unit
- * @property {ShoppingMeasure[]} [sizes] The equivalent statements of the size of each counted item.
+ * @property {LineMeasure[]} [sizes] The equivalent statements of the size of each counted item.
  */
 
 const DOZEN = 12
 const STICKS_PER_CUP = 2
 const RESTATEMENT_INTRODUCERS = ['(', '[', ',', '/']
 
-function toShoppingMeasure({ value, maxValue, unit, addend }) {
+function toLineMeasure({ value, maxValue, unit, addend }) {
   const upperBound = maxValue ?? value
   return { value: addend ? upperBound.add(convertValue(addend.value, addend.unit, unit)) : upperBound, unit }
 }
 
 function listEquivalents({ measure, equivalents }) {
-  const measures = [measure, ...(equivalents?.measures ?? [])].map(toShoppingMeasure)
+  const measures = [measure, ...(equivalents?.measures ?? [])].map(toLineMeasure)
   const sticks = measures.find(({ unit }) => unit === BUTTER_STICK)
   return sticks ? [...measures, { value: sticks.value.div(STICKS_PER_CUP), unit: getUnit('cup') }] : measures
 }
 
-function listCountMeasures({ tokens, amounts }, countAmount, food) {
-  const { value } = toShoppingMeasure(countAmount.measure)
+function listCountMeasures({ tokens, amounts, food }, countAmount) {
+  const { value } = toLineMeasure(countAmount.measure)
   if (countAmount.unit?.name === 'dozen') return [{ value: value.mul(DOZEN), unit: null }]
 
   // "1 inch ginger" has a length in place of a count.
@@ -40,18 +40,18 @@ function listCountMeasures({ tokens, amounts }, countAmount, food) {
   const introducer = getPreviousTerm(tokens, nextAmount.measure.startIndex, APPROXIMATION_TERMS)
   if (!RESTATEMENT_INTRODUCERS.includes(introducer)) return [count]
   // "1 pork shoulder (about 4 lb)" is bought by its weight, and "3 carrots (about 1 lb)" by their count.
-  const isSoldByWeight = ANIMAL_FAMILIES.has(food?.family) && nextAmount.unit.dimension === 'mass'
+  const isSoldByWeight = hasTrait(food, 'animal') && nextAmount.unit.dimension === 'mass'
   return isSoldByWeight ? [...listEquivalents(nextAmount), count] : [count, ...listEquivalents(nextAmount)]
 }
 
 /**
  * Lists the author's equivalent statements of a line's amount, the preferred one first.
  * @param {import('./types').Ingredient} ingredient
- * @returns {ShoppingMeasure[]} Empty for a line without an amount.
+ * @returns {LineMeasure[]} Empty for a line without an amount.
  */
-export function listMeasures(ingredient, food) {
+export function listMeasures(ingredient) {
   const amount = ingredient.amounts.find(({ isFixed }) => !isFixed)
   if (!amount) return []
-  const measures = amount.item ? listCountMeasures(ingredient, amount, food) : listEquivalents(amount)
+  const measures = amount.item ? listCountMeasures(ingredient, amount) : listEquivalents(amount)
   return measures.filter(({ value }) => value.gt(0))
 }

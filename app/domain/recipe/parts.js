@@ -7,3 +7,13 @@ export function getPartName(part, partIndex) {
 export function describeLeadTime({ leadTimeMinutes }) {
   return leadTimeMinutes > 0 ? `Start ${formatDuration(leadTimeMinutes)} ahead` : null
 }
+
+/** @returns {import('./types').Ingredient[]} Without headings. */
+export function listPartIngredients(parsedPart) {
+  return parsedPart.ingredients.filter(line => !line.isHeading)
+}
+
+/** @returns {import('./types').Ingredient[]} The lines of every part, without headings. */
+export function listIngredients(parsedRecipe) {
+  return parsedRecipe.parts.flatMap(listPartIngredients)
+}

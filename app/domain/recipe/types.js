@@ -1,4 +1,9 @@
 /**
+ * @import { Food } from '../foods/buildLexicon'
+ * @import { TokenRange } from '../text/negation'
+ */
+
+/**
  * The form in which every source (editor, import, assistant) supplies a recipe.
  * A line that starts with "# " is a section heading.
  * @typedef {object} RecipeText
@@ -23,7 +28,7 @@
 
 /**
  * RecipeText with every line parsed. Parts and lines keep their RecipeText indexes.
- * @typedef {Omit<RecipeText, 'parts'> & { parts: ParsedPart[] }} ParsedRecipe
+ * @typedef {Omit<RecipeText, 'parts'> & { parts: ParsedPart[], sentences: Sentence[] }} ParsedRecipe
  * @typedef {{ name: string, leadTimeMinutes: number, ingredients: Ingredient[], steps: Step[] }} ParsedPart
  */
 
@@ -40,6 +45,26 @@
  * @property {import('../text/tokenizeText').Token[]} tokens
  * @property {import('../parsing/amounts/findAmounts').Amount[]} amounts Every amount that scales or converts.
  * @property {import('../parsing/steps/findTemperatures').Temperature[]} temperatures
+ * @property {LinePhrase[]} phrases
+ * @property {TokenRange[]} absentRanges The words that name an absent food: "gluten-free", "no nuts".
+ * @property {Food | null} food The main food.
+ * @property {Food[]} foods Every food that the line supplies, alternatives included.
+ * @property {Set<string>} keywords Lemmas that can identify the line, as "Dijon" can and "chopped" cannot.
+ * @property {Set<string>} headWords The last word of the name and of each food.
+ * @property {LineLocation} location
+ * @property {string[]} sectionWords The lemmas of the heading above the line.
+ * @property {boolean} isRecipeResult Whether the recipe itself makes it: "pesto (from above)".
+ */
+
+/**
+ * A food that an ingredient line names.
+ * @typedef {TokenRange & object} LinePhrase
+ * @property {Food} food
+ * @property {'main' | 'further' | 'alternative' | 'modifier' | 'mention' | 'addition'} role A `modifier` is part of the
+ *   next food: "chicken sausage". A food in a remark ("for frying the steak") is a `mention` if the recipe accounts for
+ *   it, and otherwise an `addition`.
+ * @property {string[]} [excludedIds] The foods that a qualifier such as "vegan" removes from it.
+ * @property {boolean} isUncertain For a guessed spelling, and for an imitation such as "egg substitute".
  */
 
 /**
@@ -52,6 +77,35 @@
  * @property {import('../text/tokenizeText').Token[]} tokens
  * @property {import('../parsing/amounts/findAmounts').Amount[]} amounts Every amount that scales or converts.
  * @property {import('../parsing/steps/findTemperatures').Temperature[]} temperatures
+ * @property {LineLocation} location
+ * @property {string[]} sectionWords The lemmas of the last heading or label: "sauce" from "For the sauce: …".
+ * @property {boolean} isLabel Whether the step is nothing but a heading or label.
+ */
+
+/**
+ * @typedef {object} Sentence
+ * @property {Step} step
+ * @property {string} text The whole step, which the offsets of `tokens` refer to.
+ * @property {LineLocation} location
+ * @property {import('../text/tokenizeText').Token[]} tokens
+ * @property {StepPhrase[]} phrases Their indexes are into `tokens`.
+ * @property {TokenRange[]} absentRanges The words that name an absent food, or are a verb.
+ */
+
+/**
+ * A phrase of a step that names a food, or shares a keyword with an ingredient line.
+ * @typedef {TokenRange & object} StepPhrase
+ * @property {Food | null} food
+ * @property {'reference' | 'addition' | 'result' | 'mention'} role It means listed lines, adds an unlisted food, means
+ *   what the recipe makes, or is a comparison, negation, tool or colour.
+ * @property {Ingredient[]} lines The fewest lines that explain a reference. Empty for other roles.
+ * @property {Ingredient[]} candidates Every line that the words could name, whatever the role.
+ * @property {boolean} isChoice Whether the text leaves open which one of `lines` is meant.
+ * @property {boolean} isPortion Whether it may take only part of its line: "half the butter", "1 tbsp butter".
+ * @property {boolean} isMoreSpecific Whether it says more than its line: "the walnuts" for "1 cup nuts".
+ * @property {boolean} isUncertain Whether it may or may not bring `food` into the dish.
+ * @property {string[]} [excludedIds]
+ * @property {import('../parsing/amounts/findAmounts').Amount | null} amount The step's own amount for it.
  */
 
 /**
@@ -65,6 +119,7 @@
  * @property {string} text
  * @property {boolean} isHeading
  * @property {{ type: 'amount' | 'text' | 'note', text: string }[]} segments
+ * @property {{ start: number, end: number, text: string }[]} edits What replaced each range of the text as written.
  */
 
 /**

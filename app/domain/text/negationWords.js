@@ -4,7 +4,7 @@ import { createWordSet, splitList } from './wordLists'
 export const NEGATION_PHRASES = splitList(`no, not, non, nor, neither, without, instead of, in place of, in lieu of,
   rather than, free of, free from, substitute for, replacement for, alternative to, stand in for, size of, resemble,
   resembling, consistency of, texture of, thickness of, color of, colour of, look like, feel like, thick like,
-  thick as`)
+  thick as, smell like, taste like, similar to, as you would, like you would, you would for, you would with`)
 
 /** Phrases that also negate in conversation. In a recipe's steps they handle the food: "remove the shrimp". */
 export const PROSE_NEGATION_PHRASES = splitList(`skip, skipped, skipping, omit, omitted, omitting, avoid, avoided,

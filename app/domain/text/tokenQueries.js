@@ -61,8 +61,8 @@ export function findClosingBracket(tokens, index) {
   const limit = Math.min(tokens.length, index + MAX_CONTEXT_TOKENS)
   let depth = 0
   for (let current = index; current < limit; current++) {
-    if (tokens[current].text === opening) depth++
-    if (tokens[current].text === closing && --depth === 0) return current
+    if (tokens[current].normalized === opening) depth++
+    if (tokens[current].normalized === closing && --depth === 0) return current
   }
   return -1
 }
@@ -120,4 +120,28 @@ export function compareRanges(first, second) {
 
 export function isInRange({ startIndex, endIndex }, index) {
   return startIndex <= index && index < endIndex
+}
+
+/** Splits `tokens` into sentences, without their terminators. */
+export function splitSentenceTokens(tokens) {
+  const sentences = []
+  let startIndex = 0
+  tokens.forEach((token, index) => {
+    const isBoundary = isSentenceEnd(tokens, index)
+    if (isBoundary || index === tokens.length - 1) {
+      sentences.push(tokens.slice(startIndex, isBoundary ? index : index + 1))
+      startIndex = index + 1
+    }
+  })
+  return sentences.filter(sentence => sentence.length > 0)
+}
+
+export function isPlural(token) {
+  return token.lemma !== token.normalized
+}
+
+export function isInBrackets(tokens, index) {
+  return (
+    tokens.slice(0, index).findLast(({ normalized }) => normalized === '(' || normalized === ')')?.normalized === '('
+  )
 }

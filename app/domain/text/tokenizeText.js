@@ -5,16 +5,17 @@ import { singularizeWord } from './inflection'
  * @property {'word' | 'number' | 'symbol'} type
  * @property {string} text The source characters.
  * @property {string} normalized Lower case, without accents or apostrophes: "Jalapeños" is "jalapenos".
- *   Variants of the hyphen, slash and degree sign become "-", "/" and "°", and "½" is "1/2".
+ *   Variants of the hyphen, slash and degree sign become "-", "/" and "°", "½" is "1/2", and full-width forms become ASCII.
  * @property {string} lemma The singular of `normalized`: "jalapeno".
  * @property {number} start Offset of the first character in the source.
  * @property {number} end Offset after the last character.
  */
 
-// Unicode classes the ordinal indicator as a letter, but authors type it for a degree sign.
-const WORD = /(?!º)\p{L}[\p{L}\p{M}\u00ad]*(?:['’]\p{L}[\p{L}\p{M}]*|(?<=s)['’](?=[\s-]))*/u
-const NUMBER = /\d+(?:[.,]\d+)*|[¼-¾⅐-⅞]|[０-９]+|[⁰¹²³⁴-⁹]+(?=[⁄/])|[₀-₉]+/u
-const SYMBOL = /[^\s\u00ad\u200b-\u200f\u2060-\u2064\ufe0f]/u
+// Unicode classes the ordinal indicator as a letter, but authors type it for a degree sign. \p{Cf} is the invisible
+// characters: soft hyphens, zero-width spaces and direction marks.
+const WORD = /(?!º)\p{L}[\p{L}\p{M}]*(?:(?:['’]|\p{Cf}+)\p{L}[\p{L}\p{M}]*|(?<=s)['’](?=[\s-]))*/u
+const NUMBER = /[\d０-９]+(?:[.,．][\d０-９]+)*|[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+(?=[⁄/])|[₀-₉]+/u
+const SYMBOL = /[^\s\p{Cf}\ufe0f]/u
 const TOKEN = new RegExp(`(${WORD.source})|(${NUMBER.source})|${SYMBOL.source}`, 'gu')
 
 const SYMBOL_VARIANTS = { '‐': '-', '‑': '-', '−': '-', '⁄': '/', '∕': '/', º: '°', '˚': '°' }
@@ -27,7 +28,7 @@ function getWordForms(word) {
   if (!forms) {
     const normalized = word
       .normalize('NFKD')
-      .replace(/[\p{M}'’\u00ad]/gu, '')
+      .replace(/[\p{M}\p{Cf}'’]/gu, '')
       .toLowerCase()
     forms = { normalized, lemma: singularizeWord(normalized) }
     if (wordFormCache.size >= MAX_CACHE_SIZE) wordFormCache.clear()
@@ -37,7 +38,12 @@ function getWordForms(word) {
 }
 
 function normalizeNumber(text) {
-  return text[0] <= '9' ? text : text.normalize('NFKC').replace('⁄', '/')
+  return text.normalize('NFKC').replace('⁄', '/')
+}
+
+function normalizeSymbol(text) {
+  const isFullWidth = text >= '！' && text <= '～'
+  return isFullWidth ? text.normalize('NFKC') : (SYMBOL_VARIANTS[text] ?? text)
 }
 
 function createToken(match) {
@@ -48,7 +54,7 @@ function createToken(match) {
     const { normalized, lemma } = getWordForms(text)
     return { type: 'word', text, normalized, lemma, start, end }
   }
-  const normalized = match[2] ? normalizeNumber(text) : (SYMBOL_VARIANTS[text] ?? text)
+  const normalized = match[2] ? normalizeNumber(text) : normalizeSymbol(text)
   return { type: match[2] ? 'number' : 'symbol', text, normalized, lemma: normalized, start, end }
 }
 

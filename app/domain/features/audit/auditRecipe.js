@@ -1,4 +1,3 @@
-import { analyzeSteps } from './analyzeSteps'
 import { checkDoneness } from './checkDoneness'
 import { checkGlass } from './checkGlass'
 import { checkMissingIngredients } from './checkMissingIngredients'
@@ -20,13 +19,11 @@ function makeKeysUnique(findings) {
  * @returns {import('./findings').Finding[]} Grouped by type, blocking types first.
  */
 export function auditRecipe(recipe) {
-  const sentencesByPart = recipe.parts.map((part, partIndex) => analyzeSteps(recipe, partIndex))
-  const sentences = sentencesByPart.flat()
   return makeKeysUnique([
-    ...checkUnusedIngredients(recipe, sentences),
-    ...checkMissingIngredients(recipe, sentences),
-    ...recipe.parts.flatMap((part, partIndex) => checkOvenTemperature(part, sentencesByPart[partIndex])),
-    ...checkDoneness(recipe, sentences),
+    ...checkUnusedIngredients(recipe),
+    ...checkMissingIngredients(recipe),
+    ...recipe.parts.flatMap((part, partIndex) => checkOvenTemperature(recipe, partIndex)),
+    ...checkDoneness(recipe),
     ...checkGlass(recipe),
   ])
 }

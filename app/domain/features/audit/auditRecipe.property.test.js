@@ -1,6 +1,5 @@
 import * as fc from 'fast-check'
 
-import { findIngredientMentions } from '../../recipe/analysis/findIngredientMentions'
 import { parseRecipe } from '../../recipe/parseRecipe'
 import { EFFORTS, REGISTERS } from '../../recipe/styles'
 import { buildSearchTerms, parseSearchQuery } from '../search/searchTerms'
@@ -50,11 +49,11 @@ test('a finding’s location holds its line', () => {
   })
 })
 
-test('mentions are in order and never overlap', () => {
+test('the phrases of a sentence are in order and never overlap', () => {
   assertForAnyRecipe(recipe => {
-    for (const { text } of recipe.parts[0]?.steps ?? []) {
-      const offsets = findIngredientMentions(recipe, 0, text).flatMap(({ start, end }) => [start, end])
-      expect(offsets).toEqual([...offsets].sort((first, second) => first - second))
+    for (const { phrases } of recipe.sentences) {
+      const indexes = phrases.flatMap(({ startIndex, endIndex }) => [startIndex, endIndex])
+      expect(indexes).toEqual([...indexes].sort((first, second) => first - second))
     }
   })
 })

@@ -128,3 +128,20 @@ describe('a recipe with several parts', () => {
     expect(auditParts([custard, crust])).toMatchObject([{ type: 'no_oven_temp', lineLabel: 'Crust, step 1' }])
   })
 })
+
+test.each([
+  [['2 c. flour', '1 t. soda', '1 egg'], 'Beat the egg and add dry ingredients.'],
+  [['1 egg', '1 c. milk'], 'Beat egg. Add rest.'],
+  [['1 egg'], 'Beat egg. Bake 350 20 min.'],
+  [['2 pints tomatoes', '1/2 cup olive oil'], 'Bake tomatoes with the oil at 400F.'],
+])('terse text has no finding: %j, "%s"', (ingredients, step) => {
+  expect(auditRecipe(parseTestRecipe({ ingredients, steps: [step] }))).toEqual([])
+})
+
+test('a part may bake in the oven that another part has set', () => {
+  const parts = [
+    { name: 'Base', ingredients: ['1 cup flour'], steps: ['Bake the flour at 350°F.'] },
+    { name: 'Top', ingredients: ['2 eggs'], steps: ['Add the eggs. Return to the same oven and bake 20 minutes.'] },
+  ]
+  expect(auditRecipe(parseTestRecipe({ parts }))).toEqual([])
+})

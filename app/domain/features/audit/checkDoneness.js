@@ -1,4 +1,4 @@
-import { indexIngredients } from '../../recipe/analysis/indexIngredients'
+import { listIngredients } from '../../recipe/parts'
 import { getTokensBefore, hasLemma } from '../../text/tokenQueries'
 import { createStepFinding } from './findings'
 import {
@@ -27,15 +27,15 @@ const MIN_DONENESS_CELSIUS = 40
 /** Two figures this close are one temperature in both scales. */
 const CONVERSION_TOLERANCE_CELSIUS = 2
 
-function getMinimum({ food, ingredient }) {
+function getMinimum({ food, tokens }) {
   const minimum = MINIMUM_BY_FAMILY.get(food?.family)
-  if (!minimum || hasLemma(ingredient.tokens, PRECOOKED_MEAT_WORDS)) return null
-  return minimum.isRedMeat && hasLemma(ingredient.tokens, GROUND_MEAT_WORDS) ? GROUND_MEAT_MINIMUM : minimum
+  if (!minimum || hasLemma(tokens, PRECOOKED_MEAT_WORDS)) return null
+  return minimum.isRedMeat && hasLemma(tokens, GROUND_MEAT_WORDS) ? GROUND_MEAT_MINIMUM : minimum
 }
 
-function findMinimum(entries) {
-  const entry = entries.find(getMinimum)
-  return entry ? getMinimum(entry) : null
+function findMinimum(lines) {
+  const line = lines.find(getMinimum)
+  return line ? getMinimum(line) : null
 }
 
 /** In "simmer the chicken in the sauce", the sauce is not what is measured. */
@@ -44,16 +44,15 @@ function isHeatedMedium({ lemma }, index, tokens) {
 }
 
 /** The temperature is that of the meat named nearest before it, or else of the part's first raw meat. */
-function findMeasuredMinimum(recipe, { tokens, references, location }, temperature) {
-  const meatReferences = references.filter(({ resolution }) => findMinimum(resolution.entries))
-  const meatBefore = meatReferences.findLast(({ startIndex }) => tokens[startIndex].start < temperature.start)
+function findMeasuredMinimum(recipe, { tokens, phrases, location }, temperature) {
+  const meatPhrases = phrases.filter(({ lines }) => findMinimum(lines))
+  const meatBefore = meatPhrases.findLast(({ startIndex }) => tokens[startIndex].start < temperature.start)
   const tokensBetween = tokens.slice(meatBefore?.endIndex ?? 0).filter(token => token.start < temperature.start)
   const isInternal = tokens.some(token => token.lemma === 'internal')
   if (!isInternal && tokensBetween.some(isHeatedMedium)) return null
-  const meatReference = meatBefore ?? meatReferences[0]
-  if (meatReference) return findMinimum(meatReference.resolution.entries)
-  const { partScopes, recipeScope } = indexIngredients(recipe)
-  return findMinimum(partScopes[location.partIndex].entries) ?? findMinimum(recipeScope.entries)
+  const meatPhrase = meatBefore ?? meatPhrases[0]
+  if (meatPhrase) return findMinimum(meatPhrase.lines)
+  return findMinimum(recipe.parts[location.partIndex].ingredients) ?? findMinimum(listIngredients(recipe))
 }
 
 function selectFinalTemperature(tokens, temperatures) {
@@ -79,10 +78,10 @@ function listReadings(recipe, sentence) {
   return minimum ? [{ sentence, temperature, minimum }] : []
 }
 
-function createFinding({ sentence, temperature, minimum }) {
+function createFinding(recipe, { sentence, temperature, minimum }) {
   const temperatureText = sentence.step.text.slice(temperature.start, temperature.end)
   const advice = `${minimum.fahrenheit}°F (${minimum.celsius}°C)${minimum.isRedMeat ? ', then a 3-minute rest' : ''}`
-  return createStepFinding(sentence, {
+  return createStepFinding(recipe, sentence, {
     type: 'other',
     subject: `doneness:${minimum.label}:${Math.round(temperature.celsius)}`,
     message: `${temperatureText} is below the USDA minimum for ${minimum.label}: ${advice}.`,
@@ -90,10 +89,10 @@ function createFinding({ sentence, temperature, minimum }) {
 }
 
 /** Reports a meat whose last stated temperature is below the USDA minimum. Earlier ones precede a sear or a rest. */
-export function checkDoneness(recipe, sentences) {
-  const readings = sentences.flatMap(sentence => listReadings(recipe, sentence))
+export function checkDoneness(recipe) {
+  const readings = recipe.sentences.flatMap(sentence => listReadings(recipe, sentence))
   const lastReadings = new Map(readings.map(reading => [reading.minimum, reading]))
   return [...lastReadings.values()]
     .filter(({ temperature, minimum }) => Math.round(temperature.celsius) < minimum.celsius)
-    .map(createFinding)
+    .map(reading => createFinding(recipe, reading))
 }

@@ -1,8 +1,7 @@
+import { getStepLabel } from '../../recipe/analysis/sections'
 import { getRangeText, getTerm, hasLemma } from '../../text/tokenQueries'
-import { getStepLabel } from './analyzeSteps'
-import { createResultMatcher } from './createResultMatcher'
 import { createStepFinding } from './findings'
-import { isDrinkGarnish, listRequiredReferences } from './listRequiredReferences'
+import { isDrinkGarnish, listRequiredPhrases } from './listRequiredPhrases'
 import { ADDING_VERBS, NOTE_WORDS } from './words/missingWords'
 
 /** Returns the steps labelled as notes ("Tip: …"), and every step after a "Notes" heading. */
@@ -13,11 +12,10 @@ function listNoteSteps({ steps }) {
   return steps.filter((step, index) => isNote(step) || (headingIndex !== -1 && index > headingIndex))
 }
 
-function isRemark({ tokens, references }) {
-  const isRequired = ({ startIndex, resolution }) =>
-    resolution.candidates.length > 0 || getTerm(tokens, startIndex - 1) === 'the'
+function isRemark({ tokens, phrases }) {
+  const isRequired = ({ startIndex, candidates }) => candidates.length > 0 || getTerm(tokens, startIndex - 1) === 'the'
   const hasNumber = tokens.some(token => token.type === 'number')
-  return !ADDING_VERBS.has(tokens[0].lemma) && !hasNumber && !references.some(isRequired)
+  return !ADDING_VERBS.has(tokens[0].lemma) && !hasNumber && !phrases.some(isRequired)
 }
 
 /** The last step often ends with ideas that use no listed food: "Simmer 5 minutes. Mop up with bread." */
@@ -29,18 +27,20 @@ function dropClosingRemarks(sentences) {
 }
 
 /** Reports each food that the steps need and the ingredients lack, at its first mention. */
-export function checkMissingIngredients(recipe, sentences) {
-  const isRecipeResult = createResultMatcher(recipe, sentences)
+export function checkMissingIngredients(recipe) {
   const noteSteps = new Set(recipe.parts.flatMap(listNoteSteps))
-  const instructions = dropClosingRemarks(sentences.filter(sentence => !noteSteps.has(sentence.step)))
+  const instructions = dropClosingRemarks(recipe.sentences.filter(sentence => !noteSteps.has(sentence.step)))
   const findingsByFood = new Map()
   for (const sentence of instructions) {
-    for (const reference of listRequiredReferences(sentence, sentence.step === instructions.at(-1).step)) {
-      const { food } = reference
-      if (findingsByFood.has(food) || isRecipeResult(sentence, reference)) continue
-      if (recipe.kind === 'drink' && isDrinkGarnish(sentence, reference)) continue
-      const message = `The ingredients don’t list ${getRangeText(sentence, reference)}.`
-      findingsByFood.set(food, createStepFinding(sentence, { type: 'missing_ingredient', subject: food.id, message }))
+    for (const phrase of listRequiredPhrases(sentence, sentence.step === instructions.at(-1).step)) {
+      const { food } = phrase
+      if (findingsByFood.has(food)) continue
+      if (recipe.kind === 'drink' && isDrinkGarnish(sentence, phrase)) continue
+      const message = `The ingredients don’t list ${getRangeText(sentence, phrase)}.`
+      findingsByFood.set(
+        food,
+        createStepFinding(recipe, sentence, { type: 'missing_ingredient', subject: food.id, message }),
+      )
     }
   }
   return [...findingsByFood.values()]

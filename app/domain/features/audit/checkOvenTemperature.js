@@ -10,6 +10,7 @@ import {
   INSTRUCTION_OPENERS,
   NON_OVEN_BAKING_PHRASES,
   NON_OVEN_ROASTING_PHRASES,
+  SAME_OVEN_PHRASES,
 } from './words/temperatureWords'
 
 // Below this nothing bakes or dries.
@@ -18,6 +19,7 @@ const MAX_HOLDING_CELSIUS = 120
 const MAX_QUOTED_TOKEN_COUNT = 10
 
 const applianceIndex = buildPhraseIndex([[APPLIANCE_PHRASES]])
+const sameOvenIndex = buildPhraseIndex([[SAME_OVEN_PHRASES]])
 const nonOvenBakingIndex = buildPhraseIndex([[NON_OVEN_BAKING_PHRASES]])
 const nonOvenRoastingIndex = buildPhraseIndex([[NON_OVEN_BAKING_PHRASES], [NON_OVEN_ROASTING_PHRASES]])
 
@@ -61,13 +63,19 @@ function quoteInstruction(sentence) {
 }
 
 /** Reports a part that bakes or roasts and gives no oven temperature in any of its steps. */
-export function checkOvenTemperature(part, sentences) {
-  if (part.steps.some(hasBakingTemperature)) return []
+export function checkOvenTemperature(recipe, partIndex) {
+  const part = recipe.parts[partIndex]
+  const sentences = recipe.sentences.filter(({ location }) => location.partIndex === partIndex)
+  const keepsOven = sentences.some(({ tokens }) => hasPhrase(sameOvenIndex, tokens))
+  const ovenParts = keepsOven ? recipe.parts : [part]
+  if (ovenParts.some(({ steps }) => steps.some(hasBakingTemperature))) return []
   const hasOvenMention = sentences.some(({ tokens }) => findOvenWord(tokens) !== -1)
   const bakingSentences = sentences.filter(sentence => needsOven(sentence, hasOvenMention))
   if (bakingSentences.length === 0) return []
   if (!hasOvenMention && sentences.some(({ tokens }) => hasPhrase(applianceIndex, tokens))) return []
   const sentence = bakingSentences.find(({ step }) => step.timers.length > 0) ?? bakingSentences[0]
   const message = `${quoteInstruction(sentence)} doesn’t say how hot.`
-  return [createStepFinding(sentence, { type: 'no_oven_temp', subject: part.name.trim().toLowerCase(), message })]
+  return [
+    createStepFinding(recipe, sentence, { type: 'no_oven_temp', subject: part.name.trim().toLowerCase(), message }),
+  ]
 }

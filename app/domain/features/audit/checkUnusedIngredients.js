@@ -1,5 +1,6 @@
+import { hasTrait } from '../../foods/foodTable'
 import { EQUIPMENT_NOUNS } from '../../parsing/amounts/amountWords'
-import { indexIngredients } from '../../recipe/analysis/indexIngredients'
+import { listPartIngredients } from '../../recipe/parts'
 import { buildPhraseIndex, hasPhrase } from '../../text/findPhrases'
 import { hasLemma } from '../../text/tokenQueries'
 import { createGroupMatcher } from './createGroupMatcher'
@@ -8,7 +9,6 @@ import {
   OPTIONAL_LINE_PHRASES,
   OPTIONAL_SECTION_WORDS,
   SUPPLY_NOUNS,
-  TO_TASTE_FAMILIES,
 } from './words/unusedWords'
 
 /** In a part with this many measured lines, a line with no amount is added to taste. */
@@ -17,21 +17,22 @@ const MIN_MEASURED_LINE_COUNT = 4
 const optionalLineIndex = buildPhraseIndex([[OPTIONAL_LINE_PHRASES]])
 
 /** A group word such as "herbs" names only a line that has that word. `createGroupMatcher` judges the others. */
-function listNamedEntries([{ candidates }, { normalized, lemma }]) {
-  return FAMILIES_BY_GROUP_WORD.has(normalized) ? candidates.filter(entry => entry.keywords.has(lemma)) : candidates
+function listNamedLines([candidates, { normalized, lemma }]) {
+  return FAMILIES_BY_GROUP_WORD.has(normalized) ? candidates.filter(line => line.keywords.has(lemma)) : candidates
 }
 
-function collectMentionedEntries(sentences) {
-  const firstTokenByResolution = new Map(
-    sentences.flatMap(({ tokens, references }) =>
-      references.map(({ resolution, startIndex }) => [resolution, tokens[startIndex]]),
+function collectMentionedLines(sentences) {
+  // Equal phrases share one array of candidates, so each is read once.
+  const firstTokenByCandidates = new Map(
+    sentences.flatMap(({ tokens, phrases }) =>
+      phrases.map(({ candidates, startIndex }) => [candidates, tokens[startIndex]]),
     ),
   )
-  return new Set([...firstTokenByResolution].flatMap(listNamedEntries))
+  return new Set([...firstTokenByCandidates].flatMap(listNamedLines))
 }
 
 /** In "2 cups flour, plus more for dusting" or "2 cups flour, or as needed", only an extra amount is optional. */
-function isOptional({ ingredient: { tokens }, sectionWords }) {
+function isOptional({ tokens, sectionWords }) {
   const extraIndex = tokens.findIndex(
     ({ lemma }, index) =>
       ['plus', 'more'].includes(lemma) || (lemma === 'or' && tokens[index + 1]?.normalized === 'as'),
@@ -42,21 +43,22 @@ function isOptional({ ingredient: { tokens }, sectionWords }) {
 }
 
 /** Authors also list their pans, skewers and paper. */
-function isIngredient({ food, keywords, ingredient: { tokens } }) {
+function isIngredient({ food, keywords, tokens }) {
   return keywords.size > 0 && (food !== null || !(hasLemma(tokens, EQUIPMENT_NOUNS) || hasLemma(tokens, SUPPLY_NOUNS)))
 }
 
-function hasAmount({ ingredient }) {
-  return ingredient.quantity !== null
+function hasAmount({ quantity }) {
+  return quantity !== null
 }
 
-function listCheckedEntries(entries) {
-  const measuredEntries = entries.filter(hasAmount)
-  if (measuredEntries.length >= MIN_MEASURED_LINE_COUNT) return measuredEntries
-  return entries.filter(entry => hasAmount(entry) || (entry.food && !TO_TASTE_FAMILIES.has(entry.food.family)))
+function listCheckedLines(lines) {
+  const measuredLines = lines.filter(hasAmount)
+  if (measuredLines.length >= MIN_MEASURED_LINE_COUNT) return measuredLines
+  return lines.filter(line => hasAmount(line) || (line.food && !hasTrait(line.food, 'addedToTaste')))
 }
 
-function createFinding({ ingredient, location, food, keywords }) {
+function createFinding(ingredient) {
+  const { location, food, keywords } = ingredient
   const name = /\p{L}/u.test(ingredient.name) ? ingredient.name : food.id
   return {
     type: 'unused_ingredient',
@@ -69,15 +71,16 @@ function createFinding({ ingredient, location, food, keywords }) {
 }
 
 /** Reports each ingredient line that no step names, alone or as one of a group. */
-export function checkUnusedIngredients(recipe, sentences) {
-  const mentionedEntries = collectMentionedEntries(sentences)
-  return indexIngredients(recipe).partScopes.flatMap(({ entries }, partIndex) => {
-    const unmentionedEntries = listCheckedEntries(entries).filter(
-      entry => !mentionedEntries.has(entry) && isIngredient(entry) && !isOptional(entry),
+export function checkUnusedIngredients({ parts, sentences }) {
+  const mentionedLines = collectMentionedLines(sentences)
+  return parts.flatMap((part, partIndex) => {
+    const lines = listPartIngredients(part)
+    const unmentionedLines = listCheckedLines(lines).filter(
+      line => !mentionedLines.has(line) && isIngredient(line) && !isOptional(line),
     )
-    if (unmentionedEntries.length === 0) return []
+    if (unmentionedLines.length === 0) return []
     const partSentences = sentences.filter(sentence => sentence.location.partIndex === partIndex)
-    const isInGroup = createGroupMatcher(entries, partSentences, mentionedEntries)
-    return unmentionedEntries.filter(entry => !isInGroup(entry)).map(createFinding)
+    const isInGroup = createGroupMatcher(lines, partSentences, mentionedLines)
+    return unmentionedLines.filter(line => !isInGroup(line)).map(createFinding)
   })
 }

@@ -1,5 +1,6 @@
-import { isKindOfAny } from '../../foods/findFoods'
-import { getTokensBefore } from '../../text/tokenQueries'
+import { hasTrait } from '../../foods/foodTable'
+import { getPreviousTerm, getTokensBefore } from '../../text/tokenQueries'
+import { DETERMINERS } from './words/missingWords'
 import {
   FAMILIES_BY_GROUP_ADJECTIVE,
   FAMILIES_BY_GROUP_WORD,
@@ -36,14 +37,11 @@ function listIngredientGroups({ tokens }, knownSectionWords) {
 }
 
 /** "Whisk the dressing" uses the lines under that heading, unless the steps go on to name most of them. */
-function listWholeSectionWords(entries, mentionedEntries, stepWords) {
+function listWholeSectionWords(lines, mentionedLines, stepWords) {
   const unmentionedSurplusByWord = new Map()
-  for (const entry of entries) {
-    const word = entry.sectionWords.at(-1)
-    unmentionedSurplusByWord.set(
-      word,
-      (unmentionedSurplusByWord.get(word) ?? 0) + (mentionedEntries.has(entry) ? -1 : 1),
-    )
+  for (const line of lines) {
+    const word = line.sectionWords.at(-1)
+    unmentionedSurplusByWord.set(word, (unmentionedSurplusByWord.get(word) ?? 0) + (mentionedLines.has(line) ? -1 : 1))
   }
   return [...unmentionedSurplusByWord]
     .filter(([word, surplus]) => surplus > 0 && stepWords.has(word))
@@ -52,11 +50,11 @@ function listWholeSectionWords(entries, mentionedEntries, stepWords) {
 
 /** Whether the steps mix before naming any ingredient, as in "Shake with ice" or "Blend until smooth". */
 function hasInitialMixingStep(sentences) {
-  for (const { tokens, references } of sentences) {
+  for (const { tokens, phrases } of sentences) {
     const garnishIndex = tokens.findIndex(token => token.lemma === 'garnish')
-    const isMixedFood = ({ startIndex, food, resolution }) =>
-      resolution.candidates.length > 0 && food?.family !== 'water' && (garnishIndex === -1 || startIndex < garnishIndex)
-    if (references.some(isMixedFood) || tokens.some(token => token.lemma === 'ingredient')) return false
+    const isMixedFood = ({ startIndex, food, candidates }) =>
+      candidates.length > 0 && food?.family !== 'water' && (garnishIndex === -1 || startIndex < garnishIndex)
+    if (phrases.some(isMixedFood) || tokens.some(token => token.lemma === 'ingredient')) return false
     if (MIXING_VERBS.has(tokens[0].lemma) && (tokens[1]?.type !== 'word' || NON_OBJECT_WORDS.has(tokens[1].lemma)))
       return true
   }
@@ -66,7 +64,8 @@ function hasInitialMixingStep(sentences) {
 /** Finds "add the rest", but not "the rest of the flour". */
 function hasRemainderReference({ tokens }) {
   return tokens.some(
-    ({ lemma }, index) => lemma === 'rest' && tokens[index - 2]?.lemma === 'add' && tokens[index + 1]?.lemma !== 'of',
+    ({ lemma }, index) =>
+      lemma === 'rest' && getPreviousTerm(tokens, index, DETERMINERS) === 'add' && tokens[index + 1]?.lemma !== 'of',
   )
 }
 
@@ -80,26 +79,22 @@ function listWords({ tokens }) {
   return words.includes('adjust') ? words.map(word => (word === 'seasonings' ? 'season' : word)) : words
 }
 
-function isSeasoning(food) {
-  return isKindOfAny(food, ['salt', 'black pepper'])
-}
-
 /** Where the steps name every spice but one, "the spices" means those, and the last was left out. */
-function isBackReference(families, entries, mentionedEntries) {
-  const members = entries.filter(({ food }) => families.includes(food?.family) && !isSeasoning(food))
-  const mentionedCount = members.filter(entry => mentionedEntries.has(entry)).length
+function isBackReference(families, lines, mentionedLines) {
+  const members = lines.filter(({ food }) => families.includes(food?.family) && !hasTrait(food, 'seasoning'))
+  const mentionedCount = members.filter(line => mentionedLines.has(line)).length
   return mentionedCount >= MIN_NAMED_MEMBER_COUNT && members.length - mentionedCount === 1
 }
 
 /**
  * Returns a predicate for whether the steps of one part use an ingredient as a member of a group.
- * @param {import('../../recipe/analysis/indexIngredients').IngredientEntry[]} entries The part's lines.
- * @param {import('./analyzeSteps').Sentence[]} sentences The part's steps.
- * @param {Set<import('../../recipe/analysis/indexIngredients').IngredientEntry>} mentionedEntries
+ * @param {import('../../recipe/types').Ingredient[]} lines The part's lines.
+ * @param {import('../../recipe/types').Sentence[]} sentences The part's steps.
+ * @param {Set<import('../../recipe/types').Ingredient>} mentionedLines
  */
-export function createGroupMatcher(entries, sentences, mentionedEntries) {
+export function createGroupMatcher(lines, sentences, mentionedLines) {
   const stepWords = new Set(sentences.flatMap(listWords))
-  const knownSectionWords = new Set(entries.flatMap(entry => entry.sectionWords))
+  const knownSectionWords = new Set(lines.flatMap(line => line.sectionWords))
   const groups = sentences.flatMap(sentence => listIngredientGroups(sentence, knownSectionWords))
   const isUnmodified = group => group.families.length === 0 && group.sectionWords.length === 0
   const isEveryLineUsed =
@@ -109,20 +104,20 @@ export function createGroupMatcher(entries, sentences, mentionedEntries) {
   const families = new Set([
     ...groups.flatMap(group => group.families),
     ...[...FAMILIES_BY_GROUP_WORD].flatMap(([word, wordFamilies]) =>
-      stepWords.has(word) && !isBackReference(wordFamilies, entries, mentionedEntries) ? wordFamilies : [],
+      stepWords.has(word) && !isBackReference(wordFamilies, lines, mentionedLines) ? wordFamilies : [],
     ),
   ])
   const sectionWords = new Set([
     ...groups.flatMap(group => group.sectionWords),
-    ...listWholeSectionWords(entries, mentionedEntries, stepWords),
+    ...listWholeSectionWords(lines, mentionedLines, stepWords),
   ])
   const isSeasoned = SEASONING_VERBS.some(word => stepWords.has(word))
   const hasToppings = TOPPING_NOUNS.some(word => stepWords.has(word))
   // Where no heading marks the toppings, they are in the second half of the list.
-  const toppingEntries = new Set(hasToppings ? entries.slice(Math.floor(entries.length / 2)) : [])
-  return entry =>
-    toppingEntries.has(entry) ||
-    (entry.food === null && groups.some(group => group.families.length > 0)) ||
-    entry.sectionWords.some(word => sectionWords.has(word)) ||
-    entry.foods.some(food => families.has(food.family) || (isSeasoned && isSeasoning(food)))
+  const toppingLines = new Set(hasToppings ? lines.slice(Math.floor(lines.length / 2)) : [])
+  return line =>
+    toppingLines.has(line) ||
+    (line.food === null && groups.some(group => group.families.length > 0)) ||
+    line.sectionWords.some(word => sectionWords.has(word)) ||
+    line.foods.some(food => families.has(food.family) || (isSeasoned && hasTrait(food, 'seasoning')))
 }

@@ -8,7 +8,21 @@
  * @property {import('../../recipe/types').LineLocation | null} location
  */
 
+/** "Step 4", or "Broth, step 2". Headings are not numbered. */
+function formatStepLabel({ parts }, { partIndex, lineIndex }) {
+  const { name, steps } = parts[partIndex]
+  const stepNumber = steps.slice(0, lineIndex + 1).filter(step => !step.isHeading).length
+  return `${parts.length > 1 && name ? `${name}, step` : 'Step'} ${stepNumber}`
+}
+
 /** @returns {Finding} */
-export function createStepFinding({ step, location, lineLabel }, { type, subject, message }) {
-  return { type, key: `${type}:${subject}`, message, lineLabel, lineText: step.text, location }
+export function createStepFinding(recipe, { text, location }, { type, subject, message }) {
+  return {
+    type,
+    key: `${type}:${subject}`,
+    message,
+    lineLabel: formatStepLabel(recipe, location),
+    lineText: text,
+    location,
+  }
 }

@@ -1,43 +1,40 @@
-import { findIngredientMentions } from '../../recipe/analysis/findIngredientMentions'
-import { tokenizeText } from '../../text/tokenizeText'
-import { createWordSet } from '../../text/wordLists'
+import { PARTITIVE_TERMS } from '../../parsing/steps/stepWords'
+import { getDisplayOffset } from '../../recipe/buildDisplayLine'
+import { getPreviousTerm } from '../../text/tokenQueries'
 
 /** @import { DisplayLine, DisplayRecipe, LineLocation, ParsedRecipe } from '../../recipe/types' */
 
 /**
  * @typedef {object} StepView
  * @property {{ text: string, isIngredient: boolean }[]} spans The scaled text, split at each ingredient's name.
- * @property {{ location: LineLocation, line: DisplayLine }[]} ingredients In order of first mention.
+ * @property {{ location: LineLocation, line: DisplayLine, isAlternative: boolean }[]} ingredients In order of first
+ *   mention. `isAlternative` marks a line that the step may mean instead of the one before it.
  * @property {{ name: string, seconds: number, minSeconds: number | null }[]} timers
  */
 
-const LINKING_WORDS = createWordSet('of the your')
-const PORTION_WORDS = createWordSet('half little more quarter remainder remaining reserved rest some third thirds')
 const TOTAL_SUFFIX = ' in all'
 
-function splitAtMentions(text, mentions) {
-  const offsets = [0, ...mentions.flatMap(({ start, end }) => [start, end])]
+/** Lists the references of a step with their display offsets. Consecutive words for one line become one reference. */
+function listReferences(sentences, stepLine) {
+  const references = []
+  for (const { tokens, phrases } of sentences) {
+    phrases.forEach((phrase, index) => {
+      if (phrase.role !== 'reference') return
+      const start = getDisplayOffset(stepLine, tokens[phrase.startIndex].start)
+      const end = getDisplayOffset(stepLine, tokens[phrase.endIndex - 1].end)
+      const previous = phrases[index - 1]
+      if (previous?.endIndex === phrase.startIndex && previous.lines[0] === phrase.lines[0]) references.at(-1).end = end
+      else references.push({ ...phrase, start, end, verb: getPreviousTerm(tokens, phrase.startIndex, PARTITIVE_TERMS) })
+    })
+  }
+  return references
+}
+
+function splitAtReferences(text, references) {
+  const offsets = [0, ...references.flatMap(({ start, end }) => [start, end])]
   return offsets
     .map((offset, index) => ({ text: text.slice(offset, offsets[index + 1]), isIngredient: index % 2 === 1 }))
     .filter(span => span.text !== '')
-}
-
-/** Returns the token that leads into `mention`: "Cook" in "Cook the onions", "tbsp" in "1 tbsp of the butter". */
-function findLeadingToken(tokens, mention) {
-  return tokens.findLast(token => token.end <= mention.start && !LINKING_WORDS.has(token.normalized))
-}
-
-function findSegmentAt({ segments }, offset) {
-  let segmentEnd = 0
-  return segments.find(segment => {
-    segmentEnd += segment.text.length
-    return offset < segmentEnd
-  })
-}
-
-function isPortionMention(stepLine, { leadingToken }) {
-  if (!leadingToken) return false
-  return PORTION_WORDS.has(leadingToken.normalized) || findSegmentAt(stepLine, leadingToken.start).type === 'amount'
 }
 
 /** Marks the amount of `line` as the recipe's total, so that it is not mistaken for the step's share. */
@@ -47,23 +44,26 @@ function markAsTotal(line) {
   return { ...line, text: line.text + suffix, segments: [...line.segments, { type: 'note', text: suffix }] }
 }
 
-function listMentionedIngredients(displayRecipe, stepLine, mentions) {
-  const ingredientsByLine = new Map()
-  for (const mention of mentions) {
-    for (const location of mention.locations) {
+function listStepIngredients(displayRecipe, references) {
+  const ingredientsByLocation = new Map()
+  for (const { lines, isChoice, isPortion } of references) {
+    const newLines = lines.filter(({ location }) => !ingredientsByLocation.has(location))
+    if (isChoice && newLines.length < lines.length) continue
+    newLines.forEach(({ location }, index) => {
       const line = displayRecipe.parts[location.partIndex].ingredients[location.lineIndex]
-      if (isPortionMention(stepLine, mention)) ingredientsByLine.set(line, { location, line: markAsTotal(line) })
-      else if (!ingredientsByLine.has(line)) ingredientsByLine.set(line, { location, line })
-    }
+      const isAlternative = isChoice && index > 0
+      ingredientsByLocation.set(location, { location, line: isPortion ? markAsTotal(line) : line, isAlternative })
+    })
   }
-  return [...ingredientsByLine.values()]
+  return [...ingredientsByLocation.values()]
 }
 
 /** Adds the verb's object to `label` ("Cook onions"), unless the verb occurs twice and could belong to either food. */
-function getTimerName(label, { text, tokens, mentions }) {
-  const verbTokens = tokens.filter(token => token.text.toLowerCase() === label.toLowerCase())
-  const object = verbTokens.length === 1 && mentions.find(mention => mention.leadingToken === verbTokens[0])
-  return object ? `${label} ${text.slice(object.start, object.end)}` : label
+function getTimerName(label, { step, stepLine, references }) {
+  const verb = label.toLowerCase()
+  const isUniqueVerb = step.tokens.filter(token => token.normalized === verb).length === 1
+  const object = isUniqueVerb && references.find(reference => reference.verb === verb)
+  return object ? `${label} ${stepLine.text.slice(object.start, object.end)}` : label
 }
 
 /**
@@ -74,18 +74,15 @@ function getTimerName(label, { text, tokens, mentions }) {
  * @returns {StepView}
  */
 export function buildStepView(parsedRecipe, displayRecipe, { partIndex, lineIndex }) {
+  const step = parsedRecipe.parts[partIndex].steps[lineIndex]
   const stepLine = displayRecipe.parts[partIndex].steps[lineIndex]
-  const { text } = stepLine
-  const tokens = tokenizeText(text)
-  const mentions = findIngredientMentions(parsedRecipe, partIndex, text, lineIndex).map(mention => ({
-    ...mention,
-    leadingToken: findLeadingToken(tokens, mention),
-  }))
+  const sentences = parsedRecipe.sentences.filter(sentence => sentence.step === step)
+  const references = listReferences(sentences, stepLine)
   return {
-    spans: splitAtMentions(text, mentions),
-    ingredients: listMentionedIngredients(displayRecipe, stepLine, mentions),
-    timers: parsedRecipe.parts[partIndex].steps[lineIndex].timers.map(({ label, seconds, minSeconds }) => ({
-      name: getTimerName(label, { text, tokens, mentions }),
+    spans: splitAtReferences(stepLine.text, references),
+    ingredients: listStepIngredients(displayRecipe, references),
+    timers: step.timers.map(({ label, seconds, minSeconds }) => ({
+      name: getTimerName(label, { step, stepLine, references }),
       seconds,
       minSeconds,
     })),

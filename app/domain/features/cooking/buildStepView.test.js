@@ -50,3 +50,13 @@ test.each([
 ])('names the timers of "%s"', (step, expected) => {
   expect(buildView([step]).timers.map(timer => timer.name)).toEqual(expected)
 })
+
+test('marks a line that the step may mean instead of another', () => {
+  const view = buildView(['Add the oil.'], { ingredients: ['1 tbsp olive oil', '1 tsp sesame oil'] })
+  expect(view.ingredients.map(({ isAlternative }) => isAlternative)).toEqual([false, true])
+})
+
+test('marks a name that scaling has made plural', () => {
+  const { spans } = buildView(['Add 1 egg and stir.'], { ingredients: ['1 egg'], servings: 8 })
+  expect(spans.filter(span => span.isIngredient)).toEqual([{ text: 'eggs', isIngredient: true }])
+})

@@ -1,39 +1,43 @@
-import { findFoods, isKindOf } from '../../foods/findFoods'
-import { tokenizeText } from '../../text/tokenizeText'
+import { LIQUID_WORDS } from '../../foods/getFoodState'
+import { splitIngredient } from '../../recipe/splitIngredient'
+import { hasLemma } from '../../text/tokenQueries'
 import { classifyIngredient } from './classifyIngredient'
-import { HEAT_WORDS, ICE_WORDS, LIQUID_WORDS } from './drinkWords'
-import { hasWord } from './hasWord'
+import { HEAT_WORDS, ICE_WORDS } from './drinkWords'
 import { findDrinkSection, listSections } from './sections'
 
-/** Captures the object of "Top each glass with …" or "Float …". */
+/** Matches "Top each glass with …" or "Float …" to the end of its object. */
 const TOPPING_INSTRUCTION =
-  /\b(?:top(?:\s+\w+){0,3}?\s+with|float(?!\s+on\b))\s+(.+?)(?=[.,;](?:\s|$)|\s(?:and|on|over)\s|$)/gi
+  /\b(?:top(?:\s+\w+){0,3}?\s+with|float(?!\s+on\b))\s+.+?(?=[.,;](?:\s|$)|\s(?:and|on|over)\s|$)/gi
 
 /** A recipe that lists this share of its dilution as water is already written to be made without ice. */
 const PREDILUTED_WATER_SHARE = 0.5
 
-function isServedHot({ ingredients, steps }) {
+/** A hot drink is not diluted, and one that is blended with listed ice brings its own water. */
+function needsNoWater({ method }, { ingredients, steps }) {
+  if (method === 'blend') return ingredients.some(({ food }) => food?.id === 'ice')
   const tokens = [...ingredients, ...steps].flatMap(line => line.tokens)
-  return hasWord(tokens, HEAT_WORDS) && !hasWord(tokens, ICE_WORDS)
+  return method !== 'shake' && hasLemma(tokens, HEAT_WORDS) && !hasLemma(tokens, ICE_WORDS)
 }
 
-/** Returns the one line that `objectText` names, if any. "The wine" is the red wine, although vermouth is a wine too. */
-function findNamedLine(lines, objectText) {
-  const tokens = tokenizeText(objectText)
-  const match = findFoods(tokens).at(-1)
-  if (!match) return null
-  const headWords = new Set([tokens[match.endIndex - 1].lemma])
-  const relatedLines = lines.filter(line => line.food && isKindOf(line.food, match.food.id))
-  const literalLines = relatedLines.filter(line => hasWord(line.ingredient.tokens, headWords))
-  return [relatedLines, literalLines].find(candidates => candidates.length === 1)?.[0] ?? null
+/** Returns the line that a sentence tops the drink with, if it singles one out. */
+function listTopperLines({ text, tokens, phrases }) {
+  return [...text.matchAll(TOPPING_INSTRUCTION)].flatMap(match => {
+    const isInMatch = ({ start }) => start > match.index && start < match.index + match[0].length
+    const phrase = phrases.findLast(({ food, startIndex }) => food && isInMatch(tokens[startIndex]))
+    // "The wine" is the red wine, although vermouth is a wine too.
+    const literalLines = phrase?.candidates.filter(line => line.headWords.has(tokens[phrase.endIndex - 1].lemma))
+    return phrase?.lines.length === 1 && literalLines.length <= 1 ? phrase.lines : []
+  })
 }
 
-function classifyLines({ ingredients, steps }) {
-  const lines = ingredients.map(ingredient => ({ ingredient, ...classifyIngredient(ingredient) }))
-  const topperLines = steps
-    .flatMap(step => [...step.text.matchAll(TOPPING_INSTRUCTION)])
-    .map(([, objectText]) => findNamedLine(lines, objectText))
-  return lines.map(line => (topperLines.includes(line) ? { ...line, role: 'topper' } : line))
+function classifyLines({ sentences }, { ingredients }) {
+  const topperLines = sentences.flatMap(listTopperLines)
+  return ingredients
+    .flatMap(ingredient => splitIngredient(ingredient, { isDrink: true }))
+    .map(ingredient => ({
+      ingredient,
+      ...(topperLines.includes(ingredient) ? { role: 'topper' } : classifyIngredient(ingredient)),
+    }))
 }
 
 /** Whether one of `otherSections` makes a liquid, such as a syrup, that no measured line of the drink names. */
@@ -58,9 +62,9 @@ export function calculateBatch(parsedRecipe, servings) {
   const dilution = parsedRecipe.drinkSpec.dilutionPct / 100
   const sections = listSections(parsedRecipe)
   const drinkSection = findDrinkSection(sections)
-  if (dilution === 0 || (drinkSection && isServedHot(drinkSection))) return null
+  if (dilution === 0 || (drinkSection && needsNoWater(parsedRecipe.drinkSpec, drinkSection))) return null
 
-  const lines = drinkSection ? classifyLines(drinkSection) : []
+  const lines = drinkSection ? classifyLines(parsedRecipe, drinkSection) : []
   const topperNames = lines.filter(line => line.role === 'topper').map(line => line.ingredient.name)
   const liquidMl = sumVolumes(lines, 'liquid')
   const otherSections = sections.filter(section => section !== drinkSection)

@@ -113,3 +113,21 @@ test.each([
 ])('a drink that %s gets no batch advice', (_, fields) => {
   expect(getBatchAdvice(fields)).toBeNull()
 })
+
+test.each([
+  [['1 oz each gin, Campari and sweet vermouth']],
+  [['2 oz gin', '1 oz fresh lime']],
+  [['2 oz top-shelf tequila', '1 oz Cointreau']],
+  [['1 oz vodka', '2 oz Ocean Spray cranberry juice']],
+  [['2 oz vodka', '1 oz hot espresso']],
+])('every ounce of %j counts toward the batch', ingredients => {
+  const advice = getBatchAdvice(
+    { ingredients, steps: ['Shake.'], drinkSpec: { method: 'shake' } },
+    { units: 'imperial' },
+  )
+  expect(advice.title).toBe('Batching ahead? Add 4 3/4 oz water')
+})
+
+test('a drink that is blended with listed ice takes no water', () => {
+  expect(getBatchAdvice({ ingredients: ['2 oz rum', '1 cup ice'], drinkSpec: { method: 'blend' } })).toBeNull()
+})

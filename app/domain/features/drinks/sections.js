@@ -1,6 +1,6 @@
 import { tokenizeText } from '../../text/tokenizeText'
+import { hasLemma } from '../../text/tokenQueries'
 import { ASSEMBLY_WORDS, COMPONENT_WORDS } from './drinkWords'
-import { hasWord } from './hasWord'
 
 /**
  * The ingredients under one part name or heading.
@@ -32,8 +32,8 @@ export function listSections(parsedRecipe) {
 export function findDrinkSection(sections) {
   const candidateLists = [
     sections,
-    sections.filter(section => !hasWord(section.titleTokens, COMPONENT_WORDS)),
-    sections.filter(section => hasWord(section.titleTokens, ASSEMBLY_WORDS)),
+    sections.filter(section => !hasLemma(section.titleTokens, COMPONENT_WORDS)),
+    sections.filter(section => hasLemma(section.titleTokens, ASSEMBLY_WORDS)),
   ]
   return candidateLists.find(candidates => candidates.length === 1)?.[0] ?? null
 }

@@ -1,4 +1,6 @@
-import { findFoods, isKindOf } from '../../foods/findFoods'
+import { findFoods } from '../../foods/findFoods'
+import { isKindOf } from '../../foods/foodTable'
+import { isOfferedPhrase } from '../../recipe/analysis/parseIngredientLine'
 import { tokenizeText } from '../../text/tokenizeText'
 import { findRuleViolations } from '../rules/findRuleViolations'
 import { findTextViolations } from '../rules/findTextViolations'
@@ -21,11 +23,12 @@ function joinLemmas(tokens) {
 }
 
 /** A known food has to appear by name, as a synonym or as one of its kinds. An unknown one needs its last word. */
-function isInSource(source, ingredientName) {
-  const tokens = tokenizeText(ingredientName)
-  const foodMatches = findFoods(tokens)
+function isInSource(source, { name, tokens, phrases }) {
+  const foodMatches = phrases.filter(isOfferedPhrase)
   if (foodMatches.length === 0) {
-    const lastWord = tokens.filter(token => token.type === 'word').at(-1)
+    const lastWord = tokenizeText(name)
+      .filter(token => token.type === 'word')
+      .at(-1)
     return !lastWord || source.lemmas.has(lastWord.lemma)
   }
   return foodMatches.some(
@@ -35,11 +38,12 @@ function isInSource(source, ingredientName) {
   )
 }
 
-function findAddedIngredients(parsed, sourceText) {
+function findAddedIngredients(recipe, sourceText) {
   const source = indexSource(sourceText)
-  return parsed.parts.flatMap((part, partIndex) =>
-    part.ingredients.flatMap(({ isHeading, name, text }, lineIndex) => {
-      if (isHeading || isInSource(source, name)) return []
+  return recipe.parts.flatMap((part, partIndex) =>
+    part.ingredients.flatMap((ingredient, lineIndex) => {
+      const { isHeading, name, text } = ingredient
+      if (isHeading || isInSource(source, ingredient)) return []
       return {
         type: 'other',
         key: `other:not_in_source:${name.toLowerCase()}`,
@@ -62,12 +66,12 @@ function isCopied(recipeLines, sentence) {
   return recipeLines.some(line => (isShort ? line === words : line.includes(words)))
 }
 
-function findDroppedFoods(parsed, sourceText, rules) {
+function findDroppedFoods(recipe, sourceText, rules) {
   const recipeLines = [
-    { text: parsed.title },
-    ...parsed.parts.flatMap(part => [...part.ingredients, ...part.steps]),
+    { text: recipe.title },
+    ...recipe.parts.flatMap(part => [...part.ingredients, ...part.steps]),
   ].map(line => joinLemmas(tokenizeText(line.text)))
-  const recipeViolations = findRuleViolations(parsed, rules).filter(({ severity }) => severity === 'contains')
+  const recipeViolations = findRuleViolations(recipe, rules).filter(({ severity }) => severity === 'contains')
   const isInRecipe = ({ rule, sourceName }) =>
     recipeViolations.some(violation => violation.rule === rule && violation.sourceName === sourceName)
   return findTextViolations(sourceText, rules)
@@ -86,12 +90,12 @@ function findDroppedFoods(parsed, sourceText, rules) {
 /**
  * Compares a recipe that the model extracted with its source. It reports each ingredient that the source doesn't
  * mention, and each ruled-out food that the source names but the recipe lacks.
- * @param {import('../../recipe/types').ParsedRecipe} parsed
+ * @param {import('../../recipe/types').ParsedRecipe} recipe
  * @returns {import('../audit/findings').Finding[]}
  */
-export function findExtractionFindings(parsed, sourceText, rules) {
+export function findExtractionFindings(recipe, sourceText, rules) {
   const findingsByKey = new Map()
-  for (const finding of [...findDroppedFoods(parsed, sourceText, rules), ...findAddedIngredients(parsed, sourceText)]) {
+  for (const finding of [...findDroppedFoods(recipe, sourceText, rules), ...findAddedIngredients(recipe, sourceText)]) {
     if (!findingsByKey.has(finding.key)) findingsByKey.set(finding.key, finding)
   }
   return [...findingsByKey.values()]

@@ -74,10 +74,10 @@ export function matchRules(scan, rules) {
 }
 
 /**
- * @param {import('../../recipe/types').ParsedRecipe} parsed
+ * @param {import('../../recipe/types').ParsedRecipe} recipe
  * @param {Rule[]} rules The rules in force.
  * @returns {Violation[]}
  */
-export function findRuleViolations(parsed, rules) {
-  return rules.length === 0 ? [] : matchRules(scanRecipeFoods(parsed), rules)
+export function findRuleViolations(recipe, rules) {
+  return rules.length === 0 ? [] : matchRules(scanRecipeFoods(recipe), rules)
 }

@@ -1,5 +1,5 @@
 import { parseTestRecipe } from '../../../../test/parseTestRecipe'
-import { listFoods } from '../../foods/findFoods'
+import { listFoods } from '../../foods/foodTable'
 import { findRuleViolations, matchRules } from './findRuleViolations'
 import { buildFoodIndex, getRuleFilter } from './foodIndex'
 import { COMMON_RULES } from './ruleSubjects'
@@ -167,5 +167,20 @@ describe('a stored scan', () => {
       { seed: 7, numRuns: 3000 },
     )
     expect(outcomes).toEqual(new Set([true, false]))
+  })
+})
+
+describe('the severity', () => {
+  test.each([
+    ['contains', 'tree nuts', ['1 lb pasta'], 'Toss with a jar of pesto.'],
+    ['check_label', 'tree nuts', ['1 lb pasta'], 'Toss with the pesto.'],
+    ['contains', 'milk', ['1 can coconut milk'], 'Add the coconut milk and 1/2 cup milk.'],
+    ['check_label', 'milk', ['1 can coconut milk'], 'Add the coconut milk. Thin with milk.'],
+    ['contains', 'sesame', ['2 tbsp oil'], 'Heat the sesame oil.'],
+    ['contains', 'tree nuts', ['1 cup al\u200bmonds'], 'Toast.'],
+    ['contains', 'al\u200dmonds', ['1 cup almonds'], 'Toast.'],
+  ])('is %s for %j with %j and "%s"', (severity, subject, ingredients, step) => {
+    const recipe = parseTestRecipe({ title: 'Pesto pasta', ingredients, steps: [step] })
+    expect(findRuleViolations(recipe, [createRule(subject)])).toMatchObject([{ severity }])
   })
 })

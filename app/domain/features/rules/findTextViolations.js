@@ -1,10 +1,13 @@
+import { findFoods } from '../../foods/findFoods'
 import { HOMONYMS } from '../../foods/nonFoodWords'
+import { selectPresentFoods } from '../../foods/selectPresentFoods'
 import { SERVING_PREPOSITIONS } from '../../recipe/analysis/senseWords'
-import { isVerb } from '../../recipe/analysis/wordSenses'
+import { isFigurative, isImitation, isVerb } from '../../recipe/analysis/wordSenses'
 import { selectNegatedRanges } from '../../text/negation'
 import { splitStatements } from '../../text/sentences'
+import { tokenizeText } from '../../text/tokenizeText'
 import { matchRules } from './findRuleViolations'
-import { analyzeLine, createScannedLine } from './scanLine'
+import { scanLine } from './scanLine'
 
 const MARKDOWN_EMPHASIS = /[*_]+/g
 
@@ -27,14 +30,22 @@ function excludeFromDish(match, absentIds) {
   return { ...match, excludedIds: absentIds }
 }
 
-function scanSentence(line, absentIds) {
-  const { tokens } = line
-  const matches = line.matches.map(match => excludeFromDish(match, absentIds))
-  const ignoredMatches = matches.filter(
-    (match, index) => isVerb(tokens, matches, index) || isNonFoodHomonym(tokens, match, matches[index - 1]),
-  )
-  const absentRanges = [...line.absentRanges, ...findNegatedWords(tokens)]
-  return createScannedLine({ ...line, matches, absentRanges }, null, ignoredMatches)
+function analyzeSentence(text) {
+  const tokens = tokenizeText(text)
+  return { text, tokens, ...selectPresentFoods(tokens, findFoods(tokens), 'prose') }
+}
+
+function scanSentence({ text, tokens, matches, absentRanges }, absentIds) {
+  const phrases = matches.map((match, index) => ({
+    ...excludeFromDish(match, absentIds),
+    isUncertain: isImitation(tokens, match, matches[index - 1]),
+    isFood:
+      !isVerb(tokens, matches, index) &&
+      !isNonFoodHomonym(tokens, match, matches[index - 1]) &&
+      !isFigurative(tokens, match),
+  }))
+  const sentence = { tokens, phrases, absentRanges: [...absentRanges, ...findNegatedWords(tokens)] }
+  return scanLine({ text }, [sentence], phrase => phrase.isFood)
 }
 
 /**
@@ -45,7 +56,7 @@ function scanSentence(line, absentIds) {
  */
 export function findTextViolations(text, rules) {
   if (rules.length === 0) return []
-  const lines = splitStatements(text.replace(MARKDOWN_EMPHASIS, '')).map(sentence => analyzeLine(sentence, 'prose'))
+  const lines = splitStatements(text.replace(MARKDOWN_EMPHASIS, '')).map(analyzeSentence)
   const absentRanges = lines.flatMap(line => line.absentRanges)
   const absentIds = [...new Set(absentRanges.flatMap(range => range.foodIds ?? range.food.id))]
   return matchRules({ lines: lines.map(line => scanSentence(line, absentIds)) }, rules)

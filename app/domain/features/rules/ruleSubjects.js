@@ -1,4 +1,4 @@
-import { listFoods } from '../../foods/findFoods'
+import { listFoods } from '../../foods/foodTable'
 import { parseSubject } from '../../foods/parseSubject'
 import { RULE_GROUPS } from '../../foods/ruleGroups'
 

@@ -1,4 +1,7 @@
-import { findFoods, getFoodLineage } from '../../foods/findFoods'
+import { findFoods } from '../../foods/findFoods'
+import { getFoodLineage } from '../../foods/foodTable'
+import { isOfferedPhrase } from '../../recipe/analysis/parseIngredientLine'
+import { listIngredients } from '../../recipe/parts'
 import { singularizeWord } from '../../text/inflection'
 import { capitalizeText } from '../../text/strings'
 import { tokenizeText } from '../../text/tokenizeText'
@@ -13,10 +16,21 @@ function getFoodTerm(food) {
 }
 
 /** A food is also indexed under its ancestors, so that "cheese" finds cheddar. */
-function collectTerms(text) {
+function listTerms(tokens, foods) {
+  return [...tokens.filter(isSearchable).map(token => token.lemma), ...foods.flatMap(getFoodLineage).map(getFoodTerm)]
+}
+
+function listTextTerms(text) {
   const tokens = tokenizeText(text)
-  const foodTerms = findFoods(tokens).flatMap(({ food }) => getFoodLineage(food).map(getFoodTerm))
-  return [...tokens.filter(isSearchable).map(token => token.lemma), ...foodTerms]
+  return listTerms(
+    tokens,
+    findFoods(tokens).map(match => match.food),
+  )
+}
+
+function listIngredientTerms({ name, tokens, phrases, foods }) {
+  const foodTokens = phrases.filter(isOfferedPhrase).flatMap(phrase => tokens.slice(phrase.startIndex, phrase.endIndex))
+  return listTerms([...tokenizeText(name), ...foodTokens], foods)
 }
 
 /**
@@ -35,12 +49,11 @@ function formatTerms(terms) {
  * Builds the strings that `parseSearchQuery`'s substrings are matched against.
  * @param {import('../../recipe/types').ParsedRecipe} recipe
  * @param {string[]} tags
- * @returns {{ titleTerms: string, terms: string }} `terms` covers the title, the ingredient names and `tags`.
+ * @returns {{ titleTerms: string, terms: string }} `terms` covers the title, every food of the ingredients and `tags`.
  */
 export function buildSearchTerms(recipe, tags) {
-  const ingredients = recipe.parts.flatMap(part => part.ingredients).filter(ingredient => !ingredient.isHeading)
-  const titleTerms = collectTerms(recipe.title)
-  const otherTerms = [...ingredients.map(ingredient => ingredient.name), ...tags].flatMap(collectTerms)
+  const titleTerms = listTextTerms(recipe.title)
+  const otherTerms = [...listIngredients(recipe).flatMap(listIngredientTerms), ...tags.flatMap(listTextTerms)]
   return { titleTerms: formatTerms(titleTerms), terms: formatTerms([...titleTerms, ...otherTerms]) }
 }
 
@@ -78,4 +91,14 @@ export function parseSearchQuery(query) {
   return (keywords.length > 0 ? keywords : words).map(token =>
     listWordAlternatives(token, foodByToken.get(token), token.end < query.length),
   )
+}
+
+/**
+ * If `query` ends in a food's whole name, returns it as parseSearchQuery does, but without the longer words that start
+ * with that name: "pea" without pears. Otherwise returns null.
+ */
+export function parseWholeFoodQuery(query) {
+  const tokens = tokenizeText(query)
+  const endsInFood = findFoods(tokens).at(-1)?.endIndex === tokens.length && tokens.at(-1).end === query.length
+  return endsInFood ? parseSearchQuery(`${query} `) : null
 }

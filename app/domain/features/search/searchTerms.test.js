@@ -70,3 +70,10 @@ test.each([
 ])('the query %j has no redundant alternative', (query, expected) => {
   expect(parseSearchQuery(query)).toEqual(expected)
 })
+
+test.each([
+  ['pecans', '1 cup nuts (pecans or walnuts)'],
+  ['celery', 'Carrots, potatoes and celery'],
+])('"%s" finds the ingredient "%s"', (query, ingredient) => {
+  expect(matchesQuery(buildTerms({ ingredients: [ingredient] }).terms, query)).toBe(true)
+})

@@ -202,3 +202,15 @@ test('any line gives items with a name and a readable amount', () => {
     }),
   )
 })
+
+test.each([
+  [
+    ['2 peppers, sliced', '1/2 tsp black pepper'],
+    ['Black pepper: 1/2 tsp', 'Peppers: 2'],
+  ],
+  [['2 carrots, 2 celery stalks, 1 onion'], ['Carrots: 2', 'Celery: 2 stalks', 'Onion: 1']],
+  [['3 oz avocado, about 1/2 avocado'], ['Avocado: 3 oz']],
+  [['1/2 cup pesto (from above)'], []],
+])('%j is bought as %j', (ingredients, expected) => {
+  expect(formatItems(buildItems(ingredients))).toEqual(expected)
+})

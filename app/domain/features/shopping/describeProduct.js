@@ -1,9 +1,16 @@
-import { findFoods, getFoodLineage, isKindOf } from '../../foods/findFoods'
+import {
+  GENERAL_NAMES_BY_FOOD_ID,
+  IMPLIED_WORDS_BY_FOOD_ID,
+  PRODUCT_FAMILIES_BY_WORD,
+  SYNONYMOUS_FOOD_IDS,
+} from '../../foods/data/products'
+import { findFoods } from '../../foods/findFoods'
+import { getFoodLineage, hasTrait } from '../../foods/foodTable'
 import { FRUIT_PARTS } from '../../parsing/amounts/phraseWords'
 import { capitalizeText } from '../../text/strings'
 import { tokenizeText } from '../../text/tokenizeText'
 import { isAttached, isCapitalized } from '../../text/tokenQueries'
-import { getFullName } from './getFullName'
+import { getProductName } from './getProductName'
 import * as words from './shoppingWords'
 
 /**
@@ -26,7 +33,7 @@ function isFreshHerb(food, ingredient, terms) {
   if (terms.some(term => words.DRIED_HERB_CUES.has(term))) return false
   // What follows "or" is an alternative: "1 tsp thyme, or 1 tbsp fresh".
   const cue = ingredient.tokens.find(({ lemma }) => lemma === 'or' || words.FRESH_HERB_CUES.has(lemma))
-  return (cue !== undefined && cue.lemma !== 'or') || words.SOFT_HERB_IDS.some(id => isKindOf(food, id))
+  return (cue !== undefined && cue.lemma !== 'or') || hasTrait(food, 'usuallyFresh')
 }
 
 /** Returns a predicate for the words of a name that make no difference to the purchase. */
@@ -35,9 +42,9 @@ function createFillerTest(food, { quantity, unit }, isCanned) {
   // A can of diced tomatoes is not a can of whole ones.
   if (isCanned) return term => words.STOP_WORDS.has(term)
   return term => {
-    if (words.STOP_WORDS.has(term) || words.IMPLIED_WORDS_BY_FOOD_ID.get(food?.id)?.includes(term)) return true
-    if (words.PREPARATION_WORDS.has(term)) return !words.PRODUCT_FAMILIES_BY_WORD.get(term)?.has(family)
-    if (words.PRODUCE_DESCRIPTORS.has(term)) return words.PRODUCE_FAMILIES.has(family)
+    if (words.STOP_WORDS.has(term) || IMPLIED_WORDS_BY_FOOD_ID.get(food?.id)?.includes(term)) return true
+    if (words.PREPARATION_WORDS.has(term)) return !PRODUCT_FAMILIES_BY_WORD.get(term)?.has(family)
+    if (words.PRODUCE_DESCRIPTORS.has(term)) return hasTrait(food, 'soldUngraded')
     if (family === 'herb') return words.HERB_PARTS.has(term) && !food.id.endsWith('leaf')
     // "1 lemon zest and juice" counts lemons, and "lime wedges" are bought as limes.
     if (family === 'fruit') return quantity === null ? term === 'wedges' : unit === null && FRUIT_PARTS.has(term)
@@ -64,7 +71,7 @@ function removeFillers(text, tokens, isFiller) {
 }
 
 function listMatchTerms(tokens, { food, startIndex, endIndex }) {
-  if (words.SYNONYMOUS_FOOD_IDS.has(food.id)) return (words.GENERAL_NAMES_BY_FOOD_ID.get(food.id) ?? food.id).split(' ')
+  if (SYNONYMOUS_FOOD_IDS.has(food.id)) return (GENERAL_NAMES_BY_FOOD_ID.get(food.id) ?? food.id).split(' ')
   const terms = listTokenTerms(tokens.slice(startIndex, endIndex))
   // "Cheddar cheese" is cheddar.
   const isClassified = getFoodLineage(food).some(ancestor => terms.join(' ') === `${food.id} ${ancestor.id}`)
@@ -83,17 +90,6 @@ function listTerms(tokens, matches) {
   return [...terms, ...listTokenTerms(tokens.slice(matches.at(-1)?.endIndex ?? 0))]
 }
 
-/** The last food before any "with" or "in": the sausage in "chicken sausage with apple". */
-function findHeadFood(tokens) {
-  const matches = findFoods(tokens)
-  const endIndex = tokens.findIndex(
-    (token, index) => index >= matches[0]?.endIndex && words.ACCOMPANIMENT_STARTERS.has(token.normalized),
-  )
-  const heads = matches.filter(match => endIndex < 0 || match.startIndex < endIndex)
-  // "Stock or water" is shopped for as stock.
-  return (heads.findLast(match => match.food.family !== 'water') ?? heads[0])?.food ?? null
-}
-
 function formatName(prefix, text, tokens) {
   const isTitleCase = tokens.every(token => token.type !== 'word' || isCapitalized(token))
   return capitalizeText(prefix + (isTitleCase ? text.toLowerCase() : text))
@@ -104,16 +100,19 @@ function formatName(prefix, text, tokens) {
  * @returns {Product}
  */
 export function describeProduct(ingredient) {
-  const fullName = getFullName(ingredient)
-  const fullTokens = tokenizeText(fullName)
-  const food = findHeadFood(fullTokens)
+  const productName = getProductName(ingredient)
+  const nameTokens = tokenizeText(productName)
+  // "Water or stock" is shopped for as stock.
+  const food = ingredient.food?.family === 'water' ? ingredient.foods.at(-1) : ingredient.food
   const isCanned = isCannedLine(ingredient)
-  const shortName = removeFillers(fullName, fullTokens, createFillerTest(food, ingredient, isCanned)) || fullName
+  const shortName = removeFillers(productName, nameTokens, createFillerTest(food, ingredient, isCanned)) || productName
   const tokens = tokenizeText(shortName)
-  const terms = listTerms(tokens, findFoods(tokens))
+  const matches = findFoods(tokens)
+  // Only the whole line tells "2 peppers" from "1 tsp pepper".
+  const terms = listTerms(tokens, matches.length === 1 && food ? [{ ...matches[0], food }] : matches)
   const isFresh = !isCanned && isFreshHerb(food, ingredient, terms)
   if (isFresh) terms.unshift('fresh')
-  if (isCanned && words.PRESERVED_FAMILIES.has(food?.family)) terms.unshift('canned')
+  if (isCanned && hasTrait(food, 'soldFreshOrCanned')) terms.unshift('canned')
   const key = [...new Set(terms)].join(' ') || shortName
   return { key, name: formatName(isFresh ? 'fresh ' : '', shortName, tokens), food, terms }
 }

@@ -1,9 +1,10 @@
+import { parseIngredientLine } from '../../recipe/analysis/parseIngredientLine'
 import { matchRules } from '../rules/findRuleViolations'
-import { analyzeLine, createScannedLine } from '../rules/scanLine'
+import { scanIngredient } from '../rules/scanLine'
 
 function matchTexts(texts, rules) {
   if (rules.length === 0) return []
-  return matchRules({ lines: texts.map(text => createScannedLine(analyzeLine(text, 'ingredient'), null)) }, rules)
+  return matchRules({ lines: texts.map(text => scanIngredient(parseIngredientLine(text))) }, rules)
 }
 
 /**

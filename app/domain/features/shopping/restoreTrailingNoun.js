@@ -1,4 +1,4 @@
-import { ANIMAL_FAMILIES, findFoods } from '../../foods/findFoods'
+import { hasTrait } from '../../foods/foodTable'
 
 /**
  * The parser reads the last word of "2 garlic cloves" as a unit. In "4 short ribs" and "2 cinnamon sticks" that word
@@ -12,8 +12,8 @@ export function restoreTrailingNoun(ingredient) {
   if (!item || item.unitIndex <= item.foodIndex) return ingredient
 
   const noun = tokens[item.unitIndex]
-  const food = findFoods(tokens).find(match => match.endIndex === item.unitIndex + 1)?.food
-  if (!food || !(ANIMAL_FAMILIES.has(food.family) || food.id.endsWith(noun.lemma))) return ingredient
+  const food = ingredient.phrases.find(match => match.endIndex === item.unitIndex + 1)?.food
+  if (!food || !(hasTrait(food, 'animal') || food.id.endsWith(noun.lemma))) return ingredient
   return {
     ...ingredient,
     name: `${name} ${noun.text}`,

@@ -1,6 +1,6 @@
 import { Fraction } from 'fraction.js'
 
-import { parseIngredient } from '../../parsing/ingredients/parseIngredient'
+import { parseIngredientLine } from '../../recipe/analysis/parseIngredientLine'
 import { buildIngredientLine } from '../../recipe/buildDisplayLine'
 import { listMeasures } from '../../recipe/listMeasures'
 import { describeProduct } from './describeProduct'
@@ -55,7 +55,7 @@ export function createRecipeLines({ recipeId, parsedRecipe }, { servings, planEn
  */
 export function createTypedLines(typedText, createId) {
   const segments = typedText.split(TYPED_ITEM_SEPARATOR).filter(segment => segment.trim() !== '')
-  const isFoodList = segments.every(segment => describeProduct(parseIngredient(segment)).food !== null)
+  const isFoodList = segments.every(segment => parseIngredientLine(segment).food !== null)
   return (isFoodList && !typedText.includes('(') ? segments : [typedText]).map(text => {
     const source = { recipeId: null, planEntryId: null, servings: 1, baseServings: 1 }
     return { id: createId(), ...source, text: text.trim(), isChecked: false }
@@ -83,10 +83,10 @@ function isPlainFood({ name, note, quantity, unit }, product) {
 }
 
 function parseText({ id, text, recipeId, recipeKind }) {
-  const ingredient = restoreTrailingNoun(parseIngredient(text, { isDrink: recipeKind === 'drink' }))
+  const ingredient = restoreTrailingNoun(parseIngredientLine(text, { isDrink: recipeKind === 'drink' }))
   const product = describeProduct(ingredient)
   if (recipeId !== null || isPlainFood(ingredient, product)) {
-    return { ingredient, product, measures: listMeasures(ingredient, product.food) }
+    return { ingredient, product, measures: listMeasures(ingredient) }
   }
   // Any other typed item is shown as typed: "batteries (AA)", "size 4 diapers".
   return { ingredient, product: { ...product, key: id, name: text }, measures: [] }

@@ -1,8 +1,8 @@
-import { findFoods, isKindOfAny } from '../../foods/findFoods'
+import { findFoods } from '../../foods/findFoods'
+import { hasTrait } from '../../foods/foodTable'
 import { buildKeyIndex, findPhrases } from '../../text/findPhrases'
 import { createWordSet } from '../../text/wordLists'
 import { getPastaTag, getProteinTag } from './getMainIngredient'
-import { DESSERT_BASE_FAMILIES, SAVORY_FOOD_IDS, SWEET_FAMILIES } from './tagFoods'
 import {
   COURSE_PHRASES,
   CUISINE_PHRASES,
@@ -21,8 +21,8 @@ const cuisineIndex = buildKeyIndex(CUISINE_PHRASES, NON_CUISINE_PHRASES)
 const methodIndex = buildKeyIndex(METHOD_PHRASES, NON_METHOD_PHRASES)
 const titleMethodIndex = buildKeyIndex(TITLE_METHOD_PHRASES, NON_METHOD_PHRASES)
 
-function isSavory({ entries }) {
-  return entries.some(({ food }) => isKindOfAny(food, SAVORY_FOOD_IDS))
+function isSavory({ lines }) {
+  return lines.some(({ food }) => hasTrait(food, 'savory'))
 }
 
 /** The last noun says what a dish is: "tortilla soup" is a soup, and "chili garlic noodles" are no stew. */
@@ -31,11 +31,11 @@ function getNamedCourse({ dishTokens }) {
   return match && findFoods(dishTokens.slice(match.endIndex)).length === 0 ? match.value : null
 }
 
-function hasDessertIngredients({ entries, titleFoods }) {
-  const hasFamily = families => entries.some(({ food }) => families.has(food.family))
-  const isVegetableDish = entries.some(({ food }) => food.family === 'vegetable')
+function hasDessertIngredients({ lines, titleFoods }) {
+  const hasFoodWith = traitName => lines.some(({ food }) => hasTrait(food, traitName))
+  const isVegetableDish = lines.some(({ food }) => food.family === 'vegetable')
   const isNamedDessert = titleFoods.some(food => food.family === 'dessert')
-  return hasFamily(SWEET_FAMILIES) && hasFamily(DESSERT_BASE_FAMILIES) && (isNamedDessert || !isVegetableDish)
+  return hasFoodWith('sweet') && hasFoodWith('dessertBase') && (isNamedDessert || !isVegetableDish)
 }
 
 /** @returns {string | null} A key of COURSE_PHRASES. */

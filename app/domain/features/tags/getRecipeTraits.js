@@ -1,6 +1,6 @@
 import { findFoods } from '../../foods/findFoods'
-import { selectPresentFoods } from '../../recipe/analysis/describeIngredient'
-import { indexIngredients } from '../../recipe/analysis/indexIngredients'
+import { selectPresentFoods } from '../../foods/selectPresentFoods'
+import { listIngredients } from '../../recipe/parts'
 import { tokenizeText } from '../../text/tokenizeText'
 import { DISH_NAME_BOUNDARIES } from './tagWords'
 
@@ -10,7 +10,7 @@ import { DISH_NAME_BOUNDARIES } from './tagWords'
  * @property {import('../../text/tokenizeText').Token[]} titleTokens
  * @property {import('../../text/tokenizeText').Token[]} dishTokens The title up to its accompaniment or subtitle.
  * @property {import('../../foods/findFoods').Food[]} titleFoods
- * @property {import('../../recipe/analysis/indexIngredients').IngredientEntry[]} entries The lines that name a known food.
+ * @property {import('../../recipe/types').Ingredient[]} lines The lines that name a known food.
  * @property {import('../../recipe/types').Step[]} steps
  */
 
@@ -21,8 +21,8 @@ export function getRecipeTraits(recipe) {
   return {
     titleTokens,
     dishTokens: boundaryIndex === -1 ? titleTokens : titleTokens.slice(0, boundaryIndex),
-    titleFoods: selectPresentFoods(titleTokens, findFoods(titleTokens)).map(match => match.food),
-    entries: indexIngredients(recipe).recipeScope.entries.filter(entry => entry.food !== null),
+    titleFoods: selectPresentFoods(titleTokens, findFoods(titleTokens), 'step').matches.map(match => match.food),
+    lines: listIngredients(recipe).filter(line => line.food !== null),
     steps: recipe.parts.flatMap(part => part.steps),
   }
 }

@@ -22,10 +22,10 @@ function sumValues(values) {
 }
 
 /** Counts the longest timer of each step, since the others are often alternatives or intervals within it. */
-function estimateMinutes(recipe, { entries, steps }) {
+function estimateMinutes(recipe, { lines, steps }) {
   const stepSeconds = steps.map(step => Math.max(0, ...step.timers.map(timer => timer.minSeconds ?? timer.seconds)))
   const preheatMinutes = steps.some(step => step.ovenTempC !== null) ? PREHEAT_MINUTES : 0
-  const minutes = sumValues(stepSeconds) / 60 + preheatMinutes + entries.length * PREPARATION_MINUTES_PER_INGREDIENT
+  const minutes = sumValues(stepSeconds) / 60 + preheatMinutes + lines.length * PREPARATION_MINUTES_PER_INGREDIENT
   return Math.max(minutes, ...recipe.parts.map(part => part.leadTimeMinutes))
 }
 

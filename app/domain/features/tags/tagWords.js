@@ -134,3 +134,17 @@ export const MIXING_WORDS = createWordSet('ice shaker rock')
 
 /** In a title, these start the accompaniment or the subtitle. */
 export const DISH_NAME_BOUNDARIES = createWordSet('with in on over for ( { [ |')
+
+/** Spirits that are added by the dash. */
+export const ACCENT_SPIRIT_WORDS = createWordSet('bitter absinthe dash drop rinse spray')
+
+/** A protein with one of these on its line only flavours the dish, unless the title names it. */
+export const ACCENT_MEAT_WORDS = createWordSet(`
+  bacon chorizo pancetta prosciutto anchovy bonito lard dripping optional
+`)
+
+/** A line with one of these is an imitation of the meat that it names. */
+export const IMITATION_MEAT_WORDS = createWordSet('vegan vegetarian veggie meatless plant')
+
+/** Too general to be the tag of a main ingredient. */
+export const GENERAL_TAGS = createWordSet('wheat gluten fruit vegetable')

@@ -1,4 +1,4 @@
-import { isFoodName } from '../../foods/findFoods'
+import { isFoodName } from '../../foods/foodTable'
 import { capitalizeText } from '../../text/strings'
 import { isPersonToken } from './clauses'
 import { RELATIVE_WORDS } from './clauseWords'

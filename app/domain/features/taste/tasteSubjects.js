@@ -1,13 +1,11 @@
 import { findFoods } from '../../foods/findFoods'
 import { buildPhraseIndex, findPhrases } from '../../text/findPhrases'
 import { compareRanges } from '../../text/tokenQueries'
-import { createWordSet, splitList } from '../../text/wordLists'
+import { splitList } from '../../text/wordLists'
 import { CUISINE_PHRASES } from '../tags/tagWords'
 import { COMPOUND_PREPOSITIONS, PHRASES_BY_FLAVOR, PREPARATION_WORDS } from './tasteWords'
 
 /** @typedef {{ subject: string, startIndex: number, endIndex: number }} SubjectRange */
-
-const FLAVORLESS_FOOD_IDS = createWordSet('water ice')
 
 const flavorIndex = buildPhraseIndex([
   ...Object.entries(PHRASES_BY_FLAVOR).map(([flavor, phrases]) => [splitList(phrases), flavor]),
@@ -15,7 +13,7 @@ const flavorIndex = buildPhraseIndex([
 ])
 
 function findSimpleSubjects(tokens) {
-  const foods = findFoods(tokens).filter(match => !FLAVORLESS_FOOD_IDS.has(match.food.id))
+  const foods = findFoods(tokens).filter(match => match.food.family !== 'water')
   const flavors = findPhrases(flavorIndex, tokens).filter(
     flavor => !foods.some(food => food.startIndex < flavor.endIndex && flavor.startIndex < food.endIndex),
   )

@@ -29,13 +29,6 @@ export const NON_AMOUNT_UNITS = createWordSet(`
 /** The foods that US packages divide into 4 oz sticks. */
 export const STICK_FATS = createWordSet('butter margarine')
 
-/** Lemmas of what a drink recipe weighs, so that an ounce of it is no fluid ounce. */
-export const DRINK_SOLIDS = createWordSet(`
-  acid almond apple banana bean berry blackberry blueberry butter cashew cherry chip chocolate chunk cocoa cranberry
-  cucumber flower fruit ginger grape ice leaf mango melon mint nut oat peach peel pineapple powder raspberry rhubarb
-  rice root salt seed spinach strawberry sugar watermelon zest
-`)
-
 /** Lemmas that turn the unit word before them into part of a name: "rib eye", "strip steak", "sheet pan". */
 export const UNIT_COMPOUND_HEADS = createWordSet('chop eye pan roast steak tin')
 

@@ -1,8 +1,8 @@
-import { getTerm, skipTerm } from '../../text/tokenQueries'
+import { getTerm, isPlural, skipTerm } from '../../text/tokenQueries'
 import { getUnit, readUnit } from '../units/units'
 import { UNIT_COMPOUND_HEADS } from './amountWords'
 import { FRUIT_PARTS, TRAILING_UNIT_NAMES } from './phraseWords'
-import { isPlural, readNounPhrase, skipDescriptors } from './readNounPhrase'
+import { readNounPhrase, skipDescriptors } from './readNounPhrase'
 import { skipSize } from './skipSize'
 
 /**

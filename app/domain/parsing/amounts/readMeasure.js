@@ -1,3 +1,6 @@
+import { findFoods } from '../../foods/findFoods'
+import { isKindOf } from '../../foods/foodTable'
+import { getFoodState } from '../../foods/getFoodState'
 import {
   findClosingBracket,
   getTerm,
@@ -12,7 +15,7 @@ import {
 } from '../../text/tokenQueries'
 import { readArticle, readQuantity } from '../quantities/readQuantity'
 import { BUTTER_STICK, getUnit, isUnitAbbreviation, readUnit } from '../units/units'
-import { ADDITION_TERMS, DRINK_SOLIDS, STICK_FATS, UNIT_MODIFIERS } from './amountWords'
+import { ADDITION_TERMS, STICK_FATS, UNIT_MODIFIERS } from './amountWords'
 import { readNounPhrase } from './readNounPhrase'
 
 /**
@@ -36,9 +39,12 @@ const MAX_ABBREVIATED_CUPS = 20
 const STICK_CONTEXT_LENGTH = 12
 const POINT_GROUPED_NUMBER = /^[1-9]\.\d{3}$/
 
+/** In a drink, an ounce of lime is its juice. */
 function isDrinkSolid(tokens, index) {
-  const { headIndex } = readNounPhrase(tokens, skipTerm(tokens, index, 'of'))
-  return DRINK_SOLIDS.has(tokens[headIndex]?.lemma)
+  const { endIndex } = readNounPhrase(tokens, skipTerm(tokens, index, 'of'))
+  const nameTokens = tokens.slice(index, endIndex)
+  const food = findFoods(nameTokens).at(-1)?.food
+  return getFoodState(food, nameTokens) === 'solid' && !isKindOf(food, 'citrus')
 }
 
 function isButterStick(tokens, index) {
@@ -95,7 +101,7 @@ export function attachUnit(line, quantity, unitIndex) {
 
 /** Nobody weighs to a thousandth of a gram, so the point in "1.500 g" separates thousands. */
 function applyThousandsPoint(tokens, measure) {
-  const isGrouped = measure.unit.baseSize.equals(1) && POINT_GROUPED_NUMBER.test(tokens[measure.startIndex].text)
+  const isGrouped = measure.unit.baseSize.equals(1) && POINT_GROUPED_NUMBER.test(tokens[measure.startIndex].normalized)
   return isGrouped
     ? { ...measure, value: measure.value.mul(1000), maxValue: measure.maxValue?.mul(1000) ?? null }
     : measure

@@ -3,6 +3,7 @@ import {
   getTerm,
   isCapitalized,
   isCompoundHyphen,
+  isPlural,
   MAX_CONTEXT_TOKENS,
 } from '../../text/tokenQueries'
 import { createWordSet } from '../../text/wordLists'
@@ -11,10 +12,6 @@ import { DESCRIPTOR_CONNECTORS, DESCRIPTOR_EXCEPTIONS, DESCRIPTORS, PHRASE_BOUND
 const DESCRIPTOR_SUFFIX = /(ed|ly|less|wise)$/
 const APOSTROPHE = /['’]/
 const NAME_SYMBOLS = createWordSet(`® ™ % " “ ” ' ‘ ’`)
-
-export function isPlural(token) {
-  return token.lemma !== token.normalized
-}
 
 /** Whether the word at `index` describes a food ("large", "chopped", "bone-in") and does not name one. */
 function isDescriptor(tokens, index) {

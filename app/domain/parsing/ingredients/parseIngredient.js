@@ -17,14 +17,14 @@ function findHeadingTitle({ text, tokens }) {
   const isLabel =
     tokens.length > 1 &&
     tokens.length <= MAX_HEADING_TOKENS &&
-    tokens.at(-1).text === ':' &&
+    tokens.at(-1).normalized === ':' &&
     tokens.every(token => token.type !== 'number')
   return getHeadingTitle(text) ?? (isLabel ? text.slice(0, tokens.at(-1).start).trim() : null)
 }
 
 function isBullet(tokens, index) {
   const isDecimalPoint = getTerm(tokens, index) === '.' && isAttached(tokens, index + 1)
-  return tokens[index]?.type === 'symbol' && tokens[index].text !== '(' && !isDecimalPoint
+  return tokens[index]?.type === 'symbol' && tokens[index].normalized !== '(' && !isDecimalPoint
 }
 
 /** Returns the index after a leading bullet, check box or list number. */

@@ -13,6 +13,7 @@ import {
   SETTING_FOLLOWERS,
   SETTING_INTRODUCERS,
   STOVETOP_TERMS,
+  STOVETOP_VERBS,
   SUGAR_TERMS,
   VERB_INTRODUCERS,
 } from './stepWords'
@@ -73,7 +74,9 @@ function isLowSetting(termsBefore) {
 function isOvenTemperature(celsius, { termsBefore, termsAfter }) {
   if (OVEN_NOUNS.has(termsAfter[0])) return true
   if (celsius >= MIN_USUAL_OVEN_CELSIUS) {
-    const cue = findNearestCue(termsBefore, STOVETOP_TERMS)
+    // In "bake the tomatoes with the oil at 400F", the verb decides and the oil does not.
+    const isBakingSetting = termsBefore[0] === 'at' && termsBefore.some(term => OVEN_VERBS.has(term))
+    const cue = findNearestCue(termsBefore, isBakingSetting ? STOVETOP_VERBS : STOVETOP_TERMS)
     if (cue) return cue === 'oven'
     const isReading =
       termsBefore.some(term => DONENESS_TERMS.has(term)) || termsAfter.some(term => STOVETOP_TERMS.has(term))
@@ -88,7 +91,7 @@ function isUnmarkedSetting({ degrees }, { termsBefore, termsAfter }) {
   if (degrees > UNMARKED_SETTING_RANGE.max) return false
   if (termsAfter[0] === 'oven') return true
   if (!SETTING_INTRODUCERS.has(termsBefore[0])) return false
-  const endsPhrase = termsAfter.length === 0 || SETTING_FOLLOWERS.has(termsAfter[0])
+  const endsPhrase = termsAfter.length === 0 || SETTING_FOLLOWERS.has(termsAfter[0]) || /^\d/.test(termsAfter[0])
   return endsPhrase && findNearestCue(termsBefore, DONENESS_TERMS) === 'oven'
 }
 

@@ -25,11 +25,13 @@ function getScaleTerm(tokens, index) {
 
 function readFigure(tokens, startIndex) {
   const followsValue =
-    isAttached(tokens, startIndex) && tokens[startIndex - 1].text !== '(' && tokens[startIndex - 1].text !== '/'
+    isAttached(tokens, startIndex) &&
+    tokens[startIndex - 1].normalized !== '(' &&
+    tokens[startIndex - 1].normalized !== '/'
   const isNegative = getTerm(tokens, startIndex) === '-' && isAttached(tokens, startIndex + 1) && !followsValue
   const numberIndex = isNegative ? startIndex + 1 : startIndex
   if (!DEGREES.test(getTerm(tokens, numberIndex))) return null
-  const degrees = Number(tokens[numberIndex].text) * (isNegative ? -1 : 1)
+  const degrees = Number(tokens[numberIndex].normalized) * (isNegative ? -1 : 1)
   const markIndex = skipTerm(tokens, numberIndex + 1, '-')
   const hasDegreeMark = isDegreeMark(tokens, markIndex)
   const scaleIndex = hasDegreeMark ? skipTerms(tokens, markIndex + 1, DEGREE_TERMS) : numberIndex + 1

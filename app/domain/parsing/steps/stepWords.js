@@ -12,6 +12,8 @@ export const SUGAR_TERMS = createWordSet('ball boil candy caramel crack mixture 
 /** Mark a temperature in the oven's range as that of frying fat or boiling sugar. */
 export const STOVETOP_TERMS = new Set([...FRYING_TERMS, ...SUGAR_TERMS, 'thermometer'])
 
+export const STOVETOP_VERBS = createWordSet('boil fry frying keep maintain')
+
 /** Mark a temperature below the oven's usual range as that of the food. */
 export const DONENESS_TERMS = createWordSet(`
   center centre cool cooled inside internal internally probe reach reached reaches read reads register registers

@@ -1,5 +1,6 @@
-import { findFoods, getFood } from '../../foods/findFoods'
+import { findFoods } from '../../foods/findFoods'
 import { findMisspelledFoods } from '../../foods/findMisspelledFoods'
+import { getFood } from '../../foods/foodTable'
 import { SHORT_NAMES_BY_FOOD_ID } from '../../foods/spellingWords'
 import { DESCRIPTORS } from '../../parsing/amounts/phraseWords'
 import { readUnit } from '../../parsing/units/units'

@@ -1,43 +1,52 @@
-import { getFoodLineage } from '../../foods/findFoods'
+import { groupByKeys, narrowItems } from '../../../lib/collections'
+import { memoize } from '../../../lib/memoize'
+import { getFoodLineage, hasTrait } from '../../foods/foodTable'
 import { getComposition } from '../../foods/getComposition'
-import {
-  CUT_WORDS,
-  DISTINCT_KIND_IDS,
-  PART_WORDS,
-  PRODUCT_FAMILIES,
-  STATE_WORDS,
-  WHOLE_FOOD_FAMILIES,
-} from './mentionWords'
+import { CUT_WORDS, PART_WORDS, STATE_WORDS } from './referenceWords'
 
 /**
  * The ingredient lines that a phrase in a step refers to.
  * @typedef {object} Resolution
- * @property {import('./indexIngredients').IngredientEntry[]} entries The best matches.
- * @property {import('./indexIngredients').IngredientEntry[]} candidates Every line that the phrase may mean.
+ * @property {import('../types').Ingredient[]} lines The best matches.
+ * @property {import('../types').Ingredient[]} candidates Every line that the phrase may mean.
  */
 
 /** Authors vary the earlier words of a long name: "cream of mushroom soup", "golden mushroom soup". */
 const MAX_CORE_WORD_COUNT = 2
 
-/** Keeps the entries that satisfy `predicate`, or all of them if none does. */
-export function narrowEntries(entries, predicate) {
-  const matchingEntries = entries.filter(predicate)
-  return matchingEntries.length > 0 ? matchingEntries : entries
+const listLineageIds = memoize(food => {
+  const ids = getFoodLineage(food).map(({ id }) => id)
+  if (hasTrait(food, 'namedByFamily')) ids.push(food.family)
+  if (hasTrait(food, 'meat')) ids.push('meat')
+  return ids
+})
+
+/** Indexes ingredient `lines` by food and by word. */
+export function createScope(lines) {
+  return {
+    lines,
+    linesByFoodId: groupByKeys(lines, line => line.foods.map(food => food.id)),
+    linesByLineageId: groupByKeys(lines, line => line.foods.flatMap(listLineageIds)),
+    linesByKeyword: groupByKeys(lines, line => line.keywords),
+    resolutionCache: new Map(),
+  }
 }
 
-function getEntries(entriesByKey, key) {
-  return entriesByKey.get(key) ?? []
+/** Whether a line of `scope` has `word` as the last word of a name. */
+export function hasHeadWord(scope, word) {
+  return getLines(scope.linesByKeyword, word).some(line => line.headWords.has(word))
+}
+
+function getLines(linesByKey, key) {
+  return linesByKey.get(key) ?? []
 }
 
 /** Matches a step's "olive oil" to the listed "oil", and "triple sec" to another orange liqueur. */
 function findByAncestor(scope, food) {
-  if (food.hasNominalParent || DISTINCT_KIND_IDS.has(food.id)) return []
-  if (food.family === 'liqueur' && food.parentId !== 'liqueur')
-    return getEntries(scope.entriesByLineageId, food.parentId)
-  const ancestor = getFoodLineage(food).find(
-    ({ id, family }) => family === food.family && scope.entriesByFoodId.has(id),
-  )
-  return ancestor ? scope.entriesByFoodId.get(ancestor.id) : []
+  if (food.hasNominalParent || hasTrait(food, 'distinctFromParent')) return []
+  if (food.family === 'liqueur' && food.parentId !== 'liqueur') return getLines(scope.linesByLineageId, food.parentId)
+  const ancestor = getFoodLineage(food).find(({ id, family }) => family === food.family && scope.linesByFoodId.has(id))
+  return ancestor ? scope.linesByFoodId.get(ancestor.id) : []
 }
 
 /**
@@ -46,9 +55,9 @@ function findByAncestor(scope, food) {
  */
 function isShortName(food, listedFood) {
   if (listedFood.family === food.family) return true
-  if (PRODUCT_FAMILIES.has(listedFood.family)) return false
+  if (hasTrait(listedFood, 'derived')) return false
   const { contains } = getComposition(listedFood.id)
-  return !WHOLE_FOOD_FAMILIES.has(food.family) || contains.has(food.id) || contains.has(food.parentId)
+  return !hasTrait(food, 'basic') || contains.has(food.id) || contains.has(food.parentId)
 }
 
 /** Returns the words that name the food itself: "lemon" for "lemon zest", "cream" for "whipped cream". */
@@ -58,59 +67,71 @@ function listCoreWords(tokens) {
   return coreWords.length > 0 ? coreWords.slice(-MAX_CORE_WORD_COUNT) : words.slice(-1)
 }
 
-function hasLineWord({ ingredient }, word) {
-  return ingredient.tokens.some(token => token.lemma === word)
+function hasLineWord(line, word) {
+  return line.tokens.some(token => token.lemma === word)
 }
 
 /** Matches a step's "vanilla" to the listed "vanilla extract", and "lemon zest" to "2 lemons". */
 function findByCoreWords(scope, food, tokens) {
   const words = listCoreWords(tokens)
   const lastWord = words.at(-1)
-  const entries = getEntries(scope.entriesByKeyword, lastWord).filter(entry => {
-    if (tokens.length > 1) return words.every(word => hasLineWord(entry, word))
-    if (entry.food === null || entry.headWords.has(lastWord)) return true
-    return entry.foods.some(listedFood => isShortName(food, listedFood))
+  const lines = getLines(scope.linesByKeyword, lastWord).filter(line => {
+    // "Whipped cream" is not the cream cheese.
+    if (food.family === 'dairy' && tokens.length > 1 && line.food && line.food.family !== 'dairy') return false
+    if (tokens.length > 1) return words.every(word => hasLineWord(line, word))
+    if (line.food === null || line.headWords.has(lastWord)) return true
+    return line.foods.some(listedFood => isShortName(food, listedFood))
   })
-  return entries.length > 0 ? entries : getEntries(scope.entriesByLineageId, words.join(' '))
+  return lines.length > 0 ? lines : getLines(scope.linesByLineageId, words.join(' '))
 }
 
 /** "The flour" is a line that says "flour" where there is one, and only otherwise the ground almonds. */
 function findKinds(scope, food, { lemma }) {
-  return narrowEntries(
-    getEntries(scope.entriesByLineageId, food.id),
-    entry => entry.keywords.has(lemma) || entry.food === food,
-  )
+  return narrowItems(getLines(scope.linesByLineageId, food.id), line => line.keywords.has(lemma) || line.food === food)
 }
 
-function findBestEntries(scope, food, tokens, coreWordEntries) {
+function findBestLines(scope, food, tokens, coreWordLines) {
   const lastToken = tokens.at(-1)
-  if (scope.entriesByLineageId.has(food.id)) {
+  if (scope.linesByLineageId.has(food.id)) {
     // "The sugar" is the line that says only "sugar"; "the sugars" also takes in the brown sugar.
-    if (lastToken.lemma !== lastToken.normalized) return scope.entriesByLineageId.get(food.id)
-    return scope.entriesByFoodId.get(food.id) ?? findKinds(scope, food, lastToken)
+    if (lastToken.lemma !== lastToken.normalized) return scope.linesByLineageId.get(food.id)
+    return scope.linesByFoodId.get(food.id) ?? findKinds(scope, food, lastToken)
   }
-  if (coreWordEntries.length > 0) return coreWordEntries
+  if (coreWordLines.length > 0) return coreWordLines
   if (tokens.length > 1 || !CUT_WORDS.has(lastToken.lemma)) return findByAncestor(scope, food)
-  return ['meat', 'fish'].flatMap(id => getEntries(scope.entriesByLineageId, id).slice(0, 1))
+  return ['meat', 'fish'].flatMap(id => getLines(scope.linesByLineageId, id).slice(0, 1))
+}
+
+function compareLines({ location: first }, { location: second }) {
+  return first.partIndex - second.partIndex || first.lineIndex - second.lineIndex
 }
 
 function resolveFood(scope, food, tokens) {
-  const coreWordEntries = findByCoreWords(scope, food, tokens)
-  const entries = findBestEntries(scope, food, tokens, coreWordEntries)
+  const coreWordLines = findByCoreWords(scope, food, tokens)
+  // "Zest of 2 lemons" is as good a match for "lemon zest" as a line with that name.
+  const rewordedLines =
+    tokens.length > 1
+      ? coreWordLines.filter(
+          line => tokens.every(({ lemma }) => hasLineWord(line, lemma)) && PART_WORDS.has(tokens.at(-1).lemma),
+        )
+      : []
+  const lines = [...new Set([...findBestLines(scope, food, tokens, coreWordLines), ...rewordedLines])].sort(
+    compareLines,
+  )
   // Beside a better match, "the lemon" may still mean the lemon juice, but "the garlic" is not the garlic powder.
   const isSameFood = word => PART_WORDS.has(word) || tokens.some(token => token.lemma === word)
-  const sameFoodEntries = coreWordEntries.filter(entry => [...entry.headWords].some(isSameFood))
-  const kindEntries = findKinds(scope, food, tokens.at(-1)).filter(entry => entry.food?.family === food.family)
-  return { entries, candidates: [...new Set([...entries, ...kindEntries, ...sameFoodEntries])] }
+  const sameFoodLines = coreWordLines.filter(line => [...line.headWords].some(isSameFood))
+  const kindLines = findKinds(scope, food, tokens.at(-1)).filter(line => line.food?.family === food.family)
+  return { lines, candidates: [...new Set([...lines, ...kindLines, ...sameFoodLines])] }
 }
 
 function resolveWord(scope, word) {
-  const candidates = getEntries(scope.entriesByKeyword, word)
-  return { entries: candidates.filter(entry => entry.food === null || entry.headWords.has(word)), candidates }
+  const candidates = getLines(scope.linesByKeyword, word)
+  return { lines: candidates.filter(line => line.food === null || line.headWords.has(word)), candidates }
 }
 
 /**
- * Finds the lines of `scope` that `tokens` refer to. Equal phrases share one result, which keeps the audit linear.
+ * Finds the lines of `scope` that `tokens` refer to. Equal phrases share one result, which keeps the analysis linear.
  * @param {import('../../foods/findFoods').Food | null} food Null for a single word that is not in the lexicon.
  * @returns {Resolution}
  */

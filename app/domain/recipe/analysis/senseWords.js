@@ -27,26 +27,25 @@ export const CONTRAST_WORDS = createWordSet('regular real normal ordinary standa
 
 export const DEFINITE_WORDS = createWordSet('the each your remaining reserved')
 
-/** Verbs whose object the recipe makes: "prepare the béchamel". */
-export const RESULT_VERBS = createWordSet('make making prepare preparing prep assemble')
-
-/** In an ingredient line, these start a note on what the ingredient is for or how it is cut. */
-export const PURPOSE_WORDS = createWordSet('for into from the')
-
-export const DISCARD_WORDS = createWordSet('removed discarded trimmed cut stripped')
-
 /** End the phrase that a food belongs to. */
 export const CONJUNCTIONS = createWordSet('and or with plus')
 
-/** Dishes whose name, before a food of one of COMPONENT_FAMILIES, is only that food's purpose. */
-export const PURPOSE_DISHES = createWordSet('burger cake hamburger pancake pie pizza sandwich soup tart')
+/** Food names that are verbs when they are singular and open a clause: "and toast until golden". */
+export const VERB_HOMONYMS = createWordSet(`
+  roll wrap toast chop mince sprinkle crumble crisp pulse char preserve roast rub spread dip squash
+`)
 
-export const COMPONENT_FAMILIES = createWordSet('cheese fruit pickle vegetable')
+export const CLAUSE_OPENERS = createWordSet('and then to or now finely roughly lightly gently tightly evenly')
 
-/** Products whose only certain allergen is the wheat of their flour, which a flour named before them replaces. */
-export const FLOUR_PRODUCT_IDS = new Set(
-  splitList('batter, bread, cookie, cracker, dough, flour tortilla, noodle, pasta, pizza dough'),
-)
+/** Near "pepper", these show that it is the spice. */
+export const SEASONING_WORDS = createWordSet('salt season seasoning pinch grind ground cracked taste')
 
-/** May stand between "or" and an alternative. */
-export const ALTERNATIVE_FILLERS = createWordSet('just use')
+/** After a food, these make it a colour: "turns hazelnut brown". */
+export const COLOR_WORDS = createWordSet('brown green yellow red pink color colour colored coloured hue')
+
+/** Tools whose name, after "a", reads as a piece of food. */
+export const TOOL_NAMES = new Set(splitList('cake slice, egg slice, fish slice, egg whisk, fish turner'))
+
+/** Shortly before a food, these show that it is bought ready-made. A package word needs "of": "a jar of pesto". */
+export const READY_MADE_WORDS = createWordSet('bought storebought premade readymade jarred bottled canned tinned')
+export const PACKAGE_WORDS = createWordSet('bag bottle box can carton container jar pack package packet pouch tin tub')

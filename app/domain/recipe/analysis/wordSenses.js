@@ -1,29 +1,32 @@
+import { SENSES_BY_WORD } from '../../foods/data/stepNames'
+import { getFood, hasTrait, isFoodName, matchFoodName } from '../../foods/foodTable'
+import { singularizeWord } from '../../text/inflection'
 import { skipHyphen } from '../../text/phraseIndex'
-import { getPreviousTerm, getTerm, isSentenceEnd } from '../../text/tokenQueries'
+import { getPreviousTerm, getTerm, isPlural, isSentenceEnd } from '../../text/tokenQueries'
+import { ALTERNATIVE_FILLERS, DISCARD_WORDS, PURPOSE_DISHES, PURPOSE_WORDS } from './lineWords'
 import {
-  ALTERNATIVE_FILLERS,
+  CLAUSE_OPENERS,
   CLAUSE_OPENING_WORDS,
-  COMPONENT_FAMILIES,
+  COLOR_WORDS,
   CONJUNCTIONS,
   DEFINITE_WORDS,
-  DISCARD_WORDS,
-  FLOUR_PRODUCT_IDS,
   FOOD_VERBS,
   IMITATION_SUFFIXES,
   OBJECT_WORDS,
-  PURPOSE_DISHES,
-  PURPOSE_WORDS,
+  PACKAGE_WORDS,
   RARE_FOOD_VERBS,
-  RESULT_VERBS,
+  READY_MADE_WORDS,
   SERVING_PREPOSITIONS,
   SERVING_VERBS,
+  TOOL_NAMES,
   TOPPING_VERBS,
+  VERB_HOMONYMS,
 } from './senseWords'
 
 const MAX_CONTEXT_WORD_COUNT = 4
 
 /** Lists the few words before `match` in its own phrase, nearest first. */
-function listPrecedingWords(tokens, { startIndex }) {
+export function listPrecedingWords(tokens, { startIndex }) {
   const words = []
   for (let index = startIndex - 1; index >= 0 && words.length < MAX_CONTEXT_WORD_COUNT; index--) {
     if (tokens[index].type !== 'word' || CONJUNCTIONS.has(tokens[index].normalized)) break
@@ -74,16 +77,6 @@ export function isDefinite(tokens, match) {
   return DEFINITE_WORDS.has(tokens[match.startIndex - 1]?.normalized)
 }
 
-/** Whether a step says that the recipe makes this dish: "make the pesto", "For the lemon curd:". */
-export function isStatedResult(tokens, match) {
-  if (!match.food.isDish) return false
-  const words = listPrecedingWords(tokens, match)
-  const articleIndex = words.indexOf('the')
-  if (articleIndex !== 0 && articleIndex !== 1) return false
-  const isLabel = words[articleIndex + 1] === 'for' && match.startIndex === articleIndex + 2
-  return isLabel || RESULT_VERBS.has(words[articleIndex + 1])
-}
-
 /**
  * Whether `match`, in an ingredient line, is part of a note rather than something to buy: "sugar, for the crust",
  * "cauliflower, cut into steaks", "kale, ribs removed".
@@ -100,16 +93,14 @@ export function isInNote(tokens, match) {
 /** Whether `match` only says what the next food is for: "pie apples", "pizza cheese". */
 export function isPurposeModifier(tokens, { startIndex, endIndex }, nextMatch) {
   const isSingleWord = nextMatch?.startIndex === endIndex && endIndex - startIndex === 1
-  return (
-    isSingleWord && PURPOSE_DISHES.has(tokens[startIndex].normalized) && COMPONENT_FAMILIES.has(nextMatch.food.family)
-  )
+  return isSingleWord && PURPOSE_DISHES.has(tokens[startIndex].normalized) && hasTrait(nextMatch.food, 'filling')
 }
 
 /** Whether the product may lack what its name usually has: "egg substitute", "almond flour crackers". */
 export function isImitation(tokens, { food, startIndex, endIndex }, previousMatch) {
   if (IMITATION_SUFFIXES.has(tokens[skipHyphen(tokens, endIndex)]?.lemma)) return true
   return (
-    previousMatch?.endIndex === startIndex && previousMatch.food.family === 'flour' && FLOUR_PRODUCT_IDS.has(food.id)
+    previousMatch?.endIndex === startIndex && previousMatch.food.family === 'flour' && hasTrait(food, 'flourProduct')
   )
 }
 
@@ -117,4 +108,39 @@ export function isImitation(tokens, { food, startIndex, endIndex }, previousMatc
 export function isAlternative(tokens, index) {
   const nextToken = tokens[skipHyphen(tokens, index + 1)]
   return getPreviousTerm(tokens, index, ALTERNATIVE_FILLERS) === 'or' && nextToken?.normalized !== 'free'
+}
+
+/** Whether `match` is a verb such as "toast" or "roll" at the start of a clause. */
+export function isVerbHomonym(tokens, { startIndex, endIndex }) {
+  if (endIndex - startIndex > 1 || !VERB_HOMONYMS.has(tokens[startIndex].normalized)) return false
+  const previousToken = tokens[startIndex - 1]
+  const isListItem = previousToken !== undefined && [',', 'and'].includes(tokens[endIndex]?.lemma)
+  return !isListItem && (previousToken?.type !== 'word' || CLAUSE_OPENERS.has(previousToken.lemma))
+}
+
+/** Whether `match` is a colour, a tool or one side of a comparison: "milder than soy sauce". */
+export function isFigurative(tokens, match) {
+  const [previousWord, earlierWord = ''] = listPrecedingWords(tokens, match)
+  if (previousWord === 'than') return earlierWord.endsWith('er') && !isFoodName(earlierWord)
+  const nextIndex = skipHyphen(tokens, match.endIndex)
+  const nextWord = getTerm(tokens, nextIndex)
+  const hasArticle = previousWord === 'a' || previousWord === 'an'
+  if (hasArticle && TOOL_NAMES.has(`${tokens[match.startIndex].normalized} ${nextWord}`)) return true
+  // In "let the butter brown" and "until almonds brown", the last word is a verb.
+  if (!COLOR_WORDS.has(nextWord) || isPlural(tokens[match.endIndex - 1]) || isDefinite(tokens, match)) return false
+  return previousWord !== 'let' && !matchFoodName(tokens, nextIndex)
+}
+
+export function isReadyMade(tokens, match) {
+  return listPrecedingWords(tokens, match).some(
+    (word, index, words) =>
+      READY_MADE_WORDS.has(word) || (word === 'of' && PACKAGE_WORDS.has(singularizeWord(words[index + 1] ?? ''))),
+  )
+}
+
+/** @param {('drink' | 'counted' | 'spooned')[]} contexts Those of SENSES_BY_WORD that hold for `match`. */
+export function applySense(tokens, match, contexts) {
+  const senses = match.endIndex - match.startIndex === 1 && SENSES_BY_WORD.get(tokens[match.startIndex].lemma)
+  const context = senses && contexts.find(name => name in senses)
+  return context ? { ...match, food: getFood(senses[context]) } : match
 }

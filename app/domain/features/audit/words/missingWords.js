@@ -1,10 +1,6 @@
 import { createWordSet, splitList } from '../../../text/wordLists'
 
-/** Foods that a step may use without listing them, with their kinds. */
-export const STAPLE_FOOD_IDS = splitList('water, ice, salt, black pepper, cooking spray')
-
-/** Fat or flour is only for the pan in a sentence with one of GREASING_WORDS. */
-export const GREASE_FOOD_IDS = splitList('oil, butter, shortening, lard, flour, rice flour, cornmeal, semolina')
+/** Near one of these, fat or flour is only for the pan. */
 export const GREASING_WORDS = createWordSet(`
   grease greasing spray sprayed spritz mist dust dusted dusting floured counter grate sticking sticky
 `)

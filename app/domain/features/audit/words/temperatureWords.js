@@ -45,3 +45,8 @@ export const INSTRUCTION_BOUNDARIES = createWordSet(', ; : ( ) or and then')
 
 /** In a step that sets a low oven, these show that it only holds or proofs the food. */
 export const HOLDING_WORDS = createWordSet('warm proof prove rise')
+
+/** With one of these, a part uses the oven as another part has set it. */
+export const SAME_OVEN_PHRASES = splitList(
+  'same oven, same temperature, same temp, same heat, oven still, oven on, alongside the',
+)

@@ -61,9 +61,6 @@ export const TOPPING_NOUNS = splitList('toppings, garnishes, fixings, accompanim
 /** After a group word, these start a list of its members: "herbs such as dill". */
 export const LIST_OPENERS = createWordSet(': like such')
 
-/** A line of these families that has no amount is added to taste. */
-export const TO_TASTE_FAMILIES = createWordSet('spice herb oil water')
-
 /** Lemmas of kitchen supplies that are not food. */
 export const SUPPLY_NOUNS = createWordSet(`
   cheesecloth foil liner paper parchment skewer string thermometer toothpick twine

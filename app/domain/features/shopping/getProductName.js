@@ -1,8 +1,7 @@
 import { findFoods } from '../../foods/findFoods'
 import { findQualifiers } from '../../foods/findQualifiers'
 import { tokenizeText } from '../../text/tokenizeText'
-import { analyzeLine } from '../rules/scanLine'
-import { CONNECTORS, MIXING_WORDS, REMARK_STARTERS, VARIETY_WORDS } from './shoppingWords'
+import { CONNECTORS, REMARK_STARTERS, VARIETY_WORDS } from './shoppingWords'
 
 const NOTE_CLAUSE_SEPARATOR = /[,;()[\]]/
 const TEXT_AFTER_BRACKETS = /^\([^)]*\)([^,;(]+)/
@@ -25,8 +24,7 @@ function removeLaterAmounts({ text, tokens, name, amounts }) {
   const laterAmount = amounts.find(({ measure }) => measure.start > nameStart)
   if (!laterAmount) return name
   const { startIndex } = laterAmount.measure
-  const endIndex = MIXING_WORDS.has(tokens[startIndex - 2]?.normalized) ? startIndex - 2 : startIndex
-  const shortName = name.slice(0, tokens[endIndex].start - nameStart)
+  const shortName = name.slice(0, tokens[startIndex].start - nameStart)
   if (findLastFoodEnd(shortName) > 0) return shortName
   return tokens[startIndex - 1]?.normalized === 'or' ? name.slice(laterAmount.measure.end - nameStart) : name
 }
@@ -41,9 +39,8 @@ function appendTextAfterBrackets(name, note) {
 }
 
 /** Reads on to the first food of "4 boneless (skinless chicken breasts)", whose parsed name has none. */
-function extendToFirstFood({ text, tokens, amounts, name }) {
-  // Unlike findFoods, this skips the gluten of "gluten-free".
-  const [match] = analyzeLine(text, 'ingredient', tokens).matches
+function extendToFirstFood({ text, tokens, amounts, name, phrases }) {
+  const [match] = phrases
   if (!match) return name
   const startIndex = amounts.findLast(amount => amount.endIndex <= match.startIndex)?.endIndex ?? 0
   return text.slice(tokens[startIndex].start, tokens[match.endIndex - 1].end).replace(BRACKETS, ' ')
@@ -81,7 +78,7 @@ function listVarieties(name, note) {
  * Returns the parsed name of `ingredient` together with the words of its note that say what to buy.
  * @param {import('../../recipe/types').Ingredient} ingredient
  */
-export function getFullName(ingredient) {
+export function getProductName(ingredient) {
   const note = ingredient.note ?? ''
   const name = appendTextAfterBrackets(removeLaterAmounts(ingredient), note)
   if (findLastFoodEnd(name) === 0) return extendToFirstFood(ingredient).trim() || ingredient.text.trim()

@@ -1,0 +1,47 @@
+import { createTestStores, saveRecipe } from '../../test/testStores'
+import { matchRules } from '../domain/features/rules/findRuleViolations'
+import { searchRecipes } from './libraryRepository'
+import { listDinnerCandidates, listEntries } from './planRepository'
+import { updateRecipe } from './recipeRepository'
+
+const RULES = [{ kind: 'allergy', subject: 'sesame', active: true }]
+const NO_STYLE = { register: null, effort: null }
+const DATE = '2027-02-02'
+
+let stores
+
+beforeEach(async () => {
+  stores = await createTestStores()
+  const { id } = await saveRecipe(stores, { title: 'Noodles', ingredients: ['3 tbsp tahini'] })
+  await stores.plannerStore.planRecipe(DATE, id)
+  const emptyIndex = { lexiconVersion: 0, foodScan: { lines: [] }, foodGroups: '', foodWords: '' }
+  await updateRecipe(stores.database, id, emptyIndex)
+})
+
+function listRecipes(rules) {
+  return searchRecipes(stores.database, { query: '', ...NO_STYLE, rules }, { limit: 10, offset: 0 })
+}
+
+describe('a recipe that awaits re-indexing', () => {
+  test('has its warning in the Library', async () => {
+    const [{ foodScan }] = await listRecipes([])
+
+    expect(matchRules(foodScan, RULES)).toHaveLength(1)
+  })
+
+  test('does not pass the rule filter', async () => {
+    expect(await listRecipes(RULES)).toEqual([])
+  })
+
+  test('has its warning in the Planner', async () => {
+    const [{ recipe }] = await listEntries(stores.database, DATE, DATE)
+
+    expect(matchRules(recipe.foodScan, RULES)).toHaveLength(1)
+  })
+
+  test('is not offered to Fill week', async () => {
+    const options = { style: NO_STYLE, rules: RULES, excludedRecipeIds: [], limit: 10 }
+
+    expect(await listDinnerCandidates(stores.database, options)).toEqual([])
+  })
+})

@@ -1,3 +1,0 @@
-export function hasWord(tokens, words) {
-  return tokens.some(token => words.has(token.lemma))
-}
