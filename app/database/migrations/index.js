@@ -6,6 +6,31 @@ import photos from './05-photos'
 import imports from './06-imports'
 import plans from './07-plans'
 import dropPlanTrigger from './08-dropPlanTrigger'
+import recipeDetails from './09-recipeDetails'
+import recipePhotos from './10-recipePhotos'
+import importPhotos from './11-importPhotos'
+import people from './12-people'
+import assistant from './13-assistant'
+import meals from './14-meals'
+import mealCooking from './15-mealCooking'
+import library from './16-library'
 
 /** SQL scripts in order. `PRAGMA user_version` counts those applied, so append; never edit a released one. */
-export const MIGRATIONS = [recipes, preferences, chats, kitchen, photos, imports, plans, dropPlanTrigger]
+export const MIGRATIONS = [
+  recipes,
+  preferences,
+  chats,
+  kitchen,
+  photos,
+  imports,
+  plans,
+  dropPlanTrigger,
+  recipeDetails,
+  recipePhotos,
+  importPhotos,
+  people,
+  assistant,
+  meals,
+  mealCooking,
+  library,
+]
