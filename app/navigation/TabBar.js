@@ -7,11 +7,13 @@ import AddRecipeButton from '../components/library/AddRecipeButton'
 import { createStyles } from '../style/createStyles'
 import { MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../style/tokens'
 
+const ADD_BUTTON_GAP = 60
+
 const TAB_ICONS = {
   Library: 'book-open-outline',
   Ask: 'chat-outline',
   Planner: 'calendar-text-outline',
-  Preferences: 'heart-outline',
+  Shopping: 'basket-outline',
 }
 
 export default function TabBar({ state, navigation, insets }) {
@@ -49,10 +51,12 @@ export default function TabBar({ state, navigation, insets }) {
   })
 
   return (
-    <View role='tablist' style={[styles.bar, { marginBottom: insets.bottom + spacing.md }]}>
-      <View style={styles.tabGroup}>{tabs.slice(0, 2)}</View>
+    <View style={[styles.bar, { marginBottom: insets.bottom + spacing.md }]}>
+      <View role='tablist' style={styles.tabList}>
+        <View style={styles.tabGroup}>{tabs.slice(0, 2)}</View>
+        <View style={styles.tabGroup}>{tabs.slice(2)}</View>
+      </View>
       <AddRecipeButton style={styles.addButton} />
-      <View style={styles.tabGroup}>{tabs.slice(2)}</View>
     </View>
   )
 }
@@ -60,8 +64,6 @@ export default function TabBar({ state, navigation, insets }) {
 const useStyles = createStyles(({ colors, shadows }) => ({
   bar: {
     height: sizes.tabBar,
-    flexDirection: 'row',
-    gap: spacing.xs,
     // Lists scroll in behind the rounded top edge.
     marginTop: -spacing.xs,
     marginHorizontal: spacing.lg,
@@ -69,9 +71,10 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     backgroundColor: colors.raised,
     boxShadow: shadows.floating,
   },
+  tabList: { flex: 1, flexDirection: 'row', gap: ADD_BUTTON_GAP },
   tabGroup: { flex: 1, flexDirection: 'row' },
-  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.surface },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.surface },
   selectedTab: { backgroundColor: colors.surface },
   label: { paddingHorizontal: spacing.xs, fontSize: 12 },
-  addButton: { marginTop: -spacing.xs },
+  addButton: { position: 'absolute', top: -spacing.xs, alignSelf: 'center' },
 }))

@@ -6,7 +6,7 @@ import { useShareIntake } from '../hooks/lifecycle/useShareIntake'
 import AskScreen from '../screens/assistant/AskScreen'
 import LibraryScreen from '../screens/library/LibraryScreen'
 import PlannerScreen from '../screens/planner/PlannerScreen'
-import PreferencesScreen from '../screens/preferences/PreferencesScreen'
+import ShoppingListScreen from '../screens/shopping/ShoppingListScreen'
 import TabBar from './TabBar'
 
 const Tabs = createBottomTabNavigator()
@@ -22,7 +22,7 @@ export default function TabNavigator() {
       <Tabs.Screen name='Library' component={LibraryScreen} />
       <Tabs.Screen name='Ask' component={AskScreen} />
       <Tabs.Screen name='Planner' component={PlannerScreen} />
-      <Tabs.Screen name='Preferences' component={PreferencesScreen} />
+      <Tabs.Screen name='Shopping' component={ShoppingListScreen} />
     </Tabs.Navigator>
   )
 }

@@ -13,11 +13,11 @@ import ImportScreen from '../screens/import/ImportScreen'
 import SourceTextScreen from '../screens/import/SourceTextScreen'
 import ChooseDinnerScreen from '../screens/planner/ChooseDinnerScreen'
 import EditRuleScreen from '../screens/preferences/EditRuleScreen'
+import PreferencesScreen from '../screens/preferences/PreferencesScreen'
 import SettingsScreen from '../screens/preferences/SettingsScreen'
 import AuditScreen from '../screens/recipe/AuditScreen'
 import EditRecipeScreen from '../screens/recipe/EditRecipeScreen'
 import RecipeDetailScreen from '../screens/recipe/RecipeDetailScreen'
-import ShoppingListScreen from '../screens/shopping/ShoppingListScreen'
 
 export const FROM_RIGHT = { animation: 'slide_from_right' }
 
@@ -43,8 +43,8 @@ export const ROUTES = {
   SourceText: { component: SourceTextScreen },
 
   ChooseDinner: { component: ChooseDinnerScreen, options: FROM_BOTTOM },
-  ShoppingList: { component: ShoppingListScreen },
 
+  Preferences: { component: PreferencesScreen },
   Settings: { component: SettingsScreen },
   EditRule: { component: EditRuleScreen, options: FROM_BOTTOM },
   SignIn: { component: SignInScreen, options: FROM_BOTTOM },

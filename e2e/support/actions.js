@@ -72,11 +72,12 @@ export async function createRecipe(page, recipe) {
 
 /** Adds one of the common allergies from a tab, and ends on the Library. */
 export async function addAllergy(page, label, { member = '' } = {}) {
-  await openTab(page, 'Preferences')
+  await pressButton(page, 'Preferences')
   await pressButton(page, 'Add an allergy or diet')
   await getChip(page, label).click()
   await getField(page, 'Who is it for?').fill(member)
   await pressButton(page, 'Continue')
   await pressButton(page, 'Add rule')
+  await pressButton(page, 'Back')
   await openTab(page, 'Library')
 }

@@ -2,10 +2,10 @@ import { readFile } from 'node:fs/promises'
 
 import { expect } from '@playwright/test'
 
-import { getHeading, openTab, pressButton } from './actions'
+import { getHeading, pressButton } from './actions'
 
 export async function openFromSettings(page, rowName) {
-  await openTab(page, 'Preferences')
+  await pressButton(page, 'Preferences')
   await pressButton(page, 'Settings')
   await pressButton(page, rowName)
 }

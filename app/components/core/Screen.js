@@ -13,7 +13,8 @@ import IconButton from './IconButton'
 
 /**
  * The frame of every screen: header, body, running timers, and a footer that stays above the keyboard.
- * `isModal` shows Close in place of Back. A tab screen has neither, and the tab bar covers its bottom inset.
+ * `isModal` shows Close in place of Back. A tab screen has neither: its header ends with Preferences, and the tab bar
+ * covers its bottom inset.
  */
 export default function Screen({
   title,
@@ -39,10 +40,22 @@ export default function Screen({
       {...backButtonProps}
     />
   )
+  const headerActions = (
+    <>
+      {actions}
+      {isTab && (
+        <IconButton
+          icon='account-heart-outline'
+          label='Preferences'
+          onPress={() => navigation.navigate('Preferences')}
+        />
+      )}
+    </>
+  )
 
   return (
     <View style={[styles.screen, { paddingBottom: bottomInset }]}>
-      <Header title={title} leading={backButton} actions={actions}>
+      <Header title={title} leading={backButton} actions={headerActions}>
         {pinnedContent}
       </Header>
       <View style={styles.body}>{children}</View>

@@ -17,7 +17,7 @@ function ShopWeekButton() {
     const selectedEntries = await openSheet(ShopWeekSheet, { entries, today: clockStore.today })
     if (!selectedEntries) return
     await shoppingStore.addPlanEntries(selectedEntries)
-    navigation.navigate('ShoppingList')
+    navigation.navigate('Shopping')
   })
 
   return (

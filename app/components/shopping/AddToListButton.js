@@ -18,7 +18,7 @@ function AddToListButton({ recipe }) {
   const addRecipe = useAction(async () => {
     const lineCount = await shoppingStore.addRecipe(recipe.id, servings)
     if (lineCount === 0) return showToast('There is nothing to buy for this recipe.')
-    const action = { label: 'View', onPress: () => navigation.navigate('ShoppingList') }
+    const action = { label: 'View', onPress: () => navigation.popTo('Tabs', { screen: 'Shopping' }) }
     showToast(`On your list for ${formatServings(servings)}`, { action })
   })
 

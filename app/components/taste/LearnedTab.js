@@ -27,7 +27,11 @@ function LearnedTab() {
         title='Nothing learned yet'
         message='Tell the assistant what you love or can’t stand, and your phone remembers it here.'
       >
-        <Button icon='chat-outline' label='Ask the assistant' onPress={() => navigation.navigate('Ask')} />
+        <Button
+          icon='chat-outline'
+          label='Ask the assistant'
+          onPress={() => navigation.popTo('Tabs', { screen: 'Ask' })}
+        />
       </EmptyState>
     )
   }

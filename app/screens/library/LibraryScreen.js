@@ -7,7 +7,6 @@ import Screen from '../../components/core/Screen'
 import PendingImports from '../../components/import/PendingImports'
 import RecipeBrowser from '../../components/library/RecipeBrowser'
 import UnfinishedDrafts from '../../components/library/UnfinishedDrafts'
-import ShoppingListButton from '../../components/shopping/ShoppingListButton'
 import { useNewRecipe } from '../../hooks/drafts/useNewRecipe'
 
 export default function LibraryScreen({ navigation }) {
@@ -35,7 +34,7 @@ export default function LibraryScreen({ navigation }) {
   )
 
   return (
-    <Screen title={<Logo />} actions={<ShoppingListButton />}>
+    <Screen title={<Logo />}>
       <RecipeBrowser
         header={banners}
         emptyState={emptyState}

@@ -7,7 +7,6 @@ import Screen from '../../components/core/Screen'
 import DayList from '../../components/planner/DayList'
 import PlannerFooter from '../../components/planner/PlannerFooter'
 import WeekSwitcher from '../../components/planner/WeekSwitcher'
-import ShoppingListButton from '../../components/shopping/ShoppingListButton'
 import StyleBar from '../../components/style/StyleBar'
 import { useStores } from '../../context/StoresContext'
 import { usePlannerRequest } from '../../hooks/api/usePlannerRequest'
@@ -26,7 +25,7 @@ function PlannerScreen() {
   )
 
   return (
-    <Screen title='Planner' actions={<ShoppingListButton />} pinnedContent={styleBar} footer={footer}>
+    <Screen title='Planner' pinnedContent={styleBar} footer={footer}>
       <WeekSwitcher />
       <DayList
         key={plannerStore.week.weekStart}

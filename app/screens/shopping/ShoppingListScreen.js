@@ -62,11 +62,7 @@ function ShoppingListScreen({ navigation }) {
             title='Nothing to buy'
             message='Type an item above, or add a recipe or a planned week.'
           >
-            <Button
-              variant='secondary'
-              label='Browse recipes'
-              onPress={() => navigation.popTo('Tabs', { screen: 'Library' })}
-            />
+            <Button variant='secondary' label='Browse recipes' onPress={() => navigation.navigate('Library')} />
           </EmptyState>
         </ScrollBody>
       ) : (

@@ -11,7 +11,7 @@ beforeEach(async () => {
   stores = await createTestStores()
   await stores.shoppingStore.addTypedText('milk, 2 lemons')
   user = await renderApp(stores)
-  await pressControl('button', 'Shopping list')
+  await pressControl('tab', 'Shopping')
 })
 
 async function pressControl(role, name) {
