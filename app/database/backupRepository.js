@@ -18,8 +18,9 @@ async function attachVariantsAndFindings(database, recipes) {
     'SELECT * FROM auditFindings WHERE recipeId IN (SELECT value FROM json_each(?)) ORDER BY key',
     [JSON.stringify(recipeIds)],
   )
-  return recipes.map(recipe => ({
+  return recipes.map(({ photoId, ...recipe }) => ({
     ...recipe,
+    photoIds: photoId ? [photoId] : [],
     variants: variants.filter(variant => variant.recipeId === recipe.id),
     findings: findings.filter(finding => finding.recipeId === recipe.id),
   }))
@@ -67,9 +68,9 @@ function listChildRecords(recipes, field) {
 export async function mergeRecipes(transaction, { recipes, newRecipes }) {
   const newVariants = await selectNewRecords(transaction, 'variants', listChildRecords(recipes, 'variants'))
   const parsedVariants = newVariants.map(variant => ({ ...variant, parsedRecipe: parseRecipe(variant.recipeText) }))
-  const recipeRows = newRecipes.map(({ variants, findings, ...fields }) => {
+  const recipeRows = newRecipes.map(({ variants, findings, photoIds, ...fields }) => {
     const currentVariant = parsedVariants.find(variant => variant.id === fields.currentVariantId)
-    return { ...fields, ...buildRecipeSummary(currentVariant, fields.tagEdits) }
+    return { ...fields, photoId: photoIds[0], ...buildRecipeSummary(currentVariant, fields.tagEdits) }
   })
   await insertRows(transaction, 'recipes', recipeRows)
   await insertVariants(transaction, parsedVariants)

@@ -30,7 +30,11 @@ describe('a backup restored into an empty app', () => {
   test('gives back every record of a version 1 file', async () => {
     await restoreBackup(stores, BACKUP)
 
-    expect(await getContents(stores)).toEqual(omitBackupTime(createVersion1Contents()))
+    const { manifest, ...version1Files } = omitBackupTime(createVersion1Contents())
+    expect(await getContents(stores)).toMatchObject({
+      ...version1Files,
+      manifest: { version: 2, photoIds: ['flatbread'] },
+    })
   })
 
   test.each(['recipes', 'variants', 'parts', 'ingredients', 'steps', 'auditFindings'])(
@@ -157,7 +161,7 @@ describe('a restore that cannot finish changes nothing', () => {
   }
 
   test.each([
-    ['a newer version', editBackup(files => (files[MANIFEST] = { format: 'saltbox-backup', version: 2 })), /newer/],
+    ['a newer version', editBackup(files => (files[MANIFEST] = { format: 'saltbox-backup', version: 3 })), /newer/],
     ['a truncated file', { ...BACKUP, bytes: BACKUP.bytes.slice(0, -30) }, /damaged or incomplete/],
     ['a changed bit in a record', corruptFile(BACKUP, 'Foil'), /damaged or incomplete/],
     ['a changed bit in a photo', corruptFile(BACKUP, PHOTO_BYTES), /damaged or incomplete/],

@@ -19,9 +19,10 @@ async function mergeRecipeSection({ transaction, reader, task, addPhoto }) {
   async function mergeBatch(recipes) {
     const newRecipes = []
     for (const recipe of await selectNewRecords(transaction, 'recipes', recipes)) {
-      const photo = await reader.readPhoto(recipe.id, task.yieldControl)
-      newRecipes.push({ ...recipe, photoId: photo && (await addPhoto(photo)) })
-      if (photo) counts.photos++
+      const photoIds = recipe.photoIds.filter(photoId => reader.hasPhoto(photoId))
+      for (const photoId of photoIds) await addPhoto(await reader.readPhoto(photoId, task.yieldControl), photoId)
+      newRecipes.push({ ...recipe, photoIds })
+      counts.photos += photoIds.length
     }
     counts.variants += await mergeRecipes(transaction, { recipes, newRecipes })
     counts.recipes += newRecipes.length

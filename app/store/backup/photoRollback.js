@@ -2,15 +2,15 @@ import { listPhotoIdsInUse } from '../../database/photoRepository'
 import { getSettings, saveSettings } from '../../database/settingsRepository'
 
 /**
- * Runs `operation(addPhoto)`, and deletes the photo files that it added if it rejects. `addPhoto(bytes)` resolves to
- * a new photo id, so no existing file is overwritten.
+ * Runs `operation(addPhoto)`, and deletes the photo files that it added if it rejects. `addPhoto(bytes, photoId)`
+ * resolves to `photoId`, which defaults to a new id. It never overwrites an existing file.
  */
 export async function runWithPhotoRollback({ database, services }, operation) {
   const { createId, errorReporter, photoFiles } = services
   const photoIds = []
 
-  async function addPhoto(bytes) {
-    const photoId = createId()
+  async function addPhoto(bytes, photoId = createId()) {
+    if (await photoFiles.findPhotoUri(photoId)) return photoId
     photoIds.push(photoId)
     await photoFiles.writePhoto(photoId, bytes)
     return photoId

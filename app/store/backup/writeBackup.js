@@ -13,7 +13,7 @@ import { ZipWriter } from '../../lib/files/ZipWriter'
 async function writeSections(transaction, zipWriter, task) {
   task.startCounting(await countRecipesAndPhotos(transaction))
   const pageCounts = {}
-  const photos = []
+  const photoIds = new Set()
   for (const sectionName of SECTION_NAMES) {
     pageCounts[sectionName] = 0
     await readStoredSection(transaction, sectionName, records => {
@@ -21,33 +21,33 @@ async function writeSections(transaction, zipWriter, task) {
       const page = records.map(record => BACKUP_SECTIONS[sectionName].schema.parse(record))
       zipWriter.addJsonFile(`data/${getPageName(sectionName, ++pageCounts[sectionName])}`, page)
       if (sectionName !== 'recipes') return task.yieldControl()
-      photos.push(...records.filter(recipe => recipe.photoId).map(({ id, photoId }) => ({ recipeId: id, photoId })))
+      records.flatMap(recipe => recipe.photoIds).forEach(photoId => photoIds.add(photoId))
       return task.completeItems(records.length)
     })
   }
-  return { pageCounts, photos }
+  return { pageCounts, photoIds }
 }
 
-/** Writes a backup to `document`. `missingPhotoCount` counts the recipes whose photo file is not on the phone. */
+/** Writes a backup to `document`. `missingPhotoCount` counts the photos whose file is not on the phone. */
 export async function writeBackup({ database, services }, document, task) {
   const zipWriter = new ZipWriter(document)
   // One transaction, so that no section refers to a row that was written after its own section was read.
-  const { pageCounts, photos } = await database.runTransaction(transaction =>
+  const { pageCounts, photoIds } = await database.runTransaction(transaction =>
     writeSections(transaction, zipWriter, task),
   )
 
-  const photoRecipeIds = []
-  for (const { recipeId, photoId } of photos) {
+  const writtenPhotoIds = []
+  for (const photoId of photoIds) {
     const bytes = await services.photoFiles.readPhoto(photoId)
     if (bytes) {
-      zipWriter.addFile(`photos/${getPhotoName(recipeId)}`, bytes)
-      photoRecipeIds.push(recipeId)
+      zipWriter.addFile(`photos/${getPhotoName(photoId)}`, bytes)
+      writtenPhotoIds.push(photoId)
     }
     await task.completeItems(1)
   }
 
   const header = { format: BACKUP_FORMAT, version: BACKUP_VERSION, createdAt: new Date().toISOString() }
-  zipWriter.addJsonFile(MANIFEST_NAME, { ...header, pageCounts, photoRecipeIds })
+  zipWriter.addJsonFile(MANIFEST_NAME, { ...header, pageCounts, photoIds: writtenPhotoIds })
   zipWriter.writeDirectory()
-  return { missingPhotoCount: photos.length - photoRecipeIds.length }
+  return { missingPhotoCount: photoIds.size - writtenPhotoIds.length }
 }

@@ -13,6 +13,7 @@ import {
   manifestSchema,
   versionSchema,
 } from './backupFormat'
+import { createPageUpgrader, getVersion1SourceName, version1ManifestSchema } from './upgradeVersion1'
 
 /** @import { InputDocument, YieldControl } from '../../../lib/files/types' */
 
@@ -24,12 +25,12 @@ function createWrongFileError(fileNames) {
   )
 }
 
-/** Reads the parts of a backup one at a time. What it returns has passed its checksum and its schema. */
+/** Reads a backup part by part. What it returns is in the current format, and has passed its checksum and schema. */
 export class BackupReader {
   /** @type {z.infer<typeof manifestSchema>} */
   manifest = null
   #entriesByName
-  #photoRecipeIds
+  #photoIds
 
   /**
    * @param {InputDocument} document
@@ -45,22 +46,43 @@ export class BackupReader {
     if (version > BACKUP_VERSION) {
       throw new UserFacingError('This backup was made by a newer Saltbox. Update the app to restore it.')
     }
-    this.manifest = await this.#readJsonFile(MANIFEST_NAME, manifestSchema, yieldControl)
-    this.#photoRecipeIds = new Set(this.manifest.photoRecipeIds)
+    this.manifest = await this.#readJsonFile(
+      MANIFEST_NAME,
+      version === 1 ? version1ManifestSchema : manifestSchema,
+      yieldControl,
+    )
+    this.#photoIds = new Set(this.manifest.photoIds)
+  }
+
+  getPageCount(sectionName) {
+    return this.manifest.pageCounts[this.#getSourceName(sectionName)] ?? 0
   }
 
   /** Awaits `handlePage(records)` for each page of the section, in order. */
   async readSection(sectionName, handlePage, yieldControl) {
-    const pageSchema = z.array(BACKUP_SECTIONS[sectionName].schema)
-    const pageCount = this.manifest.pageCounts[sectionName] ?? 0
-    for (let pageNumber = 1; pageNumber <= pageCount; pageNumber++) {
-      await handlePage(await this.#readJsonFile(getPageName(sectionName, pageNumber), pageSchema, yieldControl))
+    const pageSchema = this.#createPageSchema(sectionName)
+    const sourceName = this.#getSourceName(sectionName)
+    for (let pageNumber = 1; pageNumber <= this.getPageCount(sectionName); pageNumber++) {
+      await handlePage(await this.#readJsonFile(getPageName(sourceName, pageNumber), pageSchema, yieldControl))
     }
   }
 
-  /** Resolves to null for a recipe without a photo. */
-  async readPhoto(recipeId, yieldControl) {
-    return this.#photoRecipeIds.has(recipeId) ? this.#readFile(getPhotoName(recipeId), yieldControl) : null
+  hasPhoto(photoId) {
+    return this.#photoIds.has(photoId)
+  }
+
+  async readPhoto(photoId, yieldControl) {
+    return this.#readFile(getPhotoName(photoId), yieldControl)
+  }
+
+  #getSourceName(sectionName) {
+    return this.manifest.version === 1 ? getVersion1SourceName(sectionName) : sectionName
+  }
+
+  #createPageSchema(sectionName) {
+    const pageSchema = z.array(BACKUP_SECTIONS[sectionName].schema)
+    if (this.manifest.version > 1) return pageSchema
+    return z.array(z.looseObject({})).transform(createPageUpgrader(sectionName)).pipe(pageSchema)
   }
 
   #readFile(fileName, yieldControl) {

@@ -10,12 +10,12 @@ class IdRegistry {
 
   addRecord(sectionName, record) {
     const { references = {} } = BACKUP_SECTIONS[sectionName]
-    Object.entries(references).forEach(([field, target]) => this.assertReference(target, record[field]))
+    Object.entries(references).forEach(([field, target]) => this.#assertReference(target, record[field]))
     this.#addId(sectionName, record.id)
     record.variants?.forEach(variant => this.#addId('variants', variant.id))
   }
 
-  assertReference(sectionName, id) {
+  #assertReference(sectionName, id) {
     if (id !== null && !this.#idsBySection[sectionName].has(id)) {
       throw new DamagedFileError(`one of its ${sectionName} is missing`)
     }
@@ -38,8 +38,10 @@ class IdRegistry {
  * @returns {Promise<{ counts: Record<string, number>, rules: object[] }>} `counts` has each section and `photos`.
  */
 export async function verifyBackup(reader, task) {
-  const { pageCounts, photoRecipeIds } = reader.manifest
-  task.startCounting(Object.values(pageCounts).reduce((sum, pageCount) => sum + pageCount, photoRecipeIds.length))
+  const { photoIds } = reader.manifest
+  task.startCounting(
+    SECTION_NAMES.reduce((sum, sectionName) => sum + reader.getPageCount(sectionName), photoIds.length),
+  )
 
   const registry = new IdRegistry()
   const rules = []
@@ -53,10 +55,9 @@ export async function verifyBackup(reader, task) {
   }
   if (rules.length > MAX_REVIEWED_RULE_COUNT) throw new DamagedFileError(`it has over ${MAX_REVIEWED_RULE_COUNT} rules`)
 
-  for (const recipeId of photoRecipeIds) {
-    registry.assertReference('recipes', recipeId)
-    await reader.readPhoto(recipeId, task.yieldControl)
+  for (const photoId of photoIds) {
+    await reader.readPhoto(photoId, task.yieldControl)
     await task.completeItems(1)
   }
-  return { counts: { ...registry.getCounts(), photos: photoRecipeIds.length }, rules }
+  return { counts: { ...registry.getCounts(), photos: photoIds.length }, rules }
 }

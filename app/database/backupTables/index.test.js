@@ -1,6 +1,6 @@
-import { createSqliteConnection } from '../../test/sqliteConnection'
-import { SECTION_TABLES } from './backupTables'
-import { openDatabase } from './openDatabase'
+import { createSqliteConnection } from '../../../test/sqliteConnection'
+import { SECTION_TABLES } from '.'
+import { openDatabase } from '../openDatabase'
 
 /** Columns that a backup holds inside each recipe's record. */
 const NESTED_COLUMNS = {
@@ -14,15 +14,10 @@ const NESTED_COLUMNS = {
   auditFindings: ['recipeId', 'key', 'variantId', 'type', 'message', 'state'],
 }
 
-/** Columns that a restore computes again, or that refer to something left out. */
-const EXCLUDED_COLUMNS = {
-  recipes: [
-    ...['deletedAt', 'tags', 'title', 'kind', 'register', 'effort', 'baseServings', 'sourceUrl'],
-    ...['lexiconVersion', 'titleTerms', 'terms', 'foodGroups', 'foodWords', 'foodScan'],
-  ],
+/** Columns of nested tables that a restore computes again. */
+const DERIVED_COLUMNS = {
   ingredients: ['quantity', 'unit', 'name', 'note'],
   steps: ['ovenTempC', 'timers'],
-  planEntries: ['draftId'],
 }
 
 const EXCLUDED_TABLES = [
@@ -56,9 +51,12 @@ test('every table and column is either backed up or listed as left out', async (
     .map(row => `${row.tableName}.${row.columnName}`)
 
   const listedColumns = listQualifiedColumns([
-    ...Object.values(SECTION_TABLES).map(table => [table.tableName, table.columns]),
+    ...Object.values(SECTION_TABLES).map(table => [
+      table.tableName,
+      [...table.columns, ...(table.excludedColumns ?? [])],
+    ]),
     ...Object.entries(NESTED_COLUMNS),
-    ...Object.entries(EXCLUDED_COLUMNS),
+    ...Object.entries(DERIVED_COLUMNS),
   ])
   expect([...new Set(listedColumns)].sort()).toEqual(storedColumns.sort())
 })
