@@ -10,7 +10,7 @@ import { findVariant } from './variantRepository'
 
 async function saveNewRecipe(transaction, variantFields, tagEdits) {
   const variant = createFirstVariant(variantFields)
-  await insertRecipes(transaction, [{ variant, tagEdits }])
+  await insertRecipes(transaction, [{ variant, tagEdits, originalText: variantFields.source?.text || null }])
   return variant
 }
 

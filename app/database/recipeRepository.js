@@ -1,4 +1,5 @@
 import { buildRecipeSummary } from '../domain/features/library/recipeSummary'
+import { insertCollectionRecipes } from './collectionRepository'
 import { deleteRow, insertRows, parseJsonColumns, updateRow } from './rows'
 import { findVariant, insertVariants } from './variantRepository'
 
@@ -14,14 +15,17 @@ import { findVariant, insertVariants } from './variantRepository'
  * @property {TagEdits} tagEdits
  * @property {number | null} selectedServings
  * @property {string | null} photoId
- * @property {string} notes
+ * @property {string} notes The cook's own. The author's are in the variant.
+ * @property {boolean} isFavorite
+ * @property {number | null} rating From 1 to MAX_RATING.
+ * @property {string | null} originalText The text that the recipe was imported from.
  * @property {string[]} dismissedFindingKeys
  */
 
 /** @returns {Promise<(Omit<Recipe, 'variant'> & { currentVariantId: string })[]>} Without unknown or deleted recipes. */
 export async function listRecipeRows(database, recipeIds) {
   const rows = await database.getAll(
-    `SELECT id, currentVariantId, tags, tagEdits, selectedServings, photoId, notes,
+    `SELECT id, currentVariantId, tags, tagEdits, selectedServings, photoId, notes, isFavorite, rating, originalText,
        (SELECT json_group_array(
           json_object('id', id, 'label', label, 'changeSummary', changeSummary, 'createdAt', createdAt)
           ORDER BY createdAt, rowid
@@ -31,7 +35,10 @@ export async function listRecipeRows(database, recipeIds) {
      FROM (SELECT value AS id FROM json_each(?)) CROSS JOIN recipes USING (id) WHERE deletedAt IS NULL`,
     [JSON.stringify(recipeIds)],
   )
-  return rows.map(row => parseJsonColumns(row, ['tags', 'tagEdits', 'variantSummaries', 'dismissedFindingKeys']))
+  return rows.map(row => ({
+    ...parseJsonColumns(row, ['tags', 'tagEdits', 'variantSummaries', 'dismissedFindingKeys']),
+    isFavorite: row.isFavorite === 1,
+  }))
 }
 
 /** @returns {Promise<Recipe | null>} Null for a recipe that is unknown or deleted. */
@@ -41,21 +48,41 @@ export async function findRecipe(database, recipeId) {
 }
 
 /**
- * Creates a recipe for each entry, with `variant` as its first variant.
- * @param {{ variant: Variant, tagEdits: TagEdits, notes?: string, photoId?: string }[]} entries
+ * @typedef {object} NewRecipe
+ * @property {Variant} variant Its first variant.
+ * @property {TagEdits} tagEdits
+ * @property {string} [notes]
+ * @property {string | null} [photoId]
+ * @property {boolean} [isFavorite]
+ * @property {number | null} [rating]
+ * @property {string | null} [originalText]
+ * @property {string[]} [collectionIds] Ids of stored collections.
  */
-export async function insertRecipes(transaction, entries) {
-  const rows = entries.map(({ variant, tagEdits, notes = '', photoId = null }) => ({
+
+function toRecipeRow({ variant, tagEdits, notes = '', photoId, isFavorite = false, rating, originalText }) {
+  return {
     id: variant.recipeId,
     createdAt: variant.createdAt,
     updatedAt: variant.createdAt,
     notes,
     photoId,
+    isFavorite,
+    rating,
+    originalText,
     ...buildRecipeSummary(variant, tagEdits),
-  }))
+  }
+}
+
+function listMemberships({ variant, collectionIds = [] }) {
+  return collectionIds.map(collectionId => ({ collectionId, recipeId: variant.recipeId }))
+}
+
+/** @param {NewRecipe[]} entries */
+export async function insertRecipes(transaction, entries) {
   const variants = entries.map(entry => entry.variant)
-  await insertRows(transaction, 'recipes', rows)
+  await insertRows(transaction, 'recipes', entries.map(toRecipeRow))
   await insertVariants(transaction, variants)
+  await insertCollectionRecipes(transaction, entries.flatMap(listMemberships))
 }
 
 /** Adds `variant` to its recipe as the current variant. */

@@ -3,21 +3,29 @@ import { insertRows, parseJsonColumns } from './rows'
 
 /** @import { Variant } from '../domain/features/library/variant' */
 
-function toVariantRow({ id, recipeId, parentVariantId, createdAt, label, changeSummary, shapedBy, recipeText }) {
-  const { title, kind, servings, register, effort, sourceUrl, drinkSpec, techniqueSummary, substitutionLadder } =
-    recipeText
-  const content = {
-    title,
-    kind,
-    servings,
-    register,
-    effort,
-    sourceUrl,
-    drinkSpec,
-    techniqueSummary,
-    substitutionLadder,
+const METADATA_COLUMNS = [
+  ...['id', 'recipeId', 'parentVariantId', 'createdAt', 'label', 'changeSummary'],
+  ...['shapedBy', 'labelChecks', 'safetyNotes'],
+]
+/** Every field of RecipeText but `parts`. */
+const CONTENT_COLUMNS = [
+  ...['title', 'kind', 'servings', 'register', 'effort', 'drinkSpec', 'techniqueSummary', 'substitutionLadder'],
+  ...['description', 'authorNotes', 'yieldText', 'sourceName', 'sourceUrl'],
+  ...['prepMinutes', 'cookMinutes', 'totalMinutes'],
+]
+const JSON_COLUMNS = ['shapedBy', 'labelChecks', 'safetyNotes', 'drinkSpec', 'substitutionLadder', 'parts']
+
+function pickFields(object, fieldNames) {
+  return Object.fromEntries(fieldNames.map(fieldName => [fieldName, object[fieldName]]))
+}
+
+function toVariantRow({ recipeText, labelChecks = [], safetyNotes = [], ...metadata }) {
+  return {
+    ...pickFields(metadata, METADATA_COLUMNS),
+    labelChecks,
+    safetyNotes,
+    ...pickFields(recipeText, CONTENT_COLUMNS),
   }
-  return { id, recipeId, parentVariantId, createdAt, label, changeSummary, shapedBy, ...content }
 }
 
 function toPartRow({ id, variantId, position, name, leadTimeMinutes }) {
@@ -56,11 +64,8 @@ const SELECT_VARIANTS = `
   ) AS parts FROM variants`
 
 function fromVariantRow(row) {
-  const { id, recipeId, parentVariantId, createdAt, label, changeSummary, shapedBy, ...recipeText } = parseJsonColumns(
-    row,
-    ['shapedBy', 'drinkSpec', 'substitutionLadder', 'parts'],
-  )
-  return { id, recipeId, parentVariantId, createdAt, label, changeSummary, shapedBy, recipeText }
+  const fields = parseJsonColumns(row, JSON_COLUMNS)
+  return { ...pickFields(fields, METADATA_COLUMNS), recipeText: pickFields(fields, [...CONTENT_COLUMNS, 'parts']) }
 }
 
 /**

@@ -2,7 +2,7 @@ import { makeAutoObservable, observableShallow, runInAction } from 'mobx'
 
 import { commitDraft } from '../database/commitDraft'
 import { deleteDraft, listDrafts, upsertDraft } from '../database/draftRepository'
-import { createDraft } from '../domain/features/drafts/draft'
+import { createDraft, upgradeDraft } from '../domain/features/drafts/draft'
 import { createRecipeForm } from '../domain/features/drafts/recipeForm'
 import { reviewDraft } from '../domain/features/drafts/reviewDraft'
 import { validateRecipeForm } from '../domain/features/drafts/validateRecipeForm'
@@ -27,7 +27,7 @@ export class DraftStore {
 
   async loadDrafts() {
     const drafts = await listDrafts(this.database)
-    runInAction(() => drafts.forEach(draft => this.setDraft(draft, 'stored')))
+    runInAction(() => drafts.forEach(draft => this.setDraft(upgradeDraft(draft), 'stored')))
   }
 
   /** The drafts that await Save or Discard, without those of a recipe that was just deleted. */

@@ -70,6 +70,13 @@ describe('saving a new recipe', () => {
       register: 'bistro',
       effort: 'project',
       sourceUrl: 'https://example.com/gimlet',
+      sourceName: "Grandma's card, 1962",
+      description: 'Sharp and cold.',
+      authorNotes: 'Keeps a week.\n\nUse ripe limes.',
+      prepMinutes: 10,
+      cookMinutes: 5,
+      totalMinutes: 1455,
+      yieldText: '1 glass',
       drinkSpec: { method: 'shake', glass: 'Coupe', dilutionPct: 22 },
       techniqueSummary: 'A cold-made cordial.',
       substitutionLadder: [{ ingredient: 'gin', options: ['vodka'] }],
@@ -82,6 +89,24 @@ describe('saving a new recipe', () => {
     const recipe = await saveRecipe(stores, recipeText)
 
     expect(recipe.variant.recipeText).toEqual(recipeText)
+  })
+
+  test('the imported text stays with the recipe', async () => {
+    const source = { text: 'Pancakes\nflour, milk', imageUrl: null, isExtractedByModel: false }
+    const draftId = await draftStore.addDraft({ origin: 'import', recipeText: createRecipeText(), source })
+
+    const recipe = await stores.recipeStore.loadRecipe(await draftStore.saveDraft(draftId))
+
+    expect(recipe.originalText).toBe(source.text)
+  })
+
+  test('label checks and safety notes are saved with the variant', async () => {
+    const advice = { labelChecks: ['Check the flour for soy.'], safetyNotes: ['Cook the batter through.'] }
+    const draftId = await draftStore.addDraft({ origin: 'assistant', recipeText: createRecipeText(), ...advice })
+
+    const recipe = await stores.recipeStore.loadRecipe(await draftStore.saveDraft(draftId))
+
+    expect(recipe.variant).toMatchObject(advice)
   })
 
   test('the draft is removed', async () => {

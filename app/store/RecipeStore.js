@@ -72,6 +72,15 @@ export class RecipeStore {
     return this.updateOptimistically(recipeId, { notes })
   }
 
+  setFavorite(recipeId, isFavorite) {
+    return this.updateOptimistically(recipeId, { isFavorite })
+  }
+
+  /** A null `rating` clears it. */
+  setRating(recipeId, rating) {
+    return this.updateOptimistically(recipeId, { rating })
+  }
+
   async updateOptimistically(recipeId, fields) {
     const edit = { id: recipeId, ...fields }
     this.pendingEdits.add(edit)

@@ -5,7 +5,7 @@
 
 /**
  * The form in which every source (editor, import, assistant) supplies a recipe.
- * A line that starts with "# " is a section heading.
+ * A line that starts with "# " is a section heading. There is always one part, which may have no lines.
  * @typedef {object} RecipeText
  * @property {string} title
  * @property {'food' | 'drink'} kind
@@ -17,6 +17,13 @@
  * @property {string | null} [techniqueSummary]
  * @property {{ ingredient: string, options: string[] }[] | null} [substitutionLadder]
  * @property {string | null} [sourceUrl]
+ * @property {string | null} [sourceName] "Grandma's card, 1962".
+ * @property {string | null} [description]
+ * @property {string | null} [authorNotes] Plain text with line breaks.
+ * @property {number | null} [prepMinutes] Whole minutes as the author gave them, like the next two.
+ * @property {number | null} [cookMinutes]
+ * @property {number | null} [totalMinutes]
+ * @property {string | null} [yieldText] The yield as written for `servings`: "Makes 24 cookies".
  */
 
 /**

@@ -27,6 +27,8 @@ const changesSchema = z
   .max(limits.MAX_LIST_LENGTH, `The assistant can take ${limits.MAX_LIST_LENGTH} agreed changes at once. Remove some.`)
 const lineSchema = z.string().max(limits.MAX_LINE_LENGTH)
 const linesSchema = createListSchema(lineSchema, limits.MAX_LINE_COUNT)
+const notesSchema = z.string().max(limits.MAX_NOTES_LENGTH)
+const minutesSchema = z.int().min(0).max(limits.MAX_TIME_MINUTES)
 const styleShape = { register: z.enum(REGISTERS).nullish(), effort: z.enum(EFFORTS).nullish() }
 
 const partSchema = z.object({
@@ -51,6 +53,13 @@ export const recipeTextSchema = z
     techniqueSummary: createLabelledTextSchema("The recipe's technique note", limits.MAX_LINE_LENGTH).nullish(),
     substitutionLadder: createListSchema(ladderEntrySchema).nullish(),
     sourceUrl: createLabelledTextSchema("The recipe's source link", limits.MAX_LINE_LENGTH).nullish(),
+    sourceName: titleSchema.nullish(),
+    description: notesSchema.nullish(),
+    authorNotes: notesSchema.nullish(),
+    prepMinutes: minutesSchema.nullish(),
+    cookMinutes: minutesSchema.nullish(),
+    totalMinutes: minutesSchema.nullish(),
+    yieldText: titleSchema.nullish(),
   })
   .meta({ id: 'RecipeText' })
 

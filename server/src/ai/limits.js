@@ -26,6 +26,8 @@ export const MAX_SERVINGS = 100
 export const MAX_PART_COUNT = 20
 export const MAX_LINE_COUNT = 400
 export const MAX_LINE_LENGTH = 5000
+export const MAX_NOTES_LENGTH = 100_000
+export const MAX_TIME_MINUTES = 365 * 24 * 60
 
 /** Failed model calls per account and day that don't count towards the quota. */
 export const MAX_DAILY_REFUND_COUNT = 100

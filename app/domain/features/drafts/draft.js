@@ -16,6 +16,9 @@ import { createRecipeForm } from './recipeForm'
  * @property {string} label
  * @property {string} changeSummary
  * @property {PreferenceRef[]} shapedBy
+ * @property {string[]} labelChecks
+ * @property {string[]} safetyNotes
+ * @property {string[]} photoIds The photos that the recipe gains on save.
  * @property {TagEdits} tagEdits
  * @property {TagEdits} baseTagEdits Those of the recipe when the draft started.
  * @property {string} tagInput Tags that are typed but not yet submitted. A save includes them.
@@ -45,6 +48,9 @@ export function createDraft({ recipe, recipeText = recipe?.variant.recipeText ??
     label: '',
     changeSummary: '',
     shapedBy: recipe?.variant.shapedBy ?? [],
+    labelChecks: recipe?.variant.labelChecks ?? [],
+    safetyNotes: recipe?.variant.safetyNotes ?? [],
+    photoIds: [],
     tagEdits: recipe?.tagEdits ?? EMPTY_TAG_EDITS,
     baseTagEdits: recipe?.tagEdits ?? EMPTY_TAG_EDITS,
     tagInput: '',
@@ -54,4 +60,12 @@ export function createDraft({ recipe, recipeText = recipe?.variant.recipeText ??
     source: null,
     ...fields,
   }
+}
+
+/**
+ * Gives defaults to the fields that `storedDraft` lacks because an earlier release stored it.
+ * @returns {Draft}
+ */
+export function upgradeDraft(storedDraft) {
+  return createDraft({ ...storedDraft, form: { ...createRecipeForm(EMPTY_RECIPE_TEXT), ...storedDraft.form } })
 }

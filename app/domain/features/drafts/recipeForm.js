@@ -1,3 +1,4 @@
+import { formatDuration } from '../../parsing/durations/durations'
 import { DRINK_METHODS } from '../../recipe/drinkMethods'
 
 /** @import { RecipeText } from '../../recipe/types' */
@@ -15,6 +16,13 @@ import { DRINK_METHODS } from '../../recipe/drinkMethods'
  * @property {string} techniqueSummary
  * @property {{ ingredient: string, options: string[] }[]} substitutionLadder
  * @property {string} sourceUrl
+ * @property {string} sourceName
+ * @property {string} description
+ * @property {string} authorNotes
+ * @property {string} prepMinutes A length of time, such as "45" or "1 h 30 min", like the next two.
+ * @property {string} cookMinutes
+ * @property {string} totalMinutes
+ * @property {string} yieldText
  */
 
 export const EMPTY_PART_FORM = { name: '', leadTimeHours: '', ingredients: '', steps: '' }
@@ -27,6 +35,10 @@ function createPartForm({ name, leadTimeMinutes, ingredients, steps }) {
     ingredients: ingredients.join('\n'),
     steps: steps.join('\n'),
   }
+}
+
+function formatTimeField(minutes) {
+  return minutes ? formatDuration(minutes) : ''
 }
 
 function createDrinkSpecForm(drinkSpec) {
@@ -53,6 +65,13 @@ export function createRecipeForm(recipeText) {
     techniqueSummary: recipeText.techniqueSummary ?? '',
     substitutionLadder: recipeText.substitutionLadder ?? [],
     sourceUrl: recipeText.sourceUrl ?? '',
+    sourceName: recipeText.sourceName ?? '',
+    description: recipeText.description ?? '',
+    authorNotes: recipeText.authorNotes ?? '',
+    prepMinutes: formatTimeField(recipeText.prepMinutes),
+    cookMinutes: formatTimeField(recipeText.cookMinutes),
+    totalMinutes: formatTimeField(recipeText.totalMinutes),
+    yieldText: recipeText.yieldText ?? '',
   }
 }
 

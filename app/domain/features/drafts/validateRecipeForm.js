@@ -5,11 +5,14 @@ import {
   MAX_LEAD_TIME_HOURS,
   MAX_LINE_COUNT,
   MAX_LINE_LENGTH,
+  MAX_NOTES_LENGTH,
   MAX_PART_COUNT,
   MAX_SERVINGS,
+  MAX_TIME_MINUTES,
   MAX_TITLE_LENGTH,
   MIN_SERVINGS,
 } from '../../recipe/limits'
+import { parseMinutes } from './parseMinutes'
 import { splitLines } from './splitLines'
 
 /** @import { RecipeText } from '../../recipe/types' */
@@ -25,8 +28,34 @@ function createDecimalSchema(max, message) {
 }
 
 const SERVINGS_MESSAGE = `How many does it serve? Enter a whole number from ${MIN_SERVINGS} to ${MAX_SERVINGS}.`
+const TIME_MESSAGE = 'Enter a time like 45 min or 1 h 30 min.'
+const LINK_MESSAGE = 'Enter a link like example.com/recipe, or leave this empty.'
+
+const URL_WITHOUT_SCHEME = /^(?:[\p{L}\p{N}-]+\.)+\p{L}{2,}(?::\d+)?(?:[/?#]|$)/u
 
 const nameSchema = z.string().trim().max(MAX_TITLE_LENGTH, `Keep this to ${MAX_TITLE_LENGTH} characters.`)
+
+const optionalNameSchema = nameSchema.transform(text => text || null)
+
+const notesSchema = z
+  .string()
+  .trim()
+  .max(MAX_NOTES_LENGTH, `Keep this to ${MAX_NOTES_LENGTH} characters.`)
+  .transform(text => text.replace(/\r\n?/g, '\n') || null)
+
+const timeSchema = z
+  .string()
+  .trim()
+  .transform(text => (text === '' ? 0 : parseMinutes(text)))
+  .pipe(z.number(TIME_MESSAGE).max(MAX_TIME_MINUTES, 'Enter a time of up to a year.'))
+  .transform(minutes => minutes || null)
+
+const linkSchema = z
+  .string()
+  .trim()
+  .overwrite(text => (URL_WITHOUT_SCHEME.test(text) ? `https://${text}` : text))
+  .regex(/^(https?:\/\/\S+)?$/i, LINK_MESSAGE)
+  .transform(url => url || null)
 
 const lineSchema = z.string().max(MAX_LINE_LENGTH, `One line is over ${MAX_LINE_LENGTH} characters. Split it up.`)
 
@@ -46,15 +75,16 @@ const partSchema = z
     return { name, leadTimeMinutes: Math.round((leadTimeHours ?? 0) * 60), ingredients, steps }
   })
 
-function hasLines(part) {
-  return part.ingredients.length > 0 || part.steps.length > 0
+/** Keeps one part if all are empty. */
+function removeEmptyParts(parts) {
+  const filledParts = parts.filter(part => part.name !== '' || part.ingredients.length > 0 || part.steps.length > 0)
+  return filledParts.length > 0 ? filledParts : parts.slice(0, 1)
 }
 
 const partsSchema = z
   .array(partSchema)
   .max(MAX_PART_COUNT, `A recipe can have up to ${MAX_PART_COUNT} parts.`)
-  .refine(parts => parts.some(hasLines), { error: 'Add an ingredient or a step.', path: [0, 'ingredients'] })
-  .transform(parts => parts.filter(part => part.name !== '' || hasLines(part)))
+  .transform(removeEmptyParts)
 
 const drinkSpecSchema = z
   .object({
@@ -79,11 +109,14 @@ const foodSchema = z.looseObject({
   drinkSpec: z.unknown().transform(() => null),
   techniqueSummary: z.string().transform(text => text.trim() || null),
   substitutionLadder: z.array(z.unknown()).transform(ladder => (ladder.length > 0 ? ladder : null)),
-  sourceUrl: z
-    .string()
-    .trim()
-    .regex(/^(https?:\/\/\S+)?$/i, 'Enter a link that starts with https://, or leave this empty.')
-    .transform(url => url || null),
+  sourceUrl: linkSchema,
+  sourceName: optionalNameSchema,
+  description: notesSchema,
+  authorNotes: notesSchema,
+  prepMinutes: timeSchema,
+  cookMinutes: timeSchema,
+  totalMinutes: timeSchema,
+  yieldText: optionalNameSchema,
 })
 
 const drinkSchema = foodSchema.extend({ drinkSpec: drinkSpecSchema })

@@ -13,6 +13,8 @@ import { suggestStyle } from '../tags/suggestStyle'
  * @property {string} label
  * @property {string} changeSummary
  * @property {PreferenceRef[]} shapedBy
+ * @property {string[]} labelChecks The assistant's advice on which product labels to read.
+ * @property {string[]} safetyNotes The assistant's food safety advice.
  * @property {RecipeText} recipeText
  * @property {ParsedRecipe} parsedRecipe
  */
@@ -26,7 +28,15 @@ import { suggestStyle } from '../tags/suggestStyle'
  * Only a first variant gets a suggested register and effort, so a style that the cook clears later stays clear.
  * @returns {Variant}
  */
-export function createFirstVariant({ id, recipeId, createdAt, recipeText, shapedBy = [] }) {
+export function createFirstVariant({
+  id,
+  recipeId,
+  createdAt,
+  recipeText,
+  shapedBy = [],
+  labelChecks = [],
+  safetyNotes = [],
+}) {
   const parsedRecipe = parseRecipe(recipeText)
   const suggestedStyle = suggestStyle(parsedRecipe)
   const style = {
@@ -41,13 +51,18 @@ export function createFirstVariant({ id, recipeId, createdAt, recipeText, shaped
     label: 'Original',
     changeSummary: '',
     shapedBy,
+    labelChecks,
+    safetyNotes,
     recipeText: { ...recipeText, ...style },
     parsedRecipe: { ...parsedRecipe, ...style },
   }
 }
 
 /** @returns {Variant} */
-export function createChildVariant(parentVariant, { id, createdAt, label, changeSummary, shapedBy, recipeText }) {
+export function createChildVariant(
+  parentVariant,
+  { id, createdAt, label, changeSummary, shapedBy, labelChecks = [], safetyNotes = [], recipeText },
+) {
   return {
     id,
     recipeId: parentVariant.recipeId,
@@ -56,6 +71,8 @@ export function createChildVariant(parentVariant, { id, createdAt, label, change
     label: label.trim() || 'Edited',
     changeSummary,
     shapedBy,
+    labelChecks,
+    safetyNotes,
     recipeText,
     parsedRecipe: parseRecipe(recipeText),
   }

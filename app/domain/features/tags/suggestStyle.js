@@ -1,3 +1,4 @@
+import { estimateMinutes } from '../../recipe/recipeTime'
 import { buildKeyIndex, findPhrases } from '../../text/findPhrases'
 import { createWordSet } from '../../text/wordLists'
 import { getCourse, getMethod } from './classifyDish'
@@ -7,8 +8,6 @@ import { EFFORT_PHRASES, NON_EFFORT_PHRASES, REGISTER_PHRASES } from './tagWords
 const QUICK_LIMITS = { minutes: 40, tokenCount: 350 }
 const PROJECT_THRESHOLDS = { minutes: 180, tokenCount: 300, partCount: 3 }
 const MULTI_DAY_MINUTES = 20 * 60
-const PREPARATION_MINUTES_PER_INGREDIENT = 1
-const PREHEAT_MINUTES = 10
 
 const DINNER_COURSES = createWordSet('main soup stew curry')
 const COMPONENT_COURSES = createWordSet('sauce bread preserve')
@@ -17,20 +16,8 @@ const FIRE_METHODS = createWordSet('grill smoker')
 const registerIndex = buildKeyIndex(REGISTER_PHRASES)
 const effortIndex = buildKeyIndex(EFFORT_PHRASES, NON_EFFORT_PHRASES)
 
-function sumValues(values) {
-  return values.reduce((sum, value) => sum + value, 0)
-}
-
-/** Counts the longest timer of each step, since the others are often alternatives or intervals within it. */
-function estimateMinutes(recipe, { lines, steps }) {
-  const stepSeconds = steps.map(step => Math.max(0, ...step.timers.map(timer => timer.minSeconds ?? timer.seconds)))
-  const preheatMinutes = steps.some(step => step.ovenTempC !== null) ? PREHEAT_MINUTES : 0
-  const minutes = sumValues(stepSeconds) / 60 + preheatMinutes + lines.length * PREPARATION_MINUTES_PER_INGREDIENT
-  return Math.max(minutes, ...recipe.parts.map(part => part.leadTimeMinutes))
-}
-
 function suggestEffort(recipe, traits, method) {
-  const minutes = estimateMinutes(recipe, traits)
+  const minutes = estimateMinutes(recipe)
   const stepTokens = traits.steps.flatMap(step => step.tokens)
   if (minutes >= MULTI_DAY_MINUTES) return 'multi_day'
   if (stepTokens.length === 0) return null
