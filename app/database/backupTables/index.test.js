@@ -7,6 +7,8 @@ const NESTED_COLUMNS = {
   variants: [
     ...['id', 'recipeId', 'parentVariantId', 'createdAt', 'label', 'changeSummary', 'shapedBy', 'title', 'kind'],
     ...['servings', 'register', 'effort', 'sourceUrl', 'drinkSpec', 'techniqueSummary', 'substitutionLadder'],
+    ...['description', 'authorNotes', 'prepMinutes', 'cookMinutes', 'totalMinutes', 'yieldText', 'sourceName'],
+    ...['labelChecks', 'safetyNotes'],
   ],
   parts: ['id', 'variantId', 'position', 'name', 'leadTimeMinutes'],
   ingredients: ['partId', 'position', 'text'],
@@ -21,6 +23,8 @@ const DERIVED_COLUMNS = {
 }
 
 const EXCLUDED_TABLES = [
+  'collections',
+  'collectionRecipes',
   // The entitlement and consent must never arrive in a file.
   'settings',
   // Unfinished work.

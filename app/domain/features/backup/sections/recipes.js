@@ -1,8 +1,10 @@
 import { z } from 'zod'
 
 import { DRINK_METHODS } from '../../../recipe/drinkMethods'
-import { MAX_PART_COUNT } from '../../../recipe/limits'
+import { MAX_PART_COUNT, MAX_RATING } from '../../../recipe/limits'
 import { idSchema, instantSchema, linesSchema, photoIdSchema, servingsSchema, styleFields, textsSchema } from './fields'
+
+const minutesSchema = z.int().min(0).nullable()
 
 const partSchema = z.object({
   name: z.string(),
@@ -26,6 +28,13 @@ const optionalRecipeFields = z.object({
   drinkSpec: drinkSpecSchema.nullable(),
   techniqueSummary: z.string().nullable(),
   substitutionLadder: z.array(z.object({ ingredient: z.string(), options: textsSchema })).nullable(),
+  sourceName: z.string().nullable(),
+  description: z.string().nullable(),
+  authorNotes: z.string().nullable(),
+  prepMinutes: minutesSchema,
+  cookMinutes: minutesSchema,
+  totalMinutes: minutesSchema,
+  yieldText: z.string().nullable(),
 })
 
 export const recipeTextSchema = z.object({
@@ -52,6 +61,8 @@ const variantSchema = z.object({
   label: z.string(),
   changeSummary: z.string(),
   shapedBy: shapedBySchema,
+  labelChecks: textsSchema.default([]),
+  safetyNotes: textsSchema.default([]),
   recipeText: recipeTextSchema,
 })
 
@@ -72,6 +83,9 @@ const recipeSchema = z
     tagEdits: z.object({ added: textsSchema, removed: textsSchema }),
     selectedServings: servingsSchema.nullable(),
     notes: z.string(),
+    isFavorite: z.boolean().default(false),
+    rating: z.int().min(1).max(MAX_RATING).nullable().default(null),
+    originalText: z.string().nullable().default(null),
     photoIds: z.array(photoIdSchema),
     variants: z.array(variantSchema),
     findings: z.array(findingSchema),
