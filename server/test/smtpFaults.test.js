@@ -1,5 +1,8 @@
-import { expect, test } from 'vitest'
-import { dumpDatabase } from './support/testDatabase.js'
+import { once } from 'node:events'
+import { createServer } from 'node:net'
+import { expect, onTestFinished, test, vi } from 'vitest'
+import { SEND_TIMEOUT_MS } from '../src/auth/signInMailer.js'
+import { dumpDatabase, queryDatabase } from './support/testDatabase.js'
 import { generateEmail, startScopedServer } from './support/testServer.js'
 import { startSmtpServer } from './support/testSmtpServer.js'
 
@@ -25,13 +28,41 @@ test('a failed delivery leaves the previous code valid', async () => {
   expect((await server.submitCode(email, code)).status).toBe(201)
 })
 
-test("a failed delivery does not count against the email's limit", async () => {
-  const server = await startScopedServer({ SIGN_IN_HOURLY_LIMIT_PER_EMAIL: '1' })
-  const email = generateEmail()
-  await server.smtp.close()
-  await server.client.post('/auth/codes').send({ email }).expect(503)
+test.each(['SIGN_IN_HOURLY_LIMIT_PER_EMAIL', 'SIGN_IN_HOURLY_LIMIT_PER_ADDRESS'])(
+  'a failed delivery does not count against %s',
+  async settingName => {
+    const server = await startScopedServer({ [settingName]: '1' })
+    await queryDatabase('delete from rate_limits')
+    const email = generateEmail()
+    await server.smtp.close()
+    await server.client.post('/auth/codes').send({ email }).expect(503)
 
-  server.smtp = await startSmtpServer(server.smtp.port)
+    server.smtp = await startSmtpServer(server.smtp.port)
 
-  expect((await server.signIn({ email })).account.email).toBe(email)
+    expect((await server.signIn({ email })).account.email).toBe(email)
+  },
+)
+
+test('an SMTP server that never finishes its reply fails at the deadline', async () => {
+  const smtpServer = createServer().listen(0, '127.0.0.1')
+  await once(smtpServer, 'listening')
+  const server = await startScopedServer({ SMTP_URL: `smtp://127.0.0.1:${smtpServer.address().port}` })
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] })
+  onTestFinished(() => {
+    vi.useRealTimers()
+    smtpServer.close()
+  })
+
+  const statusPromise = server.client
+    .post('/auth/codes')
+    .send({ email: generateEmail() })
+    .then(({ status }) => status)
+  const [socket] = await once(smtpServer, 'connection')
+  socket.write('220 ready\r\n')
+  await once(socket, 'data')
+  socket.write('250-still')
+  socket.on('error', () => {})
+  vi.advanceTimersByTime(SEND_TIMEOUT_MS)
+
+  expect(await statusPromise).toBe(503)
 })

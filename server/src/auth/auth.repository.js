@@ -1,31 +1,46 @@
 import { Dependencies, Injectable } from '@nestjs/common'
-import { and, eq, gt, lt, sql } from 'drizzle-orm'
+import { and, eq, gt, sql } from 'drizzle-orm'
 import { DATABASE } from '../database/database.module.js'
 import { runTransaction } from '../database/runTransaction.js'
 import { accounts, sessions, signInCodes } from '../database/schema.js'
-import { MAX_CODE_ATTEMPTS } from './auth.constants.js'
+import { MAX_CODE_ATTEMPTS, MAX_OTHER_NETWORK_ATTEMPTS } from './auth.constants.js'
 
-/** Deletes the code if it matches, and counts a failed attempt otherwise. The row lock serializes concurrent attempts. */
-async function consumeCode(transaction, { emailHash, codeHash }) {
-  const matchesEmail = eq(signInCodes.emailHash, emailHash)
-  const [storedCode] = await transaction
+function hasAttemptsLeft(code, networkHash) {
+  return code.networkHash === networkHash
+    ? code.failedAttemptCount < MAX_CODE_ATTEMPTS
+    : code.otherNetworkAttemptCount < MAX_OTHER_NETWORK_ATTEMPTS
+}
+
+function matchCode({ emailHash, networkHash }) {
+  return and(eq(signInCodes.emailHash, emailHash), eq(signInCodes.networkHash, networkHash))
+}
+
+/**
+ * Deletes the email's code that matches `codeHash`, or else counts a failed attempt on each code that was compared.
+ * The row locks serialize concurrent attempts.
+ */
+async function consumeCode(transaction, { emailHash, networkHash, codeHash }) {
+  const storedCodes = await transaction
     .select()
     .from(signInCodes)
-    .where(
-      and(matchesEmail, gt(signInCodes.expiresAt, new Date()), lt(signInCodes.failedAttemptCount, MAX_CODE_ATTEMPTS)),
-    )
+    .where(and(eq(signInCodes.emailHash, emailHash), gt(signInCodes.expiresAt, new Date())))
+    .orderBy(signInCodes.networkHash)
     .for('update')
-  if (!storedCode) return false
+  const comparedCodes = storedCodes.filter(code => hasAttemptsLeft(code, networkHash))
 
-  if (storedCode.codeHash !== codeHash) {
+  const matchingCode = comparedCodes.find(code => code.codeHash === codeHash)
+  if (matchingCode) {
+    await transaction.delete(signInCodes).where(matchCode(matchingCode))
+    return true
+  }
+  for (const code of comparedCodes) {
+    const counter = code.networkHash === networkHash ? 'failedAttemptCount' : 'otherNetworkAttemptCount'
     await transaction
       .update(signInCodes)
-      .set({ failedAttemptCount: sql`${signInCodes.failedAttemptCount} + 1` })
-      .where(matchesEmail)
-    return false
+      .set({ [counter]: code[counter] + 1 })
+      .where(matchCode(code))
   }
-  await transaction.delete(signInCodes).where(matchesEmail)
-  return true
+  return false
 }
 
 async function findOrCreateAccount(transaction, email) {
@@ -56,18 +71,21 @@ export class AuthRepository {
     this.sessionQuery = prepareSessionQuery(database)
   }
 
-  /** Replaces the email's previous code, if any. */
-  async saveCode({ emailHash, codeHash, expiresAt }) {
+  /** Replaces the code that the same network requested for the email, if any. */
+  async saveCode({ emailHash, networkHash, codeHash, expiresAt }) {
     await this.database
       .insert(signInCodes)
-      .values({ emailHash, codeHash, expiresAt })
-      .onConflictDoUpdate({ target: signInCodes.emailHash, set: { codeHash, expiresAt, failedAttemptCount: 0 } })
+      .values({ emailHash, networkHash, codeHash, expiresAt })
+      .onConflictDoUpdate({
+        target: [signInCodes.emailHash, signInCodes.networkHash],
+        set: { codeHash, expiresAt, failedAttemptCount: 0, otherNetworkAttemptCount: 0 },
+      })
   }
 
   /** Returns the account's row, or null if the code is invalid. A failure midway leaves the code usable. */
-  exchangeCodeForSession({ email, emailHash, codeHash }, { tokenHash, expiresAt }) {
+  exchangeCodeForSession({ email, ...attempt }, { tokenHash, expiresAt }) {
     return runTransaction(this.database, async transaction => {
-      if (!(await consumeCode(transaction, { emailHash, codeHash }))) return null
+      if (!(await consumeCode(transaction, attempt))) return null
       const account = await findOrCreateAccount(transaction, email)
       await transaction.insert(sessions).values({ tokenHash, accountId: account.id, expiresAt })
       return account

@@ -32,33 +32,29 @@ export class AuthService {
   async sendCode(email, ipAddress) {
     const emailHash = this.computeHash(email)
     const networkHash = this.computeHash(getNetworkId(ipAddress))
-    await this.rateLimitsService.consumePoint(this.policies.codesPerAddress, networkHash)
-    await this.rateLimitsService.consumePoint(this.policies.codesPerEmail, emailHash)
-
-    // Sending precedes saving, so that a failed delivery leaves the previous code valid.
     const code = generateCode()
-    try {
-      await this.mailer.sendCode(email, code)
-    } catch (error) {
-      await this.rateLimitsService.refundPoint(this.policies.codesPerEmail, emailHash)
-      throw error
-    }
+    const counters = [
+      { policy: this.policies.codesPerAddress, key: networkHash },
+      { policy: this.policies.codesPerEmailAndAddress, key: this.computeHash(emailHash, networkHash) },
+      { policy: this.policies.codesPerEmail, key: emailHash },
+    ]
+    // Sending precedes saving, so that a failed delivery leaves the previous code valid.
+    await this.rateLimitsService.runCounted(counters, () => this.mailer.sendCode(email, code))
     await this.authRepository.saveCode({
       emailHash,
+      networkHash,
       codeHash: this.computeHash(email, code),
       expiresAt: computeCodeExpiry(),
     })
   }
 
   async createSession({ email, code }, ipAddress) {
-    await this.rateLimitsService.consumePoint(
-      this.policies.attemptsPerAddress,
-      this.computeHash(getNetworkId(ipAddress)),
-    )
+    const networkHash = this.computeHash(getNetworkId(ipAddress))
+    await this.rateLimitsService.consumePoint(this.policies.attemptsPerAddress, networkHash)
 
     const token = generateToken()
     const accountRow = await this.authRepository.exchangeCodeForSession(
-      { email, emailHash: this.computeHash(email), codeHash: this.computeHash(email, code) },
+      { email, emailHash: this.computeHash(email), networkHash, codeHash: this.computeHash(email, code) },
       { tokenHash: this.computeHash(token), expiresAt: computeSessionExpiry() },
     )
     if (!accountRow)

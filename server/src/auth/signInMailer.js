@@ -1,30 +1,24 @@
+import { Socket } from 'node:net'
 import { Dependencies, Injectable } from '@nestjs/common'
 import { ConfigService } from '@nestjs/config'
 import nodemailer from 'nodemailer'
 import { ApiError } from '../http/apiError.js'
 import { CODE_LIFETIME_MINUTES } from './auth.constants.js'
 
-const SMTP_TIMEOUT_MS = 10_000
+const CONNECT_TIMEOUT_MS = 8000
+export const SEND_TIMEOUT_MS = 20_000
 
 @Injectable()
 @Dependencies(ConfigService)
 export class SignInMailer {
   constructor(config) {
-    this.transport = nodemailer.createTransport(
-      {
-        url: config.get('SMTP_URL'),
-        dnsTimeout: SMTP_TIMEOUT_MS,
-        connectionTimeout: SMTP_TIMEOUT_MS,
-        greetingTimeout: SMTP_TIMEOUT_MS,
-        socketTimeout: SMTP_TIMEOUT_MS,
-      },
-      { from: config.get('MAIL_FROM') },
-    )
+    this.smtpUrl = config.get('SMTP_URL')
+    this.sender = config.get('MAIL_FROM')
   }
 
   async sendCode(email, code) {
     try {
-      await this.transport.sendMail({
+      await this.sendMail({
         to: { address: email },
         subject: `${code} is your Saltbox sign-in code`,
         text: [
@@ -42,7 +36,15 @@ export class SignInMailer {
     }
   }
 
-  onApplicationShutdown() {
-    this.transport.close()
+  /** Nodemailer's own timeouts restart with every byte received, so the deadline closes the socket instead. */
+  async sendMail(message) {
+    const socket = new Socket()
+    const timer = setTimeout(() => socket.destroy(), SEND_TIMEOUT_MS)
+    const options = { url: this.smtpUrl, socket, dnsTimeout: CONNECT_TIMEOUT_MS, connectionTimeout: CONNECT_TIMEOUT_MS }
+    try {
+      await nodemailer.createTransport(options).sendMail({ from: this.sender, ...message })
+    } finally {
+      clearTimeout(timer)
+    }
   }
 }

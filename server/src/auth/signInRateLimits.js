@@ -2,15 +2,23 @@ import ipaddr from 'ipaddr.js'
 import { MAX_CODE_ATTEMPTS } from './auth.constants.js'
 
 const HOUR_SECONDS = 3600
+/** One network cannot use up an email's codes, and many networks together still get a bounded number of guesses. */
+const NETWORK_COUNT_PER_EMAIL = 3
 
 export function createSignInPolicies(config) {
   const limitPerAddress = config.get('SIGN_IN_HOURLY_LIMIT_PER_ADDRESS')
+  const codesPerEmailAndAddress = {
+    name: 'codes_per_email_and_address',
+    limit: config.get('SIGN_IN_HOURLY_LIMIT_PER_EMAIL'),
+    windowSeconds: HOUR_SECONDS,
+    message: "We've sent several codes to this email. Use the latest one, or try again in an hour.",
+  }
   return {
+    codesPerEmailAndAddress,
     codesPerEmail: {
+      ...codesPerEmailAndAddress,
       name: 'codes_per_email',
-      limit: config.get('SIGN_IN_HOURLY_LIMIT_PER_EMAIL'),
-      windowSeconds: HOUR_SECONDS,
-      message: "We've sent several codes to this email. Use the latest one, or try again in an hour.",
+      limit: codesPerEmailAndAddress.limit * NETWORK_COUNT_PER_EMAIL,
     },
     codesPerAddress: {
       name: 'codes_per_address',

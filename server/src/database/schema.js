@@ -1,4 +1,4 @@
-import { customType, index, integer, pgEnum, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core'
+import { customType, index, integer, pgEnum, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core'
 
 const bytea = customType({ dataType: () => 'bytea' })
 const timestamptz = name => timestamp(name, { withTimezone: true })
@@ -18,12 +18,19 @@ const createAccountIdColumn = () =>
     .notNull()
     .references(() => accounts.id, { onDelete: 'cascade' })
 
-export const signInCodes = pgTable('sign_in_codes', {
-  emailHash: text('email_hash').primaryKey(),
-  codeHash: text('code_hash').notNull(),
-  failedAttemptCount: integer('failed_attempt_count').notNull().default(0),
-  expiresAt: timestamptz('expires_at').notNull(),
-})
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    emailHash: text('email_hash').notNull(),
+    // Of the network that requested the code.
+    networkHash: text('network_hash').notNull().default(''),
+    codeHash: text('code_hash').notNull(),
+    failedAttemptCount: integer('failed_attempt_count').notNull().default(0),
+    otherNetworkAttemptCount: integer('other_network_attempt_count').notNull().default(0),
+    expiresAt: timestamptz('expires_at').notNull(),
+  },
+  table => [primaryKey({ columns: [table.emailHash, table.networkHash] })],
+)
 
 export const sessions = pgTable(
   'sessions',

@@ -43,6 +43,24 @@ export class RateLimitsService {
     await this.createLimiter(policy).reward(key)
   }
 
+  /**
+   * Counts one request on each of `counters`, then runs `task`. A refusal or a failed task counts on none of them.
+   * @param {{ policy: RateLimitPolicy, key: string }[]} counters
+   */
+  async runCounted(counters, task) {
+    const consumedCounters = []
+    try {
+      for (const counter of counters) {
+        await this.consumePoint(counter.policy, counter.key)
+        consumedCounters.push(counter)
+      }
+      return await task()
+    } catch (error) {
+      for (const { policy, key } of consumedCounters) await this.refundPoint(policy, key)
+      throw error
+    }
+  }
+
   createLimiter({ name, limit, windowSeconds }) {
     return new RateLimiterDrizzle({
       storeClient: this.database,
