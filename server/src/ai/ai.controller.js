@@ -4,6 +4,7 @@ import { CurrentAccount } from '../auth/auth.decorators.js'
 import { RequirePremium } from '../entitlements/premium.js'
 import { BodyLimit } from '../http/bodyLimit.decorator.js'
 import { createDisconnectSignal } from '../http/disconnectSignal.js'
+import { AccountLimits } from '../load/accountLimits.decorator.js'
 import { aiReplySchema, aiRequestSchema } from './ai.schemas.js'
 import { AiService } from './ai.service.js'
 import { MAX_BODY_MEGABYTES } from './limits.js'
@@ -23,6 +24,7 @@ export class AiController {
 
   @Post('chat')
   @HttpCode(HttpStatus.OK)
+  @AccountLimits({ maxPerAccount: 4, maxPerInstance: 1000 })
   @BodyLimit(BODY_LIMIT)
   @ApiOkResponse({ standardSchema: aiReplySchema, description: "The assistant's reply, in one shape for every task." })
   @Bind(CurrentAccount(), Body({ schema: aiRequestSchema }), Res({ passthrough: true }))

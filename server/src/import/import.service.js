@@ -3,7 +3,6 @@ import { ConfigService } from '@nestjs/config'
 
 import { AiService } from '../ai/ai.service.js'
 import { assertPremium } from '../entitlements/premium.js'
-import { RateLimitsService } from '../rateLimits/rateLimits.service.js'
 import { sendRequest } from './fetching/sendRequest.js'
 import { FETCH_TIMEOUT_MS } from './import.constants.js'
 import { ParserPool } from './parsing/parserPool.js'
@@ -14,24 +13,16 @@ function createResult({ method, recipe = null, title = null, text, sourceUrl = n
 }
 
 @Injectable()
-@Dependencies(ConfigService, RateLimitsService, ParserPool, AiService)
+@Dependencies(ConfigService, ParserPool, AiService)
 export class ImportService {
-  constructor(config, rateLimitsService, parserPool, aiService) {
+  constructor(config, parserPool, aiService) {
     this.allowedOrigins = config.get('IMPORT_ALLOWED_ORIGINS')
-    this.rateLimitPolicy = {
-      name: 'imports_per_account',
-      limit: config.get('IMPORT_HOURLY_LIMIT'),
-      windowSeconds: 3600,
-      message: "That's a lot of imports at once. Try again in an hour.",
-    }
-    this.rateLimitsService = rateLimitsService
     this.parserPool = parserPool
     this.aiService = aiService
   }
 
   async importRecipe({ useModel, rules, ...input }, account, signal) {
     if (useModel) assertPremium(account)
-    await this.rateLimitsService.consumePoint(this.rateLimitPolicy, account.id)
 
     const source = await this.readSource(input)
     if (!useModel || source.hasCompleteMarkup) return createResult(source)

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit'
 import sharp from 'sharp'
 import { ApiError } from '../http/apiError.js'
 import { MAX_STORED_DIMENSION, MAX_UPLOAD_MEGAPIXELS } from './media.constants.js'
@@ -5,6 +6,14 @@ import { MAX_STORED_DIMENSION, MAX_UPLOAD_MEGAPIXELS } from './media.constants.j
 // Uploads are untrusted, so every other decoder (SVG, TIFF, GIF, HEIF) is disabled.
 sharp.block({ operation: ['VipsForeignLoad'] })
 sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'] })
+
+// The cache would keep each decoded upload in memory, and none is decoded twice.
+sharp.cache(false)
+
+// A progressive JPEG or an interlaced PNG is decoded whole, at several bytes a pixel, so large images take turns.
+const MAX_SMALL_PIXEL_COUNT = MAX_STORED_DIMENSION ** 2
+const enqueueSmallImage = pLimit(2)
+const enqueueLargeImage = pLimit(1)
 
 function throwUnreadablePhoto() {
   throw new ApiError('invalid_request', "We couldn't read that photo. Choose a JPEG, PNG or WebP picture.")
@@ -20,11 +29,11 @@ export async function encodePhoto(upload) {
     throw new ApiError('too_large', `That photo is too large. The limit is ${MAX_UPLOAD_MEGAPIXELS} megapixels.`)
   }
 
-  return image
+  image
     .autoOrient()
     .resize(MAX_STORED_DIMENSION, MAX_STORED_DIMENSION, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: 85 })
-    .toBuffer()
-    .catch(throwUnreadablePhoto)
+  const enqueueImage = width * height > MAX_SMALL_PIXEL_COUNT ? enqueueLargeImage : enqueueSmallImage
+  return enqueueImage(() => image.toBuffer()).catch(throwUnreadablePhoto)
 }

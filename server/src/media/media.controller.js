@@ -26,6 +26,7 @@ import {
 import { z } from 'zod'
 import { CurrentAccount } from '../auth/auth.decorators.js'
 import { BodyLimit } from '../http/bodyLimit.decorator.js'
+import { AccountLimits } from '../load/accountLimits.decorator.js'
 import { MAX_UPLOAD_MB, MEGABYTE } from './media.constants.js'
 import { createPhotoNotFoundError } from './media.errors.js'
 import { MediaService } from './media.service.js'
@@ -47,6 +48,15 @@ export class MediaController {
   }
 
   @Post()
+  @AccountLimits({
+    maxPerAccount: 3,
+    maxPerInstance: 12,
+    hourlyLimit: {
+      name: 'uploads_per_account',
+      settingName: 'UPLOAD_HOURLY_LIMIT',
+      message: "That's a lot of photos at once. Try again in an hour.",
+    },
+  })
   @BodyLimit({
     bytes: MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES,
     message: `That photo is too large. The limit is ${MAX_UPLOAD_MB} MB.`,

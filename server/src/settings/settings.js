@@ -37,6 +37,7 @@ const settingsSchema = databaseSettingsSchema.extend({
   LOG_LEVEL: text.toLowerCase().pipe(logLevel).default('info'),
   AI_DAILY_QUOTA: createIntegerSchema(1).default(200),
   IMPORT_HOURLY_LIMIT: createIntegerSchema(1).default(120),
+  UPLOAD_HOURLY_LIMIT: createIntegerSchema(1).default(1000),
   SIGN_IN_HOURLY_LIMIT_PER_EMAIL: createIntegerSchema(1).default(5),
   SIGN_IN_HOURLY_LIMIT_PER_ADDRESS: createIntegerSchema(1).default(30),
   MEDIA_QUOTA_MB: createIntegerSchema(1).default(1024),
