@@ -4,6 +4,7 @@ import { createChildVariant, createFirstVariant } from '../domain/features/libra
 import { markChangesApplied } from './chatRepository'
 import { deleteDraft } from './draftRepository'
 import { saveFindings } from './findingRepository'
+import { addRecipePhotos } from './photoRepository'
 import { linkEntryToRecipe } from './planRepository'
 import { appendVariant, findRecipe, insertRecipes, setCurrentVariant, updateRecipe } from './recipeRepository'
 import { findVariant } from './variantRepository'
@@ -41,6 +42,7 @@ export function commitDraft(database, draft, { recipeId, recipeText, findings })
   const saveVariant = draft.recipeId ? saveNextVariant : saveNewRecipe
   return database.runTransaction(async transaction => {
     const variant = await saveVariant(transaction, variantFields, tagEdits)
+    await addRecipePhotos(transaction, recipeId, draft.photoIds)
     await saveFindings(transaction, { recipeId, variantId: variant.id, findings })
     await markChangesApplied(transaction, draft.agreedChangeIds)
     await linkEntryToRecipe(transaction, draft.id, variant)

@@ -1,25 +1,63 @@
-import { updateRecipe } from './recipeRepository'
-import { insertRows } from './rows'
+import { insertRows, updateRow } from './rows'
+
+const UNSAVED_PHOTO_IDS = `SELECT value AS photoId FROM drafts, json_each(content, '$.photoIds')`
+
+async function selectPhotoIds(database, sql, parameters) {
+  const rows = await database.getAll(sql, parameters)
+  return rows.map(row => row.photoId)
+}
 
 /**
- * Sets the photo of a recipe and cancels its pending download. Resolves to the photo id that is left without a recipe:
- * the previous one (or null), or `photoId` itself if the recipe no longer exists.
+ * For new recipes, whose row already names the first of `photoIds` as its cover.
+ * @param {{ recipeId: string, photoIds?: string[] }[]} entries
  */
-export async function replaceRecipePhoto(transaction, recipeId, photoId) {
-  const recipe = await transaction.getFirst('SELECT photoId FROM recipes WHERE id = ?', [recipeId])
-  if (!recipe) return photoId
-  await updateRecipe(transaction, recipeId, { photoId })
-  await deleteDownload(transaction, recipeId)
-  return recipe.photoId
+export function insertRecipePhotos(transaction, entries) {
+  const rows = entries.flatMap(({ recipeId, photoIds = [] }) =>
+    [...new Set(photoIds)].map((photoId, position) => ({ recipeId, photoId, position })),
+  )
+  return insertRows(transaction, 'recipePhotos', rows)
 }
 
-export async function isPhotoInUse(database, photoId) {
-  return (await database.getFirst('SELECT 1 FROM recipes WHERE photoId = ?', [photoId])) !== null
+/** The cover comes first. */
+export function listRecipePhotoIds(database, recipeId) {
+  return selectPhotoIds(database, 'SELECT photoId FROM recipePhotos WHERE recipeId = ? ORDER BY position', [recipeId])
 }
 
-export async function listPhotoIdsInUse(database) {
-  const rows = await database.getAll('SELECT photoId FROM recipes WHERE photoId IS NOT NULL')
-  return rows.map(row => row.photoId)
+/**
+ * Replaces the photo ids of a recipe with `getPhotoIds(currentPhotoIds)`, whose first becomes the cover. It ignores a
+ * purged recipe. Resolves to the previous ids.
+ */
+export async function updateRecipePhotos(transaction, recipeId, getPhotoIds) {
+  const previousPhotoIds = await listRecipePhotoIds(transaction, recipeId)
+  const photoIds = getPhotoIds(previousPhotoIds)
+  const { changes } = await updateRow(transaction, 'recipes', recipeId, { photoId: photoIds[0] })
+  await transaction.runStatement('DELETE FROM recipePhotos WHERE recipeId = ?', [recipeId])
+  if (changes > 0) await insertRecipePhotos(transaction, [{ recipeId, photoIds }])
+  return previousPhotoIds
+}
+
+/** Appends those of `photoIds` that the recipe lacks. */
+export async function addRecipePhotos(transaction, recipeId, photoIds = []) {
+  if (photoIds.length > 0) await updateRecipePhotos(transaction, recipeId, current => [...current, ...photoIds])
+}
+
+/** Lists the photos of work that is not a recipe yet. */
+export function listUnsavedPhotoIds(database) {
+  return selectPhotoIds(database, UNSAVED_PHOTO_IDS)
+}
+
+export function listPhotoIdsInUse(database) {
+  return selectPhotoIds(database, `SELECT photoId FROM recipePhotos UNION ${UNSAVED_PHOTO_IDS}`)
+}
+
+/** Resolves to those of `photoIds` that nothing refers to. */
+export function selectUnusedPhotoIds(database, photoIds) {
+  return selectPhotoIds(
+    database,
+    `SELECT value AS photoId FROM json_each(?)
+     WHERE value NOT IN (SELECT photoId FROM recipePhotos) AND value NOT IN (${UNSAVED_PHOTO_IDS})`,
+    [JSON.stringify(photoIds)],
+  )
 }
 
 /** @param {{ recipeId: string, imageUrl: string, createdAt: string }} download */
@@ -39,19 +77,19 @@ export async function deleteDownload(database, recipeId) {
 
 export async function listPhotoIdsToUpload(database, accountId) {
   const rows = await database.getAll(
-    `SELECT photoId FROM recipes INDEXED BY recipesByPhoto
-     WHERE photoId IS NOT NULL AND deletedAt IS NULL
-       AND NOT EXISTS (SELECT 1 FROM photoUploads WHERE accountId = ? AND photoUploads.photoId = recipes.photoId)`,
+    `SELECT DISTINCT photoId FROM recipePhotos
+     WHERE recipeId NOT IN (SELECT id FROM recipes WHERE deletedAt IS NOT NULL)
+       AND photoId NOT IN (SELECT photoId FROM photoUploads WHERE accountId = ?)`,
     [accountId],
   )
   return rows.map(row => row.photoId)
 }
 
-/** Lists the uploads whose photo has been removed, replaced, or purged with its recipe. */
+/** Lists the uploads whose photo has been removed, or purged with its recipe. */
 export function listOrphanedUploads(database, accountId) {
   return database.getAll(
     `SELECT accountId, photoId, mediaId FROM photoUploads
-     WHERE accountId = ? AND NOT EXISTS (SELECT 1 FROM recipes WHERE recipes.photoId = photoUploads.photoId)`,
+     WHERE accountId = ? AND photoId NOT IN (SELECT photoId FROM recipePhotos)`,
     [accountId],
   )
 }

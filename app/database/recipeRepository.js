@@ -1,5 +1,6 @@
 import { buildRecipeSummary } from '../domain/features/library/recipeSummary'
 import { insertCollectionRecipes } from './collectionRepository'
+import { insertRecipePhotos } from './photoRepository'
 import { deleteRow, insertRows, parseJsonColumns, updateRow } from './rows'
 import { findVariant, insertVariants } from './variantRepository'
 
@@ -14,7 +15,8 @@ import { findVariant, insertVariants } from './variantRepository'
  * @property {string[]} tags
  * @property {TagEdits} tagEdits
  * @property {number | null} selectedServings
- * @property {string | null} photoId
+ * @property {string | null} photoId The cover, which is the first of `photoIds`.
+ * @property {string[]} photoIds
  * @property {string} notes The cook's own. The author's are in the variant.
  * @property {boolean} isFavorite
  * @property {number | null} rating From 1 to MAX_RATING.
@@ -30,13 +32,14 @@ export async function listRecipeRows(database, recipeIds) {
           json_object('id', id, 'label', label, 'changeSummary', changeSummary, 'createdAt', createdAt)
           ORDER BY createdAt, rowid
         ) FROM variants WHERE recipeId = recipes.id) AS variantSummaries,
+       (SELECT json_group_array(photoId ORDER BY position) FROM recipePhotos WHERE recipeId = recipes.id) AS photoIds,
        (SELECT json_group_array(key) FROM auditFindings WHERE recipeId = recipes.id AND state = 'dismissed')
          AS dismissedFindingKeys
      FROM (SELECT value AS id FROM json_each(?)) CROSS JOIN recipes USING (id) WHERE deletedAt IS NULL`,
     [JSON.stringify(recipeIds)],
   )
   return rows.map(row => ({
-    ...parseJsonColumns(row, ['tags', 'tagEdits', 'variantSummaries', 'dismissedFindingKeys']),
+    ...parseJsonColumns(row, ['tags', 'tagEdits', 'variantSummaries', 'photoIds', 'dismissedFindingKeys']),
     isFavorite: row.isFavorite === 1,
   }))
 }
@@ -52,20 +55,20 @@ export async function findRecipe(database, recipeId) {
  * @property {Variant} variant Its first variant.
  * @property {TagEdits} tagEdits
  * @property {string} [notes]
- * @property {string | null} [photoId]
+ * @property {string[]} [photoIds] The cover comes first.
  * @property {boolean} [isFavorite]
  * @property {number | null} [rating]
  * @property {string | null} [originalText]
  * @property {string[]} [collectionIds] Ids of stored collections.
  */
 
-function toRecipeRow({ variant, tagEdits, notes = '', photoId, isFavorite = false, rating, originalText }) {
+function toRecipeRow({ variant, tagEdits, notes = '', photoIds = [], isFavorite = false, rating, originalText }) {
   return {
     id: variant.recipeId,
     createdAt: variant.createdAt,
     updatedAt: variant.createdAt,
     notes,
-    photoId,
+    photoId: photoIds[0],
     isFavorite,
     rating,
     originalText,
@@ -80,8 +83,10 @@ function listMemberships({ variant, collectionIds = [] }) {
 /** @param {NewRecipe[]} entries */
 export async function insertRecipes(transaction, entries) {
   const variants = entries.map(entry => entry.variant)
+  const photoLists = entries.map(({ variant, photoIds }) => ({ recipeId: variant.recipeId, photoIds }))
   await insertRows(transaction, 'recipes', entries.map(toRecipeRow))
   await insertVariants(transaction, variants)
+  await insertRecipePhotos(transaction, photoLists)
   await insertCollectionRecipes(transaction, entries.flatMap(listMemberships))
 }
 

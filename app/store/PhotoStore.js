@@ -1,19 +1,27 @@
 import { makeAutoObservable, runInAction } from 'mobx'
 
 import { ApiError } from '../api/ApiError'
-import { deleteDownload, isPhotoInUse, replaceRecipePhoto } from '../database/photoRepository'
+import {
+  addRecipePhotos,
+  deleteDownload,
+  listUnsavedPhotoIds,
+  selectUnusedPhotoIds,
+  updateRecipePhotos,
+} from '../database/photoRepository'
 import { coalesceCalls } from '../lib/coalesceCalls'
 import { UnreadableImageError } from '../lib/UnreadableImageError'
 import { DownloadQueue } from './photos/DownloadQueue'
 import { PhotoUploadStore } from './photos/PhotoUploadStore'
 
-/** The photo files of saved recipes. A file never changes: a new photo gets a new id. */
+/** The photo files of recipes, drafts and pending imports. A file never changes: a new photo gets a new id. */
 export class PhotoStore {
   /** @type {Map<string, string | null>} The photos that screens have asked for. Null marks a missing file. */
   urisByPhotoId = new Map()
+  /** The photos of drafts and pending imports, as of the last commit. */
+  unsavedPhotoIds = []
 
   constructor({ database, services, apiClient, accountStore, settingsStore }) {
-    makeAutoObservable(this)
+    makeAutoObservable(this, { unsavedPhotoIds: false })
     this.database = database
     this.createId = services.createId
     this.errorReporter = services.errorReporter
@@ -27,6 +35,15 @@ export class PhotoStore {
         if (uri === null) await this.restorePhoto(photoId).catch(error => this.reportSyncError(error))
       }
     })
+    database.subscribe(['drafts', 'pendingImports'], () => this.trackUnsavedPhotos())
+  }
+
+  /** Deletes the files that drafts and pending imports have dropped since the last call, unless a recipe took them. */
+  async trackUnsavedPhotos() {
+    const photoIds = await listUnsavedPhotoIds(this.database)
+    const droppedPhotoIds = this.unsavedPhotoIds.filter(photoId => !photoIds.includes(photoId))
+    this.unsavedPhotoIds = photoIds
+    await this.deleteUnusedFiles(droppedPhotoIds)
   }
 
   /** Adds `photoId` to `urisByPhotoId`, and fetches the server's copy if the file is missing. */
@@ -46,24 +63,43 @@ export class PhotoStore {
     }
   }
 
-  setPhoto(recipeId, sourceUri) {
-    return this.addPhoto(recipeId, async photoId => {
-      await this.photoFiles.saveImage(photoId, sourceUri)
-      return this.database.runTransaction(transaction => replaceRecipePhoto(transaction, recipeId, photoId))
-    })
+  /** Stores each image as a photo file, or none if one fails. Resolves to their ids, for a draft or pending import. */
+  async saveImages(sourceUris) {
+    const photoIds = sourceUris.map(() => this.createId())
+    try {
+      // One at a time, since a decoded camera photo takes about 50 MB.
+      for (const [index, photoId] of photoIds.entries()) await this.photoFiles.saveImage(photoId, sourceUris[index])
+      return photoIds
+    } catch (error) {
+      await this.deleteUnusedFiles(photoIds)
+      throw error
+    }
   }
 
-  async removePhoto(recipeId) {
-    await this.releaseRecipe(recipeId)
+  /** Appends the images at `sourceUris` to the recipe's photos. */
+  async addPhotos(recipeId, sourceUris) {
+    const photoIds = await this.saveImages(sourceUris)
+    try {
+      await this.database.runTransaction(transaction => addRecipePhotos(transaction, recipeId, photoIds))
+    } finally {
+      await this.deleteUnusedFiles(photoIds)
+    }
   }
 
-  /** Deletes the recipe's photo file. The server's copy is deleted by the next sync. */
-  async releaseRecipe(recipeId) {
-    const photoId = await this.database.runTransaction(transaction => replaceRecipePhoto(transaction, recipeId, null))
-    await this.deleteFile(photoId)
+  setCover(recipeId, photoId) {
+    return this.updatePhotos(recipeId, photoIds => (photoIds.includes(photoId) ? [photoId, ...photoIds] : photoIds))
   }
 
-  /** Queues `imageUrl` as the recipe's photo. It does not wait for the download, and never rejects. */
+  /** Deletes the file. The server's copy is deleted by the next sync. */
+  removePhoto(recipeId, photoId) {
+    return this.updatePhotos(recipeId, photoIds => photoIds.filter(id => id !== photoId))
+  }
+
+  releaseRecipe(recipeId) {
+    return this.updatePhotos(recipeId, () => [])
+  }
+
+  /** Queues `imageUrl` as a photo of the recipe. It does not wait for the download, and never rejects. */
   async importPhoto(recipeId, imageUrl) {
     await this.downloadQueue.enqueueDownload(recipeId, imageUrl).catch(this.errorReporter.reportError)
   }
@@ -79,34 +115,33 @@ export class PhotoStore {
     if (!(error instanceof ApiError)) this.errorReporter.reportError(error)
   }
 
-  saveDownload(recipeId, bytes) {
-    return this.addPhoto(recipeId, async photoId => {
+  async saveDownload(recipeId, bytes) {
+    const photoId = this.createId()
+    try {
       await this.photoFiles.writePhoto(photoId, bytes)
       await this.photoFiles.saveImage(photoId, await this.photoFiles.findPhotoUri(photoId))
-      return this.database.runTransaction(async transaction => {
-        // Setting a photo or purging the recipe during the download has cancelled it.
-        const isPending = await deleteDownload(transaction, recipeId)
-        return isPending ? replaceRecipePhoto(transaction, recipeId, photoId) : photoId
+      await this.database.runTransaction(async transaction => {
+        await deleteDownload(transaction, recipeId)
+        await addRecipePhotos(transaction, recipeId, [photoId])
       })
-    })
+    } finally {
+      await this.deleteUnusedFiles([photoId])
+    }
   }
 
-  /** `storePhoto(photoId)` writes the file and the recipe row, and resolves to the photo id that is left unused. */
-  async addPhoto(recipeId, storePhoto) {
-    const photoId = this.createId()
-    let unusedPhotoId = photoId
-    try {
-      unusedPhotoId = await storePhoto(photoId)
-    } finally {
-      await this.deleteFile(unusedPhotoId)
-    }
+  async updatePhotos(recipeId, getPhotoIds) {
+    const previousPhotoIds = await this.database.runTransaction(transaction =>
+      updateRecipePhotos(transaction, recipeId, getPhotoIds),
+    )
+    await this.deleteUnusedFiles(previousPhotoIds)
   }
 
   async restorePhoto(photoId) {
     const bytes = await this.uploadStore.fetchCopy(photoId)
-    if (!bytes || !(await isPhotoInUse(this.database, photoId))) return
+    if (!bytes) return
     await this.photoFiles.writePhoto(photoId, bytes)
     await this.refreshUri(photoId)
+    await this.deleteUnusedFiles([photoId])
   }
 
   async refreshUri(photoId) {
@@ -115,9 +150,11 @@ export class PhotoStore {
     return uri
   }
 
-  async deleteFile(photoId) {
-    if (photoId === null) return
-    this.urisByPhotoId.delete(photoId)
-    await this.photoFiles.deletePhoto(photoId)
+  async deleteUnusedFiles(photoIds) {
+    if (photoIds.length === 0) return
+    for (const photoId of await selectUnusedPhotoIds(this.database, photoIds)) {
+      runInAction(() => this.urisByPhotoId.delete(photoId))
+      await this.photoFiles.deletePhoto(photoId)
+    }
   }
 }

@@ -1,3 +1,4 @@
+import { createRecipeText } from '../../test/recipes'
 import { countRows, failInserts } from '../../test/sqliteConnection'
 import { createTestStores, relaunchStores, saveRecipe } from '../../test/testStores'
 import { ApiError } from '../api/ApiError'
@@ -26,7 +27,7 @@ function setConnected(isConnected) {
 }
 
 function pickPhoto(bytes = PICKED_IMAGE) {
-  return photoStore.setPhoto(recipeId, photoFiles.addSourceFile(bytes))
+  return photoStore.addPhotos(recipeId, [photoFiles.addSourceFile(bytes)])
 }
 
 async function importPhoto() {
@@ -34,24 +35,45 @@ async function importPhoto() {
   await photoStore.syncPhotos()
 }
 
-async function expectOnlyPhoto(expectedBytes) {
-  const { photoId } = await stores.recipeStore.loadRecipe(recipeId)
-  expect(photoFiles.listPhotoIds()).toEqual([photoId])
-  expect(await photoFiles.readPhoto(photoId)).toEqual(expectedBytes)
+/** Also checks that the first photo is the cover, and that no other file exists. */
+async function expectPhotos(expectedImages, id = recipeId) {
+  const { photoId, photoIds } = await stores.recipeStore.loadRecipe(id)
+  expect(await Promise.all(photoIds.map(photoFiles.readPhoto))).toEqual(expectedImages)
+  expect(photoId).toBe(photoIds[0] ?? null)
+  expect((await photoFiles.listPhotoIds()).sort()).toEqual([...photoIds].sort())
 }
 
-test('a new photo replaces the previous file', async () => {
+async function pickTwoPhotos() {
+  await photoStore.addPhotos(recipeId, [PAGE_IMAGE, PICKED_IMAGE].map(photoFiles.addSourceFile))
+  return (await stores.recipeStore.loadRecipe(recipeId)).photoIds
+}
+
+test('a new photo is appended and the cover stays', async () => {
   await pickPhoto(PAGE_IMAGE)
   await pickPhoto(PICKED_IMAGE)
 
-  await expectOnlyPhoto(PICKED_IMAGE)
+  await expectPhotos([PAGE_IMAGE, PICKED_IMAGE])
 })
 
-test('an unreadable image is refused and the previous photo stays', async () => {
-  await pickPhoto()
+test('setCover moves a photo to the front', async () => {
+  const [, secondPhotoId] = await pickTwoPhotos()
+  await photoStore.setCover(recipeId, secondPhotoId)
 
-  await expect(pickPhoto(NON_IMAGE)).rejects.toThrow("couldn't read that picture")
-  await expectOnlyPhoto(PICKED_IMAGE)
+  await expectPhotos([PICKED_IMAGE, PAGE_IMAGE])
+})
+
+test('removing the cover makes the next photo the cover', async () => {
+  const [coverId] = await pickTwoPhotos()
+  await photoStore.removePhoto(recipeId, coverId)
+
+  await expectPhotos([PICKED_IMAGE])
+})
+
+test('a selection with an unreadable image is refused and leaves no file', async () => {
+  const sourceUris = [PICKED_IMAGE, NON_IMAGE].map(photoFiles.addSourceFile)
+
+  await expect(photoStore.addPhotos(recipeId, sourceUris)).rejects.toThrow("couldn't read that picture")
+  await expectPhotos([])
 })
 
 test('a photo survives an undone deletion', async () => {
@@ -59,14 +81,14 @@ test('a photo survives an undone deletion', async () => {
   await stores.deletionStore.deleteRecipe(recipeId)
   await stores.deletionStore.undoDeletion(recipeId)
 
-  await expectOnlyPhoto(PICKED_IMAGE)
+  await expectPhotos([PICKED_IMAGE])
 })
 
 test('purging a recipe deletes its photo file', async () => {
   await pickPhoto()
   await stores.deletionStore.purgeRecipe(recipeId)
 
-  expect(photoFiles.listPhotoIds()).toEqual([])
+  expect(await photoFiles.listPhotoIds()).toEqual([])
 })
 
 test('a missing or unreadable file has no data URI', async () => {
@@ -74,6 +96,49 @@ test('a missing or unreadable file has no data URI', async () => {
 
   expect(await photoStore.createDataUri('missing', 900)).toBeNull()
   expect(await photoStore.createDataUri('unreadable', 900)).toBeNull()
+})
+
+describe("a draft's photos", () => {
+  async function addDraft(fields = { recipeText: createRecipeText() }) {
+    const photoIds = await photoStore.saveImages([PICKED_IMAGE, PAGE_IMAGE].map(photoFiles.addSourceFile))
+    return { photoIds, draftId: await stores.draftStore.addDraft({ origin: 'editor', photoIds, ...fields }) }
+  }
+
+  test("become the new recipe's on save", async () => {
+    const { draftId } = await addDraft()
+
+    await expectPhotos([PICKED_IMAGE, PAGE_IMAGE], await stores.draftStore.saveDraft(draftId))
+  })
+
+  test('are appended to those of an existing recipe', async () => {
+    await pickPhoto(PAGE_IMAGE)
+    const { draftId } = await addDraft({ recipe: await stores.recipeStore.loadRecipe(recipeId) })
+    await stores.draftStore.saveDraft(draftId)
+
+    await expectPhotos([PAGE_IMAGE, PICKED_IMAGE, PAGE_IMAGE])
+  })
+
+  test('are deleted when it is discarded after a relaunch', async () => {
+    const { draftId } = await addDraft()
+    await (await relaunchStores(stores)).draftStore.discardDraft(draftId)
+
+    expect(await photoFiles.listPhotoIds()).toEqual([])
+  })
+
+  test('are deleted when they are removed from it', async () => {
+    const { draftId, photoIds } = await addDraft()
+    await stores.draftStore.updateDraft(draftId, { photoIds: photoIds.slice(1) })
+
+    expect(await photoFiles.listPhotoIds()).toEqual(photoIds.slice(1))
+  })
+
+  test('survive its discarding while another draft uses them', async () => {
+    const { draftId, photoIds } = await addDraft()
+    await stores.draftStore.addDraft({ origin: 'editor', photoIds })
+    await stores.draftStore.discardDraft(draftId)
+
+    expect(await photoFiles.listPhotoIds()).toEqual(photoIds)
+  })
 })
 
 describe("an imported page's image", () => {
@@ -85,7 +150,7 @@ describe("an imported page's image", () => {
     setConnected(true)
     await (await relaunchStores(stores)).photoStore.syncPhotos()
 
-    await expectOnlyPhoto(PAGE_IMAGE)
+    await expectPhotos([PAGE_IMAGE])
   })
 
   test('does not fail the save when it cannot be queued', async () => {
@@ -106,7 +171,7 @@ describe("an imported page's image", () => {
     await importPhoto()
     await photoStore.syncPhotos()
 
-    await expectOnlyPhoto(PAGE_IMAGE)
+    await expectPhotos([PAGE_IMAGE])
   })
 
   test('is dropped when it still fails after the retry period', async () => {
@@ -125,21 +190,21 @@ describe("an imported page's image", () => {
     downloadImage.mockResolvedValue(response)
     await importPhoto()
 
-    expect(photoFiles.listPhotoIds()).toEqual([])
+    expect(await photoFiles.listPhotoIds()).toEqual([])
     expect(await countRows(stores.database, 'photoDownloads')).toBe(0)
   })
 
-  test('never replaces a photo that was picked during its download', async () => {
+  test('never replaces a cover that was picked during its download', async () => {
     downloadImage.mockImplementation(() => pickPhoto().then(() => PAGE_IMAGE))
     await importPhoto()
 
-    await expectOnlyPhoto(PICKED_IMAGE)
+    await expectPhotos([PICKED_IMAGE, PAGE_IMAGE])
   })
 
   test('leaves no file when its recipe is purged during its download', async () => {
     downloadImage.mockImplementation(() => stores.deletionStore.purgeRecipe(recipeId).then(() => PAGE_IMAGE))
     await importPhoto()
 
-    expect(photoFiles.listPhotoIds()).toEqual([])
+    expect(await photoFiles.listPhotoIds()).toEqual([])
   })
 })

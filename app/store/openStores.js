@@ -120,6 +120,7 @@ async function loadStoredState(stores) {
     stores.accountStore.loadToken(),
     stores.ruleStore.loadRules(),
     stores.tasteStore.loadTastes(),
+    stores.photoStore.trackUnsavedPhotos(),
     stores.draftStore.loadDrafts(),
     stores.cookLogStore.loadDinners(),
     stores.timerStore.loadTimers(),

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto'
+
 import { UnreadableImageError } from '../../app/lib/UnreadableImageError'
 
 const PHOTO_URI_PREFIX = 'file:///photos/'
@@ -24,7 +26,7 @@ export function createFakePhotoFiles() {
 
     /** Adds a file outside the photo directory, as the picker does. Returns its URI. */
     addSourceFile(bytes) {
-      const uri = 'file:///cache/picked.jpg'
+      const uri = `file:///cache/${randomUUID()}.jpg`
       bytesByUri.set(uri, bytes)
       return uri
     },

@@ -11,7 +11,7 @@ async function exportRecipe(buttonNames) {
     sharing: { sharePdf: jest.fn(), shareText: ({ text }) => exportContent(text) },
   })
   const { id } = await saveRecipe(stores, { ingredients: ['3 tbsp tahini'] })
-  await stores.photoStore.setPhoto(id, stores.services.photoFiles.addSourceFile(Uint8Array.of(0xff)))
+  await stores.photoStore.addPhotos(id, [stores.services.photoFiles.addSourceFile(Uint8Array.of(0xff))])
   await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame', member: 'Maya', endsOn: null })
   const user = await renderApp(stores)
   for (const name of [/^Pancakes/, ...buttonNames]) await user.press(await screen.findByRole('button', { name }))

@@ -13,6 +13,7 @@ const NESTED_COLUMNS = {
   parts: ['id', 'variantId', 'position', 'name', 'leadTimeMinutes'],
   ingredients: ['partId', 'position', 'text'],
   steps: ['partId', 'position', 'text'],
+  recipePhotos: ['recipeId', 'photoId', 'position'],
   auditFindings: ['recipeId', 'key', 'variantId', 'type', 'message', 'state'],
 }
 
@@ -35,9 +36,10 @@ const EXCLUDED_TABLES = [
   // These stand for notifications and calendar events on one phone.
   'timers',
   'schedules',
-  // Transfer queues. A restored photo is uploaded like a new one.
+  // Transfer queues.
   'photoUploads',
   'photoDownloads',
+  'photoDeletions',
 ]
 
 function listQualifiedColumns(columnsByTable) {

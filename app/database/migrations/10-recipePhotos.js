@@ -1,1 +1,13 @@
-export default 'SELECT 1'
+export default `
+  -- The photo at position 0 is the cover, which recipes.photoId mirrors for lists.
+  CREATE TABLE recipePhotos (
+    recipeId TEXT NOT NULL REFERENCES recipes ON DELETE CASCADE,
+    photoId TEXT NOT NULL,
+    position INTEGER NOT NULL,
+    PRIMARY KEY (recipeId, photoId)
+  ) WITHOUT ROWID;
+  CREATE INDEX recipePhotosByPhoto ON recipePhotos (photoId);
+
+  INSERT INTO recipePhotos (recipeId, photoId, position) SELECT id, photoId, 0 FROM recipes WHERE photoId IS NOT NULL;
+  DROP INDEX recipesByPhoto;
+`

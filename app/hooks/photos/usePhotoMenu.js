@@ -32,7 +32,7 @@ export function usePhotoMenu(recipe) {
   async function savePhoto(sourceUri) {
     if (sourceUri === null) return
     setIsSaving(true)
-    await photoStore.setPhoto(recipe.id, sourceUri).finally(() => setIsSaving(false))
+    await photoStore.addPhotos(recipe.id, [sourceUri]).finally(() => setIsSaving(false))
     if (photoStore.uploadStore.needsConsent) await requestConsent()
   }
 
@@ -51,7 +51,7 @@ export function usePhotoMenu(recipe) {
       confirmLabel: 'Remove',
       isDestructive: true,
     })
-    if (isConfirmed) await photoStore.removePhoto(recipe.id)
+    if (isConfirmed) await photoStore.removePhoto(recipe.id, recipe.photoId)
   }
 
   const menuAction = useAction(async () => {

@@ -1,6 +1,6 @@
 import { createTestStores, relaunchStores, saveRecipe, signIn } from '../../../test/testStores'
 import { ApiError } from '../../api/ApiError'
-import { updateRecipe } from '../../database/recipeRepository'
+import { addRecipePhotos } from '../../database/photoRepository'
 
 const IMAGE = Uint8Array.of(0xff, 1)
 const RESPONSES_BY_METHOD = { POST: { id: 'media-1' }, GET: IMAGE.buffer }
@@ -25,7 +25,7 @@ afterEach(() => expect(stores.services.errorReporter.errors).toEqual([]))
 async function addRecipeWithPhoto(photoId = 'photo-1', bytes = IMAGE) {
   const { id } = await saveRecipe(stores)
   await stores.services.photoFiles.writePhoto(photoId, bytes)
-  await updateRecipe(stores.database, id, { photoId })
+  await addRecipePhotos(stores.database, id, [photoId])
   return id
 }
 
@@ -106,7 +106,7 @@ describe('uploads', () => {
     await syncPhotos()
     expect(await syncPhotos()).toEqual([])
 
-    await stores.photoStore.removePhoto(recipeId)
+    await stores.photoStore.removePhoto(recipeId, 'photo-1')
 
     expect(await syncPhotos()).toEqual(['DELETE /media/media-1', 'POST /media'])
   })
@@ -127,7 +127,7 @@ describe('the deletion of a copy', () => {
     ['offline', ['DELETE /media/media-1']],
     ['not_found', []],
   ])('that failed with %s is followed by %j', async (errorCode, expectedRequests) => {
-    await stores.photoStore.removePhoto(await addUploadedPhoto())
+    await stores.photoStore.removePhoto(await addUploadedPhoto(), 'photo-1')
     sendRequest.mockRejectedValueOnce(new ApiError(errorCode))
     await syncPhotos()
 
@@ -137,7 +137,7 @@ describe('the deletion of a copy', () => {
   test('waits for the account that owns it', async () => {
     const recipeId = await addUploadedPhoto()
     await switchAccount()
-    await stores.photoStore.removePhoto(recipeId)
+    await stores.photoStore.removePhoto(recipeId, 'photo-1')
     expect(await syncPhotos()).toEqual([])
 
     await signIn(stores)
@@ -147,7 +147,9 @@ describe('the deletion of a copy', () => {
 
   test('follows an upload whose photo was removed in flight', async () => {
     const recipeId = await addRecipeWithPhoto()
-    sendRequest.mockImplementationOnce(() => stores.photoStore.removePhoto(recipeId).then(() => ({ id: 'media-2' })))
+    sendRequest.mockImplementationOnce(() =>
+      stores.photoStore.removePhoto(recipeId, 'photo-1').then(() => ({ id: 'media-2' })),
+    )
     await syncPhotos()
 
     expect(await syncPhotos()).toEqual(['DELETE /media/media-2'])
