@@ -1,42 +1,122 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx'
+import { makeAutoObservable, observableStruct, runInAction } from 'mobx'
 
+import { deletePerson, insertPerson, listPeople, setGuestSelection, updatePerson } from '../database/personRepository'
 import { deletePreference, listPreferences, savePreference } from '../database/preferenceRepository'
+import { excludeAbsentGuests, findPersonByName } from '../domain/features/rules/people'
+import { sortRules } from '../domain/features/rules/ruleOrder'
 import { selectRulesInForce } from '../domain/features/rules/selectRulesInForce'
 
-/** The household's allergies and diets. */
+/** The household's members and guests, and their allergies and diets. */
 export class RuleStore {
-  /** Every rule, ended ones included. */
+  /** Every rule, allergies first, including ended rules and those of absent guests. */
   rules = []
+  /** @type {import('../domain/features/rules/people').Person[]} */
+  people = []
 
   constructor({ database, services, clockStore }) {
-    makeAutoObservable(this, { rules: observableRef })
+    makeAutoObservable(this, { rules: observableStruct, people: observableStruct })
     this.database = database
     this.createId = services.createId
     this.clockStore = clockStore
-    database.subscribe(['preferences'], () => this.loadRules())
+    database.subscribe(['preferences', 'people'], () => this.loadRules())
   }
 
   async loadRules() {
-    const rules = await listPreferences(this.database, ['allergy', 'diet'])
-    runInAction(() => (this.rules = rules))
+    const [rules, people] = await Promise.all([
+      listPreferences(this.database, ['allergy', 'diet']),
+      listPeople(this.database),
+    ])
+    runInAction(() => Object.assign(this, { rules: sortRules(rules), people }))
   }
 
+  get members() {
+    return this.people.filter(person => person.role === 'member')
+  }
+
+  get guests() {
+    return this.people.filter(person => person.role === 'guest')
+  }
+
+  /** The guests that are selected in "Cooking for". */
+  get selectedGuestIds() {
+    return this.guests.filter(guest => guest.isSelected).map(guest => guest.id)
+  }
+
+  /** Today's rules for the household and the selected guests. */
   get rulesInForce() {
-    return selectRulesInForce(this.rules, this.clockStore.today)
+    return this.getMealRules(this.clockStore.today, this.selectedGuestIds)
+  }
+
+  /** Returns the rules on `date` (YYYY-MM-DD) for the household and `guestIds`, regardless of "Cooking for". */
+  getMealRules(date, guestIds = []) {
+    return selectRulesInForce(excludeAbsentGuests(this.rules, this.people, guestIds), date)
   }
 
   getRule(ruleId) {
     return this.rules.find(rule => rule.id === ruleId)
   }
 
-  /** Creates a rule, or replaces the rule `id`. Only the rule confirmation may call this. */
-  async saveConfirmedRule({ id = this.createId(), kind, subject, member = null, endsOn = null }) {
-    const createdAt = this.getRule(id)?.createdAt ?? new Date().toISOString()
-    const rule = { id, kind, subject, member, endsOn, confidence: 1, source: 'stated', active: true, createdAt }
-    await savePreference(this.database, rule)
+  getPerson(personId) {
+    return this.people.find(person => person.id === personId)
+  }
+
+  /** @param {?string} personId Null for the rules that apply to everyone. */
+  listPersonRules(personId) {
+    return this.rules.filter(rule => rule.personId === personId)
+  }
+
+  saveConfirmedRule(rule) {
+    return this.saveConfirmedRules([rule])
+  }
+
+  /**
+   * Creates `rules`, or replaces those with an `id`, in one transaction. Only the rule confirmation may call this.
+   * A rule with a `member` name but no `personId` belongs to the person of that name, who is created with `role` if new.
+   */
+  async saveConfirmedRules(rules) {
+    await this.database.runTransaction(async transaction => {
+      for (const rule of rules) {
+        const { id = this.createId(), kind, subject, endsOn = null } = rule
+        const person = await this.resolvePerson(transaction, rule)
+        await savePreference(transaction, {
+          ...{ id, kind, subject, endsOn, confidence: 1, source: 'stated', active: true },
+          personId: person?.id ?? null,
+          member: person?.name ?? null,
+          createdAt: this.getRule(id)?.createdAt ?? new Date().toISOString(),
+        })
+      }
+    })
+  }
+
+  async resolvePerson(transaction, { personId, member, role = 'member' }) {
+    if (personId) return this.getPerson(personId)
+    if (!member) return null
+    return (
+      findPersonByName(await listPeople(transaction), member) ?? this.addPerson({ name: member, role }, transaction)
+    )
   }
 
   async removeRule(ruleId) {
     await deletePreference(this.database, ruleId)
+  }
+
+  /** Resolves to the new person. */
+  async addPerson({ name, role }, database = this.database) {
+    const person = { id: this.createId(), name, role, isSelected: false, createdAt: new Date().toISOString() }
+    await insertPerson(database, person)
+    return person
+  }
+
+  async updatePerson(personId, { name, role }) {
+    await this.database.runTransaction(transaction => updatePerson(transaction, personId, { name, role }))
+  }
+
+  /** Also removes the person's rules. */
+  async removePerson(personId) {
+    await deletePerson(this.database, personId)
+  }
+
+  async selectGuest(personId, isSelected) {
+    await setGuestSelection(this.database, personId, isSelected)
   }
 }

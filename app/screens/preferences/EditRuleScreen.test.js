@@ -5,8 +5,8 @@ import { renderApp } from '../../../test/renderApp'
 import { createTestStores } from '../../../test/testStores'
 
 beforeEach(async () => {
-  const user = await renderApp(await createTestStores())
-  await user.press(screen.getByRole('tab', { name: 'Preferences' }))
+  await renderApp(await createTestStores())
+  await pressButton('Preferences')
   await pressButton('Add an allergy or diet')
 })
 

@@ -13,6 +13,16 @@ export const version1ManifestSchema = versionSchema
   })
   .transform(({ photoRecipeIds, ...manifest }) => ({ ...manifest, photoIds: photoRecipeIds }))
 
+/** The id that migration 12 gives to the member named on a rule, for an ASCII name. */
+function getMemberId({ member }) {
+  return typeof member === 'string' ? `member:${member.toLowerCase()}` : null
+}
+
+function listMembers(rule) {
+  const id = getMemberId(rule)
+  return id ? [{ id, name: rule.member, role: 'member', createdAt: rule.createdAt }] : []
+}
+
 /**
  * By current section. One that is not listed is read unchanged, and is empty if format 1 lacked it.
  * `sourceName` is the format 1 section to read, if it is another one. `upgradeRecord` gets an unvalidated object, and
@@ -20,6 +30,8 @@ export const version1ManifestSchema = versionSchema
  * @type {Record<string, { sourceName?: string, upgradeRecord: (record: object) => object | object[] }>}
  */
 const UPGRADES = {
+  people: { sourceName: 'rules', upgradeRecord: listMembers },
+  rules: { upgradeRecord: rule => ({ ...rule, personId: getMemberId(rule) }) },
   recipes: { upgradeRecord: recipe => ({ ...recipe, photoIds: [recipe.id] }) },
 }
 

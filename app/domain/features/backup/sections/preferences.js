@@ -10,11 +10,19 @@ const preferenceFields = {
   createdAt: instantSchema,
 }
 
+const personSchema = z.object({
+  id: idSchema,
+  name: lineSchema,
+  role: z.enum(['member', 'guest']),
+  createdAt: instantSchema,
+})
+
 const ruleSchema = z.object({
   ...preferenceFields,
   kind: z.enum(['allergy', 'diet']),
   confidence: z.literal(1),
   source: z.literal('stated'),
+  personId: idSchema.nullable().default(null),
   member: lineSchema.nullable(),
   endsOn: z.iso.date().nullable(),
 })
@@ -27,6 +35,8 @@ const tasteSchema = z.object({
 })
 
 export const PREFERENCE_SECTIONS = {
-  rules: { schema: ruleSchema },
+  // The role is part of the key, so that a member's rule is never restored to a guest of the same name.
+  people: { schema: personSchema, getMergeKey: person => `${person.role}:${foldText(person.name)}` },
+  rules: { schema: ruleSchema, references: { personId: 'people' } },
   tastes: { schema: tasteSchema, getMergeKey: taste => foldText(taste.subject) },
 }

@@ -1,0 +1,1 @@
+export { findTextViolations as findCookedTextViolations } from './findTextViolations'
