@@ -57,7 +57,8 @@ function analyzeIngredient(context, recipe, line) {
 }
 
 function splitStep(step) {
-  if (step.isHeading) return []
+  // A heading that ends in a colon may be an instruction: "Add the peanuts:".
+  if (step.isHeading && !step.text.endsWith(':')) return []
   const { text, location } = step
   return splitSentenceTokens(step.tokens).map(tokens => ({
     step,
