@@ -9,22 +9,35 @@ const PREPARATION_MINUTES_PER_INGREDIENT = 1
 const PREHEAT_MINUTES = 10
 
 function listSteps(recipe) {
-  return recipe.parts.flatMap(part => part.steps).filter(step => !step.isLabel)
+  return recipe.parts.flatMap(part => part.steps).filter(step => !step.isHeading)
 }
 
-/**
- * Counts the longest timer of each step, since the others are often alternatives or intervals within it.
- * @param {ParsedRecipe} recipe
- */
-export function estimateMinutes(recipe) {
-  const steps = listSteps(recipe)
-  const timerSeconds = steps
-    .map(step => Math.max(0, ...step.timers.map(timer => timer.minSeconds ?? timer.seconds)))
-    .reduce((sum, seconds) => sum + seconds, 0)
-  const preheatMinutes = steps.some(step => step.ovenTempC !== null) ? PREHEAT_MINUTES : 0
+/** Counts the longest timer of each step, since the others are often alternatives or intervals within it. */
+function sumTimerMinutes(steps) {
+  return (
+    steps
+      .map(step => Math.max(0, ...step.timers.map(timer => timer.minSeconds ?? timer.seconds)))
+      .reduce((sum, seconds) => sum + seconds, 0) / 60
+  )
+}
+
+function estimatePrepMinutes(recipe) {
+  const preheatMinutes = listSteps(recipe).some(step => step.ovenTempC !== null) ? PREHEAT_MINUTES : 0
   const foodCount = listIngredients(recipe).filter(line => line.food !== null).length
-  const minutes = timerSeconds / 60 + preheatMinutes + foodCount * PREPARATION_MINUTES_PER_INGREDIENT
+  return preheatMinutes + foodCount * PREPARATION_MINUTES_PER_INGREDIENT
+}
+
+/** @param {ParsedRecipe} recipe */
+export function estimateMinutes(recipe) {
+  const minutes = (recipe.prepMinutes || estimatePrepMinutes(recipe)) + sumTimerMinutes(listSteps(recipe))
   return Math.max(minutes, ...recipe.parts.map(part => part.leadTimeMinutes))
+}
+
+/** A prep time alone is the whole time only if no step has a timer. Returns 0 if the author's times give no total. */
+function getStatedMinutes(recipe) {
+  const { prepMinutes, cookMinutes, totalMinutes } = recipe
+  if (totalMinutes) return totalMinutes
+  return cookMinutes || sumTimerMinutes(listSteps(recipe)) === 0 ? (prepMinutes ?? 0) + (cookMinutes ?? 0) : 0
 }
 
 function roundEstimate(minutes) {
@@ -38,7 +51,7 @@ function roundEstimate(minutes) {
  * @returns {RecipeTime | null} Null if there is nothing to estimate from.
  */
 export function getRecipeTime(recipe) {
-  const statedMinutes = recipe.totalMinutes || (recipe.prepMinutes ?? 0) + (recipe.cookMinutes ?? 0)
+  const statedMinutes = getStatedMinutes(recipe)
   if (statedMinutes > 0) return { minutes: statedMinutes, isEstimate: false }
   const minutes = listSteps(recipe).length > 0 ? roundEstimate(estimateMinutes(recipe)) : 0
   return minutes > 0 ? { minutes, isEstimate: true } : null
