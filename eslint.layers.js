@@ -23,6 +23,7 @@ const FEATURE_ORDER = [
   'schedule',
   'audit',
   'taste',
+  'variants',
   'library',
   'cooking',
   'sharing',

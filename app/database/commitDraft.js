@@ -1,18 +1,24 @@
 import { isSameRecipeText } from '../domain/features/drafts/recipeForm'
 import { addTags, mergeTagEdits } from '../domain/features/library/tagEdits'
 import { createChildVariant, createFirstVariant } from '../domain/features/library/variant'
+import { summarizeChanges } from '../domain/features/variants/summarizeChanges'
 import { markChangesApplied } from './chatRepository'
 import { deleteDraft } from './draftRepository'
 import { saveFindings } from './findingRepository'
 import { addRecipePhotos } from './photoRepository'
 import { linkEntryToRecipe } from './planRepository'
 import { appendVariant, findRecipe, insertRecipes, setCurrentVariant, updateRecipe } from './recipeRepository'
-import { findVariant } from './variantRepository'
+import { findVariant, renameVariant } from './variantRepository'
 
 async function saveNewRecipe(transaction, variantFields, tagEdits) {
   const variant = createFirstVariant(variantFields)
   await insertRecipes(transaction, [{ variant, tagEdits, originalText: variantFields.source?.text || null }])
   return variant
+}
+
+function hasSameContent(first, second) {
+  const serializeAdvice = ({ labelChecks, safetyNotes }) => JSON.stringify([labelChecks, safetyNotes])
+  return isSameRecipeText(first.recipeText, second.recipeText) && serializeAdvice(first) === serializeAdvice(second)
 }
 
 async function saveNextVariant(transaction, variantFields, draftEdits) {
@@ -21,13 +27,17 @@ async function saveNextVariant(transaction, variantFields, draftEdits) {
   const tagEdits = mergeTagEdits({ baseEdits: variantFields.baseTagEdits, draftEdits, savedEdits })
 
   const parentVariant = await findVariant(transaction, variantFields.parentVariantId)
-  // Tags and dismissals create no variant.
-  if (isSameRecipeText(parentVariant.recipeText, variantFields.recipeText)) {
+  // Tags, dismissals and a typed label create no variant.
+  if (hasSameContent(parentVariant, variantFields)) {
+    const label = variantFields.label.trim()
+    if (label && variantFields.origin !== 'assistant') await renameVariant(transaction, parentVariant.id, label)
     await setCurrentVariant(transaction, currentVariant, tagEdits)
     return parentVariant
   }
 
-  const variant = createChildVariant(parentVariant, variantFields)
+  const changeSummary =
+    variantFields.changeSummary || summarizeChanges(parentVariant.recipeText, variantFields.recipeText)
+  const variant = createChildVariant(parentVariant, { ...variantFields, changeSummary })
   await appendVariant(transaction, variant, tagEdits)
   if (variant.recipeText.servings !== currentVariant.recipeText.servings) {
     await updateRecipe(transaction, variant.recipeId, { selectedServings: null })
@@ -44,7 +54,7 @@ export function commitDraft(database, draft, { recipeId, recipeText, findings })
     const variant = await saveVariant(transaction, variantFields, tagEdits)
     await addRecipePhotos(transaction, recipeId, draft.photoIds)
     await saveFindings(transaction, { recipeId, variantId: variant.id, findings })
-    await markChangesApplied(transaction, draft.agreedChangeIds)
+    if (variant.id === draft.id) await markChangesApplied(transaction, draft.agreedChangeIds)
     await linkEntryToRecipe(transaction, draft.id, variant)
     await deleteDraft(transaction, draft.id)
   })

@@ -1,5 +1,5 @@
 import { parseRecipe } from '../domain/recipe/parseRecipe'
-import { insertRows, parseJsonColumns } from './rows'
+import { insertRows, parseJsonColumns, updateRow } from './rows'
 
 /** @import { Variant } from '../domain/features/library/variant' */
 
@@ -51,6 +51,10 @@ export async function insertVariants(transaction, variants) {
   await insertRows(transaction, 'parts', parts.map(toPartRow))
   await insertRows(transaction, 'ingredients', parts.flatMap(toIngredientRows))
   await insertRows(transaction, 'steps', parts.flatMap(toStepRows))
+}
+
+export function renameVariant(database, variantId, label) {
+  return updateRow(database, 'variants', variantId, { label })
 }
 
 const SELECT_VARIANTS = `

@@ -59,12 +59,20 @@ export class DraftStore {
     return draftId
   }
 
-  /** Resumes the unfinished edit of the current variant of `recipe`, or starts one. Returns its id. */
   startEditing(recipe) {
-    const draft = this.storedDrafts.find(
-      ({ origin, parentVariantId }) => origin === 'editor' && parentVariantId === recipe.variant.id,
+    return this.resumeDraft('editor', recipe)
+  }
+
+  startChecking(recipe) {
+    return this.resumeDraft('check', recipe)
+  }
+
+  /** Resumes the stored draft with `origin` of the current variant of `recipe`, or starts one. Returns its id. */
+  resumeDraft(origin, recipe) {
+    const storedDraft = this.storedDrafts.find(
+      draft => draft.origin === origin && draft.parentVariantId === recipe.variant.id,
     )
-    return draft?.id ?? this.startDraft({ origin: 'editor', recipe })
+    return storedDraft?.id ?? this.startDraft({ origin, recipe })
   }
 
   async updateDraft(draftId, changes) {

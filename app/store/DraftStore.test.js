@@ -52,6 +52,14 @@ describe('storing a draft', () => {
     expect(await listDraftsAfterRelaunch()).toEqual([])
   })
 
+  test('checking a recipe resumes its unfinished check', async () => {
+    const recipe = await saveRecipe(stores)
+    const draftId = draftStore.startChecking(recipe)
+    await draftStore.setFindingDismissed(draftId, 'unused_ingredient:egg', true)
+
+    expect(draftStore.startChecking(recipe)).toBe(draftId)
+  })
+
   test('editing a recipe resumes its unfinished edit', async () => {
     const recipe = await saveRecipe(stores)
     const draftId = draftStore.startEditing(recipe)
@@ -168,6 +176,27 @@ describe('saving an edit', () => {
 
     expect(editedRecipe.variant).toMatchObject({ parentVariantId: recipe.variant.id, recipeText: { title: 'Crêpes' } })
     expect(await findVariant(stores.database, recipe.variant.id)).toEqual(recipe.variant)
+  })
+
+  test('the new variant has a summary of its changes', async () => {
+    const editedRecipe = await editRecipe(await saveRecipe(stores), { servings: '6' })
+
+    expect(editedRecipe.variant.changeSummary).toBe('Servings 4 → 6')
+  })
+
+  test('a label alone renames the current variant', async () => {
+    const editedRecipe = await editRecipe(await saveRecipe(stores), {}, { label: 'Mum’s way' })
+
+    expect(editedRecipe.variant.label).toBe('Mum’s way')
+    expect(editedRecipe.variantSummaries).toMatchObject([{ label: 'Mum’s way' }])
+  })
+
+  test("the assistant's label on an unchanged recipe renames nothing", async () => {
+    const recipe = await saveRecipe(stores)
+
+    await draftStore.saveDraft(await draftStore.addDraft({ origin: 'assistant', recipe, label: 'Lemony' }))
+
+    expect((await stores.recipeStore.loadRecipe(recipe.id)).variantSummaries).toMatchObject([{ label: 'Original' }])
   })
 
   test('a change of tags alone creates no variant', async () => {

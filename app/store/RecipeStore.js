@@ -2,7 +2,8 @@ import { compareStructural, makeAutoObservable, observableShallow, runInAction }
 
 import { reindexStaleRecipes } from '../database/libraryRepository'
 import { listRecipeRows, setCurrentVariant, updateRecipe } from '../database/recipeRepository'
-import { findVariant } from '../database/variantRepository'
+import { findVariant, listUnparsedVariants } from '../database/variantRepository'
+import { fillChangeSummaries } from '../domain/features/variants/summarizeChanges'
 
 /** @import { Recipe } from '../database/recipeRepository' */
 
@@ -36,10 +37,12 @@ export class RecipeStore {
     }
   }
 
-  /** A variant never changes, so the loaded one is not parsed again. */
-  async loadCurrentVariant({ id, currentVariantId }) {
+  /** Only the label of a variant can change, so the loaded one is otherwise not parsed again. */
+  async loadCurrentVariant({ id, currentVariantId, variantSummaries }) {
     const loadedVariant = this.recipesById.get(id)?.variant
-    return loadedVariant?.id === currentVariantId ? loadedVariant : findVariant(this.database, currentVariantId)
+    const { label } = variantSummaries.find(summary => summary.id === currentVariantId)
+    const isLoaded = loadedVariant?.id === currentVariantId && loadedVariant.label === label
+    return isLoaded ? loadedVariant : findVariant(this.database, currentVariantId)
   }
 
   /** Keeps the object of an unchanged recipe, so that its screens do not render again. */
@@ -57,6 +60,11 @@ export class RecipeStore {
         reindexStaleRecipes(transaction, REINDEX_BATCH_SIZE),
       )
     } while (recipeCount > 0)
+  }
+
+  /** Resolves to every variant of a recipe, oldest first, without `parsedRecipe`. */
+  async listVariants(recipeId) {
+    return fillChangeSummaries(await listUnparsedVariants(this.database, [recipeId]))
   }
 
   async selectVariant(recipeId, variantId) {

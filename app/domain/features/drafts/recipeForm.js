@@ -75,6 +75,11 @@ export function createRecipeForm(recipeText) {
   }
 }
 
+/** Whether a recipe has any ingredient or step. Accepts a RecipeForm, RecipeText or ParsedRecipe. */
+export function hasLines({ parts }) {
+  return parts.some(part => part.ingredients.length > 0 || part.steps.length > 0)
+}
+
 export function isSameRecipeText(first, second) {
   return JSON.stringify(createRecipeForm(first)) === JSON.stringify(createRecipeForm(second))
 }

@@ -2,12 +2,13 @@ import { parseRecipe } from '../../recipe/parseRecipe'
 import { auditRecipe, isBlockingFinding } from '../audit/auditRecipe'
 import { findExtractionFindings } from '../import/findExtractionFindings'
 import { findRuleViolations } from '../rules/findRuleViolations'
+import { splitLines } from './splitLines'
 import { validateRecipeForm } from './validateRecipeForm'
 
 /** @import { Draft } from './draft' */
 
 function isWrittenByAssistant(draft, lineText) {
-  return draft.userLines !== null && !draft.userLines.includes(lineText)
+  return splitLines(lineText).some(line => draft.assistantLines.includes(line))
 }
 
 /**

@@ -1,5 +1,6 @@
 import { createRecipeText } from '../../../../test/recipes'
-import { createDraft } from './draft'
+import { createDraft, upgradeDraft } from './draft'
+import { createRecipeForm } from './recipeForm'
 import { reviewDraft } from './reviewDraft'
 
 const SESAME_RULES = [{ kind: 'allergy', subject: 'sesame', active: true }]
@@ -28,6 +29,24 @@ test.each([
   ['the cook imported', { origin: 'import' }, false],
 ])('for a violation that %s, isBlockedByRule is as expected', (_, fields, expected) => {
   expect(reviewDraft(createDraft({ ...fields, recipeText: HUMMUS }), SESAME_RULES).isBlockedByRule).toBe(expected)
+})
+
+test("a violation that the cook typed into the assistant's draft does not block", () => {
+  const draft = createDraft({ origin: 'assistant', recipeText: createRecipeText() })
+
+  expect(reviewDraft({ ...draft, form: createRecipeForm(HUMMUS) }, SESAME_RULES).isBlockedByRule).toBe(false)
+})
+
+test("the assistant's violation still blocks in a draft that version 1.0 stored", () => {
+  const draft = upgradeDraft({ origin: 'assistant', form: createRecipeForm(HUMMUS), userLines: [] })
+
+  expect(reviewDraft(draft, SESAME_RULES).isBlockedByRule).toBe(true)
+})
+
+test('an import without a title or servings can be reviewed', () => {
+  const draft = createDraft({ origin: 'import', recipeText: createRecipeText({ title: '', servings: null }) })
+
+  expect(reviewDraft(draft, []).recipeText).toMatchObject({ title: 'Untitled recipe', servings: 4 })
 })
 
 test('a label check never blocks', () => {
