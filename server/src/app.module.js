@@ -9,8 +9,10 @@ import { EntitlementsModule } from './entitlements/entitlements.module.js'
 import { HealthModule } from './health/health.module.js'
 import { HttpModule } from './http/http.module.js'
 import { ImportModule } from './import/import.module.js'
+import { MailModule } from './mail/mail.module.js'
 import { MediaModule } from './media/media.module.js'
 import { RateLimitsModule } from './rateLimits/rateLimits.module.js'
+import { ReportsModule } from './reports/reports.module.js'
 
 @Module({
   imports: [
@@ -18,6 +20,7 @@ import { RateLimitsModule } from './rateLimits/rateLimits.module.js'
     CleanupModule,
     DatabaseModule,
     HttpModule,
+    MailModule,
     RateLimitsModule,
     // Routes
     AccountsModule,
@@ -27,6 +30,7 @@ import { RateLimitsModule } from './rateLimits/rateLimits.module.js'
     HealthModule,
     ImportModule,
     MediaModule,
+    ReportsModule,
   ],
 })
 export class AppModule {

@@ -2,10 +2,13 @@ import { z } from 'zod'
 
 const MIN_SECRET_LENGTH = 32
 const HTTP_PROTOCOL = /^https?$/
+const REASONING_EFFORTS = ['none', 'minimal', 'low', 'medium', 'high', 'xhigh']
 
 const text = z.string()
 const secret = text.min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`)
 const logLevel = z.enum(['silent', 'error', 'warn', 'info', 'debug'], 'must be silent, error, warn, info or debug')
+const reasoningEffort = z.enum(REASONING_EFFORTS, `must be one of ${REASONING_EFFORTS.join(', ')}`)
+const mailbox = text.includes('@', 'must contain an email address')
 const origin = z
   .url({ protocol: HTTP_PROTOCOL, error: 'must be a comma-separated list of http:// or https:// origins' })
   .transform(url => new URL(url).origin)
@@ -25,12 +28,14 @@ export const databaseSettingsSchema = z.object({
 const settingsSchema = databaseSettingsSchema.extend({
   PORT: createIntegerSchema(0, 65_535).default(3000),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
-  MAIL_FROM: text.includes('@', 'must contain an email address'),
+  MAIL_FROM: mailbox,
+  REPORT_EMAIL: mailbox.optional(),
   AUTH_SECRET: secret,
   BILLING_WEBHOOK_SECRET: secret,
   MODEL_BASE_URL: z.url({ protocol: HTTP_PROTOCOL, error: 'must be an http:// or https:// URL' }),
   MODEL_API_KEY: text,
   MODEL_NAME: text,
+  MODEL_REASONING_EFFORT: text.toLowerCase().pipe(reasoningEffort).optional(),
   CORS_ORIGINS: originList,
   TRUST_PROXY_HOPS: createIntegerSchema(0, 10).default(0),
   IMPORT_ALLOWED_ORIGINS: originList,
