@@ -7,7 +7,7 @@ export const RECIPE_KINDS = ['food', 'drink']
 export const DRINK_METHODS = ['shake', 'stir', 'build', 'blend']
 export const CHAT_TASKS = ['chat', 'rebuild', 'elevate', 'regenerate_part', 'fix_finding', 'fill_week']
 
-const LEFTOVER_IDEA_COUNT = 3
+export const LEFTOVER_IDEA_COUNT = 3
 
 const createListSchema = (itemSchema, maxLength = limits.MAX_LIST_LENGTH) => z.array(itemSchema).max(maxLength)
 
@@ -72,6 +72,7 @@ const ruleSchema = z
     id: idSchema.optional(),
     kind: z.enum(['allergy', 'diet']),
     subject: subjectSchema,
+    description: lineSchema.nullish().describe('What the diet rules out, for the model.'),
     member: titleSchema.nullish(),
     endsOn: z.iso.date().nullish(),
     active: z.boolean().optional(),
@@ -90,6 +91,14 @@ const preferenceSchema = z.object({
 
 const savedRecipeSchema = z.object({ id: idSchema, title: titleSchema, ...styleShape })
 
+const matchingRecipeSchema = savedRecipeSchema.extend({ mainFoods: createListSchema(titleSchema).default([]) })
+
+const cookNoteSchema = z.object({
+  date: z.iso.date().nullish(),
+  rating: z.int().min(1).max(5).nullish(),
+  note: messageTextSchema.nullish(),
+})
+
 const weekSchema = z.object({
   dates: createListSchema(z.iso.date(), limits.MAX_PLAN_DATE_COUNT).min(1),
   plannedTitles: createListSchema(titleSchema),
@@ -106,6 +115,12 @@ const contextSchema = z.object({
   partIndex: z.int().min(0).nullish(),
   finding: z.object({ type: titleSchema, message: diagnosticSchema, lineText: lineSchema.nullish() }).nullish(),
   week: weekSchema.nullish(),
+  date: z.iso.date().nullish().describe("Today, on the cook's calendar."),
+  locale: idSchema.nullish().describe('A BCP 47 language tag.'),
+  usualServings: z.int().min(1).max(limits.MAX_SERVINGS).nullish(),
+  equipment: createListSchema(titleSchema).nullish(),
+  savedRecipes: createListSchema(matchingRecipeSchema).nullish().describe('The saved recipes that best match `input`.'),
+  cookNotes: createListSchema(cookNoteSchema).nullish().describe("The cook's ratings of `recipe`, and notes on it."),
 })
 
 const TASK_REQUIREMENTS = [
@@ -145,6 +160,8 @@ export const aiRequestSchema = z
   .superRefine(checkTaskRequirements)
   .meta({ id: 'AiRequest' })
 
+const foodNamesSchema = createListSchema(lineSchema)
+
 export const aiReplySchema = z
   .object({
     text: messageTextSchema.min(1),
@@ -153,13 +170,24 @@ export const aiReplySchema = z
     changeSummary: lineSchema.nullable(),
     suggestedChanges: changesSchema,
     agreedChanges: changesSchema,
+    changeDetails: z
+      .array(z.object({ text: z.string(), removes: foodNamesSchema, adds: foodNamesSchema }))
+      .describe('The foods that each suggested or agreed change takes out and puts in.'),
     ideas: z
-      .array(z.object({ title: titleSchema.min(1), description: lineSchema }))
+      .array(z.object({ title: titleSchema.min(1), description: lineSchema, mainFoods: foodNamesSchema }))
       .refine(ideas => [0, LEFTOVER_IDEA_COUNT].includes(ideas.length))
       .describe(`Empty, or exactly ${LEFTOVER_IDEA_COUNT} ideas for leftovers.`),
     planSuggestions: z.array(
-      z.object({ date: z.iso.date(), recipeId: idSchema.nullable(), title: titleSchema.min(1) }),
+      z.object({
+        date: z.iso.date(),
+        recipeId: idSchema.nullable(),
+        title: titleSchema.min(1),
+        mainFoods: foodNamesSchema,
+      }),
     ),
+    savedRecipeIds: z.array(idSchema).describe('The entries of `context.savedRecipes` that the reply recommends.'),
+    labelChecks: createListSchema(lineSchema),
+    safetyNotes: createListSchema(lineSchema),
     usedPreferenceIds: z.array(idSchema),
   })
   .meta({ id: 'AiReply' })

@@ -5,6 +5,7 @@ import { AiQuota } from './aiQuota.js'
 import { buildExtractedRecipe, buildReply } from './buildReply.js'
 import { MAX_CONTEXT_LENGTH, MAX_SOURCE_TEXT_LENGTH } from './limits.js'
 import { ModelClient } from './modelClient.js'
+import { createProgressReporter } from './progressEvents.js'
 
 function assertMaxLength(text, maxLength) {
   if (text.length <= maxLength) return
@@ -20,11 +21,14 @@ export class AiService {
     this.modelClient = modelClient
   }
 
-  /** Answers an AiRequest with an AiReply. Aborting `signal` cancels the model call. */
-  async createReply({ account, request, signal }) {
+  /**
+   * Answers an AiRequest with an AiReply. Aborting `signal` cancels the model call.
+   * With `onEvent`, the model's output is streamed, and `onEvent` gets the events of createProgressReporter.
+   */
+  async createReply({ account, request, signal, onEvent }) {
     assertMaxLength(JSON.stringify(request.context), MAX_CONTEXT_LENGTH)
     return this.aiQuota.chargeOperation(account.id, async () => {
-      const output = await this.modelClient.generateOutput(request, signal)
+      const output = await this.modelClient.generateOutput(request, signal, onEvent && createProgressReporter(onEvent))
       return buildReply(request, output)
     })
   }

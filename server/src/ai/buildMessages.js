@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs'
-import { CHAT_TASKS, EFFORTS, REGISTERS } from './ai.schemas.js'
+import { EFFORTS, REGISTERS } from './ai.schemas.js'
+import { JSON_SCHEMAS } from './outputSchemas.js'
 
 function readPrompt(name) {
   return readFileSync(new URL(`prompts/${name}.md`, import.meta.url), 'utf8')
@@ -13,7 +14,13 @@ function readPrompts(directory, names) {
 const COMMON_PROMPTS = ['chef', 'recipes', 'drinks'].map(readPrompt)
 const REGISTER_PROMPTS = readPrompts('registers', REGISTERS)
 const EFFORT_PROMPTS = readPrompts('efforts', EFFORTS)
-const TASK_PROMPTS = readPrompts('tasks', [...CHAT_TASKS, 'import'])
+// Some hosts ignore `response_format`, and others enforce it without showing the model its descriptions.
+const TASK_PROMPTS = new Map(
+  Object.entries(JSON_SCHEMAS).map(([task, schema]) => [
+    task,
+    [readPrompt(`tasks/${task}`), readPrompt('output'), JSON.stringify(schema)].join('\n'),
+  ]),
+)
 
 function buildSystemPrompt(task, style) {
   if (task === 'import') return TASK_PROMPTS.get(task)
@@ -30,10 +37,15 @@ function serializeData(data) {
   return JSON.stringify(data).replaceAll('<', '\\u003c')
 }
 
-/** Returns a system message made only of prompt files, then a user message with the rest of `request` as JSON. */
-export function buildMessages({ task, ...data }) {
+/**
+ * Returns a system message that holds nothing of the request, then a user message with the request as JSON.
+ * Any `imageUrls`, which are data URLs, follow that JSON as image parts.
+ */
+export function buildMessages({ task, imageUrls = [], ...data }) {
+  const text = serializeData(data)
+  const imageParts = imageUrls.map(url => ({ type: 'image_url', image_url: { url } }))
   return [
     { role: 'system', content: buildSystemPrompt(task, data.style) },
-    { role: 'user', content: serializeData(data) },
+    { role: 'user', content: imageParts.length > 0 ? [{ type: 'text', text }, ...imageParts] : text },
   ]
 }

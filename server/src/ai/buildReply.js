@@ -1,13 +1,5 @@
-import { aiReplySchema, importedRecipeSchema } from './ai.schemas.js'
+import { aiReplySchema, importedRecipeSchema, LEFTOVER_IDEA_COUNT } from './ai.schemas.js'
 import { createModelError } from './modelErrors.js'
-
-const EMPTY_REPLY = {
-  variantLabel: null,
-  changeSummary: null,
-  suggestedChanges: [],
-  agreedChanges: [],
-  ideas: [],
-}
 
 function validateOutput(schema, value) {
   const { data, error } = schema.safeParse(value)
@@ -34,19 +26,36 @@ function buildPlanSuggestions({ dates, savedRecipes }, suggestions) {
     if (!suggestion) throw createModelError('malformed')
 
     const savedRecipe = savedRecipes.find(({ id }) => id === suggestion.recipeId)
-    return { date, recipeId: savedRecipe?.id ?? null, title: savedRecipe?.title ?? suggestion.title }
+    return { ...suggestion, recipeId: savedRecipe?.id ?? null, title: savedRecipe?.title ?? suggestion.title }
   })
 }
 
+/** Keeps the order of `ids`, and drops repeated ones and those that are not among `sentItems`. */
+function selectSentIds(ids, sentItems) {
+  return [...new Set(ids)].filter(id => sentItems.some(item => item.id === id))
+}
+
+const selectDistinctNotes = notes => [...new Set(notes.map(note => note.trim()))].filter(Boolean)
+
 /** Converts the model's output for any task to an AiReply, or throws an ApiError if it is past the API's limits. */
 export function buildReply(request, output) {
-  const { week, preferences } = request.context
+  const { week, preferences, savedRecipes } = request.context
+  const { suggestedChanges = [], agreedChanges = [], ideas = [], savedRecipeIds = [] } = output
+  const changes = [...suggestedChanges, ...agreedChanges]
   return validateOutput(aiReplySchema, {
-    ...EMPTY_REPLY,
-    ...output,
+    text: output.text,
     recipe: buildRecipe(request, output),
+    variantLabel: output.variantLabel ?? null,
+    changeSummary: output.changeSummary ?? null,
+    suggestedChanges: suggestedChanges.map(change => change.instruction),
+    agreedChanges: agreedChanges.map(change => change.instruction),
+    changeDetails: changes.map(({ instruction, removes, adds }) => ({ text: instruction, removes, adds })),
+    ideas: ideas.slice(0, LEFTOVER_IDEA_COUNT),
     planSuggestions: request.task === 'fill_week' ? buildPlanSuggestions(week, output.planSuggestions) : [],
-    usedPreferenceIds: preferences.map(({ id }) => id).filter(id => output.usedPreferenceIds.includes(id)),
+    savedRecipeIds: selectSentIds(savedRecipeIds, savedRecipes ?? []),
+    labelChecks: selectDistinctNotes(output.labelChecks),
+    safetyNotes: selectDistinctNotes(output.safetyNotes),
+    usedPreferenceIds: selectSentIds(output.usedPreferenceIds, preferences),
   })
 }
 

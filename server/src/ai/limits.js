@@ -12,6 +12,8 @@ export const MAX_ID_LENGTH = 100
 /** Length of `context` as JSON. Rules are outside `context`, so they never compete with it for room. */
 export const MAX_CONTEXT_LENGTH = 150_000
 export const MAX_SOURCE_TEXT_LENGTH = 100_000
+/** A streamed output that grows past this counts as cut off. */
+export const MAX_OUTPUT_LENGTH = 2 * MAX_CONTEXT_LENGTH
 
 export const MAX_RULE_COUNT = 1000
 export const MAX_CONVENTION_COUNT = 300
@@ -28,6 +30,10 @@ export const MAX_LINE_COUNT = 400
 export const MAX_LINE_LENGTH = 5000
 export const MAX_NOTES_LENGTH = 100_000
 export const MAX_TIME_MINUTES = 365 * 24 * 60
+
+/** The longest wait for the model's next chunk, and so for the whole of an output that is not streamed. */
+export const MODEL_IDLE_TIMEOUT_MS = 45_000
+export const MODEL_TOTAL_TIMEOUT_MS = 120_000
 
 /** Failed model calls per account and day that don't count towards the quota. */
 export const MAX_DAILY_REFUND_COUNT = 100

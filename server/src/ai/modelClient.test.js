@@ -1,10 +1,10 @@
-import { once } from 'node:events'
+import { EventEmitter, once } from 'node:events'
 import { ConfigService } from '@nestjs/config'
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest'
 import { createAiRequest, createModelOutput, RECIPE } from '../../test/support/aiFixtures.js'
-import { startModelServer } from '../../test/support/testModelServer.js'
+import { createCompletion, startModelServer, writeChunk } from '../../test/support/testModelServer.js'
 import { ModelClient } from './modelClient.js'
-import { OUTPUT_SCHEMAS } from './outputSchemas.js'
+import { JSON_SCHEMAS, OUTPUT_SCHEMAS } from './outputSchemas.js'
 
 const PORTABLE_KEYWORDS = [
   '$schema',
@@ -21,11 +21,15 @@ const PORTABLE_KEYWORDS = [
 let model, modelClient
 beforeAll(async () => {
   model = await startModelServer()
-  const settings = { MODEL_BASE_URL: model.baseUrl, MODEL_API_KEY: 'key-1', MODEL_NAME: 'model-1' }
-  modelClient = new ModelClient(new ConfigService(settings))
+  modelClient = createModelClient()
 })
 afterEach(() => vi.useRealTimers())
 afterAll(() => model.close())
+
+function createModelClient(settings) {
+  const defaultSettings = { MODEL_BASE_URL: model.baseUrl, MODEL_API_KEY: 'key-1', MODEL_NAME: 'model-1' }
+  return new ModelClient(new ConfigService({ ...defaultSettings, ...settings }))
+}
 
 const generateOutput = task => modelClient.generateOutput(createAiRequest({ task }), new AbortController().signal)
 
@@ -50,6 +54,44 @@ test.each(Object.keys(OUTPUT_SCHEMAS))('sends a strict schema with only portable
   const { strict, schema } = model.requests[0].body.response_format.json_schema
   expect(strict).toBe(true)
   expect(PORTABLE_KEYWORDS).toEqual(expect.arrayContaining(listSubschemas(schema).flatMap(Object.keys)))
+})
+
+test.each(Object.entries(JSON_SCHEMAS))(
+  'the schema for %s requires every property and allows no other',
+  (_, schema) => {
+    const objectSchemas = listSubschemas(schema).filter(({ properties }) => properties)
+
+    expect(objectSchemas).toMatchObject(
+      objectSchemas.map(({ properties }) => ({ required: Object.keys(properties), additionalProperties: false })),
+    )
+  },
+)
+
+test.each([undefined, 'low'])('MODEL_REASONING_EFFORT = %s is sent as reasoning_effort', async effort => {
+  model.setOutput(createModelOutput())
+  const client = createModelClient({ MODEL_REASONING_EFFORT: effort })
+
+  await client.generateOutput(createAiRequest(), new AbortController().signal)
+
+  expect(model.requests[0].body.reasoning_effort).toBe(effort)
+})
+
+test.each([
+  ['in a code fence', 'Here it is:\n```json\n{"text": "Yes.", "agreedChanges": [{"instruction": "Use oil"}]}\n```'],
+  ['with a change as a string', '{"text": "Yes.", "agreedChanges": ["Use oil"]}'],
+])('accepts JSON %s, from a host that does not enforce the schema', async (_, content) => {
+  model.setResponse(200, createCompletion({ content }))
+
+  expect(await generateOutput('chat')).toMatchObject({
+    recipe: null,
+    agreedChanges: [{ instruction: 'Use oil', removes: [], adds: [] }],
+  })
+})
+
+test("reads llama.cpp's error for a full context window", async () => {
+  model.setResponse(400, { error: { code: 400, type: 'exceed_context_size_error' } })
+
+  await expect(generateOutput('chat')).rejects.toMatchObject({ code: 'too_large' })
 })
 
 test('asks for whole minutes and servings, since the API refuses a fractional lead time', async () => {
@@ -97,4 +139,26 @@ test.each([
   await vi.advanceTimersByTimeAsync(45_000)
 
   expect(await pendingError).toMatchObject({ code: 'model_timeout', status: 504 })
+})
+
+test.each([
+  ['45 s after its last chunk', [40_000], 45_000],
+  ['after 2 minutes in all', [40_000, 40_000, 39_000], 1000],
+])('a stream times out %s', async (_, chunkIntervalsMs, finalWaitMs) => {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] })
+  model.setHandler(() => {})
+  const chunks = new EventEmitter()
+  const pendingError = modelClient
+    .generateOutput(createAiRequest(), new AbortController().signal, () => chunks.emit('chunk'))
+    .catch(error => error)
+  const [response] = await once(model, 'request')
+
+  for (const intervalMs of chunkIntervalsMs) {
+    await vi.advanceTimersByTimeAsync(intervalMs)
+    writeChunk(response, { content: ' ' })
+    await once(chunks, 'chunk')
+  }
+  await vi.advanceTimersByTimeAsync(finalWaitMs)
+
+  expect(await pendingError).toMatchObject({ code: 'model_timeout' })
 })

@@ -1,5 +1,4 @@
 import { APIConnectionTimeoutError, APIError, RateLimitError } from 'openai'
-import { ContentFilterFinishReasonError, LengthFinishReasonError } from 'openai/error'
 import { ApiError } from '../http/apiError.js'
 
 const MODEL_FAILURES = {
@@ -29,13 +28,13 @@ export function createModelError(failure, cause) {
  * the app would take its 401 or 403 to be about the user's session or plan.
  */
 export function classifyModelError(error) {
-  if (error instanceof LengthFinishReasonError) return 'truncated'
-  if (error instanceof ContentFilterFinishReasonError) return 'refused'
-  // The remaining errors that are not an APIError come from parsing a 200 response.
+  // An error that is not an APIError comes from reading a 200 response.
   if (!(error instanceof APIError)) return 'malformed'
 
   if (error.code === 'content_filter') return 'refused'
   if (error.code === 'context_length_exceeded' || error.status === 413) return 'contextTooLong'
+  // llama.cpp's name for the same failure.
+  if (error.type === 'exceed_context_size_error') return 'contextTooLong'
   // A 429 with insufficient_quota means that the operator's credit has run out, which waiting doesn't fix.
   if (error instanceof RateLimitError && error.code !== 'insufficient_quota') return 'busy'
   return error instanceof APIConnectionTimeoutError ? 'timeout' : 'unavailable'

@@ -2,6 +2,7 @@ import { finished } from 'node:stream'
 import { Catch, HttpException, HttpStatus } from '@nestjs/common'
 import { isDatabaseUnavailableError } from '../database/databaseErrors.js'
 import { ApiError } from './apiError.js'
+import { isEventStream, sendEvent } from './eventStream.js'
 
 // The framework's own messages quote the request, so they are replaced.
 function createClientError(status) {
@@ -38,6 +39,10 @@ export class ApiErrorFilter {
     response.locals.errorCode = code
     if (status >= 500) response.locals.error = error
 
+    if (isEventStream(response)) {
+      sendEvent(response, 'error', { code, message })
+      return response.end()
+    }
     if (response.headersSent) return response.destroy()
     if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds))
     sendJsonAndDrain(response.status(status), { code, message })

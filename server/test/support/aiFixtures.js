@@ -39,8 +39,8 @@ const OUTPUT_BY_TASK = {
   fix_finding: { recipe: RECIPE, ...VARIANT_FIELDS },
   fill_week: {
     planSuggestions: [
-      { date: '2027-03-01', recipeId: 's1', title: 'Dal' },
-      { date: '2027-03-02', recipeId: null, title: 'Bean tacos' },
+      { date: '2027-03-01', recipeId: 's1', title: 'Dal', mainFoods: ['lentils'] },
+      { date: '2027-03-02', recipeId: null, title: 'Bean tacos', mainFoods: ['beans', 'corn tortillas'] },
     ],
   },
 }
@@ -61,5 +61,6 @@ export function createAiRequest({ task = 'chat', context, ...fields } = {}) {
 
 /** Returns a valid model output for the request that `createAiRequest({ task })` returns. */
 export function createModelOutput({ task = 'chat', ...fields } = {}) {
-  return { text: 'Here you are.', usedPreferenceIds: [], ...OUTPUT_BY_TASK[task], ...fields }
+  const commonFields = { text: 'Here you are.', labelChecks: [], safetyNotes: [], usedPreferenceIds: [] }
+  return { ...commonFields, ...OUTPUT_BY_TASK[task], ...fields }
 }

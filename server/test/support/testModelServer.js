@@ -5,6 +5,13 @@ export function createCompletion(message, finishReason = 'stop') {
   return { choices: [{ index: 0, finish_reason: finishReason, message: { role: 'assistant', ...message } }] }
 }
 
+/** Writes one chunk of a streamed completion, and returns `response`. */
+export function writeChunk(response, delta, finishReason = null) {
+  if (!response.headersSent) response.type('text/event-stream')
+  response.write(`data: ${JSON.stringify({ choices: [{ index: 0, delta, finish_reason: finishReason }] })}\n\n`)
+  return response
+}
+
 /** An OpenAI-compatible endpoint that answers as the test says. Emits `request` with each pending response. */
 class TestModelServer extends EventEmitter {
   requests = []
