@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto'
-
 import express from 'express'
 import { z } from 'zod'
 
+import { sendCompletion, streamCompletion } from './completions.mjs'
 import { createMessage, MODES } from './modes.mjs'
 
 // Longer than the app's 45 s timeout.
@@ -13,17 +12,11 @@ const settingsSchema = z.object({ mode: z.enum(MODES), delayMs: z.int().min(0).d
 
 /** The server names the response format after the task, and sends the rest of the request as its last message. */
 function parseCompletionRequest({ messages, response_format: responseFormat }) {
-  return { task: responseFormat.json_schema.name, ...JSON.parse(messages.at(-1).content) }
-}
-
-function createCompletion(model, message) {
-  return {
-    id: `chatcmpl-${randomUUID()}`,
-    object: 'chat.completion',
-    created: Math.floor(Date.now() / 1000),
-    model,
-    choices: [{ index: 0, finish_reason: 'stop', message: { role: 'assistant', ...message } }],
-  }
+  const task = responseFormat.json_schema.name
+  const { content } = messages.at(-1)
+  if (typeof content === 'string') return { task, ...JSON.parse(content) }
+  const [textPart, ...imageParts] = content
+  return { task, ...JSON.parse(textPart.text), imageUrls: imageParts.map(part => part.image_url.url) }
 }
 
 /** An OpenAI-compatible chat completions endpoint, with routes that set its mode and list the requests it got. */
@@ -37,10 +30,12 @@ export function createModelRouter() {
     const aiRequest = parseCompletionRequest(request.body)
     recordedRequests = [...recordedRequests, aiRequest].slice(-MAX_RECORDED_REQUEST_COUNT)
 
-    const completion = createCompletion(request.body.model, createMessage(aiRequest, settings.mode))
-    if (settings.mode !== 'slow') return response.json(completion)
+    const { model, stream } = request.body
+    const message = createMessage(aiRequest, settings.mode)
+    const sendMessage = () => (stream ? streamCompletion : sendCompletion)(response, model, message)
+    if (settings.mode !== 'slow') return sendMessage()
 
-    const timer = setTimeout(() => response.json(completion), settings.delayMs)
+    const timer = setTimeout(sendMessage, settings.delayMs)
     response.once('close', () => clearTimeout(timer))
   })
 

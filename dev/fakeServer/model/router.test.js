@@ -33,6 +33,15 @@ test('answers in the mode that was set', async () => {
   expect((await response.json()).choices[0].message).toMatchObject({ content: null, refusal: expect.any(String) })
 })
 
+test('streams the content that it would send whole', async () => {
+  const completion = await (await sendRequest('POST', '/v1/chat/completions', COMPLETION_REQUEST)).json()
+
+  const response = await sendRequest('POST', '/v1/chat/completions', { ...COMPLETION_REQUEST, stream: true })
+
+  const chunks = (await response.text()).match(/(?<=^data: )\{.*/gm).map(json => JSON.parse(json))
+  expect(chunks.map(chunk => chunk.choices[0].delta.content).join('')).toBe(completion.choices[0].message.content)
+})
+
 test('refuses an unknown mode and keeps the current one', async () => {
   const response = await sendRequest('PUT', '/mode', { mode: 'constructor' })
 
