@@ -1,6 +1,8 @@
 import { once } from 'node:events'
 import { createServer } from 'node:http'
 
+import axios from 'axios'
+
 import { downloadImage } from './downloadImage'
 
 let server, imageUrl, sendResponse
@@ -33,6 +35,20 @@ test.each([429, 503])('rejects for status %i, which is worth a retry', async sta
 
 test('resolves to null for an oversized image without waiting for its end', async () => {
   sendResponse = response => response.writeHead(200, { 'Content-Length': 16 * 1024 * 1024 }).write('x')
+
+  expect(await downloadImage(imageUrl)).toBeNull()
+})
+
+test('requests an http:// image over HTTPS', async () => {
+  const get = jest.spyOn(axios, 'get').mockResolvedValueOnce({ data: new ArrayBuffer(1) })
+
+  await downloadImage('http://example.com/dish.jpg')
+
+  expect(get.mock.lastCall[0]).toBe('https://example.com/dish.jpg')
+})
+
+test('resolves to null for an http:// image whose connection fails, so that it is not retried', async () => {
+  sendResponse = response => response.destroy()
 
   expect(await downloadImage(imageUrl)).toBeNull()
 })
