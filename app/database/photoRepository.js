@@ -2,7 +2,7 @@ import { insertRows, updateRow } from './rows'
 
 const UNSAVED_PHOTO_IDS = `SELECT value AS photoId FROM drafts, json_each(content, '$.photoIds')`
 
-async function selectPhotoIds(database, sql, parameters) {
+export async function selectPhotoIds(database, sql, parameters) {
   const rows = await database.getAll(sql, parameters)
   return rows.map(row => row.photoId)
 }
@@ -23,6 +23,15 @@ export function listRecipePhotoIds(database, recipeId) {
   return selectPhotoIds(database, 'SELECT photoId FROM recipePhotos WHERE recipeId = ? ORDER BY position', [recipeId])
 }
 
+/** A photo with a known copy needs no entry, since its row in photoUploads outlives it. */
+function queueDeletions(database, photoIds) {
+  return database.runStatement(
+    `INSERT OR IGNORE INTO photoDeletions (photoId)
+     SELECT value FROM json_each(?) WHERE value NOT IN (SELECT photoId FROM photoUploads)`,
+    [JSON.stringify(photoIds)],
+  )
+}
+
 /**
  * Replaces the photo ids of a recipe with `getPhotoIds(currentPhotoIds)`, whose first becomes the cover. It ignores a
  * purged recipe. Resolves to the previous ids.
@@ -33,6 +42,10 @@ export async function updateRecipePhotos(transaction, recipeId, getPhotoIds) {
   const { changes } = await updateRow(transaction, 'recipes', recipeId, { photoId: photoIds[0] })
   await transaction.runStatement('DELETE FROM recipePhotos WHERE recipeId = ?', [recipeId])
   if (changes > 0) await insertRecipePhotos(transaction, [{ recipeId, photoIds }])
+  await queueDeletions(
+    transaction,
+    previousPhotoIds.filter(photoId => !photoIds.includes(photoId)),
+  )
   return previousPhotoIds
 }
 
@@ -69,42 +82,6 @@ export function listDownloads(database) {
   return database.getAll('SELECT recipeId, imageUrl, createdAt FROM photoDownloads ORDER BY createdAt DESC')
 }
 
-/** Resolves to whether a download was pending. */
-export async function deleteDownload(database, recipeId) {
-  const { changes } = await database.runStatement('DELETE FROM photoDownloads WHERE recipeId = ?', [recipeId])
-  return changes > 0
-}
-
-export async function listPhotoIdsToUpload(database, accountId) {
-  const rows = await database.getAll(
-    `SELECT DISTINCT photoId FROM recipePhotos
-     WHERE recipeId NOT IN (SELECT id FROM recipes WHERE deletedAt IS NOT NULL)
-       AND photoId NOT IN (SELECT photoId FROM photoUploads WHERE accountId = ?)`,
-    [accountId],
-  )
-  return rows.map(row => row.photoId)
-}
-
-/** Lists the uploads whose photo has been removed, or purged with its recipe. */
-export function listOrphanedUploads(database, accountId) {
-  return database.getAll(
-    `SELECT accountId, photoId, mediaId FROM photoUploads
-     WHERE accountId = ? AND photoId NOT IN (SELECT photoId FROM recipePhotos)`,
-    [accountId],
-  )
-}
-
-export async function findMediaId(database, { accountId, photoId }) {
-  const sql = 'SELECT mediaId FROM photoUploads WHERE accountId = ? AND photoId = ?'
-  const upload = await database.getFirst(sql, [accountId, photoId])
-  return upload?.mediaId ?? null
-}
-
-/** @param {{ accountId: string, photoId: string, mediaId: string | null }} upload */
-export function insertUpload(database, upload) {
-  return insertRows(database, 'photoUploads', [upload])
-}
-
-export function deleteUpload(database, { accountId, photoId }) {
-  return database.runStatement('DELETE FROM photoUploads WHERE accountId = ? AND photoId = ?', [accountId, photoId])
+export function deleteDownload(database, recipeId) {
+  return database.runStatement('DELETE FROM photoDownloads WHERE recipeId = ?', [recipeId])
 }

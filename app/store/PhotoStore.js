@@ -8,7 +8,6 @@ import {
   selectUnusedPhotoIds,
   updateRecipePhotos,
 } from '../database/photoRepository'
-import { coalesceCalls } from '../lib/coalesceCalls'
 import { UnreadableImageError } from '../lib/UnreadableImageError'
 import { DownloadQueue } from './photos/DownloadQueue'
 import { PhotoUploadStore } from './photos/PhotoUploadStore'
@@ -26,15 +25,13 @@ export class PhotoStore {
     this.createId = services.createId
     this.errorReporter = services.errorReporter
     this.photoFiles = services.photoFiles
-    this.uploadStore = new PhotoUploadStore({ database, services, apiClient, accountStore, settingsStore })
+    this.uploadStore = new PhotoUploadStore(
+      { database, services, apiClient, accountStore, settingsStore },
+      (photoId, bytes) => this.restorePhoto(photoId, bytes),
+    )
     this.downloadQueue = new DownloadQueue({ database, services }, (recipeId, bytes) =>
       this.saveDownload(recipeId, bytes),
     )
-    this.restoreMissingPhotos = coalesceCalls(async () => {
-      for (const [photoId, uri] of [...this.urisByPhotoId]) {
-        if (uri === null) await this.restorePhoto(photoId).catch(error => this.reportSyncError(error))
-      }
-    })
     database.subscribe(['drafts', 'pendingImports'], () => this.trackUnsavedPhotos())
   }
 
@@ -48,8 +45,11 @@ export class PhotoStore {
 
   /** Adds `photoId` to `urisByPhotoId`, and fetches the server's copy if the file is missing. */
   async loadPhoto(photoId) {
-    if (this.urisByPhotoId.has(photoId)) return
-    if ((await this.refreshUri(photoId)) === null) await this.restoreMissingPhotos()
+    if (this.urisByPhotoId.get(photoId)) return
+    const isFirstLoad = !this.urisByPhotoId.has(photoId)
+    if ((await this.refreshUri(photoId)) !== null || !isFirstLoad) return
+    this.uploadStore.markFileMissing()
+    await this.syncPhotos()
   }
 
   /** Resolves to null if the file is missing or unreadable. */
@@ -106,7 +106,7 @@ export class PhotoStore {
 
   /** Works through the queued downloads, deletions, uploads and restores. It never rejects. */
   async syncPhotos() {
-    const tasks = [this.downloadQueue.processQueue(), this.uploadStore.processQueue(), this.restoreMissingPhotos()]
+    const tasks = [this.downloadQueue.processQueue(), this.uploadStore.processQueue()]
     await Promise.all(tasks.map(task => task.catch(error => this.reportSyncError(error))))
   }
 
@@ -136,9 +136,7 @@ export class PhotoStore {
     await this.deleteUnusedFiles(previousPhotoIds)
   }
 
-  async restorePhoto(photoId) {
-    const bytes = await this.uploadStore.fetchCopy(photoId)
-    if (!bytes) return
+  async restorePhoto(photoId, bytes) {
     await this.photoFiles.writePhoto(photoId, bytes)
     await this.refreshUri(photoId)
     await this.deleteUnusedFiles([photoId])

@@ -6,7 +6,7 @@ import {
   restoreFixtureBackup,
 } from '../../test/releaseFixtures'
 import { countRows } from '../../test/sqliteConnection'
-import { findMediaId } from '../database/photoRepository'
+import { listLegacyUploads } from '../database/photoUploadRepository'
 
 let stores
 
@@ -167,9 +167,9 @@ describe('a database from version 1.0 also keeps', () => {
   })
 
   test('the ids of uploaded photos', async () => {
-    const mediaId = await findMediaId(stores.database, { accountId: 'account-1', photoId: FIXTURE_IDS.photo })
+    const uploads = await listLegacyUploads(stores.database, 'account-1')
 
-    expect(mediaId).toBe('11111111-1111-4111-8111-111111111111')
+    expect(uploads).toMatchObject([{ photoId: FIXTURE_IDS.photo, mediaId: '11111111-1111-4111-8111-111111111111' }])
   })
 
   test('queued photo downloads', async () => {

@@ -27,6 +27,8 @@ async function uploadAndDownload(content) {
   return sharp(body)
 }
 
+const listPhotoIds = async () => (await client.get('/media').expect(200)).body.ids
+
 const createPaddedJpeg = async byteLength => Buffer.concat([await createJpeg()], byteLength)
 
 describe('encoding', () => {
@@ -101,6 +103,71 @@ describe('validation', () => {
   })
 })
 
+describe("an upload with the app's id", () => {
+  const id = randomUUID()
+
+  test('is stored once, however often it is sent', async () => {
+    const content = await createJpeg()
+
+    expect(await countConcurrentStatuses(3, () => uploadPhoto(client, content).field('id', id))).toEqual({ 201: 3 })
+    expect(await listPhotoIds()).toEqual([id])
+  })
+
+  test("leaves another account's photo with that id unchanged", async () => {
+    const { client: otherClient } = await server.signIn()
+    await uploadPhoto(otherClient, await createJpeg({ width: 30, height: 30 })).field('id', id)
+    await uploadPhoto(client, await createJpeg({ width: 50, height: 50 })).field('id', id)
+
+    const getWidth = async owner => (await sharp((await owner.get(`/media/${id}`)).body).metadata()).width
+    expect([await getWidth(otherClient), await getWidth(client)]).toEqual([30, 50])
+  })
+
+  test('is refused if the id is not a UUID', async () => {
+    const { body } = await uploadPhoto(client, await createJpeg()).field('id', 'photo-1')
+
+    expect(body.code).toBe('invalid_request')
+    expect(await listPhotoIds()).toEqual([])
+  })
+})
+
+describe('PATCH /media/:id', () => {
+  const id = randomUUID()
+
+  test('changes the id', async () => {
+    await client
+      .patch(await createPhotoPath())
+      .send({ id })
+      .expect(204)
+
+    expect(await listPhotoIds()).toEqual([id])
+  })
+
+  test('leaves one photo if the new id is taken', async () => {
+    await uploadPhoto(client, await createJpeg()).field('id', id)
+    await client
+      .patch(await createPhotoPath())
+      .send({ id })
+      .expect(204)
+
+    expect(await listPhotoIds()).toEqual([id])
+  })
+
+  test('keeps a photo that is renamed to its own id', async () => {
+    await uploadPhoto(client, await createJpeg()).field('id', id)
+    await client.patch(`/media/${id}`).send({ id }).expect(204)
+
+    expect(await listPhotoIds()).toEqual([id])
+  })
+
+  test("treats another account's photo as missing", async () => {
+    const path = await createPhotoPath()
+    const { client: otherClient } = await server.signIn()
+    await otherClient.patch(path).send({ id }).expect(404)
+
+    expect((await client.get(path)).status).toBe(200)
+  })
+})
+
 describe.each(['get', 'delete'])('%s /media/:id', method => {
   test("treats another account's photo as missing", async () => {
     const path = await createPhotoPath()
@@ -141,6 +208,13 @@ describe('quota', async () => {
 
   test('holds under concurrent uploads', async () => {
     expect(await countConcurrentStatuses(16, () => uploadPhoto(client, content))).toEqual({ 201: 3, 429: 13 })
+  })
+
+  test('accepts the repetition of a stored upload when it is full', async () => {
+    await fillQuota()
+    const [id] = await listPhotoIds()
+
+    expect((await uploadPhoto(client, content).field('id', id)).status).toBe(201)
   })
 
   test('is freed by deleting a photo', async () => {

@@ -10,4 +10,7 @@ export default `
 
   INSERT INTO recipePhotos (recipeId, photoId, position) SELECT id, photoId, 0 FROM recipes WHERE photoId IS NOT NULL;
   DROP INDEX recipesByPhoto;
+
+  -- Removed photos that may have a copy which this install has not heard of, as after a restore.
+  CREATE TABLE photoDeletions (photoId TEXT PRIMARY KEY) WITHOUT ROWID;
 `

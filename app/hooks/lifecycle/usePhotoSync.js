@@ -16,7 +16,7 @@ export function usePhotoSync() {
     const { uploadStore } = photoStore
     // Returns no promise, so that a write never waits for the network.
     const syncPhotos = () => void photoStore.syncPhotos()
-    const unsubscribe = database.subscribe(['recipes', 'photoDownloads'], syncPhotos)
+    const unsubscribe = database.subscribe(['recipePhotos', 'photoDownloads'], syncPhotos)
     const subscription = network.addReconnectListener(syncPhotos)
     // A reaction, so that a sign-in does not re-render the navigator that calls this hook.
     const disposeReaction = reaction(() => [uploadStore.accountId, uploadStore.consent], syncPhotos)

@@ -1,7 +1,8 @@
 import { makeAutoObservable, runInAction } from 'mobx'
 
-import * as photoRepository from '../../database/photoRepository'
-import { deleteMedia, fetchMedia, uploadMedia } from '../../api/mediaApi'
+import { ApiError } from '../../api/ApiError'
+import { deleteMedia, fetchMedia, listMediaIds, renameMedia, uploadMedia } from '../../api/mediaApi'
+import * as uploadRepository from '../../database/photoUploadRepository'
 import { coalesceCalls } from '../../lib/coalesceCalls'
 import { UnreadableImageError } from '../../lib/UnreadableImageError'
 
@@ -12,9 +13,15 @@ export class PhotoUploadStore {
   pendingCount = 0
   /** The account whose quota refused an upload. Its uploads pause until a copy is deleted or the app relaunches. */
   overQuotaAccountId = null
+  /** The photos that have been looked up on the server since launch. */
+  checkedPhotoIdsByAccountId = new Map()
+  /** The accounts that have no copy left to fetch. */
+  fetchedAccountIds = new Set()
 
-  constructor({ database, services, apiClient, accountStore, settingsStore }) {
-    makeAutoObservable(this)
+  /** @param {(photoId: string, bytes: Uint8Array) => Promise<void>} restorePhoto Stores a fetched copy. */
+  constructor({ database, services, apiClient, accountStore, settingsStore }, restorePhoto) {
+    makeAutoObservable(this, { checkedPhotoIdsByAccountId: false, fetchedAccountIds: false })
+    this.restorePhoto = restorePhoto
     this.database = database
     this.photoFiles = services.photoFiles
     this.network = services.network
@@ -48,23 +55,67 @@ export class PhotoUploadStore {
     return this.settingsStore.updateSettings({ isPhotoUploadAllowed, photoUploadAccountId: this.accountId })
   }
 
-  /** Resolves to the bytes of the signed-in account's copy, or null if it has none. */
-  async fetchCopy(photoId) {
-    const mediaId = await photoRepository.findMediaId(this.database, { accountId: this.accountId, photoId })
-    return mediaId && fetchMedia(this.apiClient, mediaId)
+  markFileMissing() {
+    this.fetchedAccountIds.clear()
   }
 
-  /** Deletes first, which frees quota for the uploads. Rejects at the first failed request; the rest stay queued. */
+  /** Deletes before it uploads, which frees quota. Rejects at the first failed request; the rest stay queued. */
   async syncAccount(accountId) {
     if (accountId === null) return
-    const photoIds = this.consent ? await photoRepository.listPhotoIdsToUpload(this.database, accountId) : []
-    runInAction(() => (this.pendingCount = photoIds.length))
+    await this.loadUploadQueue(accountId)
     if (!(await this.network.isConnected())) return
+    await this.renameLegacyUploads(accountId)
+    await this.discoverUploads(accountId)
     await this.deleteOrphanedUploads(accountId)
-    for (const photoId of photoIds) {
+    await this.fetchMissingFiles(accountId)
+    for (const photoId of await this.loadUploadQueue(accountId)) {
       if (!this.canUpload(accountId)) return
       await this.uploadPhoto(accountId, photoId)
     }
+  }
+
+  async loadUploadQueue(accountId) {
+    const photoIds = this.consent ? await uploadRepository.listPhotoIdsToUpload(this.database, accountId) : []
+    runInAction(() => (this.pendingCount = photoIds.length))
+    return photoIds
+  }
+
+  /** Ends the sync once `accountId` is signed out. Another account would get a 404, which reads as a deleted copy. */
+  getApiClient(accountId) {
+    if (accountId !== this.accountId) throw new ApiError('cancelled')
+    return this.apiClient
+  }
+
+  /** discoverUploads then finds each copy under its photo's id, as any other install can. */
+  async renameLegacyUploads(accountId) {
+    for (const upload of await uploadRepository.listLegacyUploads(this.database, accountId)) {
+      await renameMedia(this.getApiClient(accountId), upload.mediaId, upload.photoId)
+      await uploadRepository.deleteUpload(this.database, upload)
+    }
+  }
+
+  /** Records the copies that another install made, or whose upload response was lost. */
+  async discoverUploads(accountId) {
+    const photoIds = await uploadRepository.listPhotoIdsToUpload(this.database, accountId)
+    const checkedPhotoIds = this.checkedPhotoIdsByAccountId.get(accountId)
+    const areAllChecked = photoIds.every(photoId => checkedPhotoIds?.has(photoId))
+    if (areAllChecked && !(await uploadRepository.hasQueuedDeletions(this.database))) return
+
+    const mediaIds = await listMediaIds(this.getApiClient(accountId))
+    if ((await uploadRepository.recordServerCopies(this.database, accountId, mediaIds)) > 0) this.markFileMissing()
+    this.checkedPhotoIdsByAccountId.set(accountId, new Set(photoIds))
+  }
+
+  async fetchMissingFiles(accountId) {
+    if (this.fetchedAccountIds.has(accountId)) return
+    const uploadedPhotoIds = await uploadRepository.listUploadedPhotoIds(this.database, accountId)
+    const storedPhotoIds = new Set(uploadedPhotoIds.length > 0 ? await this.photoFiles.listPhotoIds() : [])
+    for (const photoId of uploadedPhotoIds.filter(id => !storedPhotoIds.has(id))) {
+      const bytes = await fetchMedia(this.getApiClient(accountId), photoId)
+      if (bytes) await this.restorePhoto(photoId, bytes)
+      else await uploadRepository.deleteUpload(this.database, { accountId, photoId })
+    }
+    this.fetchedAccountIds.add(accountId)
   }
 
   canUpload(accountId) {
@@ -72,23 +123,21 @@ export class PhotoUploadStore {
   }
 
   async deleteOrphanedUploads(accountId) {
-    for (const upload of await photoRepository.listOrphanedUploads(this.database, accountId)) {
-      // Another account's session would get a 404, which would pass for a completed deletion.
-      if (accountId !== this.accountId) return
-      if (upload.mediaId) await deleteMedia(this.apiClient, upload.mediaId)
-      await photoRepository.deleteUpload(this.database, upload)
+    for (const upload of await uploadRepository.listOrphanedUploads(this.database, accountId)) {
+      if (upload.mediaId) await deleteMedia(this.getApiClient(accountId), upload.mediaId)
+      await uploadRepository.deleteUpload(this.database, upload)
       runInAction(() => (this.overQuotaAccountId = null))
     }
   }
 
   async uploadPhoto(accountId, photoId) {
-    const recordUpload = mediaId => photoRepository.insertUpload(this.database, { accountId, photoId, mediaId })
+    const recordUpload = mediaId => uploadRepository.insertUpload(this.database, { accountId, photoId, mediaId })
     try {
       const photoUri = await this.photoFiles.findPhotoUri(photoId)
       const filePart = photoUri && (await this.photoFiles.createUploadPart(photoUri))
       // The account or its consent may have changed during encoding.
       if (!this.canUpload(accountId)) return
-      if (filePart) await recordUpload((await uploadMedia(this.apiClient, filePart)).id)
+      if (filePart) await recordUpload((await uploadMedia(this.apiClient, photoId, filePart)).id)
     } catch (error) {
       if (error.code === 'quota_exceeded') runInAction(() => (this.overQuotaAccountId = accountId))
       if (!(error instanceof UnreadableImageError) && !REJECTED_FILE_CODES.includes(error.code)) throw error

@@ -1,20 +1,29 @@
+import { createFakeMediaServer } from '../../../test/fakes/mediaServer'
 import { createTestStores, relaunchStores, saveRecipe, signIn } from '../../../test/testStores'
 import { ApiError } from '../../api/ApiError'
 import { addRecipePhotos } from '../../database/photoRepository'
+import { insertUpload } from '../../database/photoUploadRepository'
 
 const IMAGE = Uint8Array.of(0xff, 1)
-const RESPONSES_BY_METHOD = { POST: { id: 'media-1' }, GET: IMAGE.buffer }
 
-let stores, sendRequest
+let stores, server, sendRequest
 
+const isListRequest = ({ method, url }) => method === 'GET' && url === '/media'
+
+/** `sendRequest` gets every request but the one that lists ids. */
 function setStores(nextStores) {
   stores = nextStores
-  sendRequest = jest.spyOn(stores.apiClient, 'sendRequest')
-  sendRequest.mockImplementation(async ({ method }) => RESPONSES_BY_METHOD[method])
+  sendRequest = jest.fn(server.sendRequest)
+  stores.apiClient.sendRequest = request => (isListRequest(request) ? server.sendRequest : sendRequest)(request)
+}
+
+async function installApp() {
+  setStores(await createTestStores({ network: { isConnected: async () => true } }))
 }
 
 beforeEach(async () => {
-  setStores(await createTestStores({ network: { isConnected: async () => true } }))
+  server = createFakeMediaServer(() => stores.accountStore.account.id)
+  await installApp()
   await signIn(stores)
   await stores.photoStore.uploadStore.setConsent(true)
 })
@@ -108,7 +117,7 @@ describe('uploads', () => {
 
     await stores.photoStore.removePhoto(recipeId, 'photo-1')
 
-    expect(await syncPhotos()).toEqual(['DELETE /media/media-1', 'POST /media'])
+    expect(await syncPhotos()).toEqual(['DELETE /media/photo-1', 'POST /media'])
   })
 })
 
@@ -120,15 +129,15 @@ describe('the deletion of a copy', () => {
 
     await stores.deletionStore.purgeDeletedRecipes()
 
-    expect(await syncPhotos()).toEqual(['DELETE /media/media-1'])
+    expect(await syncPhotos()).toEqual(['DELETE /media/photo-1'])
   })
 
   test.each([
-    ['offline', ['DELETE /media/media-1']],
-    ['not_found', []],
-  ])('that failed with %s is followed by %j', async (errorCode, expectedRequests) => {
+    ['offline', null, ['DELETE /media/photo-1']],
+    ['not_found', 404, []],
+  ])('that failed with %s (%s) is followed by %j', async (errorCode, status, expectedRequests) => {
     await stores.photoStore.removePhoto(await addUploadedPhoto(), 'photo-1')
-    sendRequest.mockRejectedValueOnce(new ApiError(errorCode))
+    sendRequest.mockRejectedValueOnce(new ApiError(errorCode, { status }))
     await syncPhotos()
 
     expect(await syncPhotos()).toEqual(expectedRequests)
@@ -142,17 +151,17 @@ describe('the deletion of a copy', () => {
 
     await signIn(stores)
 
-    expect(await syncPhotos()).toEqual(['DELETE /media/media-1'])
+    expect(await syncPhotos()).toEqual(['DELETE /media/photo-1'])
   })
 
   test('follows an upload whose photo was removed in flight', async () => {
     const recipeId = await addRecipeWithPhoto()
-    sendRequest.mockImplementationOnce(() =>
-      stores.photoStore.removePhoto(recipeId, 'photo-1').then(() => ({ id: 'media-2' })),
+    sendRequest.mockImplementationOnce(request =>
+      stores.photoStore.removePhoto(recipeId, 'photo-1').then(() => server.sendRequest(request)),
     )
     await syncPhotos()
 
-    expect(await syncPhotos()).toEqual(['DELETE /media/media-2'])
+    expect(await syncPhotos()).toEqual(['DELETE /media/photo-1'])
   })
 })
 
@@ -184,4 +193,65 @@ describe('a missing file', () => {
 
     expect(await stores.services.photoFiles.readPhoto('photo-1')).toBeNull()
   })
+})
+
+describe('on a new install that has restored an uploaded photo', () => {
+  let recipeId
+
+  beforeEach(async () => {
+    await addUploadedPhoto()
+    await installApp()
+    recipeId = await addRecipeWithPhoto()
+  })
+
+  test('the photo is not uploaded again', async () => {
+    await signIn(stores)
+    await stores.photoStore.uploadStore.setConsent(true)
+
+    expect(await syncPhotos()).toEqual([])
+  })
+
+  test('a removal before sign-in deletes the copy after it', async () => {
+    await stores.photoStore.removePhoto(recipeId, 'photo-1')
+    await signIn(stores)
+    await syncPhotos()
+
+    expect([...server.getCopies().keys()]).toEqual([])
+  })
+
+  test('a missing file is fetched after sign-in, before any screen loads it', async () => {
+    await stores.services.photoFiles.deletePhoto('photo-1')
+    await signIn(stores)
+    await syncPhotos()
+
+    expect(await stores.services.photoFiles.readPhoto('photo-1')).toEqual(IMAGE)
+  })
+
+  test("the copy of another phone's photo is kept", async () => {
+    await signIn(stores)
+    server.getCopies().set('photo-2', IMAGE)
+    await syncPhotos()
+
+    expect([...server.getCopies().keys()]).toEqual(['photo-1', 'photo-2'])
+  })
+})
+
+test("a copy from version 1.0 gets its photo's id without another upload", async () => {
+  await addRecipeWithPhoto()
+  await insertUpload(stores.database, { accountId: 'account-1', photoId: 'photo-1', mediaId: 'media-1' })
+  server.getCopies().set('media-1', IMAGE)
+
+  expect(await syncPhotos()).toEqual(['PATCH /media/media-1'])
+  expect([...server.getCopies().keys()]).toEqual(['photo-1'])
+})
+
+test('a photo that stays on the phone is looked up on the server only once', async () => {
+  await stores.photoStore.uploadStore.setConsent(false)
+  await addRecipeWithPhoto()
+  const sendAnyRequest = jest.spyOn(stores.apiClient, 'sendRequest')
+
+  await syncPhotos()
+  await syncPhotos()
+
+  expect(sendAnyRequest).toHaveBeenCalledTimes(1)
 })

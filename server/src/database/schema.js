@@ -45,12 +45,13 @@ export const sessions = pgTable(
 export const photos = pgTable(
   'photos',
   {
-    id: uuid('id').primaryKey().defaultRandom(),
+    // The app chooses it, so it is unique only within an account.
+    id: uuid('id').notNull().defaultRandom(),
     accountId: createAccountIdColumn(),
     content: bytea('content').notNull(),
     createdAt: timestamptz('created_at').notNull().defaultNow(),
   },
-  table => [index().on(table.accountId)],
+  table => [primaryKey({ columns: [table.accountId, table.id] })],
 )
 
 // rate-limiter-flexible dictates these property names.

@@ -1,5 +1,6 @@
 import {
   Bind,
+  Body,
   Controller,
   Delete,
   Dependencies,
@@ -9,6 +10,7 @@ import {
   HttpStatus,
   Param,
   ParseUUIDPipe,
+  Patch,
   Post,
   StreamableFile,
   UploadedFile,
@@ -28,7 +30,7 @@ import { CurrentAccount } from '../auth/auth.decorators.js'
 import { BodyLimit } from '../http/bodyLimit.decorator.js'
 import { AccountLimits } from '../load/accountLimits.decorator.js'
 import { MAX_UPLOAD_MB, MEGABYTE } from './media.constants.js'
-import { createPhotoNotFoundError } from './media.errors.js'
+import { createInvalidIdError, createPhotoNotFoundError } from './media.errors.js'
 import { MediaService } from './media.service.js'
 
 const MAX_UPLOAD_BYTES = MAX_UPLOAD_MB * MEGABYTE
@@ -36,8 +38,19 @@ const MULTIPART_OVERHEAD_BYTES = 4096
 const BINARY_SCHEMA = { type: 'string', format: 'binary' }
 
 const photoSchema = z.object({ id: z.uuid() }).meta({ id: 'Photo' })
+const photoListSchema = z.object({ ids: z.array(z.uuid()) }).meta({ id: 'PhotoList' })
+
+const UPLOAD_SCHEMA = {
+  type: 'object',
+  properties: {
+    id: { type: 'string', format: 'uuid', description: 'Defaults to a new id. Repeating an id stores nothing.' },
+    photo: BINARY_SCHEMA,
+  },
+  required: ['photo'],
+}
 
 const PhotoId = () => Param('id', new ParseUUIDPipe({ exceptionFactory: createPhotoNotFoundError }))
+const UploadId = () => Body('id', new ParseUUIDPipe({ optional: true, exceptionFactory: createInvalidIdError }))
 const ApiPhotoId = () => ApiParam({ name: 'id', type: 'string', format: 'uuid' })
 
 @Controller('media')
@@ -61,13 +74,25 @@ export class MediaController {
     bytes: MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES,
     message: `That photo is too large. The limit is ${MAX_UPLOAD_MB} MB.`,
   })
-  @UseInterceptors(FileInterceptor('photo', { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 0 } }))
+  @UseInterceptors(
+    FileInterceptor('photo', {
+      limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 1, fieldSize: MULTIPART_OVERHEAD_BYTES },
+    }),
+  )
   @ApiConsumes('multipart/form-data')
-  @ApiBody({ schema: { type: 'object', properties: { photo: BINARY_SCHEMA }, required: ['photo'] } })
+  @ApiBody({ schema: UPLOAD_SCHEMA })
   @ApiCreatedResponse({ description: 'The photo is stored as a JPEG without metadata.', standardSchema: photoSchema })
-  @Bind(CurrentAccount(), UploadedFile())
-  createPhoto(account, file) {
-    return this.mediaService.createPhoto(account.id, file?.buffer)
+  @Bind(CurrentAccount(), UploadedFile(), UploadId())
+  createPhoto(account, file, photoId) {
+    return this.mediaService.createPhoto(account.id, file?.buffer, photoId)
+  }
+
+  @Get()
+  @Header('Cache-Control', 'no-store')
+  @ApiOkResponse({ description: "The ids of the account's photos.", standardSchema: photoListSchema })
+  @Bind(CurrentAccount())
+  listPhotos(account) {
+    return this.mediaService.listPhotos(account.id)
   }
 
   @Get(':id')
@@ -77,6 +102,15 @@ export class MediaController {
   @Bind(CurrentAccount(), PhotoId())
   async getPhoto(account, photoId) {
     return new StreamableFile(await this.mediaService.getPhotoContent(account.id, photoId), { type: 'image/jpeg' })
+  }
+
+  @Patch(':id')
+  @HttpCode(HttpStatus.NO_CONTENT)
+  @ApiPhotoId()
+  @ApiNoContentResponse({ description: 'The photo has the new id. A photo that already had it is kept in its place.' })
+  @Bind(CurrentAccount(), PhotoId(), Body({ schema: photoSchema }))
+  renamePhoto(account, photoId, { id }) {
+    return this.mediaService.renamePhoto(account.id, photoId, id)
   }
 
   @Delete(':id')

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { Dependencies, Injectable } from '@nestjs/common'
 import { ConfigService } from '@nestjs/config'
 import { ApiError } from '../http/apiError.js'
@@ -14,13 +15,12 @@ export class MediaService {
     this.mediaRepository = mediaRepository
   }
 
-  async createPhoto(accountId, upload) {
+  async createPhoto(accountId, upload, id = randomUUID()) {
     if (!upload?.length) throw new ApiError('invalid_request', 'No photo was attached.')
 
     const content = await encodePhoto(upload)
-    const { id, refusal } = await this.mediaRepository.insertPhotoWithinQuota(
-      accountId,
-      content,
+    const { refusal } = await this.mediaRepository.insertPhotoWithinQuota(
+      { accountId, id, content },
       this.quotaMb * MEGABYTE,
     )
     if (refusal === 'account_deleted') throw new ApiError('unauthorized', 'This account has been deleted.')
@@ -31,6 +31,14 @@ export class MediaService {
       )
     }
     return { id }
+  }
+
+  async listPhotos(accountId) {
+    return { ids: await this.mediaRepository.listPhotoIds(accountId) }
+  }
+
+  async renamePhoto(accountId, photoId, newId) {
+    if (!(await this.mediaRepository.renamePhoto(accountId, photoId, newId))) throw createPhotoNotFoundError()
   }
 
   async getPhotoContent(accountId, photoId) {
