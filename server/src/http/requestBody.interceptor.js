@@ -12,7 +12,8 @@ const createLimitError = limit => new ApiError('too_large', limit.message)
 
 async function readBodyText(request, limit) {
   try {
-    return await getRawBody(request, { limit: limit.bytes, encoding: 'utf-8' })
+    // Decoding chunk by chunk would leave a second copy of the text on the heap.
+    return new TextDecoder().decode(await getRawBody(request, { limit: limit.bytes }))
   } catch (error) {
     if (error.type === 'entity.too.large') throw createLimitError(limit)
     throw new ApiError('invalid_request', "That request didn't arrive in full. Try again.")

@@ -6,5 +6,5 @@ export const MAX_URL_LENGTH = 4000
 export const MAX_REDIRECT_COUNT = 10
 /** Covers every request of one import: redirects, a caption and the page that it links to. */
 export const FETCH_TIMEOUT_MS = 15_000
-/** Includes the time that a page waits for a free worker. */
+/** Starts when a worker takes the page. */
 export const PARSE_TIMEOUT_MS = 10_000

@@ -15,6 +15,14 @@ const MAX_SMALL_PIXEL_COUNT = MAX_STORED_DIMENSION ** 2
 const enqueueSmallImage = pLimit(2)
 const enqueueLargeImage = pLimit(1)
 
+/** Holds the two bytes a sample of a progressive 50-megapixel JPEG with the usual 4:2:0 chroma subsampling. */
+const MAX_DECODER_BYTES = 152e6
+
+function estimateDecoderBytes({ width, height, channels, isProgressive, chromaSubsampling }) {
+  if (!isProgressive) return 0
+  return width * height * channels * (chromaSubsampling === '4:2:0' ? 1 : 2)
+}
+
 function throwUnreadablePhoto() {
   throw new ApiError('invalid_request', "We couldn't read that photo. Choose a JPEG, PNG or WebP picture.")
 }
@@ -24,11 +32,18 @@ export async function encodePhoto(upload) {
   // The default, 'warning', rejects the slightly malformed JPEGs that some phone cameras write.
   const image = sharp(upload, { failOn: 'error', limitInputPixels: false })
 
-  const { width, height } = await image.metadata().catch(throwUnreadablePhoto)
+  const metadata = await image.metadata().catch(throwUnreadablePhoto)
+  const { width, height } = metadata
   if (width * height > MAX_UPLOAD_MEGAPIXELS * 1e6) {
     throw new ApiError('too_large', `That photo is too large. The limit is ${MAX_UPLOAD_MEGAPIXELS} megapixels.`)
   }
 
+  if (estimateDecoderBytes(metadata) > MAX_DECODER_BYTES) {
+    throw new ApiError(
+      'too_large',
+      'That photo is too large for a progressive or interlaced file. Save a smaller copy.',
+    )
+  }
   image
     .autoOrient()
     .resize(MAX_STORED_DIMENSION, MAX_STORED_DIMENSION, { fit: 'inside', withoutEnlargement: true })
