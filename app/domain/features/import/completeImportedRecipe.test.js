@@ -15,10 +15,22 @@ test.each([
   expect(completeRecipe(fields).servings).toBe(expectedServings)
 })
 
-test('keeps the source link and drops yieldText', () => {
-  const recipe = completeRecipe({ sourceUrl: 'https://example.com/cookies' })
-  expect(recipe.sourceUrl).toBe('https://example.com/cookies')
-  expect(recipe).not.toHaveProperty('yieldText')
+test('keeps the source link', () => {
+  expect(completeRecipe({ sourceUrl: 'https://example.com/cookies' }).sourceUrl).toBe('https://example.com/cookies')
+})
+
+test.each([
+  ['Makes 24 cookies', 'Makes 24 cookies'],
+  ['Yield: 1 loaf', '1 loaf'],
+  ['Serves 4–6', 'Serves 4–6'],
+  ['Serves: 4', null],
+  ['4 servings', null],
+])('the yield %j is kept as %j', (yieldText, expectedText) => {
+  expect(completeRecipe({ yieldText }).yieldText).toBe(expectedText)
+})
+
+test.each([0, -5, 1e9])('a time of %d minutes is dropped', totalMinutes => {
+  expect(completeRecipe({ totalMinutes }).totalMinutes).toBeNull()
 })
 
 test.each([

@@ -2,8 +2,8 @@ import { findFoods } from '../../foods/findFoods'
 import { isKindOf } from '../../foods/foodTable'
 import { isOfferedPhrase } from '../../recipe/analysis/parseIngredientLine'
 import { tokenizeText } from '../../text/tokenizeText'
+import { findCookedTextViolations } from '../rules/findCookedTextViolations'
 import { findRuleViolations } from '../rules/findRuleViolations'
-import { findTextViolations } from '../rules/findTextViolations'
 import { formatRule } from '../rules/ruleText'
 
 const MAX_QUOTE_LENGTH = 200
@@ -74,7 +74,7 @@ function findDroppedFoods(recipe, sourceText, rules) {
   const recipeViolations = findRuleViolations(recipe, rules).filter(({ severity }) => severity === 'contains')
   const isInRecipe = ({ rule, sourceName }) =>
     recipeViolations.some(violation => violation.rule === rule && violation.sourceName === sourceName)
-  return findTextViolations(sourceText, rules)
+  return findCookedTextViolations(sourceText, rules)
     .filter(violation => violation.severity === 'contains' && !isInRecipe(violation))
     .filter(violation => !isCopied(recipeLines, violation.lineText))
     .map(({ rule, foodName, sourceName, lineText }) => ({

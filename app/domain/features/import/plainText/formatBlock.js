@@ -1,4 +1,6 @@
-import { formatHeading, getHeadingTitle } from '../../../text/headings'
+import { readUnit } from '../../../parsing/units/units'
+import { formatHeading } from '../../../text/headings'
+import { tokenizeText } from '../../../text/tokenizeText'
 
 const COMPONENT_LABEL =
   /^(?:ingredients|instructions|directions|method) (for \D+)$|^(\D+) ingredients:?$|^(to make the .+)$/i
@@ -8,10 +10,16 @@ const WRAP_WIDTH = { min: 50, max: 100 }
 const NAME_TYPES = ['food', 'fragment']
 const MIN_REPEATED_LINE_COUNT = 3
 
-function formatLine({ type, text }) {
-  const title = type === 'label' ? COMPONENT_LABEL.exec(text)?.slice(1).find(Boolean) : text
-  if (type === 'noise' || !title) return []
-  return type === 'heading' || type === 'label' ? formatHeading(title.replace(/ ?:$/, '')) : text
+/** Returns what a label says beyond naming its section, the yield or the dish, or null. */
+function getLabelTitle({ text, label, yieldText }) {
+  const componentName = COMPONENT_LABEL.exec(text)?.slice(1).find(Boolean)
+  return componentName ?? (label.isBare || yieldText !== null || /^how /i.test(text) ? null : text)
+}
+
+function formatLine(line) {
+  if (line.type !== 'heading' && line.type !== 'label') return line.text
+  const title = line.type === 'label' ? getLabelTitle(line) : line.text
+  return title === null ? [] : formatHeading(title.replace(/ ?:$/, ''))
 }
 
 /** A table yields one cell per line. Its amounts join the name after them, or before them if names come first. */
@@ -30,50 +38,70 @@ function joinAmounts(lines) {
   return joinedLines
 }
 
-function getLastWord(text) {
-  return text.slice(text.lastIndexOf(' ') + 1).toLowerCase()
+function splitUnitsAndName(text) {
+  const words = tokenizeText(text).filter(token => token.type === 'word')
+  const joinWords = isUnit =>
+    words.flatMap((word, index) => (Boolean(readUnit(words, index)) === isUnit ? word.lemma : [])).join(' ')
+  return { units: joinWords(true), name: joinWords(false) }
 }
 
-/** A page with a unit switch holds its list twice, once in each system. */
+/** A page with a unit switch holds its list twice: the same names, in other units. */
 function removeSecondUnitSystem(texts) {
   const half = texts.length / 2
   if (!Number.isInteger(half) || half < MIN_REPEATED_LINE_COUNT) return texts
-  const firstHalf = texts.slice(0, half)
-  return firstHalf.every((text, index) => getLastWord(text) === getLastWord(texts[half + index])) ? firstHalf : texts
+  const pairs = texts.slice(0, half).map((text, index) => [text, texts[half + index]].map(splitUnitsAndName))
+  const isConverted =
+    pairs.every(([first, second]) => first.name === second.name) &&
+    pairs.some(([first, second]) => first.units !== second.units)
+  return isConverted ? texts.slice(0, half) : texts
 }
 
 /** Joins a line to the next when it ends mid-sentence and the next word would not have fitted on it. */
-function joinWrappedLines(texts) {
-  const width = texts.reduce((maxLength, text) => Math.max(maxLength, text.length), 0)
-  if (width < WRAP_WIDTH.min || width > WRAP_WIDTH.max || !texts.at(-1).endsWith('.')) return texts
-  const joinedTexts = []
-  texts.forEach((text, index) => {
-    const previous = texts[index - 1] ?? ''
-    const isWrapped = !SENTENCE_END.test(previous) && previous.length + text.split(' ')[0].length >= width * 0.9
-    joinedTexts.push(isWrapped && index > 0 ? `${joinedTexts.pop()} ${text}` : text)
+function joinWrappedLines(lines) {
+  const width = lines.reduce((maxLength, { text }) => Math.max(maxLength, text.length), 0)
+  if (width < WRAP_WIDTH.min || width > WRAP_WIDTH.max || !lines.at(-1).text.endsWith('.')) return lines
+  const joinedLines = []
+  lines.forEach((line, index) => {
+    const previousText = lines[index - 1]?.text ?? '.'
+    const isFull =
+      !SENTENCE_END.test(previousText) && previousText.length + line.text.split(' ')[0].length >= width * 0.9
+    const isWrapped = isFull && line.marker === null && line.type !== 'heading' && !lines[index - 1].label
+    joinedLines.push(isWrapped ? { ...line, text: `${joinedLines.pop().text} ${line.text}` } : line)
   })
-  return joinedTexts
+  return joinedLines
 }
 
-function removeEmptyHeadings(texts) {
-  const isContent = text => text !== undefined && getHeadingTitle(text) === null
-  return texts.filter((text, index) => isContent(text) || isContent(texts[index + 1]))
+/** Removes step numbers that have no punctuation. They count up from 1, unlike the figure in "10 minutes before". */
+function removeBareNumbers(lines) {
+  let nextNumber = 1
+  return lines.flatMap(line => {
+    const [, number, text = ''] = /^(\d{1,2})(?!\d) ?(.*)$/.exec(line.text) ?? []
+    const isStepNumber = Number(number) === nextNumber && (text === '' || line.hasBareNumber)
+    if (!isStepNumber) return line
+    nextNumber++
+    return text === '' ? [] : { ...line, text }
+  })
 }
 
-function formatSteps(lines) {
-  const texts = lines
-    .filter(line => line.type !== 'amount')
-    .map(line => (line.type === 'instruction' ? { ...line, text: line.text.replace(/^\d{1,2} /, '') } : line))
-    .flatMap(formatLine)
-  return joinWrappedLines(texts)
+/** An old card gives an order above the lines that it applies to: "Cream together:", "1 c. butter", "1 c. sugar". */
+function formatHeadingSteps(lines) {
+  return lines.flatMap((line, index) => {
+    if (line.type !== 'heading' || line.contentType !== 'instruction' || !line.text.endsWith(':')) return []
+    const endIndex = lines.findIndex(({ type }, nextIndex) => nextIndex > index && type === 'heading')
+    const items = lines.slice(index + 1, endIndex === -1 ? undefined : endIndex).map(item => item.text)
+    return `${line.text} ${items.join(', ')}`
+  })
 }
 
 /**
  * @param {import('./findBlocks').Block} block
- * @returns {string[]} The block as RecipeText lines.
+ * @returns {{ ingredients: string[], steps: string[] }} The RecipeText lines that the block contributes.
  */
 export function formatBlock({ field, lines }) {
-  return removeEmptyHeadings(
-    field === 'steps' ? formatSteps(lines) : removeSecondUnitSystem(joinAmounts(lines).flatMap(formatLine)),
-  )
+  if (field === 'steps')
+    return { ingredients: [], steps: joinWrappedLines(removeBareNumbers(lines)).flatMap(formatLine) }
+  return {
+    ingredients: removeSecondUnitSystem(joinAmounts(lines).flatMap(formatLine)),
+    steps: formatHeadingSteps(lines),
+  }
 }

@@ -1,7 +1,16 @@
 import { buildPhraseIndex, findPhrases } from '../../../text/findPhrases'
-import { INGREDIENT_LABELS, LABEL_MODIFIER_WORDS, OTHER_LABELS, STEP_LABELS } from './sectionWords'
+import { ADVERBS, COOKING_VERBS } from './methodWords'
+import {
+  COMPONENT_WORDS,
+  INGREDIENT_LABELS,
+  LABEL_MODIFIER_WORDS,
+  NOTE_LABELS,
+  OTHER_LABELS,
+  STEP_LABELS,
+  YIELD_LABELS,
+} from './sectionWords'
 
-/** @typedef {'ingredients' | 'steps' | 'other'} Section */
+/** @typedef {'ingredients' | 'steps' | 'notes' | 'other'} Section */
 
 const MAX_LABEL_WORD_COUNT = 10
 const QUALIFIER_OPENERS = new Set(['for', '(', 'serves', 'makes'])
@@ -9,6 +18,7 @@ const QUALIFIER_OPENERS = new Set(['for', '(', 'serves', 'makes'])
 const labelIndex = buildPhraseIndex([
   [INGREDIENT_LABELS, 'ingredients'],
   [STEP_LABELS, 'steps'],
+  [NOTE_LABELS, 'notes'],
   [OTHER_LABELS, 'other'],
 ])
 
@@ -19,6 +29,21 @@ export function findLabelPhrases(tokens) {
 
 function hasOnlyModifiers(tokens) {
   return tokens.every(token => token.type === 'symbol' || LABEL_MODIFIER_WORDS.has(token.lemma))
+}
+
+/** Whether the line starts with the label of a note: "Pro tip: …", "P.S. …". */
+export function startsWithNoteLabel(tokens) {
+  const [match] = findLabelPhrases(tokens.slice(0, MAX_LABEL_WORD_COUNT))
+  if (match?.value !== 'notes' || !hasOnlyModifiers(tokens.slice(0, match.startIndex))) return false
+  return tokens[match.endIndex]?.type === 'symbol' || tokens[match.endIndex - 1].type === 'symbol'
+}
+
+/** Whether the words before a colon belong to the recipe ("Optional:", "Add:", "Cook time:") and not to a sender. */
+export function isRecipeTerm(tokens) {
+  const wordSets = [COMPONENT_WORDS, COOKING_VERBS, ADVERBS, YIELD_LABELS]
+  return (
+    findLabelPhrases(tokens).length > 0 || tokens.some(token => wordSets.some(words => words.has(token.normalized)))
+  )
 }
 
 /**

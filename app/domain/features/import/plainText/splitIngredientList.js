@@ -1,10 +1,11 @@
 import { findFoods } from '../../../foods/findFoods'
 import { splitAtOffsets } from '../../../text/sentences'
 import { tokenizeText } from '../../../text/tokenizeText'
+import { isAmountAt } from './amounts'
 import { hasInstruction, isCookingVerb } from './instructions'
 import { AMOUNT_CONNECTORS, OBJECT_WORDS } from './methodWords'
 
-const TRAILING_SEPARATOR = /[,;]?(?: and| &)?\.?$/i
+const TRAILING_SEPARATOR = /[,;]?(?: and| [&|/])?\.?$/i
 const DEPTH_CHANGES = new Map([
   ['(', 1],
   [')', -1],
@@ -13,6 +14,10 @@ const DEPTH_CHANGES = new Map([
 /** In "1 cup flour 2 eggs" the 2 starts an item; in "1 1/2 cups", "2 to 3" and "1 can 14 oz" no later number does. */
 function startsAmount(tokens, index, itemHasName) {
   const previous = tokens[index - 1]
+  const isSpacedSlash = previous.text === '/' && previous.end < tokens[index].start
+  if (isSpacedSlash || previous.normalized === 'and') {
+    return itemHasName && (isAmountAt(tokens, index) || ['about', 'some'].includes(tokens[index].normalized))
+  }
   const isContinuation = previous.type === 'number' || AMOUNT_CONNECTORS.has(previous.normalized)
   return tokens[index].type === 'number' && itemHasName && !isContinuation && tokens[index + 1]?.text !== '%'
 }

@@ -1,0 +1,69 @@
+import { findFoods } from '../../../foods/findFoods'
+import { buildPhraseIndex, findPhraseStart, hasPhrase } from '../../../text/findPhrases'
+import { splitSentences } from '../../../text/sentences'
+import { tokenizeText } from '../../../text/tokenizeText'
+import { hasNumberWithUnit } from './amounts'
+import { hasInstruction, hasTimeOrTemperature } from './instructions'
+import { CONTROL_LINES, PROMOTION_PHRASES } from './sectionWords'
+
+const PARENTHESIS = / ?\([^()]*\)/g
+const GREETING = /^(?:hi|hiya|hey|hello|dear|(?:good )?(?:morning|evening)(?= \p{L}))(?: \p{L}+){0,2}[,!.]*$/iu
+const CLOSING =
+  /^(?:(?:(?:with )?(?:much |lots of |all my )?love(?: you)?|your loving|(?:kind|best|warm) (?:regards|wishes)|regards|cheers|thanks|thank you)(?:,? \p{L}+){0,2}|see (?:you|u)\b.{0,20}|best|enjoy(?: your meal)?|x+)[,!. ]*$/iu
+/** "1:12 Choosing the pork", but not the schedule entry "9:30 am feed the starter". */
+const CHAPTER = /^\d{1,2}:\d\d(?::\d\d)? (?![ap]\.?m\b)/i
+const FIRST_CHAPTER = /^0?0:00\b/
+
+const promotionIndex = buildPhraseIndex([[PROMOTION_PHRASES]])
+
+/** Whether `text` names a food, a measure, a duration or a temperature. Such text is never dropped as a sign-off. */
+function hasRecipeContent(text, tokens = tokenizeText(text)) {
+  return findFoods(tokens).length > 0 || hasNumberWithUnit(tokens) || hasTimeOrTemperature(text)
+}
+
+function isPromotion(sentence) {
+  const tokens = tokenizeText(sentence)
+  const startIndex = findPhraseStart(promotionIndex, tokens)
+  if (startIndex === -1 || hasInstruction(tokens.slice(0, startIndex), [])) return false
+  const isOffer = startIndex === 0 && sentence.endsWith('?')
+  return isOffer || !hasRecipeContent(sentence, tokens)
+}
+
+/** Removes the sentences and brackets of `text` that only promote or sign off. */
+export function removePromotions(text, tokens) {
+  if (!hasPhrase(promotionIndex, tokens)) return text
+  return splitSentences(text.replace(PARENTHESIS, aside => (isPromotion(aside) ? '' : aside)))
+    .filter(sentence => !isPromotion(sentence))
+    .join(' ')
+}
+
+function isControl({ text }) {
+  const words = text.toLowerCase().match(/\p{L}+/gu) ?? []
+  return CONTROL_LINES.has(words.join(' '))
+}
+
+/**
+ * Drops the lines that are provably no part of a recipe: greetings, closings with their signature, labelled links, a
+ * video's chapters and a page's controls. The line after a dropped one starts a group.
+ * @param {import('./classifyLine').Line[]} lines
+ */
+export function removeSignOffs(lines) {
+  const hasChapters = lines.some(line => FIRST_CHAPTER.test(line.text))
+  let isInSignature = false
+  let followsSignOff = false
+
+  function isSignOff(line) {
+    const { text, contentType } = line
+    if (text === '' || (hasChapters && CHAPTER.test(text))) return true
+    isInSignature =
+      CLOSING.test(text) || (isInSignature && ['fragment', 'amount'].includes(line.type) && !line.startsGroup)
+    const isLinkLabel = line.hasLink && contentType !== 'instruction' && line.marker !== 'number'
+    return (isInSignature || isLinkLabel || GREETING.test(text) || isControl(line)) && !hasRecipeContent(text)
+  }
+
+  return lines.flatMap(line => {
+    const startsGroup = line.startsGroup || followsSignOff
+    followsSignOff = isSignOff(line)
+    return followsSignOff ? [] : { ...line, startsGroup }
+  })
+}
