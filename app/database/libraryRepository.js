@@ -3,6 +3,7 @@ import { getRuleFilter } from '../domain/features/rules/foodIndex'
 import { scanRecipeFoods } from '../domain/features/rules/scanRecipeFoods'
 import { parseSearchQuery, parseWholeFoodQuery } from '../domain/features/search/searchTerms'
 import { LEXICON_VERSION } from '../domain/foods/version'
+import { splitIntoBatches } from '../lib/collections'
 import { parseJsonColumns, updateRow } from './rows'
 import { findVariant } from './variantRepository'
 
@@ -11,6 +12,7 @@ import { findVariant } from './variantRepository'
 // Unlike `!=`, two ranges can use the index.
 const IS_STALE = `lexiconVersion < ${LEXICON_VERSION} OR lexiconVersion > ${LEXICON_VERSION}`
 const PREFIX_RANK = 2
+const MAX_TERMS_PER_BATCH = 100
 
 function joinConditions(conditions, operator) {
   const identity = operator === 'AND' ? 'TRUE' : 'FALSE'
@@ -32,9 +34,11 @@ function matchColumns(valuesByColumnName) {
   return joinConditions(conditions, 'AND')
 }
 
+/** The terms are nested in batches, since SQLite limits the depth of an expression to 1,000. */
 function matchSubstrings(columnName, substrings) {
   const conditions = substrings.map(substring => ({ sql: `instr(${columnName}, ?) > 0`, parameters: [substring] }))
-  return joinConditions(conditions, 'OR')
+  const batches = splitIntoBatches(conditions, MAX_TERMS_PER_BATCH).map(batch => joinConditions(batch, 'OR'))
+  return joinConditions(batches, 'OR')
 }
 
 /** GLOB skips ahead to the first character of its pattern, whereas `instr` tests every position. */

@@ -1,6 +1,9 @@
 import { when } from 'mobx'
 
 import { createTestStores, saveRecipe } from '../../test/testStores'
+import { isRuledOut } from '../domain/features/rules/isRuledOut'
+import { listFoods } from '../domain/foods/foodTable'
+import { splitIntoBatches } from '../lib/collections'
 import { PAGE_SIZE, RecipeSearchStore } from './RecipeSearchStore'
 
 const RECIPES = [
@@ -49,6 +52,15 @@ test.each([
   await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject })
 
   expect(await listTitles({ hidesViolations: true })).toEqual(expected)
+})
+
+test('the filter accepts 100 rules of ten foods each', async () => {
+  const foodIds = listFoods().map(food => food.id)
+  const otherIds = foodIds.filter(id => !isRuledOut('tahini, jalapeño', [{ subject: id }])).slice(0, 999)
+  const subjects = splitIntoBatches([...otherIds, 'anchovy'], 10).map(ids => ids.join(', '))
+  await stores.ruleStore.saveConfirmedRules(subjects.map(subject => ({ kind: 'allergy', subject })))
+
+  expect(await listTitles({ hidesViolations: true })).toEqual(['Hummus'])
 })
 
 test('the next page continues without a gap or a repeat', async () => {

@@ -6,6 +6,8 @@ import { excludeAbsentGuests, findPersonByName } from '../domain/features/rules/
 import { sortRules } from '../domain/features/rules/ruleOrder'
 import { selectRulesInForce } from '../domain/features/rules/selectRulesInForce'
 
+const CONFIRMED_RULE_FIELDS = { confidence: 1, source: 'stated', active: true }
+
 /** The household's members and guests, and their allergies and diets. */
 export class RuleStore {
   /** Every rule, allergies first, including ended rules and those of absent guests. */
@@ -60,6 +62,11 @@ export class RuleStore {
     return this.people.find(person => person.id === personId)
   }
 
+  /** Returns the stored person of a rule that may be unsaved, by id or else by name. */
+  findRulePerson({ personId, member }) {
+    return this.getPerson(personId) ?? (member ? findPersonByName(this.people, member) : undefined)
+  }
+
   /** @param {?string} personId Null for the rules that apply to everyone. */
   listPersonRules(personId) {
     return this.rules.filter(rule => rule.personId === personId)
@@ -79,7 +86,11 @@ export class RuleStore {
         const { id = this.createId(), kind, subject, endsOn = null } = rule
         const person = await this.resolvePerson(transaction, rule)
         await savePreference(transaction, {
-          ...{ id, kind, subject, endsOn, confidence: 1, source: 'stated', active: true },
+          ...CONFIRMED_RULE_FIELDS,
+          id,
+          kind,
+          subject,
+          endsOn,
           personId: person?.id ?? null,
           member: person?.name ?? null,
           createdAt: this.getRule(id)?.createdAt ?? new Date().toISOString(),

@@ -6,7 +6,7 @@ import Icon from './Icon'
 import Text from './Text'
 import Touchable from './Touchable'
 
-/** `trailing` is part of the row's touch target; `action` is a separate control beside it. */
+/** `children` (below the texts) and `trailing` are part of the row's touch target; `action` is a control beside it. */
 export default function ListRow({
   icon,
   title,
@@ -16,6 +16,7 @@ export default function ListRow({
   trailing,
   action,
   onPress,
+  children,
   ...contentProps
 }) {
   const styles = useStyles()
@@ -31,6 +32,7 @@ export default function ListRow({
             {description}
           </Text>
         )}
+        {children}
       </View>
       {trailing}
     </>

@@ -12,6 +12,7 @@ import Chip from '../core/Chip'
 import EmptyState from '../core/EmptyState'
 import ErrorCard from '../core/ErrorCard'
 import Text from '../core/Text'
+import CookingForControl from '../people/CookingForControl'
 import StyleChips from '../style/StyleChips'
 import RecipeRow from './RecipeRow'
 import SearchField from './SearchField'
@@ -66,6 +67,7 @@ function RecipeBrowser({ onSelect, header, emptyState }) {
       <View style={styles.filters}>
         <SearchField key={searchFieldKey} onSearch={updateQuery} />
         <StyleChips isScrollable value={filter} onChange={updateFilter}>
+          <CookingForControl />
           {ruleStore.rulesInForce.length > 0 && (
             <Chip
               label='Hide rule breakers'

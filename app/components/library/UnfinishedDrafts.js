@@ -4,6 +4,7 @@ import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
 import { useOpenDraft } from '../../hooks/drafts/useOpenDraft'
 import ChoiceSheet from '../core/ChoiceSheet'
+import DraftWarnings from './DraftWarnings'
 import LibraryBanner from './LibraryBanner'
 
 const ORIGIN_LABELS = {
@@ -18,6 +19,7 @@ function describeDraft(draft) {
     title: draft.form.title.trim() || 'Untitled recipe',
     maxTitleLineCount: 2,
     description: ORIGIN_LABELS[draft.origin],
+    children: <DraftWarnings draftId={draft.id} />,
   }
 }
 
@@ -35,7 +37,9 @@ function UnfinishedDrafts() {
   if (storedDrafts.length === 0) return null
   if (storedDrafts.length > 1) {
     return (
-      <LibraryBanner icon='pencil-outline' title={`${storedDrafts.length} unfinished drafts`} onPress={chooseDraft} />
+      <LibraryBanner icon='pencil-outline' title={`${storedDrafts.length} unfinished drafts`} onPress={chooseDraft}>
+        <DraftWarnings />
+      </LibraryBanner>
     )
   }
   const [draft] = storedDrafts

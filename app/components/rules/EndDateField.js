@@ -21,7 +21,7 @@ function EndDateField({ value, onChange }) {
       <ListRow
         icon='calendar-end-outline'
         title={value ? `Last day: ${formatLocalDate(value)}` : 'No end date'}
-        description={value ? undefined : 'Set one for a guest or a short-term diet'}
+        description={value ? undefined : 'Set one for a short-term diet'}
         onPress={() => setIsPickerOpen(true)}
         action={value && <IconButton icon='close' label='Remove the end date' onPress={() => onChange(null)} />}
       />

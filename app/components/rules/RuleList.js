@@ -1,37 +1,22 @@
 import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 
-import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
-import { formatRule } from '../../domain/features/rules/ruleText'
 import Button from '../core/Button'
-import IconButton from '../core/IconButton'
+import PersonSection from '../people/PersonSection'
 import LabelReminder from './LabelReminder'
-import RuleRemovalSheet from './RuleRemovalSheet'
-import RuleSummary from './RuleSummary'
 
-/** The household's rules, with controls to add, change and remove them. */
-function RuleList({ addButtonVariant = 'secondary' }) {
+/** Every rule by person: those for everyone, then the members', then the guests'. */
+function RuleList({ addButtonVariant = 'secondary', children }) {
   const { ruleStore } = useStores()
   const navigation = useNavigation()
-  const openSheet = useSheet()
+  const sharedRules = ruleStore.listPersonRules(null)
 
   return (
     <>
-      {ruleStore.rules.map(rule => (
-        <RuleSummary
-          key={rule.id}
-          rule={rule}
-          color={ruleStore.rulesInForce.includes(rule) ? undefined : 'textMuted'}
-          onPress={() => navigation.navigate('EditRule', { ruleId: rule.id })}
-          action={
-            <IconButton
-              icon='trash-can-outline'
-              label={`Remove ${formatRule(rule)}`}
-              onPress={() => openSheet(RuleRemovalSheet, { rule })}
-            />
-          }
-        />
+      {sharedRules.length > 0 && <PersonSection rules={sharedRules} />}
+      {[...ruleStore.members, ...ruleStore.guests].map(person => (
+        <PersonSection key={person.id} person={person} rules={ruleStore.listPersonRules(person.id)} />
       ))}
       <Button
         variant={addButtonVariant}
@@ -39,6 +24,7 @@ function RuleList({ addButtonVariant = 'secondary' }) {
         label='Add an allergy or diet'
         onPress={() => navigation.navigate('EditRule', {})}
       />
+      {children}
       <LabelReminder />
     </>
   )

@@ -4,20 +4,28 @@ import { useStores } from '../../context/StoresContext'
 import { formatRule } from '../../domain/features/rules/ruleText'
 import { formatLocalDate } from '../../lib/localDate'
 import ListRow from '../core/ListRow'
+import { RULE_ICONS } from './ruleAppearance'
 
-function describeEndDate(endsOn, today) {
-  if (!endsOn) return 'Always applies'
-  return `${endsOn < today ? 'Ended' : 'Applies through'} ${formatLocalDate(endsOn)}`
+function describeScope({ endsOn, member }, personRole) {
+  const lastDay = endsOn && formatLocalDate(endsOn)
+  if (personRole === 'guest') return `Applies when you cook for ${member}${lastDay ? `, through ${lastDay}` : ''}`
+  if (lastDay) return `Applies through ${lastDay}`
+  // The role is unknown for a person in a backup that is not restored yet.
+  return personRole ? 'Always applies' : undefined
 }
 
-/** A rule as a ListRow. */
-function RuleSummary({ rule, ...rowProps }) {
-  const { clockStore } = useStores()
+/** A rule as a ListRow. `personRole` is for a rule whose person is not stored yet. */
+function RuleSummary({ rule, personRole, ...rowProps }) {
+  const { clockStore, ruleStore } = useStores()
+  const storedRole = rule.personId ? ruleStore.getPerson(rule.personId)?.role : 'member'
+  const hasEnded = Boolean(rule.endsOn) && rule.endsOn < clockStore.today
+  const kindColor = rule.kind === 'allergy' ? 'error' : 'text'
   return (
     <ListRow
-      icon={rule.kind === 'allergy' ? 'alert-octagon-outline' : 'leaf'}
+      icon={RULE_ICONS[rule.kind]}
       title={formatRule(rule)}
-      description={describeEndDate(rule.endsOn, clockStore.today)}
+      description={hasEnded ? `Ended ${formatLocalDate(rule.endsOn)}` : describeScope(rule, personRole ?? storedRole)}
+      color={hasEnded ? 'textMuted' : kindColor}
       {...rowProps}
     />
   )

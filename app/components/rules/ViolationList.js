@@ -1,16 +1,19 @@
 import { View } from 'react-native'
 
+import { sortViolations } from '../../domain/features/rules/ruleOrder'
 import { formatRule, summarizeViolation } from '../../domain/features/rules/ruleText'
+import Notice from '../core/Notice'
 import Text from '../core/Text'
+import { getViolationAppearance } from './ruleAppearance'
 
-/** Names the line, the rule and the household member of each violation. */
+/** Names the line, the rule and the person of each violation, allergies first. */
 export default function ViolationList({ violations }) {
-  return violations.map((violation, index) => (
+  return sortViolations(violations).map((violation, index) => (
     <View key={index} accessible>
       <Text numberOfLines={3}>{violation.lineText}</Text>
-      <Text variant='caption' color={violation.severity === 'contains' ? 'error' : 'textMuted'}>
+      <Notice {...getViolationAppearance(violation)}>
         {summarizeViolation(violation)} · {formatRule(violation.rule)}
-      </Text>
+      </Notice>
     </View>
   ))
 }

@@ -12,7 +12,7 @@ import RuleConfirmationSheet from '../../components/rules/RuleConfirmationSheet'
 import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
 import { COMMON_RULES } from '../../domain/features/rules/ruleSubjects'
-import { MAX_MEMBER_LENGTH, validateRuleForm } from '../../domain/features/rules/validateRuleForm'
+import { createRuleForm, MAX_MEMBER_LENGTH, validateRuleForm } from '../../domain/features/rules/validateRuleForm'
 import { useLeaveConfirmation } from '../../hooks/core/useLeaveConfirmation'
 
 const KIND_OPTIONS = [
@@ -20,18 +20,19 @@ const KIND_OPTIONS = [
   { value: 'diet', label: 'Diet' },
 ]
 
-function createRuleForm({ id, kind = 'allergy', subject = '', member, endsOn = null } = {}) {
-  return { id, kind, subject, member: member ?? '', endsOn }
+function createInitialForm(ruleStore, { ruleId, personId }) {
+  return createRuleForm(ruleStore.getRule(ruleId) ?? { personId, member: ruleStore.getPerson(personId)?.name })
 }
 
 export default function EditRuleScreen({ navigation, route }) {
   const { ruleStore } = useStores()
   const openSheet = useSheet()
-  const [initialForm] = useState(() => createRuleForm(ruleStore.getRule(route.params.ruleId)))
+  const [initialForm] = useState(() => createInitialForm(ruleStore, route.params))
   const [form, setForm] = useState(initialForm)
   const [subjectError, setSubjectError] = useState(null)
   const [isSaved, setIsSaved] = useState(false)
-  const hasChanges = Object.keys(form).some(field => form[field] !== initialForm[field])
+  const hasChanges = JSON.stringify(form) !== JSON.stringify(initialForm)
+  const selectedPerson = ruleStore.findRulePerson(form)
 
   useLeaveConfirmation(hasChanges && !isSaved, {
     title: 'Leave without saving?',
@@ -48,10 +49,21 @@ export default function EditRuleScreen({ navigation, route }) {
     setSubjectError(null)
   }
 
+  function toggleRule(toggledRule) {
+    const isSelected = rule => form.selectedRules.includes(rule) !== (rule === toggledRule)
+    changeForm({ selectedRules: COMMON_RULES.filter(isSelected) })
+  }
+
+  function togglePerson(person) {
+    changeForm(
+      person === selectedPerson ? { personId: null, member: '' } : { personId: person.id, member: person.name },
+    )
+  }
+
   async function submitForm() {
-    const { rule, error } = validateRuleForm(form, ruleStore.rules)
+    const { rules, error } = validateRuleForm(form, ruleStore.rules)
     setSubjectError(error)
-    if (!error && (await openSheet(RuleConfirmationSheet, { rule }))) setIsSaved(true)
+    if (!error && (await openSheet(RuleConfirmationSheet, { rules, shouldSelectGuest: false }))) setIsSaved(true)
   }
 
   return (
@@ -68,12 +80,12 @@ export default function EditRuleScreen({ navigation, route }) {
           onChange={kind => changeForm({ kind })}
         />
         <ChipRow>
-          {COMMON_RULES.filter(({ kind }) => kind === form.kind).map(({ subject, label }) => (
+          {COMMON_RULES.filter(({ kind }) => kind === form.kind).map(rule => (
             <Chip
-              key={subject}
-              label={label}
-              isSelected={subject === form.subject}
-              onPress={() => changeForm({ subject: subject === form.subject ? '' : subject })}
+              key={rule.subject}
+              label={rule.label}
+              isSelected={form.selectedRules.includes(rule)}
+              onPress={() => toggleRule(rule)}
             />
           ))}
         </ChipRow>
@@ -91,8 +103,20 @@ export default function EditRuleScreen({ navigation, route }) {
           autoCapitalize='words'
           maxLength={MAX_MEMBER_LENGTH}
           value={form.member}
-          onChangeText={member => changeForm({ member })}
+          onChangeText={member => changeForm({ member, personId: null })}
         />
+        {ruleStore.people.length > 0 && (
+          <ChipRow>
+            {ruleStore.people.map(person => (
+              <Chip
+                key={person.id}
+                label={person.name}
+                isSelected={person === selectedPerson}
+                onPress={() => togglePerson(person)}
+              />
+            ))}
+          </ChipRow>
+        )}
         <EndDateField value={form.endsOn} onChange={endsOn => changeForm({ endsOn })} />
       </ScrollBody>
     </Screen>

@@ -37,3 +37,13 @@ test('a double tap on Continue asks for one confirmation', async () => {
 
   expect(await screen.findByRole('button', { name: 'Remove Kiwi allergy' })).toBeOnTheScreen()
 })
+
+test('several allergens are added with one confirmation', async () => {
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Peanut' }))
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Sesame' }))
+
+  await pressButton('Continue')
+  await pressButton('Add rules')
+
+  expect(await screen.findAllByRole('button', { name: /^Remove (Peanut|Sesame) allergy/ })).toHaveLength(2)
+})

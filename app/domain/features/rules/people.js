@@ -8,6 +8,8 @@ import { foldText } from '../../text/foldText'
  * @property {boolean} isSelected Whether a guest is selected in "Cooking for".
  */
 
+export const ROLE_LABELS = { member: 'Household', guest: 'Guest' }
+
 /** Ignores letter case and spacing. */
 export function findPersonByName(people, name) {
   return people.find(person => foldText(person.name) === foldText(name))

@@ -34,10 +34,16 @@ export function formatRule(rule) {
   return rule.member ? `${label} (${rule.member})` : label
 }
 
-/** "Contains sesame", or "Check the label for sesame". */
-export function summarizeViolation({ severity, sourceName }) {
-  const label = SOURCE_LABELS.get(sourceName) ?? sourceName
-  return severity === 'contains' ? `Contains ${label}` : `Check the label for ${label}`
+/** What a violation's rule forbids, in the cook's words: "sesame", "tree nuts". */
+export function getSourceLabel({ sourceName }) {
+  return SOURCE_LABELS.get(sourceName) ?? sourceName
+}
+
+/** "Contains sesame", "Mentions sesame" or "Check the label for sesame". */
+export function summarizeViolation(violation) {
+  const label = getSourceLabel(violation)
+  if (violation.severity === 'contains') return `Contains ${label}`
+  return violation.isMention ? `Mentions ${label}` : `Check the label for ${label}`
 }
 
 /** "“3 tbsp tahini”: contains sesame. Sesame allergy (Maya)." */
@@ -70,4 +76,20 @@ export function describeRuleEffect(rule) {
     )
   }
   return `Saltbox will flag it in every recipe${exampleText}. The assistant is told this rule in every request.`
+}
+
+/** Like `describeRuleEffect` for rules that are confirmed together, of which at most one is typed. */
+export function describeRuleEffects(rules) {
+  if (rules.length === 1) return describeRuleEffect(rules[0])
+  const limitedRule = rules.find(({ subject }) => !parseSubject(subject).isKnown || parseSubject(subject).hasException)
+  return limitedRule
+    ? `${formatRule(limitedRule)}: ${describeRuleEffect(limitedRule)} The rest are flagged in every recipe.`
+    : 'Saltbox will flag them in every recipe. The assistant is told these rules in every request.'
+}
+
+/** Names those of `rules` that can be matched only as words, wholly or in part. Returns null if there are none. */
+export function describeUncheckedRules(rules) {
+  const labels = rules.filter(rule => !parseSubject(rule.subject).isKnown).map(formatRule)
+  if (labels.length === 0) return null
+  return `Not checked: ${labels.join(', ')}. Saltbox can only look for the words, so read the ingredients yourself.`
 }

@@ -1,14 +1,14 @@
 import { MAX_RULE_COUNT, MAX_SUBJECT_LENGTH, validateRuleForm } from './validateRuleForm'
 
-const FORM = { kind: 'allergy', subject: 'peanut', member: '', endsOn: null }
+const FORM = { kind: 'allergy', subject: 'peanut', selectedRules: [], personId: null, member: '', endsOn: null }
 const SAVED_RULE = { ...FORM, id: 'rule-1', member: null }
 
 test('collapses the whitespace of the subject', () => {
-  expect(validateRuleForm({ ...FORM, subject: ' tree\u00A0 nuts ' }, []).rule.subject).toBe('tree nuts')
+  expect(validateRuleForm({ ...FORM, subject: ' tree\u00A0 nuts ' }, []).rules[0].subject).toBe('tree nuts')
 })
 
 test('turns an empty member into null', () => {
-  expect(validateRuleForm({ ...FORM, member: ' ' }, []).rule.member).toBeNull()
+  expect(validateRuleForm({ ...FORM, member: ' ' }, []).rules[0].member).toBeNull()
 })
 
 test.each([
@@ -30,4 +30,31 @@ test('refuses a rule past the limit', () => {
   const rules = Array.from({ length: MAX_RULE_COUNT }, (_, index) => ({ ...SAVED_RULE, member: `Guest ${index}` }))
 
   expect(validateRuleForm(FORM, rules).error).toContain(`up to ${MAX_RULE_COUNT} rules`)
+})
+
+describe('with several selected rules', () => {
+  const selectedRules = [
+    { kind: 'allergy', subject: 'egg' },
+    { kind: 'diet', subject: 'vegetarian' },
+  ]
+
+  test('gives each of them and the typed one', () => {
+    expect(validateRuleForm({ ...FORM, selectedRules }, []).rules).toMatchObject([
+      ...selectedRules,
+      { subject: 'peanut' },
+    ])
+  })
+
+  test('skips the one that is already saved', () => {
+    expect(validateRuleForm({ ...FORM, selectedRules }, [SAVED_RULE])).toMatchObject({
+      rules: selectedRules,
+      error: null,
+    })
+  })
+
+  test('keeps the id of a changed rule on its own subject', () => {
+    const { rules } = validateRuleForm({ ...FORM, selectedRules, id: SAVED_RULE.id }, [SAVED_RULE])
+
+    expect(rules.map(rule => rule.id)).toEqual([undefined, undefined, SAVED_RULE.id])
+  })
 })
