@@ -1,4 +1,4 @@
-// Builds the files that Paprika and Mela export, as `{ name, bytes }`.
+// Builds the files that other apps export, as `{ name, bytes }`.
 import { gzipSync, strToU8, zipSync } from 'fflate'
 
 /** A valid PNG of one pixel. */
@@ -32,9 +32,64 @@ export function corruptFile(file, content) {
   return { ...file, bytes }
 }
 
-/** Picks `file` on the archive screen, and resolves to the finished ArchiveImport. */
-export async function importFile({ archiveStore, services }, file) {
+/** Returns distinct bytes for each `label`, which start like a JPEG. */
+export function createPhoto(label) {
+  return Uint8Array.of(0xff, 0xd8, 0xff, ...strToU8(label))
+}
+
+export function createBase64Photo(label) {
+  return Buffer.from(createPhoto(label)).toString('base64')
+}
+
+function encodeContent(content) {
+  if (ArrayBuffer.isView(content)) return content
+  return strToU8(typeof content === 'string' ? content : JSON.stringify(content))
+}
+
+/** `content` is bytes, text, or a value to write as JSON. */
+export function createFile(name, content) {
+  return { name, bytes: encodeContent(content) }
+}
+
+export function createZipFile(contentsByPath, name = 'export.zip') {
+  const files = Object.entries(contentsByPath).map(([path, content]) => [path, encodeContent(content)])
+  return { name, bytes: zipSync(Object.fromEntries(files), { level: 0 }) }
+}
+
+/** Picks `file`, and resolves to the FileSession that has it open. */
+export async function openFile({ backupStore, services }, file) {
   services.documents.pickedFile = file
-  await archiveStore.importArchive()
-  return archiveStore.currentImport
+  const session = backupStore.createFileSession()
+  await session.openFile()
+  return session
+}
+
+/** Imports an archive or shared `file`, and resolves to the finished ArchiveImport. */
+export async function importFile(stores, file) {
+  const session = await openFile(stores, file)
+  const { archiveImport } = session.contents
+  await archiveImport.importRecipes()
+  session.closeFile()
+  return archiveImport
+}
+
+/** Resolves to every recipe in insertion order, with its RecipeText, first part, photos and collections flattened. */
+export async function listStoredRecipes({ database, recipeStore, services }) {
+  async function loadRecipe({ id }) {
+    const recipe = await recipeStore.loadRecipe(id)
+    const { recipeText } = recipe.variant
+    const collections = await database.getAll(
+      'SELECT name FROM collectionRecipes JOIN collections ON id = collectionId WHERE recipeId = ? ORDER BY name',
+      [id],
+    )
+    const photos = await Promise.all(recipe.photoIds.map(photoId => services.photoFiles.readPhoto(photoId)))
+    return {
+      ...recipeText,
+      ...recipeText.parts[0],
+      ...recipe,
+      photos,
+      collectionNames: collections.map(({ name }) => name),
+    }
+  }
+  return Promise.all((await database.getAll('SELECT id FROM recipes ORDER BY rowid')).map(loadRecipe))
 }

@@ -1,4 +1,6 @@
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
+import { strFromU8, unzipSync } from 'fflate'
+
+import { createZipFile, openFile } from './archives'
 
 /** Makes a backup, and resolves to the shared `{ name, bytes }`. */
 export async function createBackup({ backupStore, services }) {
@@ -6,15 +8,22 @@ export async function createBackup({ backupStore, services }) {
   return services.documents.sharedFiles.pop()
 }
 
-export function openBackup({ backupStore, services }, file) {
-  services.documents.pickedFile = file
-  return backupStore.openBackup()
+/** Resolves to the BackupRestore of `file`, which awaits confirmation. */
+export async function openBackup(stores, file) {
+  return (await openFile(stores, file)).contents.restore
 }
 
-/** Restores `file` with all of its rules confirmed, and resolves to the added counts. */
+/** Restores `file` with all of its rules confirmed, and resolves to the finished BackupRestore. */
+export async function runRestore(stores, file) {
+  const session = await openFile(stores, file)
+  const { restore } = session.contents
+  await restore.restoreBackup(restore.incomingRules).finally(() => session.closeFile())
+  return restore
+}
+
+/** Like runRestore, but resolves to the added counts. */
 export async function restoreBackup(stores, file) {
-  await openBackup(stores, file)
-  return stores.backupStore.restoreBackup(stores.backupStore.incomingRules)
+  return (await runRestore(stores, file)).result.addedCounts
 }
 
 /** Returns a backup's files by path: parsed JSON, or the bytes of a photo. */
@@ -27,11 +36,7 @@ export function unpackBackup({ bytes }) {
 
 /** The inverse of unpackBackup. */
 export function packBackup(contentsByPath) {
-  const files = Object.entries(contentsByPath).map(([path, content]) => [
-    path,
-    ArrayBuffer.isView(content) ? content : strToU8(JSON.stringify(content)),
-  ])
-  return { name: 'Saltbox backup.zip', bytes: zipSync(Object.fromEntries(files), { level: 0 }) }
+  return createZipFile(contentsByPath, 'Saltbox backup.zip')
 }
 
 /** Returns unpacked contents without the time of the backup, so that two backups can be compared. */

@@ -1,26 +1,31 @@
 import { buildRecipeSummary } from '../domain/features/library/recipeSummary'
 import { parseRecipe } from '../domain/recipe/parseRecipe'
 import { SECTION_TABLES } from './backupTables'
+import { insertRecipePhotos } from './photoRepository'
 import { insertRows, parseJsonColumns } from './rows'
 import { insertVariants, listUnparsedVariants } from './variantRepository'
 
-const PAGE_SIZE = 100
+export const PAGE_SIZE = 100
 
 function toRecord({ rowid, ...row }, { jsonColumns = [], booleanColumns = [] }) {
   const booleans = booleanColumns.map(columnName => [columnName, row[columnName] === 1])
   return { ...parseJsonColumns(row, jsonColumns), ...Object.fromEntries(booleans) }
 }
 
-async function attachVariantsAndFindings(database, recipes) {
+async function attachChildRecords(database, recipes) {
   const recipeIds = recipes.map(recipe => recipe.id)
   const variants = await listUnparsedVariants(database, recipeIds)
   const findings = await database.getAll(
     'SELECT * FROM auditFindings WHERE recipeId IN (SELECT value FROM json_each(?)) ORDER BY key',
     [JSON.stringify(recipeIds)],
   )
+  const photos = await database.getAll(
+    'SELECT recipeId, photoId FROM recipePhotos WHERE recipeId IN (SELECT value FROM json_each(?)) ORDER BY position',
+    [JSON.stringify(recipeIds)],
+  )
   return recipes.map(({ photoId, ...recipe }) => ({
     ...recipe,
-    photoIds: photoId ? [photoId] : [],
+    photoIds: photos.filter(photo => photo.recipeId === recipe.id).map(photo => photo.photoId),
     variants: variants.filter(variant => variant.recipeId === recipe.id),
     findings: findings.filter(finding => finding.recipeId === recipe.id),
   }))
@@ -37,7 +42,7 @@ export async function readStoredSection(database, sectionName, handlePage) {
     )
   for (let rows = await selectPage(0); rows.length > 0; rows = await selectPage(rows.at(-1).rowid)) {
     const records = rows.map(row => toRecord(row, table))
-    await handlePage(sectionName === 'recipes' ? await attachVariantsAndFindings(database, records) : records)
+    await handlePage(sectionName === 'recipes' ? await attachChildRecords(database, records) : records)
   }
 }
 
@@ -57,6 +62,14 @@ export async function selectNewRecords(database, tableName, records) {
   return records.filter(record => !storedIds.has(record.id))
 }
 
+/** @returns {Promise<{ variantId: string, recipeId: string }[]>} For those of `variantIds` that are stored. */
+export function listVariantOwners(database, variantIds) {
+  return database.getAll(
+    'SELECT id AS variantId, recipeId FROM variants WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(variantIds)],
+  )
+}
+
 function listChildRecords(recipes, field) {
   return recipes.flatMap(recipe => recipe[field].map(record => ({ ...record, recipeId: recipe.id })))
 }
@@ -74,6 +87,10 @@ export async function mergeRecipes(transaction, { recipes, newRecipes }) {
   })
   await insertRows(transaction, 'recipes', recipeRows)
   await insertVariants(transaction, parsedVariants)
+  await insertRecipePhotos(
+    transaction,
+    newRecipes.map(({ id, photoIds }) => ({ recipeId: id, photoIds })),
+  )
   await insertRows(transaction, 'auditFindings', listChildRecords(recipes, 'findings'), { onConflict: 'IGNORE' })
   return newVariants.length - listChildRecords(newRecipes, 'variants').length
 }
@@ -97,7 +114,7 @@ export function sortMergedChats(transaction, lastRowid) {
 
 export async function countRecipesAndPhotos(database) {
   const { itemCount } = await database.getFirst(
-    'SELECT count(*) + count(photoId) AS itemCount FROM recipes WHERE deletedAt IS NULL',
+    'SELECT (SELECT count(*) FROM recipes) + (SELECT count(*) FROM recipePhotos) AS itemCount',
   )
   return itemCount
 }

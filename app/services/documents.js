@@ -19,17 +19,15 @@ function deleteOpenFile(file, handle) {
   if (file.exists) file.delete()
 }
 
-/** @returns {Promise<InputDocument | null>} Null if the cook cancels. */
-export async function pickDocument() {
-  // Paprika's and Mela's files have no MIME type to filter by. The picker would copy on the main thread, which freezes
-  // the app for a large file; File.copy does not.
-  const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false })
-  if (canceled) return null
-
+/**
+ * @param {{ uri: string, name: string }} source A picked file, or one from the share sheet, Files or Mail.
+ * @returns {Promise<InputDocument>}
+ */
+export async function openDocument({ uri, name }) {
   // A cloud provider's content URI may not be seekable.
   const file = new File(recreateCacheDirectory('input-document'), 'copy')
   try {
-    await new File(assets[0].uri).copy(file)
+    await new File(uri).copy(file)
   } catch (error) {
     if (file.exists) file.delete()
     throw new StorageError(error)
@@ -37,7 +35,7 @@ export async function pickDocument() {
 
   const handle = file.open(FileMode.ReadOnly)
   return {
-    name: assets[0].name,
+    name,
     size: handle.size,
     async readBytes(offset, length) {
       handle.offset = offset
@@ -45,6 +43,14 @@ export async function pickDocument() {
     },
     close: () => deleteOpenFile(file, handle),
   }
+}
+
+/** @returns {Promise<InputDocument | null>} Null if the cook cancels. */
+export async function pickDocument() {
+  // Other apps' files have no MIME type to filter by. The picker would copy on the main thread, which freezes the app
+  // for a large file; File.copy does not.
+  const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false })
+  return canceled ? null : openDocument(assets[0])
 }
 
 /**

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker'
 import { Directory, File } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 
-import { createDocument, pickDocument } from './documents'
+import { createDocument, openDocument, pickDocument } from './documents'
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
@@ -70,6 +70,14 @@ describe('pickDocument', () => {
     await expect(pickDocument()).rejects.toThrow(/out of storage/)
     expect(cacheFile.delete).toHaveBeenCalled()
   })
+})
+
+test('openDocument opens an incoming file without the picker', async () => {
+  expect(await openDocument({ uri: PICKED_URI, name: 'Soup.saltbox' })).toMatchObject({
+    name: 'Soup.saltbox',
+    size: 100,
+  })
+  expect(getDocumentAsync).not.toHaveBeenCalled()
 })
 
 describe('createDocument', () => {

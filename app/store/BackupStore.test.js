@@ -1,5 +1,12 @@
 import { mockAiReplies } from '../../test/aiReplies'
-import { corruptFile, createArchive, createPaprikaRecipe, importFile, PHOTO_BYTES } from '../../test/archives'
+import {
+  corruptFile,
+  createArchive,
+  createPaprikaRecipe,
+  importFile,
+  PHOTO_BASE64,
+  PHOTO_BYTES,
+} from '../../test/archives'
 import { createBackup, omitBackupTime, openBackup, packBackup, restoreBackup, unpackBackup } from '../../test/backups'
 import { createVersion1Contents } from '../../test/backupVersion1'
 import { createRecipeText } from '../../test/recipes'
@@ -54,8 +61,9 @@ describe('a backup restored into an empty app', () => {
   test('has what every feature wrote through its own store', async () => {
     const { chatStore, clockStore, cookingStore, plannerStore, ruleStore, shoppingStore } = stores
     await enableAssistant(stores)
-    await ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame' })
+    await ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame', member: 'Maya' })
     const recipe = await saveRecipe(stores)
+    await importFile(stores, createPaprikaRecipe({ name: 'Waffles', categories: ['Brunch'], photo_data: PHOTO_BASE64 }))
     mockAiReplies(stores, { suggestedChanges: ['Add lemon zest'] }, { recipe: createRecipeText({ servings: 2.5 }) })
     const recipeChat = await chatStore.openRecipeChat(recipe)
     await recipeChat.sendMessage({ text: 'We love lemon', isTyped: true })
@@ -97,7 +105,7 @@ describe('a backup restored into an empty app', () => {
 })
 
 describe('making a backup', () => {
-  beforeEach(() => restoreBackup(stores, BACKUP).then(() => stores.backupStore.closeBackup()))
+  beforeEach(() => restoreBackup(stores, BACKUP))
 
   test('leaves out the session, the entitlement and consent', async () => {
     const signedOutContents = await getContents(stores)
@@ -131,7 +139,7 @@ describe('making a backup', () => {
 
   test('shares nothing if cancelled', async () => {
     const result = stores.backupStore.shareBackup()
-    stores.backupStore.task.cancel()
+    stores.backupStore.runner.cancelTask()
 
     expect(await result).toBeNull()
     expect(stores.services.documents).toMatchObject({ sharedFiles: [], openDocumentCount: 0 })
@@ -182,24 +190,30 @@ describe('a restore that cannot finish changes nothing', () => {
     ],
     ['a learned rule', editBackup(files => (files['data/rules-1.json'][0].source = 'learned')), /invalid source/],
     ['a rule among the tastes', editBackup(files => (files['data/tastes-1.json'][0].kind = 'diet')), /invalid kind/],
-    ['a photo in place of a backup', { name: 'a.png', bytes: PHOTO_BYTES }, /isn't a Saltbox backup/],
-    ['a Paprika export', createArchive([createPaprikaRecipe()]), /from Paprika or Mela/],
+    ['a photo in place of a backup', { name: 'a.png', bytes: PHOTO_BYTES }, /found no recipes/],
+    ['a backup inside a ZIP', createArchive([BACKUP]), /another ZIP, “Saltbox backup.zip”/],
+    [
+      'a photo id that is a path',
+      editBackup(files => files[MANIFEST].photoRecipeIds.push('../a')),
+      /invalid photoRecipeIds/,
+    ],
   ])('%s is refused with its reason', async (_, file, expectedMessage) => {
     await expect(openBackup(stores, file)).rejects.toThrow(expectedMessage)
 
-    expect(stores.backupStore.openedBackup).toBeNull()
     expect(stores.services.documents.openDocumentCount).toBe(0)
     await expectEmptyApp()
   })
 
   test.each(['steps', 'preferences', 'shoppingLines'])('when the disk fills at %s, and a retry works', async table => {
     const endFailure = await failInserts(stores.database, table)
+    const restore = await openBackup(stores, BACKUP)
 
-    await expect(restoreBackup(stores, BACKUP)).rejects.toThrow(/out of storage/)
+    await expect(restore.restoreBackup(restore.incomingRules)).rejects.toThrow(/out of storage/)
     await expectEmptyApp()
 
     await endFailure()
-    expect(await stores.backupStore.restoreBackup([])).toMatchObject({ recipes: 2, photos: 1 })
+    await restore.restoreBackup([])
+    expect(restore.result.addedCounts).toMatchObject({ recipes: 2, photos: 1 })
   })
 
   test('when a photo cannot be written', async () => {
@@ -210,11 +224,12 @@ describe('a restore that cannot finish changes nothing', () => {
   })
 
   test('when the cook cancels', async () => {
-    await openBackup(stores, BACKUP)
-    const result = stores.backupStore.restoreBackup([])
-    stores.backupStore.task.cancel()
+    const restore = await openBackup(stores, BACKUP)
+    const completion = restore.restoreBackup([])
+    restore.runner.cancelTask()
+    await completion
 
-    expect(await result).toBeNull()
+    expect(restore.result).toBeNull()
     expect(writePhoto).toHaveBeenCalled()
     await expectEmptyApp()
   })

@@ -1,12 +1,4 @@
-/** An InputDocument on `bytes`. */
-export function createInputDocument({ name = 'file', bytes }) {
-  return {
-    name,
-    size: bytes.length,
-    readBytes: async (offset, length) => new Uint8Array(bytes.subarray(offset, offset + length)),
-    close() {},
-  }
-}
+import { createMemoryDocument } from '../../app/lib/files/bytes'
 
 /** The picker returns `pickedFile`, a `{ name, bytes }`, and is cancelled while that is null. */
 export function createFakeDocuments() {
@@ -15,10 +7,12 @@ export function createFakeDocuments() {
     sharedFiles: [],
     openDocumentCount: 0,
 
-    async pickDocument() {
-      if (!documents.pickedFile) return null
+    pickDocument: async () => documents.pickedFile && documents.openDocument(documents.pickedFile),
+
+    /** An incoming file carries its `bytes` in place of a URI. */
+    async openDocument(file) {
       documents.openDocumentCount++
-      return { ...createInputDocument(documents.pickedFile), close: () => documents.openDocumentCount-- }
+      return { ...createMemoryDocument(file), close: () => documents.openDocumentCount-- }
     },
 
     createDocument({ name }) {

@@ -1,20 +1,29 @@
-import IconList from '../core/IconList'
+import ListRow from '../core/ListRow'
 import Notice from '../core/Notice'
 import Section from '../core/Section'
 import Text from '../core/Text'
 
-const STEPS = [
-  { icon: 'numeric-1-circle-outline', text: 'In Paprika or Mela, export your recipes in the app’s own format.' },
-  { icon: 'numeric-2-circle-outline', text: 'Save the file to this phone or your cloud drive.' },
-  { icon: 'numeric-3-circle-outline', text: 'Choose it here. Its name ends in .paprikarecipes or .melarecipes.' },
-]
+const FILE_HINTS = {
+  Paprika: 'An export that ends in .paprikarecipes',
+  Mela: 'An export that ends in .melarecipes',
+  Crouton: 'A .crumb file, or a ZIP of them',
+  'Recipe Keeper': 'An export as a Recipe Keeper ZIP',
+  Mealie: 'A recipe export, not a backup of the server',
+  Tandoor: 'An export in the Default format',
+  'Nextcloud Cookbook': 'Your Recipes folder, downloaded as a ZIP',
+}
 
 export default function ArchiveInstructions() {
   return (
     <Section title='Bring your whole collection'>
-      <Text>Each recipe keeps its main photo, notes and source link, and its categories become tags.</Text>
-      <IconList items={STEPS} />
-      <Notice>Recipes that you already have are skipped. A file with a single recipe works too.</Notice>
+      <Text>
+        Export your recipes from the other app, then choose the file here or share it to Saltbox. Photos, notes, times
+        and ratings come too, and categories become collections.
+      </Text>
+      {Object.entries(FILE_HINTS).map(([appName, hint]) => (
+        <ListRow key={appName} title={appName} description={hint} />
+      ))}
+      <Notice>A recipe that you already have isn’t added twice. It only gains what it lacks.</Notice>
     </Section>
   )
 }

@@ -18,11 +18,12 @@ function listTotals({ addedCount, duplicateCount, failures }) {
 }
 
 function ArchiveReport({ archiveImport }) {
-  const { status, error, failures, warnings } = archiveImport
+  const { status, error, failures, warnings, completedRecipes } = archiveImport
   const totals = listTotals(archiveImport)
   const sections = [
     { heading: 'Not imported', recipes: [...failures] },
     { heading: 'Added, but worth a look', recipes: [...warnings] },
+    { heading: 'Already yours, and gained details', recipes: [...completedRecipes] },
   ]
   return (
     <RecipeReasonList sections={sections}>

@@ -1,6 +1,5 @@
 import { observer } from 'mobx-react-lite'
 
-import { useStores } from '../../context/StoresContext'
 import { formatLocalDate, toLocalDate } from '../../lib/localDate'
 import Icon from '../core/Icon'
 import IconList from '../core/IconList'
@@ -22,10 +21,10 @@ function RuleCheckbox({ rule, isChecked, onToggle }) {
 }
 
 /** What the opened backup holds. Its new rules come first, so that they are on screen when the cook confirms. */
-function RestoreReview({ backup, confirmedRules, onToggleRule }) {
-  const { incomingRules } = useStores().backupStore
-  const contents = listContents(backup.counts)
-  const createdOn = toLocalDate(new Date(backup.reader.manifest.createdAt))
+function RestoreReview({ restore, confirmedRules, onToggleRule }) {
+  const { incomingRules } = restore
+  const contents = listContents(restore.contents.counts)
+  const createdOn = toLocalDate(new Date(restore.reader.manifest.createdAt))
 
   return (
     <>

@@ -9,7 +9,7 @@ import KeepAwake from '../cooking/KeepAwake'
 import Button from '../core/Button'
 import EmptyState from '../core/EmptyState'
 
-/** Fills a screen with the progress of a FileTask. The screen stays awake, since a locked phone suspends the work. */
+/** Shows the progress of a FileTask. The screen stays awake, since a locked phone suspends the work. */
 function TaskProgress({ task, icon, title, message }) {
   const { colors } = useTheme()
   const styles = useStyles()

@@ -1,5 +1,6 @@
 // index.test.js fails until a new table or column is either in a section or listed as excluded.
 import { CHAT_TABLES } from './chats'
+import { COLLECTION_TABLES } from './collections'
 import { COOK_LOG_TABLES } from './cookLog'
 import { MEAL_TABLES } from './meals'
 import { PREFERENCE_TABLES } from './preferences'
@@ -13,6 +14,7 @@ import { RECIPE_TABLES } from './recipes'
  */
 export const SECTION_TABLES = {
   ...RECIPE_TABLES,
+  ...COLLECTION_TABLES,
   ...PREFERENCE_TABLES,
   ...CHAT_TABLES,
   ...COOK_LOG_TABLES,

@@ -24,8 +24,6 @@ const DERIVED_COLUMNS = {
 }
 
 const EXCLUDED_TABLES = [
-  'collections',
-  'collectionRecipes',
   // The entitlement and consent must never arrive in a file.
   'settings',
   // Unfinished work.

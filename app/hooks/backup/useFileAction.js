@@ -7,10 +7,10 @@ import { useAction } from '../core/useAction'
 export function useFileAction(handler) {
   const { errorReporter } = useServices()
   const [outcome, setOutcome] = useState({})
-  const action = useAction(async () => {
+  const action = useAction(async (...args) => {
     setOutcome({})
     try {
-      setOutcome({ result: await handler() })
+      setOutcome({ result: await handler(...args) })
     } catch (error) {
       setOutcome({ error })
       errorReporter.reportError(error)

@@ -1,4 +1,4 @@
-import { strFromU8 } from 'fflate'
+import { strFromU8, strToU8 } from 'fflate'
 
 import { UserFacingError } from '../errors'
 
@@ -17,6 +17,28 @@ export function createDataView(bytes) {
 /** Whether `bytes` has the Latin-1 string `signature` at `offset`. */
 export function hasSignature(bytes, signature, offset = 0) {
   return strFromU8(bytes.subarray(offset, offset + signature.length), true) === signature
+}
+
+export function decodeBase64(text) {
+  try {
+    return strToU8(atob(text), true)
+  } catch {
+    throw new DamagedFileError()
+  }
+}
+
+export function encodeBase64(bytes) {
+  return btoa(strFromU8(bytes, true))
+}
+
+/** @returns {import('./types').InputDocument} */
+export function createMemoryDocument({ name, bytes }) {
+  return {
+    name,
+    size: bytes.length,
+    readBytes: async (offset, length) => new Uint8Array(bytes.subarray(offset, offset + length)),
+    close() {},
+  }
 }
 
 export function parseJsonBytes(bytes) {

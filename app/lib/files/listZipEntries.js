@@ -83,7 +83,7 @@ function parseHeader(bytes) {
     bytes.subarray(pathEnd, extraFieldsEnd),
   )
   return {
-    path: strFromU8(bytes.subarray(DIRECTORY_HEADER.size, pathEnd)),
+    path: strFromU8(bytes.subarray(DIRECTORY_HEADER.size, pathEnd)).replaceAll('\\', '/'),
     isEncrypted: (view.getUint16(8, true) & ENCRYPTION_FLAG) !== 0,
     method: view.getUint16(10, true),
     crc: view.getUint32(16, true),
@@ -143,7 +143,8 @@ export async function listZipEntries(document) {
   headers.forEach(assertReadable)
   return headers
     .map(header => ({
-      name: header.path.split(/[/\\]/).at(-1),
+      path: header.path,
+      name: header.path.split('/').at(-1),
       readBytes: yieldControl => readEntry(document, header, yieldControl),
     }))
     .filter(({ name }) => name !== '' && !name.startsWith('._') && name !== '.DS_Store')

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check'
 import { strFromU8, strToU8, zipSync } from 'fflate'
 
-import { createInputDocument } from '../../../test/fakes/documents'
+import { createMemoryDocument } from './bytes'
 import { UserFacingError } from '../errors'
 import { listZipEntries } from './listZipEntries'
 import { ZipWriter } from './ZipWriter'
@@ -12,7 +12,7 @@ const TEXT = 'Whisk the flour and milk. '.repeat(4)
 
 async function readTexts(bytes) {
   const texts = {}
-  for (const entry of await listZipEntries(createInputDocument({ bytes }))) {
+  for (const entry of await listZipEntries(createMemoryDocument({ bytes }))) {
     texts[entry.name] = strFromU8(await entry.readBytes(async () => {}))
   }
   return texts
@@ -96,7 +96,7 @@ test.each([
 })
 
 test('refuses an over-compressed entry without reading it', async () => {
-  const document = createInputDocument({ bytes: createZip(new Uint8Array(5_000_000)) })
+  const document = createMemoryDocument({ bytes: createZip(new Uint8Array(5_000_000)) })
   const [entry] = await listZipEntries(document)
   const readBytes = jest.spyOn(document, 'readBytes')
 

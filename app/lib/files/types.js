@@ -1,5 +1,5 @@
 /**
- * A file that the cook picked. It is read in ranges, since it may not fit in memory.
+ * A file that the cook picked or received. It is read in ranges, since it may not fit in memory.
  * @typedef {object} InputDocument
  * @property {string} name
  * @property {number} size In bytes.
@@ -18,6 +18,7 @@
 /**
  * A file within an InputDocument.
  * @typedef {object} FileEntry
+ * @property {string} path With forward slashes.
  * @property {string} name Without its directories.
  * @property {(yieldControl: YieldControl) => Promise<Uint8Array>} readBytes
  */

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
 import { useEffect } from 'react'
 
-import TaskProgress from '../../components/backup/TaskProgress'
+import TaskScreen from '../../components/backup/TaskScreen'
 import AlertCard from '../../components/core/AlertCard'
 import Button from '../../components/core/Button'
 import ErrorCard from '../../components/core/ErrorCard'
@@ -17,32 +17,30 @@ import { useFileAction } from '../../hooks/backup/useFileAction'
 import { useLeaveConfirmation } from '../../hooks/core/useLeaveConfirmation'
 
 const CONTENTS = [
-  { icon: 'book-open-variant-outline', text: 'Recipes, with every variant, note and photo' },
-  { icon: 'heart-outline', text: 'Allergies, diets and tastes' },
+  { icon: 'book-open-variant-outline', text: 'Recipes and collections, with every variant, note and photo' },
+  { icon: 'heart-outline', text: 'People, allergies, diets and tastes' },
   { icon: 'chat-outline', text: 'Chats, and what you’ve cooked' },
   { icon: 'calendar-outline', text: 'Your plans and shopping list' },
 ]
 
 function BackupScreen() {
   const { backupStore } = useStores()
+  const { runner } = backupStore
   const shareBackup = useFileAction(() => backupStore.shareBackup())
   const missingPhotoCount = shareBackup.result?.missingPhotoCount
 
-  useEffect(() => () => backupStore.closeBackup(), [backupStore])
-  useLeaveConfirmation(backupStore.task !== null, { title: 'Stop backing up?', message: 'No file will be made.' })
+  useEffect(() => () => runner.cancelTask(), [runner])
+  useLeaveConfirmation(runner.task !== null, { title: 'Stop backing up?', message: 'No file will be made.' })
 
-  if (backupStore.task) {
+  if (runner.task) {
     return (
-      <Screen title='Back up'>
-        <ScrollBody>
-          <TaskProgress
-            task={backupStore.task}
-            icon='tray-arrow-up'
-            title='Making your backup'
-            message='Next you’ll choose where to keep it.'
-          />
-        </ScrollBody>
-      </Screen>
+      <TaskScreen
+        screenTitle='Back up'
+        task={runner.task}
+        icon='tray-arrow-up'
+        title='Making your backup'
+        message='Next you’ll choose where to keep it.'
+      />
     )
   }
 

@@ -1,157 +1,176 @@
 import { makeAutoObservable, observableRef, observableShallow, runInAction, when } from 'mobx'
 
 import { StorageError } from '../../database/Database'
-import { insertRecipes } from '../../database/recipeRepository'
-import { ASSUMED_SERVINGS, convertArchiveRecipe } from '../../domain/features/archives/convertArchiveRecipe'
-import { decodePhoto } from '../../domain/features/archives/decodePhoto'
-import { getEntryTitle, readArchiveRecipe } from '../../domain/features/archives/readArchive'
+import { ASSUMED_SERVINGS } from '../../domain/features/archives/convertArchiveRecipe'
+import { mergeNotes } from '../../domain/features/backup/compareRecipes'
 import { createFirstVariant } from '../../domain/features/library/variant'
 import { findRuleViolations } from '../../domain/features/rules/findRuleViolations'
 import { formatViolation } from '../../domain/features/rules/ruleText'
+import { formatCount } from '../../domain/text/formatCount'
 import { splitIntoBatches } from '../../lib/collections'
 import { describeError, UserFacingError } from '../../lib/errors'
 import { DuplicateIndex } from './DuplicateIndex'
-import { CancellationError, RECIPES_PER_TIME_SLICE } from './FileTask'
+import { CancellationError, FileTask } from './FileTask'
 import { runWithPhotoRollback } from './photoRollback'
+import { saveImportBatch } from './saveImportBatch'
+
+/** @import { ImportItem } from '../../domain/features/archives/types' */
+/** @typedef {{ title: string, reason: string, recipeId?: string }} ReportEntry */
 
 // A commit waits for the disk, so it covers many recipes.
 const RECIPES_PER_TRANSACTION = 50
 
-const NO_SERVINGS_WARNING = `It doesn't say how many it serves, so it's set to ${ASSUMED_SERVINGS}.`
-const NO_PHOTO_WARNING = 'Its photo is unreadable, so it came without one.'
+const ASSUMED_SERVINGS_NOTE = `Servings: unknown, so set to ${ASSUMED_SERVINGS}`
 const SAVE_FAILURE_MESSAGE = "Saltbox couldn't save any more recipes. Your phone may be out of storage."
 
-/** One import of a Paprika or Mela file. Each batch is saved as it is read, and stays if the import stops. */
+function formatWarning({ hasAssumedServings, unreadablePhotoCount }) {
+  const sentences = [
+    hasAssumedServings && `It doesn't say how many it serves, so it's set to ${ASSUMED_SERVINGS}.`,
+    unreadablePhotoCount > 0 && `It came without ${formatCount(unreadablePhotoCount, 'photo')} that couldn't be read.`,
+  ]
+  return sentences.filter(Boolean).join(' ')
+}
+
+/**
+ * One import of another app's archive or of shared recipes. Each batch is saved as it is read, and stays if the import
+ * stops.
+ */
 export class ArchiveImport {
-  /** @type {'importing' | 'confirming' | 'finished' | 'stopped'} `confirming` waits for answerRuleBreakers. */
-  status = 'importing'
+  /** @type {'ready' | 'importing' | 'confirming' | 'finished' | 'stopped'} `confirming` awaits setViolationsAccepted. */
+  status = 'ready'
   addedCount = 0
   duplicateCount = 0
-  /** @type {{ title: string, reason: string }[]} */
+  /** The recipe that was added or recognized last. */
+  lastRecipeId = null
+  /** @type {ReportEntry[]} */
   failures = []
-  /** @type {{ title: string, reason: string, recipeId: string }[]} Added recipes that lack something. */
+  /** @type {ReportEntry[]} Added recipes that lack something. */
   warnings = []
-  /** @type {{ title: string, reason: string, entry: object }[]} Recipes held back because they break a rule. */
-  ruleBreakers = []
+  /** @type {{ title: string, recipeId: string }[]} Stored recipes that gained something from a duplicate. */
+  completedRecipes = []
+  /** @type {(ReportEntry & { item: ImportItem })[]} Recipes that are deferred because they violate a rule. */
+  violatingRecipes = []
   /** Null until the cook answers. */
-  areRuleBreakersConfirmed = null
+  areViolationsAccepted = null
   /** Why the import stopped, unless the cook cancelled it. */
   error = null
 
-  constructor({ database, services, task, rules }) {
+  /** @param {ImportItem[]} items */
+  constructor({ database, services, ruleStore }, items) {
     makeAutoObservable(this, {
       failures: observableShallow,
       warnings: observableShallow,
-      ruleBreakers: observableShallow,
+      completedRecipes: observableShallow,
+      violatingRecipes: observableShallow,
       error: observableRef,
     })
     this.database = database
     this.services = services
-    this.rules = rules
-    this.task = task
-    this.duplicateIndex = new DuplicateIndex(database)
+    this.ruleStore = ruleStore
+    this.items = items
+    this.task = new FileTask()
+    this.duplicateIndex = new DuplicateIndex(database, services.photoFiles)
   }
 
   /** Never rejects: the outcome is in `status` and `error`. */
-  async importArchive(entries) {
+  async importRecipes() {
+    if (this.status !== 'ready') return
+    this.status = 'importing'
     try {
       await this.duplicateIndex.loadTitles()
-      await this.importEntries(entries)
-      if (this.ruleBreakers.length > 0) await this.settleRuleBreakers()
+      await this.importItems(this.items, this.ruleStore.rulesInForce)
+      if (this.violatingRecipes.length > 0) await this.handleViolatingRecipes()
       this.setStatus('finished')
     } catch (error) {
       this.stopImport(error)
     }
   }
 
-  answerRuleBreakers(isConfirmed) {
-    this.areRuleBreakersConfirmed = isConfirmed
+  setViolationsAccepted(areAccepted) {
+    this.areViolationsAccepted = areAccepted
   }
 
-  async settleRuleBreakers() {
-    this.setStatus('confirming')
-    await when(() => this.areRuleBreakersConfirmed !== null || this.task.isCancelled)
+  async handleViolatingRecipes() {
+    if (this.areViolationsAccepted === null) this.setStatus('confirming')
+    await when(() => this.areViolationsAccepted !== null || this.task.isCancelled)
     this.setStatus('importing')
     await this.task.yieldControl()
-    if (this.areRuleBreakersConfirmed) await this.importEntries(this.ruleBreakers.map(({ entry }) => entry))
-    else this.ruleBreakers.forEach(({ title, reason }) => this.addFailure(title, reason))
+    const items = this.violatingRecipes.map(({ item }) => item)
+    if (this.areViolationsAccepted) await this.importItems(items, [])
+    else this.violatingRecipes.forEach(({ title, reason }) => this.addFailure(title, reason))
   }
 
-  async importEntries(entries) {
-    this.task.startCounting(entries.length)
-    for (const batch of splitIntoBatches(entries, RECIPES_PER_TRANSACTION)) {
-      await runWithPhotoRollback(this, addPhoto => this.importBatch(batch, addPhoto))
+  async importItems(items, rules) {
+    this.task.startCounting(items.length)
+    for (const batch of splitIntoBatches(items, RECIPES_PER_TRANSACTION)) {
+      await runWithPhotoRollback(this, addPhoto => this.importBatch(batch, { rules, addPhoto }))
     }
   }
 
-  async importBatch(entries, addPhoto) {
+  async importBatch(items, { rules, addPhoto }) {
     const recipes = []
-    for (const entry of entries) {
-      const recipe = await this.readRecipe(entry)
-      if (recipe && (await this.acceptRecipe(recipe.variant, entry))) {
-        // The photo is written now, so that only one is ever in memory.
-        const { photo, ...fields } = recipe
-        recipes.push({ ...fields, photoId: photo && (await addPhoto(photo)) })
-      }
+    for (const item of items) {
+      const incomingRecipe = await this.readItem(item)
+      const recipe = incomingRecipe && (await this.identifyRecipe(incomingRecipe, { item, rules }))
+      if (recipe) recipes.push(await this.writePhotos(recipe, addPhoto))
       await this.task.completeItems(1)
     }
-    await this.saveRecipes(recipes)
+    this.recordBatch(recipes, await saveImportBatch(this, recipes))
   }
 
-  /** Records a failure and resolves to null if `entry` is no usable recipe. */
-  async readRecipe(entry) {
-    const { createId, errorReporter } = this.services
+  /** Records a failure and resolves to null if `item` is no usable recipe. */
+  async readItem(item) {
     try {
-      const archiveRecipe = await readArchiveRecipe(entry, this.task.yieldControl)
-      const { recipeText, hasServings, notes, tagEdits } = convertArchiveRecipe(archiveRecipe)
-      const createdAt = new Date().toISOString()
-      const variant = createFirstVariant({ id: createId(), recipeId: createId(), createdAt, recipeText })
-      const photo = decodePhoto(archiveRecipe.encodedPhotos)
-      const isPhotoLost = !photo && archiveRecipe.encodedPhotos.length > 0
-      const warning = [!hasServings && NO_SERVINGS_WARNING, isPhotoLost && NO_PHOTO_WARNING].filter(Boolean).join(' ')
-      return { variant, tagEdits, notes, photo, warning }
+      return await item.readRecipe(this.task.yieldControl)
     } catch (error) {
       if (error instanceof CancellationError) throw error
-      errorReporter.reportError(error)
-      this.addFailure(getEntryTitle(entry), describeError(error))
+      this.services.errorReporter.reportError(error)
+      this.addFailure(item.title, describeError(error))
       return null
     }
   }
 
-  /** Records why and resolves to false if the recipe is a duplicate or needs the cook's confirmation. */
-  async acceptRecipe({ recipeText, parsedRecipe }, entry) {
-    if (await this.duplicateIndex.hasRecipe(recipeText)) {
-      runInAction(() => this.duplicateCount++)
-      return false
-    }
-    const violation = this.findUnconfirmedViolation(parsedRecipe)
+  /** Resolves to `recipe` with a `recipeId`, and with a `variant` unless it is a duplicate. Null if it is deferred. */
+  async identifyRecipe(recipe, { item, rules }) {
+    const { recipeText, safetyNotes } = recipe
+    const duplicateId = await this.duplicateIndex.findDuplicateId(recipeText, () => recipe.photos)
+    if (duplicateId) return { ...recipe, recipeId: duplicateId }
+
+    const [id, recipeId] = [this.services.createId(), this.services.createId()]
+    const variant = createFirstVariant({ id, recipeId, createdAt: new Date().toISOString(), recipeText, safetyNotes })
+    const violation = findRuleViolations(variant.parsedRecipe, rules).find(({ severity }) => severity === 'contains')
     if (violation) {
-      runInAction(() => this.ruleBreakers.push({ title: recipeText.title, reason: formatViolation(violation), entry }))
-      return false
+      const entry = { title: recipeText.title, reason: formatViolation(violation), item }
+      runInAction(() => this.violatingRecipes.push(entry))
+      return null
     }
-    this.duplicateIndex.addRecipe(recipeText)
-    return true
+    this.duplicateIndex.addNewRecipe(variant)
+    const notes = recipe.hasAssumedServings ? mergeNotes(recipe.notes, ASSUMED_SERVINGS_NOTE) : recipe.notes
+    return { ...recipe, recipeId, variant, notes }
   }
 
-  findUnconfirmedViolation(parsedRecipe) {
-    if (this.rules.length === 0 || this.areRuleBreakersConfirmed) return undefined
-    return findRuleViolations(parsedRecipe, this.rules).find(violation => violation.severity === 'contains')
+  /** Replaces `photos` with the `photoIds` of those that are new, so that a batch holds no photo in memory. */
+  async writePhotos({ photos, ...recipe }, addPhoto) {
+    const photoIds = []
+    for (const photo of photos) {
+      const photoSet = await this.duplicateIndex.getPhotoSet(recipe.recipeId)
+      if (photoSet.addPhoto(photo)) photoIds.push(await addPhoto(photo))
+    }
+    return { ...recipe, photoIds }
   }
 
-  async saveRecipes(recipes) {
-    await this.database.runTransaction(async transaction => {
-      for (const batch of splitIntoBatches(recipes, RECIPES_PER_TIME_SLICE)) {
-        await insertRecipes(transaction, batch)
-        await this.task.yieldControl()
+  recordBatch(recipes, completedRecipeIds) {
+    for (const recipe of recipes) {
+      const entry = { title: recipe.recipeText.title, recipeId: recipe.recipeId }
+      this.lastRecipeId = recipe.recipeId
+      if (recipe.variant) {
+        this.addedCount++
+        const reason = formatWarning(recipe)
+        if (reason) this.warnings.push({ ...entry, reason })
+      } else {
+        this.duplicateCount++
+        if (completedRecipeIds.includes(recipe.recipeId)) this.completedRecipes.push(entry)
       }
-    })
-    this.recordAddedRecipes(recipes)
-  }
-
-  recordAddedRecipes(recipes) {
-    this.addedCount += recipes.length
-    for (const { variant, warning } of recipes.filter(recipe => recipe.warning)) {
-      this.warnings.push({ title: variant.recipeText.title, reason: warning, recipeId: variant.recipeId })
     }
   }
 

@@ -1,64 +1,127 @@
 import { UserFacingError } from '../../../lib/errors'
-import { MAX_TITLE_LENGTH } from '../../recipe/limits'
+import { DamagedFileError } from '../../../lib/files/bytes'
+import { MAX_NOTES_LENGTH, MAX_RATING, MAX_TITLE_LENGTH } from '../../recipe/limits'
+import { parseServings } from '../../recipe/parseServings'
 import { createRecipeForm } from '../drafts/recipeForm'
 import { validateRecipeForm } from '../drafts/validateRecipeForm'
 import { completeImportedRecipe } from '../import/completeImportedRecipe'
-import { MAX_TEXT_LENGTH } from '../import/splitRecipeText'
 import { addTags, EMPTY_TAG_EDITS } from '../library/tagEdits'
-import { convertIngredients, convertSteps } from './archiveLines'
+import { convertLines, removeAppMarkup } from './archiveLines'
+import { convertTimes } from './archiveTimes'
+import { joinTexts } from './formats/fields'
 
-/** @import { ArchiveRecipe } from './archiveFormats' */
+/** @import { ArchiveRecipe, IncomingRecipe } from './types' */
 
 export const ASSUMED_SERVINGS = 4
 
 const WEB_ADDRESS = /^https?:\/\/\S+$/i
 /** A yield that says no more than the servings stepper does. */
-const PLAIN_YIELD = /^(?:(?:serves|servings):? )?\d+(?: servings?)?$/i
+const PLAIN_YIELD = /^(?:(?:serves|servings):? )?\d+(?: (?:servings?|serving\(s\)|people))?$/i
 
-function assertTextLength({ encodedPhotos, ...texts }) {
-  if (JSON.stringify(texts).length > MAX_TEXT_LENGTH) {
-    throw new UserFacingError(`Its text is over ${MAX_TEXT_LENGTH.toLocaleString()} characters.`)
+/** @type {ArchiveRecipe} */
+const EMPTY_RECIPE = {
+  description: '',
+  yieldText: '',
+  link: '',
+  sourceName: '',
+  times: {},
+  authorNotes: '',
+  details: {},
+  notes: '',
+  isFavorite: false,
+  categories: [],
+  tags: [],
+}
+
+function collapseSpaces(text) {
+  return text.replace(/\s+/g, ' ')
+}
+
+/** The first web address in `texts` is the link. The other texts name the source, unless the link already does. */
+function convertSource(texts) {
+  const sourceUrl = texts.find(text => WEB_ADDRESS.test(text)) ?? null
+  const isInLink = text => text.includes('.') && sourceUrl?.toLowerCase().includes(text.toLowerCase())
+  return {
+    sourceUrl,
+    sourceName: joinTexts(
+      texts.filter(text => !isInLink(text)),
+      ', ',
+    ),
   }
 }
 
-function buildNotes({ paragraphs, details, yieldText, link }, hasServings) {
-  const labelledValues = Object.entries({
-    Yield: hasServings && PLAIN_YIELD.test(yieldText) ? '' : yieldText,
-    Servings: hasServings ? '' : `unknown, so set to ${ASSUMED_SERVINGS}`,
-    ...details,
-    Source: WEB_ADDRESS.test(link) ? '' : link,
-  })
-  const detailLines = labelledValues.filter(([, value]) => value).map(([label, value]) => `${label}: ${value}`)
-  return [...paragraphs, detailLines.join('\n')].filter(Boolean).join('\n\n')
+function convertYield({ servingsText, yieldText }) {
+  const servings = parseServings(servingsText) ?? parseServings(yieldText)
+  const isRedundant =
+    yieldText === '0' || (servings === parseServings(yieldText) && servings && PLAIN_YIELD.test(yieldText))
+  return { servings, yieldText: isRedundant ? '' : yieldText }
 }
 
-function validateRecipe(recipe) {
+/** Returns `text` as a one-line `field`, or as a `detail` for the author's notes if it is too long for one. */
+function fitField(text) {
+  return text.length > MAX_TITLE_LENGTH ? { detail: text } : { field: collapseSpaces(text) }
+}
+
+function formatDetails(details) {
+  return joinTexts(Object.entries(details).map(([label, value]) => value && `${label}: ${value}`))
+}
+
+function convertRating(value) {
+  const rating = Math.round(Number(value))
+  return rating >= 1 ? Math.min(rating, MAX_RATING) : null
+}
+
+/**
+ * Returns `recipe` as the editor would save it.
+ * @throws {UserFacingError} If the editor would not accept it.
+ */
+export function validateRecipeText(recipe) {
   const { recipeText, errors } = validateRecipeForm(createRecipeForm(recipe))
   if (errors.title) throw new UserFacingError(`Its title is missing or over ${MAX_TITLE_LENGTH} characters.`)
-  // Every other field has been fitted to the form's limits.
-  if (!recipeText) throw new UserFacingError('It has no ingredients or steps.')
+  if (!recipeText) throw new DamagedFileError()
   return recipeText
 }
 
 /**
- * Returns the RecipeText, notes and tag edits to save. Without `hasServings`, its servings are ASSUMED_SERVINGS.
- * @param {ArchiveRecipe} archiveRecipe
- * @throws {UserFacingError} If the editor would not accept the recipe.
+ * @param {Omit<ArchiveRecipe, 'photos'>} archiveRecipe
+ * @returns {Omit<IncomingRecipe, 'photos' | 'unreadablePhotoCount'>}
+ * @throws {UserFacingError} If the recipe is over a limit.
  */
 export function convertArchiveRecipe(archiveRecipe) {
-  assertTextLength(archiveRecipe)
-  const { title, yieldText, ingredients, steps, link, tags } = archiveRecipe
-  const recipe = completeImportedRecipe({
-    title: title.replace(/\s+/g, ' '),
-    yieldText,
-    sourceUrl: WEB_ADDRESS.test(link) ? link : null,
-    parts: [{ name: '', leadTimeMinutes: 0, ingredients: convertIngredients(ingredients), steps: convertSteps(steps) }],
+  if (JSON.stringify(archiveRecipe).length > MAX_NOTES_LENGTH) {
+    throw new UserFacingError(`Its text is over ${MAX_NOTES_LENGTH.toLocaleString()} characters.`)
+  }
+  const recipe = { ...EMPTY_RECIPE, ...archiveRecipe }
+  const { ingredients, steps, sourceLines } = convertLines(recipe)
+  const { sourceUrl, sourceName } = convertSource([recipe.sourceName, recipe.link, ...sourceLines])
+  const { servings, yieldText } = convertYield(recipe)
+  const [fittedSource, fittedYield] = [sourceName, yieldText].map(fitField)
+  const times = convertTimes(recipe.times)
+  const details = { Yield: fittedYield.detail, ...times.details, ...recipe.details, Source: fittedSource.detail }
+  // Then the notes are the recipe itself. As the author's notes they are checked against rules, printed and shared.
+  const isNotesOnly = ingredients.length + steps.length === 0 && !sourceUrl
+  const authorNotes = joinTexts([recipe.authorNotes, isNotesOnly && recipe.notes, formatDetails(details)], '\n\n')
+
+  const recipeText = validateRecipeText({
+    ...completeImportedRecipe({
+      title: collapseSpaces(recipe.title),
+      servings: servings ?? ASSUMED_SERVINGS,
+      parts: [{ name: '', leadTimeMinutes: 0, ingredients, steps }],
+    }),
+    ...times.fields,
+    description: removeAppMarkup(recipe.description),
+    authorNotes: removeAppMarkup(authorNotes),
+    yieldText: fittedYield.field,
+    sourceName: fittedSource.field,
+    sourceUrl,
   })
-  const hasServings = recipe.servings !== null
   return {
-    recipeText: validateRecipe({ ...recipe, servings: recipe.servings ?? ASSUMED_SERVINGS }),
-    hasServings,
-    notes: buildNotes(archiveRecipe, hasServings),
-    tagEdits: addTags(EMPTY_TAG_EDITS, tags.join('\n')),
+    recipeText,
+    hasAssumedServings: servings === null && ingredients.length > 0,
+    notes: isNotesOnly ? '' : removeAppMarkup(recipe.notes),
+    rating: convertRating(recipe.rating),
+    isFavorite: recipe.isFavorite,
+    tagEdits: addTags(EMPTY_TAG_EDITS, recipe.tags.join('\n')),
+    collectionNames: recipe.categories.filter(Boolean).map(collapseSpaces),
   }
 }

@@ -1,54 +1,13 @@
 import { createMelaRecipe, createPaprikaRecipe, PHOTO_BASE64, PHOTO_BYTES } from '../../../../test/archives'
-import { convertArchiveRecipe } from './convertArchiveRecipe'
-import { decodePhoto } from './decodePhoto'
-import { readArchiveRecipe } from './readArchive'
+import { createMemoryDocument } from '../../../lib/files/bytes'
+import { readLoneFile } from './readArchive'
 
-async function convertFile({ name, bytes }) {
-  const archiveRecipe = await readArchiveRecipe({ name, readBytes: async () => bytes }, async () => {})
-  return { ...convertArchiveRecipe(archiveRecipe), photo: decodePhoto(archiveRecipe.encodedPhotos) }
+const yieldControl = async () => {}
+
+async function convertFile(file) {
+  const { items } = await readLoneFile(createMemoryDocument(file), yieldControl)
+  return items[0].readRecipe(yieldControl)
 }
-
-test('keeps the notes, details, categories, link and photo of a Paprika recipe', async () => {
-  const file = createPaprikaRecipe({
-    servings: 'Makes 12 pancakes',
-    description: 'Thin ones.',
-    notes: 'Rest the batter.',
-    prep_time: '5 min',
-    rating: 4,
-    source: 'Aunt Rosa',
-    source_url: 'https://example.com/pancakes',
-    categories: ['Breakfast', 'Kid Friendly'],
-    on_favorites: true,
-    photo_data: PHOTO_BASE64,
-  })
-
-  expect(await convertFile(file)).toMatchObject({
-    recipeText: { title: 'Pancakes', servings: 12, sourceUrl: 'https://example.com/pancakes' },
-    notes:
-      'Thin ones.\n\nRest the batter.\n\nYield: Makes 12 pancakes\nPrep time: 5 min\nRating: 4 out of 5\nFrom: Aunt Rosa',
-    tagEdits: { added: ['breakfast', 'kid friendly', 'favorite'] },
-    photo: PHOTO_BYTES,
-  })
-})
-
-test('keeps the notes, details, categories, link and photo of a Mela recipe', async () => {
-  const file = createMelaRecipe({
-    text: 'Thin ones.',
-    notes: 'Rest the batter.',
-    cookTime: '10min',
-    link: 'https://example.com/pancakes',
-    categories: ['Breakfast'],
-    wantToCook: true,
-    images: [PHOTO_BASE64],
-  })
-
-  expect(await convertFile(file)).toMatchObject({
-    recipeText: { title: 'Pancakes', servings: 4, sourceUrl: 'https://example.com/pancakes' },
-    notes: 'Thin ones.\n\nRest the batter.\n\nCook time: 10min',
-    tagEdits: { added: ['breakfast', 'want to cook'] },
-    photo: PHOTO_BYTES,
-  })
-})
 
 test.each([
   ['# Sauce', '# Sauce'],
@@ -71,6 +30,9 @@ test.each([
   ['1. Whisk.\n\n2. Fry.', ['Whisk.', 'Fry.']],
   ['For the filling:\nWhisk.', ['# For the filling', 'Whisk.']],
   ['Stir in the peanuts like this:\nSlowly.', ['Stir in the peanuts like this:', 'Slowly.']],
+  ['**Bake**\nTurn once.', ['# Bake', 'Turn once.']],
+  ['**Add peanuts**\nStir.', ['Add peanuts', 'Stir.']],
+  ['1. Bake.\n\nTo finish\n1. Dust.', ['Bake.', '# To finish', 'Dust.']],
   ['Whisk **well**. [photo:1]\n[photo:2]', ['Whisk well.']],
 ])('the directions %j become %j', async (directions, expectedSteps) => {
   const { recipeText } = await convertFile(createPaprikaRecipe({ directions }))
@@ -91,10 +53,40 @@ test.each([
   expect(await convertFile(createMelaRecipe(editedFields))).toEqual(await convertFile(createMelaRecipe(fields)))
 })
 
-test.each(["Grandma's card", 'javascript:alert(1)'])('the link %j goes to the notes', async link => {
+test.each(["Grandma's card", 'javascript:alert(1)'])('the link %j becomes the source name', async link => {
   expect(await convertFile(createMelaRecipe({ link }))).toMatchObject({
-    recipeText: { sourceUrl: null },
-    notes: `Source: ${link}`,
+    recipeText: { sourceUrl: null, sourceName: link },
+  })
+})
+
+test.each([
+  ['45', 45],
+  ['1hour', 60],
+  ['1 hr 15 mins', 75],
+  ['10-13 Minutes', 13],
+  ['PT1H30M', 90],
+  ['PT0S', null],
+])('the time %j is %p minutes', async (cookTime, expectedMinutes) => {
+  const { recipeText } = await convertFile(createMelaRecipe({ cookTime }))
+
+  expect(recipeText).toMatchObject({ cookMinutes: expectedMinutes, authorNotes: null })
+})
+
+test.each(['overnight', '20 min plus chilling'])("the time %j goes to the author's notes", async prepTime => {
+  const { recipeText } = await convertFile(createMelaRecipe({ prepTime }))
+
+  expect(recipeText).toMatchObject({ prepMinutes: null, authorNotes: `Prep time: ${prepTime}` })
+})
+
+test('a source section at the end of the steps becomes the source', async () => {
+  const { recipeText } = await convertFile(
+    createMelaRecipe({ instructions: 'Fry.\n### Source\nAunt Rosa\nhttps://example.com/a' }),
+  )
+
+  expect(recipeText).toMatchObject({
+    parts: [{ steps: ['Fry.'] }],
+    sourceName: 'Aunt Rosa',
+    sourceUrl: 'https://example.com/a',
   })
 })
 
@@ -107,11 +99,10 @@ test('an emoji sequence in a title or note stays whole', async () => {
   })
 })
 
-test('a yield without a count sets 4 servings and says so in the notes', async () => {
+test('a yield without a count sets 4 servings and stays as the yield', async () => {
   expect(await convertFile(createPaprikaRecipe({ servings: 'a crowd' }))).toMatchObject({
-    recipeText: { servings: 4 },
-    hasServings: false,
-    notes: 'Yield: a crowd\nServings: unknown, so set to 4',
+    recipeText: { servings: 4, yieldText: 'a crowd' },
+    hasAssumedServings: true,
   })
 })
 
@@ -126,20 +117,22 @@ test.each([
   ['the thumbnail if the full-size photo is unreadable', '!!!', PHOTO_BASE64],
 ])('prefers %s', async (_, original, thumbnail) => {
   const photos = [{ filename: 'large.jpg', data: original }]
-  const { photo } = await convertFile(createPaprikaRecipe({ photos, photo_large: 'large.jpg', photo_data: thumbnail }))
+  const recipe = await convertFile(createPaprikaRecipe({ photos, photo_large: 'large.jpg', photo_data: thumbnail }))
 
-  expect(photo).toEqual(PHOTO_BYTES)
+  expect(recipe).toMatchObject({ photos: [PHOTO_BYTES], unreadablePhotoCount: 0 })
 })
 
 test.each([
   ['is not base64', '!!!'],
   ['is not an image', btoa('<html>')],
-])('drops a photo that %s', (_, encodedPhoto) => {
-  expect(decodePhoto([encodedPhoto])).toBeNull()
+])('counts a photo that %s as unreadable', async (_, encodedPhoto) => {
+  expect(await convertFile(createMelaRecipe({ images: [encodedPhoto] }))).toMatchObject({
+    photos: [],
+    unreadablePhotoCount: 1,
+  })
 })
 
 test.each([
-  ['no lines', { ingredients: '', instructions: null }, 'It has no ingredients or steps.'],
   ['a long title', { title: 'a'.repeat(201) }, 'over 200 characters'],
   ['too much text', { notes: 'a'.repeat(100_001) }, 'over 100,000 characters'],
   ['a field of the wrong type', { ingredients: { flour: 1 } }, 'damaged'],

@@ -2,8 +2,6 @@ import { z } from 'zod'
 
 import { UserFacingError } from '../../../lib/errors'
 import { DamagedFileError, parseJsonBytes } from '../../../lib/files/bytes'
-import { isZip, listZipEntries } from '../../../lib/files/listZipEntries'
-import { findRecipeSchema } from '../archives/archiveFormats'
 import {
   BACKUP_SECTIONS,
   BACKUP_VERSION,
@@ -15,15 +13,7 @@ import {
 } from './backupFormat'
 import { createPageUpgrader, getVersion1SourceName, version1ManifestSchema } from './upgradeVersion1'
 
-/** @import { InputDocument, YieldControl } from '../../../lib/files/types' */
-
-function createWrongFileError(fileNames) {
-  return new UserFacingError(
-    fileNames.some(findRecipeSchema)
-      ? 'That file is from Paprika or Mela. Open it with “Import from Paprika or Mela” in Settings.'
-      : "That isn't a Saltbox backup. Choose the .zip file whose name starts with “Saltbox backup”.",
-  )
-}
+/** @import { FileEntry } from '../../../lib/files/types' */
 
 /** Reads a backup part by part. What it returns is in the current format, and has passed its checksum and schema. */
 export class BackupReader {
@@ -32,19 +22,15 @@ export class BackupReader {
   #entriesByName
   #photoIds
 
-  /**
-   * @param {InputDocument} document
-   * @param {YieldControl} yieldControl
-   */
-  async openDocument(document, yieldControl) {
-    const entries = (await isZip(document)) ? await listZipEntries(document) : []
+  /** @param {FileEntry[]} entries */
+  constructor(entries) {
     this.#entriesByName = new Map(entries.map(entry => [entry.name, entry]))
-    if (!this.#entriesByName.has(MANIFEST_NAME))
-      throw createWrongFileError([document.name, ...this.#entriesByName.keys()])
+  }
 
+  async readManifest(yieldControl) {
     const { version } = await this.#readJsonFile(MANIFEST_NAME, versionSchema, yieldControl)
     if (version > BACKUP_VERSION) {
-      throw new UserFacingError('This backup was made by a newer Saltbox. Update the app to restore it.')
+      throw new UserFacingError('This file was made by a newer Saltbox. Update the app to open it.')
     }
     this.manifest = await this.#readJsonFile(
       MANIFEST_NAME,
@@ -82,7 +68,7 @@ export class BackupReader {
   #createPageSchema(sectionName) {
     const pageSchema = z.array(BACKUP_SECTIONS[sectionName].schema)
     if (this.manifest.version > 1) return pageSchema
-    return z.array(z.looseObject({})).transform(createPageUpgrader(sectionName)).pipe(pageSchema)
+    return z.array(z.looseObject({})).transform(createPageUpgrader(sectionName, this.#photoIds)).pipe(pageSchema)
   }
 
   #readFile(fileName, yieldControl) {

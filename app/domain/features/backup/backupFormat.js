@@ -3,8 +3,9 @@
 import { z } from 'zod'
 
 import { CHAT_SECTIONS } from './sections/chats'
+import { COLLECTION_SECTIONS } from './sections/collections'
 import { COOK_LOG_SECTIONS } from './sections/cookLog'
-import { instantSchema, photoIdSchema } from './sections/fields'
+import { instantSchema, lineSchema, photoIdSchema } from './sections/fields'
 import { MEAL_SECTIONS } from './sections/meals'
 import { PREFERENCE_SECTIONS } from './sections/preferences'
 import { RECIPE_SECTIONS } from './sections/recipes'
@@ -16,11 +17,12 @@ export const MANIFEST_NAME = 'saltbox-backup.json'
 /**
  * The sections of a backup, each after those that it refers to.
  * `references` maps a field to the section whose id it holds. A record is not restored if the phone has one with the
- * same id or the same `getMergeKey`.
+ * same id or the same `getMergeKey`; records that refer to it then refer to the phone's.
  * @type {Record<string, { schema: z.ZodType, references?: Record<string, string>, getMergeKey?: Function }>}
  */
 export const BACKUP_SECTIONS = {
   ...RECIPE_SECTIONS,
+  ...COLLECTION_SECTIONS,
   ...PREFERENCE_SECTIONS,
   ...CHAT_SECTIONS,
   ...COOK_LOG_SECTIONS,
@@ -37,6 +39,8 @@ export const manifestSchema = versionSchema.extend({
   pageCounts: z.partialRecord(z.enum(SECTION_NAMES), z.int().min(0)),
   /** The photos in the file. A recipe may list more, if their files were missing from the phone. */
   photoIds: z.array(photoIdSchema),
+  /** Marks a file that gives recipes to another cook. Only its recipes and photos are read. */
+  share: z.object({ name: lineSchema.min(1), isCollection: z.boolean() }).optional(),
 })
 
 export function getPageName(sectionName, pageNumber) {

@@ -25,14 +25,16 @@ function listMembers(rule) {
 
 /**
  * By current section. One that is not listed is read unchanged, and is empty if format 1 lacked it.
- * `sourceName` is the format 1 section to read, if it is another one. `upgradeRecord` gets an unvalidated object, and
- * returns a record or an array of any number of records.
- * @type {Record<string, { sourceName?: string, upgradeRecord: (record: object) => object | object[] }>}
+ * `sourceName` is the format 1 section to read, if it is another one. `upgradeRecord` gets an unvalidated object and
+ * the Set of the file's photo ids, and returns a record or an array of any number of records.
+ * @type {Record<string, { sourceName?: string, upgradeRecord: Function }>}
  */
 const UPGRADES = {
   people: { sourceName: 'rules', upgradeRecord: listMembers },
   rules: { upgradeRecord: rule => ({ ...rule, personId: getMemberId(rule) }) },
-  recipes: { upgradeRecord: recipe => ({ ...recipe, photoIds: [recipe.id] }) },
+  recipes: {
+    upgradeRecord: (recipe, photoIds) => ({ ...recipe, photoIds: photoIds.has(recipe.id) ? [recipe.id] : [] }),
+  },
 }
 
 export function getVersion1SourceName(sectionName) {
@@ -43,10 +45,12 @@ export function getVersion1SourceName(sectionName) {
  * Returns a function that upgrades the pages of one pass over a section. Several source records may give the same
  * record of another section, so there a repeated id is dropped.
  */
-export function createPageUpgrader(sectionName) {
+export function createPageUpgrader(sectionName, photoIds) {
   const { sourceName, upgradeRecord = record => record } = UPGRADES[sectionName] ?? {}
   const seenIds = new Set()
   const isFirstOccurrence = ({ id }) => !seenIds.has(id) && seenIds.add(id)
   return records =>
-    records.flatMap(record => upgradeRecord(record)).filter(record => !sourceName || isFirstOccurrence(record))
+    records
+      .flatMap(record => upgradeRecord(record, photoIds))
+      .filter(record => !sourceName || isFirstOccurrence(record))
 }

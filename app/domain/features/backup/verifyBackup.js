@@ -11,7 +11,8 @@ class IdRegistry {
   addRecord(sectionName, record) {
     const { references = {} } = BACKUP_SECTIONS[sectionName]
     Object.entries(references).forEach(([field, target]) => this.#assertReference(target, record[field]))
-    this.#addId(sectionName, record.id)
+    // A record without an id, which links two others, is identified by its values.
+    this.#addId(sectionName, record.id ?? JSON.stringify(record))
     record.variants?.forEach(variant => this.#addId('variants', variant.id))
   }
 
@@ -19,6 +20,10 @@ class IdRegistry {
     if (id !== null && !this.#idsBySection[sectionName].has(id)) {
       throw new DamagedFileError(`one of its ${sectionName} is missing`)
     }
+  }
+
+  get recipeIds() {
+    return this.#idsBySection.recipes
   }
 
   getCounts() {
@@ -35,7 +40,8 @@ class IdRegistry {
  * Reads all of a backup, photos included, and rejects if any part is damaged.
  * @param {import('./BackupReader').BackupReader} reader
  * @param {{ startCounting: Function, completeItems: Function, yieldControl: Function }} task
- * @returns {Promise<{ counts: Record<string, number>, rules: object[] }>} `counts` has each section and `photos`.
+ * @returns {Promise<{ counts: Record<string, number>, rules: object[], recipeIds: Set<string> }>} `counts` has each
+ *   section and `photos`.
  */
 export async function verifyBackup(reader, task) {
   const { photoIds } = reader.manifest
@@ -59,5 +65,5 @@ export async function verifyBackup(reader, task) {
     await reader.readPhoto(photoId, task.yieldControl)
     await task.completeItems(1)
   }
-  return { counts: { ...registry.getCounts(), photos: photoIds.length }, rules }
+  return { counts: { ...registry.getCounts(), photos: photoIds.length }, rules, recipeIds: registry.recipeIds }
 }

@@ -9,7 +9,7 @@ async function chooseBackup(contents) {
   const stores = await createTestStores()
   stores.services.documents.pickedFile = packBackup(contents)
   const user = await renderApp(stores)
-  await user.press(screen.getByRole('tab', { name: 'Preferences' }))
+  await user.press(screen.getByRole('button', { name: 'Preferences' }))
   for (const name of ['Settings', /Restore a backup/, 'Choose a backup']) {
     await user.press(await screen.findByRole('button', { name }))
   }
@@ -27,7 +27,7 @@ test('a rule that the cook unticks is not restored', async () => {
 })
 
 test('a backup from a newer version says why it is refused', async () => {
-  await chooseBackup({ 'saltbox-backup.json': { format: 'saltbox-backup', version: 2 } })
+  await chooseBackup({ 'saltbox-backup.json': { format: 'saltbox-backup', version: 3 } })
 
   expect(await screen.findByText(/made by a newer Saltbox/)).toBeOnTheScreen()
   expect(screen.getByRole('button', { name: 'Choose a backup' })).toBeEnabled()

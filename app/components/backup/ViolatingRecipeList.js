@@ -4,7 +4,7 @@ import Text from '../core/Text'
 import LabelReminder from '../rules/LabelReminder'
 import RecipeReasonList from './RecipeReasonList'
 
-export default function RuleBreakerList({ recipes }) {
+export default function ViolatingRecipeList({ recipes }) {
   const title = `${formatCount(recipes.length, 'recipe')} ${recipes.length === 1 ? 'breaks' : 'break'} your rules`
   return (
     <RecipeReasonList sections={[{ heading: 'Import anyway?', recipes }]}>
