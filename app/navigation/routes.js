@@ -16,6 +16,7 @@ import EditRuleScreen from '../screens/preferences/EditRuleScreen'
 import PreferencesScreen from '../screens/preferences/PreferencesScreen'
 import SettingsScreen from '../screens/preferences/SettingsScreen'
 import AuditScreen from '../screens/recipe/AuditScreen'
+import CompareVariantsScreen from '../screens/recipe/CompareVariantsScreen'
 import EditRecipeScreen from '../screens/recipe/EditRecipeScreen'
 import RecipeDetailScreen from '../screens/recipe/RecipeDetailScreen'
 
@@ -27,6 +28,7 @@ const FROM_BOTTOM = { animation: 'slide_from_bottom' }
 /** The screens that open over the tabs, by route name. */
 export const ROUTES = {
   RecipeDetail: { component: RecipeDetailScreen },
+  CompareVariants: { component: CompareVariantsScreen },
   EditRecipe: { component: EditRecipeScreen, options: FROM_BOTTOM },
   Audit: { component: AuditScreen },
 

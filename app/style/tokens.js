@@ -77,6 +77,9 @@ export const sizes = { touchTarget: 44, control: 48, cookTouchTarget: 64, tabBar
 
 export const breakpoints = { wide: 700 }
 
+/** The widest that one column of text, and a layout of several, may grow. */
+export const maxWidths = { readable: 720, columns: 1100 }
+
 export const durations = { fade: 250 }
 
 /** The limit for text in bars of fixed width or height. */

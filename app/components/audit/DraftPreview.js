@@ -2,16 +2,22 @@ import { observer } from 'mobx-react-lite'
 
 import { formatServings } from '../../domain/recipe/servings'
 import { useRecipeView } from '../../hooks/recipe/useRecipeView'
+import { useBreakpoints } from '../../style/useBreakpoints'
+import AboutRecipe from '../recipe/AboutRecipe'
 import PartHeader from '../recipe/PartHeader'
 import RecipeBody from '../recipe/RecipeBody'
+import RecipeFacts from '../recipe/RecipeFacts'
 
 /** What will be saved. */
 function DraftPreview({ parsedRecipe }) {
-  const { displayRecipe, violations } = useRecipeView(parsedRecipe, parsedRecipe.servings)
+  const { isWide } = useBreakpoints()
+  const recipeView = useRecipeView(parsedRecipe, parsedRecipe.servings)
   return (
     <>
       <PartHeader title={parsedRecipe.title} caption={formatServings(parsedRecipe.servings)} />
-      <RecipeBody parsedRecipe={parsedRecipe} displayRecipe={displayRecipe} violations={violations} />
+      <RecipeFacts parsedRecipe={parsedRecipe} />
+      <RecipeBody parsedRecipe={parsedRecipe} hasColumns={isWide} {...recipeView} />
+      <AboutRecipe recipeText={parsedRecipe} />
     </>
   )
 }

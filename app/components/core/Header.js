@@ -10,7 +10,7 @@ export default function Header({ title, leading, actions, children }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   return (
-    <View style={[styles.header, { paddingTop: insets.top }]}>
+    <View style={[styles.header, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
       <View style={styles.bar}>
         {leading}
         <View style={[styles.title, !leading && styles.leadingTitle]}>

@@ -6,7 +6,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { createStyles } from '../../style/createStyles'
-import { sizes, spacing } from '../../style/tokens'
+import { maxWidths, sizes, spacing } from '../../style/tokens'
 import TimerBar from '../timers/TimerBar'
 import Header from './Header'
 import IconButton from './IconButton'
@@ -31,6 +31,7 @@ export default function Screen({
   const insets = useSafeAreaInsets()
   const isTab = use(BottomTabBarHeightContext) !== undefined
   const bottomInset = isTab ? 0 : insets.bottom
+  const sideInsets = { marginLeft: insets.left, marginRight: insets.right }
   const backButtonProps = isModal ? { icon: 'close', label: 'Close' } : { icon: 'arrow-left', label: 'Back' }
   const backButton = !isTab && (
     <IconButton
@@ -58,11 +59,11 @@ export default function Screen({
       <Header title={title} leading={backButton} actions={headerActions}>
         {pinnedContent}
       </Header>
-      <View style={styles.body}>{children}</View>
+      <View style={[styles.body, sideInsets]}>{children}</View>
       {timerBar}
       {footer && (
-        <KeyboardStickyView offset={{ opened: bottomInset }} style={styles.footer}>
-          {footer}
+        <KeyboardStickyView offset={{ opened: bottomInset }} style={[styles.footer, sideInsets]}>
+          <View style={styles.footerContent}>{footer}</View>
         </KeyboardStickyView>
       )}
     </View>
@@ -72,10 +73,13 @@ export default function Screen({
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-  footer: {
+  footer: { backgroundColor: colors.background },
+  footerContent: {
+    width: '100%',
+    maxWidth: maxWidths.readable,
+    alignSelf: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    backgroundColor: colors.background,
   },
 }))

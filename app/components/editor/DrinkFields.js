@@ -1,3 +1,5 @@
+import { View } from 'react-native'
+
 import { DRINK_METHODS } from '../../domain/recipe/drinkMethods'
 import Chip from '../core/Chip'
 import ChipRow from '../core/ChipRow'
@@ -5,26 +7,29 @@ import Notice from '../core/Notice'
 import Section from '../core/Section'
 import TextField from '../core/TextField'
 
-export default function DrinkFields({ drinkSpec, errors, onChange }) {
+export default function DrinkFields({ drinkSpec, getValidationProps, onChange }) {
   const defaultDilutionPct = DRINK_METHODS[drinkSpec.method]?.defaultDilutionPct
+  const { ref: methodRef, error: methodError } = getValidationProps('drinkSpec.method')
   return (
     <Section title='The build'>
-      <ChipRow>
-        {Object.entries(DRINK_METHODS).map(([method, { label }]) => (
-          <Chip
-            key={method}
-            label={label}
-            isSelected={method === drinkSpec.method}
-            onPress={() => onChange({ ...drinkSpec, method: method === drinkSpec.method ? null : method })}
-          />
-        ))}
-      </ChipRow>
-      {errors['drinkSpec.method'] && <Notice color='error'>{errors['drinkSpec.method']}</Notice>}
+      <View ref={methodRef} collapsable={false}>
+        <ChipRow>
+          {Object.entries(DRINK_METHODS).map(([method, { label }]) => (
+            <Chip
+              key={method}
+              label={label}
+              isSelected={method === drinkSpec.method}
+              onPress={() => onChange({ ...drinkSpec, method: method === drinkSpec.method ? null : method })}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      {methodError && <Notice color='error'>{methodError}</Notice>}
       <TextField
         label='Glass'
         placeholder='Rocks, coupe, highball'
         value={drinkSpec.glass}
-        error={errors['drinkSpec.glass']}
+        {...getValidationProps('drinkSpec.glass')}
         onChangeText={glass => onChange({ ...drinkSpec, glass })}
       />
       <TextField
@@ -33,7 +38,7 @@ export default function DrinkFields({ drinkSpec, errors, onChange }) {
         placeholder={defaultDilutionPct && `${defaultDilutionPct}, the usual for this method`}
         hint='The water that the ice adds, as a share of the undiluted drink.'
         value={drinkSpec.dilutionPct}
-        error={errors['drinkSpec.dilutionPct']}
+        {...getValidationProps('drinkSpec.dilutionPct')}
         onChangeText={dilutionPct => onChange({ ...drinkSpec, dilutionPct })}
       />
     </Section>

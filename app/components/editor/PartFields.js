@@ -11,7 +11,7 @@ import LinesField from './LinesField'
  * @param {{ target?: { location: import('../../domain/recipe/types').LineLocation, message: string } }} props `target`
  *   is the line that Audit sent the cook to.
  */
-export default function PartFields({ part, partIndex, isOnlyPart, errors, target, onChange, onRemove }) {
+export default function PartFields({ part, partIndex, isOnlyPart, getValidationProps, target, onChange, onRemove }) {
   const partLabel = `Part ${partIndex + 1}`
 
   function getFieldProps(field, label) {
@@ -19,7 +19,7 @@ export default function PartFields({ part, partIndex, isOnlyPart, errors, target
       label,
       'aria-label': isOnlyPart ? label : `${partLabel}: ${label}`,
       value: part[field],
-      error: errors[`parts.${partIndex}.${field}`],
+      ...getValidationProps(`parts.${partIndex}.${field}`),
       onChangeText: text => onChange({ ...part, [field]: text }),
     }
   }
@@ -40,7 +40,7 @@ export default function PartFields({ part, partIndex, isOnlyPart, errors, target
       {(!isOnlyPart || part.name !== '') && <TextField placeholder='Broth' {...getFieldProps('name', 'Name')} />}
       <LinesField
         placeholder={'1 1/2 cups flour\n2 eggs'}
-        hint='One per line, or paste a whole list. Start a line with # for a heading.'
+        hint='One per line, or paste a whole list. A line like “Filling:” is a heading.'
         autoCapitalize='none'
         {...getFieldProps('ingredients', 'Ingredients')}
         {...getTargetProps('ingredients')}

@@ -5,7 +5,7 @@ import Button from '../core/Button'
 import ConfirmationSheet from '../core/ConfirmationSheet'
 import PartFields from './PartFields'
 
-export default function PartsEditor({ parts, errors, target, onChange }) {
+export default function PartsEditor({ parts, getValidationProps, target, onChange }) {
   const openSheet = useSheet()
 
   async function removePart(partIndex) {
@@ -29,7 +29,7 @@ export default function PartsEditor({ parts, errors, target, onChange }) {
           part={part}
           partIndex={partIndex}
           isOnlyPart={parts.length === 1}
-          errors={errors}
+          getValidationProps={getValidationProps}
           target={target}
           onChange={nextPart => onChange(parts.map((other, index) => (index === partIndex ? nextPart : other)))}
           onRemove={() => removePart(partIndex)}

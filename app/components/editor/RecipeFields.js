@@ -2,11 +2,13 @@ import { StyleSheet, View } from 'react-native'
 
 import { MAX_TITLE_LENGTH } from '../../domain/recipe/limits'
 import { spacing } from '../../style/tokens'
-import Section from '../core/Section'
 import SegmentedControl from '../core/SegmentedControl'
 import TextField from '../core/TextField'
+import AdviceEditor from './AdviceEditor'
+import DetailFields from './DetailFields'
 import DrinkFields from './DrinkFields'
 import ElevationFields from './ElevationFields'
+import FieldRow from './FieldRow'
 import PartsEditor from './PartsEditor'
 import TagsEditor from './TagsEditor'
 
@@ -15,17 +17,27 @@ const KIND_OPTIONS = [
   { value: 'drink', label: 'Drink' },
 ]
 
-export default function RecipeFields({ draft, errors, target, onChangeForm, onChangeDraft }) {
+/** `getValidationProps(path)` returns the `error` and `ref` of the field at a path such as "parts.0.steps". */
+export default function RecipeFields({ draft, getValidationProps, target, onChangeForm, onChangeDraft }) {
   const { form } = draft
 
   function getFieldProps(field) {
-    return { value: form[field], error: errors[field], onChangeText: text => onChangeForm({ [field]: text }) }
+    return { value: form[field], onChangeText: text => onChangeForm({ [field]: text }), ...getValidationProps(field) }
   }
 
   return (
     <View style={styles.fields}>
       <TextField label='Title' placeholder='Skillet cornbread' {...getFieldProps('title')} />
-      <TextField label='Servings' keyboardType='number-pad' selectTextOnFocus {...getFieldProps('servings')} />
+      <FieldRow>
+        <TextField
+          label='Servings'
+          keyboardType='number-pad'
+          selectTextOnFocus
+          hint={draft.source && form.servings === draft.assumedValues.servings ? 'Our guess' : undefined}
+          {...getFieldProps('servings')}
+        />
+        <TextField label='Yield' placeholder='Like “1 loaf”' {...getFieldProps('yieldText')} />
+      </FieldRow>
       <SegmentedControl
         label='Kind'
         options={KIND_OPTIONS}
@@ -36,35 +48,31 @@ export default function RecipeFields({ draft, errors, target, onChangeForm, onCh
         // A field reads `target` when it mounts.
         key={target?.requestedAt}
         parts={form.parts}
-        errors={errors}
+        getValidationProps={getValidationProps}
         target={target}
         onChange={parts => onChangeForm({ parts })}
       />
       {form.kind === 'drink' && (
-        <DrinkFields drinkSpec={form.drinkSpec} errors={errors} onChange={drinkSpec => onChangeForm({ drinkSpec })} />
+        <DrinkFields
+          drinkSpec={form.drinkSpec}
+          getValidationProps={getValidationProps}
+          onChange={drinkSpec => onChangeForm({ drinkSpec })}
+        />
       )}
       <ElevationFields form={form} onChange={onChangeForm} />
-      <TagsEditor draft={draft} onChange={onChangeDraft} />
-      <Section title='Details'>
+      <AdviceEditor draft={draft} onChange={onChangeDraft} />
+      {draft.recipeId && (
         <TextField
-          label='Source link'
-          placeholder='https://'
-          keyboardType='url'
-          autoCapitalize='none'
-          autoCorrect={false}
-          {...getFieldProps('sourceUrl')}
+          label='Name this variant'
+          placeholder='Less sweet'
+          hint='Saving a change adds a variant, and earlier ones stay as they are. A name alone renames this one.'
+          maxLength={MAX_TITLE_LENGTH}
+          value={draft.label}
+          onChangeText={label => onChangeDraft({ label })}
         />
-        {draft.recipeId && (
-          <TextField
-            label='Name this variant'
-            placeholder='Edited'
-            hint='Saving a change adds a variant. Earlier ones stay as they are.'
-            maxLength={MAX_TITLE_LENGTH}
-            value={draft.label}
-            onChangeText={label => onChangeDraft({ label })}
-          />
-        )}
-      </Section>
+      )}
+      <DetailFields getFieldProps={getFieldProps} />
+      <TagsEditor draft={draft} onChange={onChangeDraft} />
     </View>
   )
 }

@@ -14,7 +14,7 @@ export default function RecipeMenuButton({ recipe }) {
   const showUndoToast = useUndoToast()
 
   function checkRecipe() {
-    navigation.navigate('Audit', { draftId: draftStore.startDraft({ origin: 'check', recipe }) })
+    navigation.navigate('Audit', { draftId: draftStore.startChecking(recipe) })
   }
 
   async function deleteRecipe() {

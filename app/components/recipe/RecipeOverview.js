@@ -2,67 +2,90 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
+import { hasLines } from '../../domain/features/drafts/recipeForm'
 import { getScalingAdvice } from '../../domain/recipe/scalingAdvice'
 import { getCurrentServings } from '../../domain/recipe/servings'
 import { useErrorHandler } from '../../hooks/core/useErrorHandler'
 import { useRecipeView } from '../../hooks/recipe/useRecipeView'
 import { spacing } from '../../style/tokens'
+import { useBreakpoints } from '../../style/useBreakpoints'
+import ElevateButton from '../assistant/ElevateButton'
 import RegeneratePartButton from '../assistant/RegeneratePartButton'
 import ShapedBy from '../assistant/ShapedBy'
 import CookHistory from '../cooking/CookHistory'
+import ListRow from '../core/ListRow'
 import Notice from '../core/Notice'
 import ScrollBody from '../core/ScrollBody'
-import Text from '../core/Text'
-import RecipePhoto from '../photos/RecipePhoto'
+import Section from '../core/Section'
 import LabelReminder from '../rules/LabelReminder'
 import RuleWarnings from '../rules/RuleWarnings'
 import ScheduleRow from '../schedule/ScheduleRow'
 import AddToListButton from '../shopping/AddToListButton'
+import AboutRecipe from './AboutRecipe'
+import RatingInput from './RatingInput'
+import RecipeAdvice from './RecipeAdvice'
 import RecipeBody from './RecipeBody'
-import RecipeLabels from './RecipeLabels'
+import RecipeHeadline from './RecipeHeadline'
 import ServingsStepper from './ServingsStepper'
-import SourceLink from './SourceLink'
 import UnitsToggle from './UnitsToggle'
-import VariantPicker from './VariantPicker'
 
 /** The scrolling body of Recipe Detail. */
-function RecipeOverview({ recipe }) {
+function RecipeOverview({ recipe, onEdit }) {
   const { recipeStore } = useStores()
   const handleError = useErrorHandler()
-  const { recipeText, parsedRecipe } = recipe.variant
+  const { isWide } = useBreakpoints()
+  const { recipeText, parsedRecipe, shapedBy, labelChecks, safetyNotes } = recipe.variant
   const servings = getCurrentServings(recipe)
   const { displayRecipe, violations } = useRecipeView(parsedRecipe, servings)
   const scalingAdvice = getScalingAdvice(parsedRecipe, servings)
 
   return (
-    <ScrollBody>
-      <RecipePhoto recipe={recipe}>
-        <Text variant='display'>{recipeText.title}</Text>
-      </RecipePhoto>
-      <RecipeLabels register={recipeText.register} effort={recipeText.effort} tags={recipe.tags} />
+    <ScrollBody hasColumns>
+      <RecipeHeadline recipe={recipe} />
       <RuleWarnings violations={violations} />
-      <VariantPicker recipe={recipe} />
-      <View style={styles.controls}>
-        <ServingsStepper
-          value={servings}
-          baseServings={recipeText.servings}
-          onChange={nextServings => recipeStore.selectServings(recipe.id, nextServings).catch(handleError)}
-          style={styles.stepper}
+      {hasLines(recipeText) ? (
+        <View style={styles.controls}>
+          <ServingsStepper
+            value={servings}
+            baseServings={recipeText.servings}
+            onChange={nextServings => recipeStore.selectServings(recipe.id, nextServings).catch(handleError)}
+            style={styles.stepper}
+          />
+          <UnitsToggle style={styles.unitsToggle} />
+        </View>
+      ) : (
+        <ListRow
+          icon='playlist-plus'
+          title='Add ingredients and steps'
+          description='Then Saltbox can scale it, shop for it and check it against your rules.'
+          onPress={onEdit}
         />
-        <UnitsToggle style={styles.unitsToggle} />
-      </View>
+      )}
       {scalingAdvice && <Notice icon='stove'>{scalingAdvice}</Notice>}
-      <ShapedBy preferences={recipe.variant.shapedBy} />
       <ScheduleRow recipe={recipe} />
       <RecipeBody
+        recipeId={recipe.id}
         parsedRecipe={parsedRecipe}
         displayRecipe={displayRecipe}
         violations={violations}
+        hasColumns={isWide}
+        ingredientsAction={<AddToListButton recipe={recipe} />}
+        advice={<RecipeAdvice labelChecks={labelChecks} safetyNotes={safetyNotes} />}
         renderPartAction={partIndex => <RegeneratePartButton recipe={recipe} partIndex={partIndex} />}
       />
       <LabelReminder />
-      <AddToListButton recipe={recipe} />
-      {recipeText.sourceUrl && <SourceLink url={recipeText.sourceUrl} />}
+      <ShapedBy preferences={shapedBy} />
+      {hasLines(recipeText) && <ElevateButton recipe={recipe} />}
+      <AboutRecipe recipeText={recipeText} tags={recipe.tags} />
+      <Section
+        title='Your rating'
+        action={
+          <RatingInput
+            value={recipe.rating}
+            onChange={rating => recipeStore.setRating(recipe.id, rating).catch(handleError)}
+          />
+        }
+      />
       <CookHistory recipe={recipe} />
     </ScrollBody>
   )

@@ -1,7 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native'
 
 import ConfirmationSheet from '../../components/core/ConfirmationSheet'
-import { showToast } from '../../components/core/toasts'
 import RuleBreakSheet from '../../components/rules/RuleBreakSheet'
 import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
@@ -35,8 +34,7 @@ export function useDraftActions(draft) {
     const recipeId = await draftStore.saveDraft(draft.id)
     if (draft.origin === 'import') {
       navigation.popTo('Tabs', { screen: 'Library' })
-      const action = { label: 'Open', onPress: () => navigation.navigate('RecipeDetail', { recipeId }) }
-      showToast('Saved to your library', { action })
+      navigation.navigate('RecipeDetail', { recipeId })
     } else {
       replaceRoutes(routes => endAtRecipeDetail(removeDraftRoutes(routes, draft.id), recipeId))
     }

@@ -1,7 +1,8 @@
 import { observer } from 'mobx-react-lite'
-import { useMemo } from 'react'
+import { useMemo, useRef } from 'react'
 
 import DraftChanges from '../../components/assistant/DraftChanges'
+import AssumedFields from '../../components/audit/AssumedFields'
 import DraftPreview from '../../components/audit/DraftPreview'
 import FindingList from '../../components/audit/FindingList'
 import Button from '../../components/core/Button'
@@ -11,11 +12,13 @@ import Screen from '../../components/core/Screen'
 import ScrollBody from '../../components/core/ScrollBody'
 import Text from '../../components/core/Text'
 import SourceTextRow from '../../components/import/SourceTextRow'
+import RecipeAdvice from '../../components/recipe/RecipeAdvice'
 import LabelReminder from '../../components/rules/LabelReminder'
 import RuleWarnings from '../../components/rules/RuleWarnings'
 import { useStores } from '../../context/StoresContext'
 import { reviewDraft } from '../../domain/features/drafts/reviewDraft'
 import { formatViolation } from '../../domain/features/rules/ruleText'
+import { useAssumedFields } from '../../hooks/drafts/useAssumedFields'
 import { useDraftActions } from '../../hooks/drafts/useDraftActions'
 
 function summarizeReview({ recipeText, openFindings, violations }) {
@@ -35,6 +38,8 @@ function AuditScreen({ navigation, route }) {
   const { rulesInForce } = ruleStore
   const review = useMemo(() => reviewDraft(draft, rulesInForce), [draft, rulesInForce])
   const { save, discard } = useDraftActions(draft)
+  const assumedFields = useAssumedFields(draft)
+  const scrollViewRef = useRef(null)
   const { hasBlockingFinding, isBlockedByRule } = review
   const [firstViolation] = review.certainViolations
   const showsPreview = draft.origin === 'import' || draft.origin === 'assistant'
@@ -48,6 +53,11 @@ function AuditScreen({ navigation, route }) {
     else navigation.replace('EditRecipe', { draftId, target })
   }
 
+  function saveDraft() {
+    if (assumedFields.some(field => field.error)) scrollViewRef.current.scrollTo({ y: 0 })
+    else save.run(review)
+  }
+
   const actions = (
     <>
       <IconButton icon='pencil-outline' label='Edit recipe' onPress={openEditor} />
@@ -58,10 +68,8 @@ function AuditScreen({ navigation, route }) {
   )
   const footer = (
     <ButtonRow>
-      <Button label='Save' isDisabled={hasBlockingFinding || isBlockedByRule} onPress={() => save.run(review)} />
-      {hasBlockingFinding && !isBlockedByRule && (
-        <Button variant='secondary' label='Save anyway' onPress={() => save.run(review)} />
-      )}
+      <Button label='Save' isDisabled={hasBlockingFinding || isBlockedByRule} onPress={saveDraft} />
+      {hasBlockingFinding && !isBlockedByRule && <Button variant='secondary' label='Save anyway' onPress={saveDraft} />}
     </ButtonRow>
   )
   const hasNothingToSave = draft.origin === 'check' && !draftStore.isStored(draftId)
@@ -72,10 +80,11 @@ function AuditScreen({ navigation, route }) {
       actions={actions}
       footer={hasNothingToSave ? <Button label='Done' onPress={navigation.goBack} /> : footer}
     >
-      <ScrollBody>
+      <ScrollBody ref={scrollViewRef} hasColumns={showsPreview}>
+        <AssumedFields fields={assumedFields} />
         <Text color='textMuted'>{summarizeReview(review)}</Text>
         <RuleWarnings violations={review.violations}>
-          {isBlockedByRule && <Text isBold>The assistant wrote this, so it can’t be saved until it’s edited out.</Text>}
+          {isBlockedByRule && <Text isBold>The assistant’s version can’t be saved until this is edited out.</Text>}
           {firstViolation && (
             <Button
               variant='raised'
@@ -85,10 +94,11 @@ function AuditScreen({ navigation, route }) {
           )}
         </RuleWarnings>
         <FindingList draftId={draftId} findings={review.findings} onEdit={openEditor} />
+        <RecipeAdvice labelChecks={draft.labelChecks} safetyNotes={draft.safetyNotes} />
         <LabelReminder />
-        <SourceTextRow draft={draft} />
         {showsPreview && <DraftChanges draft={draft} recipeText={review.recipeText} />}
         {showsPreview && <DraftPreview parsedRecipe={review.parsedRecipe} />}
+        <SourceTextRow draft={draft} />
       </ScrollBody>
     </Screen>
   )

@@ -28,7 +28,8 @@ test('a dismissal is saved without a new variant', async () => {
 
   await pressButton('Save')
 
-  expect(await screen.findByRole('button', { name: 'Variant: Original, 1 of 1' })).toBeOnTheScreen()
+  await screen.findByRole('button', { name: 'Cook' })
+  expect(screen.queryByRole('button', { name: /^Variant:/ })).toBeNull()
   await checkRecipe()
   expect(screen.getByText('Nothing to fix in Pancakes.')).toBeOnTheScreen()
 })

@@ -15,10 +15,11 @@ import { reviewDraft } from '../../domain/features/drafts/reviewDraft'
 import { validateRecipeForm } from '../../domain/features/drafts/validateRecipeForm'
 import { useErrorHandler } from '../../hooks/core/useErrorHandler'
 import { useDraftActions } from '../../hooks/drafts/useDraftActions'
+import { useFieldFocus } from '../../hooks/drafts/useFieldFocus'
 
-/** An import always stops at Audit, which also shows what will be saved. */
-function needsAudit(draft, { openFindings, certainViolations }) {
-  return draft.origin === 'import' || openFindings.length > 0 || certainViolations.length > 0
+/** The cook did not write an import, so there a label check is also worth a stop. */
+function needsAudit(draft, { openFindings, violations, certainViolations }) {
+  return openFindings.length > 0 || (draft.origin === 'import' ? violations : certainViolations).length > 0
 }
 
 function EditRecipeScreen({ navigation, route }) {
@@ -27,6 +28,7 @@ function EditRecipeScreen({ navigation, route }) {
   const draft = draftStore.getDraft(draftId)
   const { save, discard } = useDraftActions(draft)
   const handleError = useErrorHandler()
+  const { scrollViewRef, getFieldRef, focusField } = useFieldFocus()
   // An import shows at once what it lacks; a cook who is still typing sees no error before the first Save.
   const [showsErrors, setShowsErrors] = useState(draft.origin !== 'editor')
   const errors = showsErrors ? validateRecipeForm(draft.form).errors : {}
@@ -37,16 +39,17 @@ function EditRecipeScreen({ navigation, route }) {
   const changeDraft = changes => draftStore.updateDraft(draftId, changes).catch(handleError)
 
   function showErrors() {
-    const [firstError] = Object.values(validateRecipeForm(draft.form).errors)
-    AccessibilityInfo.announceForAccessibility(firstError)
+    const [[path, message]] = Object.entries(validateRecipeForm(draft.form).errors)
+    AccessibilityInfo.announceForAccessibility(message)
     setShowsErrors(true)
+    focusField(path)
   }
 
   function submitForm() {
-    Keyboard.dismiss()
     const review = reviewDraft(draft, ruleStore.rulesInForce)
-    if (!review) showErrors()
-    else if (needsAudit(draft, review)) navigation.navigate('Audit', { draftId })
+    if (!review) return showErrors()
+    Keyboard.dismiss()
+    if (needsAudit(draft, review)) navigation.navigate('Audit', { draftId })
     else save.run(review)
   }
 
@@ -73,11 +76,11 @@ function EditRecipeScreen({ navigation, route }) {
       pinnedContent={<StyleBar value={draft.form} onChange={changeForm} isInitiallyExpanded={isNewRecipe} />}
       footer={footer}
     >
-      <ScrollBody>
+      <ScrollBody ref={scrollViewRef}>
         <SourceTextRow draft={draft} />
         <RecipeFields
           draft={draft}
-          errors={errors}
+          getValidationProps={path => ({ error: errors[path], ref: getFieldRef(path) })}
           target={target}
           onChangeForm={changeForm}
           onChangeDraft={changeDraft}

@@ -1,16 +1,17 @@
 import { observer } from 'mobx-react-lite'
 
-import ElevateButton from '../../components/assistant/ElevateButton'
 import ChatButton from '../../components/chat/ChatButton'
 import CookButton from '../../components/cooking/CookButton'
 import ButtonRow from '../../components/core/ButtonRow'
 import IconButton from '../../components/core/IconButton'
 import Screen from '../../components/core/Screen'
+import FavoriteButton from '../../components/recipe/FavoriteButton'
 import MissingRecipe from '../../components/recipe/MissingRecipe'
 import RecipeMenuButton from '../../components/recipe/RecipeMenuButton'
 import RecipeOverview from '../../components/recipe/RecipeOverview'
 import ShareActions from '../../components/sharing/ShareActions'
 import { useStores } from '../../context/StoresContext'
+import { hasLines } from '../../domain/features/drafts/recipeForm'
 import { useRecipe } from '../../hooks/recipe/useRecipe'
 
 function RecipeDetailScreen({ navigation, route }) {
@@ -24,6 +25,7 @@ function RecipeDetailScreen({ navigation, route }) {
 
   const actions = (
     <>
+      <FavoriteButton recipe={recipe} />
       <IconButton icon='pencil-outline' label='Edit' onPress={openEditor} />
       <ShareActions recipe={recipe} />
       <RecipeMenuButton recipe={recipe} />
@@ -32,14 +34,13 @@ function RecipeDetailScreen({ navigation, route }) {
   const footer = (
     <ButtonRow>
       <ChatButton recipe={recipe} />
-      <ElevateButton recipe={recipe} />
-      <CookButton recipe={recipe} />
+      {hasLines(recipe.variant.recipeText) && <CookButton recipe={recipe} />}
     </ButtonRow>
   )
 
   return (
     <Screen actions={actions} footer={footer}>
-      <RecipeOverview recipe={recipe} />
+      <RecipeOverview recipe={recipe} onEdit={openEditor} />
     </Screen>
   )
 }

@@ -21,9 +21,9 @@ function describeLineRow(row) {
   return isHeading ? [`${row.type} a heading`] : LINE_DESCRIBERS[row.field](row)
 }
 
-/** Summarizes what one RecipeText changes in another: "Sugar 200 g → 150 g; bake 5 min longer". */
-export function summarizeChanges(beforeText, afterText) {
-  const rows = compareRecipes(beforeText, afterText).filter(row => row.type !== 'unchanged')
+/** Summarizes the result of compareRecipes: "Sugar 200 g → 150 g; bake 5 min longer". */
+export function summarizeRows(comparisonRows) {
+  const rows = comparisonRows.filter(row => row.type !== 'unchanged')
   const lineRows = Object.keys(LINE_DESCRIBERS).flatMap(field => rows.filter(row => row.field === field))
   const fieldRows = rows.filter(row => !(row.field in LINE_DESCRIBERS))
   const phrases = [...new Set([...lineRows.flatMap(describeLineRow), ...fieldRows.map(describeFieldChange)])]
@@ -31,6 +31,10 @@ export function summarizeChanges(beforeText, afterText) {
 
   const summary = capitalizeText(phrases.slice(0, MAX_PHRASE_COUNT).join('; '))
   return phrases.length > MAX_PHRASE_COUNT ? `${summary}; and ${phrases.length - MAX_PHRASE_COUNT} more` : summary
+}
+
+export function summarizeChanges(beforeText, afterText) {
+  return summarizeRows(compareRecipes(beforeText, afterText))
 }
 
 /** Gives a `changeSummary` to each of a recipe's `variants` that was saved without one, as edits were in version 1.0. */

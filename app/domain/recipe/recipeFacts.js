@@ -1,0 +1,29 @@
+import { formatDuration } from '../parsing/durations/durations'
+import { capitalizeText } from '../text/strings'
+import { tokenizeText } from '../text/tokenizeText'
+import { SERVING_NOUNS, SERVING_VERBS } from './yieldWords'
+
+/** @import { RecipeText } from './types' */
+
+const TIME_LABELS = { prepMinutes: 'Prep', cookMinutes: 'Cook', totalMinutes: 'Total' }
+
+/** Returns "Prep 15 min" and the like, for each time that `recipe` has. */
+export function listStatedTimes(recipe) {
+  return Object.entries(TIME_LABELS)
+    .filter(([field]) => recipe[field] > 0)
+    .map(([field, label]) => `${label} ${formatDuration(recipe[field])}`)
+}
+
+function isServingsToken({ type, lemma, normalized }) {
+  return type === 'symbol' || SERVING_NOUNS.has(lemma) || SERVING_VERBS.has(normalized)
+}
+
+/**
+ * Returns the author's yield for display at `servings`, or null if it is only a number of servings.
+ * @param {RecipeText} recipe
+ */
+export function describeYield({ yieldText, servings: baseServings }, servings) {
+  const tokens = tokenizeText(yieldText ?? '').filter(token => !isServingsToken(token))
+  if (tokens.length === 0 || (tokens.length === 1 && tokens[0].type === 'number')) return null
+  return capitalizeText(servings === baseServings ? yieldText : `${yieldText} before scaling`)
+}
