@@ -23,6 +23,7 @@ const PAGE_RULES = `
   h2 small { float: right; margin: 7pt 0 0 12pt }
   small, footer, .muted, li::marker { color: ${colors.textMuted} }
   section { margin-top: 18pt }
+  .prose p + p { margin-top: 4pt }
 
   header, footer { display: flex; align-items: center; gap: 20pt }
   header div, footer div { flex: 1 }

@@ -1,5 +1,6 @@
 import { useServices } from '../../context/ServicesContext'
 import { useStores } from '../../context/StoresContext'
+import { anonymizeAdvice } from '../../domain/features/sharing/anonymizeAdvice'
 import { buildFileName } from '../../domain/features/sharing/buildFileName'
 import { buildRecipeDocument } from '../../domain/features/sharing/buildRecipeDocument'
 import { renderHtml } from '../../domain/features/sharing/renderHtml'
@@ -21,14 +22,16 @@ export function useRecipeExport(recipe) {
   const { printing, sharing } = useServices()
   const { photoStore, ruleStore, settingsStore } = useStores()
 
-  function buildDocument(rules) {
-    const options = { servings: getCurrentServings(recipe), units: settingsStore.units, rules }
+  function buildDocument(rules, advice) {
+    const options = { servings: getCurrentServings(recipe), units: settingsStore.units, rules, advice }
     return buildRecipeDocument(recipe.variant.parsedRecipe, options)
   }
 
-  /** A shared copy leaves the household, so its warnings name no member. */
+  /** A shared copy leaves the household, so its warnings and advice name no member. */
   function buildSharedDocument() {
-    return buildDocument(ruleStore.rulesInForce.map(rule => ({ ...rule, member: null })))
+    const rules = ruleStore.rulesInForce.map(rule => ({ ...rule, member: null }))
+    const names = ruleStore.people.map(person => person.name)
+    return buildDocument(rules, anonymizeAdvice(recipe.variant, names))
   }
 
   async function renderPage(recipeDocument) {
@@ -40,7 +43,7 @@ export function useRecipeExport(recipe) {
   }
 
   async function printRecipe() {
-    await printing.printHtml(await renderPage(buildDocument(ruleStore.rulesInForce)))
+    await printing.printHtml(await renderPage(buildDocument(ruleStore.rulesInForce, recipe.variant)))
   }
 
   async function sharePdf() {

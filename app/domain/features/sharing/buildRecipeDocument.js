@@ -1,5 +1,7 @@
+import { listAdvice } from '../../recipe/advice'
 import { buildDisplayRecipe } from '../../recipe/buildDisplayRecipe'
 import { describeLeadTime, getPartName } from '../../recipe/parts'
+import { describeYield, listStatedTimes } from '../../recipe/recipeFacts'
 import { getScalingAdvice } from '../../recipe/scalingAdvice'
 import { formatServings } from '../../recipe/servings'
 import { EFFORT_LABELS, REGISTER_LABELS } from '../../recipe/styles'
@@ -13,7 +15,11 @@ import { LABEL_REMINDER, WARNING_TITLES } from '../rules/warningText'
  * @typedef {object} RecipeDocument
  * @property {string} title
  * @property {string} subtitle
+ * @property {string[]} factLines The author's yield and times. Our estimate stays on the phone.
+ * @property {string[]} descriptionLines
+ * @property {string[]} noteLines The author's notes.
  * @property {{ title: string, lines: string[] }[]} warnings
+ * @property {{ title: string, lines: string[] }[]} advice
  * @property {string | null} scalingAdvice
  * @property {import('../drinks/describeDrink').DrinkDescription | null} drink
  * @property {string | null} techniqueSummary
@@ -54,6 +60,10 @@ function listWarnings(violations, displayParts) {
   return warnings.filter(warning => warning.lines.length > 0)
 }
 
+function splitParagraphs(text) {
+  return (text ?? '').split('\n').filter(line => line.trim() !== '')
+}
+
 function buildDocumentPart(part, partIndex, parts) {
   let stepCount = 0
   return {
@@ -66,21 +76,27 @@ function buildDocumentPart(part, partIndex, parts) {
 
 /**
  * @param {import('../../recipe/types').ParsedRecipe} parsedRecipe
- * @param {{ servings: number, units: 'imperial' | 'metric', rules: object[] }} options
+ * @param {{ servings: number, units: 'imperial' | 'metric', rules: object[], advice?: object }} options `advice` has the
+ *   `labelChecks` and `safetyNotes` of the variant.
  * @returns {RecipeDocument}
  */
-export function buildRecipeDocument(parsedRecipe, { servings, units, rules }) {
-  const { title, drinkSpec, techniqueSummary, substitutionLadder, sourceUrl } = parsedRecipe
+export function buildRecipeDocument(parsedRecipe, { servings, units, rules, advice = {} }) {
+  const { title, drinkSpec, techniqueSummary, substitutionLadder, sourceName, sourceUrl } = parsedRecipe
+  const source = [sourceName, sourceUrl].filter(Boolean).join(', ')
   const { parts } = buildDisplayRecipe(parsedRecipe, { servings, units })
   return {
     title,
     subtitle: formatSubtitle(parsedRecipe, servings),
+    factLines: [describeYield(parsedRecipe, servings), listStatedTimes(parsedRecipe).join(' · ')].filter(Boolean),
+    descriptionLines: splitParagraphs(parsedRecipe.description),
+    noteLines: splitParagraphs(parsedRecipe.authorNotes),
+    advice: listAdvice(advice),
     warnings: listWarnings(findRuleViolations(parsedRecipe, rules), parts),
     scalingAdvice: getScalingAdvice(parsedRecipe, servings),
     drink: drinkSpec ? describeDrink(parsedRecipe, { servings, units }) : null,
     techniqueSummary: techniqueSummary ?? null,
     parts: parts.map(buildDocumentPart),
     substitutionLadder: substitutionLadder ?? [],
-    footerLines: sourceUrl ? [LABEL_REMINDER, `From ${sourceUrl}`] : [LABEL_REMINDER],
+    footerLines: source ? [LABEL_REMINDER, `From ${source}`] : [LABEL_REMINDER],
   }
 }

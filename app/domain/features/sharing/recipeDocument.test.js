@@ -61,6 +61,26 @@ describe.each([
     expect(renderDocument(recipeDocument)).toMatch(/Stirred.*Coupe.*20%.*Add 80 ml water/s)
   })
 
+  test("has the author's yield, times, description, notes and source", () => {
+    const texts = { yieldText: 'Makes 12', description: 'Lacy.', authorNotes: 'They freeze.', sourceName: 'Nan' }
+
+    expect(renderDocument(buildDocument({ ...texts, prepMinutes: 10, totalMinutes: 90 }))).toMatch(
+      /Makes 12.*Prep 10 min · Total 1 h 30 min.*Lacy.*Notes.*They freeze.*From Nan/s,
+    )
+  })
+
+  test('has the label checks and safety notes', () => {
+    const advice = { labelChecks: ['Flour may have soy.'], safetyNotes: ['Cook it through.'] }
+
+    expect(renderDocument(buildDocument({}, { advice }))).toMatch(
+      /Labels to check.*may have soy.*Food safety.*Cook it/s,
+    )
+  })
+
+  test('has no empty section for a recipe with only a title', () => {
+    expect(renderDocument(buildDocument({ ingredients: [], steps: [] }))).not.toMatch(/Ingredients|Steps|Notes/)
+  })
+
   test('cautions about a scaled bake', () => {
     expect(renderDocument(buildDocument({ steps: ['Bake at 350°F.'] }, { servings: 8 }))).toContain('larger pan')
   })
@@ -79,6 +99,10 @@ test('the page escapes every field of the recipe', () => {
     techniqueSummary: text,
     substitutionLadder: [{ ingredient: text, options: [text] }],
     sourceUrl: text,
+    sourceName: text,
+    description: text,
+    authorNotes: text,
+    yieldText: text,
     parts: [
       {
         name: text,
@@ -88,7 +112,10 @@ test('the page escapes every field of the recipe', () => {
       },
     ],
   }
-  const recipeDocument = buildDocument(fields, { rules: [{ ...SESAME_RULE, member: text }] })
+  const recipeDocument = buildDocument(fields, {
+    rules: [{ ...SESAME_RULE, member: text }],
+    advice: { labelChecks: [text] },
+  })
 
   const html = renderHtml(recipeDocument, { stylesheet: 'a > b {}', photoUri: text })
 

@@ -27,8 +27,8 @@ function renderParagraph(text) {
   return markup`<p>${text}</p>`
 }
 
-function renderWarning({ title, lines }) {
-  return markup`<section class="card warning"><b>${title}</b>${lines.map(renderParagraph)}</section>`
+function renderNotice({ title, lines }, className) {
+  return markup`<section class="card ${className}"><b>${title}</b>${lines.map(renderParagraph)}</section>`
 }
 
 function renderDrink({ attributes, batchAdvice }) {
@@ -56,7 +56,8 @@ function renderSection(title, content) {
  * @param {{ stylesheet: string, photoUri: string | null }} options
  */
 export function renderHtml(recipeDocument, { stylesheet, photoUri }) {
-  const { title, scalingAdvice, drink, techniqueSummary, substitutionLadder } = recipeDocument
+  const { title, scalingAdvice, drink, techniqueSummary, substitutionLadder, descriptionLines, noteLines } =
+    recipeDocument
   return markup`<!doctype html>
 <html lang="en">
 <head>
@@ -70,14 +71,18 @@ export function renderHtml(recipeDocument, { stylesheet, photoUri }) {
     <div>
       <h1>${title}</h1>
       <p>${recipeDocument.subtitle}</p>
+      ${recipeDocument.factLines.map(renderParagraph)}
       ${scalingAdvice && markup`<p><small>${scalingAdvice}</small></p>`}
     </div>
     ${photoUri && markup`<img src="${photoUri}" alt="">`}
   </header>
-  ${recipeDocument.warnings.map(renderWarning)}
+  ${descriptionLines.length > 0 && markup`<section class="prose">${descriptionLines.map(renderParagraph)}</section>`}
+  ${recipeDocument.warnings.map(warning => renderNotice(warning, 'warning'))}
+  ${recipeDocument.advice.map(advice => renderNotice(advice, 'prose'))}
   ${drink && renderDrink(drink)}
   ${techniqueSummary && renderSection('Technique', renderParagraph(techniqueSummary))}
   ${recipeDocument.parts.map(renderPart)}
+  ${noteLines.length > 0 && markup`<section class="prose"><h2>Notes</h2>${noteLines.map(renderParagraph)}</section>`}
   ${substitutionLadder.length > 0 && renderSection("If you can't find it", substitutionLadder.map(renderSubstitution))}
   <footer>
     <div>${recipeDocument.footerLines.map(renderParagraph)}</div>

@@ -33,13 +33,15 @@ function renderSubstitution({ ingredient, options }) {
  * @param {import('./buildRecipeDocument').RecipeDocument} recipeDocument
  */
 export function renderText(recipeDocument) {
-  const { title, subtitle, scalingAdvice, warnings, drink, techniqueSummary } = recipeDocument
+  const { title, subtitle, scalingAdvice, warnings, advice, drink, techniqueSummary } = recipeDocument
   const paragraphs = [
-    joinLines([title, subtitle, scalingAdvice]),
-    ...warnings.map(warning => renderList(warning.title, warning.lines)),
+    joinLines([title, subtitle, ...recipeDocument.factLines, scalingAdvice]),
+    joinLines(recipeDocument.descriptionLines),
+    ...[...warnings, ...advice].map(notice => renderList(notice.title, notice.lines)),
     drink && renderDrink(drink),
     techniqueSummary && renderList('Technique', [techniqueSummary]),
     ...recipeDocument.parts.flatMap(renderPart),
+    renderList('Notes', recipeDocument.noteLines),
     renderList("If you can't find it", recipeDocument.substitutionLadder.flatMap(renderSubstitution)),
     joinLines(recipeDocument.footerLines),
   ]
