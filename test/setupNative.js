@@ -3,7 +3,11 @@ import { clearTimers as clearMobxTimers } from 'mobx-react-lite'
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
-jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }))
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+  default: require('./fakes/BottomSheet').default,
+}))
 
 // FlashList's own jestSetup fails on this version, so only its layout measurement is mocked.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

@@ -1,14 +1,16 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import { useEffect } from 'react'
-import { BackHandler, View } from 'react-native'
+import { BackHandler, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { useMountRetry } from '../../hooks/core/useMountRetry'
 import { createStyles } from '../../style/createStyles'
-import { durations, radii, spacing } from '../../style/tokens'
+import { durations, radii, sizes, spacing } from '../../style/tokens'
 import IconButton from './IconButton'
 import Text from './Text'
 
 const ANIMATION = { duration: durations.fade }
+const MAX_WIDTH = 560
 
 function Backdrop(props) {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.4} accessible={false} />
@@ -25,9 +27,13 @@ function Handle() {
 }
 
 /** The frame of a component that is opened with useSheet. Dismissing it calls `onClose` with no result. */
-export default function Sheet({ title, onClose, children }) {
+export default function Sheet({ title, hasCloseButton = true, onClose, children }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
+  const marginHorizontal = Math.max(useWindowDimensions().width - MAX_WIDTH, 0) / 2
+  // A BottomSheet that mounts while JavaScript is busy can stay off screen for good, blocking every later sheet:
+  // https://github.com/gorhom/react-native-bottom-sheet/issues/2721
+  const { mountKey, confirmMount } = useMountRetry()
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -39,6 +45,7 @@ export default function Sheet({ title, onClose, children }) {
 
   return (
     <BottomSheet
+      key={mountKey}
       enablePanDownToClose
       accessible={false}
       accessibilityRole='none'
@@ -47,7 +54,10 @@ export default function Sheet({ title, onClose, children }) {
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      onAnimate={confirmMount}
+      onChange={confirmMount}
       onClose={onClose}
+      style={{ marginHorizontal }}
     >
       <BottomSheetScrollView>
         <View role='dialog' aria-label={title} style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
@@ -55,7 +65,7 @@ export default function Sheet({ title, onClose, children }) {
             <Text variant='title' style={styles.title}>
               {title}
             </Text>
-            <IconButton icon='close' label='Close' onPress={onClose} />
+            {hasCloseButton && <IconButton icon='close' label='Close' onPress={onClose} />}
           </View>
           {children}
         </View>
@@ -79,6 +89,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.accentInverse,
   },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  header: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
   title: { flex: 1 },
 }))

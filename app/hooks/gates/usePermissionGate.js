@@ -1,7 +1,10 @@
 import { Linking } from 'react-native'
 
 import ConfirmationSheet from '../../components/core/ConfirmationSheet'
+import PermissionSheet from '../../components/core/PermissionSheet'
 import { useSheet } from '../../context/SheetContext'
+
+const DENIED_LABELS = { confirmLabel: 'Open settings', cancelLabel: 'Not now' }
 
 /**
  * Returns `passGate(service, texts)`. It explains the permission of `service` and then requests it, or offers the
@@ -13,14 +16,11 @@ export function usePermissionGate() {
   return async function passGate(service, texts) {
     const permission = await service.getPermission()
     if (permission === 'granted') return true
-    const isConfirmed = await openSheet(ConfirmationSheet, {
-      ...texts[permission],
-      confirmLabel: permission === 'denied' ? 'Open settings' : 'Continue',
-      cancelLabel: 'Not now',
-    })
-    if (!isConfirmed) return false
-    if (permission === 'requestable') return (await service.requestPermission()) === 'granted'
-    await Linking.openSettings()
+    if (permission === 'requestable') {
+      await openSheet(PermissionSheet, texts.requestable)
+      return (await service.requestPermission()) === 'granted'
+    }
+    if (await openSheet(ConfirmationSheet, { ...texts.denied, ...DENIED_LABELS })) await Linking.openSettings()
     return false
   }
 }

@@ -86,15 +86,16 @@ test('Undo restores a cancelled timer with its end time', async () => {
   expect(notifications.listScheduled()).toMatchObject([{ firesAt }])
 })
 
-test('after Not now, the next timer does not ask for notifications again', async () => {
+test('after a refused prompt, the next timer does not ask for notifications again', async () => {
   stores.services.notifications.permission = 'requestable'
+  stores.services.notifications.promptResult = 'requestable'
   await startFirstTimer()
-  await pressButton('Not now')
+  await pressButton('Continue')
   await pressButton('Next step')
 
   await pressButton(/^Start 10:00/)
 
-  expect(screen.queryByRole('button', { name: 'Not now' })).toBeNull()
+  expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull()
   expect(screen.getByText(/timers show on screen only/)).toBeOnTheScreen()
 })
 
