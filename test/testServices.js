@@ -6,6 +6,7 @@ import { createFakeClipboard } from './fakes/clipboard'
 import { createFakeDocuments } from './fakes/documents'
 import { createFakeNotifications } from './fakes/notifications'
 import { createFakePhotoFiles } from './fakes/photoFiles'
+import { createFakePhotoPicker } from './fakes/photoPicker'
 import { createFakeShareIntake } from './fakes/shareIntake'
 import { createSqliteConnection } from './sqliteConnection'
 
@@ -40,6 +41,7 @@ export async function createTestServices(overrides) {
     network: { isConnected: async () => false, addReconnectListener: () => ({ remove() {} }) },
     notifications: createFakeNotifications(),
     photoFiles: createFakePhotoFiles(),
+    photoPicker: createFakePhotoPicker(),
     shareIntake: createFakeShareIntake(),
     tokenStorage: createFakeTokenStorage(),
     ...overrides,

@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { useTimerAlarm } from '../hooks/cooking/useTimerAlarm'
 import { useNotificationTaps } from '../hooks/lifecycle/useNotificationTaps'
 import { useShareIntake } from '../hooks/lifecycle/useShareIntake'
+import { usePhotoRecovery } from '../hooks/photos/usePhotoRecovery'
 import AskScreen from '../screens/assistant/AskScreen'
 import LibraryScreen from '../screens/library/LibraryScreen'
 import PlannerScreen from '../screens/planner/PlannerScreen'
@@ -13,9 +14,10 @@ const Tabs = createBottomTabNavigator()
 
 export default function TabNavigator() {
   useTimerAlarm()
-  // Both open a screen, so they start once onboarding is over.
+  // These open a screen, so they start once onboarding is over.
   useShareIntake()
   useNotificationTaps()
+  usePhotoRecovery()
 
   return (
     <Tabs.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>

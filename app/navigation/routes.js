@@ -11,6 +11,7 @@ import BuildScheduleScreen from '../screens/cooking/BuildScheduleScreen'
 import CookScreen from '../screens/cooking/CookScreen'
 import ImportScreen from '../screens/import/ImportScreen'
 import SourceTextScreen from '../screens/import/SourceTextScreen'
+import PhotosScreen from '../screens/photos/PhotosScreen'
 import ChooseDinnerScreen from '../screens/planner/ChooseDinnerScreen'
 import EditRuleScreen from '../screens/preferences/EditRuleScreen'
 import PreferencesScreen from '../screens/preferences/PreferencesScreen'
@@ -30,6 +31,7 @@ export const ROUTES = {
   RecipeDetail: { component: RecipeDetailScreen },
   CompareVariants: { component: CompareVariantsScreen },
   EditRecipe: { component: EditRecipeScreen, options: FROM_BOTTOM },
+  Photos: { component: PhotosScreen, options: FROM_BOTTOM },
   Audit: { component: AuditScreen },
 
   Cook: { component: CookScreen, options: FROM_BOTTOM },

@@ -1,5 +1,6 @@
 import {
   getCameraPermissionsAsync,
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -10,8 +11,9 @@ import { toPermission } from './permissions'
 // Full quality, since photoFiles.saveImage compresses the result.
 const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1 }
 
-function getPickedUri({ canceled, assets }) {
-  return canceled ? null : assets[0].uri
+/** The URIs of cache files, or none if the picker was cancelled. */
+function listPickedUris(result) {
+  return result?.assets?.map(asset => asset.uri) ?? []
 }
 
 /** The camera permission. The system's library picker needs none. */
@@ -23,12 +25,17 @@ export async function requestPermission() {
   return toPermission(await requestCameraPermissionsAsync())
 }
 
-/** Resolves to the URI of a cache file, or null if cancelled. */
 export async function takePhoto() {
-  return getPickedUri(await launchCameraAsync(PICKER_OPTIONS))
+  return listPickedUris(await launchCameraAsync(PICKER_OPTIONS))
 }
 
-/** Resolves to the URI of a cache file, or null if cancelled. */
-export async function choosePhoto() {
-  return getPickedUri(await launchImageLibraryAsync(PICKER_OPTIONS))
+/** The file picker that older Android versions fall back to ignores `limit`, so the result is cut to it. */
+export async function chooseImages(limit) {
+  const selectionOptions = { allowsMultipleSelection: limit > 1, selectionLimit: limit, orderedSelection: true }
+  return listPickedUris(await launchImageLibraryAsync({ ...PICKER_OPTIONS, ...selectionOptions })).slice(0, limit)
+}
+
+/** Resolves, once, to the result of a picker that was open when Android destroyed the app's activity. */
+export async function takePendingImages() {
+  return listPickedUris(await getPendingResultAsync())
 }

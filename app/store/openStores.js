@@ -14,6 +14,7 @@ import { CookLogStore } from './CookLogStore'
 import { DeletionStore } from './DeletionStore'
 import { DraftStore } from './DraftStore'
 import { ImportStore } from './ImportStore'
+import { PhotoPickerStore } from './photos/PhotoPickerStore'
 import { PhotoStore } from './PhotoStore'
 import { PlannerStore } from './PlannerStore'
 import { RecipeStore } from './RecipeStore'
@@ -71,6 +72,14 @@ function createStores(services, database) {
     draftStore,
     settingsStore,
   })
+  const photoPickerStore = new PhotoPickerStore({
+    database,
+    services,
+    draftStore,
+    importStore,
+    photoStore,
+    recipeStore,
+  })
 
   const plannerStore = new PlannerStore({
     database,
@@ -102,6 +111,7 @@ function createStores(services, database) {
     deletionStore,
     draftStore,
     importStore,
+    photoPickerStore,
     photoStore,
     plannerStore,
     recipeStore,

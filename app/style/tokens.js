@@ -14,6 +14,8 @@ export const lightPalette = {
     errorSurface: '#fdf0ee',
     divider: '#dcd8c8',
     backdrop: '#29252166',
+    /** Shows through the transparent pixels of a photo. */
+    photoMatte: '#ffffff',
     transparent: 'transparent',
   },
   registerColors: {
@@ -41,6 +43,7 @@ export const darkPalette = {
     errorSurface: '#3a211e',
     divider: '#48433a',
     backdrop: '#00000099',
+    photoMatte: '#ffffff',
     transparent: 'transparent',
   },
   registerColors: {

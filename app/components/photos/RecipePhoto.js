@@ -1,19 +1,17 @@
 import { StyleSheet, View } from 'react-native'
 
-import { usePhotoMenu } from '../../hooks/photos/usePhotoMenu'
 import { sizes, typography } from '../../style/tokens'
-import PhotoButton from './PhotoButton'
-import PhotoFrame from './PhotoFrame'
+import AddPhotoButton from './AddPhotoButton'
+import CoverPhoto from './CoverPhoto'
 
-/** Shows the photo above `children`, the title. Without a photo, a button beside the title adds one. */
+/** Shows the cover above `children`, the title. Without a photo, a button beside the title adds one. */
 export default function RecipePhoto({ recipe, children }) {
-  const menu = usePhotoMenu(recipe)
   return (
     <>
-      {recipe.photoId && <PhotoFrame recipe={recipe} menu={menu} />}
+      {recipe.photoId && <CoverPhoto recipe={recipe} />}
       <View style={styles.titleRow}>
         <View style={styles.title}>{children}</View>
-        {!recipe.photoId && <PhotoButton menu={menu} icon='camera-plus-outline' label='Add a photo' />}
+        {!recipe.photoId && <AddPhotoButton target={{ recipeId: recipe.id }} />}
       </View>
     </>
   )

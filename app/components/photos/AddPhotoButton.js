@@ -1,13 +1,15 @@
 import { ActivityIndicator, StyleSheet } from 'react-native'
 
+import { useAddPhotos } from '../../hooks/photos/useAddPhotos'
 import { radii, sizes } from '../../style/tokens'
 import { useTheme } from '../../style/useTheme'
 import IconButton from '../core/IconButton'
 
-/** `menu` comes from usePhotoMenu. */
-export default function PhotoButton({ menu, style, ...buttonProps }) {
+/** `target`, `maxCount` and `onAdded` are those of useAddPhotos. */
+export default function AddPhotoButton({ target, maxCount, onAdded, color, style }) {
   const { colors } = useTheme()
-  if (menu.isSaving) {
+  const { addPhotos, isSaving } = useAddPhotos(target, { maxCount, onAdded })
+  if (isSaving) {
     return (
       <ActivityIndicator
         accessible
@@ -17,7 +19,7 @@ export default function PhotoButton({ menu, style, ...buttonProps }) {
       />
     )
   }
-  return <IconButton onPress={menu.openMenu} style={style} {...buttonProps} />
+  return <IconButton icon='camera-plus-outline' label='Add a photo' color={color} onPress={addPhotos} style={style} />
 }
 
 const styles = StyleSheet.create({
