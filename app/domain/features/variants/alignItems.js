@@ -10,12 +10,22 @@ function computeSimilarity(first, second) {
   return sharedCount && (2 * sharedCount) / (first.terms.size + second.terms.size)
 }
 
-/** Matches items one to one, the most similar pairs first. Returns a Map from each matched item of `afterItems`. */
+/**
+ * Matches items one to one: the most similar pairs first, and among equals the nearest.
+ * Returns a Map from each matched item of `afterItems`.
+ */
 function matchItems(beforeItems, afterItems, minSimilarity) {
   const candidates = afterItems
-    .flatMap(after => beforeItems.map(before => ({ before, after, similarity: computeSimilarity(before, after) })))
+    .flatMap((after, afterIndex) =>
+      beforeItems.map((before, beforeIndex) => ({
+        before,
+        after,
+        similarity: computeSimilarity(before, after),
+        distance: Math.abs(afterIndex - beforeIndex),
+      })),
+    )
     .filter(candidate => candidate.similarity >= minSimilarity)
-    .sort((first, second) => second.similarity - first.similarity)
+    .sort((first, second) => second.similarity - first.similarity || first.distance - second.distance)
   const matches = new Map()
   const unmatchedItems = new Set(beforeItems)
   for (const { before, after } of candidates) {

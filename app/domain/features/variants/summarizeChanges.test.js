@@ -22,6 +22,7 @@ test.each([
   [['50 g butter, softened'], ['50 g butter, melted'], 'Butter: “softened” → “melted”'],
   [['1 tsp salt'], ['1 tsp vanilla'], 'Removed salt; added vanilla'],
   [['1 egg'], ['Batter:', '1 egg'], 'Added a heading'],
+  [['1 egg', 'salt', 'milk', '1 egg'], ['2 eggs', 'salt', 'milk', '1 egg'], 'Eggs 1 → 2'],
   [['1 egg'], ['1 Egg'], 'Small edits'],
   [[], ['salt', 'sage', 'dill', 'mint', 'basil'], 'Added salt; added sage; added dill; and 2 more'],
 ])('ingredients %j to %j are summarized as %p', (before, after, expected) => {
