@@ -3,13 +3,14 @@ import { observer } from 'mobx-react-lite'
 import { formatServings } from '../../domain/recipe/servings'
 import { useRecipeView } from '../../hooks/recipe/useRecipeView'
 import { useBreakpoints } from '../../style/useBreakpoints'
+import DraftPhotos from '../photos/DraftPhotos'
 import AboutRecipe from '../recipe/AboutRecipe'
 import PartHeader from '../recipe/PartHeader'
 import RecipeBody from '../recipe/RecipeBody'
 import RecipeFacts from '../recipe/RecipeFacts'
 
 /** What will be saved. */
-function DraftPreview({ parsedRecipe }) {
+function DraftPreview({ draft, parsedRecipe }) {
   const { isWide } = useBreakpoints()
   const recipeView = useRecipeView(parsedRecipe, parsedRecipe.servings)
   return (
@@ -17,6 +18,7 @@ function DraftPreview({ parsedRecipe }) {
       <PartHeader title={parsedRecipe.title} caption={formatServings(parsedRecipe.servings)} />
       <RecipeFacts parsedRecipe={parsedRecipe} />
       <RecipeBody parsedRecipe={parsedRecipe} hasColumns={isWide} {...recipeView} />
+      <DraftPhotos draft={draft} />
       <AboutRecipe recipeText={parsedRecipe} />
     </>
   )

@@ -97,7 +97,7 @@ function AuditScreen({ navigation, route }) {
         <RecipeAdvice labelChecks={draft.labelChecks} safetyNotes={draft.safetyNotes} />
         <LabelReminder />
         {showsPreview && <DraftChanges draft={draft} recipeText={review.recipeText} />}
-        {showsPreview && <DraftPreview parsedRecipe={review.parsedRecipe} />}
+        {showsPreview && <DraftPreview draft={draft} parsedRecipe={review.parsedRecipe} />}
         <SourceTextRow draft={draft} />
       </ScrollBody>
     </Screen>

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
-import { AccessibilityInfo, Keyboard } from 'react-native'
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native'
 
 import Button from '../../components/core/Button'
 import IconButton from '../../components/core/IconButton'
@@ -9,6 +9,8 @@ import Screen from '../../components/core/Screen'
 import ScrollBody from '../../components/core/ScrollBody'
 import RecipeFields from '../../components/editor/RecipeFields'
 import SourceTextRow from '../../components/import/SourceTextRow'
+import DraftPhotoPanel from '../../components/photos/DraftPhotoPanel'
+import DraftPhotos from '../../components/photos/DraftPhotos'
 import StyleBar from '../../components/style/StyleBar'
 import { useStores } from '../../context/StoresContext'
 import { reviewDraft } from '../../domain/features/drafts/reviewDraft'
@@ -16,6 +18,7 @@ import { validateRecipeForm } from '../../domain/features/drafts/validateRecipeF
 import { useErrorHandler } from '../../hooks/core/useErrorHandler'
 import { useDraftActions } from '../../hooks/drafts/useDraftActions'
 import { useFieldFocus } from '../../hooks/drafts/useFieldFocus'
+import { useBreakpoints } from '../../style/useBreakpoints'
 
 /** The cook did not write an import, so there a label check is also worth a stop. */
 function needsAudit(draft, { openFindings, violations, certainViolations }) {
@@ -28,6 +31,7 @@ function EditRecipeScreen({ navigation, route }) {
   const draft = draftStore.getDraft(draftId)
   const { save, discard } = useDraftActions(draft)
   const handleError = useErrorHandler()
+  const { isWide } = useBreakpoints()
   const { scrollViewRef, getFieldRef, focusField } = useFieldFocus()
   // An import shows at once what it lacks; a cook who is still typing sees no error before the first Save.
   const [showsErrors, setShowsErrors] = useState(draft.origin !== 'editor')
@@ -76,18 +80,27 @@ function EditRecipeScreen({ navigation, route }) {
       pinnedContent={<StyleBar value={draft.form} onChange={changeForm} isInitiallyExpanded={isNewRecipe} />}
       footer={footer}
     >
-      <ScrollBody ref={scrollViewRef}>
-        <SourceTextRow draft={draft} />
-        <RecipeFields
-          draft={draft}
-          getValidationProps={path => ({ error: errors[path], ref: getFieldRef(path) })}
-          target={target}
-          onChangeForm={changeForm}
-          onChangeDraft={changeDraft}
-        />
-      </ScrollBody>
+      <View style={[styles.body, isWide && styles.columns]}>
+        <DraftPhotoPanel draft={draft} />
+        <ScrollBody style={styles.body} ref={scrollViewRef}>
+          <SourceTextRow draft={draft} />
+          <RecipeFields
+            draft={draft}
+            getValidationProps={path => ({ error: errors[path], ref: getFieldRef(path) })}
+            target={target}
+            onChangeForm={changeForm}
+            onChangeDraft={changeDraft}
+          />
+          <DraftPhotos draft={draft} />
+        </ScrollBody>
+      </View>
     </Screen>
   )
 }
 
 export default observer(EditRecipeScreen)
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  columns: { flexDirection: 'row' },
+})
