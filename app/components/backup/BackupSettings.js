@@ -21,7 +21,8 @@ export default function BackupSettings() {
       />
       <ListRow
         icon='archive-arrow-down-outline'
-        title='Import from Paprika or Mela'
+        title='Move from another app'
+        description='Paprika, Mela, Crouton, Recipe Keeper and more'
         onPress={() => navigation.navigate('ArchiveImport')}
       />
     </Section>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
 import { StyleSheet, View } from 'react-native'
 
-import { spacing } from '../../style/tokens'
+import { maxWidths, spacing } from '../../style/tokens'
 import Icon from '../core/Icon'
 import ListRow from '../core/ListRow'
 import Section from '../core/Section'
@@ -27,17 +27,20 @@ function renderItem({ item }) {
 export default function RecipeReasonList({ sections, children }) {
   const items = sections.flatMap(({ heading, recipes }) => (recipes.length > 0 ? [{ heading }, ...recipes] : []))
   return (
-    <FlashList
-      data={items}
-      renderItem={renderItem}
-      getItemType={item => (item.heading ? 'heading' : 'recipe')}
-      ListHeaderComponent={<View style={styles.header}>{children}</View>}
-      contentContainerStyle={styles.list}
-    />
+    <View style={styles.frame}>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        getItemType={item => (item.heading ? 'heading' : 'recipe')}
+        ListHeaderComponent={<View style={styles.header}>{children}</View>}
+        contentContainerStyle={styles.list}
+      />
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1, width: '100%', maxWidth: maxWidths.readable, alignSelf: 'center' },
   list: { padding: spacing.lg },
   header: { gap: spacing.md },
   item: { paddingTop: spacing.sm },

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { useSheet } from '../../context/SheetContext'
 import { formatCount } from '../../domain/text/formatCount'
 import { createStyles } from '../../style/createStyles'
-import { radii, sizes, spacing } from '../../style/tokens'
+import { maxWidths, radii, sizes, spacing } from '../../style/tokens'
 import Button from '../core/Button'
 import Icon from '../core/Icon'
 import Screen from '../core/Screen'
@@ -78,17 +78,20 @@ export default function SharedRecipesReview({ name, isCollection, archiveImport 
   )
   return (
     <Screen title={TITLE} footer={addButton}>
-      <FlashList
-        data={items}
-        renderItem={({ item }) => <SharedRecipeRow item={item} />}
-        ListHeaderComponent={header}
-        contentContainerStyle={styles.list}
-      />
+      <View style={styles.frame}>
+        <FlashList
+          data={items}
+          renderItem={({ item }) => <SharedRecipeRow item={item} />}
+          ListHeaderComponent={header}
+          contentContainerStyle={styles.list}
+        />
+      </View>
     </Screen>
   )
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  frame: { flex: 1, width: '100%', maxWidth: maxWidths.readable, alignSelf: 'center' },
   list: { padding: spacing.lg },
   header: { gap: spacing.xs, marginBottom: spacing.xs },
   row: {

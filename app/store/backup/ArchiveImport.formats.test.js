@@ -5,10 +5,12 @@ import {
   createPaprikaRecipe,
   createPhoto,
   createZipFile,
+  importFile,
   listStoredRecipes,
   openFile,
 } from '../../../test/archives'
 import { createTestStores } from '../../../test/testStores'
+import { listDownloads } from '../../database/photoRepository'
 
 const LINK = 'https://example.com/soup'
 
@@ -241,7 +243,7 @@ test('maps every field of a Tandoor recipe', async () => {
         instruction: 'Simmer.',
         time: 20,
         ingredients: [
-          { amount: '1.5000', unit: { name: 'cup', plural_name: 'cups' }, food: { name: 'stock' }, note: 'hot' },
+          { amount: '1.5000', unit: { name: 'cup', plural_name: 'cups' }, food: { name: 'stock' }, note: '360 ml' },
         ],
       },
       {
@@ -261,7 +263,7 @@ test('maps every field of a Tandoor recipe', async () => {
     description: 'Silky.',
     servings: 2,
     yieldText: '2 bowls',
-    ingredients: ['# Base', '1 1/2 cups stock, hot', '# To finish', 'salt'],
+    ingredients: ['# Base', '1 1/2 cups stock (360 ml)', '# To finish', 'salt'],
     steps: ['# Base', 'Simmer. (20 min)', 'Season.'],
     prepMinutes: 10,
     cookMinutes: 30,
@@ -309,6 +311,14 @@ test('maps every field of a Nextcloud Cookbook recipe', async () => {
     tagEdits: { added: ['winter', 'cheap', 'welsh'] },
     photos: [createPhoto('bowl')],
   })
+})
+
+test('queues the download of a Nextcloud photo that the archive only links to', async () => {
+  const stores = await createTestStores()
+
+  await importFile(stores, createFile('recipe.json', { '@type': 'Recipe', name: 'Soup', image: `${LINK}.jpg` }))
+
+  expect(await listDownloads(stores.database)).toMatchObject([{ imageUrl: `${LINK}.jpg` }])
 })
 
 test('maps every field of a Recipe Keeper recipe', async () => {

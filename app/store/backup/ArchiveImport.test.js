@@ -100,6 +100,12 @@ test.each([
   expect(warnings).toEqual([{ title: 'Pancakes', reason: expect.stringMatching(expectedReason), recipeId: recipe.id }])
 })
 
+test('assumed servings are stated in the notes', async () => {
+  await importFile(stores, createPaprikaRecipe({ servings: '' }))
+
+  expect(await listRecipes()).toMatchObject([{ servings: 4, notes: 'Servings: unknown, so set to 4' }])
+})
+
 describe('a recipe without lines', () => {
   const createBareRecipe = fields => createPaprikaRecipe({ ingredients: '', directions: '', servings: '', ...fields })
 

@@ -98,7 +98,8 @@ export class RecipeMerger {
       }
       photoSet ??= await PhotoSet.loadPhotos(this.photoFiles, storedRecipe.photoIds)
       const bytes = await this.#readPhoto(photoId)
-      if (bytes && photoSet.hasPhoto(bytes)) continue
+      // Without its bytes, a photo may be any of those that the recipe has.
+      if (bytes ? photoSet.hasPhoto(bytes) : !photoSet.isEmpty) continue
       // Format 1 has no photo ids, so its one photo stands for a cover whose file is missing.
       const isMissingCover = this.reader.manifest.version === 1 && photoSet.isEmpty && storedRecipe.photoIds.length > 0
       await this.#writePhoto(photoId, isMissingCover ? storedRecipe.photoIds[0] : photoId)

@@ -1,4 +1,5 @@
 import { insertCollections, listCollections } from '../../database/collectionRepository'
+import { insertDownload } from '../../database/photoRepository'
 import { insertRecipes } from '../../database/recipeRepository'
 import { foldText } from '../../domain/text/foldText'
 import { splitIntoBatches } from '../../lib/collections'
@@ -24,6 +25,10 @@ async function resolveCollections({ transaction, createId }, recipes) {
   return resolvedRecipes
 }
 
+function needsPhotoDownload({ imageUrl, photoIds }) {
+  return Boolean(imageUrl) && photoIds.length === 0
+}
+
 /**
  * Inserts those of `recipes` that have a `variant`. The others are duplicates, which complete their stored copy.
  * Resolves to the ids of the stored recipes that gained anything.
@@ -36,6 +41,9 @@ export function saveImportBatch({ database, services, task }, recipes) {
     for (const batch of splitIntoBatches(newRecipes, RECIPES_PER_TIME_SLICE)) {
       await insertRecipes(transaction, batch)
       await task.yieldControl()
+    }
+    for (const { recipeId, imageUrl, variant } of newRecipes.filter(needsPhotoDownload)) {
+      await insertDownload(transaction, { recipeId, imageUrl, createdAt: variant.createdAt })
     }
 
     const completedRecipeIds = []

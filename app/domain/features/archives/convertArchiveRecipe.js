@@ -31,6 +31,7 @@ const EMPTY_RECIPE = {
   isFavorite: false,
   categories: [],
   tags: [],
+  imageUrl: '',
 }
 
 function collapseSpaces(text) {
@@ -123,5 +124,6 @@ export function convertArchiveRecipe(archiveRecipe) {
     isFavorite: recipe.isFavorite,
     tagEdits: addTags(EMPTY_TAG_EDITS, recipe.tags.join('\n')),
     collectionNames: recipe.categories.filter(Boolean).map(collapseSpaces),
+    imageUrl: WEB_ADDRESS.test(recipe.imageUrl) ? recipe.imageUrl : null,
   }
 }

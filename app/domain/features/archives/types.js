@@ -20,6 +20,7 @@
  * @property {string[]} [categories] They become collections.
  * @property {string[]} [tags]
  * @property {(PhotoSource | PhotoSource[])[]} [photos] The cover first. An array holds copies of one photo, best first.
+ * @property {string} [imageUrl] Where the app got its photo.
  */
 
 /** @typedef {string | FileEntry | undefined} PhotoSource Base64, a file, or undefined for a file that is missing. */
@@ -46,6 +47,7 @@
  * @property {import('../library/tagEdits').TagEdits} tagEdits
  * @property {string[]} collectionNames
  * @property {Uint8Array[]} photos
+ * @property {string | null} [imageUrl] To download if there are no `photos`.
  * @property {number} unreadablePhotoCount
  */
 

@@ -24,7 +24,10 @@ export function formatIngredient({ amount, maxAmount, unit = '', food, note }) {
   const isMetric = readUnit(tokenizeText(unit), 0)?.unit.system === 'metric'
   const amounts = [amount, maxAmount > amount && maxAmount].filter(value => value > 0)
   const amountText = amounts.map(value => formatNumber(value, isMetric)).join('–')
-  return joinTexts([joinTexts([amountText, unit, food], ' '), note], food ? ', ' : ' ')
+  const line = joinTexts([amountText, unit, food], ' ')
+  // In parentheses, a note such as "57 g" is read as an equivalent amount, and scales with the line.
+  if (food && /^\p{N}/u.test(note ?? '')) return `${line} (${note})`
+  return joinTexts([line, note], food ? ', ' : ' ')
 }
 
 /** Returns the form of a Mealie or Tandoor unit or food that agrees with `amount`. */

@@ -47,6 +47,7 @@ function mapRecipe(recipe, listImages) {
     categories: recipe.recipeCategory,
     tags: [...recipe.keywords, ...recipe.recipeCuisine],
     photos: listImages('').filter(({ name }) => name.startsWith('full.')),
+    imageUrl: typeof recipe.image === 'string' ? recipe.image : '',
   }
 }
 
