@@ -4,9 +4,8 @@ import ChatHistoryScreen from '../screens/assistant/ChatHistoryScreen'
 import ElevateScreen from '../screens/assistant/ElevateScreen'
 import RecipeChatScreen from '../screens/assistant/RecipeChatScreen'
 import RegeneratePartScreen from '../screens/assistant/RegeneratePartScreen'
-import ArchiveImportScreen from '../screens/backup/ArchiveImportScreen'
 import BackupScreen from '../screens/backup/BackupScreen'
-import RestoreScreen from '../screens/backup/RestoreScreen'
+import OpenFileScreen from '../screens/backup/OpenFileScreen'
 import BuildScheduleScreen from '../screens/cooking/BuildScheduleScreen'
 import CookScreen from '../screens/cooking/CookScreen'
 import ImportScreen from '../screens/import/ImportScreen'
@@ -54,7 +53,9 @@ export const ROUTES = {
   SignIn: { component: SignInScreen, options: FROM_BOTTOM },
   Paywall: { component: PaywallScreen, options: FROM_BOTTOM },
 
-  ArchiveImport: { component: ArchiveImportScreen },
   Backup: { component: BackupScreen },
-  Restore: { component: RestoreScreen },
+  Restore: { component: OpenFileScreen },
+  ArchiveImport: { component: OpenFileScreen },
+  // Each incoming file gets its own screen, so that it does not interrupt an import or a restore.
+  OpenFile: { component: OpenFileScreen, getId: ({ params }) => params?.file?.uri },
 }

@@ -1,7 +1,6 @@
 import { ApiClient } from '../api/ApiClient'
 import { openDatabase } from '../database/openDatabase'
 import { AccountStore } from './AccountStore'
-import { ArchiveStore } from './ArchiveStore'
 import { AssistantStore } from './AssistantStore'
 import { deleteUncommittedPhotos } from './backup/photoRollback'
 import { BackupStore } from './BackupStore'
@@ -92,7 +91,6 @@ function createStores(services, database) {
   })
   const shoppingStore = new ShoppingStore({ database, services, settingsStore })
 
-  const archiveStore = new ArchiveStore({ database, services, ruleStore })
   const backupStore = new BackupStore({ database, services, clockStore, ruleStore })
 
   return {
@@ -100,7 +98,6 @@ function createStores(services, database) {
     database,
     services,
     accountStore,
-    archiveStore,
     assistantStore,
     backupStore,
     billingStore,

@@ -1,1 +1,0 @@
-export { FileSession as ArchiveStore } from './backup/FileSession'
