@@ -32,10 +32,11 @@ function getNamePrefix(line) {
   return isRecipeTerm(tokens) || findFoods(tokens).length > 0 ? null : name.toLowerCase()
 }
 
-/** A name before a colon is a sender only where one such name starts several lines, and most lines have one. */
+/** Names before a colon are senders only in a text that starts with one, and where one of them repeats. */
 function hasSenderNames(lines) {
-  const names = lines.map(getNamePrefix).filter(Boolean)
-  return new Set(names).size < names.length && names.length * 4 >= lines.filter(Boolean).length
+  const names = lines.filter(line => line.trim() !== '').map(getNamePrefix)
+  const senders = names.filter(Boolean)
+  return Boolean(names[0]) && new Set(senders).size < senders.length
 }
 
 /**

@@ -49,16 +49,19 @@ function isControl({ text }) {
  */
 export function removeSignOffs(lines) {
   const hasChapters = lines.some(line => FIRST_CHAPTER.test(line.text))
-  let isInSignature = false
+  let expectsSignature = false
   let followsSignOff = false
 
   function isSignOff(line) {
     const { text, contentType } = line
     if (text === '' || (hasChapters && CHAPTER.test(text))) return true
-    isInSignature =
-      CLOSING.test(text) || (isInSignature && ['fragment', 'amount'].includes(line.type) && !line.startsGroup)
+    const isClosing = CLOSING.test(text)
+    const isSignature = expectsSignature && ['fragment', 'amount'].includes(line.type) && !line.startsGroup
+    expectsSignature = isSignature || (isClosing && /,$|^\S+$/.test(text))
     const isLinkLabel = line.hasLink && contentType !== 'instruction' && line.marker !== 'number'
-    return (isInSignature || isLinkLabel || GREETING.test(text) || isControl(line)) && !hasRecipeContent(text)
+    return (
+      (isClosing || isSignature || isLinkLabel || GREETING.test(text) || isControl(line)) && !hasRecipeContent(text)
+    )
   }
 
   return lines.flatMap(line => {
