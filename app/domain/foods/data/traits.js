@@ -50,6 +50,23 @@ export const TRAITS = {
   /** A recipe makes it if it is the only food in the title: "Homemade ricotta". */
   makeable: { families: 'cheese, dairy, baking, wine, liqueur' },
 
+  fryingFat: { families: 'oil', foods: 'ghee' },
+  boiledSugar: { foods: 'sugar, syrup, candy, caramel' },
+
+  // How it is measured
+  /** Its amount can be a length: "1 inch ginger". */
+  measuredByLength: { families: 'herb, seaweed, spice, vegetable', foods: 'baguette' },
+  /** Its name takes no plural after a count of packages: "2 - 8 oz. sour cream". */
+  uncountable: {
+    families: 'baking, beverage, cheese, dairy, flour, oil, plant_dairy, sauce, spread, stock, sweetener',
+  },
+  swellsWhenCooked: { families: 'grain, pasta', foods: 'lentil, split pea, pigeon pea, mung bean' },
+  shrinksWhenDried: {
+    families: 'fish, fruit, herb, mushroom, shellfish, vegetable',
+    exceptions: `ancho, bay leaf, cayenne, chile de arbol, coconut, fennel seed, guajillo, marjoram, onion flake, oregano,
+      pasilla, red pepper flake, sage, split pea, sun dried tomato`,
+  },
+
   // How it is named
   /** Its family's name can stand for it: flank steak is "the beef". */
   namedByFamily: { families: `${MEATS}, fish, cheese, pasta, bread` },
@@ -68,5 +85,30 @@ export const TRAITS = {
   /** Its size makes no difference to what is bought. */
   soldUngraded: { families: 'egg, fruit, herb, mushroom, vegetable' },
   soldFreshOrCanned: { families: 'beef, fish, fruit, legume, mushroom, pork, poultry, shellfish, vegetable' },
+  /** An ounce of it is a fluid ounce. */
+  soldByVolume: {
+    families: `${ALCOHOLS}, beverage, vinegar, water`,
+    foods: `oil, milk, cream, lemon juice, lime juice, maple syrup, simple syrup, plant milk, almond milk, coconut milk,
+      oat milk, soy milk, stock, beef stock, chicken stock, fish stock, vegetable stock, clam juice`,
+    exceptions: `bouillon, clotted cream, coconut oil, coffee bean, condensed milk, creme fraiche, hot chocolate, ice,
+      instant coffee, matcha, milk powder, sour cream, whipped cream`,
+  },
+  /** US packages divide it into 4 oz sticks. */
+  soldInSticks: { foods: 'butter, margarine' },
+  /** A number and "x" beside it is a grade: "10x sugar". */
+  soldByFineness: { foods: 'sugar', exceptions: 'sugar cube' },
+  /** A bracketed weight after its count is often that of one piece: "4 salmon fillets (6 oz)". */
+  soldByPortion: {
+    families: 'fish',
+    foods: `breast, chicken breast, chicken thigh, chops, cutlet, duck breast, fillet, lamb, pork chop, shank, sirloin,
+      steak, thigh, turkey, veal, venison`,
+    exceptions: 'anchovy, sardine',
+  },
+  /** "Powder" or "paste" after its name changes nothing: "cumin powder", "miso paste". */
+  soldProcessed: {
+    families: 'spice',
+    foods: `arrowroot, bouillon, cayenne, chicken bouillon, cocoa, gelatin, gochujang, harissa, instant coffee, miso,
+      paprika, tahini, tamarind, vanilla`,
+  },
   usuallyFresh: { foods: 'chervil, chive, cilantro, fennel frond, lemongrass, mint, parsley, thai basil' },
 }
