@@ -1,21 +1,28 @@
-import { buildAmountEdits, createIdentityEdit } from '../parsing/amounts/buildAmountEdits'
-import { ONE } from '../parsing/quantities/readQuantity'
+import { hasTrait } from '../foods/foodTable'
+import { buildAmountEdits, isOwnView } from '../parsing/amounts/buildAmountEdits'
+import { createIdentityEdit } from '../parsing/amounts/measureEdits'
 import { buildTemperatureEdits } from '../parsing/steps/buildTemperatureEdits'
 import { getHeadingTitle } from '../text/headings'
+import { describePartialEgg } from './describePartialEgg'
+import { findDensity } from './findDensity'
 
 /**
- * @import { DisplayOptions } from '../parsing/amounts/buildAmountEdits'
- * @import { DisplayLine, Ingredient, Step } from './types'
+ * @import { DisplayOptions } from '../parsing/amounts/measureEdits'
+ * @import { DisplayLine, Ingredient, Sentence, Step } from './types'
  */
 
-function appendSegment(segments, type, text) {
+/** Weight weighs volumes, and Imperial turns small weights into spoons. */
+const CONVERTED_DIMENSIONS_BY_VIEW = { weight: 'volume', imperial: 'mass' }
+
+function appendSegment(segments, type, text, isApproximate) {
   if (text === '') return
-  const lastSegment = segments.at(-1)
-  if (lastSegment?.type === type) lastSegment.text += text
+  const lastSegment = segments[segments.length - 1]
+  if (isApproximate) segments.push({ type, text, isApproximate })
+  else if (lastSegment?.type === type && !lastSegment.isApproximate) lastSegment.text += text
   else segments.push({ type, text })
 }
 
-/** Applies `edits` to the text of `line`. Everything from the line's `noteStart` on becomes one note segment. */
+/** Applies `edits` to the text of `line`. Everything from the line's `noteStart` on is a note. */
 function applyEdits(line, edits) {
   const noteStart = line.noteStart ?? line.text.length
   const segments = []
@@ -29,7 +36,7 @@ function applyEdits(line, edits) {
     // Two readings can claim the same characters, as in "1/25 C"; the first one wins.
     if (edit.start < offset) continue
     appendSourceUpTo(edit.start)
-    appendSegment(segments, edit.start < noteStart ? edit.type : 'note', edit.text)
+    appendSegment(segments, edit.start < noteStart ? edit.type : 'note', edit.text, edit.isApproximate)
     appliedEdits.push(edit)
     offset = edit.end
   }
@@ -41,9 +48,24 @@ function createHeadingLine(title) {
   return { text: title, isHeading: true, segments: [{ type: 'text', text: title }], edits: [] }
 }
 
-function buildEditedLine(line, options) {
-  const amountEdits = line.amounts.flatMap(amount => buildAmountEdits(line, amount, options))
-  return applyEdits(line, [...amountEdits, ...buildTemperatureEdits(line, options.units)])
+/** Adds the density of the food to `options`, where the view has a use for it. A drink's liquids are never weighed. */
+function addDensity(options, line, amount, sentences) {
+  const isConverted = !amount.item && amount.unit.dimension === CONVERTED_DIMENSIONS_BY_VIEW[options.units]
+  if (!isConverted || amount.isFixed || (options.isDrink && !hasTrait(line.food, 'solid'))) return options
+  return { ...options, gramsPerCup: findDensity(line, amount, sentences) }
+}
+
+function buildEdits(line, amounts, options, sentences) {
+  const edits = buildTemperatureEdits(line, options.units)
+  for (const amount of amounts) {
+    edits.push(...buildAmountEdits(line, amount, addDensity(options, line, amount, sentences)))
+  }
+  return edits
+}
+
+function isShownAsWritten({ amounts }, { isScaled, units }) {
+  const unit = !isScaled && amounts.find(amount => amount.unit?.system)?.unit
+  return Boolean(unit) && isOwnView(unit, units)
 }
 
 /**
@@ -53,20 +75,24 @@ function buildEditedLine(line, options) {
  */
 export function buildIngredientLine(ingredient, options) {
   if (ingredient.isHeading) return createHeadingLine(ingredient.name)
-  const ownSystem = ingredient.amounts.find(amount => amount.unit?.system)?.unit.system
-  const isAsWritten = options.factor.equals(ONE) && ownSystem === options.units
-  if (!isAsWritten) return buildEditedLine(ingredient, options)
-  const edits = ingredient.amounts.map(amount => createIdentityEdit(ingredient, amount))
-  return applyEdits(ingredient, edits)
+  const edits = isShownAsWritten(ingredient, options)
+    ? ingredient.amounts.map(amount => createIdentityEdit(ingredient, amount))
+    : buildEdits(ingredient, ingredient.amounts, options)
+  const line = applyEdits(ingredient, edits)
+  line.hint = describePartialEgg(ingredient, options)
+  line.scalableLocation = ingredient.quantity ? ingredient.location : null
+  return line
 }
 
 /**
  * @param {Step} step
  * @param {DisplayOptions} options
+ * @param {Sentence[]} [sentences] Those of `step`.
  * @returns {DisplayLine}
  */
-export function buildStepLine(step, options) {
-  return step.isHeading ? createHeadingLine(getHeadingTitle(step.text)) : buildEditedLine(step, options)
+export function buildStepLine(step, options, sentences = []) {
+  if (step.isHeading) return createHeadingLine(getHeadingTitle(step.text))
+  return applyEdits(step, buildEdits(step, step.amounts.concat(step.yieldAmounts), options, sentences))
 }
 
 /** Converts an `offset` in the text as written to the same position in the text of `displayLine`. */

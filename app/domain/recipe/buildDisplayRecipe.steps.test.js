@@ -41,6 +41,10 @@ test.each([
   ['Add 2 eggs, one at a time.', 'Add 4 eggs, one at a time.'],
   ['Crush 1 garlic clove with 1 egg yolk.', 'Crush 2 garlic cloves with 2 egg yolks.'],
   ['Cut the lard into 1 cup of the hominy.', 'Cut the lard into 2 cups of the hominy.'],
+  ['Shape into 4 patties.', 'Shape into 8 patties.'],
+  ['Divide among four warm bowls.', 'Divide among 8 warm bowls.'],
+  ['Add the kefir to the pot (about 2 cups).', 'Add the kefir to the pot (about 4 cups).'],
+  ['Stir in 2 oz. Cover pan.', 'Stir in 4 oz. Cover pan.'],
   ['Separate 2 of the eggs.', 'Separate 4 of the eggs.'],
   ['Reserve a cup of the liquid.', 'Reserve 2 cups of the liquid.'],
   ['Add 1 can (15 oz) hominy.', 'Add 2 cans (15 oz) hominy.'],
@@ -53,6 +57,20 @@ test.each([
 
 test.each([
   'Butter a 12 cup muffin tin.',
+  'Brown in a 5 qt. Dutch oven.',
+  'Tip into a greased 6 qt. Crock Pot.',
+  'Grease a 10 c. Bundt pan.',
+  'Pour into a casserole (2 qt.).',
+  'Use a large pot (at least 6 quarts).',
+  'Use a 6-quart or larger slow cooker.',
+  'Put the kefir in a bowl that holds 4 cups.',
+  'Pour 1/4 c. on a hot griddle.',
+  'Per serving: 320 calories, 12 g fat, 30 g carbs, 5 g sugar',
+  'Calories 320; Fat 12g; Protein 9g',
+  '12 g fat',
+  'Cut the Comté into 4 pieces.',
+  'Divide each half into 4 balls.',
+  'Shape into 6 patties.',
   'Line 2 baking sheets.',
   'Use a 1/4 cup measure.',
   'Cut into 8 wedges, about 3 oz each.',
@@ -84,6 +102,10 @@ test.each([
   ['Set the oven to 200C/180C fan/400F.', 'imperial', 'Set the oven to 200C/180C fan/400F.'],
   ['Bake at 350 for an hour.', 'metric', 'Bake at 175°C for an hour.'],
   ['Bake at 350 degrees F. until set.', 'metric', 'Bake at 175°C until set.'],
+  ['Bake at 425. Reduce heat to 325 and cover.', 'metric', 'Bake at 220°C. Reduce heat to 165°C and cover.'],
+  ['Bake at 425. Lower to 275 for an hour.', 'metric', 'Bake at 220°C. Lower to 135°C for an hour.'],
+  ['Bake at 350°F.', 'weight', 'Bake at 175°C.'],
+  ['Bake at 350°F.', 'original', 'Bake at 350°F.'],
   ['Bake at 180 degrees.', 'metric', 'Bake at 180 degrees.'],
   ['Bake until the center reads 190-200°F.', 'metric', 'Bake until the center reads 88-93°C.'],
   ['Heat the oil in a Dutch oven to 350°F.', 'metric', 'Heat the oil in a Dutch oven to 177°C.'],
@@ -96,4 +118,17 @@ test.each([
 
 test('does not turn a count of the listed items into a proportion of them', () => {
   expect(formatStep({ text: 'Beat 1 of the eggs.', servings: 2 })).toBe('Beat 1/2 egg.')
+})
+
+test('reads a bare setting in the scale of an earlier step', () => {
+  const recipe = parseTestRecipe({ steps: ['Roast at 220C.', 'Turn the heat down to 160.'] })
+  const { steps } = buildDisplayRecipe(recipe, { servings: 4, units: 'imperial' }).parts[0]
+  expect(steps[1].text).toBe('Turn the heat down to 320°F.')
+})
+
+test('scales a count that equals the yield to a whole number', () => {
+  const recipe = parseTestRecipe({ yieldText: '15 cookies', steps: ['Roll into 15 balls.'] })
+  expect(buildDisplayRecipe(recipe, { servings: 2, units: 'imperial' }).parts[0].steps[0].text).toBe(
+    'Roll into 8 balls.',
+  )
 })

@@ -22,13 +22,16 @@ test('displays a heading without its marker', () => {
 
 test.each([
   [1, 100, '200 cups whey'],
-  [100, 1, '1/3 tbsp whey'],
+  [100, 1, '1 tsp whey'],
+  [1, 0.5, '1 cup whey'],
+  [4, 4 / 3, '2/3 cup whey'],
+  [48, 144, '6 cups whey'],
 ])('scales from %d to %d servings', (baseServings, servings, expected) => {
   const recipe = parseTestRecipe({ baseServings, ingredients: ['2 cups whey'] })
   expect(buildDisplayRecipe(recipe, { servings, units: 'imperial' }).parts[0].ingredients[0].text).toBe(expected)
 })
 
-test.each([0, 101, NaN, null])('rejects %s servings', servings => {
+test.each([0, 1001, NaN, null])('rejects %s servings', servings => {
   expect(() => buildDisplayRecipe(parseTestRecipe({}), { servings, units: 'metric' })).toThrow(RangeError)
 })
 

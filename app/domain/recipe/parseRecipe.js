@@ -2,6 +2,8 @@ import { createStepContext } from '../parsing/steps/createStepContext'
 import { parseStep } from '../parsing/steps/parseStep'
 import { analyzeRecipe } from './analysis/analyzeRecipe'
 import { parseIngredientLine } from './analysis/parseIngredientLine'
+import { applyRegionalUnits, isMetricRecipe } from './applyRegionalUnits'
+import { parseServings } from './parseServings'
 
 /**
  * Parses every line of a recipe, and decides once which foods each line names and what each step refers to.
@@ -14,12 +16,14 @@ export function parseRecipe(recipeText) {
   const ingredientLists = recipeText.parts.map(part =>
     part.ingredients.map(text => parseIngredientLine(text, { isDrink })),
   )
-  const stepContext = createStepContext(ingredientLists.flat(), isDrink)
+  const ingredients = ingredientLists.flat()
+  const yieldCounts = [recipeText.servings, parseServings(recipeText.yieldText)]
+  const stepContext = createStepContext(ingredients, isDrink, yieldCounts)
   const parts = recipeText.parts.map((part, partIndex) => ({
     ...part,
     ingredients: ingredientLists[partIndex],
     steps: part.steps.map(text => parseStep(text, stepContext)),
   }))
-  const recipe = { ...recipeText, parts }
-  return { ...recipe, sentences: analyzeRecipe(recipe) }
+  const recipe = { ...recipeText, parts, isMetric: isMetricRecipe(ingredients) }
+  return { ...recipe, ...applyRegionalUnits(recipe), sentences: analyzeRecipe(recipe) }
 }

@@ -35,8 +35,15 @@
 
 /**
  * RecipeText with every line parsed. Parts and lines keep their RecipeText indexes.
- * @typedef {Omit<RecipeText, 'parts'> & { parts: ParsedPart[], sentences: Sentence[] }} ParsedRecipe
+ * @typedef {Omit<RecipeText, 'parts'> & { parts: ParsedPart[], sentences: Sentence[] } & UnitConventions} ParsedRecipe
  * @typedef {{ name: string, leadTimeMinutes: number, ingredients: Ingredient[], steps: Step[] }} ParsedPart
+ */
+
+/**
+ * @typedef {object} UnitConventions
+ * @property {boolean} isMetric Whether the author weighs in grams and uses no cups.
+ * @property {'uk' | 'au' | null} region Whose pints and tablespoons the recipe is read in. Null for the US.
+ * @property {import('../parsing/units/units').Unit[]} regionalUnits The units in use that `region` resized.
  */
 
 /**
@@ -86,6 +93,7 @@
  * @property {import('../parsing/steps/findTemperatures').Temperature[]} temperatures
  * @property {LineLocation} location
  * @property {string[]} sectionWords The lemmas of the last heading or label: "sauce" from "For the sauce: …".
+ * @property {import('../parsing/amounts/findAmounts').Amount[]} yieldAmounts Counts of what the recipe makes.
  * @property {boolean} isLabel Whether the step is nothing but a heading or label.
  */
 
@@ -125,7 +133,9 @@
  * @typedef {object} DisplayLine
  * @property {string} text
  * @property {boolean} isHeading
- * @property {{ type: 'amount' | 'text' | 'note', text: string }[]} segments
+ * @property {{ type: 'amount' | 'text' | 'note', text: string, isApproximate?: true }[]} segments
+ * @property {string | null} [hint] How to measure an ingredient's scaled amount: "Use about 25 g beaten egg".
+ * @property {LineLocation | null} [scalableLocation] Set for an ingredient by whose amount the recipe can be scaled.
  * @property {{ start: number, end: number, text: string }[]} edits What replaced each range of the text as written.
  */
 

@@ -25,7 +25,7 @@ test('marks the ingredients in the scaled text', () => {
 
 test('lists each mentioned ingredient once, scaled, in order of mention', () => {
   const view = buildView(['Fry the onions in the butter until the onions brown.'], { servings: 8 })
-  expect(listIngredientTexts(view)).toEqual(['4 onions, sliced', '8 tbsp butter'])
+  expect(listIngredientTexts(view)).toEqual(['4 onions, sliced', '1/2 cup butter'])
 })
 
 test.each([

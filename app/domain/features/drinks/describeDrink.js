@@ -1,9 +1,10 @@
-import { Fraction } from 'fraction.js'
-
 import { formatMeasure } from '../../parsing/units/formatMeasure'
-import { roundMeasure } from '../../parsing/units/roundMeasure'
-import { convertValue, getUnit } from '../../parsing/units/units'
+import { roundToImperial } from '../../parsing/units/roundToImperial'
+import { roundToMetric } from '../../parsing/units/roundToMetric'
+import { getUnit } from '../../parsing/units/units'
+import { getViewSystem } from '../../parsing/units/unitViews'
 import { DRINK_METHODS } from '../../recipe/drinkMethods'
+import { listIngredients } from '../../recipe/parts'
 import { calculateBatch } from './calculateBatch'
 
 /**
@@ -15,25 +16,29 @@ import { calculateBatch } from './calculateBatch'
 const MILLILITER = getUnit('milliliter')
 const REFERENCE_VOLUMES_ML = { metric: 100, imperial: 300 }
 
-function formatVolume(volumeMl, units) {
-  // roundMeasure keeps a whole, unconverted amount exact (144 ml), so the volume enters in the other system.
-  const unit = units === 'metric' ? getUnit('fluid ounce') : MILLILITER
-  const value = convertValue(new Fraction(volumeMl.toFixed(3)), MILLILITER, unit)
-  return formatMeasure(roundMeasure({ value, unit }, { units, isDrink: true }))
+/** As written, a batch is measured in the system of the drink's first weight or volume. */
+function getBatchSystem(parsedRecipe, units) {
+  const systems = listIngredients(parsedRecipe).map(({ unit }) => getUnit(unit)?.system)
+  return getViewSystem(units) ?? systems.find(Boolean) ?? 'metric'
 }
 
-function describeMeasuredBatch({ undilutedMl, waterMl }, units) {
+function formatVolume(volumeMl, system) {
+  const roundVolume = system === 'metric' ? roundToMetric : roundToImperial
+  return formatMeasure(roundVolume({ value: volumeMl, unit: MILLILITER }, { isDrink: true, isExact: false }))
+}
+
+function describeMeasuredBatch({ undilutedMl, waterMl }, system) {
   return {
-    title: `Batching ahead? Add ${formatVolume(waterMl, units)} water`,
-    text: `It stands in for the melted ice, so chill well. The batch comes to ${formatVolume(undilutedMl + waterMl, units)}.`,
+    title: `Batching ahead? Add ${formatVolume(waterMl, system)} water`,
+    text: `It stands in for the melted ice, so chill well. The batch comes to ${formatVolume(undilutedMl + waterMl, system)}.`,
   }
 }
 
-function describeUnmeasuredBatch(dilutionPct, units) {
-  const referenceMl = REFERENCE_VOLUMES_ML[units]
-  const water = formatVolume((referenceMl * dilutionPct) / 100, units)
+function describeUnmeasuredBatch(dilutionPct, system) {
+  const referenceMl = REFERENCE_VOLUMES_ML[system]
+  const water = formatVolume((referenceMl * dilutionPct) / 100, system)
   return {
-    title: `Batching ahead? Add ${water} water per ${formatVolume(referenceMl, units)}`,
+    title: `Batching ahead? Add ${water} water per ${formatVolume(referenceMl, system)}`,
     text: 'It stands in for the melted ice, so chill well. Measure the mix first.',
   }
 }
@@ -41,9 +46,10 @@ function describeUnmeasuredBatch(dilutionPct, units) {
 function describeBatch(parsedRecipe, { servings, units }) {
   const batch = calculateBatch(parsedRecipe, servings)
   if (!batch) return null
+  const system = getBatchSystem(parsedRecipe, units)
   const { title, text } = batch.volumes
-    ? describeMeasuredBatch(batch.volumes, units)
-    : describeUnmeasuredBatch(parsedRecipe.drinkSpec.dilutionPct, units)
+    ? describeMeasuredBatch(batch.volumes, system)
+    : describeUnmeasuredBatch(parsedRecipe.drinkSpec.dilutionPct, system)
   if (batch.topperNames.length === 0) return { title, text }
   return { title, text: `${text} Leave out the ${batch.topperNames.join(' and ')} until you serve.` }
 }

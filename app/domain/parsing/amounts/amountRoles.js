@@ -1,32 +1,16 @@
-import { getTerm, getTermsFrom, skipTerm, skipTerms } from '../../text/tokenQueries'
+import { getTerm, getTermsFrom, getTokensAround, hasLemma, skipTerm, skipTerms } from '../../text/tokenQueries'
 import { createWordSet } from '../../text/wordLists'
 import { readUnit } from '../units/units'
-import {
-  CLAUSE_BOUNDARIES,
-  EQUIPMENT_NOUNS,
-  EQUIPMENT_QUALIFIERS,
-  EQUIPMENT_UNIT_NOUNS,
-  PORTION_NOUNS,
-  RATE_TERMS,
-} from './amountWords'
+import { CLAUSE_BOUNDARIES, NUTRIENT_NOUNS, NUTRITION_TERMS, PORTION_NOUNS, RATE_TERMS } from './amountWords'
 import { PHRASE_BOUNDARIES } from './phraseWords'
 import { readNounPhrase, skipDescriptors } from './readNounPhrase'
 
-const CLOSING_BRACKETS = createWordSet(') ]')
+const NUTRITION_CONTEXT_LENGTH = 30
+
+export const CLOSING_BRACKETS = createWordSet(') ]')
 
 function isHyphenated({ measure }) {
   return measure.infix?.includes('-') ?? false
-}
-
-/** Whether `amount` is the capacity or number of pans or tools: "2-quart saucepan", "12 cup muffin tin". */
-export function isEquipmentAmount(tokens, amount) {
-  const startIndex = skipTerms(tokens, amount.endIndex, CLOSING_BRACKETS)
-  const { headIndex } = readNounPhrase(tokens, startIndex)
-  if (headIndex < 0) return false
-  const { lemma } = tokens[headIndex]
-
-  const qualifier = getTerm(tokens, headIndex - 1)
-  return EQUIPMENT_UNIT_NOUNS.has(lemma) ? EQUIPMENT_QUALIFIERS.has(qualifier) : EQUIPMENT_NOUNS.has(lemma)
 }
 
 /** Whether a weight or volume is the size of the package after it: "14 oz can". */
@@ -58,4 +42,19 @@ export function isRate(tokens, amount) {
   }
   const terms = getClauseTerms(tokens, amount)
   return terms.some((term, index) => RATE_TERMS.has(term) || (term === 'time' && terms[index - 2] === 'at'))
+}
+
+/** Whether a weight belongs to nutrition facts: "320 calories, 12 g fat, 5 g sugar". */
+export function isNutrientAmount({ tokens, ingredientTerms }, amount) {
+  if (amount.unit?.name !== 'gram' && amount.unit?.name !== 'milligram') return false
+  const nameIndex = skipTerm(tokens, amount.endIndex, 'of')
+  const noun = tokens.slice(nameIndex, readNounPhrase(tokens, nameIndex).endIndex).at(-1)
+  if (ingredientTerms && NUTRIENT_NOUNS.has(noun?.lemma) && !ingredientTerms.has(noun.normalized)) return true
+  // Two different terms are needed, since "low-carb flour" has one.
+  const context = getTokensAround(tokens, amount.measure, NUTRITION_CONTEXT_LENGTH)
+  const label = context.find(token => NUTRITION_TERMS.has(token.lemma))
+  if (!label) return false
+  const otherTokens = context.filter(token => token.lemma !== label.lemma)
+  const precedesFood = Boolean(noun) && !NUTRIENT_NOUNS.has(noun.lemma) && amount.measure.start < label.start
+  return hasLemma(otherTokens, NUTRIENT_NOUNS) && !precedesFood
 }

@@ -26,18 +26,35 @@ export const NON_AMOUNT_UNITS = createWordSet(`
   proof rd sec second serving spice st th time up week year
 `)
 
-/** The foods that US packages divide into 4 oz sticks. */
-export const STICK_FATS = createWordSet('butter margarine')
-
 /** Lemmas that turn the unit word before them into part of a name: "rib eye", "strip steak", "sheet pan". */
 export const UNIT_COMPOUND_HEADS = createWordSet('chop eye pan roast steak tin')
 
 /** Lemmas of equipment, whose capacity is neither scaled nor converted. */
 export const EQUIPMENT_NOUNS = createWordSet(`
-  baker basin blender bowl bundt capacity casserole cooker coupe crock crockpot dish fryer glass jigger jug ladle
-  measure mold mould mug oven pan pitcher plate pot processor ramekin saucepan scoop scooper shaker skillet spoon
+  baker basin blender bowl bundt capacity casserole cooker coupe crock crockpot dish fryer glass jigger jug kettle ladle
+  measure mold mould mug oven pan pitcher plate pot processor ramekin roaster saucepan saucepot scoop scooper shaker skillet spoon
   stockpot tray wok
 `)
+
+/** Link equipment to a capacity that follows it: "casserole (2 qt.)", "pot of about 5 quarts". */
+export const CAPACITY_INTRODUCERS = createWordSet(`
+  ( [ , - – — capacity hold holding holds ideally is least minimum of preferably size
+`)
+
+/** The CAPACITY_INTRODUCERS that never introduce an amount of food. */
+export const CAPACITY_TERMS = createWordSet('capacity hold holding holds size')
+
+/** No sentence ends with one of these and a measure, so the period in "in a 5 qt. Dutch oven" ends none. */
+export const SIZE_DETERMINERS = createWordSet('a an the your')
+
+/** Capitalized words that start the name of equipment, and not a sentence. */
+export const EQUIPMENT_PROPER_NOUNS = createWordSet('bundt crock crockpot dutch instant pyrex')
+
+/** Lemmas that mark a line as nutrition facts. */
+export const NUTRITION_TERMS = createWordSet('cal calorie carb carbohydrate cholesterol kcal nutrition nutritional')
+
+/** Lemmas of what nutrition facts weigh. */
+export const NUTRIENT_NOUNS = createWordSet('carb carbohydrate cholesterol fat fiber fibre protein sodium')
 
 /** Lemmas of the pieces that food is divided into; a weight before one is the size of each. */
 export const PORTION_NOUNS = createWordSet(`

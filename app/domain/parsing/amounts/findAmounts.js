@@ -1,8 +1,11 @@
-import { getTerm, isAttached, isCompoundHyphen, isDash } from '../../text/tokenQueries'
+import { findFoods } from '../../foods/findFoods'
+import { hasTrait } from '../../foods/foodTable'
+import { getTerm, getTokensAround, isAttached, isCompoundHyphen, isDash } from '../../text/tokenQueries'
 import { canStartNumber, readNumber } from '../quantities/readNumber'
 import { readQuantity } from '../quantities/readQuantity'
-import { readUnit } from '../units/units'
-import { isPackageSize } from './amountRoles'
+import { KITCHEN_UNIT_NAMES } from '../units/unitDefinitions'
+import { getBaseValue, readUnit } from '../units/units'
+import { isNutrientAmount, isPackageSize } from './amountRoles'
 import { MULTIPLICATION_TERMS, NON_AMOUNT_UNITS } from './amountWords'
 import { readCountedItem } from './readCountedItem'
 import { readAdjacentEquivalents, readTrailingEquivalents } from './readEquivalents'
@@ -19,6 +22,7 @@ import { skipLength } from './skipSize'
  * @property {number} endIndex Index after the measure and the equivalents that directly follow it.
  * @property {boolean} [isFixed] Whether it is a size or a per-piece amount, which converts but never scales.
  * @property {boolean} [isImplicit] Whether it is a count of 1 that the line gives no quantity for: "Can of beans".
+ * @property {boolean} [isWhole] Whether it is a count that never takes a fraction: "4 patties".
  * @property {boolean} [isTrace] Whether it is "a pinch" or the like, which is fixed unless the factor is large.
  * @property {import('./readMeasure').SourceMeasure[]} [lengths] The figures that scale in place of an implicit count:
  *   "2.5cm/1in ginger".
@@ -27,6 +31,10 @@ import { skipLength } from './skipSize'
 // Longer than the letters in codes such as "7UP", "10X" and "2nd".
 const MIN_ATTACHED_FOOD_LENGTH = 4
 const MAX_PACKAGE_RANGE_RATIO = 2
+const MAX_PACKAGE_COUNT = 6
+// In grams or milliliters: a 3 oz package.
+const MIN_PACKAGE_SIZE = 85
+const GRADE_CONTEXT_LENGTH = 3
 
 function readMeasuredAmount(line, index, quantity) {
   const measure = readMeasure(line, index, quantity)
@@ -34,6 +42,13 @@ function readMeasuredAmount(line, index, quantity) {
   const adjacentEquivalents = readAdjacentEquivalents(line, measure)
   const equivalents = adjacentEquivalents ?? readTrailingEquivalents(line, measure)
   return { measure, unit: measure.unit, equivalents, item: null, endIndex: (adjacentEquivalents ?? measure).endIndex }
+}
+
+/** Whether a number and its "x" are the fineness of a food: "10x sugar". */
+function isGrade(tokens, quantity) {
+  if (getTerm(tokens, quantity.endIndex) !== 'x' || tokens[quantity.endIndex + 1]?.type === 'number') return false
+  const nearbyFoods = findFoods(getTokensAround(tokens, quantity, GRADE_CONTEXT_LENGTH))
+  return !readUnit(tokens, quantity.endIndex + 1) && nearbyFoods.some(({ food }) => hasTrait(food, 'soldByFineness'))
 }
 
 /** Rules out times, temperatures, percentages and the digits in names such as "5-spice" and "V8". */
@@ -45,7 +60,7 @@ function canBeCount(line, { startIndex, endIndex }) {
   if (previousTerm === '#' || previousTerm === '$' || endsRatio || (followsLetter && previousTerm !== 'x')) return false
   const nextToken = tokens[endIndex]
   if (!nextToken) return true
-  if (NON_AMOUNT_UNITS.has(nextToken.lemma)) return false
+  if (NON_AMOUNT_UNITS.has(nextToken.lemma) || isGrade(tokens, { startIndex, endIndex })) return false
   if (isCompoundHyphen(tokens, endIndex)) return readMeasure(line, endIndex + 1) !== null
   if (nextToken.type !== 'word' || !isAttached(tokens, endIndex)) return true
   return (
@@ -68,10 +83,15 @@ export function createCountAmount(line, quantity) {
   return { measure, unit: item.unit, equivalents: null, item, endIndex: measure.endIndex }
 }
 
-/** Whether an apparent range is a count and a size: "2-15 oz cans". */
+/** Whether an apparent range is a count and a size: "2-15 oz cans", "1 - 8 oz. sour cream". */
 function isCountAndPackageSize(tokens, amount) {
-  const { value, maxValue } = amount.measure
-  return maxValue !== null && maxValue.gt(value.mul(MAX_PACKAGE_RANGE_RATIO)) && isPackageSize(tokens, amount)
+  const { value, maxValue, rangeSeparator, unit } = amount.measure
+  if (!maxValue?.gt(value.mul(MAX_PACKAGE_RANGE_RATIO))) return false
+  if (isPackageSize(tokens, amount)) return true
+  // A roast of "2-5 lb" is a true range.
+  const isCount = value.divisible(1) && value.lte(unit.size < MIN_PACKAGE_SIZE ? MAX_PACKAGE_COUNT : 1)
+  const isSize = !KITCHEN_UNIT_NAMES.has(unit.name) && getBaseValue(maxValue, unit) >= MIN_PACKAGE_SIZE
+  return isCount && isSize && !rangeSeparator.includes(' ')
 }
 
 /** Returns the amount that starts at token `index`, if any, and the index at which the scan continues. */
@@ -108,7 +128,7 @@ export function findAmounts(line, startIndex = 0) {
   while (index < line.tokens.length) {
     if (canStartNumber(line.tokens[index])) {
       const { amount, nextIndex } = scanAmount(line, index)
-      if (amount) amounts.push(amount)
+      if (amount && !isNutrientAmount(line, amount)) amounts.push(amount)
       index = nextIndex
     } else {
       index++

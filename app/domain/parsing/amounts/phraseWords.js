@@ -9,9 +9,6 @@ export const DESCRIPTORS = createWordSet(`
   smaller soft sour stale sweet tart tender thick thin thumb tiny torn very warm well white whole wide yellow young
 `)
 
-/** Nouns with the ending of a descriptor. */
-export const DESCRIPTOR_EXCEPTIONS = createWordSet('aniseed belly flaxseed jelly lily linseed lolly seaweed seed')
-
 /** End the noun phrase after an amount. */
 export const PHRASE_BOUNDARIES = createWordSet(`
   a about according after along an and any approx approximately are around as at back before between but by de depending

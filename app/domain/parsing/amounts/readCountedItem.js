@@ -1,3 +1,4 @@
+import { findFoods } from '../../foods/findFoods'
 import { getTerm, isPlural, skipTerm } from '../../text/tokenQueries'
 import { getUnit, readUnit } from '../units/units'
 import { UNIT_COMPOUND_HEADS } from './amountWords'
@@ -52,4 +53,9 @@ export function readCountedItem(line, startIndex) {
   const headLemma = tokens[nounIndexes.at(-1)]?.lemma
   if (!TRAILING_UNIT_NAMES.has(headLemma)) return { unit: null, unitIndex: -1, nounIndexes, foodIndex }
   return { unit: getUnit(headLemma), unitIndex: nounIndexes.at(-1), nounIndexes, foodIndex }
+}
+
+/** Returns the food that a CountedItem without a leading unit names, or undefined. */
+export function findCountedFood(tokens, { foodIndex, nounIndexes }) {
+  return findFoods(tokens.slice(foodIndex, (nounIndexes[0] ?? -1) + 1)).at(-1)?.food
 }

@@ -1,11 +1,6 @@
-import { findFoods } from '../../foods/findFoods'
-import { isKindOf } from '../../foods/foodTable'
-import { getFoodState } from '../../foods/getFoodState'
 import {
   findClosingBracket,
   getTerm,
-  getTermsBefore,
-  getTermsFrom,
   isAttached,
   isCapitalized,
   isCompoundHyphen,
@@ -14,9 +9,9 @@ import {
   skipTerms,
 } from '../../text/tokenQueries'
 import { readArticle, readQuantity } from '../quantities/readQuantity'
-import { BUTTER_STICK, getUnit, isUnitAbbreviation, readUnit } from '../units/units'
-import { ADDITION_TERMS, STICK_FATS, UNIT_MODIFIERS } from './amountWords'
-import { readNounPhrase } from './readNounPhrase'
+import { isUnitAbbreviation, readUnit } from '../units/units'
+import { ADDITION_TERMS, UNIT_MODIFIERS } from './amountWords'
+import { resolveUnit } from './resolveUnit'
 
 /**
  * The text being parsed.
@@ -36,31 +31,7 @@ import { readNounPhrase } from './readNounPhrase'
 
 // "2 C flour" is in cups and "180 C" is a temperature.
 const MAX_ABBREVIATED_CUPS = 20
-const STICK_CONTEXT_LENGTH = 12
 const POINT_GROUPED_NUMBER = /^[1-9]\.\d{3}$/
-
-/** In a drink, an ounce of lime is its juice. */
-function isDrinkSolid(tokens, index) {
-  const { endIndex } = readNounPhrase(tokens, skipTerm(tokens, index, 'of'))
-  const nameTokens = tokens.slice(index, endIndex)
-  const food = findFoods(nameTokens).at(-1)?.food
-  return getFoodState(food, nameTokens) === 'solid' && !isKindOf(food, 'citrus')
-}
-
-function isButterStick(tokens, index) {
-  const { headIndex } = readNounPhrase(tokens, skipTerm(tokens, index, 'of'))
-  if (headIndex >= 0) return STICK_FATS.has(tokens[headIndex].lemma)
-  const contexts = [getTermsFrom(tokens, index), getTermsBefore(tokens, index)]
-  return contexts.some(terms => terms.slice(0, STICK_CONTEXT_LENGTH).some(term => STICK_FATS.has(term)))
-}
-
-/** Resolves the units whose meaning depends on the food at token `index`. */
-function resolveUnit({ tokens, isDrink }, unit, index) {
-  if (unit.name === 'stick') return isButterStick(tokens, index) ? BUTTER_STICK : unit
-  if (unit.name !== 'ounce') return unit
-  const isBottleSize = tokens[skipTerm(tokens, index, ')')]?.lemma === 'bottle'
-  return isBottleSize || (isDrink && !isDrinkSolid(tokens, index)) ? getUnit('fluid ounce') : unit
-}
 
 /** Distinguishes the period in "2 oz. Parmesan" from the one in "Add 2 oz. Stir well." */
 function isAbbreviationPeriod({ tokens, ingredientTerms }, index) {

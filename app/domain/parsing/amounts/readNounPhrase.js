@@ -1,3 +1,4 @@
+import { isFoodName } from '../../foods/foodTable'
 import {
   findClosingBracket,
   getTerm,
@@ -7,11 +8,17 @@ import {
   MAX_CONTEXT_TOKENS,
 } from '../../text/tokenQueries'
 import { createWordSet } from '../../text/wordLists'
-import { DESCRIPTOR_CONNECTORS, DESCRIPTOR_EXCEPTIONS, DESCRIPTORS, PHRASE_BOUNDARIES } from './phraseWords'
+import { DESCRIPTOR_CONNECTORS, DESCRIPTORS, PHRASE_BOUNDARIES } from './phraseWords'
 
 const DESCRIPTOR_SUFFIX = /(ed|ly|less|wise)$/
 const APOSTROPHE = /['’]/
 const NAME_SYMBOLS = createWordSet(`® ™ % " “ ” ' ‘ ’`)
+
+/** Tells a noun with the ending of a descriptor: "flaxseed", "pork belly". */
+function endsFoodName(tokens, index) {
+  const term = getTerm(tokens, index)
+  return isFoodName(term) || isFoodName(`${getTerm(tokens, index - 1)} ${term}`)
+}
 
 /** Whether the word at `index` describes a food ("large", "chopped", "bone-in") and does not name one. */
 function isDescriptor(tokens, index) {
@@ -19,7 +26,7 @@ function isDescriptor(tokens, index) {
   if (term === 'white' && getTerm(tokens, index - 1) === 'egg') return false
   if (isCompoundHyphen(tokens, index + 1) || APOSTROPHE.test(tokens[index].text)) return true
   if (isCompoundHyphen(tokens, index - 1) && PHRASE_BOUNDARIES.has(term)) return true
-  return DESCRIPTORS.has(term) || (DESCRIPTOR_SUFFIX.test(term) && !DESCRIPTOR_EXCEPTIONS.has(term))
+  return DESCRIPTORS.has(term) || (DESCRIPTOR_SUFFIX.test(term) && !endsFoodName(tokens, index))
 }
 
 function isBoundary(tokens, index) {

@@ -1,12 +1,15 @@
+import { findFoods } from '../../foods/findFoods'
+import { hasTrait } from '../../foods/foodTable'
 import { getPreviousTerm, getTerm, getTermsBefore } from '../../text/tokenQueries'
-import { isEquipmentAmount, isItemSize, isRate } from '../amounts/amountRoles'
+import { isItemSize, isRate } from '../amounts/amountRoles'
 import { APPROXIMATION_TERMS, PORTION_NOUNS } from '../amounts/amountWords'
 import { findAmounts } from '../amounts/findAmounts'
+import { isEquipmentAmount } from '../amounts/isEquipmentAmount'
+import { findCountedFood } from '../amounts/readCountedItem'
+import { KITCHEN_UNIT_NAMES } from '../units/unitDefinitions'
 import { findNumberlessCount } from './findNumberlessCount'
-import { COUNT_INTRODUCERS, NON_AMOUNT_INTRODUCERS, PORTION_CUTS, SOURCE_PREPOSITIONS } from './ingredientWords'
+import { COUNT_INTRODUCERS, NON_AMOUNT_INTRODUCERS, SOURCE_PREPOSITIONS } from './ingredientWords'
 
-// Packages are not labelled in these, so "1 envelope (2 1/4 tsp)" states a total.
-const KITCHEN_UNIT_NAMES = ['teaspoon', 'tablespoon', 'cup']
 const MIN_PORTION_GRAMS = 70
 const INTRODUCER_CONTEXT_LENGTH = 4
 
@@ -27,7 +30,7 @@ function isFoodCount(tokens, amount, isFirst) {
 
 /** Whether the weight in "4 salmon fillets (6 oz)" is too small to be that of all the pieces. */
 function isPortionWeight(tokens, { measure }, count) {
-  if (measure.unit.dimension !== 'mass' || !PORTION_CUTS.has(tokens[count.item.nounIndexes[0]]?.lemma)) return false
+  if (measure.unit.dimension !== 'mass' || !hasTrait(findCountedFood(tokens, count.item), 'soldByPortion')) return false
   return measure.value.mul(measure.unit.baseSize).div(count.measure.value).lt(MIN_PORTION_GRAMS)
 }
 
@@ -37,8 +40,13 @@ function isSizeOfCountedItem(tokens, amount, count) {
   if (amount.measure.startIndex < (count.item.nounIndexes[0] ?? count.item.foodIndex)) return true
   const introducer = getPreviousTerm(tokens, amount.measure.startIndex, APPROXIMATION_TERMS)
   if (introducer === 'or' || introducer === 'plus') return false
-  if (count.unit?.countType === 'package') return !KITCHEN_UNIT_NAMES.includes(amount.unit.name)
+  // "1 envelope (2 1/4 tsp)" states a total.
+  if (count.unit?.countType === 'package') return !KITCHEN_UNIT_NAMES.has(amount.unit.name)
   return isEquipmentAmount(tokens, count) || isPortionWeight(tokens, amount, count)
+}
+
+function namesIngredient(tokens) {
+  return findFoods(tokens).some(({ food }) => !food.isDish)
 }
 
 function isFixedMeasure(tokens, amount, previousCount) {
@@ -68,7 +76,8 @@ export function findIngredientAmounts(line, lineStart) {
       previousCount = amount
       amounts.push(amount)
     } else if (isLeading) {
-      amounts.push(amount)
+      // "2 cups tuna casserole" ends in the name of equipment too.
+      if (!isEquipmentAmount(tokens, amount) || namesIngredient(tokens)) amounts.push(amount)
     } else if (!isEquipmentAmount(tokens, amount)) {
       amounts.push({ ...amount, isFixed: isFixedMeasure(tokens, amount, previousCount) })
     }

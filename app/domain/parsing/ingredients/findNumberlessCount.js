@@ -1,14 +1,15 @@
+import { hasTrait } from '../../foods/foodTable'
 import { getTerm, hasLemma, isPlural, skipTerm } from '../../text/tokenQueries'
 import { isPackageSize } from '../amounts/amountRoles'
 import { createCountAmount } from '../amounts/findAmounts'
 import { FRUIT_PARTS } from '../amounts/phraseWords'
-import { readCountedItem } from '../amounts/readCountedItem'
+import { findCountedFood, readCountedItem } from '../amounts/readCountedItem'
 import { createUnitlessMeasure } from '../amounts/readMeasure'
 import { readNounPhrase } from '../amounts/readNounPhrase'
 import { skipLength } from '../amounts/skipSize'
 import { ONE, readArticle, readQuantity } from '../quantities/readQuantity'
 import { INDIVISIBLE_UNIT_NAMES } from '../units/unitDefinitions'
-import { FOODS_MEASURED_BY_LENGTH, SOURCE_PREPOSITIONS, VAGUE_QUANTIFIERS } from './ingredientWords'
+import { SOURCE_PREPOSITIONS, VAGUE_QUANTIFIERS } from './ingredientWords'
 
 function isLeadingSize(tokens, amount) {
   if (amount.item) return false
@@ -42,9 +43,8 @@ function readLengths(line, startIndex, endIndex) {
 /** The length is the amount in "1 inch ginger", and the size of one item in "9-inch pie crust". */
 function createLengthCount(line, index) {
   const count = createSizeCount(line, index)
-  const { nounIndexes, foodIndex } = count.item
-  const isAmount = count.unit === null && FOODS_MEASURED_BY_LENGTH.has(line.tokens[nounIndexes[0]]?.lemma)
-  const lengths = isAmount ? readLengths(line, index, foodIndex) : null
+  const isAmount = count.unit === null && hasTrait(findCountedFood(line.tokens, count.item), 'measuredByLength')
+  const lengths = isAmount ? readLengths(line, index, count.item.foodIndex) : null
   return lengths ? { ...count, lengths } : count
 }
 

@@ -18,9 +18,6 @@ export const NON_AMOUNT_INTRODUCERS = createWordSet('into in note notes page see
 /** After "a", these state no quantity: "a few sprigs", "a little oil". */
 export const VAGUE_QUANTIFIERS = createWordSet('bit couple few little lot touch')
 
-/** Lemmas of cuts sold by the portion, whose bracketed weight is often that of one piece. */
-export const PORTION_CUTS = createWordSet('breast chop cutlet filet fillet shank steak thigh')
-
 /** Join measures of the same food: "1 cup, plus 2 tbsp", "1 cup minus 2 tbsp". */
 export const MEASURE_CONNECTORS = createWordSet(', + - – / and less minus or plus to')
 
@@ -30,9 +27,4 @@ export const NAME_PREFIXES = createWordSet('of the each , : . - – — )')
 /** After the name of a food, these start its note. */
 export const NOTE_STARTERS = createWordSet(`
   , ( [ ; : - – — * + × about as at for from if optional plus preferably such to x
-`)
-
-/** Lemmas of foods whose amount can be a length: "1 inch ginger". */
-export const FOODS_MEASURED_BY_LENGTH = createWordSet(`
-  baguette cassia cinnamon cucumber daikon galangal ginger gingerroot horseradish kombu leek lemongrass root turmeric
 `)

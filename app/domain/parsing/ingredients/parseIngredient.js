@@ -4,23 +4,13 @@ import { getTerm, isAttached, skipTerm, skipTerms } from '../../text/tokenQuerie
 import { createWordSet } from '../../text/wordLists'
 import { readCountedItem } from '../amounts/readCountedItem'
 import { findTemperatures } from '../steps/findTemperatures'
+import { readUnit } from '../units/units'
 import { findIngredientAmounts } from './findIngredientAmounts'
 import { LEAD_IN_TERMS, MEASURE_CONNECTORS, SOURCE_PREPOSITIONS, VAGUE_QUANTIFIERS } from './ingredientWords'
 import { splitNameAndNote } from './splitNameAndNote'
 
 const LIST_NUMBER_SUFFIXES = createWordSet('. )')
-const MAX_HEADING_TOKENS = 8
 const EMPTY_AMOUNT_FIELDS = { quantity: null, quantityMax: null, unit: null }
-
-/** Returns the title of "# Sauce" or "For the sauce:", or null for any other line. */
-function findHeadingTitle({ text, tokens }) {
-  const isLabel =
-    tokens.length > 1 &&
-    tokens.length <= MAX_HEADING_TOKENS &&
-    tokens.at(-1).normalized === ':' &&
-    tokens.every(token => token.type !== 'number')
-  return getHeadingTitle(text) ?? (isLabel ? text.slice(0, tokens.at(-1).start).trim() : null)
-}
 
 function isBullet(tokens, index) {
   const isDecimalPoint = getTerm(tokens, index) === '.' && isAttached(tokens, index + 1)
@@ -40,8 +30,11 @@ function toRational(fraction) {
   return fraction ? { num: Number(fraction.n), den: Number(fraction.d) } : null
 }
 
-function getAmountFields({ measure, unit }) {
-  return { quantity: toRational(measure.value), quantityMax: toRational(measure.maxValue), unit: unit?.name ?? null }
+/** Outside a drink, `unit` is the one written: "12 oz beer" is in ounces, although its amount converts as a volume. */
+function getAmountFields({ isDrink }, { measure, unit }) {
+  const writtenUnit = !isDrink && unit?.name === 'fluid ounce' ? readUnit(tokenizeText(measure.unitText), 0).unit : unit
+  const { value, maxValue } = measure
+  return { quantity: toRational(value), quantityMax: toRational(maxValue), unit: writtenUnit?.name ?? null }
 }
 
 /** Describes the food that `item` counts. In "6 cloves" the unit word is itself the food. */
@@ -88,12 +81,12 @@ function describeLine(line, amounts, leadIndex) {
   const mainAmount = amounts.find(amount => !amount.isFixed)
   if (!mainAmount) return describeUnquantifiedLine(line, leadIndex)
   const food = describeFood(line, mainAmount, { amounts, leadIndex })
-  if (!mainAmount.isImplicit) return { ...getAmountFields(mainAmount), ...food }
+  if (!mainAmount.isImplicit) return { ...getAmountFields(line, mainAmount), ...food }
   // "400g tin tomatoes" and "Handful of dill (20 g)" state a weight and no count.
   const statedAmount = amounts.find(
     ({ isImplicit, isFixed, measure }) => !isImplicit && (!isFixed || measure.start === mainAmount.measure.start),
   )
-  return { ...EMPTY_AMOUNT_FIELDS, ...food, ...(statedAmount && getAmountFields(statedAmount)) }
+  return { ...EMPTY_AMOUNT_FIELDS, ...food, ...(statedAmount && getAmountFields(line, statedAmount)) }
 }
 
 /**
@@ -105,7 +98,7 @@ function describeLine(line, amounts, leadIndex) {
 export function parseIngredient(text, { isDrink = false } = {}) {
   const tokens = tokenizeText(text)
   const line = { text, tokens, isDrink }
-  const headingTitle = findHeadingTitle(line)
+  const headingTitle = getHeadingTitle(text)
   if (headingTitle !== null) {
     return {
       text,

@@ -13,15 +13,28 @@ const KITCHEN_FRACTIONS = [
 ]
 export const SMALLEST_FRACTION = 1 / 8
 const MAX_STEP_ERROR = 0.06
+/** Absorbs floating-point error in comparisons. */
+export const EPSILON = 1e-6
 
 function findNearestFraction(remainder) {
-  return KITCHEN_FRACTIONS.reduce((nearest, fraction) =>
-    Math.abs(fraction.value - remainder) <= Math.abs(nearest.value - remainder) ? fraction : nearest,
-  )
+  let index = 1
+  while (KITCHEN_FRACTIONS[index].value < remainder) index++
+  const lower = KITCHEN_FRACTIONS[index - 1]
+  const upper = KITCHEN_FRACTIONS[index]
+  return upper.value - remainder <= remainder - lower.value ? upper : lower
 }
 
 export function getRelativeError(roundedValue, exactValue) {
   return Math.abs(roundedValue - exactValue) / exactValue
+}
+
+export function isWholeNumber(value) {
+  return Math.abs(value - Math.round(value)) < EPSILON
+}
+
+/** Rounds a positive number to the nearest multiple of `step`, and never to zero. */
+export function roundToMultiple(value, step) {
+  return Math.max(1, Math.round(value / step + EPSILON)) * step
 }
 
 /** Rounds a positive number to the nearest half, third, quarter or eighth, and never to zero. */
@@ -32,7 +45,7 @@ export function roundToFraction(value) {
 
 /** Rounds a positive number to the first of `steps` that is within 6%, else to the last, and never to zero. */
 export function roundToStep(value, steps) {
-  const candidates = steps.map(step => Math.max(1, Math.round(value / step)) * step)
+  const candidates = steps.map(step => roundToMultiple(value, step))
   return candidates.find(candidate => getRelativeError(candidate, value) <= MAX_STEP_ERROR) ?? candidates.at(-1)
 }
 

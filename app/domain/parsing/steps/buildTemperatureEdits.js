@@ -1,5 +1,6 @@
 import { findClosingBracket, getTerm } from '../../text/tokenQueries'
 import { convertTemperature, getTemperatureScale, roundTemperature } from '../units/temperature'
+import { getViewSystem } from '../units/unitViews'
 import { SETTING_CONNECTORS } from './stepWords'
 
 const PAIR_SEPARATORS = ['/', '|', 'or']
@@ -45,9 +46,11 @@ function buildGroupEdits({ text, tokens }, group, targetScale) {
 }
 
 /**
- * Returns the edits that show the temperatures of a parsed line in the system `units`.
+ * Returns the edits that show the temperatures of a parsed line in the view `units`.
  * @returns {import('../amounts/buildAmountEdits').TextEdit[]}
  */
 export function buildTemperatureEdits(line, units) {
-  return groupTemperatures(line).flatMap(group => buildGroupEdits(line, group, getTemperatureScale(units)))
+  const system = getViewSystem(units)
+  if (!system || line.temperatures.length === 0) return []
+  return groupTemperatures(line).flatMap(group => buildGroupEdits(line, group, getTemperatureScale(system)))
 }

@@ -10,6 +10,8 @@ import { getUnit } from '../units/units'
  * @property {Set<string>} ingredientTerms Every term in the names of the ingredients.
  * @property {Map<string, import('../../recipe/types').Ingredient>} ingredientsByNoun Keyed by the lemma of the head noun.
  * @property {'F' | 'C' | null} defaultScale The scale that the recipe's weights and volumes imply.
+ * @property {'F' | 'C' | null} ovenScale The scale of the first oven setting. parseStep sets it.
+ * @property {number[]} yieldCounts How many servings or pieces the recipe makes.
  */
 
 // Cooks use spoons in both systems.
@@ -29,7 +31,7 @@ function inferTemperatureScale(ingredients) {
  * @param {import('../../recipe/types').Ingredient[]} ingredients The parsed lines of every part.
  * @returns {StepContext}
  */
-export function createStepContext(ingredients, isDrink) {
+export function createStepContext(ingredients, isDrink, yieldCounts = []) {
   const ingredientTerms = new Set()
   const ingredientsByNoun = new Map()
   for (const ingredient of ingredients) {
@@ -39,5 +41,6 @@ export function createStepContext(ingredients, isDrink) {
     const { headIndex } = readNounPhrase(nameTokens, 0)
     if (headIndex >= 0) ingredientsByNoun.set(nameTokens[headIndex].lemma, ingredient)
   }
-  return { isDrink, ingredientTerms, ingredientsByNoun, defaultScale: inferTemperatureScale(ingredients) }
+  const defaultScale = inferTemperatureScale(ingredients)
+  return { isDrink, ingredientTerms, ingredientsByNoun, defaultScale, ovenScale: null, yieldCounts }
 }

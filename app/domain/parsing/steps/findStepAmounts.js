@@ -7,17 +7,19 @@ import {
   getTokensBefore,
   skipTerms,
 } from '../../text/tokenQueries'
-import { getClauseTerms, isEquipmentAmount, isItemSize, isRate } from '../amounts/amountRoles'
+import { getClauseTerms, isItemSize, isRate } from '../amounts/amountRoles'
 import { APPROXIMATION_TERMS, PORTION_NOUNS } from '../amounts/amountWords'
 import { findAmounts } from '../amounts/findAmounts'
+import { isEquipmentAmount } from '../amounts/isEquipmentAmount'
 import { readNounPhrase } from '../amounts/readNounPhrase'
 import { ONE } from '../quantities/readQuantity'
 import { getBaseValue, getUnit, readUnit } from '../units/units'
 import {
+  COOKING_SURFACES,
+  MIXTURE_NOUNS,
   NON_PORTION_NOUNS,
   PARTITIVE_TERMS,
   PIECE_COUNT_INTRODUCERS,
-  PORTIONED_FOODS,
   PORTIONING_VERBS,
   SHAPING_VERBS,
   SINGLE_PIECE_TERMS,
@@ -71,7 +73,7 @@ function isShapedSize(tokens, { startIndex }) {
   return getTermsBefore(tokens, startIndex).some(term => SHAPING_VERBS.has(term))
 }
 
-/** Whether a weight or volume is one portion: "Drop 2 tbsp of dough onto the tray". */
+/** Whether a weight or volume is one portion: "Drop 2 tbsp of dough onto the tray", "Pour 1/4 cup on a griddle". */
 function isPortion(tokens, amount, ingredientsByNoun) {
   const { measure, endIndex } = amount
   const { headIndex } = readNounPhrase(tokens, skipTerms(tokens, endIndex, PARTITIVE_TERMS))
@@ -79,7 +81,8 @@ function isPortion(tokens, amount, ingredientsByNoun) {
   if (isShapedSize(tokens, measure)) return !ingredientsByNoun.has(tokens[headIndex]?.lemma)
   if (getBaseValue(measure.value, measure.unit) > MAX_PORTION_SIZE) return false
   if (!getTermsBefore(tokens, measure.startIndex).some(term => PORTIONING_VERBS.has(term))) return false
-  return PORTIONED_FOODS.has(getTerm(tokens, headIndex)) || hasSingleTarget(tokens, amount, ingredientsByNoun)
+  if (headIndex < 0 && getClauseTerms(tokens, amount).some(term => COOKING_SURFACES.has(term))) return true
+  return MIXTURE_NOUNS.has(getTerm(tokens, headIndex)) || hasSingleTarget(tokens, amount, ingredientsByNoun)
 }
 
 /** Whether a weight or volume is the size inside a count: "2 (6 oz) fillets", "1 can (14 oz) tomatoes". */
@@ -121,11 +124,12 @@ function isFoodCount(tokens, amount, { ingredientsByNoun, isRepeated }) {
  * Finds the amounts of a step that scale or convert.
  * @param {import('../amounts/readMeasure').SourceLine} line
  * @param {Map<string, import('../../recipe/types').Ingredient>} ingredientsByNoun
+ * @param {import('../amounts/findAmounts').Amount[]} [amounts] Every amount in `line`, if already found.
  * @returns {import('../amounts/findAmounts').Amount[]}
  */
-export function findStepAmounts(line, ingredientsByNoun) {
+export function findStepAmounts(line, ingredientsByNoun, amounts = findAmounts(line)) {
   const { tokens } = line
-  const candidates = findAmounts(line).filter(amount => !isEquipmentAmount(tokens, amount))
+  const candidates = amounts.filter(amount => !isEquipmentAmount(tokens, amount))
   const isRepeated = candidates.length > 0 && tokens.some(token => token.normalized === 'repeat')
   return candidates.flatMap((amount, index) => {
     if (amount.item) return isFoodCount(tokens, amount, { ingredientsByNoun, isRepeated }) ? [amount] : []

@@ -1,21 +1,37 @@
 import { getHeadingTitle } from '../../text/headings'
 import { tokenizeText } from '../../text/tokenizeText'
+import { findAmounts } from '../amounts/findAmounts'
 import { findTimers } from '../durations/findTimers'
 import { findOvenTemperature } from './findOvenTemperature'
 import { findStepAmounts } from './findStepAmounts'
-import { findTemperatures } from './findTemperatures'
+import { findOvenScale, findTemperatures } from './findTemperatures'
+import { isYieldCount } from './isYieldCount'
 
 /**
+ * Parses one step. The steps of a recipe share one `context` and are parsed in order.
  * @param {string} text
  * @param {import('./createStepContext').StepContext} context
  * @returns {import('../../recipe/types').Step}
  */
-export function parseStep(text, { isDrink, ingredientTerms, ingredientsByNoun, defaultScale }) {
+export function parseStep(text, context) {
   const tokens = tokenizeText(text)
   if (getHeadingTitle(text) !== null) {
-    return { text, tokens, isHeading: true, ovenTempC: null, timers: [], temperatures: [], amounts: [] }
+    return {
+      text,
+      tokens,
+      isHeading: true,
+      ovenTempC: null,
+      timers: [],
+      temperatures: [],
+      amounts: [],
+      yieldAmounts: [],
+    }
   }
-  const temperatures = findTemperatures(tokens, defaultScale)
+  const temperatures = findTemperatures(tokens, context.defaultScale, context.ovenScale)
+  context.ovenScale ??= findOvenScale(temperatures)
+  const line = { text, tokens, isDrink: context.isDrink, ingredientTerms: context.ingredientTerms }
+  const allAmounts = findAmounts(line)
+  const amounts = findStepAmounts(line, context.ingredientsByNoun, allAmounts)
   return {
     text,
     tokens,
@@ -23,6 +39,9 @@ export function parseStep(text, { isDrink, ingredientTerms, ingredientsByNoun, d
     ovenTempC: findOvenTemperature(tokens, temperatures),
     timers: findTimers(tokens),
     temperatures,
-    amounts: findStepAmounts({ text, tokens, isDrink, ingredientTerms }, ingredientsByNoun),
+    amounts,
+    yieldAmounts: allAmounts
+      .filter(amount => isYieldCount(tokens, amount, context) && !amounts.includes(amount))
+      .map(amount => ({ ...amount, isWhole: true })),
   }
 }

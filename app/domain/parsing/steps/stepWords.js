@@ -5,12 +5,9 @@ export const OVEN_NOUNS = createWordSet('airfryer barbecue bbq broiler convectio
 
 export const OVEN_VERBS = createWordSet('bake baked baking broil preheat preheated reheat roast roasted roasting smoke')
 
-export const FRYING_TERMS = createWordSet('fat fry fryer frying lard oil shortening ghee tallow')
+export const FRYING_WORDS = createWordSet('fat fry fryer frying')
 
-export const SUGAR_TERMS = createWordSet('ball boil candy caramel crack mixture sugar syrup')
-
-/** Mark a temperature in the oven's range as that of frying fat or boiling sugar. */
-export const STOVETOP_TERMS = new Set([...FRYING_TERMS, ...SUGAR_TERMS, 'thermometer'])
+export const SUGAR_WORK_WORDS = createWordSet('ball boil crack mixture')
 
 export const STOVETOP_VERBS = createWordSet('boil fry frying keep maintain')
 
@@ -45,7 +42,20 @@ export const NON_PORTION_NOUNS = createWordSet('addition other side time')
 export const PORTIONING_VERBS = createWordSet('dip dollop drop ladle lay pipe place pour put roll scoop spoon take')
 
 /** What a recipe makes and then divides into pieces. */
-export const PORTIONED_FOODS = createWordSet('batter dough filling mixture stuffing')
+export const MIXTURE_NOUNS = createWordSet('batter dough filling mixture stuffing')
+
+/** What one portion is poured or dropped on. */
+export const COOKING_SURFACES = createWordSet('griddle iron maker pan sheet sheets skillet tray trays')
+
+/** With "into", "among" or "between", these give the number of pieces that a recipe makes. */
+export const DIVIDING_VERBS = createWordSet(`
+  distribute divide form ladle mold mould pat portion pour press roll scoop separate shape split spoon
+`)
+export const DIVIDING_PREPOSITIONS = createWordSet('among amongst between into')
+export const CUTTING_VERBS = createWordSet('cut slice')
+
+/** Directly before a count, these say that it is what the recipe makes: "to make 12 balls". */
+export const YIELD_VERBS = createWordSet('form get have make makes making serves shape yield yields')
 
 /** With "into", these give the size of each piece: "Shape into 2 tbsp rounds". */
 export const SHAPING_VERBS = createWordSet('cut divide form portion roll scoop shape')
@@ -55,6 +65,9 @@ export const PARTITIVE_TERMS = createWordSet('of the your')
 
 /** May precede an oven setting that has no degree sign or scale. */
 export const SETTING_INTRODUCERS = createWordSet('at to @ on bake roast oven')
+
+/** Before "to" and a bare number, these change a setting: "Reduce heat to 325". */
+export const ADJUSTMENT_TERMS = createWordSet('decrease drop heat increase lower raise reduce temp temperature turn')
 
 /** May follow such a setting. */
 export const SETTING_FOLLOWERS = createWordSet('and fan for in or then until while with , ( ) / about x *')

@@ -10,11 +10,14 @@ import { isUnitAbbreviation } from './units'
  * @property {boolean} [isAbbreviated]
  * @property {string} [infix] The text between the number and the unit: "", " ", "-" or " heaping ".
  * @property {string | null} [rangeSeparator]
+ * @property {MeasureStyle} [addend] The style of the second term.
  * @property {boolean} [isDecimal] Whether a measure with no unit is formatted as a decimal.
  */
 
 // These still read well after a new unit ("15 ml more"). Any other goes in brackets: "30 ml (heaped)".
 const FOOD_MODIFIER = /(additional|extra|more|packed)$/
+// Once a cup is weighed, only these still apply. "Level" and "packed" do not.
+const ADDITIVE_MODIFIER = /(additional|extra|more)$/
 
 function formatBounds({ value, maxValue, unit }, { rangeSeparator, isDecimal }) {
   const formatValue = isDecimal || unit?.system === 'metric' ? formatDecimal : formatFraction
@@ -24,18 +27,28 @@ function formatBounds({ value, maxValue, unit }, { rangeSeparator, isDecimal }) 
   return `${formatValue(value)}${separator ?? '–'}${formatValue(maxValue)}`
 }
 
-function formatUnit({ value, maxValue, unit }, style) {
+/** Whether the author wrote "tablespoons" and not "tbsp". "Cup" shows neither habit, since few abbreviate it. */
+function isSpelledOut({ unit, isAbbreviated }) {
+  return unit?.system === 'imperial' && !isAbbreviated && unit.label !== unit.name
+}
+
+function spellUnit({ value, maxValue, unit }, style) {
   const count = maxValue ?? value
-  if (unit === style.unit) {
-    return (
-      style.infix +
-      (style.isAbbreviated || style.infix.endsWith('-') ? style.unitText : inflectWord(style.unitText, count))
-    )
+  const ownStyle = unit === style.addend?.unit ? style.addend : style
+  if (unit === ownStyle.unit) {
+    const isInvariant = ownStyle.isAbbreviated || ownStyle.infix.endsWith('-')
+    return isInvariant ? ownStyle.unitText : inflectWord(ownStyle.unitText, count)
   }
-  const label = isUnitAbbreviation(unit.label) ? unit.label : inflectWord(unit.label, count)
+  const word = unit.system === 'imperial' && isSpelledOut(style.addend ?? style) ? unit.name : unit.label
+  return isUnitAbbreviation(word) ? word : inflectWord(word, count)
+}
+
+function formatUnit(measure, style) {
+  const unitText = spellUnit(measure, style)
+  if (measure.unit === style.unit) return style.infix + unitText
   const modifier = style.infix?.replace('-', ' ').trim()
-  if (!modifier) return ` ${label}`
-  return FOOD_MODIFIER.test(modifier) ? ` ${label} ${modifier}` : ` ${label} (${modifier})`
+  if (!modifier || (measure.isApproximate && !ADDITIVE_MODIFIER.test(modifier))) return ` ${unitText}`
+  return FOOD_MODIFIER.test(modifier) ? ` ${unitText} ${modifier}` : ` ${unitText} (${modifier})`
 }
 
 /**
@@ -45,5 +58,10 @@ function formatUnit({ value, maxValue, unit }, style) {
  */
 export function formatMeasure(measure, style = {}) {
   const bounds = formatBounds(measure, style)
-  return measure.unit ? bounds + formatUnit(measure, style) : bounds
+  const { unit, addend } = measure
+  if (!unit) return bounds
+  const text = bounds + formatUnit(measure, style)
+  if (!addend) return text
+  const separator = unit.dimension === 'mass' ? ' ' : ' plus '
+  return `${text}${separator}${formatFraction(addend.value)} ${spellUnit(addend, style)}`
 }

@@ -1,127 +1,116 @@
-import { getRelativeError, roundToFraction, roundToStep, SMALLEST_FRACTION } from '../quantities/rounding'
+import { EPSILON, isWholeNumber, roundToFraction, roundToMultiple } from '../quantities/rounding'
+import { isTraceVolume, roundToImperial } from './roundToImperial'
+import { roundToMetric } from './roundToMetric'
 import { INDIVISIBLE_UNIT_NAMES } from './unitDefinitions'
-import { convertValue, getBaseValue, getUnit } from './units'
+import { getCupCount, getUnit, mapBounds } from './units'
+import { getViewSystem } from './unitViews'
 
 /**
  * @import Fraction from 'fraction.js'
  * @import { Unit } from './units'
  * @typedef {{ value: Fraction, maxValue?: Fraction | null, unit: Unit | null }} Measure
- * @typedef {{ value: number, maxValue: number | null, unit: Unit | null }} RoundedMeasure
- * @typedef {{ units: 'imperial' | 'metric', isDrink?: boolean, isPackageSize?: boolean }} UnitOptions
  */
 
-const MAX_FRACTION_ERROR = 0.15
-// A converted amount this close to a whole number takes it: 225 g is 8 oz, not 7 7/8 oz.
-const MAX_WHOLE_NUMBER_ERROR = 0.025
-const METRIC_STEPS = [5, 0.5, 0.1]
-const DRINK_VOLUME_STEPS = [2.5, 0.5, 0.1]
-const LARGE_METRIC_UNIT_SIZE = 1000
-const PINCHES_PER_TEASPOON = 16
+/**
+ * @typedef {object} RoundedMeasure
+ * @property {number} value
+ * @property {number | null} maxValue
+ * @property {Unit | null} unit
+ * @property {RoundedMeasure} [addend] The second term of "1 cup plus 2 tbsp".
+ * @property {boolean} [isApproximate] Whether a density converted it between weight and volume.
+ */
 
-const METRIC_UNIT_NAMES = {
-  volume: { small: 'milliliter', large: 'liter' },
-  mass: { small: 'gram', large: 'kilogram' },
+/**
+ * @typedef {object} UnitOptions
+ * @property {import('./unitViews').UnitView} units
+ * @property {number | null} [gramsPerCup] The density of the food. Without it, a volume stays a volume.
+ * @property {boolean} [isDrink]
+ * @property {boolean} [isPackageSize]
+ * @property {boolean} [isMetricRecipe] Whether the author measures without cups.
+ * @property {Unit} [tablespoon] The author's, if it is not 15 ml.
+ */
+
+const [TEASPOON, TABLESPOON, CUP, OUNCE, GRAM, MILLILITER] = 'teaspoon tablespoon cup ounce gram milliliter'
+  .split(' ')
+  .map(getUnit)
+
+/** From this many, teaspoons are converted like any other volume. */
+const MIN_CONVERTED_TEASPOONS = 6
+const MAX_FINE_TEASPOONS = 3
+
+function isFewTeaspoons({ value, unit }) {
+  return unit === TEASPOON && value < MIN_CONVERTED_TEASPOONS - EPSILON
 }
 
-// The imperial unit for a metric amount: the first row whose `minSize`, in milliliters or grams, the amount reaches.
-const IMPERIAL_TARGETS = {
-  mass: [
-    { minSize: 445, name: 'pound' },
-    { minSize: 0, name: 'ounce' },
-  ],
-  volume: [
-    { minSize: 2800, name: 'quart' },
-    { minSize: 56, name: 'cup' },
-    { minSize: 28, name: 'tablespoon' },
-    // 20 ml is easier to measure as 4 tsp than as 1 1/3 tbsp.
-    { minSize: 16, name: 'teaspoon' },
-    { minSize: 14.5, name: 'tablespoon' },
-    { minSize: 0, name: 'teaspoon' },
-  ],
-  packageVolume: [
-    { minSize: 940, name: 'quart' },
-    { minSize: 0, name: 'fluid ounce' },
-  ],
-  drinkVolume: [
-    { minSize: 960, name: 'cup' },
-    { minSize: 7, name: 'fluid ounce' },
-    { minSize: 0, name: 'teaspoon' },
-  ],
+function isUnderTablespoon({ value, unit }) {
+  return unit.dimension === 'volume' && value * unit.size < TABLESPOON.size - EPSILON
 }
 
-function mapBounds({ value, maxValue }, unit, roundValue) {
-  return { value: roundValue(value), maxValue: maxValue ? roundValue(maxValue) : null, unit }
-}
-
-function selectMetricUnit(sourceUnit, baseValue) {
-  const { small, large } = METRIC_UNIT_NAMES[sourceUnit.dimension]
-  if (baseValue >= LARGE_METRIC_UNIT_SIZE) return getUnit(large)
-  return sourceUnit.system === 'metric' && sourceUnit.name !== large ? sourceUnit : getUnit(small)
-}
-
-function roundToMetric(measure, isDrink) {
-  const sourceUnit = measure.unit
-  const steps = isDrink && sourceUnit.dimension === 'volume' ? DRINK_VOLUME_STEPS : METRIC_STEPS
-  const base = mapBounds(measure, null, value => {
-    const baseValue = getBaseValue(value, sourceUnit)
-    return sourceUnit.system === 'metric' && Number.isInteger(baseValue) ? baseValue : roundToStep(baseValue, steps)
-  })
-  const unit = selectMetricUnit(sourceUnit, base.value)
-  return mapBounds(base, unit, baseValue => baseValue / unit.baseSize.valueOf())
-}
-
-function selectImperialTargets({ dimension }, { isDrink, isPackageSize }) {
-  if (dimension === 'mass') return IMPERIAL_TARGETS.mass
-  if (isPackageSize) return IMPERIAL_TARGETS.packageVolume
-  return isDrink ? IMPERIAL_TARGETS.drinkVolume : IMPERIAL_TARGETS.volume
-}
-
-function selectImperialUnit({ value, unit }, options) {
-  if (unit.system === 'imperial') return unit
-  const targets = selectImperialTargets(unit, options)
-  const baseValue = getBaseValue(value, unit)
-  return getUnit(targets.find(target => baseValue >= target.minSize).name)
-}
-
-function roundConvertedValue(value) {
-  const whole = Math.round(value)
-  return getRelativeError(whole, value) <= MAX_WHOLE_NUMBER_ERROR ? whole : roundToFraction(value)
-}
-
-function roundToPinches(measure, isDrink) {
-  return mapBounds(measure, getUnit(isDrink ? 'dash' : 'pinch'), value => {
-    const teaspoons = convertValue(value, measure.unit, getUnit('teaspoon')).valueOf()
-    return Math.max(1, Math.floor(teaspoons * PINCHES_PER_TEASPOON))
-  })
-}
-
-function roundToImperial(measure, unit, isDrink) {
-  const exact = mapBounds(measure, unit, value => convertValue(value, measure.unit, unit).valueOf())
-  const rounded = mapBounds(exact, unit, measure.unit.system === 'metric' ? roundConvertedValue : roundToFraction)
-  if (getRelativeError(rounded.value, exact.value) <= MAX_FRACTION_ERROR) return rounded
-  if (unit.smallerUnit) return roundToImperial(measure, getUnit(unit.smallerUnit), isDrink)
-  // No imperial weight is finer than 1/8 oz, and amounts this small (yeast, curing salt) must be accurate.
-  if (unit.dimension === 'mass') return roundToMetric(measure, isDrink)
-  return exact.value < SMALLEST_FRACTION ? roundToPinches(measure, isDrink) : rounded
-}
-
-/** Whether an amount in `unit` is converted for display in the system `units`. Teaspoons serve both systems. */
-export function needsConversion(unit, units) {
-  return Boolean(unit?.system) && unit.system !== units && unit.name !== 'teaspoon'
+function isWeighed(measure, { units, gramsPerCup }) {
+  if (units !== 'weight' || !gramsPerCup || measure.unit.dimension !== 'volume') return false
+  return !isFewTeaspoons(measure) && !isUnderTablespoon(measure)
 }
 
 /**
- * Converts `measure` to the system `options.units` and rounds it to an amount that a cook can measure.
+ * Whether the view converts `measure` even when it is not scaled. Teaspoons serve both systems.
+ * @param {Measure | RoundedMeasure | null} measure
+ * @param {UnitOptions} options
+ */
+export function needsConversion(measure, options) {
+  const system = getViewSystem(options.units)
+  if (!system || !measure?.unit?.system) return false
+  return isWeighed(measure, options) || (measure.unit.system !== system && !isFewTeaspoons(measure))
+}
+
+function roundToTeaspoons(measure, options) {
+  if (isTraceVolume(measure)) return roundToImperial(measure, options)
+  return mapBounds(measure, TEASPOON, value => {
+    const count = (value * measure.unit.size) / TEASPOON.size
+    return roundToMultiple(count, count < MAX_FINE_TEASPOONS ? 1 / 8 : 1 / 2)
+  })
+}
+
+function roundForMetricView(measure, options) {
+  const { unit } = measure
+  if (isWeighed(measure, options)) {
+    const weight = mapBounds(measure, GRAM, value => getCupCount(value, unit) * options.gramsPerCup)
+    return { ...roundToMetric(weight, { isExact: false }), isApproximate: true }
+  }
+  const isSpooned = options.units === 'weight' && !options.isDrink && unit.system === 'imperial'
+  return isFewTeaspoons(measure) || (isSpooned && isUnderTablespoon(measure))
+    ? roundToTeaspoons(measure, options)
+    : roundToMetric(measure, options)
+}
+
+/** Whether a weight is under an ounce, and is not the author's ounces in quarters. */
+function isSmallWeight({ value, unit }) {
+  if (unit.dimension !== 'mass' || value * unit.size >= Math.floor(OUNCE.size)) return false
+  return unit.system === 'metric' || !isWholeNumber((4 * value * unit.size) / OUNCE.size)
+}
+
+function roundForImperialView(measure, options) {
+  const { units, gramsPerCup, isMetricRecipe } = options
+  if (units === 'imperial' && gramsPerCup && isSmallWeight(measure)) {
+    const gramsPerMilliliter = getCupCount(1, MILLILITER) * gramsPerCup
+    const volume = mapBounds(measure, MILLILITER, value => (value * measure.unit.size) / gramsPerMilliliter)
+    return { ...roundToImperial(volume, { ...options, isDrink: false }), isApproximate: true }
+  }
+  const rounded = roundToImperial(measure, options)
+  const introducesCups = units === 'original' && isMetricRecipe && rounded?.unit === CUP && measure.unit !== CUP
+  return rounded && !introducesCups ? rounded : roundToMetric(measure, options)
+}
+
+/**
+ * Converts `measure` for the view `options.units` and rounds it to an amount that a cook can measure.
  * @param {Measure} measure
  * @param {UnitOptions} options
  * @returns {RoundedMeasure}
  */
-export function roundMeasure(measure, { units, isDrink = false, isPackageSize = false }) {
+export function roundMeasure(measure, options) {
   const { unit } = measure
-  if (INDIVISIBLE_UNIT_NAMES.has(unit?.name))
-    return mapBounds(measure, unit, value => Math.max(1, Math.round(value.valueOf())))
-  if (!unit?.system) return mapBounds(measure, unit, value => roundToFraction(value.valueOf()))
-  const system = needsConversion(unit, units) ? units : unit.system
-  if (system === 'metric') return roundToMetric(measure, isDrink)
-  return roundToImperial(measure, selectImperialUnit(measure, { isDrink, isPackageSize }), isDrink)
+  const exact = mapBounds(measure, unit, Number)
+  if (INDIVISIBLE_UNIT_NAMES.has(unit?.name)) return mapBounds(exact, unit, value => roundToMultiple(value, 1))
+  if (!unit?.system) return mapBounds(exact, unit, roundToFraction)
+  const system = getViewSystem(options.units) ?? unit.system
+  return system === 'metric' ? roundForMetricView(exact, options) : roundForImperialView(exact, options)
 }

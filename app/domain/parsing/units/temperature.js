@@ -4,9 +4,9 @@ export function convertTemperature(degrees, sourceScale, targetScale) {
   return targetScale === 'F' ? (degrees * 9) / 5 + 32 : ((degrees - 32) * 5) / 9
 }
 
-/** Returns the temperature scale of the unit system `units`. */
-export function getTemperatureScale(units) {
-  return units === 'metric' ? 'C' : 'F'
+/** Returns the temperature scale of the unit system `system`. */
+export function getTemperatureScale(system) {
+  return system === 'metric' ? 'C' : 'F'
 }
 
 /** Rounds an oven temperature to 5° and any other to 1°. */

@@ -17,22 +17,30 @@ export const IMPERIAL_VOLUME_UNITS = [
     label: 'tbsp',
     words: 'tablespoonful',
     abbreviations: 'tbsp tbsps tbs tbl tbls tblsp tblsps tblspn tbspn tbspns tb',
-    smallerUnit: 'teaspoon',
   },
-  { name: 'fluid ounce', baseSize: '30', label: 'oz', abbreviations: 'floz', smallerUnit: 'teaspoon' },
-  { name: 'cup', baseSize: '240', label: 'cup', words: 'cupful', abbreviations: 'c', smallerUnit: 'tablespoon' },
-  { name: 'pint', baseSize: '480', label: 'pint', abbreviations: 'pt pts', smallerUnit: 'cup' },
-  { name: 'quart', baseSize: '960', label: 'quart', abbreviations: 'qt qts', smallerUnit: 'cup' },
-  { name: 'gallon', baseSize: '3840', label: 'gallon', abbreviations: 'gal', smallerUnit: 'cup' },
+  { name: 'fluid ounce', baseSize: '30', label: 'oz', abbreviations: 'floz' },
+  { name: 'cup', baseSize: '240', label: 'cup', words: 'cupful', abbreviations: 'c' },
+  { name: 'pint', baseSize: '480', label: 'pint', abbreviations: 'pt pts' },
+  { name: 'quart', baseSize: '960', label: 'quart', abbreviations: 'qt qts' },
+  { name: 'gallon', baseSize: '3840', label: 'gallon', abbreviations: 'gal' },
 ]
 
 export const IMPERIAL_MASS_UNITS = [
   { name: 'ounce', baseSize: '28.35', label: 'oz', abbreviations: 'oz ozs' },
-  { name: 'pound', baseSize: '453.6', label: 'lb', abbreviations: 'lb lbs', smallerUnit: 'ounce' },
+  { name: 'pound', baseSize: '453.6', label: 'lb', abbreviations: 'lb lbs' },
 ]
 
 /** A US stick of butter. Any other stick is a count. */
-export const BUTTER_STICK_UNIT = { name: 'stick', baseSize: '113.4', label: 'stick', smallerUnit: 'ounce' }
+export const BUTTER_STICK_UNIT = { name: 'stick', baseSize: '113.4', label: 'stick' }
+
+/** Milliliters in the units that a region sizes differently from the US. */
+export const REGIONAL_SIZES = {
+  uk: { pint: '568' },
+  au: { pint: '568', tablespoon: '20' },
+}
+
+/** The spec's cup is 240 ml, but food is weighed by the true US cup. */
+export const TRUE_CUP_SIZE = 236.6
 
 export const METRIC_VOLUME_UNITS = [
   {
@@ -51,6 +59,9 @@ export const METRIC_MASS_UNITS = [
   { name: 'gram', baseSize: '1', label: 'g', words: 'gramme', abbreviations: 'g gr gm gms grm grms grs' },
   { name: 'kilogram', baseSize: '1000', label: 'kg', words: 'kilo kilogramme', abbreviations: 'kg kgs' },
 ]
+
+/** Packages are not labelled in these. */
+export const KITCHEN_UNIT_NAMES = createWordSet('teaspoon tablespoon cup')
 
 /** Counted units whose stated weight or volume is the size of one. */
 export const PACKAGE_UNIT_NAMES = createWordSet(`

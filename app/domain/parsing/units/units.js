@@ -11,7 +11,7 @@ import * as definitions from './unitDefinitions'
  * @property {'imperial' | 'metric' | null} system Null for a count.
  * @property {string} label
  * @property {Fraction} [baseSize] Milliliters or grams in one unit.
- * @property {string} [smallerUnit] Name of the unit to use when an amount is too small for this one.
+ * @property {number} [size] `baseSize` as a number.
  * @property {'package' | 'approximate' | 'piece'} [countType]
  */
 
@@ -20,8 +20,8 @@ const PREFIX_SEPARATORS = createWordSet('. -')
 const unitsByWord = new Map()
 const unitsByAbbreviation = new Map()
 
-function createMeasuredUnit({ name, baseSize, label, smallerUnit }, system, dimension) {
-  return { name, dimension, system, label, baseSize: new Fraction(baseSize), smallerUnit }
+function createMeasuredUnit({ name, baseSize, label }, system, dimension) {
+  return { name, dimension, system, label, baseSize: new Fraction(baseSize), size: Number(baseSize) }
 }
 
 function registerMeasuredUnits(unitDefinitions, system, dimension) {
@@ -59,6 +59,20 @@ export const BUTTER_STICK = createMeasuredUnit(definitions.BUTTER_STICK_UNIT, 'i
  */
 export function getUnit(name) {
   return unitsByWord.get(name) ?? null
+}
+
+const regionalUnits = new Map(
+  Object.entries(definitions.REGIONAL_SIZES).flatMap(([region, sizesByName]) =>
+    Object.entries(sizesByName).map(([name, baseSize]) => [
+      `${region} ${name}`,
+      createMeasuredUnit({ ...getUnit(name), baseSize }, 'imperial', 'volume'),
+    ]),
+  ),
+)
+
+/** Returns the unit `name` as `region` sizes it, or null if that is the US size. */
+export function getRegionalUnit(region, name) {
+  return regionalUnits.get(`${region} ${name}`) ?? null
 }
 
 export function isUnitAbbreviation(term) {
@@ -100,4 +114,14 @@ export function convertValue(value, sourceUnit, targetUnit) {
 /** Returns the Fraction `value` of a weight or volume `unit` as a number of grams or milliliters. */
 export function getBaseValue(value, unit) {
   return value.mul(unit.baseSize).valueOf()
+}
+
+/** Returns the number `value` of a volume `unit` in the cups by which the food table weighs. */
+export function getCupCount(value, unit) {
+  return (value * unit.size) / (unit.system === 'metric' ? definitions.TRUE_CUP_SIZE : getUnit('cup').size)
+}
+
+/** Returns a measure in `unit` whose bounds are those of `measure`, passed through `mapValue`. */
+export function mapBounds({ value, maxValue }, unit, mapValue) {
+  return { value: mapValue(value), maxValue: maxValue ? mapValue(maxValue) : null, unit }
 }
