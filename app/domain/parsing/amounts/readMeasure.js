@@ -5,7 +5,6 @@ import {
   isCapitalized,
   isCompoundHyphen,
   isDash,
-  skipTerm,
   skipTerms,
 } from '../../text/tokenQueries'
 import { readArticle, readQuantity } from '../quantities/readQuantity'
