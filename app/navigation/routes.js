@@ -12,6 +12,7 @@ import ImportScreen from '../screens/import/ImportScreen'
 import SourceTextScreen from '../screens/import/SourceTextScreen'
 import PhotosScreen from '../screens/photos/PhotosScreen'
 import ChooseDinnerScreen from '../screens/planner/ChooseDinnerScreen'
+import EditPersonScreen from '../screens/preferences/EditPersonScreen'
 import EditRuleScreen from '../screens/preferences/EditRuleScreen'
 import PreferencesScreen from '../screens/preferences/PreferencesScreen'
 import SettingsScreen from '../screens/preferences/SettingsScreen'
@@ -49,6 +50,7 @@ export const ROUTES = {
 
   Preferences: { component: PreferencesScreen },
   Settings: { component: SettingsScreen },
+  EditPerson: { component: EditPersonScreen, options: FROM_BOTTOM },
   EditRule: { component: EditRuleScreen, options: FROM_BOTTOM },
   SignIn: { component: SignInScreen, options: FROM_BOTTOM },
   Paywall: { component: PaywallScreen, options: FROM_BOTTOM },
