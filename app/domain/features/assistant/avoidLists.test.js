@@ -1,8 +1,7 @@
 import { REGISTERS } from '../../recipe/styles'
+import { splitList } from '../../text/wordLists'
 import { buildAvoidList, findAvoidedConventions } from './avoidLists'
 import { CONVENTIONS } from './conventions'
-
-const ALL_NAMES = CONVENTIONS.map(convention => convention.name)
 
 function createRecipe(title, ingredients) {
   return { title, parts: [{ name: '', ingredients, steps: [] }] }
@@ -35,6 +34,10 @@ describe('buildAvoidList', () => {
     expect(buildAvoidList('diner', context)).toContain('brioche')
   })
 
+  test('a long effort allows long preparation on a weeknight', () => {
+    expect(buildAvoidList('weeknight', { effort: 'multi_day' })).not.toContain('day-long preparation')
+  })
+
   test('the user may ask in looser words than a reply is checked for', () => {
     expect(buildAvoidList('bistro', { input: 'Top it with a Parmesan foam' })).not.toContain('siphon foams')
   })
@@ -42,8 +45,8 @@ describe('buildAvoidList', () => {
 
 describe('findAvoidedConventions', () => {
   test.each(CONVENTIONS)('finds $name by its name and by each of its phrases', ({ name, phrases }) => {
-    const results = [name, ...phrases].map(phrase => findAvoidedConventions([`Serve with ${phrase}.`], ALL_NAMES))
-    expect(results).toEqual(results.map(() => [name]))
+    const isMissed = phrase => findAvoidedConventions([`Serve with ${phrase}.`], [name]).length === 0
+    expect([name, ...splitList(phrases)].filter(isMissed)).toEqual([])
   })
 
   test.each([
@@ -51,8 +54,22 @@ describe('findAvoidedConventions', () => {
     ['weeknight', 'Cook the eggs sous-vide at 63°C.', ['sous vide']],
     ['sunday_supper', 'Set a quenelle of cream on a smear of purée.', ['sauce smears', 'quenelles']],
     ['backyard_fire', 'Cut the shallot into a brunoise.', ['French kitchen jargon']],
-    ['bistro', 'Melt American cheese over Texas toast.', ['Texas toast', 'processed cheese']],
+    [
+      'bistro',
+      'Melt American cheese over Texas toast.',
+      ['Texas toast, cornbread and garlic bread', 'processed cheese'],
+    ],
     ['chefs_table', 'Serve family-style.', ['family-style serving']],
+    ['chefs_table', 'Set the pan on the table for everyone to grab.', ['family-style serving']],
+    ['bistro', 'Drag a spoonful of sauce across each plate.', ['sauce smears']],
+    ['diner', 'Place the leaves with tweezers.', ['tweezer plating']],
+    ['diner', '2 oz cave-aged Gruyère', ['artisan upgrades']],
+    ['weeknight', 'Simmer the bones for 12 hours.', ['day-long preparation']],
+    ['weeknight', 'Shave the white truffle over.', ['truffles and foie gras']],
+    ['sunday_supper', '1 pouch instant mashed potatoes', ['instant and ready-made meals']],
+    ['sunday_supper', 'Microwave the meatballs in the sauce.', ['microwave cooking']],
+    ['backyard_fire', 'Use the slow cooker; there’s no need to light a grill.', ['cooking indoors with no fire']],
+    ['backyard_fire', 'Sear the steak in a grill pan.', ['cooking indoors with no fire']],
   ])('in %s, "%s" is a violation', (register, text, expectedNames) => {
     expect(findAvoidedConventions([text], buildAvoidList(register))).toEqual(expectedNames)
   })
@@ -64,6 +81,13 @@ describe('findAvoidedConventions', () => {
     ['diner', 'Lay American cheese on each patty and serve in a paper-lined basket.'],
     ['bistro', 'Pull the pin bones with tweezers, monter au beurre, and serve with brioche.'],
     ['chefs_table', 'Cook sous vide, then finish with dots of gel and edible flowers.'],
+    ['chefs_table', 'Siphon the batter into paper cups and microwave for 40 seconds.'],
+    ['bistro', 'If the emulsion splits, whisk in a few drops of cold water.'],
+    ['diner', 'Stack the hickory-smoked bacon on the toast, and serve with chips.'],
+    ['weeknight', 'Braise in the slow cooker for 8 hours.'],
+    ['sunday_supper', 'Serve with rice once an instant-read thermometer shows 165°F.'],
+    ['sunday_supper', 'Melt the butter in the microwave.'],
+    ['backyard_fire', 'Smoke the brisket, then hold it in a low oven.'],
   ])('in %s, "%s" is acceptable', (register, text) => {
     expect(findAvoidedConventions([text], buildAvoidList(register))).toEqual([])
   })

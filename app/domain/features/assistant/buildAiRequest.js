@@ -19,7 +19,7 @@ export function buildAiRequest({ task, input = '', style, rules, violations = []
     task,
     input,
     style: requestStyle,
-    avoidList: buildAvoidList(requestStyle.register, { ...context, input }),
+    avoidList: buildAvoidList(requestStyle.register, { ...context, effort: requestStyle.effort, input }),
     rules: rules.map(rule => ({ ...rule })),
     violations,
     context: trimContext(isImport ? { units: context.units } : context),
