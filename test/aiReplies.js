@@ -1,12 +1,16 @@
-const TEXT_REPLY = {
+export const TEXT_REPLY = {
   text: 'Here you are.',
   recipe: null,
   variantLabel: null,
   changeSummary: null,
   suggestedChanges: [],
   agreedChanges: [],
+  changeDetails: [],
   ideas: [],
   planSuggestions: [],
+  savedRecipeIds: [],
+  labelChecks: [],
+  safetyNotes: [],
   usedPreferenceIds: [],
 }
 
@@ -16,13 +20,16 @@ const TEXT_REPLY = {
  */
 export function mockAiReplies({ apiClient }, ...results) {
   const requests = []
-  const sendUnmockedRequest = Object.getPrototypeOf(apiClient).sendRequest.bind(apiClient)
-  jest.spyOn(apiClient, 'sendRequest').mockImplementation(async config => {
-    if (config.url !== '/ai/chat') return sendUnmockedRequest(config)
+  jest.spyOn(apiClient, 'streamRequest').mockImplementation(async config => {
     requests.push(config.data)
     const result = await results[Math.min(requests.length, results.length) - 1]
     if (result instanceof Error) throw result
     return { ...TEXT_REPLY, ...result }
   })
   return requests
+}
+
+/** Sends an event on the stream of the latest request that mockAiReplies received. */
+export function emitStreamEvent({ apiClient }, name, data) {
+  apiClient.streamRequest.mock.lastCall[0].onEvent(name, data)
 }

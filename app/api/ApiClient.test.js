@@ -15,12 +15,12 @@ beforeEach(async () => {
 
 afterEach(() => server.close().closeAllConnections())
 
-function createClient({ isConnected = true, timeoutMs } = {}) {
+function createClient({ isConnected = true, ...timeouts } = {}) {
   return new ApiClient({
     apiUrl: `http://127.0.0.1:${server.address().port}`,
     network: { isConnected: async () => isConnected },
     session: { getToken: () => 'token-1', onExpired },
-    timeoutMs,
+    ...timeouts,
   })
 }
 
@@ -91,4 +91,78 @@ test('a 401 expires the token that was sent', async () => {
   await expect(createClient().sendRequest({ url: '/account' })).rejects.toThrow()
 
   expect(onExpired).toHaveBeenCalledWith('token-1')
+})
+
+describe('streamRequest', () => {
+  const onEvent = jest.fn()
+  const formatEvent = (name, data) => `event: ${name}\ndata: ${JSON.stringify(data)}\n\n`
+  const PROGRESS_EVENT = formatEvent('progress', { stage: 'thinking' })
+
+  function mockStream(writeEvents) {
+    handleRequest.mockImplementation((request, response) =>
+      writeEvents(response.writeHead(200, { 'Content-Type': 'text/event-stream' })),
+    )
+  }
+
+  function requestStream(clientOptions, signal) {
+    return createClient(clientOptions).streamRequest({ url: '/ai/chat', data: {}, signal, onEvent })
+  }
+
+  test('reads an event that is split inside a character', async () => {
+    const bytes = Buffer.from(formatEvent('reply', { text: 'Sauté' }))
+    const offset = bytes.indexOf('é') + 1
+    mockStream(response => {
+      response.write(Buffer.concat([Buffer.from(PROGRESS_EVENT), bytes.subarray(0, offset)]))
+      onEvent.mockImplementation(() => response.end(bytes.subarray(offset)))
+    })
+
+    expect(await requestStream()).toEqual({ text: 'Sauté' })
+    expect(onEvent.mock.calls).toEqual([['progress', { stage: 'thinking' }]])
+  })
+
+  test('accepts JSON from a server that does not stream', async () => {
+    mockResponse(200, { text: 'Hello' })
+
+    expect(await requestStream()).toEqual({ text: 'Hello' })
+  })
+
+  test.each([
+    ['an error event', 'model_refused', formatEvent('error', { code: 'model_refused', message: 'No.' })],
+    ['no reply', 'server_error', ''],
+  ])('a stream that ends with %s fails with %s', async (_, code, lastEvent) => {
+    mockStream(response => response.end(PROGRESS_EVENT + lastEvent))
+
+    await expect(requestStream()).rejects.toMatchObject({ code })
+  })
+
+  test('a silent stream times out', async () => {
+    mockStream(response => response.write(PROGRESS_EVENT))
+
+    await expect(requestStream({ timeoutMs: 50 })).rejects.toMatchObject({ code: 'timeout' })
+  })
+
+  test('an endless stream times out', async () => {
+    mockStream(response => {
+      const interval = setInterval(() => response.write(PROGRESS_EVENT), 10)
+      response.on('close', () => clearInterval(interval))
+    })
+
+    await expect(requestStream({ streamTimeoutMs: 200 })).rejects.toMatchObject({ code: 'timeout' })
+  })
+
+  test('aborting during the stream cancels it', async () => {
+    const abortController = new AbortController()
+    mockStream(response => response.write(PROGRESS_EVENT))
+    onEvent.mockImplementation(() => abortController.abort())
+
+    await expect(requestStream({}, abortController.signal)).rejects.toMatchObject({ code: 'cancelled' })
+  })
+
+  test('a 401 expires the token that was sent', async () => {
+    mockResponse(401, { code: 'unauthorized', message: 'Sign in again.' })
+
+    await expect(requestStream()).rejects.toMatchObject({ status: 401 })
+
+    expect(onExpired).toHaveBeenCalledWith('token-1')
+  })
 })

@@ -1,5 +1,3 @@
-import { AxiosError } from 'axios'
-
 import { UserFacingError } from '../lib/errors'
 
 const CLIENT_ERROR_MESSAGES = {
@@ -25,13 +23,14 @@ export class ApiError extends UserFacingError {
   }
 }
 
-/** Drops `axiosError` itself, since it holds the request body and the session token. */
-export function toApiError(axiosError) {
-  if (axiosError.code === AxiosError.ERR_CANCELED) return new ApiError('cancelled')
-  if (!axiosError.response) return new ApiError('offline')
-
-  const { status, data } = axiosError.response
+export function createResponseError(status, body) {
   // A proxy in front of the server may answer with a page of its own.
-  if (!data?.code) return new ApiError('server_error', { status })
-  return new ApiError(data.code, { status, message: data.message })
+  if (!body?.code) return new ApiError('server_error', { status })
+  return new ApiError(body.code, { status, message: body.message })
+}
+
+/** Drops an `error` from axios or fetch itself, since it may hold the request body and the session token. */
+export function toApiError(error) {
+  if (error instanceof ApiError) return error
+  return error.response ? createResponseError(error.response.status, error.response.data) : new ApiError('offline')
 }

@@ -9,8 +9,8 @@ export function createSession(apiClient, { email, code }) {
   return apiClient.sendRequest({ method: 'POST', url: '/auth/sessions', data: { email, code } })
 }
 
-export function deleteSession(apiClient) {
-  return apiClient.sendRequest({ method: 'DELETE', url: '/auth/sessions/current' })
+export function deleteSession(apiClient, token) {
+  return apiClient.sendRequest({ method: 'DELETE', url: '/auth/sessions/current', token })
 }
 
 /** @returns {Promise<Account>} */

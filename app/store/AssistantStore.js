@@ -80,7 +80,7 @@ export class AssistantStore {
    * Requests a fix for one audit finding, and leaves the draft unchanged.
    * @returns {Promise<import('../domain/features/assistant/buildFix').Fix>}
    */
-  async requestFix(draftId, finding, signal) {
+  async requestFix({ draftId, finding }, signal) {
     const draft = this.draftStore.getDraft(draftId)
     const { recipeText } = validateRecipeForm(draft.form)
     const { type, message, lineText } = finding
@@ -108,7 +108,7 @@ export class AssistantStore {
 
   async sendAndCheck(options, signal) {
     const request = this.buildRequest(options)
-    const reply = await sendAiRequest(this.apiClient, request, signal)
+    const reply = await sendAiRequest(this.apiClient, request, { signal, onProgress() {} })
     return { request, reply, violations: findReplyViolations(reply, request) }
   }
 }

@@ -195,7 +195,7 @@ describe('requestFix', () => {
     const steps = ['Sift the flour.', 'Beat in the eggs.']
     mockAiReplies(stores, { recipe: createRecipeText({ ingredients: INGREDIENTS, steps }) })
 
-    const fix = await assistantStore.requestFix(draftId, finding)
+    const fix = await assistantStore.requestFix({ draftId, finding })
     expect(reviewDraftById(draftId).findings).toEqual([finding])
     await stores.draftStore.updateDraft(draftId, fix.draftChanges)
 
@@ -211,7 +211,7 @@ describe('requestFix', () => {
     const draft = stores.draftStore.getDraft(draftId)
     mockAiReplies(stores, { recipe: createRecipeText({ ingredients: INGREDIENTS, ...lines }) })
 
-    await expect(assistantStore.requestFix(draftId, finding)).rejects.toThrow(expectedMessage)
+    await expect(assistantStore.requestFix({ draftId, finding })).rejects.toThrow(expectedMessage)
     expect(stores.draftStore.getDraft(draftId)).toBe(draft)
   })
 })

@@ -102,7 +102,7 @@ describe('messages', () => {
     await expect(sendMessage('Why whisk?', {})).rejects.toThrow('out of storage')
 
     expect(chat.inputText).toBe('Why whisk?')
-    expect(stores.apiClient.sendRequest).not.toHaveBeenCalled()
+    expect(stores.apiClient.streamRequest).not.toHaveBeenCalled()
   })
 
   test('editing an unanswered message keeps what was typed since', async () => {
