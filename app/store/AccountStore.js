@@ -1,14 +1,22 @@
 import { makeAutoObservable, runInAction } from 'mobx'
+import pLimit from 'p-limit'
 
 import * as accountApi from '../api/accountApi'
 import { ApiError } from '../api/ApiError'
+import { UNANSWERED_AI_CONSENT } from './SettingsStore'
 
 function ignoreApiError(error) {
   if (!(error instanceof ApiError)) throw error
 }
 
+/**
+ * The session and its account. A stored token counts only with the account that was stored beside it. Without one it
+ * is orphaned, by a sign-out or by an uninstall that the iOS keychain outlived, and is kept only until it is revoked.
+ */
 export class AccountStore {
   token = null
+  /** Increases with each sign-in or grant of Premium, after which a refused request may succeed. */
+  accessVersion = 0
 
   constructor({ apiClient, services, clockStore, settingsStore }) {
     makeAutoObservable(this)
@@ -17,10 +25,11 @@ export class AccountStore {
     this.errorReporter = services.errorReporter
     this.clockStore = clockStore
     this.settingsStore = settingsStore
+    // Otherwise a slow revocation could delete the token of a newer sign-in.
+    this.enqueueTokenTask = pLimit(1)
   }
 
   async loadToken() {
-    // The iOS keychain outlives an uninstall, so a token counts only with the account that was stored beside it.
     const token = this.account && (await this.readToken())
     runInAction(() => (this.token = token))
   }
@@ -43,14 +52,21 @@ export class AccountStore {
     return this.token !== null
   }
 
+  /** Also true after the account was deleted on another phone, which the server reports in the same way. */
   get isSessionExpired() {
     return this.account !== null && !this.isSignedIn
   }
 
   get isPremium() {
-    if (this.account?.entitlement.plan !== 'premium') return false
-    const { expiresAt } = this.account.entitlement
-    return expiresAt === null || Date.parse(expiresAt) > this.clockStore.now
+    return this.isSignedIn && this.account.entitlement.plan === 'premium' && this.premiumEndedAt === null
+  }
+
+  /** The instant at which the account's Premium lapsed, or null. */
+  get premiumEndedAt() {
+    const { plan, expiresAt } = this.account?.entitlement ?? {}
+    // The clock store trails the server, which turns the plan to free at the instant of expiry.
+    const now = plan === 'premium' ? this.clockStore.now : Date.now()
+    return expiresAt && Date.parse(expiresAt) <= now ? expiresAt : null
   }
 
   requestCode(email) {
@@ -61,22 +77,34 @@ export class AccountStore {
     await this.startSession(await accountApi.createSession(this.apiClient, { email, code }))
   }
 
-  async startSession({ token, account }) {
-    await this.tokenStorage.saveToken(token)
-    await this.settingsStore.updateSettings({ account })
-    runInAction(() => (this.token = token))
+  startSession({ token, account }) {
+    return this.enqueueTokenTask(async () => {
+      await this.revokeOrphanedToken()
+      await this.tokenStorage.saveToken(token)
+      const isOtherAccount = this.account !== null && this.account.id !== account.id
+      await this.settingsStore.updateSettings({ account, ...(isOtherAccount && UNANSWERED_AI_CONSENT) })
+      runInAction(() => {
+        this.token = token
+        this.accessVersion++
+      })
+    })
   }
 
-  /** Keeps the cached account when the server cannot be reached. */
+  /** Keeps the cached account when the server cannot be reached. While signed out, completes an offline sign-out. */
   async refreshAccount() {
     const { token } = this
-    if (token === null) return
+    if (token === null) return this.enqueueTokenTask(() => this.revokeOrphanedToken())
+
     const account = await accountApi.fetchAccount(this.apiClient).catch(ignoreApiError)
-    if (account && token === this.token) await this.settingsStore.updateSettings({ account })
+    if (!account || token !== this.token) return
+    const wasPremium = this.isPremium
+    await this.settingsStore.updateSettings({ account })
+    if (this.isPremium && !wasPremium) runInAction(() => this.accessVersion++)
   }
 
-  setEntitlement(entitlement) {
-    return this.settingsStore.updateSettings({ account: { ...this.account, entitlement } })
+  async setEntitlement(entitlement) {
+    await this.settingsStore.updateSettings({ account: { ...this.account, entitlement } })
+    if (this.isPremium) runInAction(() => this.accessVersion++)
   }
 
   /** Ignores a late refusal of a `token` that a newer sign-in has replaced. */
@@ -86,19 +114,32 @@ export class AccountStore {
     await this.tokenStorage.deleteToken()
   }
 
-  /** Signs this phone out even when the server cannot be reached. */
+  /** Signs this phone out at once, without waiting for the server. */
   async signOut() {
-    await accountApi.deleteSession(this.apiClient).catch(ignoreApiError)
-    await this.clearSession()
+    await this.clearAccount()
+    this.refreshAccount().catch(this.errorReporter.reportError)
   }
 
   async deleteAccount() {
     await accountApi.deleteAccount(this.apiClient)
-    await this.clearSession()
+    await this.clearAccount()
+    await this.tokenStorage.deleteToken()
   }
 
-  async clearSession() {
-    await this.expireSession(this.token)
-    await this.settingsStore.updateSettings({ account: null })
+  clearAccount() {
+    this.token = null
+    return this.settingsStore.updateSettings({ account: null, ...UNANSWERED_AI_CONSENT })
+  }
+
+  /** Keeps the token for a later attempt when the server cannot be reached. */
+  async revokeOrphanedToken() {
+    const token = this.account === null && (await this.readToken())
+    if (!token) return
+    try {
+      await accountApi.deleteSession(this.apiClient, token)
+    } catch (error) {
+      if (error.status !== 401) return ignoreApiError(error)
+    }
+    await this.tokenStorage.deleteToken()
   }
 }

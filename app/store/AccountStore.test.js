@@ -1,6 +1,7 @@
 import { createTestStores, relaunchStores, signIn } from '../../test/testStores'
 
 const PREMIUM = { plan: 'premium', expiresAt: '2099-01-01T00:00:00.000Z' }
+const OTHER_SESSION = { token: 'token-2', account: { id: 'account-2', email: 'sam@example.com', entitlement: PREMIUM } }
 
 let stores
 
@@ -53,11 +54,62 @@ test('the cached entitlement ends at its expiry', () => {
   expect(stores.accountStore.isPremium).toBe(false)
 })
 
-test('signing out works offline', async () => {
-  await stores.accountStore.signOut()
+test('an account whose session was refused is not Premium', async () => {
+  await stores.accountStore.expireSession(stores.accountStore.token)
 
-  expect(stores.accountStore.account).toBeNull()
-  expect(await stores.services.tokenStorage.getToken()).toBeNull()
+  expect(stores.accountStore.isPremium).toBe(false)
+})
+
+describe('signing out offline', () => {
+  const REVOCATION = { method: 'DELETE', url: '/auth/sessions/current', token: 'token-1' }
+
+  beforeEach(async () => {
+    await stores.accountStore.signOut()
+    stores = await relaunchStores(stores)
+    jest.spyOn(stores.apiClient, 'sendRequest').mockResolvedValue('')
+  })
+
+  test('signs this phone out', () => {
+    expect([stores.accountStore.account, stores.accountStore.token]).toEqual([null, null])
+  })
+
+  test('revokes the token once when the server can be reached', async () => {
+    await stores.accountStore.refreshAccount()
+    await stores.accountStore.refreshAccount()
+
+    expect(stores.apiClient.sendRequest.mock.calls).toEqual([[REVOCATION]])
+  })
+
+  test('revokes the token before a new sign-in replaces it', async () => {
+    await stores.accountStore.startSession(OTHER_SESSION)
+
+    expect(stores.apiClient.sendRequest.mock.calls).toEqual([[REVOCATION]])
+    expect(await stores.services.tokenStorage.getToken()).toBe(OTHER_SESSION.token)
+  })
+})
+
+describe('AI consent', () => {
+  test.each([
+    ['ends with a sign-out', false, () => stores.accountStore.signOut()],
+    ['does not pass to another account', false, () => stores.accountStore.startSession(OTHER_SESSION)],
+    ['survives a new session of the same account', true, () => signIn(stores)],
+  ])('%s', async (_, hasConsent, changeSession) => {
+    await stores.settingsStore.setAiConsent(true)
+
+    await changeSession()
+
+    const { isAiConsentAnswered, hasAiConsent } = stores.settingsStore
+    expect([isAiConsentAnswered, hasAiConsent]).toEqual([hasConsent, hasConsent])
+  })
+
+  test('that is given while signed out belongs to the next sign-in', async () => {
+    await stores.accountStore.signOut()
+    await stores.settingsStore.setAiConsent(true)
+
+    await stores.accountStore.startSession(OTHER_SESSION)
+
+    expect(stores.settingsStore.hasAiConsent).toBe(true)
+  })
 })
 
 test('a failed account deletion keeps the session', async () => {

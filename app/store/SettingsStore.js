@@ -2,6 +2,9 @@ import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
 import { getSettings, saveSettings } from '../database/settingsRepository'
 
+/** The answer belongs to the stored account. One that is given without an account belongs to the next sign-in. */
+export const UNANSWERED_AI_CONSENT = { isAiConsentAnswered: false, aiConsentAt: null }
+
 /** Each field is stored under its own name. */
 export class SettingsStore {
   /** @type {'imperial' | 'metric'} */

@@ -12,23 +12,21 @@ import RecipeChangeList from './RecipeChangeList'
 
 /**
  * Requests a fix for `finding` and applies it on confirmation. Open it only after the AI gate. A sheet is modal, so
- * one fix runs at a time and the draft cannot change beneath it.
+ * one fix runs at a time and the draft cannot change beneath it. After a 401 or 403 it closes with 'refused', since it
+ * would cover the Paywall.
  */
 export default function FixSheet({ draftId, finding, onClose }) {
   const { assistantStore, draftStore } = useStores()
   const [fix, setFix] = useState(null)
-  const request = useRequest(async (_, signal) => setFix(await assistantStore.requestFix(draftId, finding, signal)))
+  const request = useRequest(
+    async (_, signal, onProgress) => setFix(await assistantStore.requestFix({ draftId, finding, onProgress }, signal)),
+    { onRefusal: () => onClose('refused') },
+  )
   const startRequest = useEffectEvent(() => request.start())
-  const isRefused = Boolean(request.error?.isRefusal)
 
   useEffect(() => {
     startRequest()
   }, [])
-
-  // A refusal opens the Paywall, which this sheet would cover.
-  useEffect(() => {
-    if (isRefused) onClose()
-  }, [isRefused, onClose])
 
   const applyFix = useAction(async () => {
     await draftStore.updateDraft(draftId, fix.draftChanges)

@@ -39,6 +39,17 @@ test('a 403 replaces the sheet with the Paywall', async () => {
   expect(screen.queryByText('Suggested fix')).toBeNull()
 })
 
+test('a refused fix resumes after Premium is restored', async () => {
+  const refusal = new ApiError('premium_required', { status: 403, message: 'This needs Premium.' })
+  mockAiReplies(stores, refusal, { recipe: createRecipeText(), changeSummary: 'Used the milk.' })
+  jest.spyOn(stores.apiClient, 'sendRequest').mockResolvedValue(stores.accountStore.account)
+
+  await pressButton('Fix')
+  await pressButton('Restore purchase')
+
+  expect(await screen.findByRole('button', { name: 'Apply fix' })).toBeOnTheScreen()
+})
+
 test('Fix is out of reach while a fix runs, and Cancel aborts the request', async () => {
   mockAiReplies(stores, new Promise(() => {}))
 
@@ -46,5 +57,5 @@ test('Fix is out of reach while a fix runs, and Cancel aborts the request', asyn
   expect(screen.queryByRole('button', { name: 'Fix' })).toBeNull()
   await pressButton('Cancel')
 
-  expect(stores.apiClient.sendRequest.mock.lastCall[0].signal.aborted).toBe(true)
+  expect(stores.apiClient.streamRequest.mock.lastCall[0].signal.aborted).toBe(true)
 })

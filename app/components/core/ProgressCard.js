@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from 'react-native'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
 import { spacing } from '../../style/tokens'
 import { useTheme } from '../../style/useTheme'
@@ -6,12 +6,19 @@ import Button from './Button'
 import Card from './Card'
 import Text from './Text'
 
-export default function ProgressCard({ message, onCancel }) {
+export default function ProgressCard({ message, detail, onCancel }) {
   const { colors } = useTheme()
   return (
     <Card aria-live='polite' style={styles.card}>
       <ActivityIndicator aria-hidden color={colors.accent} />
-      <Text style={styles.message}>{message}</Text>
+      <View style={styles.message}>
+        <Text>{message}</Text>
+        {Boolean(detail) && (
+          <Text variant='caption' color='textMuted'>
+            {detail}
+          </Text>
+        )}
+      </View>
       {onCancel && <Button variant='text' label='Cancel' onPress={onCancel} />}
     </Card>
   )

@@ -1,13 +1,21 @@
+import { MODEL_PROVIDER_NAME } from '../../config/environment'
 import { useStores } from '../../context/StoresContext'
 import { useAction } from '../../hooks/core/useAction'
 import ConfirmationSheet from '../core/ConfirmationSheet'
 import IconList from '../core/IconList'
 import Text from '../core/Text'
 
+const MODEL_LABEL = MODEL_PROVIDER_NAME ? `an AI model run by ${MODEL_PROVIDER_NAME}` : 'a hosted AI model'
+
 const SENT_ITEMS = [
-  { icon: 'chat-outline', text: "What you type, and the recipe or page you're working on" },
+  {
+    icon: 'chat-outline',
+    text: "What you type, and the recipe, page or photos you're working on, with your ratings and notes",
+  },
   { icon: 'alert-octagon-outline', text: 'Your allergy and diet rules, with any names on them' },
-  { icon: 'heart-outline', text: 'Your likes, dislikes and recent dinners, and saved recipe titles when planning' },
+  { icon: 'heart-outline', text: 'Your likes, dislikes and recent dinners' },
+  { icon: 'book-open-outline', text: 'Titles and main ingredients of saved recipes that may fit' },
+  { icon: 'stove', text: 'The date, your language and region, usual servings and equipment' },
 ]
 
 /** Records the cook's answer. Dismissing the sheet leaves consent unanswered. */
@@ -26,7 +34,7 @@ export default function ConsentSheet({ onClose }) {
       cancelLabel='Decline'
       onClose={answer.run}
     >
-      <Text>Each request goes through Saltbox’s server to a hosted AI model, and carries:</Text>
+      <Text>Each request goes through Saltbox’s server to {MODEL_LABEL}, and carries:</Text>
       <IconList items={SENT_ITEMS} />
     </ConfirmationSheet>
   )

@@ -1,1 +1,6 @@
-export default 'SELECT 1'
+export default `
+  -- Requests carry more than version 1.0 listed, so its consent is asked again. A refusal stands.
+  DELETE FROM settings
+  WHERE key IN ('aiConsentAt', 'isAiConsentAnswered')
+    AND (SELECT value FROM settings WHERE key = 'aiConsentAt') != 'null';
+`

@@ -1,50 +1,60 @@
-import { useNavigation } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
-import { useEffect, useRef } from 'react'
+import { reaction } from 'mobx'
+import { useEffect, useRef, useState } from 'react'
 
 import { useServices } from '../../context/ServicesContext'
 import { useStores } from '../../context/StoresContext'
 import { useAction } from '../core/useAction'
+import { useRefusalGate } from '../gates/useRefusalGate'
 
 /**
- * Runs one backend call at a time, with cancel and retry. Unmounting cancels it; a 401 or 403 opens the Paywall.
- * @param {(variables: *, signal: AbortSignal) => Promise<void>} sendRequest Makes the call and handles its result.
- * @param {{ passGate?: (variables: *) => Promise<boolean> }} [options] `passGate` runs before every attempt.
+ * Runs one backend call at a time, with cancel and retry. Unmounting cancels it.
+ * @param {(variables: *, signal: AbortSignal, onProgress: Function) => Promise<void>} sendRequest Makes the call and
+ *   handles its result. What it passes to `onProgress` is the request's `progress` while it is pending.
+ * @param {object} [options]
+ * @param {(variables: *) => Promise<boolean>} [options.passGate] Runs before every attempt.
+ * @param {() => Promise<boolean> | void} [options.onRefusal] Runs after a 401 or 403, and resolves to true to send the
+ *   request again. It defaults to useRefusalGate.
  */
-export function useRequest(sendRequest, { passGate } = {}) {
+export function useRequest(sendRequest, { passGate, onRefusal } = {}) {
   const { accountStore } = useStores()
   const { errorReporter } = useServices()
-  const navigation = useNavigation()
+  const passRefusalGate = useRefusalGate()
   const abortControllerRef = useRef(null)
+  const [progress, setProgress] = useState(null)
 
-  const mutation = useMutation({
-    mutationFn(variables) {
+  const { mutateAsync, reset, variables, isPending, error } = useMutation({
+    mutationFn(requestVariables) {
       abortControllerRef.current = new AbortController()
-      return sendRequest(variables, abortControllerRef.current.signal)
+      return sendRequest(requestVariables, abortControllerRef.current.signal, setProgress)
     },
-    async onError(error) {
-      errorReporter.reportError(error)
-      if (!error.isRefusal) return
-      await accountStore.refreshAccount()
-      navigation.navigate('Paywall', undefined, { pop: true })
-    },
+    onError: requestError => errorReporter.reportError(requestError),
   })
 
-  const { run: start } = useAction(async variables => {
-    if (passGate && !(await passGate(variables))) return
-    // A rejection is already in `mutation.error`.
-    await Promise.allSettled([mutation.mutateAsync(variables)])
-  })
+  async function attemptRequest(requestVariables) {
+    if (passGate && !(await passGate(requestVariables))) return
+    setProgress(null)
+    // A rejection is already in `error`.
+    const [{ reason }] = await Promise.allSettled([mutateAsync(requestVariables)])
+    if (reason?.isRefusal && (await (onRefusal ?? passRefusalGate)())) await attemptRequest(requestVariables)
+  }
+  const { run: start } = useAction(attemptRequest)
 
   useEffect(() => () => abortControllerRef.current?.abort(), [])
 
+  // A sign-in or a purchase on any screen outdates a refusal.
+  useEffect(() => {
+    if (error?.isRefusal) return reaction(() => accountStore.accessVersion, reset)
+  }, [accountStore, error, reset])
+
   return {
     start,
-    retry: () => start(mutation.variables),
+    retry: () => start(variables),
     cancel: () => abortControllerRef.current?.abort(),
-    clearError: mutation.reset,
-    variables: mutation.variables,
-    isPending: mutation.isPending,
-    error: mutation.error?.code === 'cancelled' ? null : mutation.error,
+    clearError: reset,
+    variables,
+    isPending,
+    progress: isPending ? progress : null,
+    error: error?.code === 'cancelled' ? null : error,
   }
 }

@@ -9,7 +9,7 @@ const CLOCK_INTERVAL_MS = 60_000
 /** Runs the work that keeps stored state current, after the first screen is showing. */
 export function useMaintenance() {
   const { accountStore, clockStore, deletionStore, recipeStore } = useStores()
-  const { errorReporter } = useServices()
+  const { errorReporter, network } = useServices()
 
   useEffect(() => {
     deletionStore.purgeDeletedRecipes().catch(errorReporter.reportError)
@@ -20,6 +20,13 @@ export function useMaintenance() {
     const interval = setInterval(() => clockStore.updateTime(), CLOCK_INTERVAL_MS)
     return () => clearInterval(interval)
   }, [clockStore])
+
+  useEffect(() => {
+    const subscription = network.addReconnectListener(() =>
+      accountStore.refreshAccount().catch(errorReporter.reportError),
+    )
+    return () => subscription.remove()
+  }, [accountStore, errorReporter, network])
 
   useForegroundEffect(async () => {
     clockStore.updateTime()

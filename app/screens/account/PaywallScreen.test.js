@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native'
 
+import { pressButton } from '../../../test/pressButton'
 import { renderApp } from '../../../test/renderApp'
+import { completeSignInScreen } from '../../../test/signInScreen'
 import { createTestStores, signIn } from '../../../test/testStores'
+import { ApiError } from '../../api/ApiError'
 
 let stores
 let user
@@ -14,7 +17,7 @@ beforeEach(async () => {
 
 async function openPaywall() {
   user = await renderApp(stores)
-  await user.press(screen.getByRole('tab', { name: 'Preferences' }))
+  await user.press(screen.getByRole('button', { name: 'Preferences' }))
   await user.press(screen.getByRole('button', { name: 'Settings' }))
   await user.press(screen.getByRole('button', { name: 'Get Premium' }))
 }
@@ -52,4 +55,49 @@ test('an expired session shows Sign in again in place of the plans', async () =>
 
   expect(screen.getByRole('button', { name: 'Sign in again' })).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: 'Yearly' })).toBeNull()
+})
+
+test('a lapsed subscriber is told when Premium ended', async () => {
+  await signIn(stores, { plan: 'free', expiresAt: new Date(2020, 2, 14, 12).toISOString() })
+
+  await openPaywall()
+
+  expect(screen.getByText(/^Your Premium ended on March 14, 2020/)).toBeOnTheScreen()
+})
+
+describe('a purchase that starts with a sign-in', () => {
+  const purchase = jest.fn()
+
+  async function startPurchase(purchasePlan) {
+    purchase.mockReset().mockImplementation(purchasePlan)
+    const billing = { plans: [{ id: 'yearly', title: 'Yearly' }], canPurchase: true, purchase }
+    stores = await createTestStores({ createBilling: () => billing })
+    await stores.settingsStore.setAiConsent(true)
+    await openPaywall()
+    await pressButton('Yearly')
+    await completeSignInScreen(stores)
+  }
+
+  test('shows its progress, and disables the plan', async () => {
+    await startPurchase(() => new Promise(() => {}))
+
+    expect(await screen.findByText('Checking your subscription…')).toBeOnTheScreen()
+    expect(screen.getByRole('button', { name: 'Yearly' })).toBeDisabled()
+  })
+
+  test('shows its error', async () => {
+    await startPurchase(() => Promise.reject(new ApiError('offline')))
+
+    expect(await screen.findByText("You're offline; try again when connected")).toBeOnTheScreen()
+  })
+
+  test('is not made twice when the Paywall is closed and opened again', async () => {
+    await startPurchase(() => new Promise(() => {}))
+
+    await pressButton('Close')
+    await pressButton('Get Premium')
+    await pressButton('Yearly')
+
+    expect(purchase).toHaveBeenCalledTimes(1)
+  })
 })

@@ -42,11 +42,18 @@ export default function SignInScreen({ navigation }) {
   const { accountStore } = useStores()
   const [email, setEmail] = useState(accountStore.account?.email ?? '')
   const [code, setCode] = useState('')
-  const [isCodeSent, setIsCodeSent] = useState(false)
+  /** Null until the code step. */
+  const [codeIntroduction, setCodeIntroduction] = useState(null)
 
   const codeRequest = useRequest(async () => {
-    await accountStore.requestCode(email)
-    setIsCodeSent(true)
+    try {
+      await accountStore.requestCode(email)
+      setCodeIntroduction(`Enter the 6-digit code that we sent to ${email.trim()}. It works for 10 minutes.`)
+    } catch (error) {
+      // At the limit for new codes, the latest one may still work.
+      if (error.status !== 429) throw error
+      setCodeIntroduction(error.message)
+    }
   })
   const sessionRequest = useRequest(async () => {
     await accountStore.signIn({ email, code })
@@ -54,13 +61,13 @@ export default function SignInScreen({ navigation }) {
     if (navigation.isFocused()) navigation.goBack()
   })
 
-  function startOver() {
+  function resetForm() {
     setCode('')
-    setIsCodeSent(false)
+    setCodeIntroduction(null)
     sessionRequest.clearError()
   }
 
-  if (!isCodeSent) {
+  if (codeIntroduction === null) {
     return (
       <SignInStep
         key='email'
@@ -74,7 +81,7 @@ export default function SignInScreen({ navigation }) {
   return (
     <SignInStep
       key='code'
-      introduction={`Enter the 6-digit code that we sent to ${email.trim()}. It works for 10 minutes.`}
+      introduction={codeIntroduction}
       fieldProps={{
         label: 'Code',
         inputMode: 'numeric',
@@ -85,7 +92,7 @@ export default function SignInScreen({ navigation }) {
       submitLabel='Sign in'
       request={sessionRequest}
     >
-      <Button variant='text' label='Get a new code, or change email' onPress={startOver} />
+      <Button variant='text' label='Get a new code, or change email' onPress={resetForm} />
     </SignInStep>
   )
 }

@@ -10,7 +10,7 @@ let user
 beforeEach(async () => {
   stores = await createTestStores()
   user = await renderApp(stores)
-  await user.press(screen.getByRole('tab', { name: 'Preferences' }))
+  await user.press(screen.getByRole('button', { name: 'Preferences' }))
   await user.press(screen.getByRole('button', { name: 'Settings' }))
   await user.press(screen.getByRole('button', { name: /^Sign in/ }))
   fireEvent.changeText(screen.getByLabelText('Email'), 'cook@example.com')
@@ -32,4 +32,14 @@ test('a wrong code shows its error beside the field', async () => {
   await user.press(screen.getByRole('button', { name: 'Sign in' }))
 
   expect(await screen.findByRole('alert')).toHaveTextContent('That code is wrong.')
+})
+
+test('at the limit for new codes, the message shows with the field for the latest code', async () => {
+  const limitError = new ApiError('rate_limited', { status: 429, message: 'Use the latest one.' })
+  jest.spyOn(stores.apiClient, 'sendRequest').mockRejectedValueOnce(limitError)
+
+  await user.press(screen.getByRole('button', { name: 'Email me a code' }))
+
+  expect(await screen.findByLabelText('Code')).toBeOnTheScreen()
+  expect(screen.getByText('Use the latest one.')).toBeOnTheScreen()
 })

@@ -5,6 +5,7 @@ import { AccessibilityInfo } from 'react-native'
 import { mockAiReplies } from '../../../test/aiReplies'
 import { pressButton } from '../../../test/pressButton'
 import { renderApp } from '../../../test/renderApp'
+import { completeSignInScreen } from '../../../test/signInScreen'
 import { createTestStores, enableAssistant, signIn } from '../../../test/testStores'
 import { ApiError } from '../../api/ApiError'
 import { MAX_MESSAGE_LENGTH } from '../../domain/features/assistant/limits'
@@ -79,6 +80,41 @@ test.each([401, 403])('a %i opens the Paywall, and Edit then returns the message
   await pressButton('Edit')
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Leeks?')
+})
+
+describe('a message that was refused for an expired session', () => {
+  const entitlement = { plan: 'premium', expiresAt: null }
+  let requests
+
+  beforeEach(async () => {
+    const refusal = new ApiError('unauthorized', { status: 401, message: 'Refused.' })
+    requests = mockAiReplies(stores, refusal, { text: 'Braise them.' })
+    await sendMessage('Leeks?')
+    await act(() => stores.accountStore.expireSession(stores.accountStore.token))
+  })
+
+  test('is answered after signing in again', async () => {
+    await pressButton('Sign in again')
+    await completeSignInScreen(stores, { entitlement })
+
+    expect(await screen.findByText('Braise them.')).toBeOnTheScreen()
+  })
+
+  test('waits for the consent of another account that signs in', async () => {
+    await pressButton('Sign in again')
+    await completeSignInScreen(stores, { id: 'account-2', entitlement })
+
+    expect(await screen.findByText('Before you use the assistant')).toBeOnTheScreen()
+    expect(requests).toHaveLength(1)
+  })
+
+  test('loses its error after a later sign-in elsewhere', async () => {
+    await pressButton('Close')
+
+    await act(() => signIn(stores, entitlement))
+
+    expect(await screen.findByText('This message has no reply yet.')).toBeOnTheScreen()
+  })
 })
 
 test('a message past the limit is refused and not cut', async () => {
