@@ -2,6 +2,7 @@ import { adaptDishes, findDishByTitle, selectDish } from '../dishes.mjs'
 import { MAIN_FOODS } from '../foods.mjs'
 import { applyPreferences } from '../preferences.mjs'
 import { createTemplateDishes } from '../recipes/templates.mjs'
+import { applyRegister } from '../registers.mjs'
 import { isTextAllowed } from '../rules.mjs'
 import { containsPhrase, joinParagraphs } from '../text.mjs'
 import { answerAboutRecipe } from './recipeChat.mjs'
@@ -39,7 +40,7 @@ function presentDish(dish, { style, context }) {
   const { recipe, note, usedPreferenceIds } = applyPreferences(dish.recipe, context.preferences)
   return {
     text: joinParagraphs(dish.introduction, dish.isAdapted && ADAPTATION_NOTE, note),
-    recipe: { ...recipe, register: style.register ?? recipe.register },
+    recipe: applyRegister(recipe, style.register),
     usedPreferenceIds,
   }
 }
