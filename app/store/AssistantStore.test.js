@@ -204,7 +204,7 @@ describe('requestFix', () => {
   })
 
   test.each([
-    ['makes the form invalid', { ingredients: [], steps: [] }, "wasn't a complete recipe"],
+    ['empties the recipe', { ingredients: [], steps: [] }, "wasn't a complete recipe"],
     ['still breaks a rule', { steps: ['Beat the flour and eggs.', 'Top with peanuts.'] }, 'Peanut allergy (Maya)'],
     ['leaves the finding', { steps: ['Sift the flour twice.'] }, "couldn't fix this one"],
   ])('refuses a fix that %s', async (_, lines, expectedMessage) => {

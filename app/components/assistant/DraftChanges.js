@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react'
 
 import { useStores } from '../../context/StoresContext'
-import { diffRecipes } from '../../domain/features/assistant/diffRecipes'
+import { diffRecipes } from '../../domain/features/variants/compareRecipes'
 import { useErrorHandler } from '../../hooks/core/useErrorHandler'
 import Notice from '../core/Notice'
 import Section from '../core/Section'

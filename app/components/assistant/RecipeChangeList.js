@@ -1,19 +1,10 @@
 import { StyleSheet, View } from 'react-native'
 
+import { FIELD_LABELS } from '../../domain/features/variants/compareRecipes'
 import { spacing } from '../../style/tokens'
 import Card from '../core/Card'
 import Icon from '../core/Icon'
 import Text from '../core/Text'
-
-const FIELD_LABELS = {
-  title: 'Title',
-  servings: 'Servings',
-  drinkSpec: 'Build and glass',
-  name: 'Part name',
-  leadTimeMinutes: 'Lead time',
-  ingredients: 'Ingredients',
-  steps: 'Steps',
-}
 
 function getGroupLabel({ partName, field }) {
   return [partName, FIELD_LABELS[field]].filter(Boolean).join(' · ')
@@ -30,7 +21,7 @@ function ChangedLine({ text, isRemoved = false }) {
   )
 }
 
-/** @param {{ changes: import('../../domain/features/assistant/diffRecipes').RecipeChange[] }} props */
+/** @param {{ changes: import('../../domain/features/variants/compareRecipes').ComparisonRow[] }} props */
 export default function RecipeChangeList({ changes }) {
   return (
     <Card isOutlined style={styles.card}>

@@ -1,9 +1,9 @@
 import { UserFacingError } from '../../../lib/errors'
-import { createRecipeForm } from '../drafts/recipeForm'
+import { createRecipeForm, hasLines } from '../drafts/recipeForm'
 import { reviewDraft } from '../drafts/reviewDraft'
 import { validateRecipeForm } from '../drafts/validateRecipeForm'
 import { formatViolation } from '../rules/ruleText'
-import { diffRecipes } from './diffRecipes'
+import { diffRecipes } from '../variants/compareRecipes'
 import { listRecipeLines } from './listRecipeLines'
 
 /**
@@ -26,14 +26,15 @@ function createFixedForm(form, { parts, drinkSpec }) {
 
 /**
  * Checks the reply to a `fix_finding` request on `draft`, whose form must be valid. Throws a UserFacingError if the
- * reply would make the form invalid, writes a line that breaks one of `rules`, or leaves `finding` in place.
+ * reply would empty or invalidate the form, writes a line that breaks one of `rules`, or leaves `finding` in place.
  * @returns {Fix}
  */
 export function buildFix(draft, { finding, reply, rules }) {
   const { recipeText } = validateRecipeForm(draft.form)
   const form = createFixedForm(draft.form, reply.recipe)
   const review = reviewDraft({ ...draft, form }, rules)
-  if (!review) throw new UserFacingError("The assistant's fix wasn't a complete recipe, so nothing was changed.")
+  if (!review || !hasLines(form))
+    throw new UserFacingError("The assistant's fix wasn't a complete recipe, so nothing was changed.")
 
   const existingLines = listRecipeLines(recipeText)
   const addedViolation = review.certainViolations.find(({ lineText }) => !existingLines.includes(lineText))
