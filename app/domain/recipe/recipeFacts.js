@@ -1,9 +1,10 @@
 import { formatDuration } from '../parsing/durations/durations'
 import { capitalizeText } from '../text/strings'
 import { tokenizeText } from '../text/tokenizeText'
+import { formatOwnYield, formatYield, isCountedInYield } from './recipeYield'
 import { SERVING_NOUNS, SERVING_VERBS } from './yieldWords'
 
-/** @import { RecipeText } from './types' */
+/** @import { ParsedRecipe } from './types' */
 
 const TIME_LABELS = { prepMinutes: 'Prep', cookMinutes: 'Cook', totalMinutes: 'Total' }
 
@@ -19,11 +20,15 @@ function isServingsToken({ type, lemma, normalized }) {
 }
 
 /**
- * Returns the author's yield for display at `servings`, or null if it is only a number of servings.
- * @param {RecipeText} recipe
+ * Returns the author's yield for display at `servings`, or null if it adds nothing to formatYield.
+ * @param {ParsedRecipe} recipe
  */
-export function describeYield({ yieldText, servings: baseServings }, servings) {
+export function describeYield(recipe, servings) {
+  if (servings !== recipe.servings)
+    return isCountedInYield(recipe) ? null : formatOwnYield(recipe, { servings, units: 'original' })
+  const { yieldText } = recipe
+  if (isCountedInYield(recipe) && yieldText.endsWith(formatYield(recipe, servings))) return null
   const tokens = tokenizeText(yieldText ?? '').filter(token => !isServingsToken(token))
   if (tokens.length === 0 || (tokens.length === 1 && tokens[0].type === 'number')) return null
-  return capitalizeText(servings === baseServings ? yieldText : `${yieldText} before scaling`)
+  return capitalizeText(yieldText)
 }

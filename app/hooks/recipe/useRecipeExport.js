@@ -5,7 +5,7 @@ import { buildFileName } from '../../domain/features/sharing/buildFileName'
 import { buildRecipeDocument } from '../../domain/features/sharing/buildRecipeDocument'
 import { renderHtml } from '../../domain/features/sharing/renderHtml'
 import { renderText } from '../../domain/features/sharing/renderText'
-import { getCurrentServings } from '../../domain/recipe/servings'
+import { getViewOptions } from '../../domain/recipe/scaling'
 import { FONT_SOURCES } from '../../style/fontSources'
 import { buildPrintStylesheet } from '../../style/printStylesheet'
 import { fonts } from '../../style/tokens'
@@ -23,7 +23,7 @@ export function useRecipeExport(recipe) {
   const { photoStore, ruleStore, settingsStore } = useStores()
 
   function buildDocument(rules, advice) {
-    const options = { servings: getCurrentServings(recipe), units: settingsStore.units, rules, advice }
+    const options = { ...getViewOptions(recipe, settingsStore.units), scaleTarget: recipe.scaleTarget, rules, advice }
     return buildRecipeDocument(recipe.variant.parsedRecipe, options)
   }
 

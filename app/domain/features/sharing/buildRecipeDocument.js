@@ -1,9 +1,11 @@
 import { listAdvice } from '../../recipe/advice'
 import { buildDisplayRecipe } from '../../recipe/buildDisplayRecipe'
+import { formatDisplayLine } from '../../recipe/formatDisplayLine'
 import { describeLeadTime, getPartName } from '../../recipe/parts'
 import { describeYield, listStatedTimes } from '../../recipe/recipeFacts'
+import { formatYield } from '../../recipe/recipeYield'
+import { describeScale } from '../../recipe/scaling'
 import { getScalingAdvice } from '../../recipe/scalingAdvice'
-import { formatServings } from '../../recipe/servings'
 import { EFFORT_LABELS, REGISTER_LABELS } from '../../recipe/styles'
 import { describeDrink } from '../drinks/describeDrink'
 import { findRuleViolations } from '../rules/findRuleViolations'
@@ -15,7 +17,7 @@ import { LABEL_REMINDER, WARNING_TITLES } from '../rules/warningText'
  * @typedef {object} RecipeDocument
  * @property {string} title
  * @property {string} subtitle
- * @property {string[]} factLines The author's yield and times. Our estimate stays on the phone.
+ * @property {string[]} factLines The scale, and the author's yield and times. Our estimate stays on the phone.
  * @property {string[]} descriptionLines
  * @property {string[]} noteLines The author's notes.
  * @property {{ title: string, lines: string[] }[]} warnings
@@ -37,17 +39,19 @@ import { LABEL_REMINDER, WARNING_TITLES } from '../rules/warningText'
  * @property {(DisplayLine & { number?: number })[]} steps A heading has no `number`.
  */
 
-function formatSubtitle({ register, effort, servings: baseServings }, servings) {
-  const servingsText = formatServings(servings) + (servings === baseServings ? '' : ` (scaled from ${baseServings})`)
-  return [servingsText, REGISTER_LABELS[register], EFFORT_LABELS[effort]].filter(Boolean).join(' · ')
+function formatSubtitle(parsedRecipe, servings) {
+  const { register, effort } = parsedRecipe
+  return [formatYield(parsedRecipe, servings), REGISTER_LABELS[register], EFFORT_LABELS[effort]]
+    .filter(Boolean)
+    .join(' · ')
 }
 
 /** Quotes each line as displayed, so that a warning never contradicts the scaled ingredient list. */
 function formatWarningLine(violation, displayParts) {
   const { location } = violation
   if (!location) return formatViolation(violation)
-  const { text } = displayParts[location.partIndex][location.field][location.lineIndex]
-  return formatViolation({ ...violation, lineText: text })
+  const line = displayParts[location.partIndex][location.field][location.lineIndex]
+  return formatViolation({ ...violation, lineText: formatDisplayLine(line) })
 }
 
 function listWarnings(violations, displayParts) {
@@ -76,18 +80,22 @@ function buildDocumentPart(part, partIndex, parts) {
 
 /**
  * @param {import('../../recipe/types').ParsedRecipe} parsedRecipe
- * @param {{ servings: number, units: 'imperial' | 'metric', rules: object[], advice?: object }} options `advice` has the
- *   `labelChecks` and `safetyNotes` of the variant.
+ * @param {{ servings: number, units: string, scaleTarget?: ?string, rules: object[], advice?: object }} options
+ *   `advice` has the `labelChecks` and `safetyNotes` of the variant.
  * @returns {RecipeDocument}
  */
-export function buildRecipeDocument(parsedRecipe, { servings, units, rules, advice = {} }) {
+export function buildRecipeDocument(parsedRecipe, { servings, units, scaleTarget, rules, advice = {} }) {
   const { title, drinkSpec, techniqueSummary, substitutionLadder, sourceName, sourceUrl } = parsedRecipe
   const source = [sourceName, sourceUrl].filter(Boolean).join(', ')
   const { parts } = buildDisplayRecipe(parsedRecipe, { servings, units })
   return {
     title,
     subtitle: formatSubtitle(parsedRecipe, servings),
-    factLines: [describeYield(parsedRecipe, servings), listStatedTimes(parsedRecipe).join(' · ')].filter(Boolean),
+    factLines: [
+      describeScale(parsedRecipe, servings, scaleTarget),
+      describeYield(parsedRecipe, servings),
+      listStatedTimes(parsedRecipe).join(' · '),
+    ].filter(Boolean),
     descriptionLines: splitParagraphs(parsedRecipe.description),
     noteLines: splitParagraphs(parsedRecipe.authorNotes),
     advice: listAdvice(advice),

@@ -32,7 +32,7 @@ test('the text holds every part at the chosen servings and units', () => {
   }
 
   expect(renderText(buildDocument(fields, { servings: 8, units: 'metric' })).split('\n\n')).toEqual([
-    'Pancakes\n8 servings (scaled from 4) · Diner',
+    'Pancakes\n8 servings · Diner\nScaled 2× from 4 servings',
     'Technique\nRest it cold.',
     'DOUGH\nStart 24 h ahead',
     'Ingredients\n• 720 ml flour',
@@ -79,6 +79,10 @@ describe.each([
 
   test('has no empty section for a recipe with only a title', () => {
     expect(renderDocument(buildDocument({ ingredients: [], steps: [] }))).not.toMatch(/Ingredients|Steps|Notes/)
+  })
+
+  test('marks a weight that was converted from a volume', () => {
+    expect(renderDocument(buildDocument({ ingredients: ['1 cup sugar'] }, { units: 'weight' }))).toContain('≈200 g')
   })
 
   test('cautions about a scaled bake', () => {

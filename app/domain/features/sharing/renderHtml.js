@@ -1,13 +1,16 @@
+import { formatSegment } from '../../recipe/formatDisplayLine'
 import { markup } from './markup'
 
-function renderSegment({ type, text }) {
+function renderSegment(segment) {
+  const { type } = segment
+  const text = formatSegment(segment)
   if (type === 'amount') return markup`<b>${text}</b>`
   return type === 'note' ? markup`<span class="muted">${text}</span>` : text
 }
 
-function renderLine({ isHeading, text, segments, number }) {
+function renderLine({ isHeading, text, segments, hint, number }) {
   if (isHeading) return markup`<h4>${text}</h4>`
-  const content = segments.map(renderSegment)
+  const content = [segments.map(renderSegment), hint && markup` <small>${hint}</small>`]
   if (!number) return markup`<p class="ingredient">${content}</p>`
   return markup`<p class="step"><b class="step-number">${number}</b> ${content}</p>`
 }

@@ -1,3 +1,5 @@
+import { formatDisplayLine } from '../../recipe/formatDisplayLine'
+
 function joinLines(lines) {
   return lines.filter(Boolean).join('\n')
 }
@@ -6,9 +8,10 @@ function renderList(title, lines) {
   return lines.length > 0 && joinLines([title, ...lines])
 }
 
-function renderLine({ isHeading, text, number }) {
+function renderLine(line) {
+  const { isHeading, text, number } = line
   if (isHeading) return text.endsWith(':') ? text : `${text}:`
-  return number ? `${number}. ${text}` : `• ${text}`
+  return `${number ? `${number}.` : '•'} ${formatDisplayLine(line)}`
 }
 
 function renderPart({ title, leadTime, ingredients, steps }) {
