@@ -1,6 +1,10 @@
-import { useBreakpoints } from '../../style/useBreakpoints'
+import { StyleSheet, View } from 'react-native'
+
 import { getCurrentServings } from '../../domain/recipe/servings'
+import { spacing } from '../../style/tokens'
+import { useBreakpoints } from '../../style/useBreakpoints'
 import Text from '../core/Text'
+import CoverPhoto from '../photos/CoverPhoto'
 import RecipePhoto from '../photos/RecipePhoto'
 import VariantPicker from '../variants/VariantPicker'
 import RecipeFacts from './RecipeFacts'
@@ -12,14 +16,38 @@ const MAX_DISPLAY_TITLE_LENGTH = 24
 export default function RecipeHeadline({ recipe }) {
   const { isWide } = useBreakpoints()
   const { parsedRecipe } = recipe.variant
-  const { title } = parsedRecipe
-  return (
+  const titleVariant = isWide || parsedRecipe.title.length <= MAX_DISPLAY_TITLE_LENGTH ? 'display' : 'title'
+  const title = <Text variant={titleVariant}>{parsedRecipe.title}</Text>
+  const details = (
     <>
-      <RecipePhoto recipe={recipe}>
-        <Text variant={isWide || title.length <= MAX_DISPLAY_TITLE_LENGTH ? 'display' : 'title'}>{title}</Text>
-      </RecipePhoto>
       <RecipeFacts parsedRecipe={parsedRecipe} servings={getCurrentServings(recipe)} rating={recipe.rating} />
       {recipe.variantSummaries.length > 1 && <VariantPicker recipe={recipe} />}
     </>
   )
+
+  if (isWide && recipe.photoId) {
+    return (
+      <View style={styles.columns}>
+        <View style={styles.photoColumn}>
+          <CoverPhoto recipe={recipe} />
+        </View>
+        <View style={styles.textColumn}>
+          {title}
+          {details}
+        </View>
+      </View>
+    )
+  }
+  return (
+    <>
+      <RecipePhoto recipe={recipe}>{title}</RecipePhoto>
+      {details}
+    </>
+  )
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
+  photoColumn: { flex: 2 },
+  textColumn: { flex: 3, gap: spacing.md },
+})

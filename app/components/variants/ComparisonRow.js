@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 
-import { diffLineWords } from '../../domain/features/variants/diffLineWords'
+import { diffLineWords, elideUnchangedWords } from '../../domain/features/variants/diffLineWords'
 import { getHeadingTitle } from '../../domain/text/headings'
 import { createStyles } from '../../style/createStyles'
 import { radii, spacing } from '../../style/tokens'
@@ -18,12 +18,13 @@ function splitSegments({ type, before, after }) {
   }
 }
 
-function Cell({ segments, isMuted, caption }) {
+function Cell({ segments, isMuted, isAbridged, caption }) {
   const styles = useStyles()
+  const visibleSegments = segments && isAbridged ? elideUnchangedWords(segments) : segments
   return (
     <View style={styles.cell}>
       <Text color={isMuted || !segments ? 'textMuted' : 'text'}>
-        {segments?.map(({ text, isChanged }, index) => (
+        {visibleSegments?.map(({ text, isChanged }, index) => (
           <Span key={index} isBold={isChanged} color={isChanged ? 'accent' : undefined}>
             {text}
           </Span>
@@ -38,8 +39,8 @@ function Cell({ segments, isMuted, caption }) {
   )
 }
 
-/** @param {{ row: import('../../domain/features/variants/compareRecipes').ComparisonRow }} props */
-export default function ComparisonRow({ row }) {
+/** @param {{ row: import('../../domain/features/variants/compareRecipes').ComparisonRow, isAbridged: boolean }} props */
+export default function ComparisonRow({ row, isAbridged }) {
   const styles = useStyles()
   const { type, before, after } = row
   const segments = splitSegments(row)
@@ -47,8 +48,13 @@ export default function ComparisonRow({ row }) {
   const label = type === 'changed' ? `Changed from ${before} to ${after}` : `${TYPE_LABELS[type]}: ${after ?? before}`
   return (
     <View accessible role='group' aria-label={label} style={[styles.row, !isUnchanged && styles.changedRow]}>
-      <Cell segments={segments.before} isMuted={isUnchanged} />
-      <Cell segments={segments.after} isMuted={isUnchanged} caption={type === 'moved' && TYPE_LABELS.moved} />
+      <Cell segments={segments.before} isAbridged={isAbridged} isMuted={isUnchanged} />
+      <Cell
+        segments={segments.after}
+        isAbridged={isAbridged}
+        isMuted={isUnchanged}
+        caption={type === 'moved' && TYPE_LABELS.moved}
+      />
     </View>
   )
 }

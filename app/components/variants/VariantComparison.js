@@ -15,6 +15,11 @@ const SCOPE_OPTIONS = [
   { value: 'all', label: 'Whole recipe' },
 ]
 
+/** Leaves out the fields of the whole recipe, such as its title, while they are unchanged. */
+function isChangedOrPartRow({ type, partName }) {
+  return type !== 'unchanged' || partName !== null
+}
+
 function getSectionTitle({ partName, field }) {
   return [partName, FIELD_LABELS[field]].filter(Boolean).join(' · ')
 }
@@ -24,7 +29,7 @@ export default function VariantComparison({ beforeText, afterText }) {
   const [scope, setScope] = useState('differences')
   const rows = useMemo(() => compareRecipes(beforeText, afterText), [beforeText, afterText])
   const differences = rows.filter(row => row.type !== 'unchanged')
-  const sections = groupItems(scope === 'all' ? rows : differences, getSectionTitle)
+  const sections = groupItems(scope === 'all' ? rows.filter(isChangedOrPartRow) : differences, getSectionTitle)
 
   return (
     <ScrollBody hasColumns>
@@ -36,7 +41,7 @@ export default function VariantComparison({ beforeText, afterText }) {
       {sections.map(sectionRows => (
         <Section key={getSectionTitle(sectionRows[0])} title={getSectionTitle(sectionRows[0])}>
           {sectionRows.map((row, index) => (
-            <ComparisonRow key={index} row={row} />
+            <ComparisonRow key={index} row={row} isAbridged={scope === 'differences'} />
           ))}
         </Section>
       ))}

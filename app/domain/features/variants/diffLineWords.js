@@ -6,6 +6,7 @@ import { diffArrays } from 'diff'
 const TOKEN = /\d+(?: \d+\/\d+|[.,/]\d+)?|[\p{L}\p{M}]+|[^]/gu
 /** Bounds the quadratic cost of a diff. Texts that differ in more tokens count as wholly changed. */
 const MAX_EDIT_LENGTH = 200
+const CONTEXT_WORD_COUNT = 6
 
 function joinSegments(runs) {
   const segments = []
@@ -29,4 +30,18 @@ export function diffLineWords(beforeText, afterText) {
     { value: [afterText], added: true },
   ]
   return { before: joinSegments(runs.filter(run => !run.added)), after: joinSegments(runs.filter(run => !run.removed)) }
+}
+
+/**
+ * Shortens each long unchanged segment to the words beside a change.
+ * @param {DiffSegment[]} segments
+ */
+export function elideUnchangedWords(segments) {
+  return segments.map((segment, index) => {
+    const words = segment.text.split(' ')
+    if (segment.isChanged || segments.length === 1 || words.length <= 3 * CONTEXT_WORD_COUNT) return segment
+    const firstWords = index > 0 ? words.slice(0, CONTEXT_WORD_COUNT) : []
+    const lastWords = index < segments.length - 1 ? words.slice(-CONTEXT_WORD_COUNT) : []
+    return { ...segment, text: [...firstWords, '…', ...lastWords].join(' ') }
+  })
 }
