@@ -1,4 +1,13 @@
-import { createRecipe, getField, getHeading, getRadio, getText, launchApp, pressButton, typeRecipe } from './support/actions'
+import {
+  createRecipe,
+  getField,
+  getHeading,
+  getRadio,
+  getText,
+  launchApp,
+  pressButton,
+  typeRecipe,
+} from './support/actions'
 import { expect, test } from './support/fixtures'
 
 const CAKE = {

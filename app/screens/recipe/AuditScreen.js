@@ -16,6 +16,7 @@ import RecipeAdvice from '../../components/recipe/RecipeAdvice'
 import LabelReminder from '../../components/rules/LabelReminder'
 import RuleWarnings from '../../components/rules/RuleWarnings'
 import { useStores } from '../../context/StoresContext'
+import { hasLines } from '../../domain/features/drafts/recipeForm'
 import { reviewDraft } from '../../domain/features/drafts/reviewDraft'
 import { formatViolation } from '../../domain/features/rules/ruleText'
 import { useAssumedFields } from '../../hooks/drafts/useAssumedFields'
@@ -23,6 +24,7 @@ import { useDraftActions } from '../../hooks/drafts/useDraftActions'
 
 function summarizeReview({ recipeText, openFindings, violations }) {
   const count = openFindings.length + violations.length
+  if (count === 0 && !hasLines(recipeText)) return `${recipeText.title} has no ingredients or steps to check.`
   if (count === 0) return `Nothing to fix in ${recipeText.title}.`
   return `${count} ${count === 1 ? 'thing' : 'things'} to look at in ${recipeText.title}.`
 }
