@@ -2,6 +2,7 @@ import { createDocumentLoader } from '../html/parseHtml.js'
 import { removeHeadingPrefix } from '../html/textLines.js'
 import { normalizeImageUrl } from './fields/imageUrl.js'
 import { normalizeIngredients } from './fields/ingredients.js'
+import { normalizeMinutes } from './fields/minutes.js'
 import { readFirstLines } from './fields/readLines.js'
 import { removeRepetition } from './fields/removeRepetition.js'
 import { normalizeSteps } from './fields/steps.js'
@@ -9,11 +10,14 @@ import { normalizeYieldText } from './fields/yieldText.js'
 import { findJsonLdRecipes } from './jsonLd.js'
 import { findMicrodataRecipes } from './microdata.js'
 import { normalizeTitle } from './pageTitle.js'
+import { mayHavePartialList, selectFullerLists } from './partialLists.js'
+import { scanCardNotes, scanOpenGraphImage } from './scanSource.js'
 import { normalizeTerm, TERMS_BY_FIELD, toArray } from './schemaOrg.js'
 import { readVisibleRecipe } from './visibleRecipe.js'
 
 // In order of cost. Each returns schema.org Recipe nodes, and supplies only the fields that earlier ones left empty.
 const MARKUP_STRATEGIES = [page => findJsonLdRecipes(page.html), page => findMicrodataRecipes(page.loadDocument())]
+const MAX_TEXT_FIELD_LENGTH = 30_000
 
 function isEmpty(value) {
   return toArray(value).length === 0
@@ -24,12 +28,23 @@ function normalizeFields(node) {
   const listValues = field => TERMS_BY_FIELD[field].map(term => valuesByTerm.get(term))
   const title = normalizeTitle(removeHeadingPrefix(readFirstLines(...listValues('title'))[0] ?? ''))
   const selectList = lists => removeRepetition(lists.find(lines => lines.length > 0) ?? [], title)
+  const readText = field =>
+    readFirstLines(...listValues(field))
+      .join('\n')
+      .slice(0, MAX_TEXT_FIELD_LENGTH) || null
+  const authorNames = toArray(listValues('sourceName')).map(author => author.name ?? author.textContent ?? author)
   return {
     title,
     ingredients: selectList(listValues('ingredients').map(normalizeIngredients)),
     steps: selectList(listValues('steps').map(normalizeSteps)),
     yieldText: normalizeYieldText(listValues('yieldText')),
-    imageUrl: normalizeImageUrl(listValues('imageUrl')),
+    imageUrl: listValues('imageUrl').map(normalizeImageUrl).find(Boolean) ?? null,
+    description: readText('description'),
+    authorNotes: readText('authorNotes'),
+    sourceName: normalizeTitle(readFirstLines(...authorNames)[0] ?? ''),
+    prepMinutes: normalizeMinutes(listValues('prepMinutes')),
+    cookMinutes: normalizeMinutes(listValues('cookMinutes')),
+    totalMinutes: normalizeMinutes(listValues('totalMinutes')),
   }
 }
 
@@ -62,21 +77,38 @@ function readMarkupFields(page) {
   return fields
 }
 
+function completeFields(markupFields, { html, loadDocument }) {
+  const hasAllFields = hasRequiredFields(markupFields)
+  if (hasAllFields && !mayHavePartialList(html, markupFields)) return { ...markupFields, hasCompleteMarkup: true }
+
+  const visibleFields = normalizeFields(readVisibleRecipe(loadDocument()))
+  const fullerLists = selectFullerLists(markupFields, visibleFields)
+  const hasCompleteMarkup = hasAllFields && Object.keys(fullerLists).length === 0
+  return { ...fillEmptyFields(markupFields, visibleFields), ...fullerLists, hasCompleteMarkup }
+}
+
 /**
- * Returns the RecipeText of a page with schema.org Recipe markup, plus `yieldText`, `imageUrl` and `hasCompleteMarkup`.
- * What the page displays fills the gaps of incomplete markup. Returns null if there is no markup, or neither ingredients
- * nor steps. Sections stay in one part, as "# " headings. The device derives `servings` and `kind`.
+ * Returns the RecipeText of a page with schema.org Recipe markup, plus `imageUrl` and `hasCompleteMarkup`. What the page
+ * displays fills the gaps of incomplete markup. Returns null if there is no markup, or neither ingredients nor steps.
+ * Sections stay in one part, as "# " headings. The device derives `servings` and `kind`.
  */
 export function extractRecipe(html, loadDocument = createDocumentLoader(html)) {
-  const markupFields = readMarkupFields({ html, loadDocument })
+  const page = { html, loadDocument }
+  const markupFields = readMarkupFields(page)
   if (!markupFields) return null
 
-  const hasCompleteMarkup = hasRequiredFields(markupFields)
-  const { title, ingredients, steps, yieldText, imageUrl } = hasCompleteMarkup
-    ? markupFields
-    : fillEmptyFields(markupFields, normalizeFields(readVisibleRecipe(loadDocument())))
+  const { ingredients, steps, ...fields } = completeFields(markupFields, page)
   if (!hasAnyList({ ingredients, steps })) return null
 
-  const parts = [{ name: '', leadTimeMinutes: 0, ingredients, steps }]
-  return { title: title ?? '', kind: 'food', servings: null, parts, yieldText, imageUrl, hasCompleteMarkup }
+  return {
+    ...fields,
+    title: fields.title ?? '',
+    kind: 'food',
+    servings: null,
+    parts: [{ name: '', leadTimeMinutes: 0, ingredients, steps }],
+    description: fields.description === fields.title ? null : fields.description,
+    authorNotes: fields.authorNotes ?? scanCardNotes(html),
+    imageUrl: fields.imageUrl ?? scanOpenGraphImage(html),
+    totalMinutes: fields.totalMinutes ?? normalizeMinutes((fields.prepMinutes ?? 0) + (fields.cookMinutes ?? 0)),
+  }
 }

@@ -2,6 +2,7 @@ import { describe, expect, test, vi } from 'vitest'
 
 import { createJsonLdPage, RECIPE_NODE } from '../../../test/support/recipePages.js'
 import { extractRecipe } from './extractRecipe.js'
+import { MAX_REPAIRED_LENGTH } from './jsonLd.js'
 
 const RECIPE_JSON = JSON.stringify(RECIPE_NODE)
 const INGREDIENTS = ['2 leeks', '500 ml stock']
@@ -20,6 +21,12 @@ describe('JSON-LD', () => {
       servings: null,
       parts: [{ name: '', leadTimeMinutes: 0, ingredients: INGREDIENTS, steps: STEPS }],
       yieldText: '4 bowls',
+      description: null,
+      authorNotes: null,
+      sourceName: null,
+      prepMinutes: null,
+      cookMinutes: null,
+      totalMinutes: null,
       imageUrl: '/soup.jpg',
       hasCompleteMarkup: true,
     })
@@ -89,6 +96,47 @@ describe('JSON-LD', () => {
   })
 })
 
+describe('details', () => {
+  test('include the description, the author and the times', () => {
+    const node = { description: 'Cheap &amp; warm.', author: { name: 'Ada' }, prepTime: 'PT5M', totalTime: 'PT1H' }
+    expect(extractRecipe(createJsonLdPage(node))).toMatchObject({
+      description: 'Cheap & warm.',
+      sourceName: 'Ada',
+      prepMinutes: 5,
+      cookMinutes: null,
+      totalMinutes: 60,
+    })
+  })
+
+  test('give the sum of the times where the total is missing', () => {
+    expect(extractRecipe(createJsonLdPage({ prepTime: 'PT5M', cookTime: 'PT20M' })).totalMinutes).toBe(25)
+  })
+
+  test("include the recipe card's notes, and no others", () => {
+    const body = `<span class="wprm-recipe-ingredient-notes">sliced</span><div class="comment-notes">Be kind.</div>
+      <div class="tasty-recipes-notes"><h3>Notes</h3><div><p>It freezes.</p><p>Add cream.</p></div></div><p>Share</p>`
+    expect(extractRecipe(createJsonLdPage({}, body)).authorNotes).toBe('It freezes.\nAdd cream.')
+  })
+
+  test('fall back to og:image', () => {
+    const body = '<meta property="og:image:width" content="9"><meta content="/a.jpg?b&amp;c" property="og:image">'
+    expect(extractRecipe(createJsonLdPage({ image: null }, body)).imageUrl).toBe('/a.jpg?b&c')
+  })
+})
+
+describe('malformed JSON-LD longer than MAX_REPAIRED_LENGTH', () => {
+  const LONG_JSON = JSON.stringify({ ...RECIPE_NODE, review: 'a'.repeat(MAX_REPAIRED_LENGTH) })
+
+  test('is read if it has only raw line breaks and trailing commas', () => {
+    const source = LONG_JSON.replace('2 leeks', '2 leeks\n').replace(/}$/, ',}')
+    expect(extractRecipe(wrapScript(source))).toMatchObject(EXPECTED_RECIPE)
+  })
+
+  test('is otherwise skipped', () => {
+    expect(extractRecipe(wrapScript(LONG_JSON.replaceAll('"', "'")))).toBeNull()
+  })
+})
+
 describe('microdata', () => {
   const NAME_HTML = '<h2 itemprop="name">Leek soup</h2>'
   const INGREDIENTS_HTML = wrapEach(INGREDIENTS, 'li', 'itemprop="recipeIngredient"')
@@ -121,6 +169,14 @@ describe('microdata', () => {
     [
       'a property on a list and on its entries',
       { steps: `<div itemprop="recipeInstructions">Print${STEPS_HTML}</div>` },
+    ],
+    [
+      'list items without end tags',
+      { ingredients: `<ul>${INGREDIENTS.map(line => `<li itemprop="recipeIngredient"><p>${line}`).join('')}</ul>` },
+    ],
+    [
+      'past deeply nested items with several properties',
+      { extra: `${'<div itemprop="item text" itemscope>'.repeat(900)}${'</div>'.repeat(900)}` },
     ],
     ['lists that are marked up twice', { extra: INGREDIENTS_HTML + STEPS_HTML }],
     ['lists after a stray end tag', { name: `${NAME_HTML}</div>` }],
@@ -185,6 +241,19 @@ describe('incomplete markup', () => {
       ...EXPECTED_RECIPE,
       hasCompleteMarkup: false,
     })
+  })
+
+  test('takes the displayed steps if it has only their titles', () => {
+    const html = createJsonLdPage({ recipeInstructions: ['Soften the leeks', 'Simmer'] }, LABELLED_LISTS)
+    expect(extractRecipe(html)).toMatchObject({ ...EXPECTED_RECIPE, hasCompleteMarkup: false })
+  })
+
+  test.each([
+    ['takes a further group of displayed ingredients', ['50 g walnuts', '2 tbsp oil', '1 tsp salt'], 5],
+    ['ignores the same ingredients displayed in other units', ['1 lb leeks', '2 cups stock', '16 oz stock'], 2],
+  ])('%s', (_, extraLines, expectedCount) => {
+    const body = `<h2>Ingredients</h2><ul>${wrapEach([...INGREDIENTS, ...extraLines], 'li')}</ul>`
+    expect(extractRecipe(createJsonLdPage({}, body)).parts[0].ingredients).toHaveLength(expectedCount)
   })
 
   test("is completed with the page's title", () => {

@@ -1,4 +1,5 @@
 import { escapeText } from 'entities'
+import { DomUtils } from 'htmlparser2'
 
 import { renderLines } from '../html/renderLines.js'
 import { isRecipeType, normalizeTerm, removeNamespace, TERMS_BY_FIELD } from './schemaOrg.js'
@@ -9,6 +10,12 @@ const SYNTAXES = [
   { typeAttribute: 'typeof', propertyAttribute: 'property' },
 ]
 const LIST_TERMS = [...TERMS_BY_FIELD.ingredients, ...TERMS_BY_FIELD.steps]
+const NESTED_ITEM_TERMS = 'text item itemlistelement url contenturl width height value amount quantity unit unittext'
+// With MAX_ITEM_DEPTH and MAX_RECIPE_COUNT, reading only known terms bounds how often any element is rendered.
+const KNOWN_TERMS = new Set([...Object.values(TERMS_BY_FIELD).flat(), ...NESTED_ITEM_TERMS.split(' ')])
+// A list, a section, a step and a direction
+const MAX_ITEM_DEPTH = 4
+const MAX_RECIPE_COUNT = 10
 
 function readTokens(element, attribute) {
   return element.attribs[attribute]?.match(/\S+/g) ?? []
@@ -24,66 +31,86 @@ function renderText(element) {
   return escapeText(renderLines(element).join('\n'))
 }
 
-/** Returns the properties below `scope`, excluding those of nested items. */
-function findProperties(scope, syntax) {
-  return scope.children
-    .filter(child => child.attribs)
-    .flatMap(element => [
-      ...listOwnProperties(element, syntax),
-      ...(isItem(element, syntax) ? [] : findProperties(element, syntax)),
-    ])
-}
-
+/** An item takes only its first known property, so that it is read once. */
 function listOwnProperties(element, syntax) {
   const names = readTokens(element, syntax.propertyAttribute).map(removeNamespace)
-  return names.map(name => ({ name, term: normalizeTerm(name), element }))
+  const namesByTerm = new Map(names.map(name => [normalizeTerm(name), name]))
+  const properties = Array.from(namesByTerm, ([term, name]) => ({ name, term, element, isList: false }))
+  return properties.filter(({ term }) => KNOWN_TERMS.has(term)).slice(0, isItem(element, syntax) ? 1 : undefined)
 }
 
-function countProperties(scope, term, syntax) {
-  return findProperties(scope, syntax).filter(property => property.term === term).length
+/**
+ * Returns the properties below `scope` in one walk. `isList` marks an element whose descendants repeat its property.
+ * @param {(itemProperties: object[]) => boolean} [entersItem] Whether to include the properties of a nested item.
+ */
+function findProperties(scope, syntax, entersItem = () => false) {
+  const properties = []
+  const visitChildren = (parent, ancestorsByTerm) => {
+    for (const element of parent.children.filter(child => child.attribs)) {
+      const ownProperties = listOwnProperties(element, syntax)
+      const nextAncestorsByTerm = ownProperties.length > 0 ? new Map(ancestorsByTerm) : ancestorsByTerm
+      for (const property of ownProperties) {
+        if (ancestorsByTerm.has(property.term)) ancestorsByTerm.get(property.term).isList = true
+        nextAncestorsByTerm.set(property.term, property)
+        properties.push(property)
+      }
+      if (!isItem(element, syntax) || entersItem(ownProperties)) visitChildren(element, nextAncestorsByTerm)
+    }
+  }
+  visitChildren(scope, new Map())
+  return properties
+}
+
+function isRow(element) {
+  return ['li', 'tr'].includes(element?.name)
+}
+
+function findIngredientRow({ term, element }) {
+  if (!TERMS_BY_FIELD.ingredients.includes(term)) return null
+  return [element.parent, element.parent.parent].find(isRow) ?? null
 }
 
 /** Some templates mark only the food, and leave its amount beside it in the list item or table row. */
-function renderIngredient({ term, element }, syntax) {
+function renderIngredient(element, row) {
   const text = renderText(element)
-  const row = [element.parent, element.parent.parent].find(ancestor => ['li', 'tr'].includes(ancestor?.name))
-  if (!row || /^\p{N}/u.test(text) || countProperties(row, term, syntax) > 1) return text
+  if (/^\p{N}/u.test(text) || DomUtils.existsOne(isRow, row.children)) return text
   const rowText = renderText(row)
   return /\p{N}/u.test(rowText) && !rowText.includes('\n') ? rowText : text
 }
 
-function readText(property, syntax) {
-  const { content, src, href, 'data-src': lazySource } = property.element.attribs
-  if (content) return content
-  if (['image', 'url'].includes(property.term)) return lazySource ?? src ?? href
-  const isIngredient = TERMS_BY_FIELD.ingredients.includes(property.term)
-  return isIngredient ? renderIngredient(property, syntax) : renderText(property.element)
+/** @param {object | null} row The row in which the property is the only ingredient. */
+function readText({ term, element }, row) {
+  const { content, datetime, src, href, 'data-src': lazySource } = element.attribs
+  if (content || datetime) return content || datetime
+  if (['image', 'url'].includes(term)) return lazySource ?? src ?? href
+  return row ? renderIngredient(element, row) : renderText(element)
 }
 
-/** Returns null for a list whose entries repeat its property, so that each is read once. */
-function readValue(property, syntax) {
-  const { term, element } = property
-  if (!isItem(element, syntax)) return countProperties(element, term, syntax) > 0 ? null : readText(property, syntax)
-  return { textContent: readText(property, syntax), ...readItem(findProperties(element, syntax), syntax) }
-}
+function readItem(properties, syntax, depth = 0) {
+  const rows = properties.map(findIngredientRow)
+  const countsByRow = new Map()
+  for (const row of rows) countsByRow.set(row, (countsByRow.get(row) ?? 0) + 1)
 
-function readItem(properties, syntax) {
-  const valuesByName = new Map()
-  for (const property of properties) {
-    if (!valuesByName.has(property.name)) valuesByName.set(property.name, [])
-    valuesByName.get(property.name).push(readValue(property, syntax))
+  function readValue(property, row) {
+    const { element, isList } = property
+    if (!isItem(element, syntax)) return isList ? null : readText(property, row)
+    const members = depth < MAX_ITEM_DEPTH ? readItem(findProperties(element, syntax), syntax, depth + 1) : {}
+    return { textContent: readText(property, row), ...members }
   }
-  return Object.fromEntries(valuesByName)
+
+  const item = {}
+  properties.forEach((property, index) => {
+    item[property.name] ??= []
+    item[property.name].push(readValue(property, countsByRow.get(rows[index]) === 1 ? rows[index] : null))
+  })
+  return item
 }
 
 /** An `itemref`, or a stray or missing end tag, leaves the lists outside the scope of the page's only recipe. */
 function readPageLists($, syntax) {
-  const elements = $(`[${syntax.propertyAttribute}]`).toArray()
-  const properties = elements.flatMap(element => listOwnProperties(element, syntax))
-  return readItem(
-    properties.filter(({ term }) => LIST_TERMS.includes(term)),
-    syntax,
-  )
+  const isListProperty = ({ term }) => LIST_TERMS.includes(term)
+  const properties = findProperties($.root()[0], syntax, itemProperties => !itemProperties.some(isListProperty))
+  return readItem(properties.filter(isListProperty), syntax)
 }
 
 /** Returns the page's microdata and RDFa Recipe items, in the shape of JSON-LD nodes. */
@@ -92,6 +119,7 @@ export function findMicrodataRecipes($) {
     const items = $(`[${syntax.typeAttribute}]`)
       .toArray()
       .filter(element => readTokens(element, syntax.typeAttribute).some(isRecipeType))
+      .slice(0, MAX_RECIPE_COUNT)
       .map(scope => readItem(findProperties(scope, syntax), syntax))
     return items.length === 1 ? { ...readPageLists($, syntax), ...items[0] } : items
   })

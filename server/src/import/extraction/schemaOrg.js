@@ -7,6 +7,12 @@ export const TERMS_BY_FIELD = {
   steps: ['recipeinstructions', 'recipeinstruction', 'instructions', 'step', 'steps'],
   yieldText: ['recipeyield', 'yield'],
   imageUrl: ['image', 'thumbnailurl'],
+  description: ['description'],
+  authorNotes: ['recipenotes', 'notes'],
+  sourceName: ['author'],
+  prepMinutes: ['preptime'],
+  cookMinutes: ['cooktime', 'performtime'],
+  totalMinutes: ['totaltime'],
 }
 
 /** PHP encodes an array with gaps as an object with numeric keys, and some templates encode a list twice. */

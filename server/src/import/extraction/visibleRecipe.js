@@ -50,10 +50,13 @@ function isListOf(field, lines) {
   return entries.filter(IS_TYPICAL_ENTRY[field]).length >= Math.max(MIN_ENTRY_COUNT, entries.length / 2)
 }
 
-/** Where a section has list items, the text around them is controls and notes. Returns null if it holds no list. */
+/** The text around a section's list items is controls and notes, unless it is most of a method. Null if no list. */
 function readEntries(nodes, field) {
   const listNodes = findOutermost(nodes, element => element.name === 'li' || getHeadingLevel(element))
-  const candidates = [listNodes, nodes].map(entryNodes => entryNodes.flatMap(node => renderLines(node)))
+  const [itemLines, allLines] = [listNodes, nodes].map(entryNodes => entryNodes.flatMap(node => renderLines(node)))
+  const isMostlyProse = field === 'steps' && itemLines.join('').length * 2 < allLines.join('').length
+  const hasNumberedList = findOutermost(nodes, element => element.name === 'ol').length > 0
+  const candidates = isMostlyProse && !hasNumberedList ? [allLines, itemLines] : [itemLines, allLines]
   return candidates.find(lines => isListOf(field, lines)) ?? null
 }
 

@@ -1,10 +1,12 @@
 import { load } from 'cheerio/slim'
-import { DomHandler, Parser } from 'htmlparser2'
+import { DomHandler, DomUtils, Parser } from 'htmlparser2'
 
 /** Parsing time is quadratic in the nesting depth, and every tree walk recurses on it. */
 export const MAX_ELEMENT_DEPTH = 1000
 /** Bounds the memory of a tree: 5 MB of markup can hold a million elements. */
 export const MAX_ELEMENT_COUNT = 100_000
+
+const LIST_TAGS = new Set(['li', 'ul', 'ol', 'menu'])
 
 class LimitedDomHandler extends DomHandler {
   elementCount = 0
@@ -17,6 +19,15 @@ class LimitedDomHandler extends DomHandler {
       throw new RangeError(`Element count exceeds MAX_ELEMENT_COUNT (${MAX_ELEMENT_COUNT})`)
     }
     super.onopentag(name, attributes)
+    if (name === 'li') this.closePreviousItem()
+  }
+
+  /** The parser implies an </li> only where no other tag is open in the item, and would nest the next item in it. */
+  closePreviousItem() {
+    const item = this.tagStack.at(-1)
+    let ancestor = item.parent
+    while (ancestor && !LIST_TAGS.has(ancestor.name)) ancestor = ancestor.parent
+    if (ancestor?.name === 'li') DomUtils.appendChild(ancestor.parent, item)
   }
 }
 

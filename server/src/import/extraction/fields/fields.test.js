@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest'
 
 import { normalizeImageUrl } from './imageUrl.js'
 import { normalizeIngredients } from './ingredients.js'
+import { normalizeMinutes } from './minutes.js'
 import { readLines } from './readLines.js'
 import { normalizeSteps } from './steps.js'
 import { normalizeYieldText } from './yieldText.js'
@@ -145,9 +146,36 @@ describe('normalizeYieldText', () => {
   })
 })
 
+describe('normalizeMinutes', () => {
+  test.each([
+    ['PT1H30M', 90],
+    ['P0Y0M1DT0H5M0.000S', 1445],
+    ['PT2700S', 45],
+    ['1 hour 15 mins', 75],
+    ['1½ hours', 90],
+    ['20-25 minutes', 25],
+    [40, 40],
+    [{ minValue: 'PT10M', maxValue: 'PT15M' }, 15],
+    ['PT0S', null],
+    ['PT-471723H', null],
+    ['overnight', null],
+  ])('reads %j as %j', (value, expected) => {
+    expect(normalizeMinutes(value)).toBe(expected)
+  })
+})
+
 describe('normalizeImageUrl', () => {
   test.each([
     ['the first of a list', ['', '/a.jpg', '/b.jpg'], '/a.jpg'],
+    [
+      'the largest ImageObject',
+      [
+        { url: '/b.jpg', width: 300 },
+        { url: '/a.jpg', width: '1200', height: 900 },
+      ],
+      '/a.jpg',
+    ],
+    ['the original among crops', ['/a-225x225.jpg', '/a.jpg?resize=500%2C375', '/a.jpg'], '/a.jpg'],
     ['an ImageObject', { contentUrl: '/a.jpg' }, '/a.jpg'],
     ['an escaped query', '/a.jpg?w=1&amp;h=2&copy=3', '/a.jpg?w=1&h=2&copy=3'],
     ['an inline placeholder', 'data:image/gif;base64,AAAA', null],
