@@ -27,7 +27,7 @@ const VIOLATION_MODES = {
   rule_violation_always: { getViolation: getRuledOutFood, failsOnRetry: true },
 }
 
-export const MODES = ['normal', 'slow', 'refusal', 'malformed', ...Object.keys(VIOLATION_MODES)]
+export const MODES = ['normal', 'slow', 'refusal', 'malformed', 'no_images', ...Object.keys(VIOLATION_MODES)]
 
 /** Adds `item`, a food or a convention, to whichever field of `output` carries the answer. */
 function addViolation(output, item) {

@@ -7,6 +7,7 @@ import { createMessage, MODES } from './modes.mjs'
 // Longer than the app's 45 s timeout.
 const DEFAULT_SLOW_DELAY_MS = 60_000
 const MAX_RECORDED_REQUEST_COUNT = 200
+const NO_IMAGES_MESSAGE = 'Invalid content type. image_url is only supported by certain models.'
 
 const settingsSchema = z.object({ mode: z.enum(MODES), delayMs: z.int().min(0).default(DEFAULT_SLOW_DELAY_MS) })
 
@@ -24,11 +25,15 @@ export function createModelRouter() {
   let settings = settingsSchema.parse({ mode: 'normal' })
   let recordedRequests = []
   const router = express.Router()
-  router.use(express.json({ limit: '10mb' }))
+  router.use(express.json({ limit: '20mb' }))
 
   router.post('/v1/chat/completions', (request, response) => {
     const aiRequest = parseCompletionRequest(request.body)
     recordedRequests = [...recordedRequests, aiRequest].slice(-MAX_RECORDED_REQUEST_COUNT)
+
+    if (settings.mode === 'no_images' && aiRequest.imageUrls) {
+      return response.status(400).json({ error: { type: 'invalid_request_error', message: NO_IMAGES_MESSAGE } })
+    }
 
     const { model, stream } = request.body
     const message = createMessage(aiRequest, settings.mode)

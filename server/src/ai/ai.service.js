@@ -34,14 +34,15 @@ export class AiService {
   }
 
   /**
-   * Transcribes the recipe in `text` with no substitution. Requires Premium and counts towards the daily quota.
-   * @returns RecipeText plus `yieldText`, with null `servings` when `text` gives none; null if `text` has no recipe.
+   * Transcribes the recipe in `text` and in the data URLs `imageUrls`, with no substitution. Requires Premium and counts
+   * towards the daily quota.
+   * @returns RecipeText, with null `servings` when the source gives none; null if it has no recipe.
    */
-  async extractRecipe({ account, text, rules, signal }) {
+  async extractRecipe({ account, text, imageUrls, rules, signal }) {
     assertPremium(account)
     assertMaxLength(text, MAX_SOURCE_TEXT_LENGTH)
     return this.aiQuota.chargeOperation(account.id, async () => {
-      const output = await this.modelClient.generateOutput({ task: 'import', input: text, rules }, signal)
+      const output = await this.modelClient.generateOutput({ task: 'import', input: text, imageUrls, rules }, signal)
       return buildExtractedRecipe(output)
     })
   }

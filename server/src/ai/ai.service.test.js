@@ -34,7 +34,15 @@ function extractRecipe(options) {
 
 describe('extractRecipe', () => {
   test('returns a recipe without servings or steps as it was transcribed', async () => {
-    expect(await extractRecipe()).toEqual(EXTRACTED_RECIPE)
+    expect(await extractRecipe()).toEqual({
+      ...EXTRACTED_RECIPE,
+      description: null,
+      authorNotes: null,
+      sourceName: null,
+      prepMinutes: null,
+      cookMinutes: null,
+      totalMinutes: null,
+    })
   })
 
   test('sends the model the text and the rules, and nothing else', async () => {

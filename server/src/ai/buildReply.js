@@ -62,6 +62,10 @@ export function buildReply(request, output) {
 /** A yield outside the servings range ("Makes 120 truffles") gives null `servings`, so that the app asks. */
 export function buildExtractedRecipe({ recipe }) {
   if (!recipe) return null
-  const servings = importedRecipeSchema.shape.servings.safeParse(recipe.servings).data ?? null
-  return validateOutput(importedRecipeSchema, { ...recipe, servings })
+  const isOutOfRange = field => !importedRecipeSchema.shape[field].safeParse(recipe[field]).success
+  const unusableFields = ['servings', 'prepMinutes', 'cookMinutes', 'totalMinutes'].filter(isOutOfRange)
+  return validateOutput(importedRecipeSchema, {
+    ...recipe,
+    ...Object.fromEntries(unusableFields.map(field => [field, null])),
+  })
 }

@@ -50,7 +50,7 @@ export class ModelClient {
         onChunk(chunk)
       })
     } catch (error) {
-      throw createModelError(deadline.signal.aborted ? 'timeout' : classifyModelError(error), error)
+      throw createModelError(deadline.signal.aborted ? 'timeout' : classifyModelError(error, request), error)
     } finally {
       clearTimeout(idleTimer)
       clearTimeout(totalTimer)

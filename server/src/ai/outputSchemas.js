@@ -54,6 +54,12 @@ const elevatedRecipeSchema = recipeSchema.extend({
 const transcribedRecipeSchema = revisedRecipeSchema.pick({ title: true, kind: true, parts: true }).extend({
   servings: integerSchema.nullable(),
   yieldText: z.string().nullable(),
+  description: z.string().nullable().default(null),
+  authorNotes: z.string().nullable().default(null),
+  sourceName: z.string().nullable().default(null),
+  prepMinutes: minutesSchema,
+  cookMinutes: minutesSchema,
+  totalMinutes: minutesSchema,
 })
 
 const mainFoodsSchema = textListSchema.describe('Every food that the dish is built on, sauces included, named in full.')

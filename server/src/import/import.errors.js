@@ -14,7 +14,8 @@ const ERRORS_BY_REASON = {
   page_too_complex: { code: 'page_too_large', message: `There's too much on that page to read. ${PASTE_ADVICE}` },
   page_empty: { message: `We couldn't find any text on that page. ${PASTE_ADVICE}` },
   unsupported_media_type: { code: 'page_empty', message: `That link opens a file, not a web page. ${PASTE_ADVICE}` },
-  caption_unavailable: { message: `We couldn't read that video's caption. ${PASTE_ADVICE}` },
+  caption_unavailable: { message: `We couldn't read that post's caption. ${PASTE_ADVICE}` },
+  photo_unreadable: { message: "We couldn't find a recipe in that. Try a sharper photo, or type the recipe in." },
 }
 
 /** @param {keyof typeof ERRORS_BY_REASON} reason */

@@ -3,13 +3,21 @@ import { ConfigService } from '@nestjs/config'
 
 import { AiService } from '../ai/ai.service.js'
 import { assertPremium } from '../entitlements/premium.js'
+import { encodePhoto } from '../media/encodePhoto.js'
 import { sendRequest } from './fetching/sendRequest.js'
 import { FETCH_TIMEOUT_MS } from './import.constants.js'
+import { createImportError } from './import.errors.js'
 import { ParserPool } from './parsing/parserPool.js'
 import { SourceReader } from './sourceReader.js'
 
-function createResult({ method, recipe = null, title = null, text, sourceUrl = null, imageUrl = null }) {
-  return { method, recipe: recipe && { ...recipe, sourceUrl }, title, text, sourceUrl, imageUrl }
+function createResult({ method, recipe = null, title = null, text, sourceUrl = null, imageUrl = null, refusedUrl }) {
+  return { method, recipe: recipe && { ...recipe, sourceUrl }, title, text, sourceUrl, imageUrl, refusedUrl }
+}
+
+/** Re-encoding validates the file, and removes metadata such as the location before the model's host gets it. */
+async function createImageUrl({ base64 }) {
+  const jpeg = await encodePhoto(Buffer.from(base64, 'base64'))
+  return `data:image/jpeg;base64,${jpeg.toString('base64')}`
 }
 
 @Injectable()
@@ -21,8 +29,9 @@ export class ImportService {
     this.aiService = aiService
   }
 
-  async importRecipe({ useModel, rules, ...input }, account, signal) {
+  async importRecipe({ useModel, rules, images, ...input }, account, signal) {
     if (useModel) assertPremium(account)
+    if (images.length > 0) return this.transcribeImages({ ...input, images, rules }, account, signal)
 
     const source = await this.readSource(input)
     if (!useModel || source.hasCompleteMarkup) return createResult(source)
@@ -32,8 +41,17 @@ export class ImportService {
     return createResult(recipe ? { ...source, method: 'model', recipe, title: recipe.title } : source)
   }
 
+  async transcribeImages({ images, text = '', url, rules }, account, signal) {
+    const imageUrls = await Promise.all(images.map(createImageUrl))
+    const recipe = await this.aiService.extractRecipe({ account, text, imageUrls, rules, signal })
+    if (!recipe) throw createImportError('photo_unreadable')
+    return createResult({ method: 'model', recipe, title: recipe.title, text, sourceUrl: url })
+  }
+
   readSource(input) {
     const options = { allowedOrigins: this.allowedOrigins, signal: AbortSignal.timeout(FETCH_TIMEOUT_MS) }
-    return new SourceReader(url => sendRequest(url, options), this.parserPool).readSource(input)
+    return new SourceReader((url, headers) => sendRequest(url, { ...options, headers }), this.parserPool).readSource(
+      input,
+    )
   }
 }

@@ -1,6 +1,6 @@
 import { MAX_SOURCE_TEXT_LENGTH } from '../ai/limits.js'
 import { ApiError } from '../http/apiError.js'
-import { getCaptionUrls } from './captions/platforms.js'
+import { findPlatform, getCaptionUrls } from './captions/platforms.js'
 import { hasIngredientList } from './captions/recipeLink.js'
 import { fetchPage } from './fetching/fetchPage.js'
 import { isHttpUrl } from './fetching/isHttpUrl.js'
@@ -18,6 +18,8 @@ import { createImportError } from './import.errors.js'
  * @property {string | null} [imageUrl]
  * @property {boolean} [hasCompleteMarkup] The markup alone gave the title, the ingredients and the steps.
  * @property {string} [recipeLink] The page that a caption refers to for its recipe.
+ * @property {string} [refusedUrl] `recipeLink`, if its site refused the request.
+ * @property {boolean} [isChallenge] The page is a bot check.
  */
 
 function resolveImageUrl(imageUrl, pageUrl) {
@@ -33,8 +35,9 @@ function ignoreApiError(error) {
 
 /** Reads the Source of one import request. */
 export class SourceReader {
+  /** @param {(url: URL, headers?: object) => Promise<object>} sendRequest */
   constructor(sendRequest, parserPool) {
-    this.sendRequest = sendRequest
+    this.sendRequest = url => sendRequest(url, findPlatform(url)?.headers)
     this.parserPool = parserPool
   }
 
@@ -70,12 +73,18 @@ export class SourceReader {
 
   /** Keeps the caption if the linked page fails or holds no recipe. */
   async followRecipeLink(caption) {
-    const source = await this.readLink(new URL(caption.recipeLink)).catch(ignoreApiError)
-    return source && (source.recipe || hasIngredientList(source.text)) ? source : caption
+    try {
+      const source = await this.readLink(new URL(caption.recipeLink))
+      return source.recipe || hasIngredientList(source.text) ? source : caption
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error
+      return error.code === 'site_refused' ? { ...caption, refusedUrl: caption.recipeLink } : caption
+    }
   }
 
   async parsePage(page) {
     const source = await this.parserPool.parsePage(page)
+    if (source.isChallenge) throw createImportError('site_refused')
     if (source.text === '') throw createImportError(source.method === 'caption' ? 'caption_unavailable' : 'page_empty')
     if (source.text.length > MAX_SOURCE_TEXT_LENGTH) throw createImportError('page_too_complex')
     return { ...source, sourceUrl: page.url.href, imageUrl: resolveImageUrl(source.imageUrl, page.url) }

@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest'
+import { describe, expect, test, vi } from 'vitest'
 
 import { createJsonLdPage } from '../../test/support/recipePages.js'
 import parsePage from './parsing/parsePage.js'
@@ -10,6 +10,7 @@ const TIKTOK_EMBED_URL = `https://www.tiktok.com/oembed?url=${encodeURIComponent
 const INSTAGRAM_URL = 'https://www.instagram.com/p/Ab-1/'
 const INSTAGRAM_EMBED_URL = `${INSTAGRAM_URL}embed/captioned/`
 const INSTAGRAM_LOGIN_URL = 'https://www.instagram.com/accounts/login/'
+const FACEBOOK_URL = 'https://www.facebook.com/reel/123'
 const YOUTUBE_URL = 'https://www.youtube.com/watch?v=abc_123'
 
 const createPage = (body, mediaType = 'text/html') => ({ status: 200, mediaType, body: Buffer.from(body) })
@@ -43,6 +44,9 @@ describe('video links', () => {
     [TIKTOK_EMBED_URL]: createTikTokEmbed(CAPTION),
     [INSTAGRAM_EMBED_URL]: createInstagramEmbed(CAPTION),
     [YOUTUBE_URL]: createYouTubePage(CAPTION),
+    [TIKTOK_EMBED_URL.replace('ada', '')]: createTikTokEmbed(CAPTION),
+    [FACEBOOK_URL]: createDescriptionPage(CAPTION),
+    'https://fb.watch/Zx/': createRedirect(FACEBOOK_URL),
     'https://vm.tiktok.com/Zx/': createRedirect(`${TIKTOK_URL}?share_id=9`),
     'https://www.instagram.com/share/reel/Zx': createRedirect('/reel/Ab-1/'),
     'https://short.test/Zx': createRedirect('https://youtu.be/abc_123'),
@@ -52,6 +56,10 @@ describe('video links', () => {
     TIKTOK_URL,
     'https://www.tiktok.com/@ada/photo/123?lang=en',
     'https://vm.tiktok.com/Zx/',
+    'https://www.tiktokv.com/share/video/123/',
+    'https://www.tiktok.com/embed/123',
+    FACEBOOK_URL,
+    'https://fb.watch/Zx/',
     INSTAGRAM_URL,
     'https://instagram.com/reel/Ab-1?igsh=9',
     'https://www.instagram.com/ada.cooks/reel/Ab-1/',
@@ -71,6 +79,25 @@ describe('video links', () => {
 
   test("returns a YouTube video's title", async () => {
     expect(await readSource({ url: YOUTUBE_URL }, RESPONSES_BY_URL)).toMatchObject({ title: 'Best leek soup' })
+  })
+
+  test('reads a YouTube description behind a bot check', async () => {
+    const data = JSON.stringify({ panel: { attributedDescriptionBodyText: { content: CAPTION, styleRuns: [{}] } } })
+    const page = createPage(`<script>var ytInitialPlayerResponse = {};var ytInitialData = ${data};</script>`)
+    expect(await readSource({ url: YOUTUBE_URL }, { [YOUTUBE_URL]: page })).toMatchObject({ text: CAPTION })
+  })
+
+  test('sends the consent cookie to YouTube alone', async () => {
+    const sendRequest = vi.fn(async url => RESPONSES_BY_URL[url.href])
+    await new SourceReader(sendRequest, { parsePage }).readSource({ url: 'https://short.test/Zx' })
+    expect(sendRequest.mock.calls.map(([, headers]) => headers)).toEqual([undefined, { Cookie: 'SOCS=CAI' }])
+  })
+
+  test('reads the caption of a TikTok page that the phone fetched', async () => {
+    const state = { __DEFAULT_SCOPE__: { 'webapp.video-detail': { itemInfo: { itemStruct: { desc: CAPTION } } } } }
+    const html = `<script id="__UNIVERSAL_DATA_FOR_REHYDRATION__">${JSON.stringify(state)}</script>`
+    const page = { base64: Buffer.from(html).toString('base64') }
+    expect(await readSource({ url: TIKTOK_URL, page }, {})).toMatchObject({ text: CAPTION })
   })
 
   test('never makes a caption the title', async () => {
@@ -97,6 +124,7 @@ describe('video links', () => {
   test.each([
     ['an empty caption', TIKTOK_URL, { [TIKTOK_EMBED_URL]: createTikTokEmbed(' ') }],
     ['a challenge page', TIKTOK_URL, { [TIKTOK_EMBED_URL]: createPage('<p>Verify to continue</p>') }],
+    ['a Facebook login page', FACEBOOK_URL, { [FACEBOOK_URL]: createDescriptionPage('Log into Facebook to share.') }],
     ['a refusal', TIKTOK_URL, { [TIKTOK_EMBED_URL]: { status: 403 } }],
     ['a consent page', YOUTUBE_URL, { [YOUTUBE_URL]: createPage('<p>Before you continue</p>') }],
     [
@@ -127,6 +155,19 @@ describe('a caption that only links to the recipe', () => {
     expect(await readLinkedPage(createPage(html))).toMatchObject({ method, sourceUrl: RECIPE_URL })
   })
 
+  test('names a linked page that refuses the request, for the phone to fetch', async () => {
+    expect(await readLinkedPage({ status: 403 })).toMatchObject({ refusedUrl: RECIPE_URL })
+  })
+
+  test("is a pin's outbound link", async () => {
+    const responsesByUrl = {
+      'https://www.pinterest.com/pin/123/': createPage(`<meta property="og:see_also" content="${RECIPE_URL}">`),
+      [RECIPE_URL]: createPage(createJsonLdPage()),
+    }
+    const source = await readSource({ url: 'https://www.pinterest.co.uk/pin/123/sent/' }, responsesByUrl)
+    expect(source).toMatchObject({ method: 'markup', sourceUrl: RECIPE_URL })
+  })
+
   test.each([
     ['refuses the request', { status: 403 }],
     ['holds no recipe', createPage('<p>Buy my pans</p>')],
@@ -138,4 +179,10 @@ describe('a caption that only links to the recipe', () => {
       sourceUrl: YOUTUBE_URL,
     })
   })
+})
+
+test('a challenge page with status 200 is reported as site_refused', async () => {
+  const url = 'https://ada.test/soup'
+  const page = createPage('<title>Just a moment...</title><p>Enable JavaScript and cookies to continue</p>')
+  await expect(readSource({ url }, { [url]: page })).rejects.toMatchObject({ code: 'site_refused' })
 })

@@ -6,6 +6,24 @@ const HEADING_PATTERN = /^(?:# )?(?:ingredients|instructions|directions|method|s
 const END_PATTERN = /^(?:# )?(?:notes|comments|nutrition):?$/i
 const YIELD_PATTERN = /\b(?:serves|makes):? (\d{1,2})\b(?: [a-z]+)?|\b(\d{1,2}) servings/i
 
+/** The transcription of any photo. */
+const CARD_RECIPE = {
+  title: 'Oat crisps',
+  kind: 'food',
+  parts: [
+    {
+      name: '',
+      leadTimeMinutes: 0,
+      ingredients: ['1 c. butter', '[unreadable] c. brown sugar', '3 c. oats', '1/2 c. walnuts'],
+      steps: ['Melt the butter with the sugar.', 'Stir in the oats and walnuts.', 'Bake at 350°F for 12 min.'],
+    },
+  ],
+  servings: 24,
+  yieldText: 'Makes 2 dozen',
+  authorNotes: 'Watch the edges!',
+  sourceName: 'Grandma’s card, 1962',
+}
+
 const isIngredient = line => /^\p{N}/u.test(line) && line.length <= MAX_INGREDIENT_LENGTH && !/^\d+-\p{L}/u.test(line)
 
 function splitLines(text) {
@@ -18,7 +36,8 @@ function splitLines(text) {
 }
 
 /** Takes the lines from the first amount to the last as the ingredients, and the lines after them as the steps. */
-export function createImportOutput({ input }) {
+export function createImportOutput({ input, imageUrls = [] }) {
+  if (imageUrls.length > 0) return { recipe: CARD_RECIPE }
   const lines = splitLines(input)
   const firstIndex = lines.findIndex(isIngredient)
   const lastIndex = lines.findLastIndex(isIngredient)

@@ -21,7 +21,7 @@ function readDescriptionCaption($) {
 }
 
 export const instagram = {
-  domains: ['instagram.com', 'instagr.am'],
+  hostPattern: /(?:^|\.)(?:instagram\.com|instagr\.am)$/,
 
   getCaptionUrls(url) {
     const code = url.pathname.match(POST_PATH)?.[1]

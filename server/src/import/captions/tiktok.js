@@ -1,9 +1,17 @@
+import { parseDocument } from '../html/parseHtml.js'
 import { parseJson } from '../parseJson.js'
 
-const VIDEO_PATH = /^\/(?:(?<author>@[^/]*)\/(?:video|photo)|v)\/(?<id>\d+)/
+const VIDEO_PATH = /^\/(?:(?<author>@[^/]*)\/(?:video|photo)|v|share\/video|embed(?:\/v2)?)\/(?<id>\d+)/
+
+/** The phone's fetch gives the video's own page, not the oEmbed reply. */
+function readVideoPage(html) {
+  const state = parseJson(parseDocument(html)('#__UNIVERSAL_DATA_FOR_REHYDRATION__').text())
+  const item = state?.['__DEFAULT_SCOPE__']?.['webapp.video-detail']?.itemInfo?.itemStruct
+  return { text: item?.desc, imageUrl: item?.video?.cover }
+}
 
 export const tiktok = {
-  domains: ['tiktok.com'],
+  hostPattern: /(?:^|\.)tiktokv?\.com$/,
 
   getCaptionUrls(url) {
     const { author = '@', id } = url.pathname.match(VIDEO_PATH)?.groups ?? {}
@@ -12,8 +20,8 @@ export const tiktok = {
     return [new URL(`https://www.tiktok.com/oembed?${query}`)]
   },
 
-  readCaption(json) {
-    const embed = parseJson(json)
-    return { text: embed?.title, imageUrl: embed?.thumbnail_url }
+  readCaption(body) {
+    const embed = parseJson(body)
+    return embed ? { text: embed.title, imageUrl: embed.thumbnail_url } : readVideoPage(body)
   },
 }

@@ -2,6 +2,8 @@ import { parseJson } from '../parseJson.js'
 
 const VIDEO_PATH = /^\/(?:shorts|embed|live)\/([^/]+)/
 const PLAYER_RESPONSE_ASSIGNMENT = /ytInitialPlayerResponse(?:"\])? ?= ?(?=\{)/
+// In ytInitialData, which keeps the description when a bot check empties the player response.
+const DESCRIPTION_PROPERTY = /"attributedDescriptionBodyText": ?(?=\{)/
 
 function getVideoId(url) {
   if (url.hostname === 'youtu.be') return url.pathname.split('/')[1]
@@ -19,8 +21,15 @@ function sliceJsonObject(script) {
   return ''
 }
 
+function readJsonAfter(html, prefixPattern) {
+  const [, script = ''] = html.split(prefixPattern, 2)
+  return parseJson(sliceJsonObject(script))
+}
+
 export const youtube = {
-  domains: ['youtube.com', 'youtu.be'],
+  hostPattern: /(?:^|\.)(?:youtube\.com|youtu\.be)$/,
+  // Without this cookie, a request from the EU is redirected to a consent page.
+  headers: { Cookie: 'SOCS=CAI' },
 
   getCaptionUrls(url) {
     const videoId = getVideoId(url)
@@ -28,11 +37,10 @@ export const youtube = {
   },
 
   readCaption(html) {
-    const [, script = ''] = html.split(PLAYER_RESPONSE_ASSIGNMENT)
-    const details = parseJson(sliceJsonObject(script))?.videoDetails
+    const details = readJsonAfter(html, PLAYER_RESPONSE_ASSIGNMENT)?.videoDetails
     return {
       title: details?.title,
-      text: details?.shortDescription,
+      text: details?.shortDescription ?? readJsonAfter(html, DESCRIPTION_PROPERTY)?.content,
       imageUrl: details?.thumbnail?.thumbnails?.at(-1)?.url,
     }
   },

@@ -42,11 +42,15 @@ function getFailureReason(error, signal) {
  * @returns {Promise<{ status: number, location?: string, mediaType: string, charset?: string, body: Buffer | null }>}
  *   `body` is downloaded only for a successful response with a text media type.
  */
-export async function sendRequest(url, { allowedOrigins, signal }) {
+export async function sendRequest(url, { allowedOrigins, signal, headers: requestHeaders }) {
   if (!isHttpUrl(url)) throw createImportError('address_blocked')
   try {
     const agents = allowedOrigins.includes(url.origin) ? {} : FILTERING_AGENTS
-    const { status, headers, data, request } = await client.get(url.href, { ...agents, signal })
+    const { status, headers, data, request } = await client.get(url.href, {
+      ...agents,
+      signal,
+      headers: requestHeaders,
+    })
     const { mediaType, charset } = parseContentType(headers['content-type'])
     const body = status < 300 && TEXT_MEDIA_TYPES.has(mediaType) ? await buffer(data) : null
     if (!body) {

@@ -11,16 +11,24 @@ import { createDocumentLoader } from '../html/parseHtml.js'
 
 // The standard's 1,024 bytes miss a <meta charset> that follows inline scripts.
 const CHARSET_SCAN_BYTES = 65_536
+// Bot protection may answer with status 200 and a page that only asks for proof of a browser.
+const CHALLENGE_MARKER =
+  /<title>\s*(?:just a moment|attention required|access denied|client challenge)|(?:verify|confirm) (?:that )?you(?:'re| are) (?:a )?human|checking your browser|are you a robot|cf_chl_|px-captcha|captcha-delivery|sgcaptcha|awsWafCookie|_Incapsula_Resource/i
+const MAX_CHALLENGE_TEXT_LENGTH = 500
 
-function formatRecipeText({ title, yieldText, parts: [{ ingredients, steps }] }) {
+function formatRecipeText({ title, yieldText, authorNotes, parts: [{ ingredients, steps }] }) {
   const lines = [title, yieldText && `Yield: ${yieldText}`, 'Ingredients', ...ingredients, 'Steps', ...steps]
-  return lines.filter(Boolean).join('\n')
+  return [...lines, authorNotes && `Notes\n${authorNotes}`].filter(Boolean).join('\n')
 }
 
 function parseHtmlPage(html) {
   const loadDocument = createDocumentLoader(html)
   const extractedRecipe = extractRecipe(html, loadDocument)
-  if (!extractedRecipe) return { method: 'page_text', ...extractPageText(html, loadDocument) }
+  if (!extractedRecipe) {
+    const page = extractPageText(html, loadDocument)
+    const isChallenge = page.text.length <= MAX_CHALLENGE_TEXT_LENGTH && CHALLENGE_MARKER.test(html)
+    return { method: 'page_text', ...page, isChallenge }
+  }
 
   const { imageUrl, hasCompleteMarkup, ...recipe } = extractedRecipe
   // Whatever the markup omits may be in the page text, where the model or the cook can find it.
@@ -41,7 +49,7 @@ function parseCaption(body, platform) {
     title: normalizeTitle(readString(caption.title)),
     text,
     imageUrl: readString(caption.imageUrl),
-    recipeLink: findRecipeLink(text)?.href,
+    recipeLink: (URL.parse(readString(caption.link)) ?? findRecipeLink(text))?.href,
   }
 }
 
