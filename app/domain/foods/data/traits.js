@@ -110,5 +110,23 @@ export const TRAITS = {
     foods: `arrowroot, bouillon, cayenne, chicken bouillon, cocoa, gelatin, gochujang, harissa, instant coffee, miso,
       paprika, tahini, tamarind, vanilla`,
   },
+  /** When fresh, a cup of it is bought as whole items. */
+  soldByPiece: {
+    foods: `apple, avocado, banana, beet, bell pepper, carrot, chile, citrus, cucumber, egg, eggplant, fennel, leek,
+      mango, melon, nectarine, onion, parsnip, peach, pear, pineapple, tomato, turnip, zucchini`,
+    exceptions: 'baby carrot, cherry tomato, grape tomato, pearl onion',
+  },
+  /** A cup of it is bought as a weight. */
+  soldByWeight: {
+    families: `${ANIMALS}, candy, cheese, dried_fruit, flour, fruit, grain, legume, meat, mushroom, nut, pasta, pickle,
+      plant_protein, seed, snack, spread, vegetable`,
+    foods: `breadcrumb, butter, cocoa, creme fraiche, lard, margarine, shortening, sour cream, sugar, yogurt`,
+  },
+  /** Most kitchens always have it. */
+  staple: {
+    foods: 'black pepper, canola oil, cooking spray, olive oil, salt, vegetable oil',
+    exceptions: `black salt, celery salt, curing salt, garlic salt, green peppercorn, onion salt, pickling salt,
+      saline solution, smoked salt, truffle salt, white pepper`,
+  },
   usuallyFresh: { foods: 'chervil, chive, cilantro, fennel frond, lemongrass, mint, parsley, thai basil' },
 }
