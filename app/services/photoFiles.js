@@ -1,11 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system'
 
 import { StorageError } from '../database/Database'
-import { encodeJpeg } from './encodeJpeg'
-
-export { createDataUri } from './encodeJpeg'
+import { encodeImage } from './encodeImage'
 
 const DIRECTORY_NAME = 'photos'
+// For every format, since decoders go by the contents.
 const EXTENSION = '.jpg'
 
 // Only the id is stored, since iOS moves the document directory when the app is updated.
@@ -23,6 +22,10 @@ async function createPhotoFile(photoId, writeFile) {
     await deletePhoto(photoId)
     throw new StorageError(error)
   }
+}
+
+async function encodeFile(uri, options) {
+  return encodeImage({ uri, bytes: await new File(uri).bytes() }, options)
 }
 
 export async function listPhotoIds() {
@@ -47,10 +50,14 @@ export function writePhoto(photoId, bytes) {
   return createPhotoFile(photoId, file => file.write(bytes))
 }
 
-/** Stores the image at `sourceUri` as a downscaled JPEG. */
+/** Stores a downscaled copy of the image at `sourceUri`. */
 export async function saveImage(photoId, sourceUri) {
-  const { uri } = await encodeJpeg(sourceUri)
+  const { uri } = await encodeFile(sourceUri)
   await createPhotoFile(photoId, file => new File(uri).move(file, { overwrite: true }))
+}
+
+export async function createDataUri(photoUri, maxDimension) {
+  return (await encodeFile(photoUri, { maxDimension, base64: true })).dataUri
 }
 
 export async function deletePhoto(photoId) {
@@ -63,8 +70,8 @@ export async function deletePhoto(photoId) {
  * HEIC, exceed the server's size limit or carry a location.
  */
 export async function createUploadPart(photoUri) {
-  const { uri } = await encodeJpeg(photoUri)
+  const { uri, mimeType } = await encodeFile(photoUri)
   const file = new File(Paths.cache, 'upload.jpg')
   await new File(uri).move(file, { overwrite: true })
-  return { uri: file.uri, name: file.name, type: 'image/jpeg' }
+  return { uri: file.uri, name: file.name, type: mimeType }
 }

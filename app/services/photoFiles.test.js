@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system'
 
-import { encodeJpeg } from './encodeJpeg'
+import { encodeImage } from './encodeImage'
 import {
   createUploadPart,
   deletePhoto,
@@ -11,17 +11,17 @@ import {
   writePhoto,
 } from './photoFiles'
 
-jest.mock('./encodeJpeg')
+jest.mock('./encodeImage')
 
 const ORIGINAL_BYTES = Uint8Array.of(1, 2)
 const ENCODED_BYTES = Uint8Array.of(3)
 
 beforeEach(() => {
   jest.restoreAllMocks()
-  encodeJpeg.mockImplementation(async () => {
+  encodeImage.mockImplementation(async () => {
     const file = new File(Paths.cache, 'encoded.jpg')
     file.write(ENCODED_BYTES)
-    return { uri: file.uri }
+    return { uri: file.uri, mimeType: 'image/jpeg' }
   })
 })
 
@@ -65,6 +65,9 @@ test('a failed write rejects with a StorageError and leaves no partial file', as
 
 test("an upload part has the fields that React Native's FormData requires", async () => {
   const expectedUri = new File(Paths.cache, 'upload.jpg').uri
+  await writePhoto('uploaded', ORIGINAL_BYTES)
 
-  expect(await createUploadPart('file:///a.jpg')).toEqual({ uri: expectedUri, name: 'upload.jpg', type: 'image/jpeg' })
+  const part = await createUploadPart(await findPhotoUri('uploaded'))
+
+  expect(part).toEqual({ uri: expectedUri, name: 'upload.jpg', type: 'image/jpeg' })
 })

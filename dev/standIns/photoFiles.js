@@ -1,7 +1,5 @@
 // Keeps each photo in the browser's Cache Storage, in the cache `photos`.
-import { encodeJpeg } from '../../app/services/encodeJpeg'
-
-export { createDataUri } from '../../app/services/encodeJpeg'
+import { encodeImage } from '../../app/services/encodeImage'
 
 const openCache = () => caches.open('photos')
 const getCacheKey = photoId => `/photos/${photoId}`
@@ -12,8 +10,13 @@ async function findPhotoBlob(photoId) {
   return response ? response.blob() : null
 }
 
-async function encodeJpegBlob(sourceUri) {
-  const { uri } = await encodeJpeg(sourceUri)
+async function encodeFile(uri, options) {
+  const response = await fetch(uri)
+  return encodeImage({ uri, bytes: new Uint8Array(await response.arrayBuffer()) }, options)
+}
+
+async function encodeBlob(sourceUri) {
+  const { uri } = await encodeFile(sourceUri)
   const response = await fetch(uri)
   return response.blob()
 }
@@ -40,7 +43,11 @@ export async function writePhoto(photoId, content) {
 }
 
 export async function saveImage(photoId, sourceUri) {
-  await writePhoto(photoId, await encodeJpegBlob(sourceUri))
+  await writePhoto(photoId, await encodeBlob(sourceUri))
+}
+
+export async function createDataUri(photoUri, maxDimension) {
+  return (await encodeFile(photoUri, { maxDimension, base64: true })).dataUri
 }
 
 export async function deletePhoto(photoId) {
@@ -48,4 +55,4 @@ export async function deletePhoto(photoId) {
   await cache.delete(getCacheKey(photoId))
 }
 
-export { encodeJpegBlob as createUploadPart }
+export { encodeBlob as createUploadPart }

@@ -1,11 +1,13 @@
 import { ImageManipulator } from 'expo-image-manipulator'
 
-import { createDataUri, encodeJpeg } from './encodeJpeg'
+import { encodeImage } from './encodeImage'
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
 }))
+
+const SOURCE = { uri: 'file:///picked.heic', bytes: Uint8Array.of(0) }
 
 function mockImage(width, height) {
   const image = { width, height, release: jest.fn(), saveAsync: jest.fn(async () => ({ base64: 'QUJD' })) }
@@ -21,7 +23,7 @@ test.each([
 ])('a %i by %i image is resized with %j', async (width, height, expectedCalls) => {
   const { image, context } = mockImage(width, height)
 
-  await encodeJpeg('file:///picked.heic')
+  await encodeImage(SOURCE)
 
   expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith('file:///picked.heic')
   expect(context.resize.mock.calls).toEqual(expectedCalls)
@@ -32,13 +34,26 @@ test('a decoding failure becomes an UnreadableImageError and releases the contex
   const { context } = mockImage(1, 1)
   context.renderAsync.mockRejectedValue(new Error('Could not load the image'))
 
-  await expect(encodeJpeg('file:///page.html')).rejects.toMatchObject({ name: 'UnreadableImageError' })
+  await expect(encodeImage(SOURCE)).rejects.toMatchObject({ name: 'UnreadableImageError' })
   expect(context.release).toHaveBeenCalled()
 })
 
 test('a data URI holds the image at the given maximum dimension', async () => {
   const { context } = mockImage(1600, 1200)
 
-  expect(await createDataUri('file:///photo.jpg', 900)).toBe('data:image/jpeg;base64,QUJD')
+  const { dataUri } = await encodeImage(SOURCE, { maxDimension: 900, base64: true })
+
+  expect(dataUri).toBe('data:image/jpeg;base64,QUJD')
   expect(context.resize).toHaveBeenCalledWith({ width: 900 })
 })
+
+test.each(['\x89PNG', 'GIF89a', 'RIFF'])(
+  'a file that starts with %j keeps its transparency as a WebP',
+  async header => {
+    const { image } = mockImage(800, 600)
+
+    await encodeImage({ ...SOURCE, bytes: Buffer.from(header, 'latin1') })
+
+    expect(image.saveAsync.mock.lastCall[0].format).toBe('webp')
+  },
+)

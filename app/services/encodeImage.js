@@ -3,7 +3,9 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import { UnreadableImageError } from '../lib/UnreadableImageError'
 
 const DEFAULT_MAX_DIMENSION = 1600
-const JPEG_QUALITY = 0.8
+const QUALITY = 0.8
+// The first bytes of PNG, GIF and WebP.
+const ALPHA_FORMAT_FIRST_BYTES = [0x89, 0x47, 0x52]
 
 function throwUnreadableImage() {
   throw new UnreadableImageError()
@@ -19,27 +21,26 @@ async function getResizeOptions(context, maxDimension) {
 }
 
 /**
- * Writes any image that the phone can decode to a cache file, as an upright JPEG without metadata.
- * @returns {Promise<import('expo-image-manipulator').ImageResult>}
+ * Writes any image that the phone can decode to a cache file, upright and without metadata. It becomes a JPEG, or a
+ * WebP if it may have transparency, which a JPEG would turn black: the native module cannot paint a background.
+ * @param {{ uri: string, bytes: Uint8Array }} source
+ * @returns {Promise<{ uri: string, mimeType: string, dataUri?: string }>} `dataUri` requires `base64`.
  * @throws {UnreadableImageError}
  */
-export async function encodeJpeg(sourceUri, { maxDimension = DEFAULT_MAX_DIMENSION, base64 = false } = {}) {
-  const context = ImageManipulator.manipulate(sourceUri)
+export async function encodeImage(source, { maxDimension = DEFAULT_MAX_DIMENSION, base64 = false } = {}) {
+  const format = ALPHA_FORMAT_FIRST_BYTES.includes(source.bytes[0]) ? SaveFormat.WEBP : SaveFormat.JPEG
+  const mimeType = `image/${format}`
+  const context = ImageManipulator.manipulate(source.uri)
   let image
   try {
     const resizeOptions = await getResizeOptions(context, maxDimension)
     if (resizeOptions) context.resize(resizeOptions)
     image = await context.renderAsync()
-    return await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64 })
+    const result = await image.saveAsync({ format, compress: QUALITY, base64 })
+    return { uri: result.uri, mimeType, ...(base64 && { dataUri: `data:${mimeType};base64,${result.base64}` }) }
   } finally {
     // A decoded camera photo holds about 50 MB of native memory until it is released.
     image?.release()
     context.release()
   }
-}
-
-/** Resolves to a data URI of the image at `sourceUri`, scaled to fit within `maxDimension`. */
-export async function createDataUri(sourceUri, maxDimension) {
-  const { base64 } = await encodeJpeg(sourceUri, { maxDimension, base64: true })
-  return `data:image/jpeg;base64,${base64}`
 }
