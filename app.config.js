@@ -1,11 +1,16 @@
 const path = require('node:path')
 
 const { version } = require('./package.json')
+const withAndroidBackupRules = require('./plugins/withAndroidBackupRules')
+const withDocumentTypes = require('./plugins/withDocumentTypes')
+const withoutIntentReplay = require('./plugins/withoutIntentReplay')
+const withShareExtensionName = require('./plugins/withShareExtensionName')
 
 const APPLICATION_ID = 'app.saltbox.recipes'
 const ACCENT_COLOR = '#b34b29'
 const ICON_BACKGROUND_COLOR = '#efede3'
 const SCREEN_BACKGROUND_COLOR = '#fafaf7'
+const DARK_SCREEN_BACKGROUND_COLOR = '#1c1a17'
 
 // Expo's template and the modules' dependencies declare these. WRITE_EXTERNAL_STORAGE is not among them, since the
 // camera requires it before Android 10.
@@ -28,7 +33,8 @@ function getSentryPlugins() {
   return options.organization && options.project ? [['@sentry/react-native/expo', options]] : []
 }
 
-module.exports = ({ projectRoot }) => {
+module.exports = ({ projectRoot, applicationIdSuffix = '' }) => {
+  const applicationId = APPLICATION_ID + applicationIdSuffix
   // dev/ is a second Expo project that reuses this config, and Expo resolves asset paths from the project root.
   const getAssetPath = fileName => path.relative(projectRoot, path.join(__dirname, 'assets', fileName))
 
@@ -38,18 +44,19 @@ module.exports = ({ projectRoot }) => {
     scheme: 'saltbox',
     version,
     platforms: ['ios', 'android'],
-    orientation: 'portrait',
-    userInterfaceStyle: 'light',
+    orientation: 'default',
+    userInterfaceStyle: 'automatic',
     backgroundColor: SCREEN_BACKGROUND_COLOR,
     icon: getAssetPath('icon.png'),
     ios: {
-      bundleIdentifier: APPLICATION_ID,
+      bundleIdentifier: applicationId,
+      supportsTablet: true,
       config: { usesNonExemptEncryption: false },
       // Allows timer notifications while a Focus mode is on.
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     },
     android: {
-      package: APPLICATION_ID,
+      package: applicationId,
       adaptiveIcon: {
         foregroundImage: getAssetPath('adaptive-icon.png'),
         monochromeImage: getAssetPath('adaptive-icon-monochrome.png'),
@@ -60,18 +67,29 @@ module.exports = ({ projectRoot }) => {
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
     plugins: [
+      // iOS 27 stops an app without a scene manifest at launch.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       'expo-sqlite',
-      // The plugin's Android backup rules include only shared preferences, which would leave the recipe database out
-      // of backups and device transfers. A restored session token cannot be decrypted, and the module discards it.
+      // The plugin's Android backup rules include only shared preferences, which would leave out the database.
       ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+      withAndroidBackupRules,
       'expo-font',
       'expo-localization',
       [
         'expo-splash-screen',
-        { image: getAssetPath('splash.png'), imageWidth: 180, backgroundColor: SCREEN_BACKGROUND_COLOR },
+        {
+          image: getAssetPath('splash.png'),
+          imageWidth: 180,
+          backgroundColor: SCREEN_BACKGROUND_COLOR,
+          dark: { backgroundColor: DARK_SCREEN_BACKGROUND_COLOR },
+        },
       ],
       '@react-native-vector-icons/material-design-icons',
-      ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: ACCENT_COLOR }],
+      [
+        'expo-notifications',
+        { icon: getAssetPath('notification-icon.png'), color: ACCENT_COLOR, sounds: [getAssetPath('timer_alarm.wav')] },
+      ],
+      ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
       [
         'expo-calendar',
         {
@@ -89,17 +107,29 @@ module.exports = ({ projectRoot }) => {
         },
       ],
       [
-        'expo-share-intent',
+        'expo-sharing',
         {
-          iosShareExtensionName: 'Save to Saltbox',
-          iosActivationRules: {
-            NSExtensionActivationSupportsText: true,
-            NSExtensionActivationSupportsWebURLWithMaxCount: 1,
-            NSExtensionActivationSupportsWebPageWithMaxCount: 1,
+          ios: {
+            enabled: true,
+            appGroupId: `group.${applicationId}`,
+            extensionBundleIdentifier: `${applicationId}.share-extension`,
+            activationRule: {
+              supportsText: true,
+              supportsWebUrlWithMaxCount: 1,
+              supportsImageWithMaxCount: 6,
+              supportsFileWithMaxCount: 1,
+            },
           },
-          androidIntentFilters: ['text/*'],
+          android: {
+            enabled: true,
+            singleShareMimeTypes: ['text/plain', 'image/*'],
+            multipleShareMimeTypes: ['image/*'],
+          },
         },
       ],
+      withShareExtensionName,
+      withDocumentTypes,
+      withoutIntentReplay,
       ...getSentryPlugins(),
     ],
   }

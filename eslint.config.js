@@ -79,7 +79,7 @@ module.exports = defineConfig([
   },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
-    files: ['**/*.mjs', '**/*.config.js', 'eslint.layers.js', 'e2e/**', 'bench/**'],
+    files: ['**/*.mjs', '**/*.config.js', 'eslint.layers.js', 'plugins/**', 'e2e/**', 'bench/**'],
     languageOptions: { globals: globals.node },
   },
 ])

@@ -2,7 +2,7 @@ const createProductionConfig = require('../app.config')
 
 // Its own identifiers let the development build sit beside the release on one phone, with separate data.
 module.exports = context => {
-  const config = createProductionConfig(context)
+  const config = createProductionConfig({ ...context, applicationIdSuffix: '.dev' })
 
   return {
     ...config,
@@ -10,8 +10,6 @@ module.exports = context => {
     slug: `${config.slug}-dev`,
     scheme: `${config.scheme}-dev`,
     platforms: [...config.platforms, 'web'],
-    ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
-    android: { ...config.android, package: `${config.android.package}.dev` },
     web: { favicon: '../assets/favicon.png' },
   }
 }

@@ -23,6 +23,8 @@ const services = {
   apiUrl: API_URL,
   createBilling: createFakeBilling,
   errorReporter: { reportError },
+  privacyUrl: 'https://saltbox.example/privacy',
+  termsUrl: 'https://saltbox.example/terms',
 }
 
 registerRootComponent(() => (

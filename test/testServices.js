@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
 import { createAccountBilling } from '../app/services/billing'
+import { createFakeAlarm } from './fakes/alarm'
 import { createFakeCalendar } from './fakes/calendar'
 import { createFakeClipboard } from './fakes/clipboard'
 import { createFakeDocuments } from './fakes/documents'
@@ -24,10 +25,11 @@ function createFakeErrorReporter() {
   return { errors, reportError: error => errors.push(error) }
 }
 
-/** The services of one in-memory phone. Opening stores on them a second time simulates a relaunch. */
+/** The services of one in-memory phone. */
 export async function createTestServices(overrides) {
   const connection = await createSqliteConnection()
   return {
+    alarm: createFakeAlarm(),
     apiUrl: undefined,
     calendar: createFakeCalendar(),
     clipboard: createFakeClipboard(),
@@ -36,7 +38,7 @@ export async function createTestServices(overrides) {
     createId: randomUUID,
     documents: createFakeDocuments(),
     errorReporter: createFakeErrorReporter(),
-    locale: { getDefaultUnits: () => 'imperial', getFirstWeekday: () => 0 },
+    locale: { getDefaultUnits: () => 'imperial', getFirstWeekday: () => 0, getLanguageTag: () => 'en-US' },
     // Offline, so that no request leaves a test that has not mocked the API.
     network: { isConnected: async () => false, addReconnectListener: () => ({ remove() {} }) },
     notifications: createFakeNotifications(),

@@ -8,6 +8,7 @@ export async function createTestStores(serviceOverrides) {
 
 /** Returns new stores that hold only what `stores` had written, as after the app is killed. */
 export function relaunchStores(stores) {
+  stores.services.shareIntake.endProcess()
   return openStores(stores.services)
 }
 

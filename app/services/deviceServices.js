@@ -1,10 +1,13 @@
+import Constants from 'expo-constants'
 import { randomUUID } from 'expo-crypto'
 import { openDatabaseAsync } from 'expo-sqlite'
 
+import * as alarm from './alarm'
 import * as calendar from './calendar'
 import * as clipboard from './clipboard'
 import * as documents from './documents'
-import { API_URL, SENTRY_DSN } from '../config/environment'
+import { API_URL, PRIVACY_URL, SENTRY_DSN, TERMS_URL } from '../config/environment'
+import { cacheSuccess } from '../lib/cacheSuccess'
 import { createAccountBilling } from './billing'
 import { createErrorReporter } from './errorReporter'
 import * as locale from './locale'
@@ -20,22 +23,26 @@ import * as tokenStorage from './tokenStorage'
 /** Everything that the app needs from outside itself. An entry point creates it and passes it to App. */
 export function createDeviceServices() {
   return {
+    alarm,
     apiUrl: API_URL,
     calendar,
     clipboard,
-    connectDatabase: () => openDatabaseAsync('saltbox.db'),
+    // On Android a second wrapper would share the native connection, and close it when it is garbage collected.
+    connectDatabase: cacheSuccess(() => openDatabaseAsync('saltbox.db')),
     createBilling: createAccountBilling,
     createId: randomUUID,
     documents,
-    errorReporter: createErrorReporter(SENTRY_DSN),
+    errorReporter: createErrorReporter(SENTRY_DSN, `saltbox@${Constants.expoConfig?.version}`),
     locale,
     network,
     notifications,
     photoFiles,
     photoPicker,
     printing,
+    privacyUrl: PRIVACY_URL,
     shareIntake,
     sharing,
+    termsUrl: TERMS_URL,
     tokenStorage,
   }
 }

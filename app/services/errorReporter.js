@@ -22,10 +22,12 @@ function scrubEvent({ event_id, timestamp, platform, level, release, dist, sdk, 
 }
 
 /** Reports the type and stack of errors to `dsn`. Without one, Sentry stays off. */
-export function createErrorReporter(dsn) {
+export function createErrorReporter(dsn, release) {
   if (dsn) {
     Sentry.init({
       dsn,
+      // The SDK would ask its native half, which is off.
+      release,
       // The native SDKs send crashes, sessions and breadcrumbs without passing through beforeSend.
       enableNative: false,
       enableAutoSessionTracking: false,

@@ -45,6 +45,12 @@ test('sends the type and the stack of an error', async () => {
   ])
 })
 
+test('sends the release', async () => {
+  createErrorReporter(DSN, 'saltbox@1.2.3').reportError(new Error('failed'))
+
+  expect(await listSentItems()).toMatchObject([{ payload: { release: 'saltbox@1.2.3' } }])
+})
+
 test.each([
   ['a message', () => new Error(PRIVATE_TEXT)],
   ['a message line that resembles a stack frame', () => new Error(`Cannot parse\n    at ${PRIVATE_TEXT}:1:1`)],

@@ -6,11 +6,17 @@ import { toPermission } from './permissions'
 const { AndroidAudioUsage, AndroidImportance, AndroidNotificationPriority, SchedulableTriggerInputTypes } =
   Notifications
 
-// Keyed by kind, which is also the channel id. Android fixes a channel's settings when it is first created.
+// Bundled by app.config.js.
+const ALARM_SOUND = 'timer_alarm.wav'
+
+// Android fixes a channel's settings when it is first created, so a change needs a new id.
+const ANDROID_CHANNEL_IDS = { timer: 'timer-alarm', reminder: 'reminder' }
+const RETIRED_CHANNEL_ID = 'timer'
 const ANDROID_CHANNELS = {
   timer: {
     name: 'Timers',
     importance: AndroidImportance.HIGH,
+    sound: ALARM_SOUND,
     // Plays at the alarm volume, also when the ringer is off.
     audioAttributes: { usage: AndroidAudioUsage.ALARM },
     vibrationPattern: [0, 600, 300, 600, 300, 600],
@@ -18,11 +24,10 @@ const ANDROID_CHANNELS = {
   reminder: { name: 'Build reminders', importance: AndroidImportance.HIGH, enableVibrate: true },
 }
 
-const FOREGROUND_BEHAVIOR = {
-  shouldShowBanner: true,
-  shouldShowList: true,
-  shouldPlaySound: true,
-  shouldSetBadge: false,
+/** The open app rings for a timer itself. Android does so at the media volume, which may be zero, so both play there. */
+async function getForegroundBehavior({ request }) {
+  const shouldPlaySound = Platform.OS === 'android' || request.content.data?.kind !== 'timer'
+  return { shouldShowBanner: true, shouldShowList: true, shouldPlaySound, shouldSetBadge: false }
 }
 
 /** iOS truncates a trigger to whole seconds, and throws if the result is not in the future. */
@@ -31,7 +36,9 @@ function getTriggerTime(firesAt) {
 }
 
 async function createAndroidChannel(kind) {
-  if (Platform.OS === 'android') await Notifications.setNotificationChannelAsync(kind, ANDROID_CHANNELS[kind])
+  if (Platform.OS !== 'android') return
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_IDS[kind], ANDROID_CHANNELS[kind])
+  await Notifications.deleteNotificationChannelAsync(RETIRED_CHANNEL_ID)
 }
 
 export async function getPermission() {
@@ -46,7 +53,7 @@ export async function requestPermission() {
 
 /** Without this call, a notification that fires while the app is open is dropped. */
 export function enableForegroundDisplay() {
-  Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR })
+  Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior })
 }
 
 /**
@@ -61,11 +68,15 @@ export async function scheduleNotification({ id, kind, recipeId, title, body, fi
       title,
       body,
       data: { kind, recipeId },
-      sound: true,
+      sound: kind === 'timer' ? ALARM_SOUND : true,
       interruptionLevel: 'timeSensitive',
       priority: AndroidNotificationPriority.HIGH,
     },
-    trigger: { type: SchedulableTriggerInputTypes.DATE, date: getTriggerTime(firesAt), channelId: kind },
+    trigger: {
+      type: SchedulableTriggerInputTypes.DATE,
+      date: getTriggerTime(firesAt),
+      channelId: ANDROID_CHANNEL_IDS[kind],
+    },
   })
 }
 

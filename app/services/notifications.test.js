@@ -55,11 +55,11 @@ test('schedules an audible, time-sensitive notification with a date trigger', as
       title: 'Title',
       body: 'Body',
       data: { kind: 'timer', recipeId: 'recipe-1' },
-      sound: true,
+      sound: 'timer_alarm.wav',
       interruptionLevel: 'timeSensitive',
       priority: 'high',
     },
-    trigger: { type: 'date', date: NOW + 60_000, channelId: 'timer' },
+    trigger: { type: 'date', date: NOW + 60_000, channelId: 'timer-alarm' },
   })
 })
 
@@ -75,20 +75,22 @@ test.each([
 test.each([
   [
     'timer',
+    'timer-alarm',
     {
       name: 'Timers',
+      sound: 'timer_alarm.wav',
       audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
       vibrationPattern: [0, 600, 300, 600, 300, 600],
     },
   ],
-  ['reminder', { name: 'Build reminders', enableVibrate: true }],
-])('creates the %s channel on Android', async (kind, expectedSettings) => {
+  ['reminder', 'reminder', { name: 'Build reminders', enableVibrate: true }],
+])('creates the %s channel on Android', async (kind, channelId, expectedSettings) => {
   jest.replaceProperty(Platform, 'OS', 'android')
 
   await scheduleNotification({ ...REQUEST, kind })
 
   const importance = Notifications.AndroidImportance.HIGH
-  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith(kind, { ...expectedSettings, importance })
+  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith(channelId, { ...expectedSettings, importance })
 })
 
 test('cancels both the pending and the delivered notification', async () => {
@@ -98,17 +100,25 @@ test('cancels both the pending and the delivered notification', async () => {
   expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('id-1')
 })
 
-test('shows and sounds a notification while the app is open', async () => {
-  enableForegroundDisplay()
+test.each([
+  ['ios', 'reminder', true],
+  ['ios', 'timer', false],
+  ['android', 'timer', true],
+])(
+  'the open app on %s shows a %s notification with shouldPlaySound %s',
+  async (platformName, kind, shouldPlaySound) => {
+    jest.replaceProperty(Platform, 'OS', platformName)
+    enableForegroundDisplay()
 
-  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall
-  expect(await handleNotification()).toEqual({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  })
-})
+    const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall
+    expect(await handleNotification({ request: { content: { data: { kind } } } })).toEqual({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound,
+      shouldSetBadge: false,
+    })
+  },
+)
 
 test('reports and clears the tap that launched the app', () => {
   const listener = jest.fn()

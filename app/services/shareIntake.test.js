@@ -1,95 +1,156 @@
-import { addEventListener as addLinkingListener, getLinkingURL } from 'expo-linking'
-import { ShareIntentModule } from 'expo-share-intent'
+import { File, Paths } from 'expo-file-system'
+import { addEventListener as addLinkingListener } from 'expo-linking'
 import { AppState, Platform } from 'react-native'
 
-import { PAGE_URL } from '../../test/imports'
 import { addShareListener } from './shareIntake'
 
-jest.mock('expo-constants', () => ({ expoConfig: { scheme: 'saltbox' } }))
-jest.mock('expo-linking', () => ({ addEventListener: jest.fn(), getLinkingURL: jest.fn(() => null) }))
-jest.mock('expo-share-intent', () => ({
-  ...jest.requireActual('expo-share-intent'),
-  ShareIntentModule: { addListener: jest.fn(), clearShareIntent: jest.fn(), getShareIntent: jest.fn() },
+// Each native module holds one value until it is cleared. Clearing the payloads also deletes their files.
+const mockNative = { url: null, payloads: [], files: [] }
+
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }))
+jest.mock('expo-linking', () => ({
+  addEventListener: jest.fn(),
+  getLinkingURL: () => mockNative.url,
+  clearInitialURL: () => (mockNative.url = null),
+}))
+jest.mock('expo-sharing', () => ({
+  getSharedPayloads: () => mockNative.payloads,
+  clearSharedPayloads() {
+    mockNative.payloads = []
+    mockNative.files.splice(0).forEach(file => file.delete())
+  },
 }))
 
-const EXTENSION_URL = 'saltbox://dataUrl=saltboxShareKey?nonce=1#weburl'
-const NO_TEXT = { text: null, title: null }
+const PAGE_URL = 'https://example.com/pancakes'
+const SHARE_URL = 'saltbox://expo-sharing'
+const BYTES = Uint8Array.of(1, 2)
 
 const listener = jest.fn()
+const onError = jest.fn()
 
-beforeEach(() => jest.clearAllMocks())
-
-function startListening(platformName) {
-  jest.replaceProperty(Platform, 'OS', platformName)
-  addShareListener(listener)
-}
-
-function emitEvent(addListenerMock, eventName, payload) {
-  const [, handleEvent] = addListenerMock.mock.calls.find(([name]) => name === eventName)
-  handleEvent(payload)
-}
-
-describe('on iOS', () => {
-  test('a cold start requests the share that the launch URL names', () => {
-    getLinkingURL.mockReturnValueOnce(EXTENSION_URL)
-
-    startListening('ios')
-
-    expect(ShareIntentModule.getShareIntent.mock.calls).toEqual([[EXTENSION_URL]])
-  })
-
-  test.each([
-    [EXTENSION_URL, [[EXTENSION_URL]]],
-    ['saltbox://dataUrl=saltboxShareKey', []],
-    ['saltbox://library#text', []],
-  ])('a warm start with %s makes the requests %j', (url, expectedCalls) => {
-    startListening('ios')
-
-    emitEvent(addLinkingListener, 'url', { url })
-
-    expect(ShareIntentModule.getShareIntent.mock.calls).toEqual(expectedCalls)
-  })
-
-  test('a delivered share is cleared from the app group', () => {
-    startListening('ios')
-
-    emitEvent(ShareIntentModule.addListener, 'onChange', { value: '{"text":"Pancakes","type":"text"}' })
-
-    expect(ShareIntentModule.clearShareIntent.mock.calls).toEqual([['saltboxShareKey']])
-  })
+beforeEach(() => {
+  jest.clearAllMocks()
+  Object.assign(mockNative, { url: null, payloads: [], files: [] })
 })
 
-test('Android requests the launch intent at the start and on each return to the foreground', () => {
-  startListening('android')
+const createTextPayload = value => ({ shareType: URL.canParse(value) ? 'url' : 'text', value })
+const listShares = () => listener.mock.calls.map(([share]) => share)
+const emitUrl = url => addLinkingListener.mock.lastCall[1]({ url })
+const enterForeground = () => AppState.addEventListener.mock.lastCall[1]('active')
 
-  emitEvent(AppState.addEventListener, 'change', 'background')
-  emitEvent(AppState.addEventListener, 'change', 'active')
+function launchApp(platformName = 'ios') {
+  jest.replaceProperty(Platform, 'OS', platformName)
+  addShareListener(listener, onError)
+  return enterForeground()
+}
 
-  expect(ShareIntentModule.getShareIntent.mock.calls).toEqual([[''], ['']])
+function writeFile(...pathSegments) {
+  const file = new File(Paths.document, ...pathSegments)
+  file.parentDirectory.create({ idempotent: true })
+  file.write(BYTES)
+  return file
+}
+
+function shareImage() {
+  mockNative.files = [writeFile('group', 'card.png')]
+  mockNative.payloads = [{ shareType: 'image', mimeType: 'image/png', value: mockNative.files[0].uri }]
+}
+
+test('the share that launched the app is delivered once', async () => {
+  mockNative.payloads = [createTextPayload('2 eggs')]
+
+  await launchApp()
+  await emitUrl(SHARE_URL)
+  await enterForeground()
+
+  expect(listShares()).toEqual([{ text: '2 eggs', files: [] }])
 })
 
 test.each([
-  ['ios', '{"text":"2 eggs","type":"text"}', { text: '2 eggs', title: null }],
-  [
-    'ios',
-    JSON.stringify({ weburls: [{ url: PAGE_URL, meta: '{"title":"Pancakes"}' }], type: 'weburl' }),
-    { text: PAGE_URL, title: 'Pancakes' },
-  ],
-  ['ios', '{"files":[{"path":"file:///a.txt","mimeType":"text/plain"}],"type":"file"}', NO_TEXT],
-  ['android', { text: `Try ${PAGE_URL}`, meta: { title: 'Pancakes' } }, { text: `Try ${PAGE_URL}`, title: 'Pancakes' }],
-  ['android', { text: null, type: 'text', meta: { title: null } }, NO_TEXT],
-])('the %s payload %j is delivered as %j', (platformName, value, expectedShare) => {
-  startListening(platformName)
+  ['its URL', () => emitUrl(SHARE_URL)],
+  ['a recreated activity, without a URL', enterForeground],
+])('a share to the running app is delivered on %s', async (_, emitEvent) => {
+  await launchApp('android')
+  mockNative.payloads = [createTextPayload(PAGE_URL)]
 
-  emitEvent(ShareIntentModule.addListener, 'onChange', { value })
+  await emitEvent()
 
-  expect(listener.mock.calls).toEqual([[expectedShare]])
+  expect(listShares()).toEqual([{ text: PAGE_URL, files: [] }])
 })
 
-test('a native error is delivered as a share without text', () => {
-  startListening('android')
+test.each([
+  [['Pancakes', PAGE_URL], `Pancakes\n${PAGE_URL}`],
+  [[`Try ${PAGE_URL}`, PAGE_URL], `Try ${PAGE_URL}`],
+  [[PAGE_URL, PAGE_URL], PAGE_URL],
+])('the attachments %j become the text %j', async (values, expectedText) => {
+  mockNative.payloads = values.map(createTextPayload)
 
-  emitEvent(ShareIntentModule.addListener, 'onError', { value: 'empty uri for file sharing' })
+  await launchApp()
 
-  expect(listener.mock.calls).toEqual([[NO_TEXT]])
+  expect(listShares()[0].text).toBe(expectedText)
+})
+
+test('a shared file outlives the clearing of its payload', async () => {
+  shareImage()
+
+  await launchApp()
+
+  const [file] = listShares()[0].files
+  expect(file).toMatchObject({ name: 'card.png', mimeType: 'image/png' })
+  expect(await new File(file.uri).bytes()).toEqual(BYTES)
+})
+
+test('a share that arrives while a file is copied is delivered too', async () => {
+  shareImage()
+  jest.spyOn(File.prototype, 'copy').mockImplementationOnce(() => (mockNative.payloads = [createTextPayload('2 eggs')]))
+
+  await launchApp()
+  await emitUrl(SHARE_URL)
+
+  expect(listShares().map(share => share.text)).toEqual([null, '2 eggs'])
+})
+
+test('an unreadable file is reported once', async () => {
+  mockNative.payloads = [{ shareType: 'file', value: new File(Paths.cache, 'missing.zip').uri }]
+
+  await launchApp()
+  await enterForeground()
+
+  expect(onError.mock.calls).toEqual([[expect.objectContaining({ name: 'UserFacingError' })]])
+})
+
+test('an Android share without a payload is delivered as empty', async () => {
+  await launchApp('android')
+
+  await emitUrl(SHARE_URL)
+
+  expect(listShares()).toEqual([{ text: null, files: [] }])
+})
+
+describe('a file that is opened from another app', () => {
+  let inboxFile
+
+  beforeEach(() => {
+    inboxFile = writeFile('Inbox', 'Soups.saltbox')
+    mockNative.url = inboxFile.uri
+  })
+
+  test('is delivered once', async () => {
+    await launchApp()
+    await enterForeground()
+
+    expect(listShares()).toMatchObject([{ text: null, files: [{ name: 'Soups.saltbox' }] }])
+  })
+
+  test("is removed from iOS's Inbox", async () => {
+    await launchApp()
+
+    expect(inboxFile.exists).toBe(false)
+  })
+
+  test("is ignored on Android unless it is a content URI, since a path could name the app's own data", async () => {
+    await launchApp('android')
+
+    expect(listShares()).toEqual([])
+  })
 })

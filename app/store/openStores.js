@@ -20,6 +20,7 @@ import { RecipeStore } from './RecipeStore'
 import { RuleStore } from './RuleStore'
 import { ScheduleStore } from './ScheduleStore'
 import { SettingsStore } from './SettingsStore'
+import { ShareStore } from './ShareStore'
 import { ShoppingStore } from './ShoppingStore'
 import { TasteStore } from './TasteStore'
 import { TimerStore } from './TimerStore'
@@ -71,6 +72,7 @@ function createStores(services, database) {
     draftStore,
     settingsStore,
   })
+  const shareStore = new ShareStore({ services, importStore })
   const photoPickerStore = new PhotoPickerStore({
     database,
     services,
@@ -115,6 +117,7 @@ function createStores(services, database) {
     ruleStore,
     scheduleStore,
     settingsStore,
+    shareStore,
     shoppingStore,
     tasteStore,
     timerStore,
@@ -149,5 +152,7 @@ export async function openStores(services) {
   await deleteUncommittedPhotos({ database, services }).catch(reportError)
   const stores = createStores(services, database)
   await loadStoredState(stores)
+  // Last, so that a failed attempt leaves no listener behind.
+  stores.shareStore.startReceiving()
   return stores
 }

@@ -1,4 +1,5 @@
 // Browser replacements for the services in app/services whose Expo modules need a phone.
+export * as alarm from './alarm'
 export * as calendar from './calendar'
 export * as documents from './documents'
 export * as notifications from './notifications'

@@ -3,17 +3,18 @@ const SHARE_EVENT = 'share'
 
 /**
  * Opening `/?share=TEXT` is a share that launches the app.
- * `dispatchEvent(new CustomEvent('share', { detail: TEXT }))` is a share to the running app.
+ * `dispatchEvent(new CustomEvent('share', { detail: TEXT }))` is a share to the running app. For files, `detail` is
+ * `{ files: [{ uri, name, mimeType }] }`.
  */
 export function addShareListener(listener) {
   const launchText = new URLSearchParams(location.search).get(SHARE_PARAMETER)
   if (launchText !== null) {
     // A reload must not repeat the share.
     history.replaceState(null, '', location.pathname)
-    listener({ text: launchText, title: null })
+    listener({ text: launchText, files: [] })
   }
 
-  const handleEvent = event => listener({ text: event.detail, title: null })
-  addEventListener(SHARE_EVENT, handleEvent)
-  return { remove: () => removeEventListener(SHARE_EVENT, handleEvent) }
+  addEventListener(SHARE_EVENT, ({ detail }) =>
+    listener(detail?.files ? { text: null, ...detail } : { text: detail, files: [] }),
+  )
 }

@@ -3,6 +3,7 @@ import { createFakePermission } from './permission'
 export function createFakeNotifications() {
   const requestsById = new Map()
   const tapListeners = new Set()
+  let launchTap = null
   return {
     ...createFakePermission(),
     enableForegroundDisplay() {},
@@ -10,10 +11,15 @@ export function createFakeNotifications() {
     cancelNotification: async id => requestsById.delete(id),
     addTapListener(listener) {
       tapListeners.add(listener)
+      if (launchTap) listener(launchTap)
+      launchTap = null
       return { remove: () => tapListeners.delete(listener) }
     },
 
     listScheduled: () => [...requestsById.values()],
-    tapNotification: ({ kind, recipeId }) => tapListeners.forEach(listener => listener({ kind, recipeId })),
+    tapNotification({ kind, recipeId }) {
+      if (tapListeners.size === 0) launchTap = { kind, recipeId }
+      tapListeners.forEach(listener => listener({ kind, recipeId }))
+    },
   }
 }

@@ -1,11 +1,18 @@
-/** `sendShare` reaches only the latest listener, since a relaunch ends the process that held the earlier one. */
+/** Like the module, it holds a share until there is a listener, and a second listener would get each share too. */
 export function createFakeShareIntake() {
-  let shareListener = null
+  const listeners = []
+  let heldShare = null
   return {
     addShareListener(listener) {
-      shareListener = listener
-      return { remove: () => (shareListener = null) }
+      listeners.push(listener)
+      if (heldShare) listener(heldShare)
+      heldShare = null
     },
-    sendShare: (text, title = null) => shareListener({ text, title }),
+
+    async sendShare(text, files = []) {
+      if (listeners.length === 0) heldShare = { text, files }
+      await Promise.all(listeners.map(listener => listener({ text, files })))
+    },
+    endProcess: () => void listeners.splice(0),
   }
 }

@@ -26,13 +26,14 @@ function watchEndTimes(timerStore) {
   }
 }
 
-/** Vibrates for as long as an ended timer has not been dismissed. Returns a function that stops doing so. */
-function watchEndedTimers(timerStore) {
+/** Rings and vibrates for as long as an ended timer has not been dismissed. Returns a function that stops doing so. */
+function watchEndedTimers(timerStore, { alarm, errorReporter }) {
   let interval
   const dispose = autorun(() => {
     clearInterval(interval)
     const names = timerStore.endedTimers.map(timer => timer.name)
-    if (names.length === 0) return
+    if (names.length === 0) return alarm.stopAlarm()
+    alarm.startAlarm().catch(errorReporter.reportError)
     AccessibilityInfo.announceForAccessibility(`Time's up: ${names.join(', ')}`)
     Vibration.vibrate()
     interval = setInterval(() => Vibration.vibrate(), VIBRATION_INTERVAL_MS)
@@ -40,19 +41,20 @@ function watchEndedTimers(timerStore) {
   return () => {
     dispose()
     clearInterval(interval)
+    alarm.stopAlarm()
   }
 }
 
 /** Makes timers ring while the app is open. Call it once; it never re-renders its component. */
 export function useTimerAlarm() {
   const { timerStore } = useStores()
-  const { notifications } = useServices()
+  const services = useServices()
 
   useEffect(() => {
-    notifications.enableForegroundDisplay()
-  }, [notifications])
+    services.notifications.enableForegroundDisplay()
+  }, [services])
   useEffect(() => watchEndTimes(timerStore), [timerStore])
-  useEffect(() => watchEndedTimers(timerStore), [timerStore])
+  useEffect(() => watchEndedTimers(timerStore, services), [timerStore, services])
 
   useForegroundEffect(async () => {
     timerStore.updateStatuses()

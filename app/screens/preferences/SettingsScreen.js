@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite'
 
 import AccountSettings from '../../components/account/AccountSettings'
 import BackupSettings from '../../components/backup/BackupSettings'
+import LegalLinks from '../../components/core/LegalLinks'
 import Screen from '../../components/core/Screen'
 import ScrollBody from '../../components/core/ScrollBody'
 import Section from '../../components/core/Section'
@@ -36,6 +37,7 @@ function SettingsScreen() {
           <PhotoSettings />
         </Section>
         <BackupSettings />
+        <LegalLinks />
       </ScrollBody>
     </Screen>
   )
