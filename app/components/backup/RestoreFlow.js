@@ -57,7 +57,7 @@ function RestoreFlow({ restore }) {
       footer={<Button label={label} isBusy={restoreAction.isRunning} onPress={restoreAction.run} />}
     >
       {/* The key scrolls back to the top, where an error appears. */}
-      <ScrollBody key={restoreAction.error?.message}>
+      <ScrollBody key={restoreAction.error?.message} tabIndex={0}>
         {restoreAction.error && (
           <ErrorCard error={restoreAction.error}>
             <Text>Nothing on this phone has changed.</Text>

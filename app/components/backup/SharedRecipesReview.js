@@ -51,7 +51,7 @@ function SingleRecipeReview({ archiveImport }) {
 
   return (
     <Screen title={TITLE} footer={<Button {...buttonProps} onPress={addRecipe} />}>
-      <ScrollBody>
+      <ScrollBody tabIndex={0}>
         <Text variant='title'>{item.title}</Text>
         <SharedRecipePreview item={item} />
       </ScrollBody>

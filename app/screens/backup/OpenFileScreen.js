@@ -50,7 +50,7 @@ function OpenFileScreen({ route }) {
   if (!contents || openAction.error) {
     return (
       <Screen title={title} footer={<Button label={buttonLabel} onPress={pickFile} />}>
-        <ScrollBody>
+        <ScrollBody tabIndex={0}>
           {openAction.error && (
             <ErrorCard error={openAction.error}>
               <Text>Nothing on this phone has changed.</Text>
