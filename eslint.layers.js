@@ -20,6 +20,8 @@ const FEATURE_ORDER = [
   'search',
   'tags',
   'drinks',
+  'scaling',
+  'nutrition',
   'schedule',
   'audit',
   'taste',

@@ -28,6 +28,13 @@ export const TRAITS = {
     foods: 'butter, ice, sugar, coffee bean, instant coffee, matcha',
     exceptions: 'lemon juice, lime juice',
   },
+  lowCalorie: {
+    families: 'beverage, fruit, herb, mushroom, pickle, seaweed, spice, stock, vegetable, vinegar, water',
+    foods: 'food coloring, sweetener, vanilla',
+    exceptions: 'avocado, coconut, plantain, potato, sweet potato',
+  },
+  /** Even with no stated amount, it is likely to be much of a dish. */
+  substantial: { families: `${MEATS}, bread, dessert, dish, fish, grain, pasta, pastry, plant_protein, shellfish` },
   carbonated: { foods: 'soda, sparkling wine, beer, hard cider, hard seltzer, kombucha' },
   /** The wheat of its flour is its only certain allergen. */
   flourProduct: { foods: 'batter, bread, cookie, cracker, dough, flour tortilla, noodle, pasta, pizza dough' },

@@ -9,10 +9,19 @@ export const FORMS_BY_WORD = indexByWord({
   canned: 'can canned tin tinned',
   cooked: 'boiled cooked leftover precooked steamed',
   dried: 'dehydrated dried dry',
-  fresh: 'fresh freshly raw uncooked',
+  fresh: 'fresh',
   ground: 'ground powdered',
+  lean: 'lean',
   skinless: 'boneless skinless',
   sweetened: 'sweetened',
+  usual: 'raw uncooked',
+})
+
+/** These describe what is bought, so they select a table from after the name too: "chicken thighs, skinless". */
+export const FORMS_BY_TRAILING_WORD = indexByWord({
+  canned: 'canned tinned',
+  lean: 'lean',
+  skinless: 'boneless skinless',
 })
 
 /** Keyed by the lemmas that change how much a cup holds. The two brands of kosher salt differ by over half. */

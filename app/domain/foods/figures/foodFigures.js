@@ -1,6 +1,12 @@
 import { hasTrait } from '../foodTable'
 import { findFigures } from './figureTable'
-import { FORMS_BY_WORD, PREPARATIONS_BY_WORD, PRODUCT_WORDS, SIZES_BY_WORD } from './figureWords'
+import {
+  FORMS_BY_TRAILING_WORD,
+  FORMS_BY_WORD,
+  PREPARATIONS_BY_WORD,
+  PRODUCT_WORDS,
+  SIZES_BY_WORD,
+} from './figureWords'
 
 /**
  * A food with the words that describe it. A parsed ingredient line is one.
@@ -14,7 +20,7 @@ import { FORMS_BY_WORD, PREPARATIONS_BY_WORD, PRODUCT_WORDS, SIZES_BY_WORD } fro
 const SIZE_FACTORS = { small: 0.7, large: 1.35 }
 
 /** A food with the trait weighs so differently in that form that its usual figures do not apply. */
-const TRAITS_BY_FORM = { cooked: 'swellsWhenCooked', dried: 'shrinksWhenDried' }
+const TRAITS_BY_FORM = { cooked: 'swellsWhenCooked', dried: 'shrinksWhenDried', ground: 'liquid' }
 
 function findWordValue(valuesByWord, tokens, endIndex = tokens.length) {
   for (let index = 0; index < endIndex; index++) {
@@ -39,7 +45,8 @@ export function getFoodFigures(describedFood, defaultForm = 'usual') {
   if (!food) return null
   const nameEndIndex = getNameEndIndex(describedFood)
   if (PRODUCT_WORDS.has(tokens[nameEndIndex]?.lemma) && !hasTrait(food, 'soldProcessed')) return null
-  const form = findWordValue(FORMS_BY_WORD, tokens, nameEndIndex) ?? defaultForm
+  const form =
+    findWordValue(FORMS_BY_WORD, tokens, nameEndIndex) ?? findWordValue(FORMS_BY_TRAILING_WORD, tokens) ?? defaultForm
   const figures = findFigures(food, form)
   if (figures || (form in TRAITS_BY_FORM && hasTrait(food, TRAITS_BY_FORM[form]))) return figures
   return findFigures(food, 'usual')

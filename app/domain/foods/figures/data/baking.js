@@ -35,10 +35,20 @@ potato chip | 19411 | 532 6.4 34 54 3.1 0.3 527
 tortilla chip | 19056 | 472 7.1 21 68 5.4 0.8 328 | bag 213, cup ~28
 oreo | 18166 | 464 5.2 19.1 71 2.9 41 388 | piece 12
 vanilla wafer | 18212 | 441 5 15.2 74 1.9 38 388 | cup 80, piece 4, small 3, large 6
-gingersnap | 18172 | 416 5.6 9.8 77 2.2 19.9 501 | piece 7
+gingersnap | 18172 | 416 5.6 9.8 77 2.2 19.9 501 | piece 7, cup ~110
 shortbread, cookie, biscuit | 18192 | 514 5.4 26 64 1.3 22 353 | piece 11.8
 ladyfinger | 18175 | 365 10.6 9.1 60 1 25 147 | piece 11
 cake mix | 18144 | 374 3.7 3.5 82 1.2 43 728 | package ~432, box ~432
+pound cake | 18120 | 353 5 14 54 0.6 33 377
+sponge cake | 18133 | 290 5.4 2.7 61 0.5 37 623
+angel food cake | 18086 | 258 5.9 0.8 58 1.5 0 749
+pancake | 18293 | 227 6.4 9.7 28 0 0 439
+waffle | 18367 | 291 7.9 14.1 33 0 0 511
+cornbread | 18024 | 266 6.7 7.1 44 0 0 658
+cinnamon roll | 18356 | 372 6.2 16.4 51 2.4 32 304
+doughnut | 18248 | 434 5.3 25 47 1.7 18.1 477
+buttermilk biscuit, crescent roll | 18014 | 307 6.7 10.6 46 0.7 7.4 977
+chapati | 28285 | 299 7.8 9.2 46 9.7 2.9 298
 `
 
 export const BAKING_FIGURES = `
@@ -83,7 +93,22 @@ apple butter | 19294 | 173 0.4 0.3 42 1.5 35 15 | cup 282
 applesauce | 09019 | 42 0.2 0.1 11.3 1.1 9.4 2 | cup 244
 chocolate sauce, chocolate syrup, fudge sauce | 19348 | 350 4.6 8.9 63 2.8 35 346 | cup 304
 caramel sauce, toffee sauce, butterscotch sauce | 19364 | 216 1.2 0 57 0 57 341 | cup 328
-cherry pie filling | 19314 | 115 0.4 0.1 28 0.6 0 18 | can 595
-apple pie filling | 19312 | 100 0.1 0.1 26 1 13.8 47 | can 595
+cherry pie filling | 19314 | 115 0.4 0.1 28 0.6 0 18 | can 595, cup ~264
+apple pie filling | 19312 | 100 0.1 0.1 26 1 13.8 47 | can 595, cup ~255
 frosting* | 19230 | 418 0 16.2 68 0 63 184 | cup 264, can 462, container 462
+simple syrup, vanilla syrup, honey syrup | 42040 | 268 0 0 67 0 47 27 | cup ~295
+cane syrup | 90480 | 269 0 0 73 0 73 58
+cocoa butter | 04501 | 884 0 100 0 0 0 0 | cup 218
+hershey kiss | 19120 | 535 7.7 30 59 3.4 52 79 | piece ~4.5
+hard candy, candy cane | 19107 | 394 0 0.2 98 0 63 38
+jello | 19172 | 381 7.8 0 91 0 86 466
+pudding mix | 19202 | 377 0 0.6 93 0 93 1441
+brownie mix | 18152 | 434 4 14.9 77 0 0 303
+pancake mix, baking mix | 18010 | 428 8 15.4 63 2.1 11.7 1276 | cup 120
+pectin | 19310 | 325 0.3 0.3 90 8.6 0 200
+sucralose | 19868 | 336 0 0 91 0 80 0
+stevia | 19918 | 0 0 0 100 0 0 0
+protein powder | 14058 | 359 58 1.2 29 0 1.2 372 | cup ~100, scoop ~30
+rum extract, coffee extract, mint extract, anise extract | 02050 | 288 0.1 0.1 12.7 0 12.7 9 | cup 208
+rose water, orange blossom water | 14411 | 0 0 0 0 0 0 4 | cup 237
 `

@@ -10,6 +10,11 @@ shortening | 04031 | 884 0 100 0 0 0 0 | cup 205
 lard, bacon fat, dripping | 04002 | 902 0 100 0 0 0 0 | cup 205
 duck fat, goose fat | 04574 | 882 0 100 0 0 0 0 | cup 205
 schmaltz | 04542 | 900 0 100 0 0 0 0 | cup 205
+walnut oil | 04528 | 884 0 100 0 0 0 0 | cup 218
+hazelnut oil | 04532 | 884 0 100 0 0 0 0 | cup 218
+almond oil | 04529 | 884 0 100 0 0 0 0 | cup 218
+tallow | 04001 | 902 0 100 0 0 0 0 | cup 205
+suet | 13335 | 854 1.5 94 0 0 0 7
 `
 
 export const SAUCE_FIGURES = `
@@ -57,6 +62,19 @@ pickle, dill pickle, gherkin | 11937 | 12 0.5 0.3 2.4 1 1.1 809 | cup 143, piece
 relish, pickle relish | 11945 | 130 0.4 0.5 35 1.1 29 811 | cup 245
 sauerkraut | 11439 | 19 0.9 0.1 4.3 2.9 1.8 661 | cup 142
 kimchi | 11118 | 15 1.1 0.5 2.4 1.6 1.1 498 | cup 150
+steak sauce, brown sauce | 27048 | 95 1.3 0.2 22 1.5 9.8 1647 | cup 272
+tartar sauce, remoulade | 27049 | 211 1 16.7 13.3 0.5 4.3 667
+cocktail sauce | 27051 | 124 1.4 1.1 28 1.8 11.8 983 | cup 240
+plum sauce | 06151 | 184 0.9 1 43 0.7 0 538 | cup 305
+miracle whip, salad cream | 04018 | 250 0.7 22 14.8 0 10 653 | cup 235
+thousand island | 04017 | 379 1.1 35 14.6 0.8 15.2 962 | cup 250
+french dressing | 04120 | 457 0.8 45 15.6 0 15.9 836 | cup 250
+gravy | 06116 | 53 3.8 2.4 4.8 0.4 0.2 560 | cup 233
+cheese sauce | 06930 | 174 6.7 13.3 6.8 0.5 0.4 828 | cup 252
+bread and butter pickle | 11948 | 122 0.4 0.3 34 1.1 27 18 | cup 170
+maggi, liquid aminos | 16125 | 60 7 0.5 7.8 0.5 1.3 6820 | cup 232
+colatura | 06179 | 35 5.1 0 3.6 0 3.6 7851 | cup 288
+yeast extract | 43406 | 185 24 0.9 20 6.5 1.6 3380 | cup 288
 `
 
 export const STOCK_FIGURES = `
@@ -69,4 +87,6 @@ beef bouillon | 06075 | 213 16 8.9 17.4 0 16.7 26000 | cup ~150, cube 3.6, piece
 cream of mushroom soup | 06043 | 79 1.4 5.3 6.8 0.7 0.4 691 | cup 252, can ~305
 cream of chicken soup | 06016 | 90 2.4 5.8 7.2 0 0.5 702 | cup 252, can 305
 onion soup mix | 06094 | 293 7.5 0.3 65 6.6 4.7 8031 | package 39, envelope 39
+cream of celery soup | 06010 | 72 1.3 4.5 7 0.6 1.4 516 | cup 252
+clam juice | 15162 | 2 0.4 0 0.1 0 0 215 | cup 240
 `

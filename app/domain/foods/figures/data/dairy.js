@@ -33,6 +33,12 @@ egg yolk | 01125 | 322 15.9 27 3.6 0 0.6 48 | cup 243, large 17, piece 17
 egg white | 01124 | 52 10.9 0.2 0.7 0 0.7 166 | cup 243, large 33, piece 33
 duck egg | 01138 | 185 12.8 13.8 1.4 0 0.9 146 | piece 70
 quail egg | 01140 | 158 13.1 11.1 0.4 0 0.4 141 | piece 9
+goat milk | 01106 | 69 3.6 4.1 4.5 0 4.5 50 | cup 244
+creamer, non dairy creamer | 01067 | 136 1 10 11.4 0 11.4 67 | cup 240
+frozen yogurt | 19293 | 159 4 5.6 24 0 24 87 | cup 144
+sherbet | 19097 | 144 1.1 2 30 1.3 24 46 | cup 148
+eggnog | 01057 | 88 4.5 4.2 8.1 0 8.1 54 | cup 254
+cream of coconut | 12116 | 357 1.2 16.3 53 0.2 52 36 | cup 296
 `
 
 export const CHEESE_FIGURES = `
@@ -58,4 +64,8 @@ parmesan, grana padano, asiago | 01032 | 420 28 28 13.9 0 0.1 1804 | cup 100
 pecorino | 01038 | 387 32 27 3.6 0 0.7 1433 | cup ~100
 gruyere, comte | 01023 | 413 30 32 0.4 0 0.4 714 | cup 108, chopped 132, slice 28
 blue cheese*, blue cheese crumble | 01004 | 353 21 29 2.3 0 0.5 1146 | cup 135
+neufchatel | 01031 | 253 9.2 23 3.6 0 3.2 334
+muenster | 01030 | 368 23 30 1.1 0 1.1 628 | cup 113, chopped 132
+oaxaca, asadero | 01166 | 356 23 28 2.9 0 2.9 705 | cup 113, chopped 132
+chihuahua | 01167 | 374 22 30 5.6 0 5.6 617 | cup 132, grated 113
 `

@@ -28,4 +28,9 @@ cola | 14148 | 42 0 0.3 10.4 0 9.9 3 | cup 246, can 370
 ginger ale, ginger beer | 14136 | 34 0 0 8.8 0 8.9 7 | cup 244
 tonic water | 14155 | 34 0 0 8.8 0 8.8 12 | cup 244
 coconut water | 12119 | 19 0.7 0.2 3.7 1.1 2.6 105 | cup 240
+tea, black tea, green tea | 14355 | 1 0 0 0.3 0 0 3
+lemonade | 14293 | 40 0.1 0 10.4 0 10 4 | cup 247
+lemon lime soda | 14144 | 41 0.1 0 10.4 0 10.4 10 | cup 246
+root beer | 14157 | 41 0 0 10.6 0 10.6 13 | cup 246
+carrot juice | 11655 | 40 0.9 0.1 9.3 0.8 3.9 66 | cup 236
 `

@@ -56,6 +56,7 @@ pineapple | 09268 | 60 0.4 0.1 15.7 0.8 14.4 1 | cup 249, can ~567, slice 47
 export const SKINLESS_FIGURES = `
 chicken | 05011 | 119 21 3.1 0 0 0 77
 chicken thigh, thigh | 05096 | 121 19.7 4.1 0 0 0 95 | refuse 25, piece ~115
+pork chop | 10062 | 155 22 6.9 0 0 0 48 | piece ~150
 `
 
 export const SWEETENED_FIGURES = `
@@ -64,9 +65,14 @@ coconut, shredded coconut | 12179 | 501 2.9 35 48 4.5 43 262 | cup 93
 
 export const FRESH_FIGURES = `
 coconut, shredded coconut | 12104 | 354 3.3 33 15.2 9 6.2 20 | cup 80, piece 397
+pasta*, noodle, egg noodle | 20093 | 288 11.3 2.3 55 0 0 26
 `
 
 export const GROUND_FIGURES = `
 ginger | 02021 | 335 9 4.2 72 14.1 3.4 27 | cup 83
 mustard | 02024 | 508 26 36 28 12.2 6.8 13 | cup 101
+`
+
+export const LEAN_FIGURES = `
+ground beef, ground meat | 23562 | 176 20 10 0 0 0 66
 `

@@ -35,6 +35,7 @@ export const FIGURE_TABLES_BY_FORM = {
   dried: [forms.DRIED_FIGURES],
   fresh: [forms.FRESH_FIGURES],
   ground: [forms.GROUND_FIGURES],
+  lean: [forms.LEAN_FIGURES],
   skinless: [forms.SKINLESS_FIGURES],
   sweetened: [forms.SWEETENED_FIGURES],
 }

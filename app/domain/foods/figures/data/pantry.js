@@ -52,6 +52,8 @@ edamame | 11212 | 121 11.9 5.2 8.9 5.2 2.2 6 | cup 155
 tofu, firm tofu, smoked tofu | 16126 | 78 9 4.2 2.9 0.9 0.6 12 | cup 252, block ~400, package ~400
 silken tofu | 16127 | 61 7.2 3.7 1.2 0.2 0.7 8 | cup 248, block ~350, package ~350
 tempeh | 16114 | 192 20 10.8 7.6 0 0 9 | cup 166, package ~227, block ~227
+adzuki bean | 16002 | 128 7.5 0.1 25 7.3 0 8 | cup 230
+textured vegetable protein | 16117 | 327 51 1.2 34 17.5 16.4 20
 `
 
 export const GRAIN_FIGURES = `
@@ -109,4 +111,12 @@ rice noodle, rice vermicelli | 20133 | 364 6 0.6 80 1.6 0.1 182
 glass noodle | 16082 | 351 0.2 0.1 86 0.5 0 10 | cup 140
 wonton wrapper, dumpling wrapper | 18368 | 291 9.8 1.5 58 1.8 0 572 | piece 8
 egg roll wrapper | 18368 | 291 9.8 1.5 58 1.8 0 572 | piece 32
+gnocchi | 20121 | 158 5.8 0.9 31 1.8 0.6 1
+egg pasta* | 20093 | 288 11.3 2.3 55 0 0 26
+barley flour | 20130 | 345 10.5 1.6 75 10.1 0.8 4 | cup 148
+soy flour | 16115 | 434 38 21 32 9.6 7.5 13 | cup 84
+teff, teff flour | 20142 | 367 13.3 2.4 73 8 1.8 12
+farina | 08102 | 370 10.5 1.5 77 3.8 0.2 7 | cup 173
+rice paper | 20133 | 364 6 0.6 80 1.6 0.1 182 | piece ~10, sheet ~10
+matzo, matzo meal | 18217 | 395 10 1.4 84 3 0.3 0
 `

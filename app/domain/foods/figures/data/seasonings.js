@@ -14,6 +14,7 @@ chive* | 11156 | 30 3.3 0.7 4.3 2.5 1.9 3 | cup 48, bunch ~25
 cilantro | 11165 | 23 2.1 0.5 3.7 2.8 0.9 46 | cup 16, chopped ~40, packed ~40, sprig 2.2, bunch ~60
 bay leaf | 02004 | 313 7.6 8.4 75 26 0 23 | cup 29, piece ~0.2, leaf ~0.2
 lemongrass | 11972 | 99 1.8 0.5 25 0 0 6 | cup 67, stalk ~20, piece ~20
+summer savory | 02039 | 272 6.7 5.9 69 46 0 24 | cup 70
 `
 
 export const SPICE_FIGURES = `
@@ -54,4 +55,9 @@ italian seasoning, herbes de provence | 02027 | 265 9 4.3 69 43 4.1 25 | cup 48,
 poultry seasoning | 02034 | 307 9.6 7.5 66 11.3 1.8 27 | cup 70
 taco seasoning, fajita seasoning | 02075 | 322 4.5 0 58 13.3 10.8 7203 | cup 137, package ~28
 mustard seed, mustard powder | 02024 | 508 26 36 28 12.2 6.8 13 | cup 101
+cinnamon stick | 02010 | 247 4 1.2 81 53 2.2 10
+star anise | 02002 | 337 17.6 15.9 50 14.6 0 16
+dill seed | 02016 | 305 16 14.5 55 21 0 20 | cup 106
+seasoned salt, garlic salt, celery salt, onion salt, smoked salt | 02047 | 0 0 0 0 0 0 38758
+sazon | 02074 | 0 0 0 0 0 0 17000 | cup 192
 `

@@ -1,0 +1,74 @@
+import { NUTRIENT_NAMES } from '../../foods/figures/figureTable'
+import { hasTrait } from '../../foods/foodTable'
+import { listIngredients } from '../../recipe/parts'
+import { splitIngredient } from '../../recipe/splitIngredient'
+import { hasLemma } from '../../text/tokenQueries'
+import { guessCalories } from './guessCalories'
+import { ACCOMPANIMENT_WORDS, FRYING_WORDS } from './nutritionWords'
+import { weighLine } from './weighLine'
+
+/**
+ * @import { Ingredient, ParsedRecipe } from '../../recipe/types'
+ * @typedef {Record<'calories' | 'protein' | 'fat' | 'carbohydrate' | 'fiber' | 'sugar' | 'sodium', number>} Nutrition
+ *   Calories are in kcal, sodium in milligrams and the rest in grams.
+ */
+
+/** The most that uncounted lines may add to the counted calories for an estimate to be given. */
+const MAX_UNCOUNTED_SHARE = 0.25
+const MIN_DEEP_FRYING_GRAMS = 200
+const ABSORBED_FAT_SHARE = 0.1
+
+/** Whether a line is optional or served beside the dish. In "1 cup parsley, plus more to serve", the cup is neither. */
+function isAccompaniment({ tokens, sectionWords = [] }) {
+  const extraIndex = tokens.findIndex(({ lemma }) => lemma === 'plus' || lemma === '+' || lemma === 'more')
+  const ownTokens = extraIndex === -1 ? tokens : tokens.slice(0, extraIndex)
+  return hasLemma(ownTokens, ACCOMPANIMENT_WORDS) || sectionWords.some(word => ACCOMPANIMENT_WORDS.has(word))
+}
+
+function isDeepFryingFat(recipe, { food, tokens }, grams) {
+  if (grams < MIN_DEEP_FRYING_GRAMS || !hasTrait(food, 'fryingFat')) return false
+  return hasLemma(tokens, FRYING_WORDS) || recipe.sentences.some(sentence => hasLemma(sentence.tokens, FRYING_WORDS))
+}
+
+function listFoodLines(ingredient, isDrink) {
+  const hasFurtherFood = ingredient.phrases.some(phrase => phrase.role === 'further')
+  return hasFurtherFood && ingredient.amounts.length > 0 ? splitIngredient(ingredient, { isDrink }) : [ingredient]
+}
+
+/**
+ * Adds up the nutrients of a recipe from the food table.
+ * @param {ParsedRecipe} recipe
+ * @returns {{ perServing: Nutrition | null, uncountedLines: Ingredient[] }} `perServing` is null if the uncounted lines
+ *   could change it much. Optional lines and accompaniments are never counted, and never withhold it.
+ */
+export function analyzeNutrition(recipe) {
+  const totals = NUTRIENT_NAMES.map(() => 0)
+  const uncountedLines = []
+  let uncountedCalories = 0
+  for (const ingredient of listIngredients(recipe)) {
+    if (ingredient.isRecipeResult) continue
+    if (isAccompaniment(ingredient)) {
+      uncountedLines.push(ingredient)
+      continue
+    }
+    for (const line of listFoodLines(ingredient, recipe.kind === 'drink')) {
+      const weight = weighLine(line)
+      if (weight) {
+        const grams = weight.grams * (isDeepFryingFat(recipe, line, weight.grams) ? ABSORBED_FAT_SHARE : 1)
+        weight.figures.nutrients.forEach((value, index) => (totals[index] += (value * grams) / 100))
+      } else {
+        uncountedLines.push(line)
+        uncountedCalories += guessCalories(line, recipe.servings)
+      }
+    }
+  }
+  const [calories] = totals
+  if (calories === 0 || uncountedCalories > calories * MAX_UNCOUNTED_SHARE) return { perServing: null, uncountedLines }
+  const entries = NUTRIENT_NAMES.map((name, index) => [name, totals[index] / recipe.servings])
+  return { perServing: Object.fromEntries(entries), uncountedLines }
+}
+
+/** @returns {Nutrition | null} Per serving. */
+export function estimateNutrition(recipe) {
+  return analyzeNutrition(recipe).perServing
+}

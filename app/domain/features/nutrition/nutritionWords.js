@@ -1,0 +1,18 @@
+import { createWordSet } from '../../text/wordLists'
+
+/** Lemmas that set a line apart from the dish itself. */
+export const ACCOMPANIMENT_WORDS = createWordSet(`
+  accompaniment decorate decorating decoration desired dipping garnish garnishing optional serve serving
+`)
+
+/** Lemmas that say that a line without an amount needs only a little. */
+export const SMALL_AMOUNT_WORDS = createWordSet(`
+  brushing drizzling dusting few greasing little needed pinch sprinkling taste top topping
+`)
+
+export const FRYING_WORDS = createWordSet('fry fryer frying')
+
+/** Lemmas that say that a weight of meat or shellfish includes no bone or shell. */
+export const BONELESS_WORDS = createWordSet(`
+  boned boneless chunk cube cubed diced fillet meat shelled shucked sliced strip
+`)

@@ -1,0 +1,50 @@
+import { getFoodFigures, getVolumeFigures } from '../../foods/figures/foodFigures'
+import { getFood, isKindOf } from '../../foods/foodTable'
+import { listMeasures } from '../../recipe/listMeasures'
+import { weighMeasure } from '../../recipe/weighMeasure'
+import { hasLemma } from '../../text/tokenQueries'
+import { BONELESS_WORDS } from './nutritionWords'
+
+const FRUIT_PARTS_BY_WORD = new Map(Object.entries({ juice: 'juice', juiced: 'juice', zest: 'zest', zested: 'zest' }))
+
+/** Of "Juice of 1 lemon" and "1 lime, zested", only that part is eaten. */
+function selectEatenPart(ingredient) {
+  const fruit = ingredient.foods.find(food => isKindOf(food, 'citrus'))
+  const partToken = fruit && ingredient.tokens.findLast(({ lemma }) => FRUIT_PARTS_BY_WORD.has(lemma))
+  const food = partToken && getFood(`${fruit.id} ${FRUIT_PARTS_BY_WORD.get(partToken.lemma)}`)
+  return food ? { ...ingredient, food } : ingredient
+}
+
+function isWeight({ unit, sizes }) {
+  return (sizes?.[0].unit ?? unit)?.dimension === 'mass'
+}
+
+function findMeasureFigures(ingredient, { unit }) {
+  if (unit?.dimension === 'volume') return getVolumeFigures(ingredient)
+  return getFoodFigures(ingredient, unit?.name === 'can' ? 'canned' : 'usual')
+}
+
+/** listMeasures gives the upper bound of a range, and the estimate takes its middle. */
+function getRangeFactor({ quantity, quantityMax }) {
+  return quantityMax ? (1 + quantity.num / quantity.den / (quantityMax.num / quantityMax.den)) / 2 : 1
+}
+
+/**
+ * Returns the edible grams of an ingredient line with the figures of its food, or null if either is unknown.
+ * @param {import('../../recipe/types').Ingredient} line
+ * @returns {{ grams: number, figures: import('../../foods/figures/figureTable').FoodFigures } | null}
+ */
+export function weighLine(line) {
+  const ingredient = selectEatenPart(line)
+  const measures = listMeasures(ingredient)
+  const statedWeight = measures.find(isWeight)
+  for (const measure of statedWeight ? [statedWeight] : measures) {
+    const grams = weighMeasure(ingredient, measure)
+    const figures = grams && findMeasureFigures(ingredient, measure)
+    if (!figures) continue
+    const hasRefuse = statedWeight && figures.refusePercent > 0 && !hasLemma(ingredient.tokens, BONELESS_WORDS)
+    const edibleShare = hasRefuse ? 1 - figures.refusePercent / 100 : 1
+    return { grams: grams * edibleShare * getRangeFactor(ingredient), figures }
+  }
+  return null
+}
