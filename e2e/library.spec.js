@@ -1,4 +1,5 @@
 import {
+  chooseUnits,
   createRecipe,
   getButton,
   getChip,
@@ -19,7 +20,7 @@ const UNUSED_EGGS = { ...FLATBREAD, ingredients: ['1 1/2 cups flour', '', '2 egg
 
 async function doubleServings(page) {
   await pressButton(page, '4 servings')
-  await getRadio(page, /^Double/).click()
+  await getRadio(page, '2×').click()
 }
 
 test.beforeEach(({ page }) => launchApp(page))
@@ -37,7 +38,7 @@ test('the unit toggle shows 720 ml while offline', async ({ page, context }) => 
   await doubleServings(page)
   await context.setOffline(true)
 
-  await getRadio(page, 'Metric').click()
+  await chooseUnits(page, 'Metric')
 
   await expect(getText(page, '720 ml flour')).toBeVisible()
 })

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises'
 
 import {
+  chooseUnits,
   createRecipe,
   getRadio,
   getRecipeRow,
@@ -26,8 +27,8 @@ test("the printed page has the current servings and units, the app's fonts and l
   await launchApp(page)
   await createRecipe(page, { title, ingredients: ['1 1/2 cups flour'], steps: ['Knead the flour with water.'] })
   await pressButton(page, /^4 servings/)
-  await getRadio(page, /Double/).click()
-  await getRadio(page, 'Metric').click()
+  await getRadio(page, '2×').click()
+  await chooseUnits(page, 'Metric')
   await expect(getText(page, '720 ml flour')).toBeVisible()
 
   await pressButton(page, 'Print')
@@ -46,8 +47,8 @@ test('offline, eight Negronis take 145 ml of water on Detail, as a PDF and as te
   await context.setOffline(true)
   await getRecipeRow(page, 'Negroni').click()
   await pressButton(page, /^1 serving/)
-  await getRadio(page, /Eight times/).click()
-  await getRadio(page, 'Metric').click()
+  await getRadio(page, '8×').click()
+  await chooseUnits(page, 'Metric')
 
   await expect(getText(page, batchTitle)).toBeVisible()
   const pdf = await shareRecipe(page, /^As a PDF/)

@@ -14,7 +14,9 @@ import { findVariant, insertVariants } from './variantRepository'
  * @property {Pick<Variant, 'id' | 'label' | 'changeSummary' | 'createdAt'>[]} variantSummaries Oldest first.
  * @property {string[]} tags
  * @property {TagEdits} tagEdits
- * @property {number | null} selectedServings
+ * @property {number | null} selectedServings Not always whole.
+ * @property {string | null} scaleTarget What the cook scaled it for: "340 g flour".
+ * @property {import('../domain/parsing/units/unitViews').UnitView | null} units Null follows Settings.
  * @property {string | null} photoId The cover, which is the first of `photoIds`.
  * @property {string[]} photoIds
  * @property {string} notes The cook's own. The author's are in the variant.
@@ -28,6 +30,7 @@ import { findVariant, insertVariants } from './variantRepository'
 export async function listRecipeRows(database, recipeIds) {
   const rows = await database.getAll(
     `SELECT id, currentVariantId, tags, tagEdits, selectedServings, photoId, notes, isFavorite, rating, originalText,
+       scaleTarget, units,
        (SELECT json_group_array(
           json_object('id', id, 'label', label, 'changeSummary', changeSummary, 'createdAt', createdAt)
           ORDER BY createdAt, rowid
@@ -94,7 +97,7 @@ export async function insertRecipes(transaction, entries) {
 export async function appendVariant(transaction, variant, tagEdits) {
   await insertVariants(transaction, [variant])
   await setCurrentVariant(transaction, variant, tagEdits)
-  await updateRecipe(transaction, variant.recipeId, { updatedAt: variant.createdAt })
+  await updateRecipe(transaction, variant.recipeId, { updatedAt: variant.createdAt, scaleTarget: null })
 }
 
 export function setCurrentVariant(database, variant, tagEdits) {

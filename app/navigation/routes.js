@@ -20,6 +20,8 @@ import AuditScreen from '../screens/recipe/AuditScreen'
 import CompareVariantsScreen from '../screens/recipe/CompareVariantsScreen'
 import EditRecipeScreen from '../screens/recipe/EditRecipeScreen'
 import RecipeDetailScreen from '../screens/recipe/RecipeDetailScreen'
+import ScaleByAmountScreen from '../screens/scaling/ScaleByAmountScreen'
+import ScaleByPanScreen from '../screens/scaling/ScaleByPanScreen'
 
 export const FROM_RIGHT = { animation: 'slide_from_right' }
 
@@ -33,6 +35,8 @@ export const ROUTES = {
   EditRecipe: { component: EditRecipeScreen, options: FROM_BOTTOM },
   Photos: { component: PhotosScreen, options: FROM_BOTTOM },
   Audit: { component: AuditScreen },
+  ScaleByAmount: { component: ScaleByAmountScreen, options: FROM_BOTTOM },
+  ScaleByPan: { component: ScaleByPanScreen, options: FROM_BOTTOM },
 
   Cook: { component: CookScreen, options: FROM_BOTTOM },
   BuildSchedule: { component: BuildScheduleScreen },

@@ -67,13 +67,24 @@ export class RecipeStore {
     return fillChangeSummaries(await listUnparsedVariants(this.database, [recipeId]))
   }
 
+  /** Shows the variant unscaled, since servings that were chosen for another one would scale it by surprise. */
   async selectVariant(recipeId, variantId) {
+    const { variant: currentVariant, tagEdits } = this.recipesById.get(recipeId)
+    if (variantId === currentVariant.id) return
     const variant = await findVariant(this.database, variantId)
-    await setCurrentVariant(this.database, variant, this.recipesById.get(recipeId).tagEdits)
+    await this.database.runTransaction(async transaction => {
+      await setCurrentVariant(transaction, variant, tagEdits)
+      await updateRecipe(transaction, recipeId, { selectedServings: null, scaleTarget: null })
+    })
   }
 
-  selectServings(recipeId, selectedServings) {
-    return this.updateOptimistically(recipeId, { selectedServings })
+  selectUnits(recipeId, units) {
+    return this.updateOptimistically(recipeId, { units })
+  }
+
+  /** With `selectedServings` null, the recipe is unscaled. */
+  selectServings(recipeId, selectedServings, scaleTarget = null) {
+    return this.updateOptimistically(recipeId, { selectedServings, scaleTarget })
   }
 
   saveNotes(recipeId, notes) {

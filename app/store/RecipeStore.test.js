@@ -24,6 +24,29 @@ test('the chosen servings are remembered across launches', async () => {
   expect(await recipeStore.loadRecipe(recipe.id)).toMatchObject({ selectedServings: 8 })
 })
 
+test('a fractional scale, its target and the view are remembered across launches', async () => {
+  await stores.recipeStore.selectServings(recipe.id, 2.72, '340 g flour')
+  await stores.recipeStore.selectUnits(recipe.id, 'weight')
+
+  const { recipeStore } = await relaunchStores(stores)
+
+  expect(await recipeStore.loadRecipe(recipe.id)).toMatchObject({
+    selectedServings: 2.72,
+    scaleTarget: '340 g flour',
+    units: 'weight',
+  })
+})
+
+test('another variant is shown unscaled', async () => {
+  const recipeText = createRecipeText({ servings: 6 })
+  await stores.draftStore.saveDraft(stores.draftStore.startDraft({ origin: 'editor', recipe, recipeText }))
+  await stores.recipeStore.selectServings(recipe.id, 6, '300 g flour')
+
+  await stores.recipeStore.selectVariant(recipe.id, recipe.variant.id)
+
+  expect(stores.recipeStore.recipesById.get(recipe.id)).toMatchObject({ selectedServings: null, scaleTarget: null })
+})
+
 test('the Library mirrors the selected variant', async () => {
   const recipeText = createRecipeText({ title: 'Crêpes' })
   await stores.draftStore.saveDraft(stores.draftStore.startDraft({ origin: 'editor', recipe, recipeText }))

@@ -1,13 +1,14 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
 import { getSettings, saveSettings } from '../database/settingsRepository'
+import { getViewSystem } from '../domain/parsing/units/unitViews'
 
 /** The answer belongs to the stored account. One that is given without an account belongs to the next sign-in. */
 export const UNANSWERED_AI_CONSENT = { isAiConsentAnswered: false, aiConsentAt: null }
 
 /** Each field is stored under its own name. */
 export class SettingsStore {
-  /** @type {'imperial' | 'metric'} */
+  /** @type {import('../domain/parsing/units/unitViews').UnitView} The view of a recipe that has none of its own. */
   units = null
   isOnboarded = false
   /** When the cook agreed to AI requests. Null while unanswered or declined. */
@@ -23,7 +24,8 @@ export class SettingsStore {
   constructor({ database, services }) {
     makeAutoObservable(this, { account: observableRef })
     this.database = database
-    this.units = services.locale.getDefaultUnits()
+    this.localeUnitSystem = services.locale.getDefaultUnits()
+    this.units = this.localeUnitSystem
   }
 
   async loadSettings() {
@@ -34,6 +36,11 @@ export class SettingsStore {
   async updateSettings(settings) {
     await saveSettings(this.database, settings)
     runInAction(() => Object.assign(this, settings))
+  }
+
+  /** The system in which to write new amounts: that of the default view or, for "As written", of the phone's region. */
+  get unitSystem() {
+    return getViewSystem(this.units) ?? this.localeUnitSystem
   }
 
   get hasAiConsent() {

@@ -70,6 +70,12 @@ export async function createRecipe(page, recipe) {
   await expect(getHeading(page, recipe.title)).toBeVisible()
 }
 
+/** Chooses a view on Detail, such as "Metric". */
+export async function chooseUnits(page, label) {
+  await pressButton(page, /^Units:/)
+  await getRadio(page, new RegExp(`^${label}`)).click()
+}
+
 /** Adds one of the common allergies from a tab, and ends on the Library. */
 export async function addAllergy(page, label, { member = '' } = {}) {
   await pressButton(page, 'Preferences')

@@ -26,7 +26,7 @@ function CookSession({ recipe, session }) {
   const handleError = useErrorHandler()
   const { stepIndex, stepCount } = session
   const { parsedRecipe } = session.variant
-  const recipeView = useRecipeView(parsedRecipe, session.servings)
+  const recipeView = useRecipeView(parsedRecipe, session.servings, recipe.units)
   const steps = useMemo(() => listCookSteps(parsedRecipe), [parsedRecipe])
   const [initialStepIndex] = useState(stepIndex)
   const isAtStart = stepIndex === 0 || stepIndex === initialStepIndex

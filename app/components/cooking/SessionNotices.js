@@ -1,18 +1,24 @@
 import { useStores } from '../../context/StoresContext'
+import { describeScale } from '../../domain/recipe/scaling'
 import { useAction } from '../../hooks/core/useAction'
 import Card from '../core/Card'
+import Notice from '../core/Notice'
 import Text from '../core/Text'
 import RuleWarnings from '../rules/RuleWarnings'
 import LargeButton from './LargeButton'
 
-/** What the cook should know before going on: broken rules, and a recipe that has changed since the session began. */
+/** What the cook should know before going on: broken rules, the scale, and a change since the session began. */
 export default function SessionNotices({ recipe, session, violations }) {
   const { cookingStore } = useStores()
   const restart = useAction(() => cookingStore.restartSession(recipe))
+  const isCurrentVariant = session.variantId === recipe.variant.id
+  const scaleTarget = isCurrentVariant ? recipe.scaleTarget : null
+  const scaleText = describeScale(session.variant.parsedRecipe, session.servings, scaleTarget)
   return (
     <>
       <RuleWarnings violations={violations} />
-      {session.variantId !== recipe.variant.id && (
+      {scaleText && <Notice icon='scale'>{scaleText}</Notice>}
+      {!isCurrentVariant && (
         <Card>
           <Text>The recipe has changed. These are still the steps that you started with.</Text>
           <LargeButton variant='raised' label={`Start over with “${recipe.variant.label}”`} onPress={restart.run} />

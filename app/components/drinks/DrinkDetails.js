@@ -1,17 +1,14 @@
-import { observer } from 'mobx-react-lite'
 import { View } from 'react-native'
 
-import { useStores } from '../../context/StoresContext'
 import { describeDrink } from '../../domain/features/drinks/describeDrink'
 import { createStyles } from '../../style/createStyles'
 import { spacing } from '../../style/tokens'
 import Card from '../core/Card'
 import Text from '../core/Text'
 
-function DrinkDetails({ parsedRecipe, servings }) {
+export default function DrinkDetails({ parsedRecipe, servings, units }) {
   const styles = useStyles()
-  const { settingsStore } = useStores()
-  const { attributes, batchAdvice } = describeDrink(parsedRecipe, { servings, units: settingsStore.units })
+  const { attributes, batchAdvice } = describeDrink(parsedRecipe, { servings, units })
   return (
     <Card isOutlined style={styles.card}>
       <View style={styles.attributes}>
@@ -35,8 +32,6 @@ function DrinkDetails({ parsedRecipe, servings }) {
     </Card>
   )
 }
-
-export default observer(DrinkDetails)
 
 const useStyles = createStyles(({ colors }) => ({
   card: { gap: spacing.md, paddingVertical: spacing.md },

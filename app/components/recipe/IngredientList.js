@@ -1,29 +1,61 @@
 import { View } from 'react-native'
 
+import { describeApproximation } from '../../domain/features/scaling/describeView'
 import { createStyles } from '../../style/createStyles'
-import { spacing } from '../../style/tokens'
+import { sizes, spacing } from '../../style/tokens'
 import Icon from '../core/Icon'
+import Text from '../core/Text'
+import ScaleByLineButton from '../scaling/ScaleByLineButton'
 import LineHeading from './LineHeading'
 import LineText from './LineText'
 
-/** `flaggedIndexes` are the indexes of the `lines` that break a rule. */
-export default function IngredientList({ lines, flaggedIndexes = [] }) {
+function IngredientRow({ line, isFlagged, recipeId }) {
   const styles = useStyles()
+  const content = (
+    <>
+      <LineText line={line} />
+      {Boolean(line.hint) && (
+        <Text variant='caption' color='textMuted'>
+          {line.hint}
+        </Text>
+      )}
+    </>
+  )
+  return (
+    <View style={styles.row}>
+      {recipeId && line.scalableLocation ? (
+        <ScaleByLineButton recipeId={recipeId} location={line.scalableLocation} style={styles.content}>
+          {content}
+        </ScaleByLineButton>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {isFlagged && (
+        <View accessible role='img' aria-label='Rule warning'>
+          <Icon name='alert-outline' color='error' />
+        </View>
+      )}
+    </View>
+  )
+}
+
+/** `flaggedIndexes` are the indexes of the `lines` that break a rule. With `recipeId`, pressing a line scales by it. */
+export default function IngredientList({ lines, flaggedIndexes = [], recipeId }) {
+  const styles = useStyles()
+  const approximationText = describeApproximation(lines)
   return (
     <View>
       {lines.map((line, index) =>
         line.isHeading ? (
           <LineHeading key={index} text={line.text} />
         ) : (
-          <View key={index} style={styles.row}>
-            <LineText line={line} style={styles.text} />
-            {flaggedIndexes.includes(index) && (
-              <View accessible role='img' aria-label='Rule warning'>
-                <Icon name='alert-outline' color='error' />
-              </View>
-            )}
-          </View>
+          <IngredientRow key={index} line={line} isFlagged={flaggedIndexes.includes(index)} recipeId={recipeId} />
         ),
+      )}
+      {approximationText && (
+        <Text variant='caption' color='textMuted' style={styles.footnote}>
+          {approximationText}
+        </Text>
       )}
     </View>
   )
@@ -32,10 +64,11 @@ export default function IngredientList({ lines, flaggedIndexes = [] }) {
 const useStyles = createStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
+    alignItems: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  text: { flex: 1 },
+  content: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: spacing.sm },
+  footnote: { marginTop: spacing.sm },
 }))

@@ -1,3 +1,4 @@
+import { formatSegment } from '../../domain/recipe/formatDisplayLine'
 import Span from '../core/Span'
 import Text from '../core/Text'
 
@@ -5,9 +6,9 @@ import Text from '../core/Text'
 export default function LineText({ line, ...textProps }) {
   return (
     <Text {...textProps}>
-      {line.segments.map(({ type, text }, index) => (
-        <Span key={index} isBold={type === 'amount'} color={type === 'note' ? 'textMuted' : undefined}>
-          {text}
+      {line.segments.map((segment, index) => (
+        <Span key={index} isBold={segment.type === 'amount'} color={segment.type === 'note' ? 'textMuted' : undefined}>
+          {formatSegment(segment)}
         </Span>
       ))}
     </Text>

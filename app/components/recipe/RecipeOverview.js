@@ -1,24 +1,22 @@
 import { observer } from 'mobx-react-lite'
-import { StyleSheet, View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
 import { hasLines } from '../../domain/features/drafts/recipeForm'
-import { getScalingAdvice } from '../../domain/recipe/scalingAdvice'
 import { getCurrentServings } from '../../domain/recipe/servings'
 import { useErrorHandler } from '../../hooks/core/useErrorHandler'
 import { useRecipeView } from '../../hooks/recipe/useRecipeView'
-import { spacing } from '../../style/tokens'
 import { useBreakpoints } from '../../style/useBreakpoints'
 import ElevateButton from '../assistant/ElevateButton'
 import RegeneratePartButton from '../assistant/RegeneratePartButton'
 import ShapedBy from '../assistant/ShapedBy'
 import CookHistory from '../cooking/CookHistory'
 import ListRow from '../core/ListRow'
-import Notice from '../core/Notice'
 import ScrollBody from '../core/ScrollBody'
 import Section from '../core/Section'
+import NutritionSection from '../nutrition/NutritionSection'
 import LabelReminder from '../rules/LabelReminder'
 import RuleWarnings from '../rules/RuleWarnings'
+import ScaleControls from '../scaling/ScaleControls'
 import ScheduleRow from '../schedule/ScheduleRow'
 import AddToListButton from '../shopping/AddToListButton'
 import AboutRecipe from './AboutRecipe'
@@ -26,8 +24,6 @@ import RatingInput from './RatingInput'
 import RecipeAdvice from './RecipeAdvice'
 import RecipeBody from './RecipeBody'
 import RecipeHeadline from './RecipeHeadline'
-import ServingsStepper from './ServingsStepper'
-import UnitsToggle from './UnitsToggle'
 
 /** The scrolling body of Recipe Detail. */
 function RecipeOverview({ recipe, onEdit }) {
@@ -35,24 +31,14 @@ function RecipeOverview({ recipe, onEdit }) {
   const handleError = useErrorHandler()
   const { isWide } = useBreakpoints()
   const { recipeText, parsedRecipe, shapedBy, labelChecks, safetyNotes } = recipe.variant
-  const servings = getCurrentServings(recipe)
-  const { displayRecipe, violations } = useRecipeView(parsedRecipe, servings)
-  const scalingAdvice = getScalingAdvice(parsedRecipe, servings)
+  const { displayRecipe, violations } = useRecipeView(parsedRecipe, getCurrentServings(recipe), recipe.units)
 
   return (
     <ScrollBody hasColumns>
       <RecipeHeadline recipe={recipe} />
       <RuleWarnings violations={violations} />
       {hasLines(recipeText) ? (
-        <View style={styles.controls}>
-          <ServingsStepper
-            value={servings}
-            baseServings={recipeText.servings}
-            onChange={nextServings => recipeStore.selectServings(recipe.id, nextServings).catch(handleError)}
-            style={styles.stepper}
-          />
-          <UnitsToggle style={styles.unitsToggle} />
-        </View>
+        <ScaleControls recipe={recipe} />
       ) : (
         <ListRow
           icon='playlist-plus'
@@ -61,7 +47,6 @@ function RecipeOverview({ recipe, onEdit }) {
           onPress={onEdit}
         />
       )}
-      {scalingAdvice && <Notice icon='stove'>{scalingAdvice}</Notice>}
       <ScheduleRow recipe={recipe} />
       <RecipeBody
         recipeId={recipe.id}
@@ -74,6 +59,7 @@ function RecipeOverview({ recipe, onEdit }) {
         renderPartAction={partIndex => <RegeneratePartButton recipe={recipe} partIndex={partIndex} />}
       />
       <LabelReminder />
+      <NutritionSection parsedRecipe={parsedRecipe} />
       <ShapedBy preferences={shapedBy} />
       {hasLines(recipeText) && <ElevateButton recipe={recipe} />}
       <AboutRecipe recipeText={recipeText} tags={recipe.tags} />
@@ -92,9 +78,3 @@ function RecipeOverview({ recipe, onEdit }) {
 }
 
 export default observer(RecipeOverview)
-
-const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  stepper: { flexGrow: 1 },
-  unitsToggle: { flexGrow: 4 },
-})

@@ -7,7 +7,7 @@ export const RECIPE_TABLES = {
     condition: `id NOT IN (${DELETED_RECIPE_IDS})`,
     columns: [
       ...['id', 'currentVariantId', 'createdAt', 'updatedAt', 'tagEdits', 'selectedServings', 'notes', 'photoId'],
-      ...['isFavorite', 'rating', 'originalText'],
+      ...['isFavorite', 'rating', 'originalText', 'units', 'scaleTarget'],
     ],
     jsonColumns: ['tagEdits'],
     booleanColumns: ['isFavorite'],

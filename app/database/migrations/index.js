@@ -14,6 +14,7 @@ import assistant from './13-assistant'
 import meals from './14-meals'
 import mealCooking from './15-mealCooking'
 import library from './16-library'
+import recipeViews from './17-recipeViews'
 
 /** SQL scripts in order. `PRAGMA user_version` counts those applied, so append; never edit a released one. */
 export const MIGRATIONS = [
@@ -33,4 +34,5 @@ export const MIGRATIONS = [
   meals,
   mealCooking,
   library,
+  recipeViews,
 ]

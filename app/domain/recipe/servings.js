@@ -55,3 +55,13 @@ export function listBatchSizes(baseServings) {
     ({ servings }) => Number.isInteger(servings) && servings <= MAX_SERVINGS,
   )
 }
+
+/** Returns the nearest whole servings below `servings`, or null if there are none. */
+export function getPreviousServings(servings) {
+  return Math.ceil(roundServings(servings)) - 1 || null
+}
+
+/** Returns the nearest whole servings above `servings`, or null from MAX_SERVINGS. */
+export function getNextServings(servings) {
+  return servings < MAX_SERVINGS ? Math.floor(roundServings(servings)) + 1 : null
+}

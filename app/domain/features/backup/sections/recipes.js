@@ -1,7 +1,9 @@
 import { z } from 'zod'
 
+import { UNIT_VIEWS } from '../../../parsing/units/unitViews'
 import { DRINK_METHODS } from '../../../recipe/drinkMethods'
 import { MAX_PART_COUNT, MAX_RATING } from '../../../recipe/limits'
+import { isScalableTo } from '../../../recipe/servings'
 import { idSchema, instantSchema, linesSchema, photoIdSchema, servingsSchema, styleFields, textsSchema } from './fields'
 
 const minutesSchema = z.int().min(0).nullable()
@@ -81,7 +83,9 @@ const recipeSchema = z
     createdAt: instantSchema,
     updatedAt: instantSchema,
     tagEdits: z.object({ added: textsSchema, removed: textsSchema }),
-    selectedServings: servingsSchema.nullable(),
+    selectedServings: z.number().refine(isScalableTo).nullable(),
+    scaleTarget: z.string().nullable().default(null),
+    units: z.enum(Object.keys(UNIT_VIEWS)).nullable().default(null),
     notes: z.string(),
     isFavorite: z.boolean().default(false),
     rating: z.int().min(1).max(MAX_RATING).nullable().default(null),
