@@ -48,6 +48,7 @@ function AuditScreen({ navigation, route }) {
 
   /** The editor takes this screen's place, so Audit never shows a half-typed form. */
   function openEditor({ location, message } = {}) {
+    if (save.isRunning) return
     draftStore.normalizeForm(draftId)
     const target = location ? { location, message, requestedAt: Date.now() } : undefined
     // popTo alone would also return to the editor of another draft, as when a share has interrupted it.
@@ -70,7 +71,12 @@ function AuditScreen({ navigation, route }) {
   )
   const footer = (
     <ButtonRow>
-      <Button label='Save' isDisabled={hasBlockingFinding || isBlockedByRule} onPress={saveDraft} />
+      <Button
+        label='Save'
+        isBusy={save.isRunning}
+        isDisabled={hasBlockingFinding || isBlockedByRule}
+        onPress={saveDraft}
+      />
       {hasBlockingFinding && !isBlockedByRule && <Button variant='secondary' label='Save anyway' onPress={saveDraft} />}
     </ButtonRow>
   )
