@@ -38,7 +38,12 @@ export async function createTestServices(overrides) {
     createId: randomUUID,
     documents: createFakeDocuments(),
     errorReporter: createFakeErrorReporter(),
-    locale: { getDefaultUnits: () => 'imperial', getFirstWeekday: () => 0, getLanguageTag: () => 'en-US' },
+    locale: {
+      getDefaultUnits: () => 'imperial',
+      getFirstWeekday: () => 0,
+      is24HourClock: () => true,
+      getLanguageTag: () => 'en-US',
+    },
     // Offline, so that no request leaves a test that has not mocked the API.
     network: { isConnected: async () => false, addReconnectListener: () => ({ remove() {} }) },
     notifications: createFakeNotifications(),

@@ -6,7 +6,7 @@ import { markChangesApplied } from './chatRepository'
 import { deleteDraft } from './draftRepository'
 import { saveFindings } from './findingRepository'
 import { addRecipePhotos } from './photoRepository'
-import { linkEntryToRecipe } from './planRepository'
+import { linkDishToRecipe } from './planRepository'
 import { appendVariant, findRecipe, insertRecipes, setCurrentVariant, updateRecipe } from './recipeRepository'
 import { findVariant, renameVariant } from './variantRepository'
 
@@ -55,7 +55,7 @@ export function commitDraft(database, draft, { recipeId, recipeText, findings })
     await addRecipePhotos(transaction, recipeId, draft.photoIds)
     await saveFindings(transaction, { recipeId, variantId: variant.id, findings })
     if (variant.id === draft.id) await markChangesApplied(transaction, draft.agreedChangeIds)
-    await linkEntryToRecipe(transaction, draft.id, variant)
+    await linkDishToRecipe(transaction, draft.id, variant)
     await deleteDraft(transaction, draft.id)
   })
 }

@@ -1,93 +1,134 @@
-import { createPlanEntry } from '../domain/features/planner/planEntries'
-import { DINNER_TAGS, NON_DINNER_TAGS } from '../domain/features/planner/suggestions'
+import { DINNER_TAGS, getSlotMeal, NON_DINNER_TAGS } from '../domain/features/planner/meals'
 import { excludeViolations, refreshFoodScan } from './libraryRepository'
 import { deleteRow, insertRows, parseJsonColumns, updateRow } from './rows'
 
-/** @import { PlanEntry } from '../domain/features/planner/planEntries' */
+/** @import { Meal } from '../domain/features/planner/meals' */
 
 const LEAD_TIME = '(SELECT max(leadTimeMinutes) FROM parts WHERE variantId = currentVariantId)'
 
-async function selectEntries(database, condition, parameters) {
+/** Leaves out the dishes of a deleted recipe, and their leftovers. */
+async function listDishes(database, mealIds) {
   const rows = await database.getAll(
-    `SELECT planEntries.*, iif(recipeId IS NULL, NULL, json_object(
-       'id', recipeId, 'title', title, 'kind', kind, 'register', register, 'photoId', photoId,
-       'baseServings', baseServings, 'leadTimeMinutes', ${LEAD_TIME}, 'foodScan', json(foodScan),
-       'lexiconVersion', lexiconVersion, 'currentVariantId', currentVariantId
-     )) AS recipe
-     FROM planEntries LEFT JOIN recipes ON recipes.id = recipeId
-     WHERE deletedAt IS NULL AND ${condition} ORDER BY date`,
+    `SELECT dishes.*, coalesce(recipes.title, cooked.title) AS name,
+       json_object('date', meals.date, 'kind', meals.kind) AS cookingSlot,
+       iif(recipes.id IS NULL, NULL, json_object(
+         'id', recipes.id, 'title', recipes.title, 'kind', recipes.kind, 'register', register, 'photoId', photoId,
+         'baseServings', baseServings, 'leadTimeMinutes', ${LEAD_TIME}, 'foodScan', json(foodScan),
+         'lexiconVersion', lexiconVersion, 'currentVariantId', currentVariantId, 'variantId', currentVariantId
+       )) AS recipe
+     FROM dishes
+     JOIN dishes AS cooked ON cooked.id = coalesce(dishes.sourceDishId, dishes.id)
+     JOIN meals ON meals.id = cooked.mealId
+     LEFT JOIN recipes ON recipes.id = cooked.recipeId
+     WHERE dishes.mealId IN (SELECT value FROM json_each(?)) AND deletedAt IS NULL
+     ORDER BY dishes.isMain DESC, dishes.position`,
+    [JSON.stringify(mealIds)],
+  )
+  const dishes = rows.map(row => ({ ...parseJsonColumns(row, ['cookingSlot', 'recipe']), isMain: row.isMain === 1 }))
+  for (const dish of dishes) dish.recipe &&= await refreshFoodScan(database, dish.recipe)
+  return dishes
+}
+
+/** @returns {Promise<Meal[]>} `condition` is interpolated into SQL, so it must come from code. */
+export async function selectMeals(database, condition, parameters) {
+  const rows = await database.getAll(
+    `SELECT * FROM meals WHERE ${condition} ORDER BY date, kind = 'dinner', kind = 'lunch'`,
     parameters,
   )
-  const entries = rows.map(row => parseJsonColumns(row, ['recipe']))
-  for (const entry of entries) entry.recipe &&= await refreshFoodScan(database, entry.recipe)
-  return entries
+  const dishes = await listDishes(
+    database,
+    rows.map(row => row.id),
+  )
+  return rows.map(row => {
+    return { ...parseJsonColumns(row, ['guestIds']), dishes: dishes.filter(dish => dish.mealId === row.id) }
+  })
 }
 
-/** @returns {Promise<PlanEntry[]>} Both bounds are inclusive. */
-export function listEntries(database, firstDate, lastDate) {
-  return selectEntries(database, 'date BETWEEN ? AND ?', [firstDate, lastDate])
+/** Both bounds are inclusive. */
+export function listMeals(database, firstDate, lastDate) {
+  return selectMeals(database, 'date BETWEEN ? AND ?', [firstDate, lastDate])
 }
 
-/** As listEntries, plus each later entry whose lead time could reach back to `lastDate`. */
-export function listEntriesWithLaterBuilds(database, firstDate, lastDate) {
+/** As listMeals, plus each later meal with a lead time that could reach back to `lastDate`. */
+export function listMealsWithLaterBuilds(database, firstDate, lastDate) {
   // The extra day covers any serve time, and the hour a clock change.
-  const reachesBack = `date(date, -(${LEAD_TIME} + 25 * 60) || ' minutes') <= ?2`
-  return selectEntries(database, `date >= ?1 AND (date <= ?2 OR ${reachesBack})`, [firstDate, lastDate])
+  const reachesBack = `EXISTS (
+    SELECT 1 FROM dishes JOIN recipes ON recipes.id = recipeId
+    WHERE mealId = meals.id AND date(meals.date, -(${LEAD_TIME} + 25 * 60) || ' minutes') <= ?2
+  )`
+  return selectMeals(database, `date >= ?1 AND (date <= ?2 OR ${reachesBack})`, [firstDate, lastDate])
 }
 
-async function findEntry(database, date) {
-  const [entry = null] = await listEntries(database, date, date)
-  return entry
+/** @returns {Promise<Meal | null>} */
+export async function findMeal(database, mealId) {
+  const [meal = null] = await selectMeals(database, 'id = ?', [mealId])
+  return meal
 }
 
-/** Stores each entry in place of whatever its date holds. */
-export function upsertEntries(database, entries) {
-  return insertRows(database, 'planEntries', entries.map(createPlanEntry), { onConflict: 'REPLACE' })
+/** Resolves to an empty meal with a null id if `slot` holds none. */
+export async function readSlot(database, slot) {
+  return getSlotMeal(await selectMeals(database, 'date = ? AND kind = ?', [slot.date, slot.kind]), slot)
 }
 
-export function updateEntry(database, entryId, fields) {
-  return updateRow(database, 'planEntries', entryId, fields)
+export function insertMeal(database, { id, date, kind, serveTime, note, guestIds }) {
+  return insertRows(database, 'meals', [{ id, date, kind, serveTime, note, guestIds }])
 }
 
-/** Replaces the suggestion that `draftId` was written for with the saved `variant`. */
-export function linkEntryToRecipe(database, draftId, { recipeId, recipeText }) {
+export function updateMeal(database, mealId, fields) {
+  return updateRow(database, 'meals', mealId, fields)
+}
+
+export function deleteMeal(database, mealId) {
+  return deleteRow(database, 'meals', mealId)
+}
+
+/** Moves `meal` to `date`. The meal of the same kind on `date`, if any, takes its former date. */
+export async function exchangeMeals(transaction, meal, date) {
+  const otherMeal = await readSlot(transaction, { date, kind: meal.kind })
+  if (otherMeal.id !== null) {
+    // SQLite checks the uniqueness of a slot after each row.
+    await updateMeal(transaction, meal.id, { date: '' })
+    await updateMeal(transaction, otherMeal.id, { date: meal.date })
+  }
+  await updateMeal(transaction, meal.id, { date })
+}
+
+export function insertDishes(database, rows) {
+  return insertRows(database, 'dishes', rows)
+}
+
+export function updateDish(database, dishId, fields) {
+  return updateRow(database, 'dishes', dishId, fields)
+}
+
+/** Deletes the dishes `dishIds` and their leftovers. Resolves to the deleted rows, sources before leftovers. */
+export async function deleteDishes(transaction, dishIds) {
+  const condition = 'id IN (SELECT value FROM json_each(?1)) OR sourceDishId IN (SELECT value FROM json_each(?1))'
+  const parameters = [JSON.stringify(dishIds)]
+  const rows = await transaction.getAll(`SELECT * FROM dishes WHERE ${condition} ORDER BY rowid`, parameters)
+  await transaction.runStatement(`DELETE FROM dishes WHERE ${condition}`, parameters)
+  return rows
+}
+
+/** Replaces the title that `draftId` was written for with the saved `variant`. */
+export function linkDishToRecipe(database, draftId, { recipeId, recipeText }) {
   return database.runStatement(
-    'UPDATE planEntries SET recipeId = ?, servings = ?, suggestionTitle = NULL, draftId = NULL WHERE draftId = ?',
+    'UPDATE dishes SET recipeId = ?, servings = ?, title = NULL, draftId = NULL WHERE draftId = ?',
     [recipeId, recipeText.servings, draftId],
   )
 }
 
-export function deleteEntry(database, entryId) {
-  return deleteRow(database, 'planEntries', entryId)
-}
-
-/** Exchanges the dinners of two dates, either of which may be empty. */
-export async function exchangeEntries(transaction, firstDate, secondDate) {
-  const firstEntry = await findEntry(transaction, firstDate)
-  const secondEntry = await findEntry(transaction, secondDate)
-  if (firstEntry) await upsertEntries(transaction, [{ ...firstEntry, date: secondDate }])
-  if (secondEntry) await upsertEntries(transaction, [{ ...secondEntry, date: firstDate }])
-}
-
-/** Resolves to the servings at which the cook last viewed a recipe, or to null if it is unknown or deleted. */
-export async function findCurrentServings(database, recipeId) {
+/**
+ * `servings` are those at which the cook last viewed the recipe.
+ * @returns {Promise<{ servings: number, kind: string, tags: string[] } | null>} Null if it is unknown or deleted.
+ */
+export async function findRecipeToPlan(database, recipeId) {
   const row = await database.getFirst(
-    'SELECT coalesce(selectedServings, baseServings) AS servings FROM recipes WHERE id = ? AND deletedAt IS NULL',
+    `SELECT coalesce(selectedServings, baseServings) AS servings, kind, tags
+     FROM recipes WHERE id = ? AND deletedAt IS NULL`,
     [recipeId],
   )
-  return row?.servings ?? null
-}
-
-/**
- * Stores a suggestion, unless the cook has filled its slot or deleted its recipe since the request.
- * @param {string | null} replacedEntryId The one entry that it may replace.
- */
-export async function insertSuggestion(transaction, { id, date, recipeId, title }, replacedEntryId) {
-  const currentEntry = await findEntry(transaction, date)
-  if (currentEntry && currentEntry.id !== replacedEntryId) return
-  const servings = recipeId && (await findCurrentServings(transaction, recipeId))
-  if (recipeId && !servings) return
-  await upsertEntries(transaction, [{ id, date, recipeId, servings, suggestionTitle: recipeId ? null : title }])
+  return row && parseJsonColumns(row, ['tags'])
 }
 
 /** `tags` are interpolated into SQL, so they must come from code. */

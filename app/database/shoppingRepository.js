@@ -1,38 +1,73 @@
+import { selectMeals } from './planRepository'
 import { insertRows } from './rows'
 
-/** @import { ShoppingLine } from '../domain/features/shopping/shoppingLines' */
+/**
+ * Rows to store and ids to delete, by the name of a shopping table.
+ * @typedef {Record<string, { rows?: object[], deletedIds?: string[] }>} ShoppingChanges
+ */
 
 const MATCH_IDS = 'id IN (SELECT value FROM json_each(?))'
 
-function serializeIds(lines) {
-  return JSON.stringify(lines.map(line => line.id))
+/** `tableName` is interpolated into SQL, so it must come from code. */
+export function listShoppingRows(database, tableName) {
+  return database.getAll(`SELECT * FROM ${tableName} ORDER BY rowid`)
 }
 
-/** @returns {Promise<ShoppingLine[]>} In the order of adding. */
-export async function listShoppingLines(database) {
-  const rows = await database.getAll(
-    `SELECT shoppingLines.*, title AS recipeTitle, kind AS recipeKind, date AS planDate
-     FROM shoppingLines
-     LEFT JOIN recipes ON recipes.id = shoppingLines.recipeId
-     LEFT JOIN planEntries ON planEntries.id = planEntryId
-     WHERE deletedAt IS NULL ORDER BY shoppingLines.rowid`,
+/** Lists the meals from `firstDate` on that were ever shopped for, and all others up to `lastDate`. */
+export function listShoppingMeals(database, firstDate, lastDate) {
+  return selectMeals(database, 'date >= ? AND (date <= ? OR id IN (SELECT id FROM shoppingSources))', [
+    firstDate,
+    lastDate,
+  ])
+}
+
+/** `variantId` is the current variant of an added recipe. It is null for a meal and for a deleted recipe. */
+export function listSourceRows(database) {
+  return database.getAll(
+    `SELECT *, (SELECT currentVariantId FROM recipes WHERE recipes.id = recipeId AND deletedAt IS NULL) AS variantId
+     FROM shoppingSources ORDER BY rowid`,
   )
-  return rows.map(row => ({ ...row, isChecked: row.isChecked === 1 }))
 }
 
-/** Skips a line whose id is already stored. */
-export function insertShoppingLines(database, lines) {
-  const rows = lines.map(({ id, recipeId, planEntryId, text, servings, baseServings, isChecked }) => {
-    return { id, recipeId, planEntryId, text, servings, baseServings, isChecked: Number(isChecked) }
-  })
-  return insertRows(database, 'shoppingLines', rows, { onConflict: 'IGNORE' })
+/** Leaves out what was bought for meals before `firstDate`. */
+export function listPurchases(database, firstDate) {
+  return database.getAll(
+    `SELECT * FROM purchases
+     WHERE NOT EXISTS (SELECT 1 FROM meals WHERE meals.id = sourceId AND meals.date < ?) ORDER BY rowid`,
+    [firstDate],
+  )
 }
 
-export function setShoppingLinesChecked(database, lines, isChecked) {
-  const parameters = [Number(isChecked), serializeIds(lines)]
-  return database.runStatement(`UPDATE shoppingLines SET isChecked = ? WHERE ${MATCH_IDS}`, parameters)
+/** Deletes the sources and purchases that have had no effect on the list since `date`. */
+export async function deleteExpiredRows(transaction, date) {
+  await transaction.runStatement(
+    `DELETE FROM shoppingSources
+     WHERE NOT (isActive AND recipeId IS NOT NULL)
+       AND id NOT IN (SELECT id FROM meals WHERE date >= ?1) AND id NOT IN (SELECT sourceId FROM purchases WHERE date >= ?1)`,
+    [date],
+  )
+  await transaction.runStatement(
+    "DELETE FROM purchases WHERE coalesce(date, '') < ? AND sourceId NOT IN (SELECT id FROM shoppingSources)",
+    [date],
+  )
 }
 
-export function deleteShoppingLines(database, lines) {
-  return database.runStatement(`DELETE FROM shoppingLines WHERE ${MATCH_IDS}`, [serializeIds(lines)])
+/**
+ * @param {ShoppingChanges} changes
+ * @returns {Promise<ShoppingChanges>} The changes that undo them.
+ */
+export async function writeShoppingChanges(transaction, changes) {
+  const inverseChanges = {}
+  for (const [tableName, { rows = [], deletedIds = [] }] of Object.entries(changes)) {
+    const rowIds = rows.map(row => row.id)
+    const parameters = [JSON.stringify([...rowIds, ...deletedIds])]
+    const previousRows = await transaction.getAll(
+      `SELECT * FROM ${tableName} WHERE ${MATCH_IDS} ORDER BY rowid`,
+      parameters,
+    )
+    await transaction.runStatement(`DELETE FROM ${tableName} WHERE ${MATCH_IDS}`, parameters)
+    await insertRows(transaction, tableName, rows)
+    inverseChanges[tableName] = { rows: previousRows, deletedIds: rowIds }
+  }
+  return inverseChanges
 }

@@ -1,7 +1,7 @@
 import { createTestStores, saveRecipe } from '../../test/testStores'
 import { matchRules } from '../domain/features/rules/findRuleViolations'
 import { searchRecipes } from './libraryRepository'
-import { listDinnerCandidates, listEntries } from './planRepository'
+import { listDinnerCandidates, listMeals } from './planRepository'
 import { updateRecipe } from './recipeRepository'
 
 const RULES = [{ kind: 'allergy', subject: 'sesame', active: true }]
@@ -13,7 +13,7 @@ let stores
 beforeEach(async () => {
   stores = await createTestStores()
   const { id } = await saveRecipe(stores, { title: 'Noodles', ingredients: ['3 tbsp tahini'] })
-  await stores.plannerStore.planRecipe(DATE, id)
+  await stores.mealStore.addDish({ date: DATE, kind: 'dinner' }, { recipeId: id })
   const emptyIndex = { lexiconVersion: 0, foodScan: { lines: [] }, foodGroups: '', foodWords: '' }
   await updateRecipe(stores.database, id, emptyIndex)
 })
@@ -34,9 +34,9 @@ describe('a recipe that awaits re-indexing', () => {
   })
 
   test('has its warning in the Planner', async () => {
-    const [{ recipe }] = await listEntries(stores.database, DATE, DATE)
+    const [{ dishes }] = await listMeals(stores.database, DATE, DATE)
 
-    expect(matchRules(recipe.foodScan, RULES)).toHaveLength(1)
+    expect(matchRules(dishes[0].recipe.foodScan, RULES)).toHaveLength(1)
   })
 
   test('is not offered to Fill week', async () => {

@@ -11,7 +11,8 @@ import CookScreen from '../screens/cooking/CookScreen'
 import ImportScreen from '../screens/import/ImportScreen'
 import SourceTextScreen from '../screens/import/SourceTextScreen'
 import PhotosScreen from '../screens/photos/PhotosScreen'
-import ChooseDinnerScreen from '../screens/planner/ChooseDinnerScreen'
+import AddDishScreen from '../screens/planner/AddDishScreen'
+import MealScreen from '../screens/planner/MealScreen'
 import EditPersonScreen from '../screens/preferences/EditPersonScreen'
 import EditRuleScreen from '../screens/preferences/EditRuleScreen'
 import PreferencesScreen from '../screens/preferences/PreferencesScreen'
@@ -22,6 +23,8 @@ import EditRecipeScreen from '../screens/recipe/EditRecipeScreen'
 import RecipeDetailScreen from '../screens/recipe/RecipeDetailScreen'
 import ScaleByAmountScreen from '../screens/scaling/ScaleByAmountScreen'
 import ScaleByPanScreen from '../screens/scaling/ScaleByPanScreen'
+import AislesScreen from '../screens/shopping/AislesScreen'
+import EditShoppingItemScreen from '../screens/shopping/EditShoppingItemScreen'
 
 export const FROM_RIGHT = { animation: 'slide_from_right' }
 
@@ -50,7 +53,10 @@ export const ROUTES = {
   Import: { component: ImportScreen, options: FROM_BOTTOM, getId: ({ params }) => params?.importId },
   SourceText: { component: SourceTextScreen },
 
-  ChooseDinner: { component: ChooseDinnerScreen, options: FROM_BOTTOM },
+  Meal: { component: MealScreen },
+  AddDish: { component: AddDishScreen, options: FROM_BOTTOM },
+  EditShoppingItem: { component: EditShoppingItemScreen, options: FROM_BOTTOM },
+  Aisles: { component: AislesScreen, options: FROM_BOTTOM },
 
   Preferences: { component: PreferencesScreen },
   Settings: { component: SettingsScreen },

@@ -12,3 +12,13 @@ export function getFirstWeekday() {
   const [{ firstWeekday }] = getCalendars()
   return firstWeekday ? firstWeekday - 1 : 1
 }
+
+/** Defaults to true where the platform does not say. */
+export function is24HourClock() {
+  const [{ uses24hourClock }] = getCalendars()
+  return uses24hourClock ?? true
+}
+
+export function getLanguageTag() {
+  return getLocales()[0].languageTag
+}

@@ -69,7 +69,7 @@ describe('after a first restore', () => {
 
     const addedCounts = await restoreBackup(stores, BACKUP)
 
-    expect(addedCounts).toMatchObject({ recipes: 1, photos: 1, chatMessages: 2, cookLog: 1, planEntries: 1 })
+    expect(addedCounts).toMatchObject({ recipes: 1, photos: 1, chatMessages: 2, cookLog: 1, dishes: 1 })
   })
 
   test('older messages go before those of a chat that was started again', async () => {
@@ -121,18 +121,20 @@ test("the phone's taste for a food wins", async () => {
 })
 
 test("the phone's plan for a day wins", async () => {
-  await insertSimilarRow('planEntries', { id: 'newer', recipeId: null, servings: null, suggestionTitle: 'Tacos' })
+  await stores.mealStore.addDish({ date: '2026-03-05', kind: 'dinner' }, { title: 'Tacos' })
 
   await restoreBackup(stores, BACKUP)
 
-  expect(await listValues('planEntries', 'suggestionTitle')).toEqual(['Tacos', 'Lentil soup'])
+  expect(await listValues('dishes', 'title')).toEqual(['Tacos', 'Lentil soup'])
 })
 
 test('a recipe or item that is on the shopping list under other ids is not doubled', async () => {
   await restoreBackup(stores, BACKUP)
-  await stores.database.runStatement("UPDATE shoppingLines SET id = id || '-again', text = lower(text)")
+  await stores.database.runStatement("UPDATE purchases SET id = id || '-again'")
+  await stores.database.runStatement("UPDATE typedItems SET id = id || '-again', text = lower(text)")
 
   await restoreBackup(stores, BACKUP)
 
-  expect(await listValues('shoppingLines', 'text')).toEqual(['3 cups flour', 'foil'])
+  expect(await listValues('purchases', 'text')).toEqual(['3 cups flour'])
+  expect(await listValues('typedItems', 'text')).toEqual(['foil'])
 })

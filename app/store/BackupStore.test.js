@@ -38,8 +38,21 @@ describe('a backup restored into an empty app', () => {
     await restoreBackup(stores, BACKUP)
 
     const { manifest, ...version1Files } = omitBackupTime(createVersion1Contents())
+    delete version1Files['data/planEntries-1.json']
+    delete version1Files['data/shoppingLines-1.json']
     expect(await getContents(stores)).toMatchObject({
       ...version1Files,
+      'data/meals-1.json': [
+        { id: 'plan-1', date: '2026-03-05', kind: 'dinner' },
+        { id: 'plan-2', date: '2026-03-06', kind: 'dinner' },
+      ],
+      'data/dishes-1.json': [
+        { mealId: 'plan-1', recipeId: 'flatbread', servings: 6 },
+        { mealId: 'plan-2', title: 'Lentil soup' },
+      ],
+      'data/shoppingSources-1.json': [{ id: 'plan-1', isActive: true }],
+      'data/purchases-1.json': [{ sourceId: 'plan-1', text: '3 cups flour', factor: 1.5, status: 'checked' }],
+      'data/typedItems-1.json': [{ text: 'Foil', isChecked: false }],
       manifest: { version: 2, photoIds: ['flatbread'] },
     })
   })
@@ -59,7 +72,7 @@ describe('a backup restored into an empty app', () => {
   )
 
   test('has what every feature wrote through its own store', async () => {
-    const { chatStore, clockStore, cookingStore, plannerStore, ruleStore, shoppingStore } = stores
+    const { chatStore, clockStore, cookingStore, mealStore, ruleStore, shoppingStore } = stores
     await enableAssistant(stores)
     await ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame', member: 'Maya' })
     const recipe = await saveRecipe(stores)
@@ -70,8 +83,12 @@ describe('a backup restored into an empty app', () => {
     await chatStore.askChat.sendMessage({ text: 'Pancakes', isTyped: true })
     await cookingStore.openSession(recipe)
     await cookingStore.finishSession(recipe.id)
-    await plannerStore.planRecipe(clockStore.today, recipe.id)
+    await mealStore.addDish({ date: clockStore.today, kind: 'dinner' }, { recipeId: recipe.id })
+    await mealStore.updateMeal({ date: clockStore.today, kind: 'lunch' }, { serveTime: '12:30', note: 'Out' })
     await shoppingStore.addRecipe(recipe.id, 6)
+    await shoppingStore.checkItem(shoppingStore.list.items[0])
+    await shoppingStore.editItem(shoppingStore.list.items[0], { stock: 'staple' })
+    await shoppingStore.saveAisles(shoppingStore.list.orderedAisles)
     await shoppingStore.addTypedText('Foil')
     const emptyStores = await createTestStores()
 
@@ -120,7 +137,7 @@ describe('making a backup', () => {
 
     const addedCounts = await restoreBackup(await createTestStores(), await createBackup(stores))
 
-    expect(addedCounts).toMatchObject({ recipes: 1, photos: 0, chatChanges: 0, planEntries: 1, shoppingLines: 1 })
+    expect(addedCounts).toMatchObject({ recipes: 1, photos: 0, chatChanges: 0, dishes: 1, typedItems: 1 })
   })
 
   test('counts a photo whose file is gone', async () => {
@@ -204,7 +221,7 @@ describe('a restore that cannot finish changes nothing', () => {
     await expectEmptyApp()
   })
 
-  test.each(['steps', 'preferences', 'shoppingLines'])('when the disk fills at %s, and a retry works', async table => {
+  test.each(['steps', 'preferences', 'typedItems'])('when the disk fills at %s, and a retry works', async table => {
     const endFailure = await failInserts(stores.database, table)
     const restore = await openBackup(stores, BACKUP)
 

@@ -1,67 +1,83 @@
 import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx'
 
 import {
-  deleteEntry,
-  exchangeEntries,
-  findCurrentServings,
-  insertSuggestion,
+  findMeal,
+  findRecipeToPlan,
   listDinnerCandidates,
-  listEntries,
-  listEntriesWithLaterBuilds,
-  updateEntry,
-  upsertEntries,
+  listMealsWithLaterBuilds,
+  readSlot,
+  updateDish,
 } from '../database/planRepository'
 import { MAX_ITEM_COUNTS } from '../domain/features/assistant/limits'
-import { buildDays } from '../domain/features/planner/buildDays'
-import { getEntryTitle } from '../domain/features/planner/planEntries'
+import { getStyle } from '../domain/features/assistant/recipeStyle'
+import { buildDays, listDishStarts } from '../domain/features/planner/buildDays'
+import { isMealDecided } from '../domain/features/planner/meals'
 import {
+  listFillableDinners,
+  listPlannedMains,
   listRecentDinners,
   REPEAT_INTERVAL_DAYS,
   selectOfferedRecipes,
   selectValidSuggestions,
 } from '../domain/features/planner/suggestions'
-import { DAYS_PER_WEEK, getWeekStart, listWeekDates, shiftDate } from '../domain/features/planner/weeks'
-import { selectRulesInForce } from '../domain/features/rules/selectRulesInForce'
+import { DAYS_PER_WEEK, getWeekEnd, getWeekStart, shiftDate } from '../domain/features/planner/weeks'
+import { formatRule } from '../domain/features/rules/ruleText'
 import { EMPTY_STYLE } from '../domain/recipe/styles'
+import { groupItems } from '../lib/collections'
 import { UserFacingError } from '../lib/errors'
 
-const MAX_REJECTED_ENTRY_COUNT = 30
+const MAX_REJECTED_DINNER_COUNT = 30
+const RULE_BREAK_MESSAGE = "The assistant's suggestions broke your rules, so your plan is unchanged."
 
-/** The week that the Planner shows, and every change to the plan. Screens apply the Premium gate. */
+/** The week that the Planner shows, and the assistant's changes to the plan. */
 export class PlannerStore {
   /** Null follows the current week. */
   selectedWeekStart = null
-  /** The last loaded week, as `{ weekStart, entries }`. It trails `weekStart` while another week loads. */
+  /** The last loaded week, as `{ weekStart, meals }`. It trails `weekStart` while another week loads. */
   week = null
   error = null
   style = EMPTY_STYLE
   /** The dinners swapped out since launch, so that a second swap does not bring the first one back. */
-  rejectedEntries = []
+  rejectedDinners = []
 
-  constructor({ database, services, assistantStore, clockStore, cookLogStore, ruleStore, scheduleStore }) {
+  constructor({
+    database,
+    services,
+    assistantStore,
+    clockStore,
+    cookingStore,
+    cookLogStore,
+    mealStore,
+    recipeStore,
+    ruleStore,
+    scheduleStore,
+  }) {
     makeAutoObservable(this, {
       week: observableRef,
       error: observableRef,
       style: observableRef,
-      rejectedEntries: false,
+      rejectedDinners: false,
     })
     this.database = database
-    this.createId = services.createId
     this.firstWeekday = services.locale.getFirstWeekday()
     this.assistantStore = assistantStore
     this.clockStore = clockStore
+    this.cookingStore = cookingStore
     this.cookLogStore = cookLogStore
+    this.mealStore = mealStore
+    this.recipeStore = recipeStore
     this.ruleStore = ruleStore
     this.scheduleStore = scheduleStore
-    this.week = { weekStart: this.weekStart, entries: [] }
-    database.subscribe(['planEntries', 'recipes'], () => this.loadWeek())
+    this.week = { weekStart: this.weekStart, meals: [] }
+    mealStore.subscribe(() => this.loadWeek())
   }
 
   async loadWeek() {
     const { weekStart } = this
     try {
-      const entries = await listEntriesWithLaterBuilds(this.database, weekStart, listWeekDates(weekStart).at(-1))
-      runInAction(() => Object.assign(this, { week: { weekStart, entries }, error: null }))
+      const meals = await listMealsWithLaterBuilds(this.database, weekStart, getWeekEnd(weekStart))
+      if (weekStart === this.weekStart)
+        runInAction(() => Object.assign(this, { week: { weekStart, meals }, error: null }))
     } catch (error) {
       runInAction(() => (this.error = error))
     }
@@ -85,15 +101,25 @@ export class PlannerStore {
   }
 
   get days() {
-    return buildDays(this.week, {
-      rules: this.ruleStore.rules,
-      schedulesByRecipeId: this.scheduleStore.schedulesByRecipeId,
-    })
+    const { schedulesByRecipeId } = this.scheduleStore
+    return buildDays(this.week, { getRules: meal => this.getRules(meal), schedulesByRecipeId })
   }
 
-  /** The empty slots from today on. */
-  get fillableDates() {
-    return this.days.filter(day => !day.entry && day.date >= this.clockStore.today).map(day => day.date)
+  get canFillWeek() {
+    return listFillableDinners(this.week, this.clockStore.today).length > 0
+  }
+
+  getRules({ date, guestIds }) {
+    return this.ruleStore.getMealRules(date, guestIds)
+  }
+
+  /** `isOverdue` marks a dish that is still to be served, should have been started, and is not in progress. */
+  listDishStarts(meal) {
+    const { now } = this.clockStore
+    return listDishStarts(meal, this.scheduleStore.schedulesByRecipeId).map(start => ({
+      ...start,
+      isOverdue: start.startsAt < now && now < start.serveAt && !this.cookingStore.isInProgress(start.dish.recipeId),
+    }))
   }
 
   shiftWeek(weekCount) {
@@ -108,101 +134,136 @@ export class PlannerStore {
     this.style = style
   }
 
-  /** Plans a saved recipe at the servings at which the cook last viewed it. */
-  planRecipe(date, recipeId) {
+  /**
+   * Sends one request for each set of dinners with the same rules, so that a guest's diet shapes only their meals.
+   * Resolves to the number of dinners left empty because their suggestion still broke a rule after the retry.
+   */
+  async fillWeek(weekStart, signal) {
+    const meals = await this.mealStore.listMeals(weekStart, getWeekEnd(weekStart))
+    const dinners = listFillableDinners({ weekStart, meals }, this.clockStore.today)
+    let suggestionCount = 0
+    for (const group of groupItems(dinners, dinner =>
+      String(
+        this.getRules(dinner)
+          .map(rule => rule.id)
+          .sort(),
+      ),
+    )) {
+      const rules = this.getRules(group[0])
+      const suggestions = await this.requestSuggestions({ dates: group.map(dinner => dinner.date), rules }, signal)
+      await this.saveSuggestions(suggestions, rules)
+      suggestionCount += suggestions.length
+    }
+    if (dinners.length > 0 && suggestionCount === 0) throw new UserFacingError(RULE_BREAK_MESSAGE)
+    return dinners.length - suggestionCount
+  }
+
+  /** Skips a dinner that the cook has decided, or that has gained a rule, since the request with `rules`. */
+  saveSuggestions(suggestions, rules) {
     return this.database.runTransaction(async transaction => {
-      const servings = await findCurrentServings(transaction, recipeId)
-      await upsertEntries(transaction, [{ id: this.createId(), date, recipeId, servings }])
+      for (const { date, recipeId, title } of suggestions) {
+        const dinner = await readSlot(transaction, { date, kind: 'dinner' })
+        if (isMealDecided(dinner) || !this.coversRules(rules, dinner)) continue
+        await this.mealStore.insertDish(transaction, dinner, { recipeId, title: recipeId ? null : title, isMain: true })
+      }
     })
   }
 
-  /** Shows `servings` before they are stored, so that quick presses of a stepper each count. */
-  setServings(entryId, servings) {
-    const entries = this.week.entries.map(entry => (entry.id === entryId ? { ...entry, servings } : entry))
-    this.week = { ...this.week, entries }
-    return updateEntry(this.database, entryId, { servings }).catch(async error => {
-      await this.loadWeek()
-      throw error
+  /**
+   * Replaces `dish` wherever its meal is when the reply arrives. Resolves to the new title, or to null if the dish was
+   * removed or its meal gained a rule.
+   */
+  async swapDish(dish, signal) {
+    const meal = await findMealOfDish(this.database, dish)
+    if (!meal) return null
+    const rules = this.getRules(meal)
+    const [suggestion] = await this.requestSuggestions({ dates: [meal.date], rules }, signal)
+    if (!suggestion) throw new UserFacingError(RULE_BREAK_MESSAGE)
+    if (!(await this.replaceDish(dish, suggestion, rules))) return null
+    const rejectedDinner = { recipeId: dish.recipeId, title: dish.name, date: meal.date }
+    this.rejectedDinners = [...this.rejectedDinners, rejectedDinner].slice(-MAX_REJECTED_DINNER_COUNT)
+    return suggestion.title
+  }
+
+  replaceDish(dish, { recipeId, title }, rules) {
+    return this.database.runTransaction(async transaction => {
+      const meal = await findMealOfDish(transaction, dish)
+      const recipe = recipeId && (await findRecipeToPlan(transaction, recipeId))
+      if (!meal || !this.coversRules(rules, meal) || (recipeId && !recipe)) return false
+      const content = recipe ? { recipeId, servings: recipe.servings } : { title }
+      await updateDish(transaction, dish.id, toDishContent(content))
+      return true
     })
   }
 
-  /** A dinner that is already on `toDate` moves to `fromDate`. */
-  moveEntry(fromDate, toDate) {
-    return this.database.runTransaction(transaction => exchangeEntries(transaction, fromDate, toDate))
+  /** Gives `dish` its former content, wherever it is now. */
+  undoSwap(dish) {
+    this.rejectedDinners = this.rejectedDinners.filter(({ title }) => title !== dish.name)
+    return updateDish(this.database, dish.id, toDishContent(dish))
   }
 
-  clearEntry(entryId) {
-    return this.database.runTransaction(transaction => deleteEntry(transaction, entryId))
-  }
-
-  /** Undoes clearEntry or swapEntry. */
-  restoreEntry(entry) {
-    this.rejectedEntries = this.rejectedEntries.filter(({ id }) => id !== entry.id)
-    return this.database.runTransaction(transaction => upsertEntries(transaction, [entry]))
-  }
-
-  /** Resolves to the number of slots left empty because their suggestion still broke a rule after the retry. */
-  async fillWeek(signal) {
-    const dates = this.fillableDates
-    if (dates.length === 0) return 0
-    const suggestions = await this.requestSuggestions(dates, signal)
-    await this.saveSuggestions(suggestions, null)
-    return dates.length - suggestions.length
-  }
-
-  async swapEntry(entry, signal) {
-    await this.saveSuggestions(await this.requestSuggestions([entry.date], signal), entry.id)
-    this.rejectedEntries = [...this.rejectedEntries, entry].slice(-MAX_REJECTED_ENTRY_COUNT)
-  }
-
-  /** Has the assistant write the recipe for a suggested title. Resolves to the draft's id; saving it links the slot. */
-  async draftRecipe(entry, signal) {
-    const input = `Write the recipe for ${entry.suggestionTitle}.`
-    const draftId = await this.assistantStore.requestDraft({ task: 'chat', input, style: this.style }, signal)
-    await this.database.runTransaction(transaction => updateEntry(transaction, entry.id, { draftId }))
+  /** Has the assistant write the recipe for a title. Resolves to the draft's id; saving it links the dish. */
+  async draftRecipe(meal, dish, signal) {
+    const input = `Write the recipe for ${dish.title}.`
+    const options = { task: 'chat', input, style: this.style, rules: this.getRules(meal) }
+    const draftId = await this.assistantStore.requestDraft(options, signal)
+    await this.mealStore.updateDish(dish.id, { draftId })
     return draftId
   }
 
-  async requestSuggestions(dates, signal) {
-    const { style } = this
-    const weekStart = getWeekStart(dates[0], this.firstWeekday)
-    // A rule has no start date, so those in force on any day of a week are those in force on its first.
-    const rules = selectRulesInForce(this.ruleStore.rules, weekStart)
-    const context = await this.buildContext({ weekStart, dates, style, rules })
-    const reply = await this.assistantStore.requestReply({ task: 'fill_week', style, rules, context }, signal)
-    const suggestions = selectValidSuggestions(reply.planSuggestions, { week: context.week, rules })
-    if (suggestions.length === 0) {
-      throw new UserFacingError("The assistant's suggestions broke your rules, so your plan is unchanged.")
-    }
-    return suggestions
+  /**
+   * Has the assistant revise a recipe so that everyone at `meal` can eat it. Resolves to the draft's id.
+   * @param {import('../domain/features/planner/reviewMeal').ReviewedDish} dish
+   */
+  async draftVariant(meal, dish, signal) {
+    const recipe = await this.recipeStore.loadRecipe(dish.recipeId)
+    const brokenRules = new Set(dish.conflicts.flatMap(conflict => conflict.violations.map(({ rule }) => rule)))
+    const changes = [...brokenRules].map(rule => `Replace whatever breaks this rule: ${formatRule(rule)}`)
+    const style = getStyle(recipe.variant.recipeText)
+    const options = { task: 'rebuild', recipe, style, rules: this.getRules(meal), context: { changes } }
+    return this.assistantStore.requestDraft(options, signal)
   }
 
-  async buildContext({ weekStart, dates, style, rules }) {
-    const weekDates = listWeekDates(weekStart)
-    const entries = await listEntries(this.database, shiftDate(weekStart, -REPEAT_INTERVAL_DAYS), weekDates.at(-1))
-    const earlierEntries = entries.filter(entry => entry.date < weekStart)
-    const weekEntries = [...entries, ...this.rejectedEntries].filter(entry => weekDates.includes(entry.date))
+  coversRules(rules, meal) {
+    return this.getRules(meal).every(({ id }) => rules.some(rule => rule.id === id))
+  }
+
+  async requestSuggestions({ dates, rules }, signal) {
+    const { style } = this
+    const context = await this.buildContext({ dates, style, rules })
+    const reply = await this.assistantStore.requestReply({ task: 'fill_week', style, rules, context }, signal)
+    return selectValidSuggestions(reply.planSuggestions, { week: context.week, rules })
+  }
+
+  async buildContext({ dates, style, rules }) {
+    const weekStart = getWeekStart(dates[0], this.firstWeekday)
+    const weekEnd = getWeekEnd(weekStart)
+    const mains = listPlannedMains(await this.mealStore.listMeals(shiftDate(weekStart, -REPEAT_INTERVAL_DAYS), weekEnd))
+    const earlierMains = mains.filter(({ date }) => date < weekStart)
+    const weekMains = [...mains, ...this.rejectedDinners].filter(({ date }) => date >= weekStart && date <= weekEnd)
     const cookedDinners = this.cookLogStore.recentDinners
-    const excludedRecipeIds = [...earlierEntries, ...weekEntries, ...cookedDinners].flatMap(
+    const excludedRecipeIds = [...earlierMains, ...weekMains, ...cookedDinners].flatMap(
       ({ recipeId }) => recipeId ?? [],
     )
     const limit = MAX_ITEM_COUNTS.savedRecipes
     const candidates = await listDinnerCandidates(this.database, { style, rules, excludedRecipeIds, limit })
     return {
-      recentDinners: listRecentDinners(earlierEntries, cookedDinners),
+      recentDinners: listRecentDinners(earlierMains, cookedDinners),
       week: {
         dates,
-        plannedTitles: weekEntries.map(getEntryTitle),
+        plannedTitles: [...new Set(weekMains.map(main => main.title))],
         savedRecipes: selectOfferedRecipes(candidates, { style, rules }),
       },
     }
   }
+}
 
-  saveSuggestions(suggestions, replacedEntryId) {
-    return this.database.runTransaction(async transaction => {
-      for (const suggestion of suggestions) {
-        await insertSuggestion(transaction, { id: this.createId(), ...suggestion }, replacedEntryId)
-      }
-    })
-  }
+/** Resolves to the current state of the meal of `dish`, or to null if the dish was removed. */
+async function findMealOfDish(database, dish) {
+  const meal = await findMeal(database, dish.mealId)
+  return meal?.dishes.some(({ id }) => id === dish.id) ? meal : null
+}
+
+function toDishContent({ recipeId = null, servings = null, title = null, draftId = null }) {
+  return { recipeId, servings, title, draftId }
 }

@@ -1,19 +1,11 @@
+import { TEXT_REPLY } from '../../test/aiReplies'
+import { inviteGuest, loadDinner, planDinner } from '../../test/meals'
 import { createRecipeText } from '../../test/recipes'
 import { createTestStores, enableAssistant, relaunchStores, saveRecipe } from '../../test/testStores'
 import { insertRows } from '../database/rows'
-import { getEntryTitle } from '../domain/features/planner/planEntries'
 
 // The week runs from Sunday 7 to Saturday 13 March, and today is Thursday.
-const [THURSDAY, FRIDAY, SATURDAY] = ['2027-03-11', '2027-03-12', '2027-03-13']
-const EMPTY_REPLY = {
-  text: 'Done.',
-  recipe: null,
-  suggestedChanges: [],
-  agreedChanges: [],
-  ideas: [],
-  planSuggestions: [],
-  usedPreferenceIds: [],
-}
+const [SUNDAY, THURSDAY, FRIDAY, SATURDAY] = ['2027-03-07', '2027-03-11', '2027-03-12', '2027-03-13']
 
 let stores
 let plannerStore
@@ -31,9 +23,9 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers())
 
 function mockReplies(createReply) {
-  jest.spyOn(stores.apiClient, 'sendRequest').mockImplementation(async ({ data: request }) => {
+  jest.spyOn(stores.apiClient, 'streamRequest').mockImplementation(async ({ data: request }) => {
     requests.push(request)
-    return { ...EMPTY_REPLY, ...(await createReply(request)) }
+    return { ...TEXT_REPLY, ...(await createReply(request)) }
   })
 }
 
@@ -58,8 +50,12 @@ async function logCook({ id, variant }, date) {
   await insertRows(stores.database, 'cookLog', [{ id: date, recipeId: id, variantId: variant.id, date }])
 }
 
+function listDishes() {
+  return plannerStore.week.meals.flatMap(meal => meal.dishes)
+}
+
 function listTitles() {
-  return plannerStore.week.entries.map(getEntryTitle)
+  return listDishes().map(dish => dish.name)
 }
 
 function listOfferedTitles() {
@@ -67,9 +63,9 @@ function listOfferedTitles() {
 }
 
 test('Fill week asks only for the empty slots from today on', async () => {
-  await plannerStore.planRecipe(FRIDAY, (await saveDinner('Fried chicken')).id)
+  await planDinner(stores, FRIDAY, { recipeId: (await saveDinner('Fried chicken')).id })
 
-  await plannerStore.fillWeek()
+  await plannerStore.fillWeek(SUNDAY)
 
   expect(requests[0].context.week).toMatchObject({ dates: [THURSDAY, SATURDAY], plannedTitles: ['Fried chicken'] })
   expect(listTitles()).toEqual(['Lentil soup', 'Fried chicken', 'Bean tacos'])
@@ -78,20 +74,39 @@ test('Fill week asks only for the empty slots from today on', async () => {
 test('a suggested saved recipe is linked at its servings', async () => {
   const recipe = await saveDinner('Lentil soup', { servings: 6 })
 
-  await plannerStore.fillWeek()
+  await plannerStore.fillWeek(SUNDAY)
 
-  expect(plannerStore.week.entries[0]).toMatchObject({ recipeId: recipe.id, servings: 6, suggestionTitle: null })
+  expect(listDishes()[0]).toMatchObject({ recipeId: recipe.id, servings: 6, title: null })
 })
 
-test('the request carries every rule in force on any day of the week', async () => {
-  const endDatesBySubject = { peanut: null, sesame: '2027-03-07', egg: '2027-03-12', soy: '2027-03-06' }
-  for (const [subject, endsOn] of Object.entries(endDatesBySubject)) {
-    await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject, endsOn })
-  }
+test('each request carries the rules of its own dinners', async () => {
+  await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'peanut' })
+  await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'soy', endsOn: SUNDAY })
+  await inviteGuest(stores, FRIDAY, { name: 'Priya', subject: 'sesame' })
 
-  await plannerStore.fillWeek()
+  await plannerStore.fillWeek(SUNDAY)
 
-  expect(requests[0].rules.map(rule => rule.subject).sort()).toEqual(['egg', 'peanut', 'sesame'])
+  expect(requests.map(({ context, rules }) => [context.week.dates, rules.map(rule => rule.subject).sort()])).toEqual([
+    [[THURSDAY, SATURDAY], ['peanut']],
+    [[FRIDAY], ['peanut', 'sesame']],
+  ])
+})
+
+test('a dinner that is only a note is not filled', async () => {
+  await stores.mealStore.appendNote({ date: FRIDAY, kind: 'dinner' }, 'Eating out')
+
+  await plannerStore.fillWeek(SUNDAY)
+
+  expect(requests[0].context.week.dates).toEqual([THURSDAY, SATURDAY])
+})
+
+test('the given week is filled, whichever is selected', async () => {
+  plannerStore.shiftWeek(1)
+  await plannerStore.loadWeek()
+
+  await plannerStore.fillWeek(SUNDAY)
+
+  expect(requests[0].context.week.dates).toEqual([THURSDAY, FRIDAY, SATURDAY])
 })
 
 test.each([
@@ -104,7 +119,7 @@ test.each([
   await saveDinner('Fried chicken')
   await saveDinner('House special', fields)
 
-  await plannerStore.fillWeek()
+  await plannerStore.fillWeek(SUNDAY)
 
   expect(listOfferedTitles()).toEqual(['Fried chicken'])
 })
@@ -116,7 +131,7 @@ test('a chosen style is sent, and only recipes in it are offered', async () => {
   await saveDinner('Chicken paillard', { register: 'bistro', effort: 'quick' })
   plannerStore.setStyle(style)
 
-  await plannerStore.fillWeek()
+  await plannerStore.fillWeek(SUNDAY)
 
   expect(requests[0].style).toEqual(style)
   expect(listOfferedTitles()).toEqual(['Chicken melt'])
@@ -124,9 +139,9 @@ test('a chosen style is sent, and only recipes in it are offered', async () => {
 
 test('recently cooked and recently planned dinners are named and not offered', async () => {
   await logCook(await saveDinner('Cooked chicken'), '2027-03-09')
-  await plannerStore.planRecipe('2027-03-02', (await saveDinner('Planned chicken')).id)
+  await planDinner(stores, '2027-03-02', { recipeId: (await saveDinner('Planned chicken')).id })
 
-  await plannerStore.fillWeek()
+  await plannerStore.fillWeek(SUNDAY)
 
   expect(requests[0].context.recentDinners.map(dinner => dinner.title)).toEqual(['Cooked chicken', 'Planned chicken'])
   expect(listOfferedTitles()).toEqual([])
@@ -137,7 +152,7 @@ test('a recipe that was cooked before is offered ahead of a newer one', async ()
   jest.advanceTimersByTime(1000)
   await saveDinner('New chicken')
 
-  await plannerStore.fillWeek()
+  await plannerStore.fillWeek(SUNDAY)
 
   expect(listOfferedTitles()).toEqual(['Old chicken', 'New chicken'])
 })
@@ -146,7 +161,7 @@ test('a main course is offered ahead of a recipe whose course is unknown', async
   await saveDinner('Fried chicken')
   await logCook(await saveDinner('House special', { ingredients: ['2 leeks'], steps: ['Fry.'] }), '2027-01-05')
 
-  await plannerStore.fillWeek()
+  await plannerStore.fillWeek(SUNDAY)
 
   expect(listOfferedTitles()).toEqual(['Fried chicken', 'House special'])
 })
@@ -155,7 +170,7 @@ test('a suggestion that still breaks a rule after the retry is dropped', async (
   await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'peanut' })
   suggestTitles(['Lentil soup', 'Peanut noodles', 'Leek risotto'])
 
-  const emptyCount = await plannerStore.fillWeek()
+  const emptyCount = await plannerStore.fillWeek(SUNDAY)
 
   expect({ emptyCount, requestCount: requests.length }).toEqual({ emptyCount: 1, requestCount: 2 })
   expect(listTitles()).toEqual(['Lentil soup', 'Leek risotto'])
@@ -163,9 +178,11 @@ test('a suggestion that still breaks a rule after the retry is dropped', async (
 
 test('a slot that the cook fills during the request is kept', async () => {
   const recipe = await saveDinner('Fried chicken')
-  suggestTitles(['Lentil soup', 'Bean tacos', 'Leek risotto'], () => plannerStore.planRecipe(FRIDAY, recipe.id))
+  suggestTitles(['Lentil soup', 'Bean tacos', 'Leek risotto'], () =>
+    planDinner(stores, FRIDAY, { recipeId: recipe.id }),
+  )
 
-  await plannerStore.fillWeek()
+  await plannerStore.fillWeek(SUNDAY)
 
   expect(listTitles()).toEqual(['Lentil soup', 'Fried chicken', 'Leek risotto'])
 })
@@ -174,22 +191,27 @@ test('a recipe that is deleted during the request is not planned', async () => {
   const recipe = await saveDinner('Bean tacos')
   suggestTitles(['Lentil soup', 'Bean tacos', 'Leek risotto'], () => stores.deletionStore.purgeRecipe(recipe.id))
 
-  await plannerStore.fillWeek()
+  await plannerStore.fillWeek(SUNDAY)
 
   expect(listTitles()).toEqual(['Lentil soup', 'Leek risotto'])
 })
 
 describe('after Fill week', () => {
-  beforeEach(() => plannerStore.fillWeek())
+  let dinner
 
-  function swapFirstEntry(title) {
-    suggestTitles([title])
-    return plannerStore.swapEntry(plannerStore.week.entries[0])
+  beforeEach(async () => {
+    await plannerStore.fillWeek(SUNDAY)
+    dinner = await loadDinner(stores, THURSDAY)
+  })
+
+  function swapFirstDish(title, onRequest) {
+    suggestTitles([title], onRequest)
+    return plannerStore.swapDish(listDishes()[0])
   }
 
   test('a swap replaces one slot, and names the dinners swapped out before', async () => {
-    await swapFirstEntry('Fish pie')
-    await swapFirstEntry('Dal')
+    await swapFirstDish('Fish pie')
+    await swapFirstDish('Dal')
 
     expect(listTitles()).toEqual(['Dal', 'Bean tacos', 'Leek risotto'])
     expect(requests.at(-1).context.week.plannedTitles).toEqual([
@@ -203,19 +225,46 @@ describe('after Fill week', () => {
   test('a swap that breaks a rule keeps the dinner', async () => {
     await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'peanut' })
 
-    await expect(swapFirstEntry('Peanut noodles')).rejects.toThrow('broke your rules')
+    await expect(swapFirstDish('Peanut noodles')).rejects.toThrow('broke your rules')
 
     expect(listTitles()[0]).toBe('Lentil soup')
   })
 
+  test('a swap and its undo follow a dinner that moves during the request', async () => {
+    await swapFirstDish('Dal', () => stores.mealStore.moveMeal(dinner.id, SATURDAY))
+    expect(listTitles()).toEqual(['Leek risotto', 'Bean tacos', 'Dal'])
+
+    await plannerStore.undoSwap(dinner.dishes[0])
+
+    expect(listTitles()).toEqual(['Leek risotto', 'Bean tacos', 'Lentil soup'])
+  })
+
+  test.each([
+    ['is cleared', () => stores.mealStore.removeMeal(dinner.id)],
+    ['gains a guest', () => inviteGuest(stores, THURSDAY, { name: 'Priya', subject: 'sesame' })],
+  ])('a dinner that %s during the request is not swapped', async (_, onRequest) => {
+    expect(await swapFirstDish('Dal', onRequest)).toBeNull()
+
+    expect(listTitles()).not.toContain('Dal')
+  })
+
+  test("the recipe for a title is requested with its guests' rules", async () => {
+    await inviteGuest(stores, THURSDAY, { name: 'Priya', subject: 'sesame' })
+    mockReplies(() => ({ recipe: createRecipeText() }))
+
+    await plannerStore.draftRecipe(await loadDinner(stores, THURSDAY), dinner.dishes[0])
+
+    expect(requests.at(-1).rules).toMatchObject([{ subject: 'sesame' }])
+  })
+
   test('saving the draft of a suggestion links its slot, also after a move and a relaunch', async () => {
     mockReplies(() => ({ recipe: createRecipeText({ title: 'Red lentil soup', servings: 6 }) }))
-    const draftId = await plannerStore.draftRecipe(plannerStore.week.entries[0])
-    await plannerStore.moveEntry(THURSDAY, SATURDAY)
+    const draftId = await plannerStore.draftRecipe(dinner, listDishes()[0])
+    await stores.mealStore.moveMeal(dinner.id, SATURDAY)
     const relaunched = await relaunchStores(stores)
 
     const recipeId = await relaunched.draftStore.saveDraft(draftId)
 
-    expect(relaunched.plannerStore.days.at(-1).entry).toMatchObject({ recipeId, servings: 6, suggestionTitle: null })
+    expect((await loadDinner(relaunched, SATURDAY)).dishes[0]).toMatchObject({ recipeId, servings: 6, title: null })
   })
 })

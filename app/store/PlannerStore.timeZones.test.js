@@ -1,4 +1,5 @@
 /** @jest-environment ./test/timeZoneEnvironment.js */
+import { planDinner } from '../../test/meals'
 import { createTestStores, relaunchStores, saveRecipe } from '../../test/testStores'
 import { formatWeekday } from '../domain/features/planner/weeks'
 
@@ -35,14 +36,14 @@ function addUtcDays(date, dayCount) {
 }
 
 function listPlannedDates({ plannerStore }) {
-  return plannerStore.days.filter(day => day.entry).map(day => day.date)
+  return plannerStore.days.filter(day => day.meals[0].dishes.length > 0).map(day => day.date)
 }
 
 describe.each(TIME_ZONES)('in $timeZone', ({ timeZone, offset }) => {
   test.each(['00:01', '23:59'])("a dinner planned for today at %s is on today's date", async time => {
     const stores = await launchAt(timeZone, `2027-01-16T${time}${offset}`)
 
-    await stores.plannerStore.planRecipe(stores.clockStore.today, (await saveRecipe(stores)).id)
+    await planDinner(stores, stores.clockStore.today, { recipeId: (await saveRecipe(stores)).id })
 
     expect(listPlannedDates(stores)).toEqual(['2027-01-16'])
     expect(formatWeekday('2027-01-16')).toBe(new Date(2027, 0, 16).toLocaleDateString(undefined, { weekday: 'long' }))
@@ -50,7 +51,7 @@ describe.each(TIME_ZONES)('in $timeZone', ({ timeZone, offset }) => {
 
   test.each(TIME_ZONES)('a dinner keeps its date after travel to $timeZone', async destination => {
     const stores = await launchAt(timeZone, `2027-01-13T23:30${offset}`)
-    await stores.plannerStore.planRecipe('2027-01-13', (await saveRecipe(stores)).id)
+    await planDinner(stores, '2027-01-13', { recipeId: (await saveRecipe(stores)).id })
 
     setTimeZone(destination.timeZone)
 
@@ -78,8 +79,8 @@ describe.each(CLOCK_CHANGES)('across the clock change in $timeZone on $date', ({
   test("Monday's 72 h build starts on Friday", async () => {
     const parts = [{ name: 'Cure', leadTimeMinutes: 72 * 60, ingredients: ['1 duck'], steps: ['Salt the duck.'] }]
 
-    await stores.plannerStore.planRecipe(addUtcDays(date, 1), (await saveRecipe(stores, { parts })).id)
+    await planDinner(stores, addUtcDays(date, 1), { recipeId: (await saveRecipe(stores, { parts })).id })
 
-    expect(stores.plannerStore.days.find(day => day.startingEntries.length > 0).date).toBe(addUtcDays(date, -2))
+    expect(stores.plannerStore.days.find(day => day.dishStarts.length > 0).date).toBe(addUtcDays(date, -2))
   })
 })

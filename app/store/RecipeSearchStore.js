@@ -18,17 +18,24 @@ export class RecipeSearchStore {
   hasNextPage = false
   latestSearchId = 0
 
-  constructor({ database, ruleStore }) {
+  /** With `meal`, recipes are checked against its rules in place of those in force. */
+  constructor({ database, ruleStore, meal }) {
     makeAutoObservable(this, { filter: observableRef, recipes: observableStruct, error: observableRef })
     this.database = database
     this.ruleStore = ruleStore
+    this.meal = meal
+  }
+
+  get rules() {
+    const { meal, ruleStore } = this
+    return meal ? ruleStore.getMealRules(meal.date, meal.guestIds) : ruleStore.rulesInForce
   }
 
   /** Loads the list and reloads it whenever recipes or rules change. Returns a function that stops this. */
   watchRecipes() {
     const reloadRecipes = () => this.reloadRecipes()
     const unsubscribe = this.database.subscribe(['recipes'], reloadRecipes)
-    const disposeReaction = reaction(() => this.ruleStore.rulesInForce, reloadRecipes, { fireImmediately: true })
+    const disposeReaction = reaction(() => this.rules, reloadRecipes, { fireImmediately: true })
     return () => {
       unsubscribe()
       disposeReaction()
@@ -57,7 +64,7 @@ export class RecipeSearchStore {
     const searchId = ++this.latestSearchId
     this.hasNextPage = false
     const { hidesViolations, ...filter } = this.filter
-    const rules = hidesViolations ? this.ruleStore.rulesInForce : []
+    const rules = hidesViolations ? this.rules : []
     try {
       const page = await searchRecipes(this.database, { ...filter, rules }, { limit, offset: precedingRecipes.length })
       if (searchId !== this.latestSearchId) return

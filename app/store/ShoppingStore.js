@@ -1,108 +1,161 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx'
+import pLimit from 'p-limit'
 
-import { findRecipe } from '../database/recipeRepository'
-import {
-  deleteShoppingLines,
-  insertShoppingLines,
-  listShoppingLines,
-  setShoppingLinesChecked,
-} from '../database/shoppingRepository'
-import { groupByAisle, listSources, mergeLines } from '../domain/features/shopping/buildShoppingList'
-import {
-  carryOverChecks,
-  createLineParser,
-  createRecipeLines,
-  createTypedLines,
-  getSourceId,
-  isUnplanned,
-} from '../domain/features/shopping/shoppingLines'
+import { deleteExpiredRows, writeShoppingChanges } from '../database/shoppingRepository'
+import { shiftDate } from '../domain/features/planner/weeks'
+import { MAX_TYPED_ITEM_COUNT, MAX_TYPED_ITEM_LENGTH, splitTypedText } from '../domain/features/shopping/typedItems'
+import { UserFacingError } from '../lib/errors'
+import { ShoppingList } from './ShoppingList'
 
-/** The shopping list. Its lines are parsed and merged only when a screen reads the items. */
+/** A meal that is postponed within this many days keeps what was bought for it. */
+const RETENTION_DAY_COUNT = 30
+
+/** Changes the shopping list. Each change resolves to its inverse, which applyChanges takes for Undo. */
 export class ShoppingStore {
-  /** @type {import('../domain/features/shopping/shoppingLines').ShoppingLine[]} */
-  lines = []
+  // A change is computed from the list as the previous change left it.
+  #enqueueTask = pLimit(1)
 
-  constructor({ database, services, settingsStore }) {
-    makeAutoObservable(this, { lines: observableRef })
+  constructor({ database, services, clockStore, ruleStore, settingsStore }) {
     this.database = database
     this.createId = services.createId
-    this.settingsStore = settingsStore
-    this.parseLines = createLineParser()
-    // A line shows its recipe's title and its dinner's date.
-    database.subscribe(['shoppingLines', 'recipes', 'planEntries'], () => this.loadLines())
+    this.clockStore = clockStore
+    this.list = new ShoppingList({ database, services, clockStore, ruleStore, settingsStore })
   }
 
-  async loadLines() {
-    const lines = await listShoppingLines(this.database)
-    runInAction(() => (this.lines = lines))
+  /** @param {import('../database/shoppingRepository').ShoppingChanges} changes */
+  applyChanges(changes) {
+    return this.#writeChanges(() => changes)
   }
 
-  get hasUncheckedLines() {
-    return this.lines.some(line => !line.isChecked)
+  /** Lists the meals `mealIds`, and takes `skippedIds` off the list. Both keep their purchases. */
+  async addMeals(mealIds, { skippedIds = [] } = {}) {
+    const expiryDate = shiftDate(this.clockStore.today, -RETENTION_DAY_COUNT)
+    await this.database.runTransaction(transaction => deleteExpiredRows(transaction, expiryDate))
+    const rows = [...mealIds, ...skippedIds].map(id => ({ id, isActive: mealIds.includes(id) }))
+    return this.applyChanges({ shoppingSources: { rows } })
   }
 
-  get parsedLines() {
-    return this.parseLines(this.lines)
-  }
-
-  /** What is left to buy. A food that is needed again after it was ticked shows only the new amount. */
-  get aisles() {
-    const lines = this.parsedLines.filter(line => !line.isChecked)
-    return groupByAisle(mergeLines(lines, this.settingsStore.units))
-  }
-
-  get checkedItems() {
-    const lines = this.parsedLines.filter(line => line.isChecked)
-    return mergeLines(lines, this.settingsStore.units)
-  }
-
-  get sources() {
-    return listSources(this.lines)
-  }
-
-  /** Replaces what an earlier call added for the same recipe. Resolves to the number of lines to buy. */
+  /** A recipe that is listed already takes `servings` and keeps its recent purchases. Any other starts with none. */
   addRecipe(recipeId, servings) {
-    return this.database.runTransaction(transaction => replaceSources(transaction, [{ recipeId, servings }]))
-  }
-
-  /** Adds the recipes of plan `entries` as addRecipe does, and removes the dinners that have left the plan. */
-  addPlanEntries(entries) {
-    const sources = entries.map(({ id, recipeId, servings }) => ({ planEntryId: id, recipeId, servings }))
-    return this.database.runTransaction(async transaction => {
-      const lines = await listShoppingLines(transaction)
-      await deleteShoppingLines(transaction, lines.filter(isUnplanned))
-      return replaceSources(transaction, sources)
+    return this.#writeChanges(({ listedSources, purchases, firstDate }) => {
+      const isListed = listedSources.some(source => source.id === recipeId)
+      const isStale = ({ sourceId, date }) =>
+        sourceId === recipeId && (!isListed || (date !== null && date < firstDate))
+      return {
+        shoppingSources: { rows: [{ id: recipeId, recipeId, servings, isActive: true }] },
+        purchases: { deletedIds: listIds(purchases.filter(isStale)) },
+      }
     })
   }
 
-  addTypedText(text) {
-    return this.addLines(createTypedLines(text, this.createId))
+  removeSource(source) {
+    return this.applyChanges({ shoppingSources: { rows: [toInactiveRow(source)] } })
   }
 
-  /** Also undoes removeLines. */
-  addLines(lines) {
-    return this.database.runTransaction(transaction => insertShoppingLines(transaction, lines))
+  /** Adds each item of typed or pasted text. Resolves to `{ texts, inverseChanges }`. */
+  async addTypedText(text) {
+    const texts = splitTypedText(text)
+    if (texts.length > MAX_TYPED_ITEM_COUNT)
+      throw new UserFacingError(`Add at most ${MAX_TYPED_ITEM_COUNT} items at a time.`)
+    if (texts.some(({ length }) => length > MAX_TYPED_ITEM_LENGTH)) {
+      throw new UserFacingError(`An item can have at most ${MAX_TYPED_ITEM_LENGTH} characters.`)
+    }
+    const rows = texts.map(itemText => ({ id: this.createId(), text: itemText, isChecked: false }))
+    return { texts, inverseChanges: await this.applyChanges({ typedItems: { rows } }) }
   }
 
-  setLinesChecked(lines, isChecked) {
-    return this.database.runTransaction(transaction => setShoppingLinesChecked(transaction, lines, isChecked))
+  checkItem(item) {
+    if (item.typedItem) return this.#updateTypedItem(item, { isChecked: true })
+    return this.#settleShortfalls(item, 'checked')
   }
 
-  removeLines(lines) {
-    return this.database.runTransaction(transaction => deleteShoppingLines(transaction, lines))
+  /** Makes a checked, cleared or removed item needed again. */
+  uncheckItem(item) {
+    if (item.typedItem) return this.#updateTypedItem(item, { isChecked: false })
+    return this.applyChanges({ purchases: { deletedIds: listIds(item.purchases) } })
+  }
+
+  /** A derived item stays off the list for its current sources, whatever their servings become. */
+  removeItem(item) {
+    if (item.shortfalls) return this.#settleShortfalls(item, 'removed')
+    return this.applyChanges(buildClearance([item]))
+  }
+
+  /** An added recipe that has nothing left to buy leaves the list too. */
+  clearCheckedItems() {
+    return this.#writeChanges(({ checkedItems, itemsToBuy, listedSources }) => {
+      const openIds = new Set(itemsToBuy.flatMap(item => item.lines.map(line => line.sourceId)))
+      const finishedRecipes = listedSources.filter(({ id, slot }) => slot === null && !openIds.has(id))
+      return { ...buildClearance(checkedItems), shoppingSources: { rows: finishedRecipes.map(toInactiveRow) } }
+    })
+  }
+
+  /** What was checked still counts as bought if its meal is shopped for again. */
+  clearList() {
+    return this.#writeChanges(({ visibleItems, listedSources }) => ({
+      ...buildClearance(visibleItems),
+      shoppingSources: { rows: listedSources.map(toInactiveRow) },
+    }))
+  }
+
+  /**
+   * `text` replaces that of a typed item, and `amountText` holds until the derived amount changes. The other fields are
+   * remembered for the product; a blank `name` restores the derived one.
+   * @param {{ text?: string, amountText?: string, name?: string, aisleId?: string, stock?: 'staple' | 'bought' }} fields
+   */
+  editItem({ product, typedItem, amountKey }, { text, ...fields }) {
+    return this.#writeChanges(({ editsByKey }) => {
+      const edit = { id: product.key, ...editsByKey.get(product.key), ...fields }
+      if (fields.amountText !== undefined) edit.amountKey = amountKey
+      if (fields.name !== undefined) edit.name = fields.name.trim() || null
+      return {
+        productEdits: { rows: Object.keys(fields).length > 0 ? [edit] : [] },
+        typedItems: { rows: text === undefined ? [] : [{ ...typedItem, text: text.trim() }] },
+      }
+    })
+  }
+
+  /** @param {{ id: string, name: string }[]} aisles Every aisle, in the order of the shop. */
+  saveAisles(aisles) {
+    return this.#writeChanges(({ orderedAisles }) => {
+      const rows = aisles.map(({ id, name }, position) => ({ id, name, position }))
+      return { aisles: { rows, deletedIds: listIds(orderedAisles) } }
+    })
+  }
+
+  #updateTypedItem({ typedItem }, fields) {
+    return this.applyChanges({ typedItems: { rows: [{ ...typedItem, ...fields }] } })
+  }
+
+  /** Stores nothing for an item that an earlier call has settled. */
+  #settleShortfalls({ id }, status) {
+    return this.#writeChanges(({ items }) => {
+      const shortfalls = items.find(item => item.id === id)?.shortfalls ?? []
+      const fields = { batchId: this.createId(), status, date: this.clockStore.today }
+      return { purchases: { rows: shortfalls.map(shortfall => ({ id: this.createId(), ...fields, ...shortfall })) } }
+    })
+  }
+
+  #writeChanges(buildChanges) {
+    return this.#enqueueTask(() => {
+      const changes = buildChanges(this.list)
+      return this.database.runTransaction(transaction => writeShoppingChanges(transaction, changes))
+    })
   }
 }
 
-async function replaceSources(transaction, sources) {
-  const sourceIds = sources.map(getSourceId)
-  const storedLines = await listShoppingLines(transaction)
-  const previousLines = storedLines.filter(line => sourceIds.includes(getSourceId(line)))
-  const lines = []
-  for (const source of sources) {
-    const recipe = await findRecipe(transaction, source.recipeId)
-    if (recipe) lines.push(...createRecipeLines(recipe.variant, source))
+function listIds(rows) {
+  return rows.map(row => row.id)
+}
+
+function toInactiveRow({ id, slot, recipes }) {
+  return { id, recipeId: slot ? null : id, servings: slot ? null : recipes[0].servings, isActive: false }
+}
+
+/** Deletes the typed ones of `items`, and hides the purchases of the others. */
+function buildClearance(items) {
+  const purchases = items.flatMap(item => item.purchases ?? [])
+  return {
+    typedItems: { deletedIds: listIds(items.filter(item => item.typedItem)) },
+    purchases: { rows: purchases.map(purchase => ({ ...purchase, status: 'cleared' })) },
   }
-  await deleteShoppingLines(transaction, previousLines)
-  await insertShoppingLines(transaction, carryOverChecks(lines, previousLines))
-  return lines.length
 }

@@ -14,6 +14,7 @@ import { DeletionStore } from './DeletionStore'
 import { DraftStore } from './DraftStore'
 import { ImportStore } from './ImportStore'
 import { PhotoPickerStore } from './photos/PhotoPickerStore'
+import { MealStore } from './MealStore'
 import { PhotoStore } from './PhotoStore'
 import { PlannerStore } from './PlannerStore'
 import { RecipeStore } from './RecipeStore'
@@ -82,16 +83,20 @@ function createStores(services, database) {
     recipeStore,
   })
 
+  const mealStore = new MealStore({ database, services })
   const plannerStore = new PlannerStore({
     database,
     services,
     assistantStore,
     clockStore,
+    cookingStore,
     cookLogStore,
+    mealStore,
+    recipeStore,
     ruleStore,
     scheduleStore,
   })
-  const shoppingStore = new ShoppingStore({ database, services, settingsStore })
+  const shoppingStore = new ShoppingStore({ database, services, clockStore, ruleStore, settingsStore })
 
   const backupStore = new BackupStore({ database, services, clockStore, ruleStore })
 
@@ -111,6 +116,7 @@ function createStores(services, database) {
     draftStore,
     importStore,
     photoPickerStore,
+    mealStore,
     photoStore,
     plannerStore,
     recipeStore,
@@ -139,7 +145,7 @@ async function loadStoredState(stores) {
     stores.chatStore.loadAskChat(),
     stores.importStore.loadImports(),
     stores.plannerStore.loadWeek(),
-    stores.shoppingStore.loadLines(),
+    stores.shoppingStore.list.loadList(),
   ])
 }
 

@@ -106,18 +106,18 @@ describe.each([
   })
 
   test('the plan', () => {
-    expect(stores.plannerStore.week.entries).toMatchObject([
-      { date: '2027-02-02', recipeId: FIXTURE_IDS.pancakes, servings: 8 },
-      { date: '2027-02-03', suggestionTitle: 'Lentil soup' },
-      { date: '2027-02-06', recipeId: FIXTURE_IDS.ramen, servings: 4 },
+    expect(stores.plannerStore.week.meals).toMatchObject([
+      { date: '2027-02-02', kind: 'dinner', dishes: [{ recipeId: FIXTURE_IDS.pancakes, servings: 8 }] },
+      { date: '2027-02-03', kind: 'dinner', dishes: [{ title: 'Lentil soup' }] },
+      { date: '2027-02-06', kind: 'dinner', dishes: [{ recipeId: FIXTURE_IDS.ramen, servings: 4 }] },
     ])
   })
 
   test('the shopping list and its checked items', () => {
-    const { aisles, checkedItems } = stores.shoppingStore
+    const { itemsToBuy, checkedItems } = stores.shoppingStore.list
     const listNames = items => items.map(item => item.name).sort()
 
-    expect(listNames(aisles.flatMap(aisle => aisle.items))).toEqual(['Eggs', 'Foil', 'Gin', 'Lime cordial', 'Milk'])
+    expect(listNames(itemsToBuy)).toEqual(['Eggs', 'Foil', 'Gin', 'Lime cordial', 'Milk'])
     expect(listNames(checkedItems)).toEqual(['Candles', 'Flour'])
   })
 })

@@ -4,7 +4,6 @@ import { observer } from 'mobx-react-lite'
 import { useCallback, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { useStores } from '../../context/StoresContext'
 import { useRecipeSearch } from '../../hooks/library/useRecipeSearch'
 import { spacing } from '../../style/tokens'
 import Button from '../core/Button'
@@ -20,11 +19,13 @@ import SearchField from './SearchField'
 // FlashList would otherwise keep a newly saved recipe out of view, above the first row.
 const SCROLL_ANCHORING = { disabled: true }
 
-/** The saved recipes with search and filters. `header` and `emptyState` show only while nothing is filtered. */
-function RecipeBrowser({ onSelect, header, emptyState }) {
-  const { ruleStore } = useStores()
-  const searchStore = useRecipeSearch()
-  const { filter, recipes, isFiltered, error } = searchStore
+/**
+ * The saved recipes with search and filters. `header` and `emptyState` show only while nothing is filtered. With `meal`,
+ * the warnings are those for its guests.
+ */
+function RecipeBrowser({ onSelect, header, emptyState, meal }) {
+  const searchStore = useRecipeSearch(meal)
+  const { filter, recipes, rules, isFiltered, error } = searchStore
   const [searchFieldKey, setSearchFieldKey] = useState(0)
   const listRef = useRef(null)
   useScrollToTop(listRef)
@@ -51,7 +52,7 @@ function RecipeBrowser({ onSelect, header, emptyState }) {
             Longer words that start with “{filter.query}”
           </Text>
         )}
-        <RecipeRow recipe={item} onSelect={onSelect} />
+        <RecipeRow recipe={item} rules={rules} onSelect={onSelect} />
       </>
     )
   }
@@ -67,8 +68,8 @@ function RecipeBrowser({ onSelect, header, emptyState }) {
       <View style={styles.filters}>
         <SearchField key={searchFieldKey} onSearch={updateQuery} />
         <StyleChips isScrollable value={filter} onChange={updateFilter}>
-          <CookingForControl />
-          {ruleStore.rulesInForce.length > 0 && (
+          {!meal && <CookingForControl />}
+          {rules.length > 0 && (
             <Chip
               label='Hide rule breakers'
               icon='eye-off-outline'

@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react-lite'
 import { View } from 'react-native'
 
-import { useStores } from '../../context/StoresContext'
 import { matchRules } from '../../domain/features/rules/findRuleViolations'
 import { createStyles } from '../../style/createStyles'
 import { radii, spacing } from '../../style/tokens'
@@ -12,16 +11,15 @@ import RecipeLabels from '../recipe/RecipeLabels'
 import ViolationSummary from '../rules/ViolationSummary'
 
 /** `recipe` is a row from searchRecipes. */
-function RecipeRow({ recipe, onSelect }) {
+function RecipeRow({ recipe, rules, onSelect }) {
   const styles = useStyles()
-  const { ruleStore } = useStores()
   return (
     <Touchable onPress={() => onSelect(recipe)} style={styles.row}>
       <RecipeThumbnail recipe={recipe} />
       <View style={styles.texts}>
         <Text numberOfLines={2}>{recipe.title}</Text>
         <RecipeLabels register={recipe.register} effort={recipe.effort} tags={recipe.tags} numberOfLines={1} />
-        <ViolationSummary violations={matchRules(recipe.foodScan, ruleStore.rulesInForce)} />
+        <ViolationSummary violations={matchRules(recipe.foodScan, rules)} />
       </View>
     </Touchable>
   )

@@ -1,60 +1,44 @@
-import { useRef, useState } from 'react'
+import { useRef } from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
 
-import { spacing } from '../../style/tokens'
-import ScrollBody from '../core/ScrollBody'
+import { maxWidths, spacing } from '../../style/tokens'
 import DayRow from './DayRow'
 
-/** Scrolls today into view when it mounts, and a dinner when it expands. `children` precede the days. */
+/** Opens at today's row. `children` precede the days. */
 export default function DayList({ days, today, children, ...rowProps }) {
-  const [expandedDate, setExpandedDate] = useState(null)
   const scrollViewRef = useRef(null)
-  const viewportRef = useRef({ offset: 0, height: 0 })
-  // The row and the viewport report their layouts in either order.
-  const targetRef = useRef({ date: today, layout: null })
+  const hasScrolledRef = useRef(false)
 
-  function scrollToTarget() {
-    const { offset, height } = viewportRef.current
-    const layout = targetRef.current?.layout
-    if (!layout || height === 0) return
-    targetRef.current = null
-    const y = Math.min(layout.y, layout.y + layout.height + spacing.md - height)
-    if (y > offset) scrollViewRef.current.scrollTo({ y })
-  }
-
-  function handleViewportLayout({ nativeEvent }) {
-    viewportRef.current.height = nativeEvent.layout.height
-    scrollToTarget()
-  }
-
-  function handleRowLayout(date, layout) {
-    if (date !== targetRef.current?.date) return
-    targetRef.current.layout = layout
-    scrollToTarget()
-  }
-
-  function setExpanded(date, isExpanded) {
-    targetRef.current = isExpanded ? { date, layout: null } : null
-    setExpandedDate(isExpanded ? date : null)
+  function scrollToToday({ nativeEvent }) {
+    if (hasScrolledRef.current || today === days[0].date) return
+    hasScrolledRef.current = true
+    scrollViewRef.current.scrollTo({ y: nativeEvent.layout.y - spacing.sm, animated: false })
   }
 
   return (
-    <ScrollBody
-      ref={scrollViewRef}
-      onLayout={handleViewportLayout}
-      onScroll={({ nativeEvent }) => (viewportRef.current.offset = nativeEvent.contentOffset.y)}
-    >
+    <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
       {children}
       {days.map(day => (
         <DayRow
           key={day.date}
           day={day}
           today={today}
-          isExpanded={day.date === expandedDate}
-          onExpandedChange={isExpanded => setExpanded(day.date, isExpanded)}
-          onLayout={({ nativeEvent }) => handleRowLayout(day.date, nativeEvent.layout)}
+          onLayout={day.date === today ? scrollToToday : undefined}
           {...rowProps}
         />
       ))}
-    </ScrollBody>
+    </ScrollView>
   )
 }
+
+const styles = StyleSheet.create({
+  content: {
+    width: '100%',
+    maxWidth: maxWidths.readable,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+  },
+})

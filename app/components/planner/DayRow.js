@@ -1,54 +1,38 @@
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
+import { isMealEmpty } from '../../domain/features/planner/meals'
 import { formatWeekday } from '../../domain/features/planner/weeks'
-import { createStyles } from '../../style/createStyles'
-import { radii, sizes, spacing } from '../../style/tokens'
-import Icon from '../core/Icon'
-import Text from '../core/Text'
-import Touchable from '../core/Touchable'
-import BuildStartRow from './BuildStartRow'
+import { spacing } from '../../style/tokens'
 import DateBadge from './DateBadge'
-import DinnerCard from './DinnerCard'
+import DayMenuButton from './DayMenuButton'
+import DishStartRow from './DishStartRow'
+import EmptySlot from './EmptySlot'
+import MealCard from './MealCard'
 
-/** One PlanDay: its dinner slot, and the builds that start on it. `cardProps` are those of DinnerCard. */
-export default function DayRow({ day, today, actions, onLayout, ...cardProps }) {
-  const styles = useStyles()
-  const { date, entry, violations, startingEntries } = day
+/** One PlanDay: its meals, and the builds that start on it. */
+export default function DayRow({ day, today, actions, assistant, onLayout }) {
+  const { date, meals, dishStarts } = day
   return (
     <View role='group' aria-label={formatWeekday(date)} onLayout={onLayout} style={styles.row}>
       <DateBadge date={date} today={today} />
       <View style={styles.slots}>
-        {entry ? (
-          <DinnerCard entry={entry} violations={violations} actions={actions} {...cardProps} />
-        ) : (
-          <Touchable
-            aria-label={`Add dinner on ${formatWeekday(date)}`}
-            onPress={() => actions.chooseRecipe(date)}
-            style={styles.emptySlot}
-          >
-            <Icon name='plus' color={date < today ? 'textMuted' : 'accent'} />
-            <Text color='textMuted'>Add dinner</Text>
-          </Touchable>
+        {meals.map(meal =>
+          isMealEmpty(meal) ? (
+            <EmptySlot key={meal.kind} date={date} isPast={date < today} onPress={() => actions.addDish(meal)} />
+          ) : (
+            <MealCard key={meal.kind} meal={meal} showsKind={meals.length > 1} onPress={() => actions.openMeal(meal)} />
+          ),
         )}
-        {startingEntries.map(build => (
-          <BuildStartRow key={build.id} entry={build} onPress={() => actions.openSchedule(build)} />
+        {dishStarts.map(({ meal, dish }) => (
+          <DishStartRow key={dish.id} meal={meal} dish={dish} onPress={() => actions.openSchedule(meal, dish)} />
         ))}
       </View>
+      <DayMenuButton day={day} actions={actions} assistant={assistant} />
     </View>
   )
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  slots: { flex: 1, gap: spacing.xs },
-  emptySlot: {
-    minHeight: sizes.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    borderRadius: radii.surface,
-  },
-}))
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  slots: { flex: 1, gap: spacing.xs, marginLeft: spacing.sm },
+})

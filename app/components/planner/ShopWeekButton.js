@@ -11,12 +11,15 @@ function ShopWeekButton() {
   const { clockStore, plannerStore, shoppingStore } = useStores()
   const navigation = useNavigation()
   const openSheet = useSheet()
-  const entries = plannerStore.days.flatMap(day => day.entry ?? [])
+  const meals = plannerStore.days
+    .flatMap(day => day.meals)
+    .filter(meal => meal.date >= clockStore.today && meal.dishes.some(dish => dish.sourceDishId === null))
 
-  const addWeek = useAction(async () => {
-    const selectedEntries = await openSheet(ShopWeekSheet, { entries, today: clockStore.today })
-    if (!selectedEntries) return
-    await shoppingStore.addPlanEntries(selectedEntries)
+  const shopWeek = useAction(async () => {
+    const selectedIds = await openSheet(ShopWeekSheet, { meals })
+    if (!selectedIds) return
+    const skippedIds = meals.map(meal => meal.id).filter(id => !selectedIds.includes(id))
+    await shoppingStore.addMeals(selectedIds, { skippedIds })
     navigation.navigate('Shopping')
   })
 
@@ -25,8 +28,8 @@ function ShopWeekButton() {
       variant='secondary'
       icon='basket-plus-outline'
       label='Shop week'
-      isDisabled={entries.length === 0}
-      onPress={addWeek.run}
+      isDisabled={meals.length === 0}
+      onPress={shopWeek.run}
     />
   )
 }

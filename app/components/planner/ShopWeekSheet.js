@@ -1,32 +1,31 @@
 import { useState } from 'react'
 
-import { formatWeekday } from '../../domain/features/planner/weeks'
-import { formatServings } from '../../domain/recipe/servings'
+import { formatSlot } from '../../domain/features/planner/meals'
 import Button from '../core/Button'
 import Icon from '../core/Icon'
 import ListRow from '../core/ListRow'
 import Notice from '../core/Notice'
 import Sheet from '../core/Sheet'
 
-/** Closes with the `entries` to shop for. Dinners before `today` start unselected. */
-export default function ShopWeekSheet({ entries, today, onClose }) {
-  const recipeEntries = entries.filter(entry => entry.recipe)
-  const suggestionTitles = entries.flatMap(entry => entry.suggestionTitle ?? [])
-  const [skippedEntries, setSkippedEntries] = useState(() => recipeEntries.filter(entry => entry.date < today))
-  const selectedEntries = recipeEntries.filter(entry => !skippedEntries.includes(entry))
+/** Closes with the ids of the `meals` to shop for. */
+export default function ShopWeekSheet({ meals, onClose }) {
+  const [selectedIds, setSelectedIds] = useState(() => meals.map(meal => meal.id))
+  const titles = meals.flatMap(meal => meal.dishes.flatMap(dish => dish.title ?? []))
 
-  function renderEntry(entry) {
-    const isSelected = selectedEntries.includes(entry)
-    const otherEntries = skippedEntries.filter(other => other !== entry)
+  function renderMeal(meal) {
+    const isSelected = selectedIds.includes(meal.id)
+    const cookedDishes = meal.dishes.filter(dish => dish.sourceDishId === null)
     return (
       <ListRow
-        key={entry.id}
+        key={meal.id}
         role='checkbox'
         aria-checked={isSelected}
-        title={entry.recipe.title}
-        description={`${formatWeekday(entry.date)} · ${formatServings(entry.servings)}`}
+        title={cookedDishes.map(dish => dish.name).join(', ')}
+        description={formatSlot(meal)}
         trailing={isSelected ? <Icon name='check-circle' color='accent' /> : <Icon name='circle-outline' />}
-        onPress={() => setSkippedEntries(isSelected ? [...otherEntries, entry] : otherEntries)}
+        onPress={() =>
+          setSelectedIds(isSelected ? selectedIds.filter(id => id !== meal.id) : [...selectedIds, meal.id])
+        }
       />
     )
   }
@@ -35,14 +34,12 @@ export default function ShopWeekSheet({ entries, today, onClose }) {
     <Sheet title='Shop for the week' onClose={onClose}>
       {/* First, because seven dinners overflow a small screen. */}
       <Button
-        label={`Add ${selectedEntries.length} ${selectedEntries.length === 1 ? 'dinner' : 'dinners'} to the list`}
-        isDisabled={selectedEntries.length === 0}
-        onPress={() => onClose(selectedEntries)}
+        label={`Shop for ${selectedIds.length} ${selectedIds.length === 1 ? 'meal' : 'meals'}`}
+        isDisabled={selectedIds.length === 0}
+        onPress={() => onClose(selectedIds)}
       />
-      {suggestionTitles.length > 0 && (
-        <Notice>Left out until you write the recipe: {suggestionTitles.join('; ')}.</Notice>
-      )}
-      {recipeEntries.map(renderEntry)}
+      {titles.length > 0 && <Notice>Left out until you write the recipe: {titles.join('; ')}.</Notice>}
+      {meals.map(renderMeal)}
     </Sheet>
   )
 }

@@ -1,45 +1,71 @@
 import { useState } from 'react'
+import { StyleSheet } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
-import { MAX_TYPED_TEXT_LENGTH } from '../../domain/features/shopping/shoppingLines'
-import { useAction } from '../../hooks/core/useAction'
+import { useErrorHandler } from '../../hooks/core/useErrorHandler'
+import { useUndoToast } from '../../hooks/core/useUndoToast'
+import { sizes } from '../../style/tokens'
 import IconButton from '../core/IconButton'
 import TextField from '../core/TextField'
 
-/** Keeps the keyboard open after each item, and keeps the text if it cannot be stored. */
+/**
+ * Keeps the keyboard open after each item, and keeps the text if it cannot be stored. It is multiline because a
+ * single-line input drops the line breaks of a pasted list.
+ */
 export default function AddItemField({ style }) {
   const { shoppingStore } = useStores()
+  const showUndoToast = useUndoToast()
+  const handleError = useErrorHandler()
   const [text, setText] = useState('')
   // An item goes to its aisle, which may be out of view, and the keyboard would cover a toast.
   const [addedText, setAddedText] = useState(null)
-  const isBlank = text.trim() === ''
 
-  const addItem = useAction(async () => {
-    if (isBlank) return
+  async function addItems(itemsText) {
     // Cleared before the write, so that the first letters of the next item are not cleared with it.
     setText('')
     try {
-      await shoppingStore.addTypedText(text)
+      const { texts, inverseChanges } = await shoppingStore.addTypedText(itemsText)
+      setAddedText(texts.length > 1 ? `${texts.length} items` : texts[0])
+      if (texts.length > 1)
+        showUndoToast(`Added ${texts.length} items`, () => shoppingStore.applyChanges(inverseChanges))
     } catch (error) {
-      setText(nextText => `${text} ${nextText}`.trim())
-      throw error
+      setText(nextText => `${itemsText} ${nextText}`.trim())
+      handleError(error)
     }
-    setAddedText(text.trim())
-  })
+  }
+
+  function changeText(nextText) {
+    if (nextText.includes('\n') && !text.includes('\n')) addItems(nextText)
+    else setText(nextText)
+  }
 
   return (
     <TextField
+      multiline
       isLabelHidden
+      rows={1}
       label='Add an item'
-      placeholder={addedText ? `Added ${addedText}. Anything else?` : 'Add an item, such as 2 lemons'}
+      placeholder={addedText ? `Added ${addedText}` : 'Add an item, or paste a list'}
       returnKeyType='done'
       submitBehavior='submit'
-      maxLength={MAX_TYPED_TEXT_LENGTH}
       value={text}
-      onChangeText={setText}
-      onSubmitEditing={addItem.run}
-      action={<IconButton icon='plus' label='Add' color='accent' isDisabled={isBlank} onPress={addItem.run} />}
+      onChangeText={changeText}
+      onSubmitEditing={() => addItems(text)}
+      action={
+        <IconButton
+          icon='plus'
+          label='Add'
+          color='accent'
+          isDisabled={text.trim() === ''}
+          onPress={() => addItems(text)}
+        />
+      }
       style={style}
+      inputStyle={styles.input}
     />
   )
 }
+
+const styles = StyleSheet.create({
+  input: { minHeight: sizes.touchTarget, maxHeight: 2 * sizes.control },
+})

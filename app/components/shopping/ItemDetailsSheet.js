@@ -1,20 +1,46 @@
-import { formatShoppingLine } from '../../domain/features/shopping/shoppingLines'
-import Button from '../core/Button'
+import { Fraction } from 'fraction.js'
+
+import { useStores } from '../../context/StoresContext'
+import { STAPLES_TITLE } from '../../domain/features/shopping/formatShoppingList'
+import { buildIngredientLine } from '../../domain/recipe/buildDisplayLine'
 import ListRow from '../core/ListRow'
 import Sheet from '../core/Sheet'
+import Span from '../core/Span'
+import Text from '../core/Text'
 
-/** Shows each recipe's own line for `item`, with the notes that the list leaves out. Closes with true to remove it. */
-export default function ItemDetailsSheet({ item, units, onClose }) {
+const STAPLE_OPTIONS = [
+  { value: 'buyOnce', icon: 'basket-plus-outline', title: 'Buy it this time' },
+  { value: 'unmarkStaple', icon: 'cupboard-outline', title: 'I don’t always have this' },
+]
+const MARK_STAPLE_OPTION = {
+  value: 'markStaple',
+  icon: 'cupboard-outline',
+  title: 'I always have this',
+  description: `Keeps it under “${STAPLES_TITLE}”`,
+}
+
+/** Shows each recipe's own line for `item`, with the notes that the list leaves out. Closes with an action's name. */
+export default function ItemDetailsSheet({ item, onClose }) {
+  const { units } = useStores().settingsStore
+  const needs = item.typedItem ? [] : item.lines
+  const stockOptions = item.isStaple ? STAPLE_OPTIONS : [MARK_STAPLE_OPTION]
+  const options = [
+    { value: 'edit', icon: 'pencil-outline', title: 'Edit', description: 'Name, amount and aisle' },
+    ...(item.typedItem ? [] : stockOptions),
+    { value: 'remove', icon: 'trash-can-outline', title: 'Remove from list' },
+  ]
+
   return (
     <Sheet title={item.name} onClose={onClose}>
-      {item.lines.map(line => (
-        <ListRow
-          key={line.id}
-          title={formatShoppingLine(line, units)}
-          description={line.recipeTitle ?? 'Added by you'}
-        />
+      {needs.map(({ ingredient, factor, isDrink, recipeTitle }, index) => (
+        <Text key={index}>
+          {buildIngredientLine(ingredient, { factor: new Fraction(factor), units, isDrink }).text}
+          <Span color='textMuted'> · {recipeTitle}</Span>
+        </Text>
       ))}
-      <Button variant='text' icon='trash-can-outline' label='Remove from list' onPress={() => onClose(true)} />
+      {options.map(({ value, ...rowProps }) => (
+        <ListRow key={value} onPress={() => onClose(value)} {...rowProps} />
+      ))}
     </Sheet>
   )
 }

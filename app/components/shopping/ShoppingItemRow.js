@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics'
 import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
@@ -7,21 +6,18 @@ import { findItemViolations } from '../../domain/features/shopping/findItemViola
 import { createStyles } from '../../style/createStyles'
 import { sizes, spacing } from '../../style/tokens'
 import Icon from '../core/Icon'
-import IconButton from '../core/IconButton'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 import ViolationSummary from '../rules/ViolationSummary'
+import ItemMenuButton from './ItemMenuButton'
 
-function ShoppingItemRow({ item, onToggle, onShowDetails }) {
+function ShoppingItemRow({ item, onToggle }) {
   const styles = useStyles()
-  const { name, amountText, recipeTitles, isChecked } = item
-  const violations = findItemViolations(item, useStores().ruleStore.rulesInForce)
+  const { name, amountText } = item
+  const isChecked = item.status === 'checked'
+  const recipeTitles = [...new Set(item.lines.flatMap(line => line.recipeTitle ?? []))]
+  const violations = findItemViolations(item, useStores().shoppingStore.list.getItemRules(item))
   const color = isChecked ? 'textMuted' : 'text'
-
-  function handlePress() {
-    selectionAsync()
-    onToggle(item)
-  }
 
   return (
     <View style={styles.item}>
@@ -31,7 +27,7 @@ function ShoppingItemRow({ item, onToggle, onShowDetails }) {
           aria-checked={isChecked}
           aria-label={amountText ? `${name}, ${amountText}` : name}
           accessibilityHint={recipeTitles.join(', ')}
-          onPress={handlePress}
+          onPress={() => onToggle(item)}
           style={styles.checkbox}
         >
           {isChecked ? <Icon name='check-circle' color='accent' /> : <Icon name='circle-outline' />}
@@ -52,12 +48,7 @@ function ShoppingItemRow({ item, onToggle, onShowDetails }) {
             )}
           </View>
         </Touchable>
-        <IconButton
-          icon='dots-vertical'
-          label={`Details of ${name}`}
-          iconSize={20}
-          onPress={() => onShowDetails(item)}
-        />
+        <ItemMenuButton item={item} />
       </View>
       {violations.length > 0 && (
         <View style={styles.warning}>

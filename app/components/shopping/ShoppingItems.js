@@ -1,70 +1,67 @@
+import { useScrollToTop } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
 import { observer } from 'mobx-react-lite'
-import { StyleSheet, View } from 'react-native'
+import { useRef, useState } from 'react'
+import { StyleSheet } from 'react-native'
 
-import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
-import { useAction } from '../../hooks/core/useAction'
-import { useErrorHandler } from '../../hooks/core/useErrorHandler'
-import { useLineRemoval } from '../../hooks/shopping/useLineRemoval'
+import { STAPLES_TITLE } from '../../domain/features/shopping/formatShoppingList'
+import { useItemToggle } from '../../hooks/shopping/useItemToggle'
 import { spacing } from '../../style/tokens'
-import Button from '../core/Button'
-import EmptyState from '../core/EmptyState'
-import Section from '../core/Section'
-import ItemDetailsSheet from './ItemDetailsSheet'
+import Text from '../core/Text'
+import GroupHeader from './GroupHeader'
+import HiddenItemRow from './HiddenItemRow'
 import ShoppingItemRow from './ShoppingItemRow'
 import SourceList from './SourceList'
 
-// FlashList would otherwise follow a ticked row to the end of the list.
+// FlashList would otherwise follow a row that moves to another group.
 const SCROLL_ANCHORING = { disabled: true }
 
-/** What is left to buy by aisle, then what is ticked, then the recipes that it is all for. */
+function listItemRows(items, type) {
+  return items.map(item => ({ type, id: item.id, item }))
+}
+
+/** The items by aisle, then two collapsed groups, then the meals and recipes that it is all for. */
 function ShoppingItems() {
-  const { settingsStore, shoppingStore } = useStores()
-  const { aisles, checkedItems, sources } = shoppingStore
-  const openSheet = useSheet()
-  const handleError = useErrorHandler()
-  const removeLines = useLineRemoval()
+  const { sections, staples, hiddenItems } = useStores().shoppingStore.list
+  const toggleItem = useItemToggle()
+  const [expansionByTitle, setExpansionByTitle] = useState({})
+  const listRef = useRef(null)
+  useScrollToTop(listRef)
 
-  const toggleItem = item => shoppingStore.setLinesChecked(item.lines, !item.isChecked).catch(handleError)
+  function listGroupRows(title, items, type) {
+    if (items.length === 0) return []
+    const isExpanded = expansionByTitle[title] === true
+    const onPress = () => setExpansionByTitle({ ...expansionByTitle, [title]: !isExpanded })
+    const header = { type: 'group', id: title, props: { title, itemCount: items.length, isExpanded, onPress } }
+    return [header, ...listItemRows(isExpanded ? items : [], type)]
+  }
 
-  const showDetails = useAction(async item => {
-    const isRemoved = await openSheet(ItemDetailsSheet, { item, units: settingsStore.units })
-    if (isRemoved) await removeLines(item.lines, `Removed ${item.name}`)
-  })
-
-  const checkedLines = checkedItems.flatMap(item => item.lines)
-  const clearButton = (
-    <Button variant='text' label='Clear ticked' onPress={() => removeLines(checkedLines, 'Ticked items cleared')} />
-  )
-  const rows = [...aisles, { title: 'In the basket', action: clearButton, items: checkedItems }]
-    .filter(section => section.items.length > 0)
-    .flatMap(({ items, ...section }) => [{ id: section.title, section }, ...items])
+  const rows = [
+    ...sections.flatMap(({ id, name, items }) => [{ type: 'aisle', id, name }, ...listItemRows(items, 'item')]),
+    ...listGroupRows(STAPLES_TITLE, staples, 'item'),
+    ...listGroupRows('Bought or removed', hiddenItems, 'hiddenItem'),
+  ]
 
   function renderRow({ item: row }) {
-    if (!row.section) return <ShoppingItemRow item={row} onToggle={toggleItem} onShowDetails={showDetails.run} />
+    if (row.type === 'item') return <ShoppingItemRow item={row.item} onToggle={toggleItem} />
+    if (row.type === 'hiddenItem') return <HiddenItemRow item={row.item} />
+    if (row.type === 'group') return <GroupHeader {...row.props} />
     return (
-      <View style={styles.sectionHeader}>
-        <Section {...row.section} />
-      </View>
+      <Text variant='heading' style={styles.aisle}>
+        {row.name}
+      </Text>
     )
   }
 
-  const doneState = (
-    <EmptyState icon='basket-check-outline' title="That's everything" message='Nothing is left to buy.' />
-  )
-  const sourceList = (
-    <SourceList sources={sources} onRemove={source => removeLines(source.lines, `Removed ${source.recipeTitle}`)} />
-  )
-
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       keyExtractor={row => row.id}
-      getItemType={row => (row.section ? 'section' : 'item')}
+      getItemType={row => row.type}
       renderItem={renderRow}
-      ListHeaderComponent={aisles.length === 0 ? doneState : null}
-      ListFooterComponent={sourceList}
+      ListFooterComponent={<SourceList />}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps='handled'
       keyboardDismissMode='on-drag'
@@ -75,5 +72,5 @@ function ShoppingItems() {
 export default observer(ShoppingItems)
 
 const styles = StyleSheet.create({
-  sectionHeader: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingTop: spacing.md },
+  aisle: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 })

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native'
 
 import { showToast } from '../../components/core/toasts'
 import { useStores } from '../../context/StoresContext'
-import { formatWeekday } from '../../domain/features/planner/weeks'
 import { useUndoToast } from '../core/useUndoToast'
 import { useOpenDraft } from '../drafts/useOpenDraft'
 import { useAiRequest } from './useAiRequest'
@@ -16,29 +15,38 @@ export function usePlannerRequest() {
   const request = useAiRequest(({ runTask }, signal) => runTask(signal))
   const startTask = (message, runTask) => request.start({ message, runTask })
 
-  function fillWeek() {
+  /** Retry fills `weekStart` too, whichever week is showing by then. */
+  function fillWeek(weekStart) {
     return startTask('Choosing dinners…', async signal => {
-      const emptyCount = await plannerStore.fillWeek(signal)
+      const emptyCount = await plannerStore.fillWeek(weekStart, signal)
       if (emptyCount === 1) showToast('One day is still empty: its suggestion broke one of your rules.')
       if (emptyCount > 1) showToast(`${emptyCount} days are still empty: their suggestions broke your rules.`)
     })
   }
 
-  function swapEntry(entry) {
-    const weekday = formatWeekday(entry.date)
-    return startTask(`Finding another dinner for ${weekday}…`, async signal => {
-      await plannerStore.swapEntry(entry, signal)
-      showUndoToast(`${weekday} swapped`, () => plannerStore.restoreEntry(entry))
+  function swapDish(dish) {
+    return startTask('Finding another dinner…', async signal => {
+      const title = await plannerStore.swapDish(dish, signal)
+      if (title === null) showToast('That meal changed in the meantime, so nothing was swapped.')
+      else showUndoToast(`Swapped for ${title}`, () => plannerStore.undoSwap(dish))
     })
   }
 
-  function draftRecipe(entry) {
-    return startTask('Writing the recipe…', async signal => {
-      const draftId = await plannerStore.draftRecipe(entry, signal)
-      // If the cook has moved on, the draft waits in its slot and in the Library.
+  function startDraft(message, requestDraft) {
+    return startTask(message, async signal => {
+      const draftId = await requestDraft(signal)
+      // If the cook has left the screen, the draft waits in the Library.
       if (navigation.isFocused()) openDraft(draftId)
     })
   }
 
-  return { request, fillWeek, swapEntry, draftRecipe }
+  return {
+    request,
+    fillWeek,
+    swapDish,
+    draftRecipe: (meal, dish) =>
+      startDraft('Writing the recipe…', signal => plannerStore.draftRecipe(meal, dish, signal)),
+    draftVariant: (meal, dish) =>
+      startDraft('Writing a variant…', signal => plannerStore.draftVariant(meal, dish, signal)),
+  }
 }

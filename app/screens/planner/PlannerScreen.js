@@ -1,38 +1,52 @@
 import { observer } from 'mobx-react-lite'
 import { useEffect } from 'react'
 
+import Button from '../../components/core/Button'
+import ButtonRow from '../../components/core/ButtonRow'
 import ErrorCard from '../../components/core/ErrorCard'
 import Notice from '../../components/core/Notice'
 import Screen from '../../components/core/Screen'
+import AssistantStatus from '../../components/planner/AssistantStatus'
 import DayList from '../../components/planner/DayList'
-import PlannerFooter from '../../components/planner/PlannerFooter'
-import WeekSwitcher from '../../components/planner/WeekSwitcher'
+import ShopWeekButton from '../../components/planner/ShopWeekButton'
+import WeekButtons from '../../components/planner/WeekButtons'
+import WeekTitle from '../../components/planner/WeekTitle'
 import StyleBar from '../../components/style/StyleBar'
 import { useStores } from '../../context/StoresContext'
 import { usePlannerRequest } from '../../hooks/api/usePlannerRequest'
-import { useEntryActions } from '../../hooks/planner/useEntryActions'
+import { useMealActions } from '../../hooks/planner/useMealActions'
 
 function PlannerScreen() {
   const { accountStore, clockStore, plannerStore } = useStores()
-  const { request, fillWeek, swapEntry, draftRecipe } = usePlannerRequest()
-  const actions = { ...useEntryActions(), swapEntry, draftRecipe }
+  const assistant = usePlannerRequest()
+  const actions = useMealActions()
+  const { weekStart } = plannerStore.week
 
   useEffect(() => plannerStore.watchWeek(), [plannerStore])
 
   const styleBar = <StyleBar value={plannerStore.style} onChange={style => plannerStore.setStyle(style)} />
   const footer = (
-    <PlannerFooter request={request} canFillWeek={plannerStore.fillableDates.length > 0} onFillWeek={fillWeek} />
+    <AssistantStatus request={assistant.request}>
+      <ButtonRow>
+        <ShopWeekButton />
+        <Button
+          icon='creation-outline'
+          label='Fill week'
+          isDisabled={!plannerStore.canFillWeek}
+          onPress={() => assistant.fillWeek(weekStart)}
+        />
+      </ButtonRow>
+    </AssistantStatus>
   )
 
   return (
-    <Screen title='Planner' pinnedContent={styleBar} footer={footer}>
-      <WeekSwitcher />
+    <Screen title={<WeekTitle />} actions={<WeekButtons />} pinnedContent={styleBar} footer={footer}>
       <DayList
-        key={plannerStore.week.weekStart}
+        key={weekStart}
         days={plannerStore.days}
         today={clockStore.today}
         actions={actions}
-        isAssistantBusy={request.isPending}
+        assistant={assistant}
       >
         {plannerStore.error && <ErrorCard error={plannerStore.error} onRetry={() => plannerStore.loadWeek()} />}
         {!accountStore.isPremium && <Notice icon='star-outline'>Changing the plan needs Premium.</Notice>}

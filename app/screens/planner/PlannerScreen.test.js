@@ -1,34 +1,45 @@
-import { act, screen } from '@testing-library/react-native'
+import { act, screen, within } from '@testing-library/react-native'
 
+import { loadDinner, planDinner } from '../../../test/meals'
 import { RAMEN } from '../../../test/multiPartRecipe'
 import { pressButton } from '../../../test/pressButton'
 import { renderApp } from '../../../test/renderApp'
 import { createTestStores, enableAssistant, saveRecipe, signIn } from '../../../test/testStores'
+import { formatWeekday, shiftDate } from '../../domain/features/planner/weeks'
 
 let stores
 let recipe
-let user
+let today
 
 beforeEach(async () => {
   stores = await createTestStores()
+  today = stores.clockStore.today
   await enableAssistant(stores)
   recipe = await saveRecipe(stores, { title: 'Pancakes' })
-  await stores.plannerStore.planRecipe(stores.clockStore.today, recipe.id)
-  user = await renderApp(stores)
+  await planDinner(stores, today, { recipeId: recipe.id })
+  const user = await renderApp(stores)
   await user.press(screen.getByRole('tab', { name: 'Planner' }))
-  await pressButton(/^Change dinner/)
 })
 
 function endSubscription() {
   return act(() => signIn(stores, { plan: 'free', expiresAt: '2020-01-01T00:00:00Z' }))
 }
 
+async function chooseFromDayMenu(name) {
+  await pressButton(`More for ${formatWeekday(today)}`)
+  await pressButton(name)
+}
+
+function getSelectedServings() {
+  return stores.recipeStore.recipesById.get(recipe.id).selectedServings
+}
+
 test('today is marked', () => {
   expect(screen.getAllByRole('heading', { name: /^Today, / })).toHaveLength(1)
 })
 
-test('a cleared dinner comes back on Undo', async () => {
-  await pressButton('Clear')
+test('Undo restores a cleared dinner', async () => {
+  await chooseFromDayMenu('Clear dinner')
   expect(screen.queryByText('4 servings')).toBeNull()
 
   await pressButton('Undo')
@@ -36,18 +47,31 @@ test('a cleared dinner comes back on Undo', async () => {
   expect(await screen.findByText('4 servings')).toBeOnTheScreen()
 })
 
+test('"A week later" names the dinner that it would exchange dates with', async () => {
+  await act(() => planDinner(stores, shiftDate(today, 7), { title: 'Fish pie' }))
+
+  await chooseFromDayMenu('Move dinner')
+
+  const option = await screen.findByRole('button', { name: /^A week later/ })
+  expect(within(option).getByText('Trades places with Fish pie')).toBeOnTheScreen()
+})
+
 test('a planned recipe opens at the planned servings', async () => {
+  await pressButton(/^Pancakes/)
   await pressButton('More servings')
 
   await pressButton(/^Pancakes/)
 
-  expect(await screen.findByText('For 5 servings')).toBeOnTheScreen()
+  expect(getSelectedServings()).toBe(5)
 })
 
 test('a planned build is cooked from its schedule at the planned servings', async () => {
-  await act(async () => stores.plannerStore.planRecipe(stores.clockStore.today, (await saveRecipe(stores, RAMEN)).id))
+  await chooseFromDayMenu('Clear dinner')
+  await act(async () => planDinner(stores, today, { recipeId: (await saveRecipe(stores, RAMEN)).id }))
+  await pressButton(new RegExp(`^${RAMEN.title}`))
   await pressButton('More servings')
 
+  await pressButton(`More for ${RAMEN.title}`)
   await pressButton('Build schedule')
   await pressButton(/^Pork/)
 
@@ -57,23 +81,24 @@ test('a planned build is cooked from its schedule at the planned servings', asyn
 test('opening a planned recipe leaves the servings of a dish in progress', async () => {
   await act(() => stores.cookingStore.openSession(recipe))
   await act(() => stores.cookingStore.goToStep(recipe.id, 0))
+  await pressButton(/^Pancakes/)
   await pressButton('More servings')
 
   await pressButton(/^Pancakes/)
 
-  expect(await screen.findByText('For 4 servings')).toBeOnTheScreen()
+  expect(getSelectedServings()).toBeNull()
 })
 
-test.each(['More servings', 'Swap', 'Choose', 'Move', 'Clear'])(
+test.each([/^Swap dinner/, 'Move dinner', 'Clear dinner', 'Add lunch'])(
   'after Premium lapses, %s opens the Paywall and changes nothing',
-  async label => {
-    const { entries } = stores.plannerStore.week
+  async name => {
+    const dinner = await loadDinner(stores, today)
     await endSubscription()
 
-    await pressButton(label)
+    await chooseFromDayMenu(name)
 
     expect(await screen.findByRole('heading', { name: 'Saltbox Premium' })).toBeOnTheScreen()
-    expect(stores.plannerStore.week.entries).toEqual(entries)
+    expect(await loadDinner(stores, today)).toEqual(dinner)
   },
 )
 
@@ -81,7 +106,7 @@ test('after Premium lapses, the week can still be shopped for', async () => {
   await endSubscription()
 
   await pressButton('Shop week')
-  await pressButton('Add 1 dinner to the list')
+  await pressButton('Shop for 1 meal')
 
   expect(await screen.findByRole('checkbox', { name: 'Milk, 1 cup' })).toBeOnTheScreen()
 })

@@ -1,73 +1,73 @@
 import { observer } from 'mobx-react-lite'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
-import Button from '../../components/core/Button'
 import ConfirmationSheet from '../../components/core/ConfirmationSheet'
-import EmptyState from '../../components/core/EmptyState'
 import IconButton from '../../components/core/IconButton'
+import MenuButton from '../../components/core/MenuButton'
 import Screen from '../../components/core/Screen'
-import ScrollBody from '../../components/core/ScrollBody'
 import AddItemField from '../../components/shopping/AddItemField'
+import EmptyList from '../../components/shopping/EmptyList'
+import ListProgress from '../../components/shopping/ListProgress'
 import ShoppingItems from '../../components/shopping/ShoppingItems'
 import { useServices } from '../../context/ServicesContext'
 import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
-import { formatShoppingList } from '../../domain/features/shopping/buildShoppingList'
 import { useAction } from '../../hooks/core/useAction'
-import { useLineRemoval } from '../../hooks/shopping/useLineRemoval'
-import { spacing } from '../../style/tokens'
+import { useListChange } from '../../hooks/shopping/useListChange'
+import { maxWidths, spacing } from '../../style/tokens'
 
 const TITLE = 'Shopping list'
 
 function ShoppingListScreen({ navigation }) {
-  const { ruleStore, shoppingStore } = useStores()
+  const { shoppingStore } = useStores()
   const { sharing } = useServices()
   const openSheet = useSheet()
-  const removeLines = useLineRemoval()
-  const isEmpty = shoppingStore.lines.length === 0
+  const changeList = useListChange()
+  const { list } = shoppingStore
+  const isEmpty = list.items.length === 0 && list.listedSources.length === 0
+  const hasNeededItems = list.items.some(item => item.status === 'needed')
 
-  const shareList = useAction(() =>
-    sharing.shareText({ title: TITLE, text: formatShoppingList(shoppingStore.aisles, ruleStore.rulesInForce) }),
-  )
+  const shareList = useAction(() => sharing.shareText({ title: TITLE, text: list.sharedText }))
 
-  const clearList = useAction(async () => {
+  async function clearList() {
     const isConfirmed = await openSheet(ConfirmationSheet, {
       title: 'Clear the whole list?',
       message: 'Every item goes, ticked or not. Your recipes and your plan stay as they are.',
       confirmLabel: 'Clear',
       isDestructive: true,
     })
-    if (isConfirmed) await removeLines(shoppingStore.lines, 'List cleared')
-  })
+    if (isConfirmed) await changeList('List cleared', () => shoppingStore.clearList())
+  }
 
+  const menuOptions = [
+    { icon: 'sort', title: 'Edit aisles', value: () => navigation.navigate('Aisles') },
+    !isEmpty && { icon: 'trash-can-outline', title: 'Clear list', value: clearList },
+  ]
   const actions = (
     <>
       <IconButton
         icon='share-variant-outline'
         label='Share list'
-        isDisabled={!shoppingStore.hasUncheckedLines}
+        isDisabled={!hasNeededItems}
         onPress={shareList.run}
       />
-      <IconButton icon='trash-can-outline' label='Clear list' isDisabled={isEmpty} onPress={clearList.run} />
+      <MenuButton label='More for the list' title={TITLE} options={menuOptions} />
     </>
   )
 
   return (
     <Screen title={TITLE} actions={actions}>
-      <AddItemField style={styles.field} />
-      {isEmpty ? (
-        <ScrollBody>
-          <EmptyState
-            icon='basket-outline'
-            title='Nothing to buy'
-            message='Type an item above, or add a recipe or a planned week.'
-          >
-            <Button variant='secondary' label='Browse recipes' onPress={() => navigation.navigate('Library')} />
-          </EmptyState>
-        </ScrollBody>
-      ) : (
-        <ShoppingItems />
-      )}
+      <View style={styles.column}>
+        <AddItemField style={styles.field} />
+        {isEmpty ? (
+          <EmptyList />
+        ) : (
+          <>
+            <ListProgress />
+            <ShoppingItems />
+          </>
+        )}
+      </View>
     </Screen>
   )
 }
@@ -75,5 +75,6 @@ function ShoppingListScreen({ navigation }) {
 export default observer(ShoppingListScreen)
 
 const styles = StyleSheet.create({
-  field: { marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: spacing.xs },
+  column: { flex: 1, width: '100%', maxWidth: maxWidths.readable, alignSelf: 'center' },
+  field: { marginHorizontal: spacing.lg, marginTop: spacing.md },
 })

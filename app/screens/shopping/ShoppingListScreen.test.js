@@ -18,19 +18,20 @@ async function pressControl(role, name) {
   await user.press(await screen.findByRole(role, { name }))
 }
 
-test('Clear ticked removes only the ticked items, and Undo brings them back', async () => {
-  await pressControl('checkbox', 'Milk')
+test('Clear ticked removes only the checked items, and Undo restores them', async () => {
+  await pressControl('checkbox', 'milk')
 
   await pressControl('button', 'Clear ticked')
   expect(screen.getAllByRole('checkbox')).toHaveLength(1)
 
   await pressControl('button', 'Undo')
-  expect(await screen.findByRole('checkbox', { name: 'Milk' })).toBeChecked()
+  expect(await screen.findByRole('checkbox', { name: 'milk' })).toBeChecked()
 })
 
 test('clearing the whole list asks first', async () => {
+  await pressControl('button', 'More for the list')
   await pressControl('button', 'Clear list')
-  expect(stores.shoppingStore.lines).toHaveLength(2)
+  expect(stores.shoppingStore.list.items).toHaveLength(2)
 
   await pressControl('button', 'Clear')
 
@@ -38,7 +39,7 @@ test('clearing the whole list asks first', async () => {
 })
 
 test('an item that cannot be stored stays in the field', async () => {
-  await failInserts(stores.database, 'shoppingLines')
+  await failInserts(stores.database, 'typedItems')
   fireEvent.changeText(screen.getByLabelText('Add an item'), 'foil')
 
   await pressControl('button', 'Add')

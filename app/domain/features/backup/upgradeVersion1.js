@@ -23,6 +23,36 @@ function listMembers(rule) {
   return id ? [{ id, name: rule.member, role: 'member', createdAt: rule.createdAt }] : []
 }
 
+// Plan entries and shopping lines become what migration 14 makes of them.
+
+function toDinner({ id, date }) {
+  return { id, date, kind: 'dinner', serveTime: null, note: '', guestIds: [] }
+}
+
+function toDish({ id, recipeId, servings, suggestionTitle }) {
+  return {
+    id: `${id}/dish`,
+    mealId: id,
+    position: 0,
+    isMain: true,
+    recipeId,
+    servings,
+    title: suggestionTitle,
+    sourceDishId: null,
+  }
+}
+
+function listShoppingSources({ planEntryId, recipeId, servings }) {
+  if (planEntryId) return [{ id: planEntryId, recipeId: null, servings: null, isActive: true }]
+  return recipeId ? [{ id: recipeId, recipeId, servings, isActive: true }] : []
+}
+
+function listPurchases({ id, planEntryId, recipeId, text, servings, baseServings, isChecked }) {
+  if (!recipeId || !isChecked) return []
+  const line = { sourceId: planEntryId ?? recipeId, text, factor: servings / baseServings }
+  return [{ id, batchId: 'version1', ...line, status: 'checked', date: null }]
+}
+
 /**
  * By current section. One that is not listed is read unchanged, and is empty if format 1 lacked it.
  * `sourceName` is the format 1 section to read, if it is another one. `upgradeRecord` gets an unvalidated object and
@@ -30,6 +60,11 @@ function listMembers(rule) {
  * @type {Record<string, { sourceName?: string, upgradeRecord: Function }>}
  */
 const UPGRADES = {
+  meals: { sourceName: 'planEntries', upgradeRecord: toDinner },
+  dishes: { sourceName: 'planEntries', upgradeRecord: toDish },
+  shoppingSources: { sourceName: 'shoppingLines', upgradeRecord: listShoppingSources },
+  purchases: { sourceName: 'shoppingLines', upgradeRecord: listPurchases },
+  typedItems: { sourceName: 'shoppingLines', upgradeRecord: line => (line.recipeId ? [] : line) },
   people: { sourceName: 'rules', upgradeRecord: listMembers },
   rules: { upgradeRecord: rule => ({ ...rule, personId: getMemberId(rule) }) },
   recipes: {

@@ -1,51 +1,49 @@
 import { toLocalDate } from '../../../lib/localDate'
-import { matchRules } from '../rules/findRuleViolations'
-import { findTextViolations } from '../rules/findTextViolations'
-import { selectRulesInForce } from '../rules/selectRulesInForce'
-import { listPartStarts, suggestServeTime } from '../schedule/schedule'
+import { listPartStarts } from '../schedule/schedule'
+import { getServeInstant, getSlotMeal, isMealEmpty, MEAL_KINDS } from './meals'
+import { reviewMeal } from './reviewMeal'
 import { listWeekDates } from './weeks'
 
 /**
- * @import { PlanEntry } from './planEntries'
- * @typedef {PlanEntry & { startDate: string }} ScheduledEntry `startDate` precedes `date` for a multi-day build.
+ * @import { Dish, Meal } from './meals'
+ * @typedef {{ meal: Meal, dish: Dish, startsAt: number, serveAt: number }} DishStart
  */
 
 /**
  * @typedef {object} PlanDay
  * @property {string} date
- * @property {ScheduledEntry | null} entry
- * @property {import('../rules/findRuleViolations').Violation[]} violations Of the rules in force on `date`.
- * @property {ScheduledEntry[]} startingEntries The later dinners whose first part starts on `date`.
+ * @property {import('./reviewMeal').ReviewedMeal[]} meals In the order of the day. Only the dinner may be empty.
+ * @property {DishStart[]} dishStarts The dishes of later days whose first part starts on `date`.
  */
 
-/** Counts back from the serve time of the recipe's schedule if that is on the planned date, else from dinner time. */
-function getStartDate({ date, recipe }, schedulesByRecipeId) {
-  if (!recipe) return date
-  const build = { title: recipe.title, parts: [{ leadTimeMinutes: recipe.leadTimeMinutes }] }
-  const schedule = schedulesByRecipeId.get(recipe.id)
-  const isScheduled = schedule !== undefined && toLocalDate(schedule.serveAt) === date
-  const [firstPart] = listPartStarts(build, isScheduled ? schedule.serveAt : suggestServeTime(build, null, date))
-  return toLocalDate(firstPart.startsAt)
+/** A meal without a serve time takes that of the recipe's schedule, if it is on the same date. */
+function getDishServeInstant(meal, schedule) {
+  const isScheduled = meal.serveTime === null && schedule !== undefined && toLocalDate(schedule.serveAt) === meal.date
+  return isScheduled ? schedule.serveAt : getServeInstant(meal)
 }
 
-function findEntryViolations({ date, recipe, suggestionTitle }, rules) {
-  const rulesInForce = selectRulesInForce(rules, date)
-  return recipe ? matchRules(recipe.foodScan, rulesInForce) : findTextViolations(suggestionTitle, rulesInForce)
+/** @returns {DishStart[]} One for each recipe of `meal` that has a lead time. */
+export function listDishStarts(meal, schedulesByRecipeId) {
+  return meal.dishes
+    .filter(dish => dish.recipeId !== null && dish.recipe.leadTimeMinutes > 0)
+    .map(dish => {
+      const serveAt = getDishServeInstant(meal, schedulesByRecipeId.get(dish.recipeId))
+      const [{ startsAt }] = listPartStarts({ parts: [{ leadTimeMinutes: dish.recipe.leadTimeMinutes }] }, serveAt)
+      return { meal, dish, startsAt, serveAt }
+    })
 }
 
 /**
- * @param {{ weekStart: string, entries: PlanEntry[] }} week `entries` includes later builds that may start in it.
+ * @param {{ weekStart: string, meals: Meal[] }} week `meals` includes later ones whose dishes may start in it.
  * @returns {PlanDay[]}
  */
-export function buildDays({ weekStart, entries }, { rules, schedulesByRecipeId }) {
-  const scheduledEntries = entries.map(entry => ({ ...entry, startDate: getStartDate(entry, schedulesByRecipeId) }))
-  return listWeekDates(weekStart).map(date => {
-    const entry = scheduledEntries.find(candidate => candidate.date === date) ?? null
-    return {
-      date,
-      entry,
-      violations: entry ? findEntryViolations(entry, rules) : [],
-      startingEntries: scheduledEntries.filter(candidate => candidate.startDate === date && candidate !== entry),
-    }
-  })
+export function buildDays({ weekStart, meals }, { getRules, schedulesByRecipeId }) {
+  const dishStarts = meals.flatMap(meal => listDishStarts(meal, schedulesByRecipeId))
+  return listWeekDates(weekStart).map(date => ({
+    date,
+    meals: MEAL_KINDS.map(kind => getSlotMeal(meals, { date, kind }))
+      .filter(meal => meal.kind === 'dinner' || !isMealEmpty(meal))
+      .map(meal => reviewMeal(meal, getRules(meal))),
+    dishStarts: dishStarts.filter(start => toLocalDate(start.startsAt) === date && start.meal.date !== date),
+  }))
 }

@@ -1,18 +1,29 @@
 import { buildAvoidList, findAvoidedConventions } from '../assistant/avoidLists'
-import { findTextViolations } from '../rules/findTextViolations'
-import { getEntryTitle } from './planEntries'
+import { findCookedTextViolations } from '../rules/findCookedTextViolations'
+import { getSlotMeal, isMealDecided } from './meals'
+import { listWeekDates } from './weeks'
 
 /** A dinner this many days before a week, or fewer, is not suggested for it. */
 export const REPEAT_INTERVAL_DAYS = 14
 
-/** A saved recipe with one of these tags is never offered as a dinner. */
-export const NON_DINNER_TAGS = ['appetizer', 'bread', 'breakfast', 'dessert', 'preserve', 'sauce', 'side', 'snack']
+/** Lists the dinners of a week that are undecided, from `today` on. */
+export function listFillableDinners({ weekStart, meals }, today) {
+  return listWeekDates(weekStart)
+    .map(date => getSlotMeal(meals, { date, kind: 'dinner' }))
+    .filter(meal => meal.date >= today && !isMealDecided(meal))
+}
 
-/** A saved recipe with one of these tags is offered ahead of one whose course is unknown. */
-export const DINNER_TAGS = ['curry', 'dinner', 'main', 'pizza', 'sandwich', 'soup', 'stew']
+/** Lists the main courses that are cooked for `meals`, in the form of the cook log's recent dinners. */
+export function listPlannedMains(meals) {
+  return meals.flatMap(({ date, dishes }) =>
+    dishes
+      .filter(dish => dish.isMain && dish.sourceDishId === null)
+      .map(({ recipeId, name }) => ({ recipeId, title: name, date })),
+  )
+}
 
 function breaksRule(title, rules) {
-  return findTextViolations(title, rules).some(violation => violation.severity === 'contains')
+  return findCookedTextViolations(title, rules).some(violation => violation.severity === 'contains')
 }
 
 /** Leaves out the recipes whose titles the check of the reply would reject. */
@@ -24,11 +35,11 @@ export function selectOfferedRecipes(recipes, { style, rules }) {
 }
 
 /** Joins the planned dinners to the cooked ones. A dinner that was both appears once. */
-export function listRecentDinners(earlierEntries, cookedDinners) {
-  const plannedDinners = earlierEntries
-    .filter(entry => !cookedDinners.some(({ recipeId, date }) => recipeId === entry.recipeId && date === entry.date))
-    .map(entry => ({ title: getEntryTitle(entry), date: entry.date }))
-  return [...cookedDinners.map(({ title, date }) => ({ title, date })), ...plannedDinners]
+export function listRecentDinners(plannedDinners, cookedDinners) {
+  const uncookedDinners = plannedDinners.filter(
+    dinner => !cookedDinners.some(({ recipeId, date }) => recipeId === dinner.recipeId && date === dinner.date),
+  )
+  return [...cookedDinners, ...uncookedDinners].map(({ title, date }) => ({ title, date }))
 }
 
 /** Keeps the suggestions that are for one of `week.dates`, break no rule, and link only to an offered recipe. */

@@ -23,6 +23,10 @@ export function getWeekStart(date, firstWeekday) {
   return toLocalDate(startOfWeek(parseLocalDate(date), { weekStartsOn: firstWeekday }))
 }
 
+export function getWeekEnd(weekStart) {
+  return shiftDate(weekStart, DAYS_PER_WEEK - 1)
+}
+
 export function listWeekDates(weekStart) {
   return Array.from({ length: DAYS_PER_WEEK }, (_, index) => shiftDate(weekStart, index))
 }
@@ -38,7 +42,7 @@ export function formatShortDate(date) {
 
 /** "Mar 7 – Mar 13". A week that ends in another year than `today` names it. */
 export function formatWeekRange(weekStart, today) {
-  const weekEnd = shiftDate(weekStart, DAYS_PER_WEEK - 1)
+  const weekEnd = getWeekEnd(weekStart)
   const options = { day: 'numeric', month: 'short' }
   const isCurrentYear = parseLocalDate(weekEnd).getFullYear() === parseLocalDate(today).getFullYear()
   const endOptions = isCurrentYear ? options : { ...options, year: 'numeric' }

@@ -4,8 +4,9 @@ import {
   PRODUCT_FAMILIES_BY_WORD,
   SYNONYMOUS_FOOD_IDS,
 } from '../../foods/data/products'
+import { PARTS_BY_FOOD_ID } from '../../foods/data/retailUnits'
 import { findFoods } from '../../foods/findFoods'
-import { getFoodLineage, hasTrait } from '../../foods/foodTable'
+import { getFood, getFoodLineage, hasTrait } from '../../foods/foodTable'
 import { FRUIT_PARTS } from '../../parsing/amounts/phraseWords'
 import { capitalizeText } from '../../text/strings'
 import { tokenizeText } from '../../text/tokenizeText'
@@ -20,12 +21,16 @@ import * as words from './shoppingWords'
  * @property {string} name The author's words, without preparation.
  * @property {import('../../foods/findFoods').Food | null} food
  * @property {string[]} terms The lemmas that make up `key`.
+ * @property {string | null} part What the line uses of it, if not all: "juice", "yolk".
+ * @property {number} [partSize] The milliliters or grams of `part` that one item gives.
  */
 
+const CAN_COUNT_NOTE = /^\W*\d+ (?:can|jar|tin)s?\b/i
 const EDGE_SYMBOLS = /^[^\p{L}\p{N}]+|[^\p{L}\p{M}\p{N}%]+$/gu
 
-function isCannedLine({ tokens, noteStart }) {
-  return tokens.some(({ lemma, start }) => words.CAN_WORDS.has(lemma) && start < (noteStart ?? Infinity))
+function isCannedLine({ tokens, note, noteStart }) {
+  const isCanWord = ({ lemma, start }) => words.CAN_WORDS.has(lemma) && start < (noteStart ?? Infinity)
+  return tokens.some(isCanWord) || CAN_COUNT_NOTE.test(note ?? '')
 }
 
 function isFreshHerb(food, ingredient, terms) {
@@ -90,9 +95,49 @@ function listTerms(tokens, matches) {
   return [...terms, ...listTokenTerms(tokens.slice(matches.at(-1)?.endIndex ?? 0))]
 }
 
+/** "Cream or milk" and "chicken or vegetable stock" have the terms of their first choice. */
+function listKeyTerms(tokens, food) {
+  const matches = findFoods(tokens)
+  const [firstMatch] = matches
+  if (food && tokens[firstMatch?.endIndex]?.normalized === 'or') {
+    return firstMatch.food === food
+      ? listTerms(tokens.slice(0, firstMatch.endIndex), [firstMatch])
+      : [...listTokenTerms(tokens.slice(0, firstMatch.startIndex)), ...food.id.split(' ')]
+  }
+  // Only the whole line tells "2 peppers" from "1 tsp pepper".
+  return listTerms(tokens, matches.length === 1 && food ? [{ ...firstMatch, food }] : matches)
+}
+
 function formatName(prefix, text, tokens) {
   const isTitleCase = tokens.every(token => token.type !== 'word' || isCapitalized(token))
   return capitalizeText(prefix + (isTitleCase ? text.toLowerCase() : text))
+}
+
+/** "Water or stock" is bought as stock, and "juice of 1 lemon" as a lemon. */
+function findBoughtFood({ food, foods, phrases }) {
+  if (food?.family === 'water') return foods.at(-1)
+  return (FRUIT_PARTS.has(food?.id) && phrases.find(phrase => phrase.food.family === 'fruit')?.food) || food
+}
+
+/** Reads "juice of 1 lemon" and "1 lemon, zested". A line that names both parts uses the whole fruit. */
+function findFruitPart(food, tokens) {
+  const parts = [...FRUIT_PARTS].filter(part => tokens.some(token => token.normalized.startsWith(part)))
+  return food?.family === 'fruit' && parts.length === 1 ? parts[0] : null
+}
+
+/** Returns lemons for lemon juice and eggs for yolks, unless the line asks for a packaged form. */
+function describeWholeProduct(food, tokens) {
+  const entry = PARTS_BY_FOOD_ID.get(food?.id) ?? PARTS_BY_FOOD_ID.get(`${food?.id} ${findFruitPart(food, tokens)}`)
+  const { productId, part, size: partSize } = entry ?? {}
+  if (!productId || tokens.some(token => words.PACKAGED_WORDS.has(token.lemma))) return null
+  return {
+    key: productId,
+    name: capitalizeText(productId),
+    food: getFood(productId),
+    terms: [productId],
+    part,
+    partSize,
+  }
 }
 
 /**
@@ -100,24 +145,24 @@ function formatName(prefix, text, tokens) {
  * @returns {Product}
  */
 export function describeProduct(ingredient) {
+  const food = findBoughtFood(ingredient)
+  const wholeProduct = describeWholeProduct(food, ingredient.tokens)
+  if (wholeProduct) return wholeProduct
   const productName = getProductName(ingredient)
   const nameTokens = tokenizeText(productName)
-  // "Water or stock" is shopped for as stock.
-  const food = ingredient.food?.family === 'water' ? ingredient.foods.at(-1) : ingredient.food
   const isCanned = isCannedLine(ingredient)
   const shortName = removeFillers(productName, nameTokens, createFillerTest(food, ingredient, isCanned)) || productName
   const tokens = tokenizeText(shortName)
-  const matches = findFoods(tokens)
-  // Only the whole line tells "2 peppers" from "1 tsp pepper".
-  const terms = listTerms(tokens, matches.length === 1 && food ? [{ ...matches[0], food }] : matches)
+  const terms = listKeyTerms(tokens, food)
   const isFresh = !isCanned && isFreshHerb(food, ingredient, terms)
   if (isFresh) terms.unshift('fresh')
   if (isCanned && hasTrait(food, 'soldFreshOrCanned')) terms.unshift('canned')
   const key = [...new Set(terms)].join(' ') || shortName
-  return { key, name: formatName(isFresh ? 'fresh ' : '', shortName, tokens), food, terms }
-}
-
-/** @param {Product} product */
-export function isTapWater({ food, terms }) {
-  return food?.family === 'water' && terms.every(term => words.TAP_WATER_WORDS.has(term))
+  return {
+    key,
+    name: formatName(isFresh ? 'fresh ' : '', shortName, tokens),
+    food,
+    terms,
+    part: findFruitPart(food, ingredient.tokens),
+  }
 }

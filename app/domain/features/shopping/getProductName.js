@@ -1,49 +1,31 @@
 import { findFoods } from '../../foods/findFoods'
 import { findQualifiers } from '../../foods/findQualifiers'
 import { tokenizeText } from '../../text/tokenizeText'
-import { CONNECTORS, REMARK_STARTERS, VARIETY_WORDS } from './shoppingWords'
+import { VARIETY_WORDS } from './shoppingWords'
 
 const NOTE_CLAUSE_SEPARATOR = /[,;()[\]]/
-const TEXT_AFTER_BRACKETS = /^\([^)]*\)([^,;(]+)/
+// The last word of "pork (Boston) butt".
+const WORD_AFTER_BRACKETS = /^\([^)]*\) (\p{L}+)\s*(?:[,;(]|$)/u
 const BRACKETS = /[()[\]]/g
 const CLAIM_PREFIX = /^\s*certified\b/i
 // The parser reads a leading "extra" as "more".
 const EXTRA_GRADE = /^\W*extra\W(?=firm|lean|sharp|virgin)/i
 
-function findLastFoodEnd(text) {
-  const tokens = tokenizeText(text)
-  return tokens[findFoods(tokens).at(-1)?.endIndex - 1]?.end ?? 0
-}
-
 /**
  * Cuts "butter or 2 tbsp oil" before its second amount, which would not scale as part of a name, and "large or 2 small
  * onions" after it.
  */
-function removeLaterAmounts({ text, tokens, name, amounts }) {
-  const nameStart = text.indexOf(name)
-  const laterAmount = amounts.find(({ measure }) => measure.start > nameStart)
-  if (!laterAmount) return name
-  const { startIndex } = laterAmount.measure
-  const shortName = name.slice(0, tokens[startIndex].start - nameStart)
-  if (findLastFoodEnd(shortName) > 0) return shortName
-  return tokens[startIndex - 1]?.normalized === 'or' ? name.slice(laterAmount.measure.end - nameStart) : name
+function removeLaterAmounts({ tokens, name, amounts }, nameStart, phrase) {
+  const { measure } = amounts.find(amount => amount.measure.start > nameStart) ?? {}
+  if (!measure) return name
+  if (phrase.endIndex <= measure.startIndex) return name.slice(0, tokens[measure.startIndex].start - nameStart)
+  return tokens[measure.startIndex - 1]?.normalized === 'or' ? name.slice(measure.end - nameStart) : name
 }
 
-/** Reads on past the brackets in "pork (Boston) butt". */
-function appendTextAfterBrackets(name, note) {
-  const suffix = TEXT_AFTER_BRACKETS.exec(note)?.[1] ?? ''
-  const firstTerm = tokenizeText(suffix)[0]?.normalized
-  if (!firstTerm || CONNECTORS.has(firstTerm) || REMARK_STARTERS.has(firstTerm)) return name
-  const longName = `${name} ${suffix.trim()}`
-  return findLastFoodEnd(longName) > name.length ? longName : name
-}
-
-/** Reads on to the first food of "4 boneless (skinless chicken breasts)", whose parsed name has none. */
-function extendToFirstFood({ text, tokens, amounts, name, phrases }) {
-  const [match] = phrases
-  if (!match) return name
-  const startIndex = amounts.findLast(amount => amount.endIndex <= match.startIndex)?.endIndex ?? 0
-  return text.slice(tokens[startIndex].start, tokens[match.endIndex - 1].end).replace(BRACKETS, ' ')
+/** Reads on to the food of "4 boneless (skinless chicken breasts)", whose parsed name has none. */
+function extendToPhrase({ text, tokens, amounts }, phrase) {
+  const startIndex = amounts.findLast(amount => amount.endIndex <= phrase.startIndex)?.endIndex ?? 0
+  return text.slice(tokens[startIndex].start, tokens[phrase.endIndex - 1].end).replace(BRACKETS, ' ')
 }
 
 function coversTokens(range, tokens) {
@@ -79,9 +61,13 @@ function listVarieties(name, note) {
  * @param {import('../../recipe/types').Ingredient} ingredient
  */
 export function getProductName(ingredient) {
-  const note = ingredient.note ?? ''
-  const name = appendTextAfterBrackets(removeLaterAmounts(ingredient), note)
-  if (findLastFoodEnd(name) === 0) return extendToFirstFood(ingredient).trim() || ingredient.text.trim()
+  const { text, tokens, phrases, note, noteStart } = ingredient
+  const phrase = phrases.find(({ role }) => role === 'main')
+  if (!phrase) return ingredient.name.trim() || text.trim()
+  const [, lastWord = ''] = WORD_AFTER_BRACKETS.exec(note ?? '') ?? []
+  const isFoodInNote = tokens[phrase.endIndex - 1].start >= (noteStart ?? Infinity)
+  if (isFoodInNote && !lastWord) return extendToPhrase(ingredient, phrase).trim()
+  const name = removeLaterAmounts(ingredient, text.indexOf(ingredient.name), phrase)
   const grade = EXTRA_GRADE.test(ingredient.text) && !EXTRA_GRADE.test(name) ? ['extra'] : []
-  return [...listVarieties(name, note), ...grade, name].join(' ').trim()
+  return [...listVarieties(name, note ?? ''), ...grade, name, lastWord].join(' ').trim() || text.trim()
 }

@@ -19,6 +19,8 @@ export const PRODUCE_DESCRIPTORS = createWordSet('big fresh large lg lrg md med 
 
 export const CAN_WORDS = createWordSet('can canned jar jarred tin tinned')
 
+export const PACKAGED_WORDS = createWordSet('bottle bottled candied carton dried liquid powder preserved')
+
 /** Change the product even from a note: "peas (frozen)", "butter, unsalted". */
 export const VARIETY_WORDS = createWordSet(`
   and black bone boneless brown canned cooked dairy dark dried free fresh frozen gluten green ground in light on red
@@ -27,9 +29,6 @@ export const VARIETY_WORDS = createWordSet(`
 
 /** Left at either end of a name once its preparation words are dropped. */
 export const CONNECTORS = createWordSet('& a an and in of or the to with')
-
-/** End a list of foods: "salt and pepper, to taste". */
-export const REMARK_STARTERS = createWordSet('as for if like optional plus such to with')
 
 /** Lemmas that show an herb to be fresh. */
 export const FRESH_HERB_CUES = createWordSet(
@@ -50,8 +49,5 @@ export const WORD_SYNONYMS = new Map([
   ['yoghurt', 'yogurt'],
 ])
 
-/** Lemmas of the names for water and ice that nobody buys. */
-export const TAP_WATER_WORDS = createWordSet(`
-  and boiled boiling cooking cool crushed cube filtered fresh hot ice iced just or pasta plain reserved salted starchy
-  tap tepid water
-`)
+/** Water or ice with any other keyword is bought: "kewra water". */
+export const TAP_WATER_KEYWORDS = createWordSet('ice pasta starchy tap tepid water')

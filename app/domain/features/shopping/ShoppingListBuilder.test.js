@@ -1,15 +1,27 @@
 import * as fc from 'fast-check'
 
-import { parseTestRecipe } from '../../../../test/parseTestRecipe'
-import { parseRecipe } from '../../recipe/parseRecipe'
-import { formatShoppingList, groupByAisle, mergeLines } from './buildShoppingList'
-import { listPurchaseTexts } from './listPurchaseTexts'
-import { createLineParser, createRecipeLines, createTypedLines } from './shoppingLines'
+import { createRecipeText } from '../../../../test/recipes'
+import { groupByAisle, listAisles } from './aisles'
+import { formatShoppingList } from './formatShoppingList'
+import { listProductLines } from './productLines'
+import { ShoppingListBuilder } from './ShoppingListBuilder'
 
-function buildItems(ingredients, { servings = 4, units = 'imperial', kind = 'food' } = {}) {
-  const variant = { recipeId: 'recipe-1', parsedRecipe: parseTestRecipe({ ingredients, kind }) }
-  const lines = createRecipeLines(variant, { servings }).map(line => ({ ...line, recipeKind: kind }))
-  return mergeLines(createLineParser()(lines), units)
+const TODAY = '2027-03-10'
+
+function buildItems(ingredients, { servings = 4, units = 'imperial', kind = 'food', purchases = [] } = {}) {
+  const variant = { id: 'variant-1', recipeText: createRecipeText({ ingredients, steps: [], kind, servings: 4 }) }
+  const source = { id: 'recipe-1', slot: null, isActive: true, recipes: [{ variant, servings }] }
+  const builder = new ShoppingListBuilder()
+  return builder.buildItems(builder.indexNeeds([source], TODAY), {
+    purchases,
+    typedItems: [],
+    editsByKey: new Map(),
+    units,
+  })
+}
+
+function formatSharedText(ingredients, rules) {
+  return formatShoppingList(groupByAisle(buildItems(ingredients), listAisles([])), () => rules)
 }
 
 function formatItems(items) {
@@ -17,19 +29,27 @@ function formatItems(items) {
 }
 
 test.each([
-  [['2 tbsp butter', '1/4 cup butter, melted'], 'Butter: 6 tbsp'],
-  [['1 stick butter', '1/4 cup softened butter'], 'Butter: 3/4 cup'],
+  [['2 tbsp butter', '1/4 cup butter, melted'], 'Butter: 3 oz'],
+  [['1 stick butter', '1/4 cup softened butter'], 'Butter: 6 oz'],
   [['1 onion', '2 large onions, diced'], 'Onions: 3'],
   [['1/2 onion', '1/2 onion'], 'Onion: 1'],
-  [['1 onion', '1/2 cup chopped onion'], 'Onion: 1 whole + 1/2 cup'],
-  [['2 cloves garlic', '3 garlic cloves, minced'], 'Garlic: 5 cloves'],
-  [['2 scallions', '3 spring onions'], 'Spring onions: 5'],
+  [['1 onion', '1/2 cup chopped onion'], 'Onions: 2'],
+  [['2 cloves garlic', '3 garlic cloves, minced'], 'Garlic: 1 head'],
+  [['3 cloves garlic', '1 tbsp minced garlic', '1 head garlic'], 'Garlic: 2 heads'],
+  [['1 cup flour', '7 oz flour'], 'Flour: 12 oz'],
+  [['1/4 cup lemon juice', '1 tbsp lemon zest'], 'Lemons: 2'],
+  [['Juice of 2 limes', 'Zest of 2 limes', '1 lime, cut into wedges'], 'Limes: 3'],
+  [['3 egg yolks', '2 egg whites', '1 egg'], 'Eggs: 4'],
+  [['1 cup milk', '240 g milk'], 'Milk: 2 cups'],
+  [['1 (8 oz) package cream cheese', '4 oz cream cheese'], 'Cream cheese: 2 packages (8 oz each)'],
+  [['1 tsp cayenne', '1 pinch cayenne'], 'Cayenne: 1 tsp'],
+  [['2 scallions', '3 spring onions'], 'Spring onions: 1 bunch'],
   [['1 cup chicken broth', '2 cups chicken stock'], 'Chicken broth: 3 cups'],
   [['1 tsp cumin', '2 tsp ground cumin'], 'Cumin: 1 tbsp'],
   [['4 oz cheddar', '4 oz grated cheddar cheese'], 'Cheddar cheese: 8 oz'],
   [['12 oz ground beef', '1 lb 4 oz beef mince'], 'Ground beef: 2 lb'],
-  [['1 tbsp olive oil', 'Extra-virgin olive oil, to serve'], 'Extra virgin olive oil: 1 tbsp + extra'],
-  [['2 tbsp chopped parsley', '2 tbsp fresh parsley leaves'], 'Fresh parsley: 1/4 cup'],
+  [['1 tbsp olive oil', 'Extra-virgin olive oil, to serve'], 'Extra virgin olive oil: 1 tbsp'],
+  [['2 tbsp chopped parsley', '2 tbsp fresh parsley leaves'], 'Fresh parsley: 1 bunch'],
   [['1 (15-ounce) can chickpeas', '2 (15 oz) cans garbanzo beans'], 'Garbanzo beans: 3 cans (15 oz each)'],
   [['1 (14 oz) can tomatoes', '1 (28 oz) can tomatoes'], 'Tomatoes: 1 can (14 oz) + 1 can (28 oz)'],
   [['1 dozen eggs', '2 large eggs'], 'Eggs: 14'],
@@ -61,6 +81,7 @@ test.each([
   ['2 cinnamon sticks', '1 tsp cinnamon'],
   ['4 pork ribs', '1 lb pork'],
   ['3 cloves', '3 cloves garlic'],
+  ['1 lemon', '1/2 cup bottled lemon juice'],
   ['1 lb pork', '1 lb pork (Boston) butt'],
   ['1 tsp zorblax', '1 tsp constructor'],
 ])('"%s" and "%s" stay apart', (first, second) => {
@@ -71,13 +92,13 @@ test.each([
   ['3 eggs', { servings: 6 }, 'Eggs: 5'],
   ['1 lemon', { servings: 1 }, 'Lemon: 1'],
   ['4 beef short ribs', { servings: 6 }, 'Beef short ribs: 6'],
-  ['2 celery ribs', {}, 'Celery: 2 ribs'],
+  ['2 celery ribs', {}, 'Celery: 1 head'],
   ['2-3 carrots', {}, 'Carrots: 3'],
   ['1/4 + 1/8 teaspoon fine sea salt', { servings: 8 }, 'Fine sea salt: 3/4 tsp'],
   ['1 (14 oz) can coconut milk', { servings: 6 }, 'Coconut milk: 2 cans (14 oz each)'],
   ['1 pork shoulder (about 4 lb)', { servings: 6 }, 'Pork shoulder: 6 lb'],
   ['Juice of 1 lemon', { servings: 8 }, 'Lemons: 2'],
-  ['2 tbsp butter or 1 tbsp oil', { servings: 8 }, 'Butter: 1/4 cup'],
+  ['2 tbsp butter or 1 tbsp oil', { servings: 8 }, 'Butter: 2 oz'],
   ['1 1/2 cups milk', { units: 'metric' }, 'Milk: 360 ml'],
   ['4 lb potatoes', { units: 'metric' }, 'Potatoes: 1.8 kg'],
   ['1 cup (120 g) flour', { units: 'metric' }, 'Flour: 120 g'],
@@ -85,11 +106,11 @@ test.each([
   ['2 oz gin', { kind: 'drink', units: 'metric' }, 'Gin: 60 ml'],
   ['1 large or 2 small onions', { servings: 8 }, 'Onions: 2'],
   ['1 cup chocolate chips (nut-free)', {}, 'Nut-free chocolate chips: 1 cup'],
-  ['1 cup oats (certified gluten-free)', {}, 'Certified gluten-free oats: 1 cup'],
-  ['2 cups measure for measure gluten-free flour', {}, 'Measure for measure gluten-free flour: 2 cups'],
+  ['1 cup oats (certified gluten-free)', {}, 'Certified gluten-free oats: 4 oz'],
+  ['2 cups measure for measure gluten-free flour', {}, 'Measure for measure gluten-free flour: 9 oz'],
   ['1 cup milk, non-dairy', {}, 'Non-dairy milk: 1 cup'],
   ['1 cup milk (oat)', {}, 'Oat milk: 1 cup'],
-  ['1 cup nuts (walnuts, pecans)', {}, 'Nuts: 1 cup'],
+  ['1 cup nuts (walnuts, pecans)', {}, 'Nuts: 5 oz'],
   ['2 tbsp butter (or vegan butter)', {}, 'Butter: 2 tbsp'],
 ])('"%s" with %j is bought as "%s"', (ingredient, options, expected) => {
   expect(formatItems(buildItems([ingredient], options))).toEqual([expected])
@@ -99,8 +120,8 @@ test.each([
   ['Salt and freshly ground black pepper, to taste', ['Black pepper', 'Salt']],
   ['1 tsp each cumin and paprika', ['Cumin: 1 tsp', 'Paprika: 1 tsp']],
   ['To serve: rice (optional), lime wedges and cilantro', ['Fresh cilantro', 'Lime', 'Rice']],
-  ['2 eggs plus 1 egg yolk', ['Egg yolk: 1', 'Eggs: 2']],
-  ['1 cup flour, plus 2 tbsp for the chicken', ['Flour: 1 1/8 cups']],
+  ['2 eggs plus 1 egg yolk', ['Eggs: 3']],
+  ['1 cup flour, plus 2 tbsp for the chicken', ['Flour: 5 oz']],
   ['1/4 cup water mixed with 1 tbsp cornstarch', ['Cornstarch: 1 tbsp']],
   ['1 egg, beaten with 1 tbsp milk', ['Egg: 1', 'Milk: 1 tbsp']],
   ['2 tbsp butter, or replace with 1 tbsp oil', ['Butter: 2 tbsp']],
@@ -131,7 +152,7 @@ test('what another part of the recipe makes is not shopped for', () => {
     { name: 'Pasta', leadTimeMinutes: 0, ingredients: ['1 lb pasta', '1 batch pesto'], steps: [] },
   ]
 
-  const texts = listPurchaseTexts(parseRecipe({ title: 'Pasta with pesto', kind: 'food', servings: 4, parts }))
+  const texts = listProductLines({ title: 'Pasta with pesto', kind: 'food', servings: 4, parts }).map(line => line.text)
 
   expect(texts).toEqual(['2 cups basil', '1 lb pasta'])
 })
@@ -147,60 +168,62 @@ test.each([
   ['4 chicken sausages with apple', 'Meat and fish'],
   ['8 wooden skewers', 'Other'],
 ])('"%s" is under %s', (ingredient, aisle) => {
-  expect(buildItems([ingredient])[0].aisle).toBe(aisle)
-})
-
-test.each([
-  ['2 lemons', ['Lemons: 2']],
-  ['milk, 6 eggs', ['Eggs: 6', 'Milk']],
-  ['water', ['Water']],
-  ['1,5 kg potatoes', ['Potatoes: 1.5 kg']],
-  ['large eggs', ['large eggs']],
-  ['bread, the seeded one', ['bread, the seeded one']],
-  ['salt and vinegar chips', ['Salt and vinegar chips']],
-  ['batteries (AA)', ['batteries (AA)']],
-  ['size 4 diapers', ['size 4 diapers']],
-  ['🧻', ['🧻']],
-  ['  ', []],
-])('typing "%s" gives %j', (text, expected) => {
-  let idCount = 0
-  const lines = createTypedLines(text, () => `line-${idCount++}`)
-
-  expect(formatItems(mergeLines(createLineParser()(lines), 'metric'))).toEqual(expected)
+  expect(buildItems([ingredient])[0].aisleId).toBe(aisle)
 })
 
 test('the shared text lists the aisles in the order of a shop', () => {
-  const aisles = groupByAisle(buildItems(['Salt', '2 tbsp butter', '1 onion']))
-
-  expect(formatShoppingList(aisles, [])).toBe(
+  expect(formatSharedText(['Salt', '2 tbsp butter', '1 onion'], [])).toBe(
     'Fruit and vegetables\n- Onion: 1\n\nDairy and chilled\n- Butter: 2 tbsp\n\nSpices\n- Salt',
   )
 })
 
 test.each([
   ['2 tbsp butter', '- Butter: 2 tbsp (Contains milk)'],
-  ['1 cup shortening (or butter)', '- Shortening: 1 cup (Check the label for milk)'],
+  ['1 cup shortening (or butter)', '- Shortening: 8 oz (Check the label for milk)'],
   ['2 tbsp butter (dairy-free)', '- Dairy-free butter: 2 tbsp'],
 ])(`with Maya's milk allergy, "%s" is shared as "%s"`, (ingredient, expected) => {
   const rule = { kind: 'allergy', subject: 'milk', member: 'Maya' }
 
-  const text = formatShoppingList(groupByAisle(buildItems([ingredient])), [rule])
+  const text = formatSharedText([ingredient], [rule])
 
   expect(text.split('\n')[1]).toBe(expected)
 })
 
-test('any line gives items with a name and a readable amount', () => {
-  const words = '0 1 1/2 2-3 14 oz g cup can stick dozen each plus and or of ( ) , : + water butter thyme eggs diced x'
+describe('for any lines, servings and units', () => {
+  const words =
+    '0 1 1/2 2-3 14 oz g cup can stick dozen each plus and or of ( ) , : + water butter thyme eggs yolks lemon juice diced x'
   const line = fc.array(fc.constantFrom(...words.split(' ')), { minLength: 1 }).map(terms => terms.join(' '))
-  const units = fc.constantFrom('imperial', 'metric')
-  fc.assert(
-    fc.property(fc.array(line), fc.integer({ min: 1, max: 100 }), units, (ingredients, servings, unitSystem) => {
-      for (const item of buildItems(ingredients, { servings, units: unitSystem })) {
-        expect(item.name.trim()).not.toBe('')
-        expect(item.amountText).not.toMatch(/NaN|undefined|null|^0(?!\.)/)
-      }
-    }),
-  )
+  const view = fc.record({
+    servings: fc.integer({ min: 1, max: 100 }),
+    units: fc.constantFrom('original', 'imperial', 'metric', 'weight'),
+  })
+
+  test('each item has a name and a readable amount', () => {
+    fc.assert(
+      fc.property(fc.array(line), view, (ingredients, options) => {
+        for (const item of buildItems(ingredients, options)) {
+          expect(item.name.trim()).not.toBe('')
+          expect(item.amountText).not.toMatch(/NaN|Infinity|undefined|null|^0(?!\.)/)
+        }
+      }),
+    )
+  })
+
+  test('buying every shortfall checks the same items and leaves none needed', () => {
+    fc.assert(
+      fc.property(fc.array(line), view, (ingredients, options) => {
+        const items = buildItems(ingredients, options)
+        const purchases = items.flatMap(({ id, shortfalls }) =>
+          shortfalls.map(shortfall => ({ ...shortfall, batchId: id, status: 'checked', date: TODAY })),
+        )
+
+        const laterItems = buildItems(ingredients, { ...options, purchases })
+
+        expect(laterItems.map(item => item.status)).toEqual(items.map(() => 'checked'))
+        expect(formatItems(laterItems)).toEqual(formatItems(items))
+      }),
+    )
+  })
 })
 
 test.each([
@@ -208,7 +231,7 @@ test.each([
     ['2 peppers, sliced', '1/2 tsp black pepper'],
     ['Black pepper: 1/2 tsp', 'Peppers: 2'],
   ],
-  [['2 carrots, 2 celery stalks, 1 onion'], ['Carrots: 2', 'Celery: 2 stalks', 'Onion: 1']],
+  [['2 carrots, 2 celery stalks, 1 onion'], ['Carrots: 2', 'Celery: 1 head', 'Onion: 1']],
   [['3 oz avocado, about 1/2 avocado'], ['Avocado: 3 oz']],
   [['1/2 cup pesto (from above)'], []],
 ])('%j is bought as %j', (ingredients, expected) => {

@@ -7,13 +7,13 @@ import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 
 /** Shows a multi-day build on the day on which its first part starts. */
-export default function BuildStartRow({ entry, onPress }) {
+export default function DishStartRow({ meal, dish, onPress }) {
   const styles = useStyles()
   return (
     <Touchable accessibilityHint='Opens the build schedule' onPress={onPress} style={styles.row}>
       <Icon name='calendar-clock-outline' color='accent' />
       <Text variant='caption' style={styles.text}>
-        <Span isBold>Start</Span> {entry.recipe.title}, for {formatShortDate(entry.date)}
+        <Span isBold>Start</Span> {dish.name}, for {formatShortDate(meal.date)}
       </Text>
       <Icon name='chevron-right' />
     </Touchable>

@@ -1,0 +1,24 @@
+import { observer } from 'mobx-react-lite'
+
+import { useStores } from '../../context/StoresContext'
+import { formatWeekRange, getRelativeWeekName } from '../../domain/features/planner/weeks'
+import { MAX_BAR_FONT_SCALE } from '../../style/tokens'
+import Text from '../core/Text'
+
+function WeekTitle() {
+  const { clockStore, plannerStore } = useStores()
+  const { weekStart, currentWeekStart } = plannerStore
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE }
+  return (
+    <>
+      <Text variant='title' {...textProps}>
+        Planner
+      </Text>
+      <Text variant='caption' color='textMuted' aria-live='polite' {...textProps}>
+        {getRelativeWeekName(weekStart, currentWeekStart) ?? formatWeekRange(weekStart, clockStore.today)}
+      </Text>
+    </>
+  )
+}
+
+export default observer(WeekTitle)
