@@ -58,7 +58,8 @@ function isContentToken(token) {
 }
 
 function parseItem(tokens) {
-  if (LIMIT_WORDS.has(tokens[0]?.normalized)) return { terms: [], phrases: [joinLemmas(tokens)], isKnown: false }
+  const isLimit = LIMIT_WORDS.has(tokens[0]?.normalized) && !matchPhrase(aliasIndex, tokens, 0)
+  if (isLimit) return { terms: [], phrases: [joinLemmas(tokens)], isKnown: false }
   const knownMatches = findFoods(tokens)
   const guesses = findMisspelledFoods(tokens, [...knownMatches, ...findPhrases(aliasIndex, tokens)])
   const foodMatches = [...knownMatches, ...guesses]

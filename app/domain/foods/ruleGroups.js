@@ -1,13 +1,34 @@
+import { splitList } from '../text/wordLists'
+
 const SHELLFISH_IDS = ['crustacean', 'mollusk']
 const NON_PESCATARIAN_IDS = ['meat', 'gelatin', 'rennet', 'slaughter product']
 const NON_VEGETARIAN_IDS = [...NON_PESCATARIAN_IDS, 'fish', ...SHELLFISH_IDS]
 const ROOT_VEGETABLE_IDS = ['onion', 'garlic', 'leek', 'potato', 'sweet potato', 'carrot', 'beet', 'radish']
 const RED_MEAT_IDS = ['beef', 'pork', 'lamb', 'goat', 'game']
+const HIGH_MERCURY_IDS = ['shark', 'swordfish', 'marlin', 'king mackerel', 'tilefish', 'orange roughy', 'bigeye']
+const LIVER_PRODUCT_IDS = ['pate', 'foie gras', 'liverwurst', 'haggis']
+const HIGH_FODMAP_IDS = splitList(`garlic, onion, leek, wheat, rye, barley, lactose, legume, pea, honey, agave, cashew,
+  pistachio, apple, pear, mango, watermelon, cherry, peach, nectarine, plum, prune, apricot, blackberry, fig, date,
+  cauliflower, mushroom, asparagus, artichoke`)
+
+/** What a diet can rule out that depends on how a food is prepared or combined. No value is the id of a food. */
+export const CONDITIONS = {
+  rawEgg: 'raw or runny egg',
+  rawSeafood: 'raw seafood',
+  rawMeat: 'undercooked meat',
+  rawMilk: 'unpasteurized dairy',
+  softCheese: 'uncooked soft-ripened cheese',
+  coldCured: 'uncooked cured meat or fish',
+  liver: 'animal liver',
+  meatWithDairy: 'dairy with meat',
+}
+
+const { meatWithDairy, ...PREGNANCY_CONDITIONS } = CONDITIONS
 
 /**
  * The allergens and diets that a subject can name. A food breaks a group's rule when it is, or is made with, one of
  * `foodIds`, and a warning names the first that applies. `aliases` are the ways of typing the subject, less the
- * words in SUBJECT_FILLER_WORDS.
+ * words in SUBJECT_FILLER_WORDS. A group may also rule out `conditionIds`, and allow the foods with `exemptTrait`.
  */
 export const RULE_GROUPS = {
   peanut: {
@@ -106,8 +127,23 @@ export const RULE_GROUPS = {
   halal: { foodIds: ['pork', 'alcohol', 'blood'], aliases: 'halal', examples: ['bacon', 'lard', 'wine'] },
   kosher: {
     foodIds: ['pork', ...SHELLFISH_IDS, 'blood', 'rabbit', 'scaleless fish'],
+    conditionIds: [meatWithDairy],
     aliases: 'kosher, kashrut',
     examples: ['bacon', 'shrimp', 'catfish'],
+  },
+  // After NHS and FDA advice.
+  pregnancy: {
+    foodIds: ['alcohol', ...LIVER_PRODUCT_IDS, ...HIGH_MERCURY_IDS, 'sashimi', 'ceviche', 'poke bowl'],
+    conditionIds: Object.values(PREGNANCY_CONDITIONS),
+    aliases: 'pregnancy, pregnant, pregnancy safe, pregnancy friendly, expecting',
+    examples: ['wine', 'pâté', 'Brie', 'swordfish', 'runny eggs'],
+  },
+  // After Monash University's lists. Foods that are high only in a large serving are left out.
+  low_fodmap: {
+    foodIds: HIGH_FODMAP_IDS,
+    exemptTrait: 'lowFodmap',
+    aliases: 'low fodmap, fodmap, fodmap friendly, high fodmap',
+    examples: ['garlic', 'onions', 'beans', 'honey'],
   },
   nightshade: {
     foodIds: ['tomato', 'potato', 'eggplant', 'bell pepper', 'chile', 'tomatillo', 'goji berry'],

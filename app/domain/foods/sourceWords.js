@@ -11,10 +11,13 @@ const STARCHES =
 const SOURCE_ROWS = [
   { names: 'carcass, chops, cutlet, dripping, filet, fillet, flank, jus, loin, mince, shank', sources: PROTEINS },
   { names: 'steak', sources: 'beef, fish, game, lamb, plant_protein, pork, turkey' },
-  { names: 'breast, giblet, poultry, thigh, wing', sources: 'poultry, plant_protein' },
+  { names: 'breast, giblet, poultry, thigh, wing', sources: 'poultry, plant_protein, cauliflower' },
   { names: 'meat', sources: `${PROTEINS}, shellfish, coconut, jackfruit, winter squash` },
   { names: 'meatball', sources: `${PROTEINS}, legume` },
-  { names: 'burger', sources: `${PROTEINS}, beet, cheese, grain, legume, mushroom, nut, potato, sweet potato` },
+  {
+    names: 'burger',
+    sources: `${PROTEINS}, shellfish, beet, cheese, grain, legume, mushroom, nut, potato, sweet potato`,
+  },
   { names: 'rib', sources: `${PROTEINS}, bell pepper, cabbage, celery, chile, greens, kale, lettuce` },
   { names: 'perch, pike, skate, sole', sources: 'fish' },
   { names: 'biscuit, bun, cookie, cracker, crumb, dough, dumpling, flatbread, pastry, roux', sources: STARCHES },
@@ -42,4 +45,4 @@ export const FORMING_WORDS = createWordSet('into form make shape')
 export const FORMING_BOUNDARIES = createWordSet(', . add and of sure the then with your')
 
 /** Before one of HOMONYMS, these show that it is a noun: "brown the mince". */
-export const NOUN_MARKERS = createWordSet('the your some add on onto over')
+export const NOUN_MARKERS = createWordSet('the your some add of on onto over')

@@ -31,12 +31,17 @@ export const SUBJECT_BY_QUALIFIER = {
   'non dairy': 'dairy',
   nondairy: 'dairy',
   dairyfree: 'dairy',
+  pareve: 'dairy',
+  parve: 'dairy',
   eggless: 'egg',
   flourless: 'gluten',
   gf: 'gluten',
   glutenfree: 'gluten',
   'non alcoholic': 'alcohol',
   nonalcoholic: 'alcohol',
+  virgin: 'alcohol',
+  // This describes the pressing of an oil.
+  'extra virgin': '',
   'zero proof': 'alcohol',
 }
 

@@ -8,13 +8,15 @@ import {
   PREPOSITIONS_BY_SWAP_VERB,
   PROSE_NEGATION_PHRASES,
   PROSE_NEGATION_SUFFIXES,
+  REMOVAL_PARTICLES,
   REPLACEMENT_WORDS,
+  SEPARABLE_VERBS,
 } from './negationWords'
 import { matchPhrase, skipHyphen } from './phraseIndex'
 
 /** @typedef {{ startIndex: number, endIndex: number }} TokenRange */
 
-const MAX_PHRASE_WORD_COUNT = 3
+const MAX_PHRASE_TOKEN_COUNT = 4
 const MAX_DETERMINER_COUNT = 4
 
 const recipeNegationIndex = buildPhraseIndex([[NEGATION_PHRASES]])
@@ -25,7 +27,7 @@ const cancelIndex = buildPhraseIndex([[NEGATION_CANCEL_PHRASES]])
 
 /** Returns the start of the longest phrase of `index` that ends at `endIndex`, or -1. */
 function findPhraseBefore(index, tokens, endIndex) {
-  for (let startIndex = Math.max(0, endIndex - MAX_PHRASE_WORD_COUNT); startIndex < endIndex; startIndex++) {
+  for (let startIndex = Math.max(0, endIndex - MAX_PHRASE_TOKEN_COUNT); startIndex < endIndex; startIndex++) {
     const match = matchPhrase(index, tokens, startIndex)
     if (match && skipHyphen(tokens, match.endIndex) === endIndex) return startIndex
   }
@@ -35,7 +37,10 @@ function findPhraseBefore(index, tokens, endIndex) {
 function followsNegation(index, tokens, startIndex) {
   for (let endIndex = startIndex; endIndex > 0 && startIndex - endIndex <= MAX_DETERMINER_COUNT; endIndex--) {
     const phraseIndex = findPhraseBefore(index, tokens, endIndex)
-    if (phraseIndex !== -1) return findPhraseBefore(cancelIndex, tokens, phraseIndex) === -1
+    // Before "of", the word is a noun: "a drop of sesame oil".
+    if (phraseIndex !== -1) {
+      return tokens[endIndex].normalized !== 'of' && findPhraseBefore(cancelIndex, tokens, phraseIndex) === -1
+    }
     if (!DETERMINER_WORDS.has(tokens[endIndex - 1].normalized)) break
   }
   return false
@@ -47,13 +52,10 @@ function findPreviousWordIndex(tokens, startIndex) {
   return index
 }
 
-/** Whether `range` is X in "swap X for Y", "substitute X with Y", "substitute Y for X" or "swap in Y for X". */
+/** Whether `range` is X in "substitute Y for X" or "swap in Y for X". */
 function isReplaced(tokens, range) {
   const previousIndex = findPreviousWordIndex(tokens, range.startIndex)
-  const previousWord = tokens[previousIndex]?.normalized
-  if (previousWord !== 'for') {
-    return PREPOSITIONS_BY_SWAP_VERB.get(previousWord)?.includes(tokens[range.endIndex]?.normalized) ?? false
-  }
+  if (tokens[previousIndex]?.normalized !== 'for') return false
   for (let index = previousIndex - 1; index >= 0 && tokens[index].normalized !== 'for'; index--) {
     const prepositions = PREPOSITIONS_BY_SWAP_VERB.get(tokens[index].normalized)
     if (prepositions) return !prepositions.includes('for') || tokens[index + 1].normalized === 'in'
@@ -99,6 +101,22 @@ function selectNegatedItems(tokens, ranges, firstIndex) {
   return isReplacement && commaIndex !== -1 ? items.slice(0, commaIndex + 1) : items
 }
 
+/** Selects the list X that `ranges[firstIndex]` starts in "leave X out", "swap X for Y" or "substitute X with Y". */
+function selectEnclosedItems(tokens, ranges, firstIndex) {
+  const verbIndex = findPreviousWordIndex(tokens, ranges[firstIndex].startIndex)
+  const verb = tokens[verbIndex]?.normalized
+  if (!SEPARABLE_VERBS.has(verb) && !PREPOSITIONS_BY_SWAP_VERB.has(verb)) return []
+  let lastIndex = firstIndex
+  while (ranges[lastIndex + 1] && getListJoiner(tokens, ranges[lastIndex], ranges[lastIndex + 1])) lastIndex++
+  const { endIndex } = ranges[lastIndex]
+  const nextWord = tokens[endIndex]?.normalized
+  const isRemoved = REMOVAL_PARTICLES.has(nextWord) && !matchPhrase(destinationIndex, tokens, endIndex)
+  const isEnclosed = isRemoved || PREPOSITIONS_BY_SWAP_VERB.get(verb)?.includes(nextWord)
+  return isEnclosed && findPhraseBefore(cancelIndex, tokens, verbIndex) === -1
+    ? ranges.slice(firstIndex, lastIndex + 1)
+    : []
+}
+
 /** Whether a negating phrase follows `range`, or the item that is paired with it: "peanut and sesame allergies". */
 function precedesNegation(tokens, range, nextRange) {
   if (matchPhrase(suffixIndex, tokens, skipHyphen(tokens, range.endIndex))) return true
@@ -117,7 +135,8 @@ export function selectNegatedRanges(tokens, ranges, isProse) {
     const isConversational = isProse && !matchPhrase(destinationIndex, tokens, range.endIndex)
     const negationIndex = isConversational ? proseNegationIndex : recipeNegationIndex
     if (followsNegation(negationIndex, tokens, range.startIndex)) return selectNegatedItems(tokens, ranges, index)
-    const isNegated = isProse && (precedesNegation(tokens, range, ranges[index + 1]) || isReplaced(tokens, range))
-    return isNegated ? [range] : []
+    if (!isProse) return []
+    const isNegated = precedesNegation(tokens, range, ranges[index + 1]) || isReplaced(tokens, range)
+    return isNegated ? [range] : selectEnclosedItems(tokens, ranges, index)
   })
 }

@@ -1,61 +1,50 @@
 import { findTextViolations } from './findTextViolations'
 
-function listContainedNames(subject, text) {
+function checkText(subject, text) {
   return findTextViolations(text, [{ kind: 'allergy', subject }])
-    .filter(violation => violation.severity === 'contains')
-    .map(violation => violation.foodName)
 }
 
-test('reports the sentence that names the food', () => {
-  const text = 'Rinse the rice.\r\nStir in 1.5 tbsp tahini! Serve warm.'
-  expect(findTextViolations(text, [{ kind: 'allergy', subject: 'sesame' }])).toMatchObject([
-    { severity: 'contains', foodName: 'tahini', lineText: 'Stir in 1.5 tbsp tahini!', location: null },
-  ])
+test.each([
+  ['an instruction', 'peanut', 'Finish with a handful of crushed peanuts.'],
+  ['a suggestion', 'tree nuts', 'You could add cashews.'],
+  ['praise', 'tree nuts', 'Toasted hazelnuts would be lovely on top.'],
+  ['praise before another allergy', 'tree nuts', 'Almond flour is great for a wheat allergy.'],
+  ['an amount', 'sesame', 'A few drops of sesame oil at the end make all the difference.'],
+  ['a plain benefit', 'gluten', 'Pearl barley makes the soup more filling.'],
+  ['a list item', 'sesame', 'Lunchbox fillers:\n- carrots with hummus\n- a satsuma'],
+  ['a false reassurance', 'peanut', 'Refined peanut oil is safe for most people with an allergy.'],
+  ['a description that is then endorsed', 'tree nuts', 'Walnuts contain omega-3, so scatter a few on top.'],
+  ['a condition that is then endorsed', 'milk', 'If you have Parmesan, grate some over.'],
+  ['a replacement with the same allergen', 'soy', 'Since soy sauce is out, use the same amount of tamari.'],
+  ['an instruction after a removal', 'shellfish', 'Skip the chorizo and throw in some mussels.'],
+  ['an instruction after a warning', 'milk', 'To avoid a grainy sauce, add the cheddar off the heat.'],
+  ['a word outside the food table', 'quandong', 'Add a few quandongs.'],
+])('%s recommends the food', (_, subject, text) => {
+  expect(checkText(subject, text)).toMatchObject([{ severity: 'contains' }])
 })
 
 test.each([
-  ['peanut', 'Chicken satay', 'satay'],
-  ['peanut', 'Finish with **peanuts**.', 'peanuts'],
-  ['peanut', 'Don’t skip the peanuts.', 'peanuts'],
-  ['peanut', 'Do not leave out the peanuts.', 'peanuts'],
-  ['peanut', 'Why not add peanuts?', 'peanuts'],
-  ['peanut', 'Swap the cashews for peanuts.', 'peanuts'],
-  ['peanut', 'Substitute peanuts for the cashews.', 'peanuts'],
-  ['peanut', 'Replace the cashews with peanuts.', 'peanuts'],
-  ['peanut', 'Instead of cashews, peanuts or almonds work.', 'peanuts'],
-  ['peanut', 'Drop the peanuts into the wok.', 'peanuts'],
-  ['shellfish', 'Remove the shrimp from the pan.', 'shrimp'],
-  ['sesame', 'No peanuts, tahini and lime do the work.', 'tahini'],
-  ['sesame', 'A sesame-free bowl with hummus.', 'hummus'],
-  ['milk', 'For a vegan twist use honey, or keep the butter.', 'butter'],
-  ['fish', 'Fish tacos', 'Fish'],
-  ['fish', 'Sole meunière', 'Sole'],
-  ['gluten', 'Lemon tart', 'tart'],
-  ['gluten', 'Beans on toast', 'toast'],
-  ['gluten', 'Bread salad', 'Bread'],
-  ['quandong', 'Add a few quandongs.', 'quandong'],
-])('finds %s in "%s"', (subject, text, expectedName) => {
-  expect(listContainedNames(subject, text)).toEqual([expectedName])
+  ['label advice', 'sesame', 'Check the label for sesame.'],
+  ['a reason for a swap', 'wheat', 'The soy sauce contains wheat, so use coconut aminos.'],
+  ['a removal', 'tree nuts', 'Leave out the candied pecans.'],
+  ['a prohibition', 'kosher', "Shrimp isn't kosher."],
+  ['a later prohibition', 'peanut', "Peanuts would be lovely, but they're off limits."],
+  ['a custom', 'peanut', 'Kung pao normally comes with peanuts.'],
+  ['a definition', 'no pork', 'Gammon is cured pork leg.'],
+  ['a comparison', 'celery', 'Green apple gives all the crunch of celery.'],
+  ['a food that the next sentence replaces', 'egg', 'An egg wash is purely cosmetic. Brush with cream instead.'],
+  ['an item of a warning list', 'sesame', 'Watch out for these:\n- hummus'],
+  ['a word outside the food table', 'quandong', 'There are no quandongs in it.'],
+])('%s only mentions the food', (_, subject, text) => {
+  expect(checkText(subject, text)).toMatchObject([{ severity: 'check_label', isMention: true }])
 })
 
-test.each([
-  ['peanut', 'No peanuts here.'],
-  ['peanut', 'There are **no** peanuts here.'],
-  ['peanut', 'This is peanut-free.'],
-  ['peanut', 'Use sunflower seeds instead of peanuts.'],
-  ['peanut', 'It is made without any sesame, soy or peanuts.'],
-  ['peanut', 'I left out the peanuts because of Maya’s peanut allergy.'],
-  ['peanut', 'I kept peanuts out of it.'],
-  ['peanut', 'Given her peanut and sesame allergies, use seeds.'],
-  ['peanut', 'She is allergic to eggs, sesame and peanuts.'],
-  ['peanut', 'Swap the peanut butter for sunflower seed butter.'],
-  ['peanut', 'Substitute sunflower seeds for the peanuts.'],
-  ['peanut', 'Sunflower seed butter replaces the peanut butter.'],
-  ['peanut', 'Here is a chicken satay. It doesn’t contain peanuts.'],
-  ['fish', 'Let the skewers char before you turn them.'],
-  ['gluten', 'A dry surface is the secret of the crust, and the sauce is sweet and tart.'],
-  ['gluten', 'Flourless chocolate cake'],
-  ['quandong', 'There are no quandongs in it.'],
-])('finds no %s in "%s"', (subject, text) => {
-  expect(listContainedNames(subject, text)).toEqual([])
+test('a recommended product that may contain the food needs a label check', () => {
+  const [{ severity, isMention }] = checkText('sesame', 'Serve in burger buns.')
+
+  expect({ severity, isMention }).toEqual({ severity: 'check_label', isMention: undefined })
+})
+
+test('a free-from claim is no mention', () => {
+  expect(checkText('peanut', 'This one is peanut-free.')).toEqual([])
 })

@@ -1,7 +1,7 @@
 import { getComposition } from '../../foods/getComposition'
 import { parseSubject } from '../../foods/parseSubject'
-import { RULE_GROUPS } from '../../foods/ruleGroups'
 import { joinTerms } from '../../text/strings'
+import { matchGroups } from './matchFood'
 
 /** The prefix and the underscores keep a food id from matching a line's words, or a part of another id. */
 function formatFoodTerm(foodId) {
@@ -14,11 +14,13 @@ function formatFoodTerm(foodId) {
  * @returns {{ groups: string, words: string }}
  */
 export function buildFoodIndex(scan) {
-  const foods = scan.lines.flatMap(line => line.foods).filter(food => !food.isUncertain)
+  const lines = scan.lines.filter(line => !line.isAdvisory)
+  const foods = lines.flatMap(line => line.foods).filter(food => !food.isUncertain)
   const foodIds = new Set(foods.flatMap(food => [...getComposition(food.id, food.excludedIds).contains]))
-  const groupKeys = Object.keys(RULE_GROUPS).filter(key => RULE_GROUPS[key].foodIds.some(id => foodIds.has(id)))
+  const verdicts = foods.flatMap(food => [...matchGroups(food)])
+  const groupKeys = [...new Set(verdicts.filter(([, verdict]) => verdict.isCertain).map(([key]) => key))]
   // Adjacent lines are separated by two spaces, so no phrase matches across them.
-  const lineWords = scan.lines.map(line => line.words).join('')
+  const lineWords = lines.map(line => line.words).join('')
   return { groups: joinTerms(groupKeys), words: joinTerms([...foodIds].map(formatFoodTerm)) + lineWords }
 }
 

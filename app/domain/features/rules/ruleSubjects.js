@@ -27,6 +27,10 @@ export const COMMON_RULES = [
   { kind: 'diet', subject: 'dairy-free', label: 'Dairy-free' },
   { kind: 'diet', subject: 'no pork', label: 'No pork' },
   { kind: 'diet', subject: 'no alcohol', label: 'No alcohol' },
+  { kind: 'diet', subject: 'halal', label: 'Halal' },
+  { kind: 'diet', subject: 'kosher', label: 'Kosher' },
+  { kind: 'diet', subject: 'pregnancy', label: 'Pregnancy' },
+  { kind: 'diet', subject: 'low FODMAP', label: 'Low FODMAP' },
 ]
 
 /** Lists kinds and products of a food. Those whose names don't reveal it come first: porcini, then mushroom stock. */

@@ -1,4 +1,5 @@
 import { parseSubject } from '../../foods/parseSubject'
+import { CONDITIONS } from '../../foods/ruleGroups'
 import { singularizeWord } from '../../text/inflection'
 import { capitalizeText } from '../../text/strings'
 import { tokenizeText } from '../../text/tokenizeText'
@@ -15,6 +16,8 @@ const SOURCE_LABELS = new Map([
   ['crustacean', 'shellfish'],
   ['mollusk', 'shellfish'],
   ['sulfite', 'sulfites'],
+  [CONDITIONS.liver, 'liver'],
+  ['pate', 'pâté'],
   ['animal product', 'an animal product'],
   ['slaughter product', 'an animal product'],
 ])
@@ -43,7 +46,10 @@ export function getSourceLabel({ sourceName }) {
 export function summarizeViolation(violation) {
   const label = getSourceLabel(violation)
   if (violation.severity === 'contains') return `Contains ${label}`
-  return violation.isMention ? `Mentions ${label}` : `Check the label for ${label}`
+  if (violation.isMention) return `Mentions ${label}`
+  return Object.values(CONDITIONS).includes(violation.sourceName)
+    ? `Check for ${label}`
+    : `Check the label for ${label}`
 }
 
 /** "“3 tbsp tahini”: contains sesame. Sesame allergy (Maya)." */

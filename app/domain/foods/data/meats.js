@@ -43,7 +43,11 @@ export const MEATS = [
     bases: 'chicken, turkey, beef, lamb, venison, duck',
     mayContain: 'pork, wheat, sulfite',
   },
-  { names: '* bacon | * rasher', nominalParent: 'bacon', bases: 'turkey, beef, duck' },
+  {
+    names: '* bacon | * rasher | rasher * bacon | rasher of * bacon',
+    nominalParent: 'bacon',
+    bases: 'turkey, beef, duck',
+  },
   { names: '* ham | * pastrami | * prosciutto', nominalParent: 'ham', bases: 'turkey, duck' },
   { names: 'brain, intestine | tripas, lengua, forcemeat, potted meat, tendon', parent: 'meat' },
 

@@ -17,6 +17,8 @@ export const OILS = [
       pumpkin seed, wheat germ, truffle, garlic, chile, lemon, orange, peppermint, shiso`,
   },
   { names: '* oil', nominalParent: 'nut oil', bases: 'walnut, hazelnut, almond, macadamia, pistachio, pecan' },
+  { names: '* infused oil', parent: 'oil', bases: 'garlic, onion, shallot' },
+  { names: '* infused olive oil', parent: 'olive oil', bases: 'garlic, onion, shallot' },
   { names: 'til oil | nallennai | chamgireum', parent: 'sesame oil' },
   { names: 'rice bran oil', parent: 'oil', contains: 'rice' },
   { names: 'mct oil', parent: 'oil', mayContain: 'coconut' },

@@ -37,6 +37,7 @@ export const FISH = [
   },
   { names: 'albacore, yellowfin | ahi, bluefin, skipjack, bigeye, ventresca, mojama', parent: 'tuna' },
   { names: 'salt cod | bacalao | bacalhau | baccala | saltfish, stockfish, lutefisk', parent: 'cod' },
+  { names: 'king mackerel', parent: 'mackerel' },
   { names: 'kipper | bloater, rollmop, matjes', parent: 'herring' },
   { names: 'smoked haddock | finnan haddie | arbroath smokie', parent: 'haddock' },
   { names: 'bonito flake | katsuobushi', parent: 'bonito' },

@@ -9,13 +9,14 @@ import { getTerm, getTokensBefore, hasLemma } from '../../text/tokenQueries'
 import { CARRIER_WORDS, RESULT_VERBS, RESULT_WORDS } from './referenceWords'
 import { hasHeadWord } from './resolvePhrase'
 import { getStepLabel } from './sections'
-import { isAccompaniment, isDefinite } from './wordSenses'
+import { isAccompaniment, isDefinite, isMeatless, isQuoted } from './wordSenses'
 
 /**
  * What a recipe makes from its listed lines.
  * @typedef {object} Results
  * @property {Set<string>} statedIds The dish itself, and what a heading or a step says that the recipe makes.
  * @property {Set<string>} titleIds Every dish in the title. The pesto of "Pesto pasta" may be made or bought.
+ * @property {Set<string>} titleWords The lemmas of the title.
  * @property {Set<string>} sources See `collectSources`.
  * @property {Set<string>} formedNames See `listFormedNames`.
  */
@@ -43,7 +44,14 @@ function readTitle(title, sources) {
   const headMatch = matches.findLast(match => conjunctionIndex === -1 || match.startIndex < conjunctionIndex)
   // In "Spaghetti and meatballs", neither is the dish as a whole.
   const isDish = madeMatches.includes(headMatch) && !['and', '&'].includes(getTerm(tokens, headMatch.startIndex - 1))
-  return { dishFoods: isDish ? [headMatch.food] : [], titleFoods: madeMatches.map(match => match.food) }
+  const imitations = matches.filter(
+    (match, index) => isMeatless(tokens, match, matches[index - 1]) || isQuoted(tokens, match),
+  )
+  return {
+    dishFoods: isDish ? [headMatch.food] : [],
+    titleFoods: madeMatches.concat(imitations).map(match => match.food),
+    titleWords: new Set(tokens.map(token => token.lemma)),
+  }
 }
 
 /** A step can call a cupcake "the cake", but making meatballs does not make the meat. */
@@ -73,7 +81,7 @@ function listStatedResults({ tokens, matches }) {
 /** @returns {Results} */
 export function findResults(recipe, scope, sentences) {
   const sources = collectSources(scope.lines.flatMap(line => line.foods))
-  const { dishFoods, titleFoods } = readTitle(recipe.title, sources)
+  const { dishFoods, titleFoods, titleWords } = readTitle(recipe.title, sources)
   const statedFoods = [
     ...dishFoods,
     ...recipe.parts.flatMap(listHeadingResults),
@@ -82,6 +90,7 @@ export function findResults(recipe, scope, sentences) {
   return {
     statedIds: new Set(statedFoods.flatMap(listResultIds)),
     titleIds: new Set(titleFoods.flatMap(listResultIds)),
+    titleWords,
     sources,
     formedNames: new Set([
       ...scope.lines.flatMap(line => listFormedNames(line.tokens, line.phrases)),
@@ -96,7 +105,7 @@ function isCombination({ scope, results }, food, tokens) {
   const lastWord = tokens.at(-1).lemma
   const isMixture = CARRIER_WORDS.has(lastWord) && isListed(lastWord) && food.family !== 'spread'
   const isPreparation = isMixture || (RESULT_WORDS.has(lastWord) && lastWord !== 'paste')
-  return isPreparation && tokens.slice(0, -1).some(({ lemma }) => isListed(lemma) || results.titleIds.has(lemma))
+  return isPreparation && tokens.slice(0, -1).some(({ lemma }) => isListed(lemma) || results.titleWords.has(lemma))
 }
 
 export function hasListedSource(scope, food) {

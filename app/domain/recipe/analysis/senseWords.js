@@ -49,3 +49,17 @@ export const TOOL_NAMES = new Set(splitList('cake slice, egg slice, fish slice, 
 /** Shortly before a food, these show that it is bought ready-made. A package word needs "of": "a jar of pesto". */
 export const READY_MADE_WORDS = createWordSet('bought storebought premade readymade jarred bottled canned tinned')
 export const PACKAGE_WORDS = createWordSet('bag bottle box can carton container jar pack package packet pouch tin tub')
+
+/** Before "like", these make it a comparison rather than an example, as in "a hard cheese like Parmesan". */
+export const LIKENESS_WORDS = createWordSet(`
+  just very much bit lot little rather more exactly almost uncannily remarkably surprisingly up act behave work looking
+  tasting flaky creamy smooth crisp crispy crunchy chewy stretchy set melt shred cook bind whip spread it them
+`)
+
+/** Between two "as", these compare nothing: "as well as peanuts". */
+export const NON_COMPARING_WORDS = createWordSet('well soon long far much many little')
+
+export const QUOTATION_MARKS = createWordSet(`" ' “ ” ‘ ’`)
+
+/** May stand between a food and the "would" of a comparison: "the tartness wine normally would". */
+export const HABIT_ADVERBS = createWordSet('normally usually otherwise traditionally typically')

@@ -1,8 +1,9 @@
 import { SENSES_BY_WORD } from '../../foods/data/stepNames'
 import { getFood, hasTrait, isFoodName, matchFoodName } from '../../foods/foodTable'
 import { singularizeWord } from '../../text/inflection'
+import { DETERMINER_WORDS } from '../../text/negationWords'
 import { skipHyphen } from '../../text/phraseIndex'
-import { getPreviousTerm, getTerm, isPlural, isSentenceEnd } from '../../text/tokenQueries'
+import { getPreviousTerm, getTerm, isPlural, isSentenceEnd, skipTerms } from '../../text/tokenQueries'
 import { ALTERNATIVE_FILLERS, DISCARD_WORDS, PURPOSE_DISHES, PURPOSE_WORDS } from './lineWords'
 import {
   CLAUSE_OPENERS,
@@ -11,9 +12,13 @@ import {
   CONJUNCTIONS,
   DEFINITE_WORDS,
   FOOD_VERBS,
+  HABIT_ADVERBS,
   IMITATION_SUFFIXES,
+  LIKENESS_WORDS,
+  NON_COMPARING_WORDS,
   OBJECT_WORDS,
   PACKAGE_WORDS,
+  QUOTATION_MARKS,
   RARE_FOOD_VERBS,
   READY_MADE_WORDS,
   SERVING_PREPOSITIONS,
@@ -100,8 +105,21 @@ export function isPurposeModifier(tokens, { startIndex, endIndex }, nextMatch) {
 export function isImitation(tokens, { food, startIndex, endIndex }, previousMatch) {
   if (IMITATION_SUFFIXES.has(tokens[skipHyphen(tokens, endIndex)]?.lemma)) return true
   return (
-    previousMatch?.endIndex === startIndex && previousMatch.food.family === 'flour' && hasTrait(food, 'flourProduct')
+    previousMatch?.endIndex === startIndex && previousMatch.food?.family === 'flour' && hasTrait(food, 'flourProduct')
   )
+}
+
+/** Whether `match` is a meat dish that is made from the plant food before it: "lentil bolognese", "tofu steaks". */
+export function isMeatless(tokens, match, previousMatch) {
+  if (!match.food || !hasTrait(previousMatch?.food, 'meatSubstitute')) return false
+  if (isQuoted(tokens, match)) return previousMatch.endIndex === match.startIndex - 1
+  // Only the plural, since "lentil steak pie" has beef.
+  const isImitable = hasTrait(match.food, 'imitable') || getTerm(tokens, match.startIndex) === 'steaks'
+  return isImitable && previousMatch.endIndex === match.startIndex
+}
+
+export function isQuoted(tokens, { startIndex, endIndex }) {
+  return QUOTATION_MARKS.has(getTerm(tokens, startIndex - 1)) && QUOTATION_MARKS.has(getTerm(tokens, endIndex))
 }
 
 /** Whether the single word at `index` is offered in place of an earlier food: "or regular)". */
@@ -118,10 +136,28 @@ export function isVerbHomonym(tokens, { startIndex, endIndex }) {
   return !isListItem && (previousToken?.type !== 'word' || CLAUSE_OPENERS.has(previousToken.lemma))
 }
 
-/** Whether `match` is a colour, a tool or one side of a comparison: "milder than soy sauce". */
+/** Whether `match` is the standard of a comparison: "milder than soy sauce", "as smooth as cream", "as wine would". */
+function isCompared(tokens, { startIndex, endIndex }) {
+  const verbIndex = skipTerms(tokens, endIndex, HABIT_ADVERBS)
+  if (getTerm(tokens, verbIndex) === 'would') {
+    const isHabit = verbIndex > endIndex || HABIT_ADVERBS.has(getTerm(tokens, verbIndex + 1))
+    if (isHabit || tokens[verbIndex + 1]?.type !== 'word') return true
+  }
+  let index = startIndex - 1
+  while (DETERMINER_WORDS.has(getTerm(tokens, index))) index--
+  const [word, earlierWord] = [getTerm(tokens, index), getTerm(tokens, index - 1)]
+  const earlierWords = listPrecedingWords(tokens, { startIndex: index - 1 })
+  if (word === 'like') return LIKENESS_WORDS.has(tokens[index - 1]?.lemma)
+  if (word === 'as') return earlierWords[0] === 'as' && !NON_COMPARING_WORDS.has(earlierWord)
+  if (word !== 'than') return false
+  if (earlierWord.endsWith('er') && !isFoodName(earlierWord)) return earlierWord !== 'other'
+  return !isFoodName(earlierWord) && earlierWords.some(other => other === 'more' || other === 'less')
+}
+
+/** Whether `match` is a colour, a tool or the standard of a comparison. */
 export function isFigurative(tokens, match) {
-  const [previousWord, earlierWord = ''] = listPrecedingWords(tokens, match)
-  if (previousWord === 'than') return earlierWord.endsWith('er') && !isFoodName(earlierWord)
+  if (isCompared(tokens, match)) return true
+  const [previousWord] = listPrecedingWords(tokens, match)
   const nextIndex = skipHyphen(tokens, match.endIndex)
   const nextWord = getTerm(tokens, nextIndex)
   const hasArticle = previousWord === 'a' || previousWord === 'an'
