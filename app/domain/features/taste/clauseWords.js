@@ -2,7 +2,8 @@ import { createWordSet, splitList } from '../../text/wordLists'
 
 /** Each starts a new clause, unless it begins one of EXCEPTION_PHRASES. */
 export const CLAUSE_OPENERS = splitList(`but, though, although, however, because, since, whereas, while, and i, and im,
-  and we, and my, and our, and he, and she, and they, so i, so we, so please`)
+  and we, and my, and our, and he, and she, and they, so i, so we, so please, cos, coz, cuz, bc, and now, and shes,
+  and hes`)
 
 /** Each reverses the opinion for the foods after it: "I like all greens except kale". */
 export const EXCEPTION_PHRASES = splitList(`but not, not, just not, except, except for, apart from, other than`)
@@ -23,8 +24,17 @@ export const OCCASION_PHRASES = splitList(`tonight, tonite, today, tomorrow, thi
 export const CIRCUMSTANCE_PHRASES = splitList(`im out of, am out of, were out of, are out of, all out of, ran out,
   run out, running out, low on, dont have, do not have, havent got, havent any, have no, got no, theres no,
   there is no, only have, only got, cant find, cant get, couldnt find, couldnt get, use up, used up, leftover,
-  left over, on hand, in the house, in the fridge, in the pantry, expensive, forgot, guest, visitor, friend, coworker,
-  colleague, in law, i added, came out, turned out, need more, step, ingredient list`)
+  left over, on hand, in the house, in the fridge, in the pantry, expensive, forgot,
+  i added, came out, turned out, need more, step, ingredient list`)
+
+/** People who may eat with the household, but whose tastes are not its own. */
+export const VISITOR_PHRASES = splitList('guest, visitor, friend, in law')
+
+/** People and animals who do not normally eat with the household, and hearsay. */
+export const OUTSIDER_PHRASES = splitList(`guy, bloke, lady, a man, the man, woman, stranger, someone on, someone at,
+  neighbor, neighbour, coworker, colleague, boss, my ex, queen, chef, celebrity, most people, some people, many people,
+  of people, other people, most kid, my cat, the cat, our cat, my dog, the dog, our dog, i read, i heard, article,
+  podcast, documentary, on tv, on youtube, on tiktok`)
 
 export const NON_CIRCUMSTANCE_PHRASES = splitList('cant get enough, couldnt get enough')
 
@@ -36,19 +46,22 @@ export const NEGATION_WORDS = createWordSet(`
 
 /** Words that can stand between a person and what is said of them: "I have never really been into olives". */
 export const AUXILIARY_WORDS = createWordSet(`
-  do does did am is are was have has had been got a an really just also all both still absolutely totally actually
-  honestly quite very too so that much particularly always generally usually definitely kinda big huge massive longer
-  one now super pretty severe severely mild mildly serious seriously deathly highly slightly bad strict strictly gone
-  going went became
+  do does did am is are was have has had been got a an just also all both still quite very too so that much always kinda
+  big huge massive longer one now super pretty severe mild serious bad strict gone going went became rather ever proper
+  such sort kind firm real major total permanent definite
 `)
 
-export const FIRST_PERSON_WORDS = createWordSet('i im ive we were weve')
+/** So can an adverb in "-ly". The minimum length leaves out names such as Emily. */
+export const ADVERB = /^(?!family$)(.{4,}ly|realy|truly|rly)$/
+
+export const FIRST_PERSON_WORDS = createWordSet('i im ive we were weve me')
 
 export const RELATIVE_WORDS = createWordSet(`
   wife husband partner girlfriend boyfriend son daughter kid child toddler baby boy girl mom mum mother dad father
-  sister brother grandma grandpa niece nephew roommate flatmate guest friend
+  sister brother grandma grandpa gran nan granny hubby fiance fiancee youngest eldest oldest twin teenager aunt uncle
+  cousin grandson granddaughter niece nephew roommate flatmate guest friend
 `)
 
 export const OTHER_PERSON_WORDS = createWordSet(`
-  he hes she shes they theyre everyone everybody someone family household who whos
+  he hes she shes they theyre everyone everybody someone family household house who whos us
 `)

@@ -2,6 +2,7 @@ import { buildPhraseIndex, findPhrases, hasPhrase } from '../../text/findPhrases
 import { splitStatements } from '../../text/sentences'
 import { tokenizeText } from '../../text/tokenizeText'
 import {
+  ADVERB,
   AUXILIARY_WORDS,
   CIRCUMSTANCE_PHRASES,
   CLAUSE_OPENERS,
@@ -12,8 +13,10 @@ import {
   NON_CIRCUMSTANCE_PHRASES,
   OCCASION_PHRASES,
   OTHER_PERSON_WORDS,
+  OUTSIDER_PHRASES,
   QUESTION_OPENERS,
   RELATIVE_WORDS,
+  VISITOR_PHRASES,
 } from './clauseWords'
 
 /**
@@ -22,6 +25,8 @@ import {
  * @property {boolean} isQuestion
  * @property {boolean} hasOccasion Whether it is about one meal: "tonight".
  * @property {boolean} hasCircumstance Whether it gives a reason other than taste: "I'm out of".
+ * @property {boolean} isAboutVisitor
+ * @property {boolean} isAboutOutsider
  */
 
 const openerIndex = buildPhraseIndex([
@@ -32,6 +37,8 @@ const openerIndex = buildPhraseIndex([
 const negativeSubjectIndex = buildPhraseIndex([[NEGATIVE_SUBJECTS]])
 const occasionIndex = buildPhraseIndex([[OCCASION_PHRASES]])
 const circumstanceIndex = buildPhraseIndex([[CIRCUMSTANCE_PHRASES], [NON_CIRCUMSTANCE_PHRASES, null]])
+const visitorIndex = buildPhraseIndex([[VISITOR_PHRASES]])
+const outsiderIndex = buildPhraseIndex([[OUTSIDER_PHRASES]])
 
 /** Without a question word, a question mark covers what follows the last comma: "I hate dill, thoughts?" */
 function findQuestionIndex(tokens, openers) {
@@ -49,6 +56,13 @@ function hasCircumstance(tokens) {
   return isRemainder || isShortage || hasPhrase(circumstanceIndex, tokens)
 }
 
+/** Whether a phrase of `index` names the subject, which it does unless one of the household follows it. */
+function hasSubject(index, tokens) {
+  const match = findPhrases(index, tokens).at(-1)
+  const isHousehold = ({ normalized }) => normalized !== 'me' && FIRST_PERSON_WORDS.has(normalized)
+  return match !== undefined && !tokens.slice(match.endIndex).some(isHousehold)
+}
+
 function splitSentenceClauses(sentence) {
   const sentenceTokens = tokenizeText(sentence)
   const openers = findPhrases(openerIndex, sentenceTokens).filter(({ value }) => value !== 'exception')
@@ -64,6 +78,8 @@ function splitSentenceClauses(sentence) {
       isQuestion: startIndex >= questionIndex,
       hasOccasion: hasPhrase(occasionIndex, tokens),
       hasCircumstance: hasCircumstance(tokens),
+      isAboutVisitor: hasSubject(visitorIndex, tokens),
+      isAboutOutsider: hasSubject(outsiderIndex, tokens),
     }
   })
 }
@@ -71,6 +87,10 @@ function splitSentenceClauses(sentence) {
 /** @returns {Clause[]} */
 export function splitClauses(text) {
   return splitStatements(text).flatMap(splitSentenceClauses)
+}
+
+export function isAuxiliary(word) {
+  return AUXILIARY_WORDS.has(word) || ADVERB.test(word)
 }
 
 export function isPersonToken({ normalized, lemma }) {
@@ -93,7 +113,7 @@ export function readPredicatePrefix(tokens, startIndex) {
   for (; personIndex >= 0; personIndex--) {
     const word = tokens[personIndex].normalized
     if (NEGATION_WORDS.has(word)) isNegated = true
-    else if (!AUXILIARY_WORDS.has(word)) break
+    else if (!isAuxiliary(word)) break
   }
   return { personIndex, isNegated: isNegated || hasNegativeSubject(tokens.slice(0, personIndex + 1)) }
 }

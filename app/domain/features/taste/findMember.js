@@ -2,7 +2,7 @@ import { isFoodName } from '../../foods/foodTable'
 import { capitalizeText } from '../../text/strings'
 import { isPersonToken } from './clauses'
 import { RELATIVE_WORDS } from './clauseWords'
-import { NON_SUBJECT_WORDS, REMARK_FILLER_WORDS, THIRD_PERSON_VERBS } from './ruleHintWords'
+import { NON_SUBJECT_WORDS, THIRD_PERSON_VERBS } from './ruleHintWords'
 
 const CAPITALIZED_WORD = /^\p{Lu}\p{M}*\p{Ll}/u
 const POSSESSIVE_SUFFIX = /['’]s$/i
@@ -17,10 +17,8 @@ export function isNameToken(tokens, index) {
   return POSSESSIVE_SUFFIX.test(token.text) || THIRD_PERSON_VERBS.has(nextWord?.normalized)
 }
 
-/** Returns the name ("Maya") or relation ("Daughter") that ends at `personIndex`, or null for the user or nobody. */
-export function findMember(tokens, personIndex) {
-  let index = personIndex
-  while (REMARK_FILLER_WORDS.has(tokens[index]?.normalized)) index--
+/** Returns the name ("Maya") or relation ("Daughter") at `index`, or null for the user or nobody. */
+export function findMember(tokens, index) {
   if (index < 0 || !(RELATIVE_WORDS.has(tokens[index].lemma) || isNameToken(tokens, index))) return null
   return capitalizeText(tokens[index].text.replace(POSSESSIVE_SUFFIX, ''))
 }

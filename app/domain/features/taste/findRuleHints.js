@@ -1,127 +1,138 @@
-import { findFoods } from '../../foods/findFoods'
-import { matchSubjectTerm } from '../../foods/parseSubject'
 import { buildPhraseIndex, findPhrases, hasPhrase } from '../../text/findPhrases'
+import { getTerm, hasLemma, isInRange } from '../../text/tokenQueries'
 import { splitList } from '../../text/wordLists'
-import { COMMON_RULES } from '../rules/ruleSubjects'
 import { isPersonToken, readPredicatePrefix, splitClauses } from './clauses'
+import { NEGATION_WORDS } from './clauseWords'
 import { findMember, isNameToken } from './findMember'
-import { DIETS_BY_FOOD_NAME, NON_SUBJECT_WORDS, RULE_CUES, RULE_LIST_WORDS, SUFFIX_JOINERS } from './ruleHintWords'
+import { findExcludedTerms, findTerms, readTermsAfter, readTermsBefore } from './findRuleTerms'
+import {
+  CAUSE_PREPOSITIONS,
+  DIETS_BY_FOOD_NAME,
+  DINING_PHRASES,
+  FOOD_PRONOUNS,
+  MEAL_NOUNS,
+  NON_IDENTITY_WORDS,
+  NON_OBJECT_WORDS,
+  PAST_PHRASES,
+  RELATIVE_PRONOUNS,
+  RULE_CUES,
+} from './ruleHintWords'
 
 /** @typedef {{ kind: 'allergy' | 'diet', subject: string, member: string | null }} RuleHint */
 
 const cueIndex = buildPhraseIndex(RULE_CUES.map(cue => [splitList(cue.phrases), cue]))
-const pastIndex = buildPhraseIndex([[['used to']]])
+const pastIndex = buildPhraseIndex([[PAST_PHRASES]])
+const diningIndex = buildPhraseIndex([[DINING_PHRASES]])
 
-/** Names a term as the rule picker does where it can ("peanuts" is "peanut"), and otherwise as the user wrote it. */
-function formatTerm(tokens) {
-  const words = tokens.filter(token => token.type === 'word')
-  const singularName = words.map(word => word.lemma).join(' ')
-  const commonRule = COMMON_RULES.find(({ subject }) => subject === singularName || subject === `${singularName}s`)
-  return commonRule?.subject ?? words.map(word => word.text.toLowerCase()).join(' ')
-}
-
-/** Finds the foods and allergen groups in `tokens`. */
-function findTerms(tokens) {
-  const foodMatches = findFoods(tokens)
-  const terms = []
-  for (let startIndex = 0; startIndex < tokens.length;) {
-    const term = matchSubjectTerm(tokens, startIndex, foodMatches)
-    if (term) terms.push({ ...term, startIndex, name: formatTerm(tokens.slice(startIndex, term.endIndex)) })
-    startIndex = term?.endIndex ?? startIndex + 1
-  }
-  return terms
-}
-
-function isListToken(token) {
-  return RULE_LIST_WORDS.has(token.normalized)
-}
-
-function isSubjectWord(token) {
-  return (
-    token?.type === 'word' && !isListToken(token) && !isPersonToken(token) && !NON_SUBJECT_WORDS.has(token.normalized)
-  )
-}
-
-/** Accepts a single word that the lexicon lacks as a list item: "allergic to annatto". */
-function matchUnknownTerm(tokens, index) {
-  const isSingleWord = isSubjectWord(tokens[index]) && !isSubjectWord(tokens[index + 1])
-  return isSingleWord ? { name: formatTerm([tokens[index]]), endIndex: index + 1 } : null
-}
-
-function readTermsAfter(tokens, terms, { value: cue, endIndex }) {
-  const listedTerms = []
-  for (let index = endIndex; index < tokens.length;) {
-    const acceptsUnknownTerm = cue.acceptsUnknownFood && listedTerms.at(-1)?.endIndex !== index
-    const term =
-      terms.find(candidate => candidate.startIndex === index) ??
-      (acceptsUnknownTerm ? matchUnknownTerm(tokens, index) : null)
-    if (term) listedTerms.push(term)
-    else if (!isListToken(tokens[index])) break
-    index = term?.endIndex ?? index + 1
-  }
-  return listedTerms
-}
-
-/** A comma continues the list only in "milk, soy and egg allergies", not in "chicken, peanut allergy". */
-function readTermsBefore(tokens, terms, { startIndex }) {
-  const listedTerms = []
-  for (let index = startIndex; index > 0;) {
-    const term = terms.find(candidate => candidate.endIndex === index)
-    const word = tokens[index - 1].normalized
-    if (term) listedTerms.unshift(term)
-    else if (word === ',' ? listedTerms.length < 2 : !SUFFIX_JOINERS.has(word)) break
-    index = term?.startIndex ?? index - 1
-  }
-  return listedTerms
+/** Returns the index of the last person or name before `endIndex`, or -1. */
+function findPersonIndex(tokens, endIndex) {
+  const isPerson = (token, index) =>
+    (isPersonToken(token) && !RELATIVE_PRONOUNS.has(token.normalized)) || isNameToken(tokens, index)
+  return tokens.slice(0, endIndex).findLastIndex(isPerson)
 }
 
 /** Whether a diet word describes a person ("Sam is vegan") and not a dish ("make it vegan", "I have vegan butter"). */
-function describesPerson({ tokens, terms }, { endIndex }, personIndex) {
-  const modifiesFood = terms.some(term => term.startIndex <= endIndex && term.endIndex > endIndex)
-  return personIndex >= 0 && !modifiesFood && (isPersonToken(tokens[personIndex]) || isNameToken(tokens, personIndex))
+function describesPerson({ tokens, terms }, { value: cue, startIndex, endIndex }) {
+  const personIndex = findPersonIndex(tokens, startIndex)
+  const predicateTokens = tokens.slice(personIndex + 1, startIndex)
+  const modifiesDish = terms.some(term => term.startIndex === endIndex) || MEAL_NOUNS.has(tokens[endIndex]?.lemma)
+  const isDenied = hasLemma(predicateTokens, NON_IDENTITY_WORDS) || hasLemma(predicateTokens, NEGATION_WORDS)
+  const hasObject =
+    tokens[endIndex] && tokens[endIndex].type !== 'symbol' && !NON_OBJECT_WORDS.has(tokens[endIndex].lemma)
+  if (modifiesDish || (cue.isIntransitive && hasObject)) return false
+  return !isDenied && (cue.impliesPerson || personIndex !== -1)
 }
 
-function readSubjects({ tokens, terms }, match) {
-  const cue = match.value
-  if (cue.type === 'identity') return splitList(cue.subjects)
-  if (cue.type === 'suffix') return readTermsBefore(tokens, terms, match).map(term => term.name)
-  return readTermsAfter(tokens, terms, match)
-    .filter(term => cue.type !== 'abstention' || term.groupKey || DIETS_BY_FOOD_NAME.has(term.name))
-    .map(({ name }) => (cue.kind === 'diet' && DIETS_BY_FOOD_NAME.get(name)) || name)
-}
-
-/** Finds whom a remark is about. In "Sam is vegan and allergic to soy", both remarks are about Sam. */
-function readRemarkPrefix({ tokens, terms, matches }, match) {
-  const { startIndex } = (match.value.type === 'suffix' && readTermsBefore(tokens, terms, match)[0]) || match
-  const prefix = readPredicatePrefix(tokens, startIndex)
-  const isCoordinated = tokens[prefix.personIndex]?.normalized === 'and' && match !== matches[0]
-  return isCoordinated
-    ? { ...readRemarkPrefix({ tokens, terms, matches }, matches[0]), isNegated: prefix.isNegated }
-    : prefix
-}
-
-function readCue(clause, match) {
-  const { tokens, hasOccasion } = clause
-  const { type, kind } = match.value
-  const { personIndex, isNegated } = readRemarkPrefix(clause, match)
-  if (type === 'identity' && !describesPerson(clause, match, personIndex)) return []
-
-  const member = findMember(tokens, personIndex)
-  const isOwnMealChoice = kind === 'diet' && hasOccasion && member === null
-  const isPast = hasPhrase(pastIndex, tokens.slice(0, personIndex + 1))
-  if (isNegated || isPast || isOwnMealChoice) return []
-  return readSubjects(clause, match).map(subject => ({ kind, subject, member }))
+/** Returns the last list of foods in `clause`. */
+function readLastList({ tokens, terms }) {
+  return terms.length === 0 ? [] : readTermsBefore(tokens, terms, { startIndex: terms.at(-1).endIndex })
 }
 
 /**
- * @param {import('./clauses').Clause} clause
- * @returns {RuleHint[]}
+ * Finds the foods for a reason that names none: those that the message excludes ("no sesame, Maya's allergic"), or for
+ * a medical reason the nearest ones ("I love peanuts but my son is allergic to them").
  */
-export function findClauseRuleHints(clause) {
-  const matches = findPhrases(cueIndex, clause.tokens)
-  if (matches.length === 0) return []
-  const terms = findTerms(clause.tokens)
-  return matches.flatMap(match => readCue({ ...clause, terms, matches }, match))
+function readImpliedTerms(clause, { value: cue, endIndex }, clauses) {
+  const { tokens } = clause
+  const hasOtherCause =
+    CAUSE_PREPOSITIONS.has(getTerm(tokens, endIndex)) && !FOOD_PRONOUNS.has(getTerm(tokens, endIndex + 1))
+  if (hasOtherCause) return []
+  const excludedTerms = clauses.flatMap(other => findExcludedTerms(other.tokens))
+  if (excludedTerms.length > 0 || !cue.takesNearestFood) return excludedTerms
+  const clauseIndex = clauses.indexOf(clause)
+  return readLastList(clause.terms.length > 0 || clauseIndex === 0 ? clause : clauses[clauseIndex - 1])
+}
+
+function readTerms(clause, match, clauses) {
+  const { type } = match.value
+  if (type === 'suffix') return readTermsBefore(clause.tokens, clause.terms, match)
+  if (type === 'reason') return readImpliedTerms(clause, match, clauses)
+  const terms = readTermsAfter(clause.tokens, clause.terms, match)
+  const hasReason = clauses.some(other => other.matches.some(({ value }) => value.type === 'reason'))
+  return terms.filter(term => type !== 'abstention' || hasReason || term.groupKey || DIETS_BY_FOOD_NAME.has(term.name))
+}
+
+function readSubjects(clause, match, clauses) {
+  const cue = match.value
+  if (cue.type === 'identity') return describesPerson(clause, match) ? splitList(cue.subjects) : []
+  return readTerms(clause, match, clauses).map(
+    ({ name }) => (cue.kind === 'diet' && DIETS_BY_FOOD_NAME.get(name)) || name,
+  )
+}
+
+function readCue(clause, match, clauses) {
+  const { tokens, terms, hasOccasion } = clause
+  const { type, kind, isLasting } = match.value
+  const { startIndex } = (type !== 'prefix' && readTermsBefore(tokens, terms, match)[0]) || match
+  const member = findMember(tokens, findPersonIndex(tokens, startIndex))
+  const isOwnMealChoice = kind === 'diet' && hasOccasion && member === null && !isLasting
+  if (isOwnMealChoice || readPredicatePrefix(tokens, startIndex).isNegated) return []
+  return readSubjects(clause, match, clauses).map(subject => ({ kind, subject, member }))
+}
+
+/** A cue with `fallback` that has no food beside it is read as that instead: "allergic to them". */
+function applyFallback(tokens, terms, match) {
+  const { type, fallback } = match.value
+  const readAdjacentTerms = type === 'prefix' ? readTermsAfter : readTermsBefore
+  if (!fallback || readAdjacentTerms(tokens, terms, match).length > 0) return match
+  return { ...match, value: fallback, endIndex: type === 'prefix' ? match.endIndex - 1 : match.endIndex }
+}
+
+/** Whether a question is about nobody: "how common are sesame allergies?", but not "is it OK for a nut allergy?". */
+function isGeneralQuestion({ tokens, isQuestion }) {
+  const hasBeneficiary = tokens.some(({ normalized }) => normalized === 'for' || normalized === 'with')
+  return isQuestion && !hasBeneficiary && findPersonIndex(tokens, tokens.length) === -1
+}
+
+function analyzeClause(clause) {
+  const { tokens } = clause
+  const matches = findPhrases(cueIndex, tokens)
+  const terms = findTerms(tokens).filter(
+    term => !matches.some(match => isInRange(match, term.startIndex) && term.endIndex <= match.endIndex),
+  )
+  // "Kosher" in "kosher salt" is part of a name.
+  const cueMatches = matches.filter(match => !terms.some(term => isInRange(term, match.endIndex - 1)))
+  return { ...clause, terms, matches: cueMatches.map(match => applyFallback(tokens, terms, match)) }
+}
+
+/**
+ * @param {import('./clauses').Clause[]} messageClauses
+ * @returns {RuleHint[][]} The hints of each clause.
+ */
+export function listClauseRuleHints(messageClauses) {
+  const clauses = messageClauses.map(analyzeClause)
+  const hasVisitor = clauses.some(({ tokens }) => hasPhrase(diningIndex, tokens))
+  const readClauses = isReason =>
+    clauses.map(clause => {
+      if ((clause.isAboutOutsider && !hasVisitor) || isGeneralQuestion(clause) || hasPhrase(pastIndex, clause.tokens)) {
+        return []
+      }
+      const matches = clause.matches.filter(match => (match.value.type === 'reason') === isReason)
+      return matches.flatMap(match => readCue(clause, match, clauses))
+    })
+  // Beside a stated rule, a reason such as "I carry an EpiPen" is about that rule.
+  const statedHints = readClauses(false)
+  return statedHints.some(hints => hints.length > 0) ? statedHints : readClauses(true)
 }
 
 /**
@@ -130,6 +141,6 @@ export function findClauseRuleHints(clause) {
  * @returns {RuleHint[]}
  */
 export function findRuleHints(text) {
-  const hints = splitClauses(text).flatMap(findClauseRuleHints)
+  const hints = listClauseRuleHints(splitClauses(text)).flat()
   return [...new Map(hints.map(hint => [JSON.stringify(hint), hint])).values()]
 }

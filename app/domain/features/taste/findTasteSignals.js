@@ -1,31 +1,55 @@
+import { isRuledOut } from '../rules/isRuledOut'
 import { splitClauses } from './clauses'
-import { findClauseRuleHints } from './findRuleHints'
+import { listClauseRuleHints } from './findRuleHints'
 import { readTasteCues } from './readTasteCues'
 import { findTasteSubjects } from './tasteSubjects'
 
 /**
- * Evidence for one taste. `weight` is between 0 and 1: high for an opinion, low for a request.
- * @typedef {{ kind: 'like' | 'dislike', subject: string, weight: number }} TasteSignal
+ * Evidence for one taste.
+ * @typedef {object} TasteSignal
+ * @property {'like' | 'dislike'} kind
+ * @property {string} subject
+ * @property {number} weight Between 0 and 1: high for an opinion, low for a request.
+ * @property {boolean} isOpinion False for a request or a swap, which may have reasons other than taste.
  */
 
+/** How many clauses back a pronoun can refer. */
+const MAX_ANTECEDENT_DISTANCE = 2
+
+/** Splits `text` into clauses, each with its rule `hints`. */
+function analyzeClauses(text) {
+  const clauses = splitClauses(text)
+  return listClauseRuleHints(clauses).map((hints, index) => ({ ...clauses[index], hints }))
+}
+
+function isAboutHouseholdTaste({ hasOccasion, isAboutVisitor, isAboutOutsider, hints }) {
+  return !hasOccasion && !isAboutVisitor && !isAboutOutsider && hints.length === 0
+}
+
 function hasReasonOtherThanTaste(clause) {
-  return clause.hasOccasion || clause.hasCircumstance || findClauseRuleHints(clause).length > 0
+  return clause.hasCircumstance || !isAboutHouseholdTaste(clause)
 }
 
 /** A reason anywhere in the message explains its requests: "I'm out of basil. Use mint instead of it." */
 function findMessageSignals(text) {
-  const clauses = splitClauses(text)
-  const tasteClauses = clauses.filter(clause => !hasReasonOtherThanTaste(clause))
-  return tasteClauses
-    .filter(clause => !clause.isQuestion)
-    .flatMap(clause => readTasteCues(clause.tokens))
-    .filter(cue => cue.isOpinion || tasteClauses.length === clauses.length)
-    .flatMap(cue => cue.signals)
+  const clauses = analyzeClauses(text)
+  const hints = clauses.flatMap(clause => clause.hints)
+  const hasReason = clauses.some(hasReasonOtherThanTaste)
+  const readClause = (clause, index) =>
+    isAboutHouseholdTaste(clause) && !clause.isQuestion
+      ? readTasteCues(
+          clause.tokens,
+          clauses.slice(Math.max(0, index - MAX_ANTECEDENT_DISTANCE), index).flatMap(other => other.tokens),
+        ).flat()
+      : []
+  return clauses
+    .flatMap(readClause)
+    .filter(signal => (signal.isOpinion || !hasReason) && !isRuledOut(signal.subject, hints))
 }
 
 function listExplainedSubjects(userMessages) {
   return userMessages
-    .map(splitClauses)
+    .map(analyzeClauses)
     .filter(clauses => clauses.some(hasReasonOtherThanTaste))
     .flatMap(clauses => clauses.flatMap(clause => findTasteSubjects(clause.tokens)))
     .map(range => range.subject)
@@ -33,9 +57,9 @@ function listExplainedSubjects(userMessages) {
 
 /** Only the first instruction of a change is the user's choice. The rest compensates for it. */
 function findChangeSignals(text, userMessages) {
-  const clauses = splitClauses(text)
+  const clauses = analyzeClauses(text)
   if (clauses.some(hasReasonOtherThanTaste)) return []
-  const signals = clauses.flatMap(clause => readTasteCues(clause.tokens))[0]?.signals ?? []
+  const signals = clauses.flatMap(clause => readTasteCues(clause.tokens))[0] ?? []
   const explainedSubjects = listExplainedSubjects(userMessages)
   return signals.some(signal => explainedSubjects.includes(signal.subject)) ? [] : signals
 }

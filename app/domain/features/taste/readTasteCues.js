@@ -1,29 +1,36 @@
 import { buildPhraseIndex, findPhrases } from '../../text/findPhrases'
 import { selectNegatedRanges } from '../../text/negation'
 import { matchPhrase } from '../../text/phraseIndex'
+import { getTerm, hasLemma } from '../../text/tokenQueries'
 import { splitList } from '../../text/wordLists'
-import { isPersonToken, readPredicatePrefix } from './clauses'
-import { EXCEPTION_PHRASES } from './clauseWords'
+import { isAuxiliary, isPersonToken, readPredicatePrefix } from './clauses'
+import { EXCEPTION_PHRASES, NEGATION_WORDS } from './clauseWords'
 import { findTasteSubjects } from './tasteSubjects'
 import {
+  ANAPHORIC_OBJECTS,
+  CLAUSAL_COMPLEMENTS,
   CONJUNCTIONS,
   COPULA_WORDS,
+  LINKING_WORDS,
   LIST_FILLER_WORDS,
   PREPOSITION_CUES,
+  SUBJECT_PRONOUNS,
   TASTE_CUES,
   THIRD_PERSON_AUXILIARIES,
   WEIGHTS,
 } from './tasteWords'
 
+const PARTICIPLE = /[^e]ed$/
 const OPPOSITE_KINDS = { like: 'dislike', dislike: 'like' }
 
 const cueIndex = buildPhraseIndex(TASTE_CUES.map(cue => [splitList(cue.phrases), cue]))
 const exceptionIndex = buildPhraseIndex([[EXCEPTION_PHRASES]])
+const anaphorIndex = buildPhraseIndex([[ANAPHORIC_OBJECTS]])
 
 /** A comma before the first item ends the phrase: "No, chicken". */
 function isListFiller(token, isAfterItem) {
   if (token.text === ',') return isAfterItem
-  return token.type === 'number' || LIST_FILLER_WORDS.has(token.lemma)
+  return token.type === 'number' || PARTICIPLE.test(token.normalized) || LIST_FILLER_WORDS.has(token.lemma)
 }
 
 /** "I don't love it" is a plain dislike, while "I don't hate it" is barely a like. */
@@ -64,7 +71,7 @@ function hasPerson(tokens, startIndex, { personIndex, isNegated }) {
   const verb = tokens[startIndex].normalized
   if (!person || CONJUNCTIONS.has(person.normalized)) return isNegated || !PREPOSITION_CUES.has(verb)
   const isThirdPerson = verb.endsWith('s') || THIRD_PERSON_AUXILIARIES.has(tokens[personIndex + 1].normalized)
-  return isPersonToken(person) || isThirdPerson
+  return isPersonToken(person) || isThirdPerson || person.normalized === 'here'
 }
 
 function readSwap({ tokens, ranges }) {
@@ -85,25 +92,73 @@ function readNounCue(clause, startIndex, cue) {
   return isNegated ? signals.map(signal => ({ ...signal, ...negateOpinion(cue) })) : signals
 }
 
-function readCue(clause, { value: cue, startIndex, endIndex }) {
+/** Reads the last list of foods before `endIndex`, or else the last one of the clause before. */
+function readAntecedent(clause, endIndex, opinion) {
+  const range = clause.ranges.findLast(candidate => candidate.endIndex <= endIndex)
+  if (range) return readListBefore(clause, range.endIndex, opinion)
+  return clause.previous ? readAntecedent(clause.previous, Infinity, opinion) : []
+}
+
+/** Reads the foods of a verb with no food after it: "I hate the stuff", "dill is the one herb I can't abide". */
+function readEarlierObject(clause, { startIndex, endIndex }, opinion) {
+  const { tokens, ranges } = clause
+  const anaphor = matchPhrase(anaphorIndex, tokens, endIndex)
+  if (anaphor) {
+    return CLAUSAL_COMPLEMENTS.has(getTerm(tokens, anaphor.endIndex)) ? [] : readAntecedent(clause, startIndex, opinion)
+  }
+  const subject = ranges.find(range => range.endIndex < startIndex && COPULA_WORDS.has(getTerm(tokens, range.endIndex)))
+  return subject && tokens[endIndex]?.type !== 'word' ? readListBefore(clause, subject.endIndex, opinion) : []
+}
+
+function isLinkingToken({ normalized, lemma }) {
+  return isAuxiliary(normalized) || NEGATION_WORDS.has(normalized) || LINKING_WORDS.has(lemma)
+}
+
+/** Reads "olives are just gross", "it's my favourite" and "our favourite herb is dill". */
+function readPredicateCue(clause, { value: cue, startIndex, endIndex }) {
+  const { tokens, ranges } = clause
+  let linkIndex = startIndex
+  const isAfterFood = () => ranges.some(range => range.endIndex === linkIndex)
+  while (
+    linkIndex > 0 &&
+    !isAfterFood() &&
+    (isLinkingToken(tokens[linkIndex - 1]) || isPersonToken(tokens[linkIndex - 1]))
+  )
+    linkIndex--
+  const linkTokens = tokens.slice(linkIndex, startIndex)
+  const opinion = hasLemma(linkTokens, NEGATION_WORDS) ? negateOpinion(cue) : cue
+  if (isAfterFood()) return readListBefore(clause, linkIndex, opinion)
+  if (hasLemma(linkTokens, SUBJECT_PRONOUNS)) return readAntecedent(clause, linkIndex, opinion)
+  const copulaIndex = [endIndex, endIndex + 1].find(index => COPULA_WORDS.has(getTerm(tokens, index)))
+  return copulaIndex && linkTokens.length > 0 ? readListAfter(clause, copulaIndex + 1, opinion) : []
+}
+
+function readCue(clause, match) {
+  const { value: cue, startIndex, endIndex } = match
   if (cue.type === 'swap') return readSwap(clause)
   if (cue.type === 'noun') return readNounCue(clause, startIndex, cue)
+  if (cue.type === 'predicate') return readPredicateCue(clause, match)
   const prefix = readPredicatePrefix(clause.tokens, startIndex)
   const opinion = prefix.isNegated ? negateOpinion(cue) : cue
-  if (cue.type === 'predicate') return readListBefore(clause, prefix.personIndex + 1, opinion)
   if (cue.type === 'verb' && !hasPerson(clause.tokens, startIndex, prefix)) return []
-  return readListAfter(clause, endIndex, opinion)
+  const signals = readListAfter(clause, endIndex, opinion)
+  return signals.length === 0 && cue.type === 'verb' ? readEarlierObject(clause, match, opinion) : signals
 }
 
 /**
  * Reads each phrase of TASTE_CUES in one clause, in order.
- * @returns {{ isOpinion: boolean, signals: import('./findTasteSignals').TasteSignal[] }[]} `isOpinion` is false for a
- *   request or a swap, which may have reasons other than taste.
+ * @param {object[]} [previousTokens] Those of the clauses before, which a pronoun may refer to.
+ * @returns {import('./findTasteSignals').TasteSignal[][]} The signals of each cue.
  */
-export function readTasteCues(tokens) {
-  const clause = { tokens, ranges: findTasteSubjects(tokens) }
-  return findPhrases(cueIndex, tokens).map(match => ({
-    isOpinion: match.value.type !== 'request' && match.value.type !== 'swap',
-    signals: readCue(clause, match),
-  }))
+export function readTasteCues(tokens, previousTokens) {
+  const previous = previousTokens && { tokens: previousTokens, ranges: findTasteSubjects(previousTokens) }
+  const matches = findPhrases(cueIndex, tokens)
+  // The nuts of "nuts about" are no food.
+  const ranges = findTasteSubjects(tokens).filter(
+    range => !matches.some(match => match.startIndex <= range.startIndex && range.endIndex <= match.endIndex),
+  )
+  return matches.map(match => {
+    const isOpinion = match.value.type !== 'request' && match.value.type !== 'swap'
+    return readCue({ tokens, ranges, previous }, match).map(signal => ({ ...signal, isOpinion }))
+  })
 }

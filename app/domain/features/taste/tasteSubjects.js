@@ -1,6 +1,7 @@
 import { findFoods } from '../../foods/findFoods'
+import { findQualifiers } from '../../foods/findQualifiers'
 import { buildPhraseIndex, findPhrases } from '../../text/findPhrases'
-import { compareRanges } from '../../text/tokenQueries'
+import { compareRanges, isInRange } from '../../text/tokenQueries'
 import { splitList } from '../../text/wordLists'
 import { CUISINE_PHRASES } from '../tags/tagWords'
 import { COMPOUND_PREPOSITIONS, PHRASES_BY_FLAVOR, PREPARATION_WORDS } from './tasteWords'
@@ -13,7 +14,12 @@ const flavorIndex = buildPhraseIndex([
 ])
 
 function findSimpleSubjects(tokens) {
-  const foods = findFoods(tokens).filter(match => match.food.family !== 'water')
+  const foodMatches = findFoods(tokens)
+  // The nut of "nut-free" is not asked for.
+  const claims = findQualifiers(tokens, foodMatches)
+  const foods = foodMatches.filter(
+    match => match.food.family !== 'water' && !claims.some(claim => isInRange(claim, match.endIndex - 1)),
+  )
   const flavors = findPhrases(flavorIndex, tokens).filter(
     flavor => !foods.some(food => food.startIndex < flavor.endIndex && flavor.startIndex < food.endIndex),
   )
