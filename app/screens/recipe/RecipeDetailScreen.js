@@ -5,6 +5,7 @@ import CookButton from '../../components/cooking/CookButton'
 import ButtonRow from '../../components/core/ButtonRow'
 import IconButton from '../../components/core/IconButton'
 import Screen from '../../components/core/Screen'
+import PlanButton from '../../components/planner/PlanButton'
 import FavoriteButton from '../../components/recipe/FavoriteButton'
 import MissingRecipe from '../../components/recipe/MissingRecipe'
 import RecipeMenuButton from '../../components/recipe/RecipeMenuButton'
@@ -34,6 +35,7 @@ function RecipeDetailScreen({ navigation, route }) {
   const footer = (
     <ButtonRow>
       <ChatButton recipe={recipe} />
+      <PlanButton recipe={recipe} />
       {hasLines(recipe.variant.recipeText) && <CookButton recipe={recipe} />}
     </ButtonRow>
   )
