@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font'
 import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
+import { setBackgroundColorAsync } from 'expo-system-ui'
 import { useEffect } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
@@ -20,7 +21,7 @@ SplashScreen.setOptions({ fade: true, duration: durations.fade })
 
 /** `children` are drawn over every screen, with access to the services and stores. */
 export default function App({ services, children }) {
-  const { paperTheme } = useTheme()
+  const { colors, paperTheme } = useTheme()
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES)
   const { stores, error, retry } = useStoreLoader(services)
   const isReady = Boolean((areFontsLoaded || fontError) && (stores || error))
@@ -28,6 +29,11 @@ export default function App({ services, children }) {
   useEffect(() => {
     if (isReady) SplashScreen.hide()
   }, [isReady])
+
+  // The native root view shows during rotation, and app.config.js can give it only the light colour.
+  useEffect(() => {
+    setBackgroundColorAsync(colors.background).catch(services.errorReporter.reportError)
+  }, [colors, services])
 
   if (!isReady) return null
 

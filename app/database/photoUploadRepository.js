@@ -1,5 +1,5 @@
 import { selectPhotoIds } from './photoRepository'
-import { insertRows } from './rows'
+import { upsertRow } from './rows'
 
 /**
  * A photo's copy on the server. `mediaId` equals `photoId`, or is null for a file that cannot be uploaded.
@@ -40,6 +40,11 @@ export function listLegacyUploads(database, accountId) {
   return database.getAll('SELECT * FROM photoUploads WHERE accountId = ? AND mediaId != photoId', [accountId])
 }
 
+export async function hasUpload(database, { accountId, photoId }) {
+  const sql = 'SELECT 1 FROM photoUploads WHERE accountId = ? AND photoId = ?'
+  return (await database.getFirst(sql, [accountId, photoId])) !== null
+}
+
 export async function hasQueuedDeletions(database) {
   return (await database.getFirst('SELECT 1 FROM photoDeletions LIMIT 1')) !== null
 }
@@ -61,8 +66,8 @@ export function recordServerCopies(database, accountId, mediaIds) {
 }
 
 /** @param {Upload} upload */
-export function insertUpload(database, upload) {
-  return insertRows(database, 'photoUploads', [upload])
+export function upsertUpload(database, upload) {
+  return upsertRow(database, 'photoUploads', upload)
 }
 
 export function deleteUpload(database, { accountId, photoId }) {

@@ -46,10 +46,8 @@ export class PhotoStore {
   /** Adds `photoId` to `urisByPhotoId`, and fetches the server's copy if the file is missing. */
   async loadPhoto(photoId) {
     if (this.urisByPhotoId.get(photoId)) return
-    const isFirstLoad = !this.urisByPhotoId.has(photoId)
-    if ((await this.refreshUri(photoId)) !== null || !isFirstLoad) return
-    this.uploadStore.markFileMissing()
-    await this.syncPhotos()
+    if (await this.refreshUri(photoId)) return
+    await this.uploadStore.requestCopy(photoId).catch(error => this.reportSyncError(error))
   }
 
   /** Resolves to null if the file is missing or unreadable. */

@@ -12,7 +12,19 @@ export function createFakeDocuments() {
     /** An incoming file carries its `bytes` in place of a URI. */
     async openDocument(file) {
       documents.openDocumentCount++
-      return { ...createMemoryDocument(file), close: () => documents.openDocumentCount-- }
+      const document = createMemoryDocument(file)
+      let isOpen = true
+      return {
+        ...document,
+        async readBytes(offset, length) {
+          if (!isOpen) throw new Error('File handle is closed')
+          return document.readBytes(offset, length)
+        },
+        close() {
+          isOpen = false
+          documents.openDocumentCount--
+        },
+      }
     },
 
     createDocument({ name }) {

@@ -55,8 +55,11 @@ export class PhotoUploadStore {
     return this.settingsStore.updateSettings({ isPhotoUploadAllowed, photoUploadAccountId: this.accountId })
   }
 
-  markFileMissing() {
+  /** Fetches the signed-in account's copy of a missing file, if it has one. */
+  async requestCopy(photoId) {
+    if (!(await uploadRepository.hasUpload(this.database, { accountId: this.accountId, photoId }))) return
     this.fetchedAccountIds.clear()
+    await this.processQueue()
   }
 
   /** Deletes before it uploads, which frees quota. Rejects at the first failed request; the rest stay queued. */
@@ -86,11 +89,11 @@ export class PhotoUploadStore {
     return this.apiClient
   }
 
-  /** discoverUploads then finds each copy under its photo's id, as any other install can. */
+  /** Another install can find a copy only under its photo's id. */
   async renameLegacyUploads(accountId) {
     for (const upload of await uploadRepository.listLegacyUploads(this.database, accountId)) {
       await renameMedia(this.getApiClient(accountId), upload.mediaId, upload.photoId)
-      await uploadRepository.deleteUpload(this.database, upload)
+      await uploadRepository.upsertUpload(this.database, { ...upload, mediaId: upload.photoId })
     }
   }
 
@@ -102,7 +105,8 @@ export class PhotoUploadStore {
     if (areAllChecked && !(await uploadRepository.hasQueuedDeletions(this.database))) return
 
     const mediaIds = await listMediaIds(this.getApiClient(accountId))
-    if ((await uploadRepository.recordServerCopies(this.database, accountId, mediaIds)) > 0) this.markFileMissing()
+    const newCopyCount = await uploadRepository.recordServerCopies(this.database, accountId, mediaIds)
+    if (newCopyCount > 0) this.fetchedAccountIds.clear()
     this.checkedPhotoIdsByAccountId.set(accountId, new Set(photoIds))
   }
 
@@ -131,7 +135,7 @@ export class PhotoUploadStore {
   }
 
   async uploadPhoto(accountId, photoId) {
-    const recordUpload = mediaId => uploadRepository.insertUpload(this.database, { accountId, photoId, mediaId })
+    const recordUpload = mediaId => uploadRepository.upsertUpload(this.database, { accountId, photoId, mediaId })
     try {
       const photoUri = await this.photoFiles.findPhotoUri(photoId)
       const filePart = photoUri && (await this.photoFiles.createUploadPart(photoUri))

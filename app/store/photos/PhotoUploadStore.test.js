@@ -2,7 +2,7 @@ import { createFakeMediaServer } from '../../../test/fakes/mediaServer'
 import { createTestStores, relaunchStores, saveRecipe, signIn } from '../../../test/testStores'
 import { ApiError } from '../../api/ApiError'
 import { addRecipePhotos } from '../../database/photoRepository'
-import { insertUpload } from '../../database/photoUploadRepository'
+import { upsertUpload } from '../../database/photoUploadRepository'
 
 const IMAGE = Uint8Array.of(0xff, 1)
 
@@ -236,13 +236,26 @@ describe('on a new install that has restored an uploaded photo', () => {
   })
 })
 
-test("a copy from version 1.0 gets its photo's id without another upload", async () => {
-  await addRecipeWithPhoto()
-  await insertUpload(stores.database, { accountId: 'account-1', photoId: 'photo-1', mediaId: 'media-1' })
-  server.getCopies().set('media-1', IMAGE)
+describe('a copy from version 1.0', () => {
+  let recipeId
 
-  expect(await syncPhotos()).toEqual(['PATCH /media/media-1'])
-  expect([...server.getCopies().keys()]).toEqual(['photo-1'])
+  beforeEach(async () => {
+    recipeId = await addRecipeWithPhoto()
+    await upsertUpload(stores.database, { accountId: 'account-1', photoId: 'photo-1', mediaId: 'media-1' })
+    server.getCopies().set('media-1', IMAGE)
+  })
+
+  test("gets its photo's id without another upload", async () => {
+    expect(await syncPhotos()).toEqual(['PATCH /media/media-1'])
+    expect([...server.getCopies().keys()]).toEqual(['photo-1'])
+  })
+
+  test('is deleted if its photo was removed first', async () => {
+    await stores.photoStore.removePhoto(recipeId, 'photo-1')
+    await syncPhotos()
+
+    expect([...server.getCopies().keys()]).toEqual([])
+  })
 })
 
 test('a photo that stays on the phone is looked up on the server only once', async () => {
