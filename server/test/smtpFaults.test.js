@@ -1,7 +1,7 @@
 import { once } from 'node:events'
 import { createServer } from 'node:net'
 import { expect, onTestFinished, test, vi } from 'vitest'
-import { SEND_TIMEOUT_MS } from '../src/auth/signInMailer.js'
+import { SEND_TIMEOUT_MS } from '../src/mail/mailer.js'
 import { dumpDatabase, queryDatabase } from './support/testDatabase.js'
 import { generateEmail, startScopedServer } from './support/testServer.js'
 import { startSmtpServer } from './support/testSmtpServer.js'
