@@ -49,7 +49,7 @@ function isPanGrease(tokens, { food, startIndex, endIndex }) {
 /** In "butter or oil" one listed food is enough. With neither listed, both are reported. */
 function isAlternative(tokens, phrases, index) {
   const { startIndex, endIndex } = phrases[index]
-  const isJoined = (token, neighbor) => ALTERNATIVE_JOINERS.has(token?.lemma) && !(neighbor && isUnlisted(neighbor))
+  const isJoined = (token, neighbor) => ALTERNATIVE_JOINERS.has(token?.lemma) && neighbor && !isUnlisted(neighbor)
   return isJoined(tokens[startIndex - 1], phrases[index - 1]) || isJoined(tokens[endIndex], phrases[index + 1])
 }
 

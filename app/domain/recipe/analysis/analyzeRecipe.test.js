@@ -86,6 +86,18 @@ describe('a reference', () => {
     expect(listLineIndexes(ingredients, 'Whisk together flour, sugar and eggs.')).toEqual([0, 1, 2])
   })
 
+  test('stays with the line in use when it only describes its state', () => {
+    const ingredients = ['2/3 cup brown sugar', '1 cup milk', '1/3 cup sugar']
+    expect(listLineIndexes(ingredients, 'Warm the brown sugar and milk.', 'Stir until the sugar dissolves.')).toEqual([
+      0,
+    ])
+  })
+
+  test('takes one of two distant lines for a plural', () => {
+    const ingredients = ['2 red chillies', '1 lime', '1 tbsp fish sauce', '1 tsp sugar', '4 Thai chillies']
+    expect(listLineIndexes(ingredients, 'Blend the chillies and lime.')).toEqual([0, 1])
+  })
+
   test('skips a line that an earlier step has taken whole', () => {
     const ingredients = ['1 cup granulated sugar', '2 eggs', '1 cup powdered sugar']
     expect(listLineIndexes(ingredients, 'Beat the sugar and eggs.', 'Dust with the sugar.')).toEqual([2])

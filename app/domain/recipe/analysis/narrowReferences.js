@@ -1,129 +1,148 @@
 import { narrowItems } from '../../../lib/collections'
-import { getFoodLineage } from '../../foods/foodTable'
-import { PHRASE_BOUNDARIES } from '../../parsing/amounts/phraseWords'
+import { GENERAL_NAMES_BY_FOOD_ID } from '../../foods/data/products'
 import { PARTITIVE_TERMS } from '../../parsing/steps/stepWords'
-import { readUnit } from '../../parsing/units/units'
-import { getPreviousTerm, getTokensBefore, hasLemma, isPlural, skipTerm } from '../../text/tokenQueries'
-import { DIVIDED_LINE_WORDS, PORTION_WORDS, REMAINDER_WORDS } from './referenceWords'
+import { getPreviousTerm, isPlural } from '../../text/tokenQueries'
+import { getPurposeStem, isDivided, isPortion, isRemainder, narrowByText } from './narrowByText'
+import { CONDITION_WORDS } from './referenceWords'
+import { listPrecedingWords } from './wordSenses'
 
-/** @import { Ingredient, Sentence } from '../types' */
+/** @import { Ingredient, Sentence, StepPhrase } from '../types' */
 
 /**
  * What the steps do with the listed lines.
  * @typedef {object} LineUsage
- * @property {Set<Ingredient>} namedLines The lines that some phrase singles out by its own words.
- * @property {Map<Ingredient, object>} lastPhrasesByLine The last phrase that may mean each line.
- * @property {Set<Ingredient>} portionedLines The lines of which a step has taken a part.
- * @property {Map<Ingredient, object>} stepsBySpentLine The step that took each line whole, or took the rest of it.
+ * @property {Map<number, { sentenceIndex: number, startIndex: number }>} firstUsesByPosition Where a phrase first
+ *   singles out each line, by `getListPosition`.
+ * @property {Map<Ingredient, StepPhrase>} lastPhrasesByLine The last phrase that may mean each line.
+ * @property {Map<Ingredient, { sentenceIndex: number, step: object, isSpent: boolean }>} latestUsesByLine Up to the current phrase.
  */
 
-/** Bounds the work for a phrase. No real recipe lists one food more often. */
-const MAX_LINE_COUNT = 6
-const STEM_LENGTH = 3
-/** From the first word to the last of "remaining 1 cup of the cheese". */
-const REMAINDER_DISTANCE = 5
+// Costs are in sentences.
+const NEIGHBOR_OFFSETS = [-3, -2, -1, 1, 2, 3]
+const COST_PER_LINE = 0.5
+const OUT_OF_ORDER_COST = 0.75
+const UNKNOWN_POSITION_COST = 2
+const MAX_POSITION_COST = 8
+/** For a line that is spent, or that follows an unused line of the same food. */
+const OUT_OF_TURN_COST = 2
+const OTHER_KIND_COST = 1
+const LAST_CHANCE_COST = -2
+const MAX_GROUP_DISTANCE = 2
+const MAX_PART_LINE_COUNT = 10_000
 
 function isReference({ role }) {
   return role === 'reference'
 }
 
-function hasSameAmount(line, { measure, unit }) {
-  return line.amounts.some(amount => amount.unit === unit && amount.measure.value.equals(measure.value))
+function getListPosition({ location }) {
+  return location.partIndex * MAX_PART_LINE_COUNT + location.lineIndex
 }
 
-function isDivided(line) {
-  return hasLemma(line.tokens, DIVIDED_LINE_WORDS)
+function findCheapest(lines, getCost) {
+  const costs = lines.map(getCost)
+  return lines[costs.indexOf(Math.min(...costs))]
 }
 
-/** Returns "bru" for "1 egg, for brushing", which "brush" also starts with. Null for a line that states no purpose. */
-function getPurposeStem({ tokens }) {
-  const index = tokens.findLastIndex(({ lemma }) => lemma === 'for' || lemma === 'to')
-  const token = index > 0 ? tokens[skipTerm(tokens, index + 1, 'the')] : undefined
-  return token?.type === 'word' ? token.lemma.slice(0, STEM_LENGTH) : null
-}
-
-function hasPurposeIn(tokens, line) {
-  const stem = getPurposeStem(line)
-  return stem !== null && tokens.some(token => token.lemma.startsWith(stem))
-}
-
-function isRemainder(tokens, { startIndex }) {
-  return hasLemma(getTokensBefore(tokens, startIndex, REMAINDER_DISTANCE), REMAINDER_WORDS)
-}
-
-function isPortion(tokens, { startIndex, amount, lines }) {
-  if (amount) return !lines.every(line => hasSameAmount(line, amount) && !isDivided(line))
-  return PORTION_WORDS.has(getPreviousTerm(tokens, startIndex, PARTITIVE_TERMS))
-}
-
-/** Narrows by what the step says: the words of the phrase, then its amount, then its section or purpose. */
-function narrowByText({ tokens, step }, { food, startIndex, amount, lines }) {
-  const modifier = tokens[startIndex - 1]
-  const hasModifier =
-    modifier?.type === 'word' && !PHRASE_BOUNDARIES.has(modifier.lemma) && !readUnit(tokens, startIndex - 1)
-  const predicates = [
-    line => getFoodLineage(line.food).includes(food) || line.foods.length === 1,
-    hasModifier && (line => line.tokens.some(token => token.lemma === modifier.lemma)),
-    isRemainder(tokens, { startIndex }) && isDivided,
-    amount && (line => hasSameAmount(line, amount)),
-    step.sectionWords.length > 0 && (line => line.sectionWords.some(word => step.sectionWords.includes(word))),
-    line => hasPurposeIn(tokens, line),
-  ]
-  return predicates.filter(Boolean).reduce(narrowItems, lines.slice(0, MAX_LINE_COUNT))
-}
-
-/** A sentence takes lines that stand together in the list, usually in the list's order. */
-function selectNearestLines(lines, phrase, anchors) {
-  const getDistance = (line, anchor) => {
-    const offset = line.location.lineIndex - anchor.lines[0].location.lineIndex
-    const isInOrder = offset * (phrase.startIndex - anchor.startIndex) >= 0
-    return Math.abs(offset) * (isInOrder ? 1 : 2)
+/** A recipe lists its lines in the order of use, so a line is due when its neighbours in the list are first used. */
+function getPositionCost(line, { sentenceIndex, phrase }, { firstUsesByPosition }) {
+  let minCost = Infinity
+  for (const offset of NEIGHBOR_OFFSETS) {
+    const use = firstUsesByPosition.get(getListPosition(line) + offset)
+    if (!use) continue
+    const delay = use.sentenceIndex - sentenceIndex
+    const isInOrder = (delay || use.startIndex - phrase.startIndex) * offset > 0
+    minCost = Math.min(
+      minCost,
+      Math.abs(delay) + Math.abs(offset) * COST_PER_LINE + (isInOrder ? 0 : OUT_OF_ORDER_COST),
+    )
   }
-  const distances = lines.map(line => anchors.reduce((sum, anchor) => sum + getDistance(line, anchor), 0))
-  const minDistance = Math.min(...distances)
-  return lines.filter((line, index) => distances[index] === minDistance)
+  return minCost === Infinity ? UNKNOWN_POSITION_COST : Math.min(minCost, MAX_POSITION_COST)
 }
 
-/** Narrows by order: a recipe lists its lines in the order of use, and a line that a step has taken whole is spent. */
-function narrowByOrder({ tokens, step }, phrase, anchors, usage) {
-  const { namedLines, lastPhrasesByLine, portionedLines, stepsBySpentLine } = usage
-  const hasSeveralNames = phrase.lines.some(line => line.name !== phrase.lines[0].name)
-  const isGroup = hasSeveralNames && isPlural(tokens[phrase.endIndex - 1])
-  const unspentLines = phrase.lines.filter(line => !stepsBySpentLine.has(line))
-  const stepLines = phrase.lines.filter(line => stepsBySpentLine.get(line) === step)
-  // "Add the butter. Stir until the butter melts."
-  if (stepLines.length > 0 && anchors.length === 0 && !phrase.amount) return { lines: stepLines }
-  if (unspentLines.length === 0) return { lines: isGroup ? phrase.lines : phrase.lines.slice(-1) }
-
-  const startedLines = unspentLines.filter(line => portionedLines.has(line))
-  if (startedLines.length > 0) return { lines: startedLines.slice(0, 1) }
-
-  const lines = narrowItems(unspentLines, line => !namedLines.has(line))
-  if (isGroup || lines.length === 1) return { lines }
-  const isLastUse = lines.every(line => lastPhrasesByLine.get(line) === phrase)
-  const areAdjacent = lines.at(-1).location.lineIndex - lines[0].location.lineIndex < lines.length
-  const nearbyLines = areAdjacent ? lines : selectNearestLines(lines, phrase, anchors)
-  const nearestLines = narrowItems(nearbyLines, line => getPurposeStem(line) === null)
-  if (isLastUse && nearestLines.length > 1) return { lines: nearestLines, isChoice: true }
-  return { lines: nearestLines.slice(0, 1) }
+function areAdjacent(lines) {
+  return getListPosition(lines.at(-1)) - getListPosition(lines[0]) < lines.length
 }
 
-function narrowSentence(sentence, usage) {
-  const references = sentence.phrases.filter(isReference)
-  const anchors = references.filter(({ lines }) => lines.length === 1 && !usage.stepsBySpentLine.has(lines[0]))
-  for (const phrase of references) {
-    if (phrase.lines.length > 1) Object.assign(phrase, narrowByOrder(sentence, phrase, anchors, usage))
-    phrase.isPortion = isPortion(sentence.tokens, phrase)
+/** "The sugars" and "both kinds of sugar" are several lines. "The onions" may be one. */
+function namesSeveralKinds({ tokens, phrase: { startIndex, endIndex, lines } }) {
+  if (listPrecedingWords(tokens, { startIndex }).includes('both')) return true
+  const noun = tokens[endIndex - 1]
+  const isCountable = line => line.unit === null || line.tokens.some(token => token.normalized === noun.normalized)
+  return isPlural(noun) && !lines.some(isCountable)
+}
+
+/** Returns `line` with the other kinds of its food that stand beside it, if the phrase can mean several. */
+function expandToGroup(line, reference) {
+  const { tokens, phrase } = reference
+  const otherLines = phrase.lines.filter(other => other.name !== line.name && other.food?.family === line.food?.family)
+  const getDistance = other => Math.abs(getListPosition(other) - getListPosition(line))
+  const isGroup = namesSeveralKinds(reference)
+  if (!isGroup && !isPlural(tokens[phrase.endIndex - 1])) return [line]
+  const maxDistance = Math.max(MAX_GROUP_DISTANCE, isGroup ? Math.min(...otherLines.map(getDistance)) : 0)
+  return phrase.lines.filter(
+    other => other === line || (otherLines.includes(other) && getDistance(other) <= maxDistance),
+  )
+}
+
+/** "Sugar" is more likely the granulated sugar than the brown. */
+function isPlainKind({ foods }, { food }) {
+  return foods.some(kind => kind === food || GENERAL_NAMES_BY_FOOD_ID.get(kind.id) === food?.id)
+}
+
+/** Whether the phrase describes a food that is already in use: "until the sugar dissolves". */
+function isBackReference({ tokens, phrase }) {
+  return phrase.amount === null && CONDITION_WORDS.has(getPreviousTerm(tokens, phrase.startIndex, PARTITIVE_TERMS))
+}
+
+/** Returns the most likely line, or several if nothing tells them apart. */
+function selectLikelyLines(reference, usage) {
+  const { phrase, sentenceIndex, step, tokens } = reference
+  const { firstUsesByPosition, lastPhrasesByLine, latestUsesByLine } = usage
+  const usedLines = phrase.lines.filter(line => latestUsesByLine.has(line))
+  const getAge = line => sentenceIndex - latestUsesByLine.get(line).sentenceIndex
+  const latestLine = findCheapest(usedLines, getAge)
+  if (latestLine && isBackReference(reference)) return [latestLine]
+  const startedLine = usedLines.find(line => !latestUsesByLine.get(line).isSpent)
+  if (startedLine && isRemainder(tokens, phrase)) return [startedLine]
+
+  // Every line is used somewhere, so one that no later phrase can mean is probably used here.
+  const unusedLines = narrowItems(
+    phrase.lines.filter(line => !firstUsesByPosition.has(getListPosition(line))),
+    line => getPurposeStem(line) === null || !areAdjacent(phrase.lines),
+  )
+  const dueLines = unusedLines.filter(line => lastPhrasesByLine.get(line) === phrase)
+  const isEquallyPlain = line => isPlainKind(line, phrase) === isPlainKind(dueLines[0], phrase)
+  if (dueLines.length > 1 && areAdjacent(dueLines) && dueLines.every(isEquallyPlain)) return dueLines
+
+  const getCost = line => {
+    const isRepeated = line === latestLine && phrase.amount === null && latestUsesByLine.get(line).step === step
+    if (isRepeated) return Math.min(getAge(line), MAX_POSITION_COST)
+    const turnCost = line === startedLine || line === unusedLines[0] ? 0 : OUT_OF_TURN_COST
+    const kindCost = isPlainKind(line, phrase) ? 0 : OTHER_KIND_COST
+    return getPositionCost(line, reference, usage) + kindCost + (dueLines.includes(line) ? LAST_CHANCE_COST : turnCost)
   }
-  for (const phrase of references.filter(({ isChoice }) => !isChoice)) {
-    for (const line of phrase.lines) {
-      const leavesSome =
-        (phrase.isPortion || isDivided(line)) &&
-        !usage.portionedLines.has(line) &&
-        !isRemainder(sentence.tokens, phrase)
-      if (leavesSome) usage.portionedLines.add(line)
-      else usage.stepsBySpentLine.set(line, sentence.step)
-    }
+  return [findCheapest(phrase.lines, getCost)]
+}
+
+function narrowByOrder(reference, usage) {
+  const lines = selectLikelyLines(reference, usage)
+  const groupLines = expandToGroup(lines[0], reference)
+  return groupLines.length > 1 ? { lines: groupLines } : { lines, isChoice: lines.length > 1 }
+}
+
+function recordFirstUse({ sentenceIndex, phrase }, { firstUsesByPosition }) {
+  for (const position of phrase.lines.map(getListPosition)) {
+    if (!firstUsesByPosition.has(position))
+      firstUsesByPosition.set(position, { sentenceIndex, startIndex: phrase.startIndex })
+  }
+}
+
+function recordUse(reference, usage) {
+  const { sentenceIndex, step, tokens, phrase } = reference
+  recordFirstUse(reference, usage)
+  for (const line of phrase.lines) {
+    const isSpent = !(phrase.isPortion || isDivided(line)) || isRemainder(tokens, phrase)
+    usage.latestUsesByLine.set(line, { sentenceIndex, step, isSpent })
   }
 }
 
@@ -132,19 +151,21 @@ function narrowSentence(sentence, usage) {
  * @param {Sentence[]} sentences
  */
 export function narrowReferences(sentences) {
+  const references = sentences.flatMap(({ step, tokens, phrases }, sentenceIndex) =>
+    phrases.filter(isReference).map(phrase => ({ step, tokens, sentenceIndex, phrase })),
+  )
   /** @type {LineUsage} */
-  const usage = {
-    namedLines: new Set(),
-    lastPhrasesByLine: new Map(),
-    portionedLines: new Set(),
-    stepsBySpentLine: new Map(),
+  const usage = { firstUsesByPosition: new Map(), lastPhrasesByLine: new Map(), latestUsesByLine: new Map() }
+  for (const reference of references) {
+    const { phrase } = reference
+    if (phrase.lines.length > 1) phrase.lines = narrowByText(reference, phrase)
+    if (phrase.lines.length === 1) recordFirstUse(reference, usage)
+    else if (!isBackReference(reference)) phrase.lines.forEach(line => usage.lastPhrasesByLine.set(line, phrase))
   }
-  for (const sentence of sentences) {
-    for (const phrase of sentence.phrases.filter(isReference)) {
-      if (phrase.lines.length > 1) phrase.lines = narrowByText(sentence, phrase)
-      if (phrase.lines.length === 1) usage.namedLines.add(phrase.lines[0])
-      for (const line of phrase.lines) usage.lastPhrasesByLine.set(line, phrase)
-    }
+  for (const reference of references) {
+    const { tokens, phrase } = reference
+    if (phrase.lines.length > 1) Object.assign(phrase, narrowByOrder(reference, usage))
+    phrase.isPortion = isPortion(tokens, phrase)
+    if (!phrase.isChoice) recordUse(reference, usage)
   }
-  for (const sentence of sentences) narrowSentence(sentence, usage)
 }

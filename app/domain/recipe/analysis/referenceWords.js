@@ -40,3 +40,6 @@ export const PORTION_WORDS = createWordSet(
 export const DIVIDED_LINE_WORDS = createWordSet('divided reserve reserved separated')
 
 export const REMAINDER_WORDS = createWordSet('remainder remaining rest')
+
+/** Before a food, these describe its state and do not add it. */
+export const CONDITION_WORDS = createWordSet('after as excess if once so till until when while')

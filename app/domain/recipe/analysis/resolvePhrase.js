@@ -1,7 +1,8 @@
 import { groupByKeys, narrowItems } from '../../../lib/collections'
 import { memoize } from '../../../lib/memoize'
-import { getFoodLineage, hasTrait } from '../../foods/foodTable'
+import { getFoodLineage, hasTrait, isKindOf } from '../../foods/foodTable'
 import { getComposition } from '../../foods/getComposition'
+import { isPlural } from '../../text/tokenQueries'
 import { CUT_WORDS, PART_WORDS, STATE_WORDS } from './referenceWords'
 
 /**
@@ -93,9 +94,11 @@ function findKinds(scope, food, { lemma }) {
 function findBestLines(scope, food, tokens, coreWordLines) {
   const lastToken = tokens.at(-1)
   if (scope.linesByLineageId.has(food.id)) {
-    // "The sugar" is the line that says only "sugar"; "the sugars" also takes in the brown sugar.
-    if (lastToken.lemma !== lastToken.normalized) return scope.linesByLineageId.get(food.id)
-    return scope.linesByFoodId.get(food.id) ?? findKinds(scope, food, lastToken)
+    if (isPlural(lastToken)) return scope.linesByLineageId.get(food.id)
+    // With a line for the milk itself, "the milk" may also be the whole milk, but not the coconut milk.
+    const kindLines = findKinds(scope, food, lastToken)
+    const isTrueKind = line => line.foods.some(kind => kind.family === food.family && isKindOf(kind, food.id))
+    return scope.linesByFoodId.has(food.id) ? narrowItems(kindLines, isTrueKind) : kindLines
   }
   if (coreWordLines.length > 0) return coreWordLines
   if (tokens.length > 1 || !CUT_WORDS.has(lastToken.lemma)) return findByAncestor(scope, food)
