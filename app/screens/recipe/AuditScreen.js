@@ -5,6 +5,7 @@ import DraftChanges from '../../components/assistant/DraftChanges'
 import AssumedFields from '../../components/audit/AssumedFields'
 import DraftPreview from '../../components/audit/DraftPreview'
 import FindingList from '../../components/audit/FindingList'
+import UnplacedLinesNotice from '../../components/audit/UnplacedLinesNotice'
 import Button from '../../components/core/Button'
 import ButtonRow from '../../components/core/ButtonRow'
 import IconButton from '../../components/core/IconButton'
@@ -91,6 +92,7 @@ function AuditScreen({ navigation, route }) {
       <ScrollBody ref={scrollViewRef} hasColumns={showsPreview}>
         <AssumedFields fields={assumedFields} />
         <Text color='textMuted'>{summarizeReview(review)}</Text>
+        <UnplacedLinesNotice draft={draft} />
         <RuleWarnings violations={review.violations}>
           {isBlockedByRule && <Text isBold>The assistant’s version can’t be saved until this is edited out.</Text>}
           {firstViolation && (

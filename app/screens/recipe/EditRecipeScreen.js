@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { useState } from 'react'
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native'
 
+import UnplacedLinesNotice from '../../components/audit/UnplacedLinesNotice'
 import Button from '../../components/core/Button'
 import IconButton from '../../components/core/IconButton'
 import Notice from '../../components/core/Notice'
@@ -84,6 +85,7 @@ function EditRecipeScreen({ navigation, route }) {
         <DraftPhotoPanel draft={draft} />
         <ScrollBody style={styles.body} ref={scrollViewRef}>
           <SourceTextRow draft={draft} />
+          <UnplacedLinesNotice draft={draft} />
           <RecipeFields
             draft={draft}
             getValidationProps={path => ({ error: errors[path], ref: getFieldRef(path) })}

@@ -27,7 +27,8 @@ import { splitLines } from './splitLines'
  * @property {string[]} assistantLines The lines that the assistant wrote, in any field.
  * @property {{ title?: string, servings?: string }} assumedValues What `form` started with where an import had no value.
  * @property {string[]} agreedChangeIds The agreed changes that the draft applies.
- * @property {{ text: string, imageUrl: string | null, isExtractedByModel: boolean } | null} source What was imported.
+ * @property {{ text: string, imageUrl: string | null, isExtractedByModel: boolean, unplacedLineCount?: number } | null}
+ *   source What was imported. Unplaced lines are in the author's notes.
  */
 
 const EMPTY_RECIPE_TEXT = {
