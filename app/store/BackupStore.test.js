@@ -166,14 +166,14 @@ describe('making a backup', () => {
 test('after the app is killed during a restore, the next launch deletes only the uncommitted photos', async () => {
   await restoreBackup(stores, BACKUP)
   const { photoFiles } = stores.services
-  const committedPhotoIds = photoFiles.listPhotoIds()
+  const committedPhotoIds = await photoFiles.listPhotoIds()
   await new Promise(resolve => {
     runWithPhotoRollback(stores, addPhoto => new Promise(() => addPhoto(PHOTO_BYTES).then(resolve)))
   })
 
   await relaunchStores(stores)
 
-  expect(photoFiles.listPhotoIds()).toEqual(committedPhotoIds)
+  expect(await photoFiles.listPhotoIds()).toEqual(committedPhotoIds)
 })
 
 describe('a restore that cannot finish changes nothing', () => {
@@ -182,7 +182,7 @@ describe('a restore that cannot finish changes nothing', () => {
 
   async function expectEmptyApp() {
     expect(Object.keys(unpackBackup(await createBackup(stores)))).toEqual([MANIFEST])
-    expect(stores.services.photoFiles.listPhotoIds()).toEqual([])
+    expect(await stores.services.photoFiles.listPhotoIds()).toEqual([])
   }
 
   test.each([

@@ -279,5 +279,5 @@ test('a full disk stops the import, says why, and leaves no photo file of the un
   expect(archiveImport).toMatchObject({ status: 'stopped', addedCount: 0 })
   expect(archiveImport.error.message).toMatch(/out of storage/)
   expect(await listTitles()).toEqual([])
-  expect(stores.services.photoFiles.listPhotoIds()).toEqual([])
+  expect(await stores.services.photoFiles.listPhotoIds()).toEqual([])
 })

@@ -68,7 +68,7 @@ describe('a recipe that both phones have', () => {
   test('gains a photo that it lacks, and one whose file is missing', async () => {
     await updateRecipePhotos(target.database, recipeId, photoIds => photoIds.slice(0, 1))
     const { photoFiles } = target.services
-    await Promise.all(photoFiles.listPhotoIds().map(photoFiles.deletePhoto))
+    await Promise.all((await photoFiles.listPhotoIds()).map(photoFiles.deletePhoto))
 
     expect((await restoreToTarget()).result.addedCounts.photos).toBe(2)
     expect(await listStoredRecipes(target)).toMatchObject([{ photos: PHOTOS }])
