@@ -2,30 +2,20 @@ import { createMemoryDocument } from '../../app/lib/files/bytes'
 
 /** The picker returns `pickedFile`, a `{ name, bytes }`, and is cancelled while that is null. */
 export function createFakeDocuments() {
+  function openFile(file) {
+    documents.openDocumentCount++
+    return { ...createMemoryDocument(file), close: () => documents.openDocumentCount-- }
+  }
+
   const documents = {
     pickedFile: null,
+    /** The contents of incoming files. */
+    bytesByUri: new Map(),
     sharedFiles: [],
     openDocumentCount: 0,
 
-    pickDocument: async () => documents.pickedFile && documents.openDocument(documents.pickedFile),
-
-    /** An incoming file carries its `bytes` in place of a URI. */
-    async openDocument(file) {
-      documents.openDocumentCount++
-      const document = createMemoryDocument(file)
-      let isOpen = true
-      return {
-        ...document,
-        async readBytes(offset, length) {
-          if (!isOpen) throw new Error('File handle is closed')
-          return document.readBytes(offset, length)
-        },
-        close() {
-          isOpen = false
-          documents.openDocumentCount--
-        },
-      }
-    },
+    pickDocument: async () => documents.pickedFile && openFile(documents.pickedFile),
+    openDocument: async ({ uri, name }) => openFile({ name, bytes: documents.bytesByUri.get(uri) }),
 
     createDocument({ name }) {
       const chunks = []

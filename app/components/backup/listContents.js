@@ -16,8 +16,13 @@ const CONTENT_TYPES = {
   tastes: { icon: 'heart-outline', noun: 'learned taste' },
   chatMessages: { icon: 'chat-outline', noun: 'chat message' },
   cookLog: { icon: 'pot-steam-outline', noun: 'cooked meal' },
-  planEntries: { icon: 'calendar-outline', noun: 'planned dinner' },
-  shoppingLines: { icon: 'basket-outline', noun: 'shopping list line' },
+  meals: { icon: 'calendar-outline', noun: 'planned meal' },
+  dishes: { icon: 'silverware-fork-knife', noun: 'planned dish' },
+  shoppingSources: { icon: 'basket-outline', noun: 'shopping list addition' },
+  typedItems: { icon: 'playlist-plus', noun: 'typed shopping item' },
+  purchases: { icon: 'basket-check-outline', noun: 'checked shopping item' },
+  productEdits: { icon: 'cupboard-outline', noun: 'staple or edited shopping item' },
+  aisles: { icon: 'store-outline', noun: 'aisle' },
 }
 
 /** Describes each non-zero count of a backup or a restore. */

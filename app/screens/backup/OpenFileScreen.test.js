@@ -42,7 +42,8 @@ describe('a file from another app', () => {
   async function receiveFile({ bytes }) {
     const stores = await createTestStores()
     const user = await renderApp(stores)
-    const file = { uri: 'file:///cache/1', name: '1', mimeType: 'application/octet-stream', bytes }
+    const file = { uri: 'file:///cache/1', name: '1', mimeType: 'application/octet-stream' }
+    stores.services.documents.bytesByUri.set(file.uri, bytes)
     await act(async () => stores.services.shareIntake.sendShare(null, [file]))
     return { stores, user }
   }
