@@ -113,7 +113,7 @@ describe('an ingredient line', () => {
   test.each([
     ['1 cup nuts (pecans or walnuts)', { nut: 'main', pecan: 'alternative', walnut: 'alternative' }],
     ['Carrots, potatoes and celery', { carrot: 'main', potato: 'further', celery: 'further' }],
-    ['1 tbsp garlic infused oil', { garlic: 'modifier', oil: 'main' }],
+    ['1 tbsp basil infused oil', { basil: 'modifier', oil: 'main' }],
     ['2 tbsp oil, for frying the shrimp', { oil: 'main', shrimp: 'addition' }],
     ['2 peppers, sliced', { 'bell pepper': 'main' }],
     ['1/2 tsp pepper', { 'black pepper': 'main' }],
