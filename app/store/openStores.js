@@ -13,6 +13,7 @@ import { CookLogStore } from './CookLogStore'
 import { DeletionStore } from './DeletionStore'
 import { DraftStore } from './DraftStore'
 import { ImportStore } from './ImportStore'
+import { KitchenStore } from './KitchenStore'
 import { PhotoPickerStore } from './photos/PhotoPickerStore'
 import { MealStore } from './MealStore'
 import { PhotoStore } from './PhotoStore'
@@ -38,6 +39,7 @@ function createStores(services, database) {
 
   const ruleStore = new RuleStore({ database, services, clockStore })
   const tasteStore = new TasteStore({ database, services })
+  const kitchenStore = new KitchenStore({ database })
 
   const recipeStore = new RecipeStore({ database })
   const photoStore = new PhotoStore({ apiClient, database, services, accountStore, settingsStore })
@@ -54,8 +56,11 @@ function createStores(services, database) {
   const assistantStore = new AssistantStore({
     apiClient,
     database,
+    services,
+    clockStore,
     cookLogStore,
     draftStore,
+    kitchenStore,
     ruleStore,
     settingsStore,
     tasteStore,
@@ -71,6 +76,7 @@ function createStores(services, database) {
     accountStore,
     assistantStore,
     draftStore,
+    photoStore,
     settingsStore,
   })
   const shareStore = new ShareStore({ services, importStore })
@@ -115,6 +121,7 @@ function createStores(services, database) {
     deletionStore,
     draftStore,
     importStore,
+    kitchenStore,
     photoPickerStore,
     mealStore,
     photoStore,
@@ -137,6 +144,7 @@ async function loadStoredState(stores) {
     stores.ruleStore.loadRules(),
     stores.tasteStore.loadTastes(),
     stores.photoStore.trackUnsavedPhotos(),
+    stores.kitchenStore.loadKitchen(),
     stores.draftStore.loadDrafts(),
     stores.cookLogStore.loadDinners(),
     stores.timerStore.loadTimers(),

@@ -2,6 +2,7 @@
 import { CHAT_TABLES } from './chats'
 import { COLLECTION_TABLES } from './collections'
 import { COOK_LOG_TABLES } from './cookLog'
+import { KITCHEN_TABLES } from './kitchens'
 import { MEAL_TABLES } from './meals'
 import { PREFERENCE_TABLES } from './preferences'
 import { RECIPE_TABLES } from './recipes'
@@ -16,6 +17,7 @@ export const SECTION_TABLES = {
   ...RECIPE_TABLES,
   ...COLLECTION_TABLES,
   ...PREFERENCE_TABLES,
+  ...KITCHEN_TABLES,
   ...CHAT_TABLES,
   ...COOK_LOG_TABLES,
   ...MEAL_TABLES,

@@ -3,4 +3,6 @@ export default `
   DELETE FROM settings
   WHERE key IN ('aiConsentAt', 'isAiConsentAnswered')
     AND (SELECT value FROM settings WHERE key = 'aiConsentAt') != 'null';
+
+  CREATE TABLE kitchens (id TEXT PRIMARY KEY, usualServings INTEGER, equipment TEXT NOT NULL);
 `

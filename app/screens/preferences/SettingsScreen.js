@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite'
 
 import AccountSettings from '../../components/account/AccountSettings'
+import KitchenSettings from '../../components/assistant/KitchenSettings'
 import BackupSettings from '../../components/backup/BackupSettings'
 import LegalLinks from '../../components/core/LegalLinks'
 import Screen from '../../components/core/Screen'
@@ -25,6 +26,7 @@ function SettingsScreen() {
         <Section title='Units'>
           <UnitsToggle />
         </Section>
+        <KitchenSettings />
         <AccountSettings />
         <Section title='Privacy'>
           <SwitchRow

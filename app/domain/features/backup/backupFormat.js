@@ -6,6 +6,7 @@ import { CHAT_SECTIONS } from './sections/chats'
 import { COLLECTION_SECTIONS } from './sections/collections'
 import { COOK_LOG_SECTIONS } from './sections/cookLog'
 import { instantSchema, lineSchema, photoIdSchema } from './sections/fields'
+import { KITCHEN_SECTIONS } from './sections/kitchens'
 import { MEAL_SECTIONS } from './sections/meals'
 import { PREFERENCE_SECTIONS } from './sections/preferences'
 import { RECIPE_SECTIONS } from './sections/recipes'
@@ -24,6 +25,7 @@ export const BACKUP_SECTIONS = {
   ...RECIPE_SECTIONS,
   ...COLLECTION_SECTIONS,
   ...PREFERENCE_SECTIONS,
+  ...KITCHEN_SECTIONS,
   ...CHAT_SECTIONS,
   ...COOK_LOG_SECTIONS,
   ...MEAL_SECTIONS,

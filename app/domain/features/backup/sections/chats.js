@@ -27,7 +27,11 @@ const chatMessageSchema = z.discriminatedUnion('role', [
       // A reply's recipe has not passed the editor's validation yet.
       recipe: recipeTextSchema.extend({ servings: z.number(), sourceUrl: z.string().nullish() }).nullable(),
       shapedBy: shapedBySchema,
-      ideas: z.array(z.object({ title: z.string(), description: z.string() })),
+      ideas: z.array(z.object({ title: z.string(), description: z.string(), mainFoods: textsSchema.optional() })),
+      savedRecipes: z.array(z.object({ id: idSchema, title: z.string() })).optional(),
+      changeDetails: z.array(z.object({ text: z.string(), removes: textsSchema, adds: textsSchema })).optional(),
+      labelChecks: textsSchema.optional(),
+      safetyNotes: textsSchema.optional(),
       draftId: idSchema.optional(),
     }),
   }),

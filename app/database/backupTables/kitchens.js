@@ -1,0 +1,8 @@
+export const KITCHEN_TABLES = {
+  kitchens: {
+    tableName: 'kitchens',
+    condition: 'TRUE',
+    columns: ['id', 'usualServings', 'equipment'],
+    jsonColumns: ['equipment'],
+  },
+}
