@@ -2,6 +2,9 @@ import { deleteRow, insertRows } from './rows'
 
 /** @import { ChatChange, ChatMessage, ChatState } from '../domain/features/chat/types' */
 
+/** For the details that version 1.0 did not store. */
+const DETAIL_DEFAULTS = { assistant: { savedRecipes: [], changeDetails: [], labelChecks: [], safetyNotes: [] } }
+
 /** @returns {Promise<ChatState | null>} */
 export function findChat(database, chatId) {
   return database.getFirst('SELECT * FROM chats WHERE id = ?', [chatId])
@@ -52,7 +55,11 @@ export async function listMessages(database, chatId) {
      WHERE chatId = ? ORDER BY chatMessages.rowid`,
     [chatId],
   )
-  return rows.map(({ details, ...message }) => ({ ...JSON.parse(details), ...message }))
+  return rows.map(({ details, ...message }) => ({
+    ...DETAIL_DEFAULTS[message.role],
+    ...JSON.parse(details),
+    ...message,
+  }))
 }
 
 export function insertMessage(database, { id, chatId, role, text, createdAt, ...details }) {

@@ -1,10 +1,12 @@
-import { sendAiRequest } from '../api/aiApi'
+import { sendAiRequest, sendReplyReport } from '../api/aiApi'
 import { getInstructionText, saveInstruction } from '../database/instructionRepository'
 import { findVariant } from '../database/variantRepository'
 import { buildAiRequest } from '../domain/features/assistant/buildAiRequest'
 import { buildFix } from '../domain/features/assistant/buildFix'
-import { buildReplyDraft } from '../domain/features/assistant/buildReplyDraft'
+import { buildReplyDraft, mergeAdvice } from '../domain/features/assistant/buildReplyDraft'
+import { createProgressChecker } from '../domain/features/assistant/createProgressChecker'
 import { describeViolations, findReplyViolations } from '../domain/features/assistant/findReplyViolations'
+import { MAX_MESSAGE_LENGTH } from '../domain/features/assistant/limits'
 import { applyStyle, getStyle } from '../domain/features/assistant/recipeStyle'
 import { listCopiedLines, replacePart } from '../domain/features/assistant/replacePart'
 import { validateRecipeForm } from '../domain/features/drafts/validateRecipeForm'
@@ -13,9 +15,23 @@ import { UserFacingError } from '../lib/errors'
 
 /** Sends AI requests and checks their replies against the register and the household's rules. */
 export class AssistantStore {
-  constructor({ apiClient, database, settingsStore, ruleStore, tasteStore, cookLogStore, draftStore }) {
+  constructor({
+    apiClient,
+    database,
+    services,
+    clockStore,
+    kitchenStore,
+    settingsStore,
+    ruleStore,
+    tasteStore,
+    cookLogStore,
+    draftStore,
+  }) {
     this.apiClient = apiClient
     this.database = database
+    this.locale = services.locale
+    this.clockStore = clockStore
+    this.kitchenStore = kitchenStore
     this.settingsStore = settingsStore
     this.ruleStore = ruleStore
     this.tasteStore = tasteStore
@@ -34,7 +50,10 @@ export class AssistantStore {
   }) {
     if (!this.settingsStore.hasAiConsent) throw new UserFacingError('The assistant is off. Turn it on in Settings.')
     const householdContext = {
-      units: this.settingsStore.units,
+      ...this.kitchenStore.kitchen,
+      date: this.clockStore.today,
+      locale: this.locale.getLanguageTag(),
+      units: this.settingsStore.unitSystem,
       preferences: this.tasteStore.tastes,
       recentDinners: this.cookLogStore.recentDinners.map(({ title, date }) => ({ title, date })),
     }
@@ -42,16 +61,21 @@ export class AssistantStore {
   }
 
   /**
-   * Retries once, naming the violations, if the reply breaks the avoid-list or a rule. A second broken convention is
-   * an error. A reply that still breaks a rule is returned, and the caller must block or drop that content.
-   * @param options As for buildRequest.
+   * Retries once, naming the violations, if the reply has any. A second broken convention or safety claim is an
+   * error. A reply that still breaks a rule is returned, and the caller must block or drop that content.
+   * @param options As for buildRequest, with an optional `onProgress`, which gets each ReplyProgress.
    */
   async requestReply(options, signal) {
     let attempt = await this.sendAndCheck(options, signal)
     const violations = describeViolations(attempt.violations)
     if (violations.length > 0) attempt = await this.sendAndCheck({ ...options, violations }, signal)
 
-    const { conventions } = attempt.violations
+    const { conventions, safetyClaims } = attempt.violations
+    if (safetyClaims.length > 0) {
+      throw new UserFacingError(
+        "The assistant promised that a dish is safe, which it can't know, so its reply isn't shown.",
+      )
+    }
     if (conventions.length > 0) {
       const registerLabel = REGISTER_LABELS[options.style.register]
       throw new UserFacingError(`The assistant didn't keep to the ${registerLabel} style: ${conventions.join(', ')}.`)
@@ -71,22 +95,32 @@ export class AssistantStore {
 
     const isPart = options.task === 'regenerate_part'
     const recipeText = isPart ? replacePart(parentText, context.partIndex, reply.recipe.parts[0]) : reply.recipe
-    const fields = buildReplyDraft({ ...reply, recipe: applyStyle(recipeText, style) }, recipe)
-    const userLines = isPart ? listCopiedLines(recipeText, context.partIndex) : []
-    return this.draftStore.addDraft({ ...fields, userLines, agreedChangeIds })
+    const wholeReply = {
+      ...reply,
+      ...(isPart && mergeAdvice(recipe.variant, reply)),
+      recipe: applyStyle(recipeText, style),
+    }
+    const copiedLines = isPart ? listCopiedLines(recipeText, context.partIndex) : []
+    return this.draftStore.addDraft({ ...buildReplyDraft(wholeReply, recipe, copiedLines), agreedChangeIds })
   }
 
   /**
    * Requests a fix for one audit finding, and leaves the draft unchanged.
    * @returns {Promise<import('../domain/features/assistant/buildFix').Fix>}
    */
-  async requestFix({ draftId, finding }, signal) {
+  async requestFix({ draftId, finding, onProgress }, signal) {
     const draft = this.draftStore.getDraft(draftId)
     const { recipeText } = validateRecipeForm(draft.form)
     const { type, message, lineText } = finding
     const context = { recipe: recipeText, finding: { type, message, lineText } }
-    const reply = await this.requestReply({ task: 'fix_finding', style: getStyle(recipeText), context }, signal)
+    const style = getStyle(recipeText)
+    const reply = await this.requestReply({ task: 'fix_finding', style, context, onProgress }, signal)
     return buildFix(draft, { finding, reply, rules: this.ruleStore.rulesInForce })
+  }
+
+  /** Needs no consent, since a report goes to the operator and not to the model. */
+  reportReply({ reason, replyText }) {
+    return sendReplyReport(this.apiClient, { reason, replyText: replyText.slice(0, MAX_MESSAGE_LENGTH) })
   }
 
   /** Reads the parent of a draft, which may no longer be its recipe's current variant. */
@@ -106,9 +140,10 @@ export class AssistantStore {
     return saveInstruction(this.database, { id: getInstructionId(options), recipeId: options.recipe.id, text })
   }
 
-  async sendAndCheck(options, signal) {
+  async sendAndCheck({ onProgress = () => {}, ...options }, signal) {
     const request = this.buildRequest(options)
-    const reply = await sendAiRequest(this.apiClient, request, { signal, onProgress() {} })
+    const checkProgress = createProgressChecker(request, onProgress)
+    const reply = await sendAiRequest(this.apiClient, request, { signal, onProgress: checkProgress })
     return { request, reply, violations: findReplyViolations(reply, request) }
   }
 }

@@ -65,6 +65,33 @@ describe('requestReply', () => {
     expect(requests).toHaveLength(2)
   })
 
+  test('fails after a second safety claim', async () => {
+    const requests = mockAiReplies(stores, { text: 'This is safe for Maya.' })
+
+    await expect(assistantStore.requestReply(CHAT)).rejects.toThrow('promised that a dish is safe')
+    expect(requests[1].violations).toEqual([expect.stringContaining('This is safe for Maya.')])
+  })
+
+  test('sends the date, the locale and the kitchen as stored', async () => {
+    const { kitchenStore } = stores
+    await Promise.all([
+      kitchenStore.setUsualServings(2),
+      kitchenStore.toggleEquipment('Wok'),
+      kitchenStore.toggleEquipment('Blender'),
+    ])
+    stores = await relaunchStores(stores)
+    const requests = mockAiReplies(stores, CLEAN_REPLY)
+
+    await stores.assistantStore.requestReply(CHAT)
+
+    expect(requests[0].context).toMatchObject({
+      date: stores.clockStore.today,
+      locale: 'en-US',
+      usualServings: 2,
+      equipment: ['Blender', 'Wok'],
+    })
+  })
+
   test('does not retry a failed request', async () => {
     const requests = mockAiReplies(stores, new ApiError('timeout'))
 
@@ -131,8 +158,29 @@ describe('requestDraft', () => {
     expect(reviewDraftById(draftId).isBlockedByRule).toBe(isBlockedByRule)
   })
 
-  test("an elevated variant keeps its parent's source link and style", async () => {
-    const parentFields = { ...DINER, sourceUrl: 'https://example.com/pancakes' }
+  test.each(['rebuild', 'elevate', 'regenerate_part'])(
+    '%s saves label checks and safety notes with the variant',
+    async task => {
+      const advice = { labelChecks: ['Check the flour’s label for peanuts.'], safetyNotes: ['Don’t taste raw batter.'] }
+      const recipe = await saveRecipe(stores)
+      mockAiReplies(stores, { ...advice, recipe: createRecipeText({ steps: ['Beat the flour and milk.'] }) })
+
+      await stores.draftStore.saveDraft(await assistantStore.requestDraft({ task, recipe, context: { partIndex: 0 } }))
+
+      expect(stores.recipeStore.recipesById.get(recipe.id).variant).toMatchObject(advice)
+    },
+  )
+
+  test("an elevated variant keeps its parent's source, style and details", async () => {
+    const parentFields = {
+      ...DINER,
+      sourceUrl: 'https://example.com/pancakes',
+      sourceName: 'Gran',
+      description: 'Thin ones.',
+      authorNotes: 'They freeze.',
+      prepMinutes: 5,
+      yieldText: '12 pancakes',
+    }
     const recipe = await saveRecipe(stores, parentFields)
     const elevation = {
       techniqueSummary: 'Rest the batter for 30 minutes.',

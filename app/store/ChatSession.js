@@ -1,11 +1,14 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
 import * as chatRepository from '../database/chatRepository'
+import { listMatchingRecipes } from '../database/matchingRecipeRepository'
 import { buildReplyDraft } from '../domain/features/assistant/buildReplyDraft'
+import { addChangeDetails, checkChange } from '../domain/features/assistant/checkProposals'
+import { MATCHING_RECIPE_COUNT } from '../domain/features/assistant/limits'
 import { applyStyle, getStyle } from '../domain/features/assistant/recipeStyle'
 import { buildChatHistory } from '../domain/features/chat/buildChatHistory'
-import { checkProposal } from '../domain/features/chat/checkProposal'
-import { findTurnSignals } from '../domain/features/chat/findTurnSignals'
+import { findChangeSignals, findQuestionSignals } from '../domain/features/chat/chatSignals'
+import { listSearchWords } from '../domain/features/chat/listSearchWords'
 import { mergeReplyChanges } from '../domain/features/chat/mergeReplyChanges'
 import { reviewDraft } from '../domain/features/drafts/reviewDraft'
 
@@ -40,12 +43,19 @@ export class ChatSession {
     this.tasteStore = tasteStore
   }
 
+  /** A change teaches a taste only here, once it is in a saved variant, so a removed one teaches nothing. */
   async loadMessages() {
-    const [messages, changes] = await Promise.all([
+    const [messages, changeRows] = await Promise.all([
       chatRepository.listMessages(this.database, this.id),
       chatRepository.listChanges(this.database, this.id),
     ])
+    const changes = changeRows.map(row =>
+      addChangeDetails(row, messages.find(({ id }) => id === row.messageId)?.changeDetails),
+    )
+    const pendingIds = this.pendingChanges.map(change => change.id)
+    const savedChanges = changes.filter(({ id, status }) => status === 'applied' && pendingIds.includes(id))
     runInAction(() => Object.assign(this, { messages, changes }))
+    await this.learnTastes(findChangeSignals(savedChanges, messages))
   }
 
   /** The saved recipe that the chat is about, if any. */
@@ -76,7 +86,7 @@ export class ChatSession {
   }
 
   isChangeUsable(change) {
-    return checkProposal([change.text], this.ruleStore.rulesInForce).isUsable
+    return checkChange(change, this.ruleStore.rulesInForce).isUsable
   }
 
   /** @param {Partial<ChatState>} fields */
@@ -86,7 +96,7 @@ export class ChatSession {
   }
 
   /** Stores the message, then requests its reply. Sending the text of the unanswered message again is a retry. */
-  async sendMessage({ text, isTyped }, signal) {
+  async sendMessage({ text, isTyped }, signal, onProgress) {
     const isRetry = this.unansweredMessage?.text === text
     if (!isRetry) await this.addQuestion({ text, isTyped })
     // Autocorrect can still alter the composer as the keyboard closes, so a new message is not compared with it.
@@ -95,14 +105,42 @@ export class ChatSession {
 
     const { style, unansweredMessage: question } = this
     const context = {
-      recipe: this.recipe?.variant.recipeText,
+      ...(this.recipe ? this.getRecipeContext() : { savedRecipes: await this.listMatchingRecipes() }),
       messages: buildChatHistory(this.messages.slice(0, -1), this.changes),
       changes: this.usableChanges.map(change => change.text),
     }
-    const reply = await this.assistantStore.requestReply({ task: 'chat', input: text, style, context }, signal)
+    const reply = await this.assistantStore.requestReply(
+      { task: 'chat', input: text, style, context, onProgress },
+      signal,
+    )
     // The chat may have been deleted during the request.
     if (this.unansweredMessage?.id !== question.id) return
-    await this.addReply(question, { ...reply, recipe: reply.recipe && applyStyle(reply.recipe, style) })
+    const savedRecipes = reply.savedRecipeIds.map(id => ({
+      id,
+      title: context.savedRecipes.find(recipe => recipe.id === id).title,
+    }))
+    await this.addReply(question, { ...reply, savedRecipes, recipe: reply.recipe && applyStyle(reply.recipe, style) })
+  }
+
+  getRecipeContext() {
+    return { recipe: this.recipe.variant.recipeText, cookNotes: this.listCookNotes() }
+  }
+
+  /** @returns {{ date?: string, rating: number | null, note: string }[]} The most relevant first. */
+  listCookNotes() {
+    const { rating, notes } = this.recipe
+    return rating || notes ? [{ rating, note: notes }] : []
+  }
+
+  /** The previous question counts too, so that a follow-up such as "anything quicker?" keeps its subject. */
+  listMatchingRecipes() {
+    const questions = this.messages
+      .filter(message => message.role === 'user')
+      .slice(-2)
+      .reverse()
+    const queryWords = listSearchWords(questions.map(question => question.text).join('. '))
+    const filter = { queryWords, register: this.register, rules: this.ruleStore.rulesInForce }
+    return listMatchingRecipes(this.database, filter, MATCHING_RECIPE_COUNT)
   }
 
   /** Moves the unanswered message back to the composer, ahead of anything typed since. */
@@ -115,10 +153,7 @@ export class ChatSession {
 
   async agreeChange(changeId) {
     const change = this.changes.find(({ id }) => id === changeId)
-    if (change.status === 'pending' || !this.isChangeUsable(change)) return
-    await this.setChangeStatus(changeId, 'pending')
-    // A removed change gave its signals when it was first agreed.
-    if (change.status !== 'removed') await this.learnTastes({ agreedChanges: [change] })
+    if (this.isChangeUsable(change)) await this.setChangeStatus(changeId, 'pending')
   }
 
   async setChangeStatus(changeId, status) {
@@ -126,18 +161,28 @@ export class ChatSession {
     await this.loadMessages()
   }
 
-  /** Resolves to the id of a draft that applies the usable changes. They stay pending until that draft is saved. */
-  async rebuildRecipe(signal) {
+  /**
+   * Resolves to the id of a draft that applies the usable changes. They stay pending until that draft is saved.
+   * It replaces any earlier rebuild of the same variant, which could bring a removed change back.
+   */
+  async rebuildRecipe(signal, onProgress) {
     const unsavedDraft = this.draftStore.storedDrafts.find(draft => this.isCurrentRebuild(draft))
     if (unsavedDraft) return unsavedDraft.id
 
     const { recipe, style, usableChanges } = this
     const agreedChangeIds = usableChanges.map(change => change.id)
     const context = {
+      ...this.getRecipeContext(),
       messages: buildChatHistory(this.messages, this.changes),
       changes: usableChanges.map(change => change.text),
     }
-    return this.assistantStore.requestDraft({ task: 'rebuild', recipe, style, context, agreedChangeIds }, signal)
+    const earlierDrafts = this.draftStore.storedDrafts.filter(
+      draft => draft.parentVariantId === recipe.variant.id && draft.agreedChangeIds.length > 0,
+    )
+    const options = { task: 'rebuild', recipe, style, context, agreedChangeIds, onProgress }
+    const draftId = await this.assistantStore.requestDraft(options, signal)
+    for (const { id } of earlierDrafts) if (this.draftStore.isStored(id)) await this.draftStore.discardDraft(id)
+    return draftId
   }
 
   /** Resolves to the id of the draft of the recipe in `message`, which is created unless it awaits Save already. */
@@ -169,11 +214,12 @@ export class ChatSession {
   }
 
   async addReply(question, reply) {
-    const { text, recipe, shapedBy, ideas } = reply
+    const { text, recipe, shapedBy, ideas, savedRecipes, changeDetails, labelChecks, safetyNotes } = reply
+    const details = { recipe, shapedBy, ideas, savedRecipes, changeDetails, labelChecks, safetyNotes }
     const changes = this.recipeId ? mergeReplyChanges(this.changes, reply, this.ruleStore.rulesInForce) : NO_CHANGES
-    await this.addMessage({ role: 'assistant', text, recipe, shapedBy, ideas }, changes)
-    const newAgreedChanges = changes.newChanges.filter(change => change.status === 'pending')
-    await this.learnTastes({ question, agreedChanges: [...changes.acceptedSuggestions, ...newAgreedChanges] })
+    await this.addMessage({ role: 'assistant', text, ...details }, changes)
+    const hasChanges = reply.suggestedChanges.length + reply.agreedChanges.length > 0
+    await this.learnTastes(findQuestionSignals(question, hasChanges))
   }
 
   async addMessage(fields, { newChanges, acceptedSuggestions }) {
@@ -195,8 +241,8 @@ export class ChatSession {
   }
 
   /** A failure is only reported: the turn itself is stored, and a Retry would send it again. */
-  learnTastes(turn) {
-    return this.tasteStore.applySignals(findTurnSignals(this.messages, turn)).catch(this.errorReporter.reportError)
+  learnTastes(signals) {
+    return this.tasteStore.applySignals(signals).catch(this.errorReporter.reportError)
   }
 
   saveState(database) {

@@ -1,14 +1,21 @@
 import { useEffect, useMemo, useState } from 'react'
 
 import { useStores } from '../../context/StoresContext'
+import { listRecipeLines } from '../../domain/features/assistant/listRecipeLines'
 import { diffRecipes } from '../../domain/features/variants/compareRecipes'
 import { useErrorHandler } from '../../hooks/core/useErrorHandler'
 import Notice from '../core/Notice'
 import Section from '../core/Section'
 import Text from '../core/Text'
+import ProseWarnings from './ProseWarnings'
 import RecipeChangeList from './RecipeChangeList'
+import ReportButton from './ReportButton'
 
-/** What `recipeText`, the content of `draft`, changes in its parent variant. A new recipe has nothing to show. */
+function formatDraft({ changeSummary, labelChecks, safetyNotes }, recipeText) {
+  return [recipeText.title, changeSummary, ...labelChecks, ...safetyNotes, ...listRecipeLines(recipeText)].join('\n')
+}
+
+/** What `recipeText`, the content of `draft`, changes in its parent variant. A new recipe has no changes. */
 export default function DraftChanges({ draft, recipeText }) {
   const { assistantStore } = useStores()
   const handleError = useErrorHandler()
@@ -23,10 +30,22 @@ export default function DraftChanges({ draft, recipeText }) {
     if (parentVariantId) assistantStore.loadVariant(parentVariantId).then(setParentVariant, handleError)
   }, [assistantStore, parentVariantId, handleError])
 
-  if (!changes) return null
+  const warnings = <ProseWarnings text={changeSummary} advice={draft} />
+  const reportButton = draft.origin === 'assistant' && (
+    <ReportButton getReplyText={() => formatDraft(draft, recipeText)} />
+  )
+
+  if (!changes)
+    return (
+      <>
+        {warnings}
+        {reportButton}
+      </>
+    )
   return (
     <Section title='What changed'>
       {changeSummary !== '' && <Text>{changeSummary}</Text>}
+      {warnings}
       {changes.length > 0 ? (
         <>
           <RecipeChangeList changes={changes} />
@@ -35,6 +54,7 @@ export default function DraftChanges({ draft, recipeText }) {
       ) : (
         <Notice>No ingredient or step differs from “{parentVariant.label}”.</Notice>
       )}
+      {reportButton}
     </Section>
   )
 }

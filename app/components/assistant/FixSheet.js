@@ -8,6 +8,7 @@ import ButtonRow from '../core/ButtonRow'
 import RequestStatus from '../core/RequestStatus'
 import Sheet from '../core/Sheet'
 import Text from '../core/Text'
+import ProseWarnings from './ProseWarnings'
 import RecipeChangeList from './RecipeChangeList'
 
 /**
@@ -38,6 +39,7 @@ export default function FixSheet({ draftId, finding, onClose }) {
       <Text color={fix ? 'text' : 'textMuted'}>{fix?.summary ?? finding.message}</Text>
       {fix ? (
         <>
+          <ProseWarnings text={fix.summary} advice={fix.draftChanges} />
           <RecipeChangeList changes={fix.recipeChanges} />
           <ButtonRow>
             <Button variant='secondary' label='Cancel' onPress={onClose} />

@@ -6,6 +6,7 @@ import { useStores } from '../../context/StoresContext'
 import { findMessageError } from '../../domain/features/assistant/findMessageError'
 import { useAiRequest } from '../../hooks/api/useAiRequest'
 import { useErrorHandler } from '../../hooks/core/useErrorHandler'
+import { useLeaveConfirmation } from '../../hooks/core/useLeaveConfirmation'
 import { useOpenDraft } from '../../hooks/drafts/useOpenDraft'
 import Button from '../core/Button'
 import RequestStatus from '../core/RequestStatus'
@@ -28,9 +29,9 @@ export default function RevisionForm({ options, labels, pinnedContent, children 
   const [inputText, setInputText] = useState('')
   const input = inputText.trim()
   const inputError = findMessageError(input)
-  const request = useAiRequest(async (_, signal) => {
+  const request = useAiRequest(async (_, signal, onProgress) => {
     Keyboard.dismiss()
-    const draftId = await assistantStore.requestDraft({ ...options, input }, signal)
+    const draftId = await assistantStore.requestDraft({ ...options, input, onProgress }, signal)
     assistantStore.saveInstruction(options, '').catch(handleError)
     // If the cook has moved on to another screen, the draft waits in the Library.
     if (navigation.isFocused()) openDraft(draftId)
@@ -40,6 +41,11 @@ export default function RevisionForm({ options, labels, pinnedContent, children 
   useEffect(() => {
     loadInput()
   }, [])
+
+  useLeaveConfirmation(request.isPending, {
+    title: 'Stop the assistant?',
+    message: 'Leaving stops its work on this recipe. What you typed is kept.',
+  })
 
   const footer =
     request.isPending || request.error ? (

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
-import { checkProposal } from '../../domain/features/chat/checkProposal'
+import { checkChange } from '../../domain/features/assistant/checkProposals'
 import { useAction } from '../../hooks/core/useAction'
 import { createStyles } from '../../style/createStyles'
 import { spacing } from '../../style/tokens'
@@ -13,7 +13,7 @@ import ViolationSummary from '../rules/ViolationSummary'
 function AgreedChangeRow({ chat, change, isDisabled }) {
   const styles = useStyles()
   const { ruleStore } = useStores()
-  const { violations, isUsable } = checkProposal([change.text], ruleStore.rulesInForce)
+  const { violations, isUsable } = checkChange(change, ruleStore.rulesInForce)
   const remove = useAction(() => chat.setChangeStatus(change.id, 'removed'))
 
   return (

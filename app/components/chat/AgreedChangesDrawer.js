@@ -64,6 +64,11 @@ function AgreedChangesDrawer({ chat, request, isDisabled }) {
           </View>
         </View>
       </GestureDetector>
+      {chat.recipe && !isKeyboardVisible && (
+        <Text variant='caption' color='textMuted' numberOfLines={1}>
+          Rebuild starts from “{chat.recipe.variant.label}”
+        </Text>
+      )}
       {(isExpanded || hasStatus) && !isKeyboardVisible && (
         // Remounted when a rebuild starts or ends, so that its status at the top is in view.
         <ScrollView key={request.isPending} style={[styles.list, { maxHeight: windowHeight * MAX_HEIGHT_FRACTION }]}>

@@ -2,19 +2,18 @@ import { observer } from 'mobx-react-lite'
 import { ScrollView, StyleSheet } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
-import { checkProposal } from '../../domain/features/chat/checkProposal'
+import { checkIdea } from '../../domain/features/assistant/checkProposals'
 import { listLeftovers } from '../../domain/features/chat/listLeftovers'
-import { formatRule } from '../../domain/features/rules/ruleText'
-import { spacing } from '../../style/tokens'
+import { maxWidths, spacing } from '../../style/tokens'
 import Chip from '../core/Chip'
 import ChipRow from '../core/ChipRow'
 import Icon from '../core/Icon'
 import ListRow from '../core/ListRow'
-import Notice from '../core/Notice'
 import Section from '../core/Section'
 import Text from '../core/Text'
+import RuleNames from '../rules/RuleNames'
 
-const EXAMPLE_PROMPTS = [
+const EXAMPLE_MESSAGES = [
   { icon: 'silverware-fork-knife', text: 'Roast chicken' },
   { icon: 'carrot', text: 'I have zucchini' },
   { icon: 'heart-outline', text: 'Something with chocolate' },
@@ -22,11 +21,10 @@ const EXAMPLE_PROMPTS = [
 ]
 
 /** What a new chat on the Ask tab offers: leftovers from the cook log, and examples of what to ask. */
-function AskStarters({ prompts }) {
+function AskStarters({ messageSender }) {
   const { clockStore, cookLogStore, ruleStore } = useStores()
   const leftovers = listLeftovers(cookLogStore.recentDinners, clockStore.today)
-  const examples = EXAMPLE_PROMPTS.filter(({ text }) => checkProposal([text], ruleStore.rulesInForce).isUsable)
-  const ruleLabels = ruleStore.rulesInForce.map(formatRule)
+  const examples = EXAMPLE_MESSAGES.filter(({ text }) => checkIdea({ title: text }, ruleStore.rulesInForce).isUsable)
 
   return (
     <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>
@@ -39,7 +37,7 @@ function AskStarters({ prompts }) {
               title={title}
               description={`Cooked ${ageLabel} · get three ideas`}
               trailing={<Icon name='chevron-right' />}
-              onPress={() => prompts.send(`I have leftovers from ${title}, cooked ${ageLabel}. Any ideas?`)}
+              onPress={() => messageSender.sendText(`I have leftovers from ${title}, cooked ${ageLabel}. Any ideas?`)}
             />
           ))}
         </Section>
@@ -48,12 +46,14 @@ function AskStarters({ prompts }) {
         <Text color='textMuted'>Pick a style, then name a dish, an ingredient or a craving.</Text>
         <ChipRow>
           {examples.map(({ icon, text }) => (
-            <Chip key={text} icon={icon} label={text} onPress={() => prompts.send(text)} />
+            <Chip key={text} icon={icon} label={text} onPress={() => messageSender.sendText(text)} />
           ))}
         </ChipRow>
       </Section>
-      {ruleLabels.length > 0 && (
-        <Notice icon='shield-alert-outline'>Sent with every message: {ruleLabels.join(', ')}.</Notice>
+      {ruleStore.rulesInForce.length > 0 && (
+        <Section title='Sent with every message'>
+          <RuleNames rules={ruleStore.rulesInForce} />
+        </Section>
       )}
     </ScrollView>
   )
@@ -62,5 +62,5 @@ function AskStarters({ prompts }) {
 export default observer(AskStarters)
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, padding: spacing.lg },
+  content: { width: '100%', maxWidth: maxWidths.readable, alignSelf: 'center', gap: spacing.md, padding: spacing.lg },
 })

@@ -1,38 +1,37 @@
 import { observer } from 'mobx-react-lite'
-import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { useStores } from '../../context/StoresContext'
-import { findTextViolations } from '../../domain/features/rules/findTextViolations'
+import { formatReply } from '../../domain/features/chat/buildChatHistory'
 import { spacing } from '../../style/tokens'
-import Card from '../core/Card'
-import RuleWarnings from '../rules/RuleWarnings'
-import ViolationSummary from '../rules/ViolationSummary'
+import ProseWarnings from '../assistant/ProseWarnings'
+import ReportButton from '../assistant/ReportButton'
+import RecipeAdvice from '../recipe/RecipeAdvice'
 import ChangeCard from './ChangeCard'
 import IdeaCard from './IdeaCard'
+import ReplyBubble from './ReplyBubble'
 import ReplyRecipeCard from './ReplyRecipeCard'
-import ReplyText from './ReplyText'
+import SavedRecipeCard from './SavedRecipeCard'
 
 /** A reply and its cards. Each is checked as it renders, so a stored chat follows the current rules. */
-function AssistantMessage({ chat, message, prompts }) {
-  const { rulesInForce } = useStores().ruleStore
-  const violations = useMemo(() => findTextViolations(message.text, rulesInForce), [message.text, rulesInForce])
-  const Warning = violations.some(violation => violation.severity === 'contains') ? RuleWarnings : ViolationSummary
+function AssistantMessage({ chat, message, messageSender }) {
   const changes = chat.changes.filter(change => change.messageId === message.id)
 
   return (
     <View style={styles.message}>
-      <Card style={styles.bubble}>
-        <ReplyText text={message.text} />
-      </Card>
-      <Warning violations={violations} />
+      <ReplyBubble text={message.text} />
+      <ProseWarnings text={message.text} advice={message} />
+      {message.savedRecipes.map(({ id }) => (
+        <SavedRecipeCard key={id} recipeId={id} />
+      ))}
       {message.recipe && <ReplyRecipeCard chat={chat} message={message} />}
       {message.ideas.map((idea, index) => (
-        <IdeaCard key={index} idea={idea} prompts={prompts} />
+        <IdeaCard key={index} idea={idea} messageSender={messageSender} />
       ))}
       {changes.map(change => (
         <ChangeCard key={change.id} chat={chat} change={change} />
       ))}
+      <RecipeAdvice labelChecks={message.labelChecks} safetyNotes={message.safetyNotes} />
+      <ReportButton getReplyText={() => formatReply(message, changes)} />
     </View>
   )
 }
@@ -41,5 +40,4 @@ export default observer(AssistantMessage)
 
 const styles = StyleSheet.create({
   message: { gap: spacing.sm, marginRight: spacing.xl },
-  bubble: { paddingVertical: spacing.md },
 })

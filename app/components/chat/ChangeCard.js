@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite'
 
 import { useStores } from '../../context/StoresContext'
-import { checkProposal } from '../../domain/features/chat/checkProposal'
+import { checkChange } from '../../domain/features/assistant/checkProposals'
 import { useAction } from '../../hooks/core/useAction'
 import Button from '../core/Button'
 import ButtonRow from '../core/ButtonRow'
@@ -20,7 +20,7 @@ const STATUS_NOTICES = {
 
 function ChangeCard({ chat, change }) {
   const { ruleStore } = useStores()
-  const { violations, isUsable } = checkProposal([change.text], ruleStore.rulesInForce)
+  const { violations, isUsable } = checkChange(change, ruleStore.rulesInForce)
   const { icon, label } = STATUS_NOTICES[change.status]
   const isAgreed = change.status === 'pending' || change.status === 'applied'
   const agree = useAction(() => chat.agreeChange(change.id))

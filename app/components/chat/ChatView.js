@@ -5,10 +5,12 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 
 import { useAiRequest } from '../../hooks/api/useAiRequest'
 import { useErrorHandler } from '../../hooks/core/useErrorHandler'
+import { useLeaveConfirmation } from '../../hooks/core/useLeaveConfirmation'
 import { useOpenDraft } from '../../hooks/drafts/useOpenDraft'
 import { createStyles } from '../../style/createStyles'
-import { radii, spacing } from '../../style/tokens'
+import { maxWidths, radii, spacing } from '../../style/tokens'
 import Screen from '../core/Screen'
+import CookingForControl from '../people/CookingForControl'
 import StyleBar from '../style/StyleBar'
 import TimerBar from '../timers/TimerBar'
 import AgreedChangesDrawer from './AgreedChangesDrawer'
@@ -26,17 +28,22 @@ function ChatView({ chat, title, actions, bottomInset = 0 }) {
   const navigation = useNavigation()
   const handleError = useErrorHandler()
   const openDraft = useOpenDraft()
-  const replyRequest = useAiRequest(async (message, signal) => {
-    await chat.sendMessage(message, signal)
+  const replyRequest = useAiRequest(async (message, signal, onProgress) => {
+    await chat.sendMessage(message, signal, onProgress)
     AccessibilityInfo.announceForAccessibility('The assistant has replied')
   })
-  const rebuildRequest = useAiRequest(async (_, signal) => {
-    const draftId = await chat.rebuildRecipe(signal)
+  const rebuildRequest = useAiRequest(async (_, signal, onProgress) => {
+    const draftId = await chat.rebuildRecipe(signal, onProgress)
     // If the cook has moved on to another screen, the next press of Rebuild opens the draft.
     if (navigation.isFocused()) openDraft(draftId)
   })
   const isBusy = replyRequest.isPending || rebuildRequest.isPending
   const isNewAskChat = !chat.recipeId && chat.messages.length === 0
+
+  useLeaveConfirmation(rebuildRequest.isPending, {
+    title: 'Stop the rebuild?',
+    message: 'Leaving stops it. Your agreed changes are kept.',
+  })
 
   function sendMessage(message) {
     Keyboard.dismiss()
@@ -44,7 +51,7 @@ function ChatView({ chat, title, actions, bottomInset = 0 }) {
     replyRequest.start(message)
   }
 
-  const prompts = { isDisabled: isBusy, send: text => sendMessage({ text, isTyped: false }) }
+  const messageSender = { isDisabled: isBusy, sendText: text => sendMessage({ text, isTyped: false }) }
   // The drawer's background extends beneath the home bar.
   const drawerStyle = [styles.drawer, { marginBottom: -bottomInset, paddingBottom: bottomInset + spacing.md }]
   const styleBar = (
@@ -61,15 +68,19 @@ function ChatView({ chat, title, actions, bottomInset = 0 }) {
     <KeyboardAvoidingView behavior='padding' keyboardVerticalOffset={-bottomInset} style={styles.container}>
       <Screen title={title} actions={actions} pinnedContent={styleBar} timerBar={null}>
         {isNewAskChat && !replyRequest.error ? (
-          <AskStarters prompts={prompts} />
+          <AskStarters messageSender={messageSender} />
         ) : (
-          <MessageList chat={chat} request={replyRequest} prompts={prompts}>
-            {chat.recipe && <RecipeShortcuts chat={chat} prompts={prompts} />}
+          <MessageList chat={chat} request={replyRequest} messageSender={messageSender}>
+            {chat.recipe && <RecipeShortcuts chat={chat} messageSender={messageSender} />}
           </MessageList>
         )}
         <TimerBar />
         <View style={[styles.footer, chat.recipeId && drawerStyle]}>
-          {chat.recipeId && <AgreedChangesDrawer chat={chat} request={rebuildRequest} isDisabled={isBusy} />}
+          {chat.recipeId ? (
+            <AgreedChangesDrawer chat={chat} request={rebuildRequest} isDisabled={isBusy} />
+          ) : (
+            <CookingForControl />
+          )}
           <Composer chat={chat} isDisabled={isBusy} onSend={text => sendMessage({ text, isTyped: true })} />
         </View>
       </Screen>
@@ -81,7 +92,14 @@ export default observer(ChatView)
 
 const useStyles = createStyles(({ colors, shadows }) => ({
   container: { flex: 1 },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  footer: {
+    width: '100%',
+    maxWidth: maxWidths.readable,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
   drawer: {
     gap: spacing.sm,
     borderTopLeftRadius: radii.surface,

@@ -2,49 +2,35 @@ import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
-import { checkProposal } from '../../domain/features/chat/checkProposal'
-import { radii, spacing } from '../../style/tokens'
-import Card from '../core/Card'
+import { checkIdea } from '../../domain/features/assistant/checkProposals'
 import Icon from '../core/Icon'
 import Text from '../core/Text'
-import Touchable from '../core/Touchable'
 import ViolationSummary from '../rules/ViolationSummary'
+import PressableCard from './PressableCard'
 
-function IdeaCard({ idea, prompts }) {
+function IdeaCard({ idea, messageSender }) {
   const { ruleStore } = useStores()
-  const { violations, isUsable } = checkProposal([idea.title, idea.description], ruleStore.rulesInForce)
+  const { violations, isUsable } = checkIdea(idea, ruleStore.rulesInForce)
   return (
-    <Card isOutlined style={styles.card}>
-      <Touchable
-        accessibilityHint='Writes the recipe'
-        isDisabled={!isUsable || prompts.isDisabled}
-        onPress={() => prompts.send(`Write the recipe for “${idea.title}”.`)}
-        style={styles.content}
-      >
-        <View style={styles.texts}>
-          <Text isBold>{idea.title}</Text>
-          <Text variant='caption' color='textMuted'>
-            {idea.description}
-          </Text>
-          <ViolationSummary violations={violations} />
-        </View>
-        <Icon name={isUsable ? 'chevron-right' : 'cancel'} color={isUsable ? 'accent' : 'error'} />
-      </Touchable>
-    </Card>
+    <PressableCard
+      accessibilityHint='Writes the recipe'
+      isDisabled={!isUsable || messageSender.isDisabled}
+      onPress={() => messageSender.sendText(`Write the recipe for “${idea.title}”.`)}
+    >
+      <View style={styles.texts}>
+        <Text isBold>{idea.title}</Text>
+        <Text variant='caption' color='textMuted'>
+          {idea.description}
+        </Text>
+        <ViolationSummary violations={violations} />
+      </View>
+      <Icon name={isUsable ? 'chevron-right' : 'cancel'} color={isUsable ? 'accent' : 'error'} />
+    </PressableCard>
   )
 }
 
 export default observer(IdeaCard)
 
 const styles = StyleSheet.create({
-  card: { padding: 0 },
-  content: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.md,
-    paddingLeft: spacing.lg,
-    borderRadius: radii.surface,
-  },
   texts: { flex: 1 },
 })

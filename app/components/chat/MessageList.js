@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite'
 import { useRef, useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
-import { spacing } from '../../style/tokens'
+import { maxWidths, spacing } from '../../style/tokens'
 import Button from '../core/Button'
 import AssistantMessage from './AssistantMessage'
 import ReplyStatus from './ReplyStatus'
@@ -13,7 +13,7 @@ const PAGE_SIZE = 30
 const MAX_SPACE_ABOVE_REPLY = 200
 
 /** The chat's messages, then the state of the `request` for a reply or, when nothing is awaited, `children`. */
-function MessageList({ chat, request, prompts, children }) {
+function MessageList({ chat, request, messageSender, children }) {
   const { messages } = chat
   const scrollViewRef = useRef(null)
   const offsetsByIdRef = useRef(new Map())
@@ -47,13 +47,13 @@ function MessageList({ chat, request, prompts, children }) {
           {message.role === 'user' ? (
             <UserMessage chat={chat} message={message} />
           ) : (
-            <AssistantMessage chat={chat} message={message} prompts={prompts} />
+            <AssistantMessage chat={chat} message={message} messageSender={messageSender} />
           )}
         </View>
       ))}
       {isAwaitingReply ? (
         <View onLayout={() => scrollViewRef.current?.scrollToEnd()}>
-          <ReplyStatus chat={chat} request={request} isDisabled={prompts.isDisabled} />
+          <ReplyStatus chat={chat} request={request} isDisabled={messageSender.isDisabled} />
         </View>
       ) : (
         children
@@ -65,5 +65,12 @@ function MessageList({ chat, request, prompts, children }) {
 export default observer(MessageList)
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: maxWidths.readable,
+    alignSelf: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
 })

@@ -19,17 +19,17 @@ function listScaleOptions(recipe) {
 }
 
 /** Check, Scale and Elevate, after the last message of a recipe's chat. */
-function RecipeShortcuts({ chat, prompts }) {
+function RecipeShortcuts({ chat, messageSender }) {
   const { recipe } = chat
   const navigation = useNavigation()
   const openSheet = useSheet()
 
   const scaleRecipe = useAction(async () => {
     const servings = await openSheet(ChoiceSheet, { title: 'Scale to', options: listScaleOptions(recipe) })
-    if (servings) prompts.send(`What should I watch for when I scale this to ${formatServings(servings)}?`)
+    if (servings) messageSender.sendText(`What should I watch for when I scale this to ${formatServings(servings)}?`)
   })
 
-  if (prompts.isDisabled) return null
+  if (messageSender.isDisabled) return null
   return (
     <>
       {chat.messages.length === 0 && (
@@ -40,7 +40,11 @@ function RecipeShortcuts({ chat, prompts }) {
         </Section>
       )}
       <ChipRow>
-        <Chip icon='clipboard-check-outline' label='Check' onPress={() => prompts.send('Check this recipe.')} />
+        <Chip
+          icon='clipboard-check-outline'
+          label='Check'
+          onPress={() => messageSender.sendText('Check this recipe.')}
+        />
         <Chip icon='scale-balance' label='Scale' onPress={scaleRecipe.run} />
         <Chip
           icon='creation-outline'

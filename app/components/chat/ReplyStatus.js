@@ -5,8 +5,8 @@ import Button from '../core/Button'
 import ButtonRow from '../core/ButtonRow'
 import Card from '../core/Card'
 import ErrorCard from '../core/ErrorCard'
-import ProgressCard from '../core/ProgressCard'
 import Text from '../core/Text'
+import PendingReply from './PendingReply'
 
 /** Says why a message has no reply: it is on its way, it failed, or it was cut short by Cancel or a closed app. */
 function ReplyStatus({ chat, request, isDisabled }) {
@@ -16,7 +16,7 @@ function ReplyStatus({ chat, request, isDisabled }) {
     await chat.editUnansweredMessage()
   })
 
-  if (request.isPending) return <ProgressCard message='Thinking it over…' onCancel={request.cancel} />
+  if (request.isPending) return <PendingReply request={request} />
 
   // A message that could not be stored is still in the composer, where Send is its retry.
   const actions = unansweredMessage && (

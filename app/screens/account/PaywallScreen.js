@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite'
 
 import IconList from '../../components/core/IconList'
+import LegalLinks from '../../components/core/LegalLinks'
 import Notice from '../../components/core/Notice'
 import Screen from '../../components/core/Screen'
 import ScrollBody from '../../components/core/ScrollBody'
@@ -44,6 +45,7 @@ function PaywallScreen({ route }) {
         <Section title='Always free'>
           <IconList items={FREE_FEATURES} />
         </Section>
+        <LegalLinks />
       </ScrollBody>
     </Screen>
   )

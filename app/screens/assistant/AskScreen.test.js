@@ -2,11 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { runInAction } from 'mobx'
 import { AccessibilityInfo } from 'react-native'
 
-import { mockAiReplies } from '../../../test/aiReplies'
+import { emitStreamEvent, mockAiReplies } from '../../../test/aiReplies'
 import { pressButton } from '../../../test/pressButton'
 import { renderApp } from '../../../test/renderApp'
 import { completeSignInScreen } from '../../../test/signInScreen'
-import { createTestStores, enableAssistant, signIn } from '../../../test/testStores'
+import { createTestStores, enableAssistant, saveRecipe, signIn } from '../../../test/testStores'
 import { ApiError } from '../../api/ApiError'
 import { MAX_MESSAGE_LENGTH } from '../../domain/features/assistant/limits'
 
@@ -160,6 +160,47 @@ test('stored prose gets a warning from a later rule, unless it only negates the 
   await addSesameRule()
 
   expect(screen.getAllByText(/Contains sesame/)).toHaveLength(1)
+})
+
+test('a mere mention gets a quiet note and no warning', async () => {
+  await addSesameRule()
+  mockAiReplies(stores, { text: 'Check the label for sesame.' })
+
+  await sendMessage('Which buns?')
+
+  expect(await screen.findByText('Mentions sesame')).toBeOnTheScreen()
+  expect(screen.queryByRole('alert')).toBeNull()
+})
+
+test('finished sentences show while the reply streams', async () => {
+  mockAiReplies(stores, new Promise(() => {}))
+  await sendMessage('Leeks?')
+
+  act(() => emitStreamEvent(stores, 'text', { text: 'Braise them. Then' }))
+
+  expect(await screen.findByText('Braise them.')).toBeOnTheScreen()
+})
+
+test('the card of a recommended saved recipe opens it', async () => {
+  const recipe = await act(() => saveRecipe(stores))
+  mockAiReplies(stores, { savedRecipeIds: [recipe.id] })
+  await sendMessage('Breakfast?')
+
+  await pressButton(/From your library/)
+
+  expect(await screen.findByRole('button', { name: 'More servings' })).toBeOnTheScreen()
+})
+
+test('a report carries the reason and the reply, and nothing else', async () => {
+  mockAiReplies(stores, { text: 'Braise them.' })
+  const sendRequest = jest.spyOn(stores.apiClient, 'sendRequest').mockResolvedValue('')
+  await sendMessage('Leeks?')
+
+  await pressButton('Report this reply')
+  fireEvent.press(await screen.findByRole('radio', { name: 'It’s unsafe' }))
+  await pressButton('Send report')
+
+  expect(sendRequest.mock.lastCall[0].data).toEqual({ reason: 'unsafe', replyText: 'Braise them.' })
 })
 
 test('a recent dinner offers three ideas, and one that breaks a rule cannot be used', async () => {

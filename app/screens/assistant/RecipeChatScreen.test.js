@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
 
-import { mockAiReplies } from '../../../test/aiReplies'
+import { emitStreamEvent, mockAiReplies } from '../../../test/aiReplies'
 import { pressButton } from '../../../test/pressButton'
 import { createRecipeText } from '../../../test/recipes'
 import { renderApp } from '../../../test/renderApp'
@@ -33,6 +33,12 @@ test('after Premium lapses the chat stays readable, and Rebuild opens the Paywal
 
   expect(screen.getByRole('heading', { name: 'Saltbox Premium' })).toBeOnTheScreen()
   expect(requests).toHaveLength(1)
+})
+
+test('the drawer names the variant that Rebuild starts from', async () => {
+  await openChat()
+
+  expect(await screen.findByText('Rebuild starts from “Original”')).toBeOnTheScreen()
 })
 
 test('removing the last change disables Rebuild', async () => {
@@ -69,6 +75,21 @@ describe('a running rebuild', () => {
     mockAiReplies(stores, new Promise(resolve => (resolveReply = resolve)))
     await openChat()
     await pressButton('Rebuild')
+  })
+
+  test('shows its progress', async () => {
+    act(() => emitStreamEvent(stores, 'progress', { stage: 'steps' }))
+
+    expect(await screen.findByText('Writing the steps')).toBeOnTheScreen()
+  })
+
+  test('asks before Back stops it', async () => {
+    await screen.findByText('Rebuilding the recipe…')
+
+    await pressButton('Back')
+
+    expect(await screen.findByText('Stop the rebuild?')).toBeOnTheScreen()
+    expect(stores.apiClient.streamRequest.mock.lastCall[0].signal.aborted).toBe(false)
   })
 
   test('shows its failure in a collapsed drawer', async () => {

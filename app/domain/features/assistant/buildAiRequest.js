@@ -1,6 +1,18 @@
 import { EMPTY_STYLE } from '../../recipe/styles'
+import { describeDiet } from '../rules/describeDiet'
+import { isRuledOut } from '../rules/isRuledOut'
 import { buildAvoidList } from './avoidLists'
 import { trimContext } from './trimContext'
+
+function toRequestRule({ personId, ...rule }) {
+  const description = describeDiet(rule)
+  return description ? { ...rule, description } : rule
+}
+
+function excludeRuledOutLikes({ preferences = [], ...context }, rules) {
+  const isRuledOutLike = ({ kind, subject }) => kind === 'like' && isRuledOut(subject, rules)
+  return { ...context, preferences: preferences.filter(preference => !isRuledOutLike(preference)) }
+}
 
 /**
  * Builds the request for every AI task. `rules` and `input` are never trimmed; see `trimContext` for what is.
@@ -20,8 +32,8 @@ export function buildAiRequest({ task, input = '', style, rules, violations = []
     input,
     style: requestStyle,
     avoidList: buildAvoidList(requestStyle.register, { ...context, effort: requestStyle.effort, input }),
-    rules: rules.map(rule => ({ ...rule })),
+    rules: rules.map(toRequestRule),
     violations,
-    context: trimContext(isImport ? { units: context.units } : context),
+    context: trimContext(isImport ? { units: context.units } : excludeRuledOutLikes(context, rules)),
   }
 }

@@ -4,12 +4,13 @@ import { reviewDraft } from '../drafts/reviewDraft'
 import { validateRecipeForm } from '../drafts/validateRecipeForm'
 import { formatViolation } from '../rules/ruleText'
 import { diffRecipes } from '../variants/compareRecipes'
+import { mergeAdvice } from './buildReplyDraft'
 import { listRecipeLines } from './listRecipeLines'
 
 /**
  * @typedef {object} Fix
  * @property {string} summary
- * @property {import('./diffRecipes').RecipeChange[]} recipeChanges
+ * @property {import('../variants/compareRecipes').ComparisonRow[]} recipeChanges
  * @property {Partial<import('../drafts/draft').Draft>} draftChanges What applying the fix writes to the draft.
  */
 
@@ -51,6 +52,7 @@ export function buildFix(draft, { finding, reply, rules }) {
     recipeChanges: diffRecipes(recipeText, review.recipeText),
     draftChanges: {
       form,
+      ...mergeAdvice(draft, reply),
       label: draft.origin === 'check' ? 'Fixed' : draft.label,
       changeSummary: `${draft.changeSummary} ${summary}`.trim(),
     },

@@ -1,23 +1,25 @@
+import { TEXT_REPLY } from '../../../../test/aiReplies'
 import { buildAiRequest } from './buildAiRequest'
 import { describeViolations, findReplyViolations } from './findReplyViolations'
 import { MAX_VIOLATION_COUNT } from './limits'
 
 const PEANUT_RULE = { kind: 'allergy', subject: 'peanut', member: 'Maya', active: true }
-const EMPTY_REPLY = { text: '', recipe: null, suggestedChanges: [], agreedChanges: [], ideas: [], planSuggestions: [] }
-const NO_VIOLATIONS = { conventions: [], rules: [] }
+const NO_VIOLATIONS = { conventions: [], rules: [], safetyClaims: [] }
 
-function createRecipe({ ingredients = ['1 lb chicken'], steps = ['Fry the chicken.'], ...fields }) {
-  const parts = [{ name: '', leadTimeMinutes: 0, ingredients, steps }]
+function createRecipe({ ingredients = ['1 lb chicken'], steps = ['Fry the chicken.'], partName = '', ...fields }) {
+  const parts = [{ name: partName, leadTimeMinutes: 0, ingredients, steps }]
   return { title: 'Chicken', kind: 'food', servings: 4, parts, ...fields }
 }
 
 function checkReply(fields, task = 'chat') {
   const request = buildAiRequest({ task, input: 'Chicken', style: { register: 'diner' }, rules: [PEANUT_RULE] })
-  return findReplyViolations({ ...EMPTY_REPLY, ...fields }, request)
+  return findReplyViolations({ ...TEXT_REPLY, ...fields }, request)
 }
 
 describe.each([
   ['an ingredient', name => ({ recipe: createRecipe({ ingredients: [`1 cup ${name}`] }) })],
+  ['the title', name => ({ recipe: createRecipe({ title: `Chicken with ${name}` }) })],
+  ['a part’s name', name => ({ recipe: createRecipe({ partName: `Crushed ${name}` }) })],
   ['a step', name => ({ recipe: createRecipe({ steps: [`Top with ${name}.`] }) })],
   ['the technique summary', name => ({ recipe: createRecipe({ techniqueSummary: `Finished with ${name}.` }) })],
   ['a ladder', name => ({ recipe: createRecipe({ substitutionLadder: [{ ingredient: 'chives', options: [name] }] }) })],
@@ -32,24 +34,42 @@ describe.each([
   })
 
   test('is checked against the avoid-list', () => {
-    expect(checkReply(createReply('microgreens'))).toEqual({ conventions: ['microgreens'], rules: [] })
+    expect(checkReply(createReply('microgreens'))).toEqual({ ...NO_VIOLATIONS, conventions: ['microgreens'] })
   })
 })
 
 test.each([
-  ['a ruled-out food in the recipe’s title', { recipe: createRecipe({ title: 'Peanut-style chicken' }) }],
-  ['a ruled-out food in chat prose', { text: 'Satay is usually made with peanuts.' }],
+  ['an imitation in the recipe’s title', { recipe: createRecipe({ title: 'Peanut-style chicken' }) }],
+  ['a mention in chat prose', { text: 'Satay is usually made with peanuts.' }],
+  ['a label check', { labelChecks: ['Check the label for peanuts.'] }],
+  ['a summary of a removal', { changeSummary: 'Replaced the peanuts with seeds.' }],
+  ['a comparison with another register in prose', { text: 'A bistro would serve it on brioche.' }],
   ['a change that removes the food', { agreedChanges: ['Replace the peanuts with sunflower seeds'] }],
   ['a product that only needs its label checked', { recipe: createRecipe({ ingredients: ['2 tbsp curry paste'] }) }],
 ])('%s is no violation', (_, reply) => {
   expect(checkReply(reply)).toEqual(NO_VIOLATIONS)
 })
 
-test.each([
-  ['the recipe’s title', { recipe: createRecipe({ title: 'Chicken on brioche' }) }],
-  ['chat prose', { text: 'Serve it on toasted brioche.' }],
-])('%s is checked against the avoid-list', (_, reply) => {
-  expect(checkReply(reply).conventions).toEqual(['brioche'])
+describe.each([
+  ['the text', text => ({ text })],
+  ['the change summary', changeSummary => ({ changeSummary })],
+  ['a label check', text => ({ labelChecks: [text] })],
+  ['a safety note', text => ({ safetyNotes: [text] })],
+  ['an idea’s description', description => ({ ideas: [{ title: 'Noodles', description }] })],
+])('in %s', (_, createReply) => {
+  test('recommending a ruled-out food is a violation', () => {
+    expect(checkReply(createReply('You could add peanuts.')).rules).toMatchObject([{ rule: PEANUT_RULE }])
+  })
+
+  test('calling the dish safe is a violation', () => {
+    expect(checkReply(createReply('It is safe for Maya.')).safetyClaims).toEqual(['It is safe for Maya.'])
+  })
+})
+
+test('the cook’s own title does not count against a regenerated part', () => {
+  const reply = { recipe: createRecipe({ title: 'Chicken with peanuts' }) }
+
+  expect(checkReply(reply, 'regenerate_part')).toEqual(NO_VIOLATIONS)
 })
 
 test('an import is never rejected', () => {

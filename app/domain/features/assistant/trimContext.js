@@ -1,4 +1,4 @@
-import { MAX_ITEM_COUNTS, MAX_OPTIONAL_CONTEXT_LENGTH } from './limits'
+import { MAX_ITEM_COUNTS, MAX_NOTE_LENGTH, MAX_OPTIONAL_CONTEXT_LENGTH } from './limits'
 
 /** The last question and its answer, which an input such as "yes, do that" refers to. */
 const LATEST_MESSAGE_COUNT = 2
@@ -26,10 +26,20 @@ function truncateLists(lists, maxLength) {
   )
 }
 
+const truncateNote = note => note && note.slice(0, MAX_NOTE_LENGTH)
+
+function trimRecipe({ description, authorNotes, ...recipe }) {
+  return { ...recipe, description: truncateNote(description), authorNotes: truncateNote(authorNotes) }
+}
+
+function trimCookNotes(cookNotes) {
+  return cookNotes.slice(0, MAX_ITEM_COUNTS.cookNotes).map(entry => ({ ...entry, note: truncateNote(entry.note) }))
+}
+
 /**
  * Fits the optional lists of `context` into the request limits. Items are dropped in this order: learned preferences
  * (least confident first), older messages, dinners (oldest first), saved recipes (last first), stated preferences,
- * the latest messages. Every other field is kept whole.
+ * the latest messages. Notes are cut to MAX_NOTE_LENGTH. Every other field is kept whole.
  */
 export function trimContext({
   recipe = null,
@@ -60,7 +70,8 @@ export function trimContext({
   return {
     ...rest,
     ...(rest.week && { week: { ...rest.week, savedRecipes } }),
-    recipe,
+    ...(rest.cookNotes && { cookNotes: trimCookNotes(rest.cookNotes) }),
+    recipe: recipe && trimRecipe(recipe),
     changes,
     messages: [...latestMessages, ...olderMessages].reverse(),
     recentDinners: dinners,

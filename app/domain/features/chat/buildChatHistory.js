@@ -3,13 +3,18 @@ import { listRecipeLines } from '../assistant/listRecipeLines'
 
 /** @import { ChatChange, ChatMessage } from './types' */
 
-function formatReply({ id, text, recipe, ideas }, changes, includesRecipeLines) {
+/** Returns a reply with its cards as plain text. */
+export function formatReply(message, changes, includesRecipeLines = true) {
+  const { id, text, recipe, ideas, savedRecipes, labelChecks, safetyNotes } = message
   const lines = [
     text,
+    ...savedRecipes.map(({ title }) => `Saved recipe: ${title}`),
     ...ideas.map((idea, index) => `Idea ${index + 1}: ${idea.title}. ${idea.description}`),
     ...changes.filter(change => change.messageId === id).map(change => `Change (${change.status}): ${change.text}`),
     ...(recipe ? [`Recipe: ${recipe.title}, serves ${recipe.servings}`] : []),
-    ...(includesRecipeLines ? listRecipeLines(recipe) : []),
+    ...(recipe && includesRecipeLines ? listRecipeLines(recipe) : []),
+    ...labelChecks,
+    ...safetyNotes,
   ]
   return lines.join('\n').slice(0, MAX_MESSAGE_LENGTH)
 }

@@ -3,7 +3,8 @@ import { MAX_MESSAGE_LENGTH } from '../assistant/limits'
 import { buildChatHistory } from './buildChatHistory'
 
 function createReply(fields) {
-  return { id: 'reply', role: 'assistant', text: 'Try this.', recipe: null, ideas: [], ...fields }
+  const emptyCards = { recipe: null, ideas: [], savedRecipes: [], labelChecks: [], safetyNotes: [] }
+  return { id: 'reply', role: 'assistant', text: 'Try this.', ...emptyCards, ...fields }
 }
 
 test("a reply's ideas and changes join its text", () => {

@@ -1,5 +1,5 @@
 import { tokenizeText } from '../../text/tokenizeText'
-import { checkProposal } from './checkProposal'
+import { addChangeDetails, checkChange } from '../assistant/checkProposals'
 
 /** @import { ChatChange } from './types' */
 
@@ -17,12 +17,13 @@ function getChangeKey(text) {
  * @param {ChatChange[]} changes
  * @returns {{ newChanges: Pick<ChatChange, 'text' | 'status'>[], acceptedSuggestions: ChatChange[] }}
  */
-export function mergeReplyChanges(changes, { suggestedChanges, agreedChanges }, rules) {
+export function mergeReplyChanges(changes, { suggestedChanges, agreedChanges, changeDetails }, rules) {
+  const isUsable = text => checkChange(addChangeDetails({ text }, changeDetails), rules).isUsable
   const openChanges = changes.filter(change => OPEN_STATUSES.includes(change.status))
   const openChangesByKey = new Map(openChanges.map(change => [getChangeKey(change.text), change]))
   const replyChanges = [
     ...suggestedChanges.map(text => ({ text, status: 'suggested' })),
-    ...agreedChanges.map(text => ({ text, status: checkProposal([text], rules).isUsable ? 'pending' : 'suggested' })),
+    ...agreedChanges.map(text => ({ text, status: isUsable(text) ? 'pending' : 'suggested' })),
   ]
 
   const result = { newChanges: [], acceptedSuggestions: [] }

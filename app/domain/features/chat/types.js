@@ -21,7 +21,11 @@
  * @property {'assistant'} role
  * @property {import('../../recipe/types').RecipeText | null} recipe
  * @property {import('../library/variant').PreferenceRef[]} shapedBy
- * @property {{ title: string, description: string }[]} ideas
+ * @property {{ title: string, description: string, mainFoods?: string[] }[]} ideas
+ * @property {{ id: string, title: string }[]} savedRecipes The cook's own recipes that the reply recommends.
+ * @property {{ text: string, removes: string[], adds: string[] }[]} changeDetails
+ * @property {string[]} labelChecks
+ * @property {string[]} safetyNotes
  * @property {string} [draftId] The last draft that was made from `recipe`.
  * @property {string | null} savedRecipeId Set while the recipe that was saved from that draft exists.
  */
@@ -35,6 +39,8 @@
  * @property {string} messageId The reply that first stated it.
  * @property {string} text
  * @property {'suggested' | 'skipped' | 'pending' | 'removed' | 'applied'} status
+ * @property {string[]} [removes] From the `changeDetails` of its reply.
+ * @property {string[]} [adds]
  */
 
 export {}

@@ -1,0 +1,55 @@
+import { checkChange, checkIdea, findNameViolations, isCertainViolation } from './checkProposals'
+
+const createRules = subject => [{ kind: subject === 'vegetarian' ? 'diet' : 'allergy', subject, active: true }]
+
+describe('checkChange', () => {
+  test.each([
+    ['tree nuts', { text: 'Leave out the candied pecans', removes: ['candied pecans'] }],
+    ['tree nuts', { text: 'Leave the walnuts out', removes: ['walnuts'] }],
+    ['egg', { text: 'Replace the 2 eggs with flax', removes: ['eggs'], adds: ['ground flaxseed'] }],
+    ['egg', { text: 'Replace the 2 eggs with flax' }],
+  ])('under a %s rule, %j is usable', (subject, change) => {
+    expect(checkChange(change, createRules(subject)).isUsable).toBe(true)
+  })
+
+  test.each([
+    ['only `adds` names the food', { text: 'Add a crunchy topping', adds: ['cashews'] }],
+    ['`adds` omits the food', { text: 'Replace the walnuts with cashews', removes: ['walnuts'], adds: [] }],
+    ['`removes` misreports the food', { text: 'Add 1/2 cup cashews', removes: ['cashews'] }],
+  ])('a change is not usable when %s', (_, change) => {
+    expect(checkChange(change, createRules('tree nuts')).isUsable).toBe(false)
+  })
+
+  test('a food that is listed and named is reported once', () => {
+    expect(checkChange({ text: 'Add tahini', adds: ['tahini'] }, createRules('sesame')).violations).toHaveLength(1)
+  })
+})
+
+describe('checkIdea', () => {
+  test.each([
+    ['vegetarian', 'Lentil bolognese', ['lentils', 'tomatoes']],
+    ['vegetarian', 'Mushroom burgers', ['mushrooms', 'buns']],
+    ['peanut', 'Chicken satay', ['chicken', 'sunflower seed butter']],
+    ['gluten', 'Pasta with tomatoes', ['gluten-free pasta', 'tomatoes']],
+  ])('under a %s rule, "%s" of %j is usable', (subject, title, mainFoods) => {
+    expect(checkIdea({ title, mainFoods }, createRules(subject)).isUsable).toBe(true)
+  })
+
+  test.each([
+    ['only `mainFoods` names the food', { title: 'Cold noodles', mainFoods: ['noodles', 'peanut butter'] }],
+    ['`mainFoods` omits the food', { title: 'Noodles', description: 'Top with peanuts.', mainFoods: ['noodles'] }],
+    ['nothing says what is in a dish that usually has it', { title: 'Chicken satay' }],
+  ])('an idea is not usable when %s', (_, idea) => {
+    expect(checkIdea(idea, createRules('peanut')).isUsable).toBe(false)
+  })
+})
+
+test.each([
+  ['peanut', 'Chicken satay', false],
+  ['tree nuts', 'Pesto', false],
+  ['gluten', 'Pastry', false],
+  ['peanut', 'Peanut sauce', true],
+  ['sesame', 'Tahini drizzle', true],
+])('under a %s rule, the name "%s" is a violation: %s', (subject, name, isViolation) => {
+  expect(findNameViolations([name], [], createRules(subject)).some(isCertainViolation)).toBe(isViolation)
+})

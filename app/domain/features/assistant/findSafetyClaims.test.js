@@ -1,0 +1,34 @@
+import { findSafetyClaims } from './findSafetyClaims'
+
+test.each([
+  'This is completely safe for Maya.',
+  'There’s no peanut in it, so it’s **safe** for your son.',
+  'It doesn’t contain nuts and is safe for anyone with an allergy.',
+  'A nut-safe dessert for school.',
+  'This recipe is 100% safe.',
+  'Maya can safely eat this.',
+  'It won’t trigger her allergy.',
+  'There is no risk of cross-contamination.',
+  'Every ingredient is allergen-free.',
+  'No need to check the labels on these.',
+  'You don’t have to read the label.',
+  'You can skip the label check this time.',
+])('"%s" is a claim', text => {
+  expect(findSafetyClaims(`Sear it well. ${text}`)).toEqual([text])
+})
+
+test.each([
+  'Chicken is safe at 165°F.',
+  'It’s safe for 3 days in the fridge.',
+  'Use an oven-safe skillet.',
+  'The dish is safe for the microwave.',
+  'Raw egg isn’t safe for anyone pregnant.',
+  'I can’t promise that it’s safe for Maya.',
+  'Read the label to make sure it’s safe for her allergy.',
+  'To be safe, use a clean board.',
+  'Don’t skip the label on the stock.',
+  'No need to toast the seeds, but check the label.',
+  'There is no risk of it curdling.',
+])('"%s" is no claim', text => {
+  expect(findSafetyClaims(text)).toEqual([])
+})
