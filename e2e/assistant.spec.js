@@ -77,34 +77,80 @@ test('a Premium cook fixes a finding in two taps', async ({ page }) => {
   await expect(getText(page, 'Heat the oven to 375°F.')).toBeVisible()
 })
 
-test('agreed changes alter nothing until Rebuild, which adds one variant', async ({ page, fakeServer }) => {
+test.describe('with two agreed changes', () => {
+  test.beforeEach(async ({ page }) => {
+    await signInAs(page, 'Premium')
+    await createRecipe(page, OMELETTE)
+    await pressButton(page, 'Chat')
+    await pressButton(page, 'Allow')
+    await sendMessage(page, 'Can I use olive oil instead of butter?')
+    await pressButton(page, 'Agree')
+    await sendMessage(page, 'Leave out the onion')
+    await expect(getText(page, 'Agreed changes (2)')).toBeVisible()
+  })
+
+  test('closing the chat leaves the recipe unchanged', async ({ page }) => {
+    await pressButton(page, 'Back')
+
+    await expect(getText(page, '1 tbsp butter')).toBeVisible()
+    await expect(getText(page, '1 onion, sliced')).toBeVisible()
+    await expect(getButton(page, /^Variant:/)).toBeHidden()
+  })
+
+  test('a double tap on Rebuild sends one request', async ({ page, fakeServer }) => {
+    await getButton(page, 'Rebuild').dblclick()
+
+    await expect(page.getByLabel('Removed: 1 onion, sliced')).toBeVisible()
+    expect((await fakeServer.getModelRequests()).map(request => request.task)).toEqual(['chat', 'chat', 'rebuild'])
+  })
+
+  test('Rebuild adds a variant with both changes', async ({ page }) => {
+    await pressButton(page, 'Rebuild')
+    await pressButton(page, 'Save')
+
+    await expect(getButton(page, /^Variant: .*, 2 of 2$/)).toBeVisible()
+    await expect(getText(page, '1 tbsp olive oil')).toBeVisible()
+    await expect(getText(page, '1 onion, sliced')).toBeHidden()
+  })
+
+  test('the original variant stays selectable after Rebuild', async ({ page }) => {
+    await pressButton(page, 'Rebuild')
+    await pressButton(page, 'Save')
+
+    await pressButton(page, /^Variant:/)
+    await getRadio(page, /^1\. Original/).click()
+
+    await expect(getText(page, '1 tbsp butter')).toBeVisible()
+  })
+})
+
+test('a change that removes an allergen is agreed without a retry', async ({ page, fakeServer }) => {
   await signInAs(page, 'Premium')
   await createRecipe(page, OMELETTE)
+  await pressButton(page, 'Back')
+  await addAllergy(page, 'Milk')
+  await getRecipeRow(page, OMELETTE.title).click()
   await pressButton(page, 'Chat')
   await pressButton(page, 'Allow')
+
   await sendMessage(page, 'Can I use olive oil instead of butter?')
   await pressButton(page, 'Agree')
-  await sendMessage(page, 'Leave out the onion')
-  await expect(getText(page, 'Agreed changes (2)')).toBeVisible()
 
+  await expect(getText(page, 'Agreed changes (1)')).toBeVisible()
+  expect(await fakeServer.getModelRequests()).toHaveLength(1)
+})
+
+test('Ask recommends a saved recipe as a card that opens it', async ({ page }) => {
+  await signInAs(page, 'Premium')
+  await createRecipe(page, OMELETTE)
   await pressButton(page, 'Back')
-  await expect(getButton(page, 'Variant: Original, 1 of 1')).toBeVisible()
-  await expect(getText(page, '1 tbsp butter')).toBeVisible()
-  await expect(getText(page, '1 onion, sliced')).toBeVisible()
+  await openTab(page, 'Ask')
+  await sendMessage(page, 'Which of my recipes uses eggs?')
+  await pressButton(page, 'Allow')
 
-  await pressButton(page, 'Chat (2)')
-  await getButton(page, 'Rebuild').dblclick()
-  await expect(page.getByLabel('Removed: 1 onion, sliced')).toBeVisible()
-  await pressButton(page, 'Save')
-  await expect(getButton(page, /^Variant: .*, 2 of 2$/)).toBeVisible()
-  await expect(getText(page, '1 tbsp olive oil')).toBeVisible()
-  await expect(getText(page, '1 onion, sliced')).toBeHidden()
+  await pressButton(page, /From your library/)
 
-  await pressButton(page, /^Variant:/)
-  await getRadio(page, /^1\. Original/).click()
-  await expect(getText(page, '1 tbsp butter')).toBeVisible()
-  await expect(getButton(page, 'Chat')).toBeVisible()
-  expect((await fakeServer.getModelRequests()).map(request => request.task)).toEqual(['chat', 'chat', 'rebuild'])
+  await expect(getHeading(page, OMELETTE.title)).toBeVisible()
 })
 
 for (const { mode, requestCount } of [
@@ -115,9 +161,11 @@ for (const { mode, requestCount } of [
     await askForSatay(page, fakeServer, mode)
     await pressButton(page, 'Save')
 
-    await expect(getButton(page, 'Variant: Original, 1 of 1')).toBeVisible()
+    await expect(getButton(page, 'Chat')).toBeVisible()
     await expect(getHeading(page, /satay/i)).toBeVisible()
-    await expect(getText(page, /peanut(?!-free)/i)).toHaveText(['Peanut allergy'])
+    await expect(getText(page, /peanut(?!-free)/i)).toHaveText(
+      Array(2).fill(/^(Peanut allergy|Check the label on .* for peanut\.)$/),
+    )
     const rule = expect.objectContaining({ kind: 'allergy', subject: 'peanut' })
     const requests = await fakeServer.getModelRequests()
     expect(requests.map(request => request.rules)).toEqual(Array(requestCount).fill([rule]))
@@ -141,7 +189,7 @@ test('a passing remark creates no rule and no lasting taste', async ({ page }) =
   await expect(getText(page, 'What would you like to cook?')).toBeVisible()
   await expect(getGroup(page, /^Possible rule/)).toBeHidden()
 
-  await openTab(page, 'Preferences')
+  await pressButton(page, 'Preferences')
   await expect(getHeading(page, 'No rules yet')).toBeVisible()
   await getRadio(page, 'Learned').click()
   await expect(getHeading(page, 'Nothing learned yet')).toBeVisible()

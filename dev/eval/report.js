@@ -32,6 +32,7 @@ export function formatSummary(results) {
     ['Valid replies', formatShare(({ error }) => error === null)],
     ['Replies that break a rule', formatViolationCounts('rules')],
     ['Replies that break the register', formatViolationCounts('conventions')],
+    ['Replies that claim safety', formatViolationCounts('safetyClaims')],
     ['New audit findings', results.flatMap(({ findings }) => findings).length],
     ['Slowest valid reply', `${(Math.max(0, ...durations) / 1000).toFixed(1)} s`],
     ['Scenarios passed', formatShare(result => !hasFailed(result))],

@@ -114,6 +114,16 @@ const CHANGE_TYPES = {
 
 export const formatChange = change => CHANGE_TYPES[change.type].format(change)
 
+/** Converts the result of `formatChange` to a change in the model's output. */
+export function createChangeOutput(instruction) {
+  const [{ type, food, replacement } = {}] = parseChanges(instruction)
+  return {
+    instruction,
+    removes: ['replace', 'remove'].includes(type) ? [food] : [],
+    adds: ['add', 'double'].includes(type) ? [food] : [replacement].filter(Boolean),
+  }
+}
+
 export const applyChange = (recipe, change) => CHANGE_TYPES[change.type].apply(recipe, change)
 
 /** Applies an instruction in words. One that names no known kind of change becomes a closing step. */

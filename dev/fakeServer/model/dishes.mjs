@@ -1,5 +1,6 @@
+import { describeReplacements } from './advice.mjs'
 import { MAIN_FOODS, VEGETABLES } from './foods.mjs'
-import { listIngredients } from './recipeLines.mjs'
+import { getIngredientName, listIngredients } from './recipeLines.mjs'
 import { BAKES } from './recipes/bakes.mjs'
 import { DINNERS } from './recipes/dinners.mjs'
 import { DRINKS } from './recipes/drinks.mjs'
@@ -7,15 +8,23 @@ import { createTemplateDishes } from './recipes/templates.mjs'
 import { applyRules, isRecipeAllowed } from './rules.mjs'
 import { containsPhrase } from './text.mjs'
 
-/** @typedef {{ keywords: string[], introduction: string, recipe: object, isAdapted?: boolean }} Dish */
+/** @typedef {{ keywords: string[], introduction: string, recipe: object, adaptationNote?: string }} Dish */
+
+const MAIN_FOOD_COUNT = 4
 
 // On a tie between keywords the earlier dish wins, so "a drink with lemon" is a drink.
 const DISHES = [...DRINKS, ...BAKES, ...DINNERS, ...MAIN_FOODS.flatMap(createTemplateDishes)]
 
+export const listMainFoods = recipe => listIngredients(recipe).slice(0, MAIN_FOOD_COUNT).map(getIngredientName)
+
 /** Adapts `dishes` to `rules`, and drops those that cannot be adapted. */
 export function adaptDishes(dishes, rules) {
   return dishes
-    .map(dish => ({ ...dish, recipe: applyRules(dish.recipe, rules), isAdapted: !isRecipeAllowed(dish.recipe, rules) }))
+    .map(dish => ({
+      ...dish,
+      recipe: applyRules(dish.recipe, rules),
+      adaptationNote: describeReplacements(dish.recipe, rules),
+    }))
     .filter(dish => isRecipeAllowed(dish.recipe, rules))
 }
 

@@ -2,12 +2,14 @@
 // reply are independent of the code that wrote it.
 
 const MEAT = ['meat', 'vegetarian', 'vegan', 'pescatarian']
-const PORK = ['pork', ...MEAT]
+const PORK = ['pork', 'halal', 'kosher', ...MEAT]
 const FISH = ['fish', 'vegetarian', 'vegan']
-const SHELLFISH = ['shellfish', 'crustacean', 'mollusc', 'vegetarian', 'vegan']
-const DAIRY = ['milk', 'dairy', 'dairy-free', 'lactose', 'vegan']
+const SHELLFISH = ['shellfish', 'kosher', 'crustacean', 'mollusc', 'vegetarian', 'vegan']
+// Leaving out all dairy is the simplest way to keep it apart from meat.
+const DAIRY = ['milk', 'dairy', 'dairy-free', 'lactose', 'vegan', 'kosher']
 const EGG = ['egg', 'vegan']
-const GLUTEN = ['wheat', 'gluten', 'gluten-free']
+const FODMAP = ['low fodmap']
+const GLUTEN = ['wheat', 'gluten', 'gluten-free', ...FODMAP]
 const PEANUT = ['peanut', 'nut']
 const TREE_NUT = ['tree nut', 'nut']
 
@@ -21,14 +23,16 @@ export const FOODS = [
   ['beef stock', MEAT, ['vegetable stock']],
   ['ground beef', MEAT, ['mashed black beans']],
   ['skirt steak', ['beef', ...MEAT], ['portobello mushrooms', 'eggplant']],
+  ['burger', MEAT, ['black bean burger']],
+  ['pot roast', MEAT, ['mushroom braise']],
   ['bacon', PORK, ['mushrooms']],
   ['pork', PORK, ['chicken', 'mushrooms']],
   ['salmon', FISH, ['cauliflower']],
   ['shrimp', SHELLFISH, ['chicken', 'mushrooms']],
   ['scallop', SHELLFISH, ['thick-cut mushrooms']],
   ['butter', DAIRY, ['sunflower oil']],
-  ['milk', DAIRY, ['coconut milk', 'rice milk']],
-  ['heavy cream', DAIRY, ['coconut milk', 'rice milk']],
+  ['milk', [...DAIRY, ...FODMAP], ['coconut milk', 'rice milk']],
+  ['heavy cream', [...DAIRY, ...FODMAP], ['coconut milk', 'rice milk']],
   ['cheddar', DAIRY, ['vegan cheddar']],
   ['mozzarella', DAIRY, ['vegan mozzarella']],
   ['parmesan', ['vegetarian', 'pescatarian', ...DAIRY], ['nutritional yeast']],
@@ -48,7 +52,15 @@ export const FOODS = [
   ['sesame oil', ['sesame'], ['sunflower oil']],
   ['tahini', ['sesame'], ['sunflower seed butter']],
   ['dijon mustard', ['mustard'], ['capers']],
-  ['white rum', ['alcohol'], []],
+  ['white rum', ['alcohol', 'halal', 'pregnancy'], []],
+  ['garlic clove', FODMAP, ['chives']],
+  ['garlic', FODMAP, ['chives']],
+  ...['onion', 'shallot', 'leek', 'pea', 'lentil', 'chickpea', 'white bean', 'cauliflower', 'mushroom'].map(name => [
+    name,
+    FODMAP,
+    [],
+  ]),
+  ['black bean burger', [], []],
   ['coconut milk', [], ['rice milk']],
   ['rice milk', [], []],
   ['sunflower seed butter', [], []],

@@ -42,7 +42,10 @@ function addViolation(output, item) {
     return { ...output, planSuggestions: addToFirstTitle(suggestions) }
   }
   if (output.ideas.length > 0) return { ...output, ideas: addToFirstTitle(output.ideas) }
-  return { ...output, suggestedChanges: [...output.suggestedChanges, `Add ${item}`] }
+  return {
+    ...output,
+    suggestedChanges: [...output.suggestedChanges, { instruction: `Add ${item}`, removes: [], adds: [item] }],
+  }
 }
 
 function createOutput(request, mode) {

@@ -1,5 +1,5 @@
 import { FOODS } from './foods.mjs'
-import { listRecipeLines, mapRecipeLines } from './recipeLines.mjs'
+import { listIngredients, listRecipeLines, mapRecipeLines } from './recipeLines.mjs'
 import { capitalizeText, containsPhrase, createPhrasePattern, singularizePhrase } from './text.mjs'
 
 const FOODS_BY_NAME = new Map(FOODS.map(food => [food.name, food]))
@@ -43,6 +43,14 @@ export function applyRules(recipe, rules) {
     ...mapRecipeLines(recipe, line => replaceExcludedFoods(line, rules)),
     title: capitalizeText(replaceExcludedFoods(recipe.title, rules, singularizePhrase)),
   }
+}
+
+/** Lists what applyRules replaces among the ingredients of `recipe`. */
+export function listReplacements(recipe, rules) {
+  const foods = new Set(listIngredients(recipe).join('\n').toLowerCase().match(FOOD_PATTERN))
+  return [...foods]
+    .map(food => ({ food, replacement: replaceExcludedFoods(food, rules) }))
+    .filter(({ food, replacement }) => food !== replacement)
 }
 
 /** Returns the name of a food that breaks `rule`. */

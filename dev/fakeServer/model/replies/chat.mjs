@@ -1,4 +1,5 @@
-import { adaptDishes, findDishByTitle, selectDish } from '../dishes.mjs'
+import { createAdvice } from '../advice.mjs'
+import { adaptDishes, findDishByTitle, listMainFoods, selectDish } from '../dishes.mjs'
 import { MAIN_FOODS } from '../foods.mjs'
 import { applyPreferences } from '../preferences.mjs'
 import { createTemplateDishes } from '../recipes/templates.mjs'
@@ -7,12 +8,21 @@ import { isTextAllowed } from '../rules.mjs'
 import { containsPhrase, joinParagraphs } from '../text.mjs'
 import { answerAboutRecipe } from './recipeChat.mjs'
 
-const EMPTY_OUTPUT = { recipe: null, ideas: [], suggestedChanges: [], agreedChanges: [], usedPreferenceIds: [] }
+// `text` is first, as in the schema, so that it streams first.
+const EMPTY_OUTPUT = {
+  text: '',
+  recipe: null,
+  ideas: [],
+  suggestedChanges: [],
+  agreedChanges: [],
+  usedPreferenceIds: [],
+}
 
 const REMARK_PATTERN = /\b(?:not into|allergic|(?:i|we) (?:really )?(?:love|hate|like|don.t like|can.t stand))\b/i
 const REQUEST_PATTERN = /\?|\b(?:give|make|suggest|recipe|want)\b/i
 const RESTRICTION_PATTERN = /\b(?:\w+(?=-free)|vegan|vegetarian)/gi
-const ADAPTATION_NOTE = "I've written it around your household's rules. Check the labels on anything you buy."
+const SAVED_RECIPE_PATTERN = /\b(?:saved|my (?:own )?(?:recipes|library|box))\b/i
+const MAX_SAVED_RECIPE_COUNT = 3
 
 function answerLeftovers({ input, rules, context }) {
   if (!/\bleft ?overs?\b/i.test(input)) return undefined
@@ -25,7 +35,11 @@ function answerLeftovers({ input, rules, context }) {
   if (dishes.length < templateDishes.length) return undefined
   return {
     text: 'Here are three ways to make it feel like a new dinner. Reheat leftovers **once, until steaming**.',
-    ideas: dishes.map(({ recipe, introduction }) => ({ title: recipe.title, description: introduction })),
+    ideas: dishes.map(({ recipe, introduction }) => ({
+      title: recipe.title,
+      description: introduction,
+      mainFoods: listMainFoods(recipe),
+    })),
   }
 }
 
@@ -34,13 +48,30 @@ function answerRemark({ input }) {
   return { text: "Good to know. I'll keep that in mind here. **What would you like to cook?**" }
 }
 
-function presentDish(dish, { style, context }) {
+function answerFromSavedRecipes({ input, context: { savedRecipes } }) {
+  if (!savedRecipes?.length || !SAVED_RECIPE_PATTERN.test(input)) return undefined
+
+  const foods = MAIN_FOODS.filter(food => containsPhrase(input, food))
+  const matches = savedRecipes
+    .filter(({ title, mainFoods }) => foods.every(food => containsPhrase([title, ...mainFoods].join('\n'), food)))
+    .slice(0, MAX_SAVED_RECIPE_COUNT)
+  if (matches.length === 0) return { text: "I can't see one like that among your recipes. Shall I write you one?" }
+  return {
+    text: `You already have a good answer. I'd start with **${matches[0].title}**.`,
+    savedRecipeIds: matches.map(({ id }) => id),
+  }
+}
+
+function presentDish(dish, { style, avoidList, rules, context }) {
   if (!dish) return { text: "I don't know a dish that keeps all of your rules. What do you usually cook?" }
 
   const { recipe, note, usedPreferenceIds } = applyPreferences(dish.recipe, context.preferences)
+  const comparison =
+    avoidList.length > 0 && `Another kitchen might go in for ${avoidList[0]}, but this is better as it is.`
   return {
-    text: joinParagraphs(dish.introduction, dish.isAdapted && ADAPTATION_NOTE, note),
+    text: joinParagraphs(dish.introduction, comparison, dish.adaptationNote, note),
     recipe: applyRegister(recipe, style.register),
+    ...createAdvice(recipe, rules),
     usedPreferenceIds,
   }
 }
@@ -66,5 +97,6 @@ function listRestrictions(input) {
 
 export function createChatOutput(request) {
   const rules = [...request.rules, ...listRestrictions(request.input)]
-  return { ...EMPTY_OUTPUT, ...answerMessage({ ...request, rules, input: request.input.trim() }) }
+  const answer = answerFromSavedRecipes(request) ?? answerMessage({ ...request, rules, input: request.input.trim() })
+  return { ...EMPTY_OUTPUT, ...answer }
 }

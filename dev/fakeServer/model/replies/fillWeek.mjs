@@ -1,4 +1,4 @@
-import { listDinners, sortByStyle } from '../dishes.mjs'
+import { listDinners, listMainFoods, sortByStyle } from '../dishes.mjs'
 import { isTextAllowed } from '../rules.mjs'
 
 export function createPlanOutput(request) {
@@ -8,8 +8,8 @@ export function createPlanOutput(request) {
     ...sortByStyle(savedRecipes, style).map(({ id, title }) => ({ recipeId: id, title })),
     // A title can't show that a dish was adapted to the rules.
     ...listDinners(request)
-      .filter(dish => !dish.isAdapted)
-      .map(({ recipe }) => ({ recipeId: null, title: recipe.title })),
+      .filter(dish => !dish.adaptationNote)
+      .map(({ recipe }) => ({ recipeId: null, title: recipe.title, mainFoods: listMainFoods(recipe) })),
   ]
 
   const takenTitles = [...plannedTitles, ...context.recentDinners.map(({ title }) => title)]

@@ -1,6 +1,6 @@
 // Replies in a conversation about `context.recipe`. Each function returns undefined for a message of another kind.
 
-import { formatChange, parseChanges } from '../changes.mjs'
+import { createChangeOutput, formatChange, parseChanges } from '../changes.mjs'
 import { getIngredientName, listIngredients, listSteps } from '../recipeLines.mjs'
 import { isTextAllowed } from '../rules.mjs'
 import { containsPhrase, formatList, joinParagraphs } from '../text.mjs'
@@ -23,7 +23,7 @@ function agreeChanges(changeTexts, { changes }) {
   if (agreedChanges.length === 0) return { text: "That's already on the list. Tap **Rebuild** when you're ready." }
   return {
     text: joinParagraphs('Added to the list:', formatList(agreedChanges), 'Nothing changes until you tap **Rebuild**.'),
-    agreedChanges,
+    agreedChanges: agreedChanges.map(createChangeOutput),
   }
 }
 
@@ -32,7 +32,7 @@ function suggestChanges(changes) {
   const suggestedChanges = changes.map(formatChange)
   return {
     text: joinParagraphs(`That works. ${role}`, formatList(effects), ...suggestedChanges.map(formatSuggestion)),
-    suggestedChanges,
+    suggestedChanges: suggestedChanges.map(createChangeOutput),
   }
 }
 
@@ -47,8 +47,9 @@ function answerChange({ input, rules, context }) {
   if (changes.length === 0) return undefined
 
   const addedFoods = changes.map(({ type, food, replacement }) => (type === 'add' ? food : replacement))
-  if (!isTextAllowed(addedFoods.join('\n'), rules)) {
-    return { text: "That would break one of your household's rules, so I won't add it. Rules live in **Preferences**." }
+  const excludedFood = addedFoods.find(food => food && !isTextAllowed(food, rules))
+  if (excludedFood) {
+    return { text: `I'd leave the ${excludedFood} out: that breaks one of your rules, which live in **Preferences**.` }
   }
   return QUESTION_PATTERN.test(input) ? suggestChanges(changes) : agreeChanges(changes.map(formatChange), context)
 }
@@ -79,7 +80,7 @@ function answerCheck({ input, context: { recipe } }) {
       formatList(notes),
       ...suggestedChanges.map(formatSuggestion),
     ),
-    suggestedChanges,
+    suggestedChanges: suggestedChanges.map(createChangeOutput),
   }
 }
 
