@@ -87,6 +87,7 @@ describe.each([
       ['1 - 8 oz. sour cream', 8, 'imperial', '2 - 8 oz. sour cream'],
       ['2-8 oz cream cheese', 8, 'imperial', '4-8 oz cream cheese'],
       ['1 - 3 lb. chicken', 8, 'imperial', '2 - 3 lb. chickens'],
+      ['2-15 oz cans hominy', 3, 'imperial', '1 1/2 x 15 oz cans hominy'],
       ['2-5 lb brisket', 8, 'imperial', '4-10 lb brisket'],
       ['1 T. 10x sugar', 12, 'imperial', '3 T. 10x sugar'],
       ['1 cup powdered sugar (10X)', 8, 'imperial', '2 cups powdered sugar (10X)'],

@@ -27,6 +27,8 @@ test('attributes omit an unknown glass', () => {
 test.each([
   [8, 'metric', '145 ml'],
   [8, 'imperial', '4 3/4 oz'],
+  [8, 'original', '145 ml'],
+  [8, 'weight', '145 ml'],
   [2, 'metric', '35 ml'],
   [100, 'metric', '1.8 l'],
 ])('%i Negronis in %s units take %s of water', (servings, units, expected) => {

@@ -67,6 +67,13 @@ export const TRAITS = {
   uncountable: {
     families: 'baking, beverage, cheese, dairy, flour, oil, plant_dairy, sauce, spread, stock, sweetener',
   },
+  /** A small weight of it can be measured with a spoon. */
+  spoonable: {
+    families: `${ALCOHOLS}, baking, dairy, flour, oil, sauce, seed, spice, spread, sweetener, vinegar, water`,
+    foods: `cayenne, chili powder, garlic powder, ground ginger, instant coffee, lemon juice, lime juice, onion powder,
+      paprika, red pepper flake`,
+    exceptions: 'cardamom pod, chocolate',
+  },
   swellsWhenCooked: { families: 'grain, pasta', foods: 'lentil, split pea, pigeon pea, mung bean' },
   shrinksWhenDried: {
     families: 'fish, fruit, herb, mushroom, shellfish, vegetable',
@@ -98,7 +105,7 @@ export const TRAITS = {
     foods: `oil, milk, cream, lemon juice, lime juice, maple syrup, simple syrup, plant milk, almond milk, coconut milk,
       oat milk, soy milk, stock, beef stock, chicken stock, fish stock, vegetable stock, clam juice`,
     exceptions: `bouillon, clotted cream, coconut oil, coffee bean, condensed milk, creme fraiche, hot chocolate, ice,
-      instant coffee, matcha, milk powder, sour cream, whipped cream`,
+      instant coffee, matcha, milk powder, sour cream, tea, whipped cream`,
   },
   /** US packages divide it into 4 oz sticks. */
   soldInSticks: { foods: 'butter, margarine' },

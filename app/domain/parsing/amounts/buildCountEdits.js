@@ -1,6 +1,6 @@
 import { hasTrait } from '../../foods/foodTable'
 import { inflectWord } from '../../text/inflection'
-import { getTerm } from '../../text/tokenQueries'
+import { getTerm, isDash } from '../../text/tokenQueries'
 import { roundToMultiple, roundToStep } from '../quantities/rounding'
 import { formatMeasure } from '../units/formatMeasure'
 import { needsConversion } from '../units/roundMeasure'
@@ -42,6 +42,12 @@ function getSizeSeparator(line, measure, count, options) {
   if (precedesConvertedSize(line, measure, options)) return ' x'
   const isReformatted = !Number.isInteger(count) || line.tokens[measure.startIndex].type === 'word'
   return isReformatted && line.tokens[measure.endIndex]?.type === 'number' ? ' x' : ''
+}
+
+/** "1 1/2-15 oz cans" would read as a range, so after a fraction the dash becomes " x ". */
+function buildDashEdits(tokens, { unit, end, endIndex }, count) {
+  if (unit || Number.isInteger(count) || !isDash(tokens, endIndex) || tokens[endIndex + 1]?.type !== 'number') return []
+  return [{ start: end, end: tokens[endIndex + 1].start, text: ' x ', type: 'text' }]
 }
 
 /** Below 1, "1/2 of the eggs" would mean half of them all, so it becomes "1/2 egg". */
@@ -88,5 +94,10 @@ export function buildCountEdits(line, amount, options) {
   const text =
     formatMeasure({ ...scaled, unit: measure.unit }, measure) + getSizeSeparator(line, measure, count, options)
   const partitiveEdits = measure.unit ? [] : buildPartitiveEdits(line.tokens, measure, count)
-  return [createMeasureEdit(amount, text), ...partitiveEdits, ...buildNounEdits(line.tokens, amount, count)]
+  return [
+    createMeasureEdit(amount, text),
+    ...partitiveEdits,
+    ...buildDashEdits(line.tokens, measure, count),
+    ...buildNounEdits(line.tokens, amount, count),
+  ]
 }

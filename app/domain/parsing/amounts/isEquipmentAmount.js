@@ -31,20 +31,27 @@ function followsDeterminer(tokens, index) {
   return false
 }
 
-function precedesEquipment(tokens, { measure, endIndex }) {
-  const isPeriodSkipped =
-    measure.isAbbreviated &&
-    (EQUIPMENT_PROPER_NOUNS.has(getTerm(tokens, endIndex + 1)) || followsDeterminer(tokens, measure.startIndex))
-  const startIndex = skipTerms(tokens, isPeriodSkipped ? skipTerm(tokens, endIndex, '.') : endIndex, CLOSING_BRACKETS)
-  const { headIndex } = readNounPhrase(tokens, skipSizeAlternative(tokens, startIndex))
-  return headIndex >= 0 && isEquipmentNoun(tokens[headIndex].lemma, getTerm(tokens, headIndex - 1))
+/** Whether the period after a measure belongs to its abbreviation, although a capital follows: "5 qt. Dutch oven". */
+function isAbbreviationPeriod(tokens, { measure, endIndex }) {
+  if (!measure.isAbbreviated || getTerm(tokens, endIndex) !== '.') return false
+  if (EQUIPMENT_PROPER_NOUNS.has(getTerm(tokens, endIndex + 1))) return true
+  const isDestination = ['in', 'into'].includes(getTerm(tokens, measure.startIndex - 1))
+  return (isDestination && measure.unit.size >= MIN_POT_UNIT_SIZE) || followsDeterminer(tokens, measure.startIndex)
 }
 
 /** Skips the end of "6-quart or larger". */
 function skipSizeAlternative(tokens, index) {
-  return getTerm(tokens, index) === 'or' && ['bigger', 'larger'].includes(getTerm(tokens, index + 1))
-    ? index + 2
-    : index
+  const isAlternative = getTerm(tokens, index) === 'or' && ['bigger', 'larger'].includes(getTerm(tokens, index + 1))
+  return isAlternative ? index + 2 : index
+}
+
+function precedesEquipment(tokens, amount) {
+  const endIndex = isAbbreviationPeriod(tokens, amount) ? amount.endIndex + 1 : amount.endIndex
+  const { headIndex } = readNounPhrase(
+    tokens,
+    skipSizeAlternative(tokens, skipTerms(tokens, endIndex, CLOSING_BRACKETS)),
+  )
+  return headIndex >= 0 && isEquipmentNoun(tokens[headIndex].lemma, getTerm(tokens, headIndex - 1))
 }
 
 function followsEquipment(tokens, { measure, endIndex }) {

@@ -105,7 +105,8 @@ function isUnmarkedSetting({ degrees }, context) {
   const { termsBefore, termsAfter, ovenScale } = context
   if (degrees > UNMARKED_SETTING_RANGE.max) return false
   if (termsAfter[0] === 'oven') return true
-  if (!SETTING_INTRODUCERS.has(termsBefore[0])) return false
+  const isSecondSetting = ovenScale !== null && termsBefore[0] === 'then'
+  if (!SETTING_INTRODUCERS.has(termsBefore[0]) && !isSecondSetting) return false
   const endsPhrase = termsAfter.length === 0 || SETTING_FOLLOWERS.has(termsAfter[0]) || /^\d/.test(termsAfter[0])
   const isNewSetting = isAdjustment(context) && (ovenScale !== null || degrees >= MIN_USUAL_OVEN_FAHRENHEIT)
   return endsPhrase && (isNewSetting || findNearestCue(termsBefore, isDonenessTerm) === 'oven')

@@ -5,7 +5,7 @@ import { findTimers } from '../durations/findTimers'
 import { findOvenTemperature } from './findOvenTemperature'
 import { findStepAmounts } from './findStepAmounts'
 import { findOvenScale, findTemperatures } from './findTemperatures'
-import { isYieldCount } from './isYieldCount'
+import { findYieldAmounts } from './findYieldAmounts'
 
 /**
  * Parses one step. The steps of a recipe share one `context` and are parsed in order.
@@ -32,6 +32,7 @@ export function parseStep(text, context) {
   const line = { text, tokens, isDrink: context.isDrink, ingredientTerms: context.ingredientTerms }
   const allAmounts = findAmounts(line)
   const amounts = findStepAmounts(line, context.ingredientsByNoun, allAmounts)
+  const otherAmounts = allAmounts.filter(amount => !amounts.includes(amount))
   return {
     text,
     tokens,
@@ -40,8 +41,6 @@ export function parseStep(text, context) {
     timers: findTimers(tokens),
     temperatures,
     amounts,
-    yieldAmounts: allAmounts
-      .filter(amount => isYieldCount(tokens, amount, context) && !amounts.includes(amount))
-      .map(amount => ({ ...amount, isWhole: true })),
+    yieldAmounts: findYieldAmounts(line, otherAmounts, context),
   }
 }

@@ -54,6 +54,9 @@ export const DIVIDING_VERBS = createWordSet(`
 export const DIVIDING_PREPOSITIONS = createWordSet('among amongst between into')
 export const CUTTING_VERBS = createWordSet('cut slice')
 
+/** Lemmas of what a step makes in the food, and not of it: "Make 4 slits". */
+export const INCISION_NOUNS = createWordSet('gash hole incision slash slit vent')
+
 /** Directly before a count, these say that it is what the recipe makes: "to make 12 balls". */
 export const YIELD_VERBS = createWordSet('form get have make makes making serves shape yield yields')
 
@@ -70,7 +73,9 @@ export const SETTING_INTRODUCERS = createWordSet('at to @ on bake roast oven')
 export const ADJUSTMENT_TERMS = createWordSet('decrease drop heat increase lower raise reduce temp temperature turn')
 
 /** May follow such a setting. */
-export const SETTING_FOLLOWERS = createWordSet('and fan for in or then until while with , ( ) / about x *')
+export const SETTING_FOLLOWERS = createWordSet(
+  'after and before fan for in once or then to until when while with , ( ) / about x *',
+)
 
 export const DEGREE_TERMS = createWordSet('° deg degree degrees')
 
