@@ -28,6 +28,7 @@ const FEATURE_ORDER = [
   'variants',
   'library',
   'cooking',
+  'timeline',
   'sharing',
   'import',
   'drafts',

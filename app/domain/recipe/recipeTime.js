@@ -6,7 +6,7 @@ import { listIngredients } from './parts'
 /** @typedef {{ minutes: number, isEstimate: boolean }} RecipeTime */
 
 const PREPARATION_MINUTES_PER_INGREDIENT = 1
-const PREHEAT_MINUTES = 10
+export const PREHEAT_MINUTES = 10
 
 function listSteps(recipe) {
   return recipe.parts.flatMap(part => part.steps).filter(step => !step.isHeading)
@@ -21,10 +21,15 @@ function sumTimerMinutes(steps) {
   )
 }
 
+/** Returns the author's prep time, or else an estimate from the ingredients that leaves out preheating. */
+export function getHandsOnPrepMinutes(recipe) {
+  const foodCount = listIngredients(recipe).filter(line => line.food !== null).length
+  return recipe.prepMinutes || foodCount * PREPARATION_MINUTES_PER_INGREDIENT
+}
+
 function estimatePrepMinutes(recipe) {
   const preheatMinutes = listSteps(recipe).some(step => step.ovenTempC !== null) ? PREHEAT_MINUTES : 0
-  const foodCount = listIngredients(recipe).filter(line => line.food !== null).length
-  return preheatMinutes + foodCount * PREPARATION_MINUTES_PER_INGREDIENT
+  return preheatMinutes + getHandsOnPrepMinutes(recipe)
 }
 
 /** @param {ParsedRecipe} recipe */

@@ -36,3 +36,8 @@ export function listCookSteps({ parts }) {
 export function formatProgress({ stepIndex, stepCount }, section) {
   return joinLabels(`Step ${stepIndex + 1} of ${stepCount}`, section)
 }
+
+/** Identifies a step among all recipes. A variant never changes, so the key stays valid. */
+export function getStepKey(variantId, stepIndex) {
+  return `${variantId}.${stepIndex}`
+}

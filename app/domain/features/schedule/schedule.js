@@ -7,7 +7,7 @@ import { getPartName } from '../../recipe/parts'
 
 // Every instant here is in milliseconds since the epoch.
 
-const MINUTE_MS = 60_000
+export const MINUTE_MS = 60_000
 const SERVE_TIME_STEP_MS = 5 * MINUTE_MS
 const DINNER_TIME = { hours: 19, minutes: 0 }
 
