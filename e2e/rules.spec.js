@@ -4,11 +4,11 @@ import {
   getChip,
   getField,
   getHeading,
+  getRadio,
   getRecipeRow,
   getSheet,
   getText,
   launchApp,
-  openTab,
   pressButton,
   typeRecipe,
 } from './support/actions'
@@ -22,7 +22,7 @@ const HUMMUS = {
 const WARNING = 'Contains sesame · Sesame allergy (Maya)'
 
 async function startRule(page, subject) {
-  await openTab(page, 'Preferences')
+  await pressButton(page, 'Preferences')
   await pressButton(page, 'Add an allergy or diet')
   await getField(page, 'Allergic to').fill(subject)
 }
@@ -35,7 +35,7 @@ test('a rule added during onboarding is in Preferences', async ({ page }) => {
   await pressButton(page, 'Add rule')
   await pressButton(page, 'Get started')
 
-  await openTab(page, 'Preferences')
+  await pressButton(page, 'Preferences')
 
   await expect(getText(page, 'Peanut allergy')).toBeVisible()
 })
@@ -97,23 +97,39 @@ test.describe('with a saved recipe that has tahini', () => {
 
   test('removing the rule ends the warning', async ({ page }) => {
     await addAllergy(page, 'Sesame')
-    await openTab(page, 'Preferences')
+    await pressButton(page, 'Preferences')
 
     await pressButton(page, 'Remove Sesame allergy')
     await pressButton(page, 'Remove rule')
 
-    await openTab(page, 'Library')
+    await pressButton(page, 'Back')
     await expect(getRecipeRow(page, 'Hummus')).not.toContainText('Contains sesame')
   })
 
-  test("a guest's rule expires after its last day", async ({ page }) => {
+  test("a guest's allergy warns only while cooking for them", async ({ page }) => {
+    await startRule(page, 'sesame')
+    await getField(page, 'Who is it for?').fill('Sam')
+    await pressButton(page, 'Continue')
+    await getRadio(page, 'Guest').click()
+    await pressButton(page, 'Add rule')
+    await pressButton(page, 'Back')
+    await expect(getRecipeRow(page, 'Hummus')).not.toContainText('Contains sesame')
+
+    await pressButton(page, 'Cooking for household')
+    await page.getByRole('switch', { name: /^Sam/ }).click()
+    await pressButton(page, 'Done')
+
+    await expect(getRecipeRow(page, 'Hummus')).toContainText('Sesame allergy (Sam)')
+  })
+
+  test('a rule expires after its last day', async ({ page }) => {
     await startRule(page, 'sesame')
     await pressButton(page, /^No end date/)
     await page.getByTestId('react-native-paper-dates-day-2030-5-11').click()
     await pressButton(page, 'Done')
     await pressButton(page, 'Continue')
     await pressButton(page, 'Add rule')
-    await openTab(page, 'Library')
+    await pressButton(page, 'Back')
 
     await page.clock.fastForward('24:00:00')
     await expect(getRecipeRow(page, 'Hummus')).toContainText('Contains sesame')
