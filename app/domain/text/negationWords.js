@@ -3,12 +3,11 @@ import { createWordSet, splitList } from './wordLists'
 /** Phrases that negate the food after them in any text. */
 export const NEGATION_PHRASES = splitList(`no, not, non, nor, neither, without, instead of, in place of, in lieu of,
   rather than, free of, free from, substitute for, replacement for, alternative to, stand in for, size of, resemble,
-  resembling, consistency of, texture of, thickness of, color of, colour of, look like, feel like, thick like,
-  thick as, smell like, taste like, similar to, as you would, like you would, you would for, you would with,
-  the place of, the job of, the role of, standing in for, replaces, mimic, mimicking, imitate, reminiscent of,
-  wont miss, never miss, no need for, none of, would normally use, would usually use, youd normally use,
-  youd usually use, would normally add, youd normally add, would get from, youd get from, usually get from,
-  normally get from, make up for, unlike`)
+  resembling, consistency of, texture of, thickness of, color of, colour of, look like, feel like, thick like, thick as,
+  smell like, taste like, similar to, as you would, like you would, you would for, you would with, the place of,
+  the job of, the role of, standing in for, replaces, mimic, mimicking, imitate, reminiscent of, wont miss, never miss,
+  no need for, none of, would normally use, would usually use, youd normally use, youd usually use, would normally add,
+  youd normally add, would get from, youd get from, usually get from, normally get from, make up for, unlike`)
 
 /** Phrases that also negate in conversation. In a recipe's steps they handle the food: "remove the shrimp". */
 export const PROSE_NEGATION_PHRASES = splitList(`skip, skipped, skipping, omit, omitted, omitting, avoid, avoided,
@@ -18,8 +17,8 @@ export const PROSE_NEGATION_PHRASES = splitList(`skip, skipped, skipping, omit, 
   not use, not using, not contain, not include, not have, not eat, not add, not need, dont use, dont need, dont add,
   doesnt use, doesnt contain, doesnt have, doesnt include, doesnt need, doesnt eat, didnt use, wont use, wont need,
   wont add, wont include, wont miss, cant use, cant have, cant eat, cant add, cant include, cannot use, cannot have,
-  cannot eat, never use, leave off, left off, minus, sans, dropping, forgo, get rid of,
-  who need, will miss, the missing, take over from, label for, packet for, never had`)
+  cannot eat, never use, leave off, left off, minus, sans, dropping, forgo, get rid of, who need, will miss,
+  the missing, take over from, label for, packet for, never had`)
 
 /** Verbs whose object is the replaced food only in "swap X for Y" and "substitute X with Y". */
 export const PREPOSITIONS_BY_SWAP_VERB = new Map([
@@ -35,8 +34,9 @@ export const REMOVAL_PARTICLES = createWordSet('out off away')
 export const PROSE_NEGATION_SUFFIXES = splitList(`allergy, allergic, intolerance, intolerant, sensitivity, rule,
   restriction, is out, are out, is off, are off, is gone, are gone, is left out, are left out, is replaced,
   are replaced, was replaced, were replaced, is omitted, are omitted, was removed, were removed, is ruled out,
-  are ruled out, have been replaced, has been replaced, have all been replaced,
-  have been removed, has been removed, is removed, are removed, out of it, out of this, out entirely, out altogether`)
+  are ruled out, have been replaced, has been replaced, have all been replaced, has been swapped, have been swapped,
+  is swapped, are swapped, have been removed, has been removed, is removed, are removed, out of it, out of this,
+  out entirely, out altogether`)
 
 /** Before a negation, these cancel it: "don't skip the peanuts", "with or without peanuts", "why not peanuts". */
 export const NEGATION_CANCEL_PHRASES = splitList('dont, not, never, wouldnt, cant, why, with or, same, complete')
@@ -51,8 +51,8 @@ export const DETERMINER_WORDS = createWordSet(`
 /** After a food, these show that a verb such as "remove" or "drop" handles it: "remove the shrimp from the pan". */
 export const DESTINATION_PHRASES = splitList(`into, onto, over, to a, from the pan, from the pot, from the wok,
   from the skillet, from the heat, from the oven, from the grill, from the marinade, from the water, from the fridge,
-  out of the pan, out of the pot, out of the oven, out of the water, out of the fridge, out of the freezer, off the heat,
-  out to, out on, out at, out overnight, off the bone, out of its, out of their`)
+  out of the pan, out of the pot, out of the oven, out of the water, out of the fridge, out of the freezer,
+  off the heat, out to, out on, out at, out overnight, off the bone, out of its, out of their`)
 
 /** Join the foods that one negation covers. */
 export const LIST_JOINERS = createWordSet(', / and or nor')

@@ -11,9 +11,9 @@ export const EXCEPTION_PHRASES = splitList(`but not, not, just not, except, exce
 /** From one of these on, a sentence is a question or a supposition, with or without a question mark. */
 export const QUESTION_OPENERS =
   splitList(`what, whats, how, why, if, whether, can you, can i, can we, could you, could i, could we, would you,
-    would i, would we, would it, would my, would the, should i, should we, shall we, will it, will my, will the,
-    do you, do i, do we, do kid, does it, does this, does that, does anyone, is it, is this, is that, is there,
-    are there, are these, any idea, any suggestion, maybe, not sure, dont think, not that i, not that we`)
+    would i, would we, would it, would my, would the, should i, should we, shall we, will it, will my, will the, do you,
+    do i, do we, do kid, does it, does this, does that, does anyone, is it, is this, is that, is there, are there,
+    are these, any idea, any suggestion, maybe, not sure, dont think, not that i, not that we`)
 
 /** Each ties a clause to one meal. */
 export const OCCASION_PHRASES = splitList(`tonight, tonite, today, tomorrow, this time, this once, just once,
@@ -22,10 +22,10 @@ export const OCCASION_PHRASES = splitList(`tonight, tonite, today, tomorrow, thi
 
 /** Each shows that the reason for a clause is not the household's taste. */
 export const CIRCUMSTANCE_PHRASES = splitList(`im out of, am out of, were out of, are out of, all out of, ran out,
-  run out, running out, low on, dont have, do not have, havent got, havent any, have no, got no, theres no,
-  there is no, only have, only got, cant find, cant get, couldnt find, couldnt get, use up, used up, leftover,
-  left over, on hand, in the house, in the fridge, in the pantry, expensive, forgot,
-  i added, came out, turned out, need more, step, ingredient list`)
+  run out, running out, low on, dont have, do not have, havent got, havent any, have no, got no, theres no, there is no,
+  only have, only got, cant find, cant get, couldnt find, couldnt get, use up, used up, leftover, left over, on hand,
+  in the house, in the fridge, in the pantry, expensive, forgot, i added, came out, turned out, need more, step,
+  ingredient list`)
 
 /** People who may eat with the household, but whose tastes are not its own. */
 export const VISITOR_PHRASES = splitList('guest, visitor, friend, in law')
@@ -46,9 +46,9 @@ export const NEGATION_WORDS = createWordSet(`
 
 /** Words that can stand between a person and what is said of them: "I have never really been into olives". */
 export const AUXILIARY_WORDS = createWordSet(`
-  do does did am is are was have has had been got a an just also all both still quite very too so that much always kinda
-  big huge massive longer one now super pretty severe mild serious bad strict gone going went became rather ever proper
-  such sort kind firm real major total permanent definite
+  do does did am is are was have has had been got a an just also all both still quite very too so that much always
+  kinda big huge massive longer one now super pretty severe mild serious bad strict gone going went became rather ever
+  proper strong such sort kind firm real major total permanent definite
 `)
 
 /** So can an adverb in "-ly". The minimum length leaves out names such as Emily. */

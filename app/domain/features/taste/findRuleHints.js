@@ -39,7 +39,8 @@ function describesPerson({ tokens, terms }, { value: cue, startIndex, endIndex }
   const isDenied = hasLemma(predicateTokens, NON_IDENTITY_WORDS) || hasLemma(predicateTokens, NEGATION_WORDS)
   const hasObject =
     tokens[endIndex] && tokens[endIndex].type !== 'symbol' && !NON_OBJECT_WORDS.has(tokens[endIndex].lemma)
-  if (modifiesDish || (cue.isIntransitive && hasObject)) return false
+  const isPast = getTerm(tokens, startIndex - 1) === 'was'
+  if (isPast || modifiesDish || (cue.isIntransitive && hasObject)) return false
   return !isDenied && (cue.impliesPerson || personIndex !== -1)
 }
 

@@ -62,7 +62,7 @@ export const RULE_CUES = [
     phrases: `anaphylactic, anaphylaxis, epipen, epi pen, hives, a rash, swell up, swell shut, throat swell, lip swell, face swell,
       tongue swell, eczema, stomach pain, stomach ache, upset my stomach, bloated, bloating, throw up, throwing up,
       swelled, swelling, swollen, wheeze, wheezy,
-      itchy, itch, tingle, throat close, cant breathe, allergic reaction, bad reaction, could kill, can kill, to hospital,
+      itchy, itch, tingle, throat close, cant breathe, allergic reaction, bad reaction, into shock, could kill, can kill, to hospital,
       in hospital, in the hospital, to the hospital, a and e, the er, migraine, flare up, stomach cramp,
       violently ill, violently sick, seriously ill, really ill, really sick, very ill, very sick, dangerous for,
       life threatening, ${expandPhrases('make * sick, make * ill, make * vomit, doesnt agree with *, dont agree with *', OBJECT_PRONOUNS)}`,
@@ -71,8 +71,8 @@ export const RULE_CUES = [
     type: 'reason',
     kind: 'diet',
     phrases: `religious, religion, faith, muslim, jewish, hindu, buddhist, sikh, mormon, lds, adventist, medical,
-      medication, meds, doctor, gp, dietitian, dietician, allergist, cardiologist, gastroenterologist, specialist, midwife,
-      nurse, for health, health reason, ethical, ibs, gout, policy, in recovery`,
+      medication, meds, doctor, gp, dietitian, dietician, allergist, cardiologist, gastroenterologist, specialist,
+      midwife, nurse, for health, health reason, ethical, ibs, gout, policy, in recovery`,
   },
   {
     type: 'abstention',
@@ -144,15 +144,15 @@ export const RULE_CUES = [
     type: 'identity',
     kind: 'diet',
     subjects: 'kosher',
-    phrases: 'kosher, kosher meat, kosher food, dont mix meat and dairy, dont mix meat and milk',
+    phrases: 'kosher, kashrut, kosher meat, kosher food, dont mix meat and dairy, dont mix meat and milk',
   },
   {
     type: 'identity',
     kind: 'diet',
     subjects: 'no alcohol',
     phrases: `sober, teetotal, teetotaler, teetotaller, recovering alcoholic, quit drinking, stopped drinking,
-      dont drink, doesnt drink, do not drink, does not drink, dont drink alcohol,
-      doesnt drink alcohol, do not drink alcohol, does not drink alcohol`,
+      dont drink, doesnt drink, do not drink, does not drink, dont drink alcohol, doesnt drink alcohol,
+      do not drink alcohol, does not drink alcohol`,
   },
 ]
 
@@ -188,8 +188,8 @@ export const SUFFIX_JOINERS = createWordSet('and or - / & protein')
 
 /** Between a person and a diet word, these show that it describes a dish, a wish or a joke. They are lemmas. */
 export const NON_IDENTITY_WORDS = createWordSet(`
-  want wanted like love fancy prefer make made making cook cooking bake buy bought find use using try tried ate
-  look looking feel think thinking considering might should could would something it
+  want wanted like love fancy prefer make made making cook cooking bake buy bought find use using try tried ate look
+  looking feel think thinking considering might should could would something it
 `)
 
 /** After a diet word, these show that it describes no person. They are lemmas. */

@@ -16,19 +16,20 @@ export const TASTE_CUES = [
     type: 'verb',
     kind: 'like',
     weight: WEIGHTS.strongOpinion,
-    phrases: `love, luv, adore, crazy about, crazy for, mad about, mad for, nuts about, nuts for, wild about, obsessed with,
-      addicted to, hooked on, in love with, cant get enough, cant get enough of, cannot get enough, cant resist, cant live without,
-      cant say no to, sucker for, could live on, would live on, could live off, would live off, live for, go mad for,
-      go crazy for, go wild for, go nuts for, soft spot for, weakness for, a thing for, all about, swear by,
-      could happily eat, never get tired of, never tire of, never get sick of, never say no to`,
+    phrases: `love, luv, adore, crazy about, crazy for, mad about, mad for, nuts about, nuts for, wild about,
+      obsessed with, addicted to, hooked on, in love with, cant get enough, cant get enough of, cannot get enough,
+      cant resist, cant live without, cant say no to, sucker for, could live on, would live on, could live off,
+      would live off, live for, go mad for, go crazy for, go wild for, go nuts for, soft spot for, weakness for,
+      a thing for, all about, swear by, could happily eat, never get tired of, never tire of, never get sick of,
+      never say no to`,
   },
   {
     type: 'verb',
     kind: 'like',
     weight: WEIGHTS.opinion,
     phrases: `like, liked, loved, loving, adored, enjoy, enjoyed, prefer, into, fan of, lover of, fond of, keen on,
-      partial to, care for, cared for, big on, huge on, devour, devoured, wolf down, gobble up, get on with,
-      will touch, able to stomach`,
+      partial to, care for, cared for, big on, huge on, devour, devoured, wolf down, gobble up, get on with, will touch,
+      able to stomach`,
   },
   {
     type: 'idiom',
@@ -41,17 +42,17 @@ export const TASTE_CUES = [
     kind: 'dislike',
     weight: WEIGHTS.strongOpinion,
     phrases: `hate, hated, detest, loathe, despise, cant stand, cannot stand, can not stand, cant bear, cant stomach,
-      wont eat, wont touch, wont go near, wont go anywhere near,
-      cant be doing with, will not eat, refuse to eat, refuse to touch, refuse, cant abide,
-      cannot abide, cannot bear, cannot stomach, cant face, aversion to, grossed out by, repulsed by`,
+      wont eat, wont touch, wont go near, wont go anywhere near, cant be doing with, will not eat, refuse to eat,
+      refuse to touch, refuse, cant abide, cannot abide, cannot bear, cannot stomach, cant face, aversion to,
+      grossed out by, repulsed by`,
   },
   {
     type: 'verb',
     kind: 'dislike',
     weight: WEIGHTS.opinion,
-    phrases: `dislike, disliked, dont eat, doesnt eat, do not eat, does not eat, never eat, gone off, cant handle,
-      cant do, went off, cant deal with, pick out, turn his nose up at, turn her nose up at, turn their nose up at,
-      could do without, sick of, tired of, fed up with, gag at, gag on`,
+    phrases: `dislike, disliked, dislike of, dislike for, dont eat, doesnt eat, do not eat, does not eat, never eat,
+      gone off, cant handle, cant do, went off, cant deal with, pick out, turn his nose up at, turn her nose up at,
+      turn their nose up at, could do without, sick of, tired of, fed up with, gag at, gag on`,
   },
   {
     type: 'predicate',
@@ -65,12 +66,12 @@ export const TASTE_CUES = [
     type: 'predicate',
     kind: 'dislike',
     weight: WEIGHTS.opinion,
-    phrases: `gross, disgusting, revolting, vile, nasty, awful, horrible, the worst, not for me,
-      not for us, isnt for me, arent for me, isnt for us, arent for us, like soap, of soap, hard no, hard pass, no from me,
+    phrases: `gross, disgusting, revolting, vile, nasty, awful, horrible, the worst, not for me, not for us,
+      isnt for me, arent for me, isnt for us, arent for us, like soap, of soap, hard no, hard pass, no from me,
       no from us, least favorite, least favourite, foul, grim, horrid, repulsive, yuck, yucky, ew, eww, ick, my nemesis,
       gross me out, grossed me out, make me gag, make him gag, make her gag, put me off, turn my stomach,
       do nothing for me, does nothing for me, not my cup of tea, isnt my cup of tea, arent my cup of tea, overrated,
-      evil, inedible, ruin`,
+      evil, unpleasant, terrible, inedible, ruin`,
   },
   { type: 'noun', kind: 'like', weight: WEIGHTS.opinion, phrases: 'person, people, fan, lover, fiend, addict' },
   { type: 'noun', kind: 'dislike', weight: WEIGHTS.opinion, phrases: 'hater' },
@@ -109,15 +110,16 @@ export const PHRASES_BY_FLAVOR = {
 
 /** These narrow the food after them into another subject: disliking raw onion is not disliking onion. */
 export const PREPARATION_WORDS = createWordSet(`
-  raw cooked boiled steamed fried grilled roasted smoked pickled canned tinned frozen dried overcooked undercooked burnt
-  soggy mushy runny rare cold dry
+  raw cooked boiled steamed fried grilled roasted smoked pickled canned tinned frozen dried overcooked undercooked
+  burnt soggy mushy runny rare cold dry
 `)
 
 /** Words that may stand between a cue and its foods, or between two foods of a list. */
 export const LIST_FILLER_WORDS = createWordSet(`
   and or nor the a an any all most some of much many lot bit little really very especially even kind taste flavor
   flavour texture smell food dish thing stuff anything everything eating fresh good chopped sliced grated toasted cup
-  tbsp tablespoon tsp teaspoon g oz ml lb pinch handful it every roast ripe proper nice decent strong with sort type / &
+  tbsp tablespoon tsp teaspoon g oz ml lb pinch handful it every roast ripe proper nice decent strong with sort type /
+  &
 `)
 
 export const COPULA_WORDS = createWordSet('is are isnt arent')
@@ -135,7 +137,8 @@ export const COMPOUND_PREPOSITIONS = createWordSet('on in')
 
 /** Words that may stand between a food and what is said of it, besides AUXILIARY_WORDS. They are lemmas. */
 export const LINKING_WORDS = createWordSet(`
-  my our his her their the kid family absolute time it theyre they think find taste smell thing dish by far hand down two three top ? , = - :
+  my our his her their the kid family absolute time it theyre they think find taste smell thing dish by far hand down
+  two three top ? , = - :
 `)
 
 /** After a verb, these stand for an earlier food: "I hate the stuff". */

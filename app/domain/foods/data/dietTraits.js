@@ -30,8 +30,8 @@ export const DIET_TRAITS = {
   /** Before an `imitable` food, it takes the place of the meat: "lentil bolognese". */
   meatSubstitute: {
     families: 'legume, plant_protein, mushroom',
-    foods: `vegetable, cauliflower, cabbage, celeriac, eggplant, beet, sweet potato, jackfruit, quinoa, halloumi, paneer,
-      falafel`,
+    foods: `vegetable, cauliflower, cabbage, celeriac, eggplant, beet, sweet potato, jackfruit, quinoa, halloumi,
+      paneer, falafel`,
   },
   imitable: {
     foods: `burger, meatball, meatloaf, kofta, schnitzel, cutlet, wing, bolognese, shepherds pie, cottage pie,

@@ -2,8 +2,8 @@ import { createWordSet, splitList } from '../../../text/wordLists'
 
 /** Phrases that state how a food is served, by the kind of food that each can describe. */
 export const STATE_PHRASES = {
-  egg: `runny, jammy, oozy, oozing, soft boiled, soft boil, soft yolk, stay soft, still soft, sunny side, over easy, poach,
-    poached, coddled`,
+  egg: `runny, jammy, oozy, oozing, soft boiled, soft boil, soft yolk, stay soft, still soft, sunny side, over easy,
+    poach, poached, coddled`,
   flesh: 'rare, still pink, pink in the middle, pink in the center, pink in the centre, pink inside, served pink, rosy',
   animal: `it raw, them raw, serve raw, served raw, eaten raw, raw in the middle, raw in the center, raw in the centre,
     raw inside, center raw, centre raw, middle raw, sushi grade, sashimi grade, tartare, carpaccio, crudo, tataki,
@@ -21,9 +21,9 @@ export const DENIAL_WORDS = createWordSet(`
 /** Lemmas that show that a sentence heats its food through. Melting and warming do not. */
 export const COOKING_WORDS = createWordSet(`
   cook cooked cooking bake baked baking roast roasted fry fried frying saute sauteed sear seared brown browned grill
-  grilled broil barbecue boil boiled boiling simmer simmering poach steam steaming braise stew scramble microwave blanch
-  smoke render crisp reheat heat oven pan skillet wok pot saucepan griddle fryer cooker smoker iron bubbling golden
-  thermometer vide
+  grilled broil barbecue boil boiled boiling simmer simmering poach steam steaming braise stew scramble microwave
+  blanch smoke render crisp reheat heat oven pan skillet wok pot saucepan griddle fryer cooker smoker iron bubbling
+  golden thermometer vide
 `)
 
 /** Before "heat" or "pan", these take the food away from it. */

@@ -8,14 +8,14 @@ import { createWordSet, splitList } from '../../../text/wordLists'
  * - `contrast` introduces the replacement of an earlier food.
  */
 export const CUE_PHRASES = {
-  prohibition: `off limit, off the table, off the menu, no go, rule out, ruled out, is out, are out, its out, theyre out,
-    thats out, leave it out, leave them out, left it out, left them out, taken it out, taken them out, kept it out,
-    kept them out, leaving out, left out, have to wait, has to wait, have to go, has to go, had to go,
-    until after, for after, neither, none of them, none of these, none of those, steer clear, stay away, best avoided,
-    be avoided, one to avoid, avoid it, avoid them, skip it, skip them, pass on, unsuitable, unsafe, haram, treif,
-    forbidden, conflict, clash with, would break, omitted it, omitted them, removed it, removed them, dropped it,
-    dropped them, swapped it, swapped them, replaced it, replaced them, replace it, replace them, swap it, swap them,
-    a miss, hold off, out of the question, last thing, not with, not for, gone, out go, a problem,
+  prohibition: `off limit, off the table, off the menu, no go, rule out, ruled out, is out, are out, its out,
+    theyre out, thats out, leave it out, leave them out, left it out, left them out, taken it out, taken them out,
+    kept it out, kept them out, leaving out, left out, have to wait, has to wait, have to go, has to go, had to go,
+    until after, for after the, neither, none of them, none of these, none of those, steer clear, stay away,
+    best avoided, be avoided, one to avoid, avoid it, avoid them, skip it, skip them, pass on, unsuitable, unsafe,
+    haram, treif, forbidden, conflict, clash with, would break, omitted it, omitted them, removed it, removed them,
+    dropped it, dropped them, swapped it, swapped them, replaced it, replaced them, replace it, replace them, swap it,
+    swap them, a miss, hold off, out of the question, last thing, not with, not for, gone, out go, a problem,
     the problem, an issue, the issue, culprit`,
   caution: `allergy, allergic, allergen, intolerance, react, reaction, reactive, risk, risky, dangerous, safer, safest,
     trigger, trace, cross contact, contamination, contaminated, label, wrapper, packaging, ingredient list,
@@ -24,35 +24,35 @@ export const CUE_PHRASES = {
     fructan, high fodmap, high in fodmap, alcoholic, sorry, sadly, unfortunately, afraid, shared, separate, same oil,
     same line, same fryer, same slicer, same equipment, same facility, same family, same species, related to, relation,
     relative of, nothing to do with, wash, scrub, myth, despite, unrelated, high in, worry, concern, trap, upset, cause,
-    exposure, residue, certified`,
+    exposure, residue, against, carry, transfer, certified`,
   habit: `usually, normally, traditionally, typically, ordinarily, classically, commonly, generally, often, frequently,
     sometimes, nearly always, almost always, tend to, originally, currently, otherwise, would have`,
   generality: `most, many, some brand, lots of recipe, classic, traditional, original, standard, authentic, typical,
-    conventional, usual, regular, commercial, restaurant, recipe call, recipe use, recipe say, takeout,
-    takeaway, old recipe, your recipe`,
+    conventional, usual, regular, commercial, restaurant, recipe call, recipe use, recipe say, takeout, takeaway,
+    old recipe, your recipe`,
   possession: 'has, have, had, use',
   composition: `contain, containing, made with, made from, made of, made using, brewed, fermented with, thickened with,
-    based on, built on, built from, built around, come from, come with, derived, rely on, relies on, lean on, owe, get its,
-    get their, list, include, found in, turn up in, show up in, source of, type of, form of, count as,
+    based on, built on, built from, built around, come from, come with, derived, rely on, relies on, lean on, owe,
+    get its, get their, list, include, found in, turn up in, show up in, source of, type of, form of, count as,
     is actually, are actually, is basically, is essentially, is mostly, is about, another name, job, role, there for,
     there to, call for, called for, at heart, by another name, full of, packed with, laced with, loaded with`,
   premise: 'you asked, you mentioned, you said, i know, you love, you miss, youre missing, youre craving, telling me',
   suggestion: `id, i would, i like to, i suggest, i recommend, you could, you can, you might, youll want, all you need,
     how about, what about, why not, lets, feel free, go ahead, treat yourself, my pick, my vote, my choice, ive added,
-    i added, ive used, i used, ive gone with, i went with, well use, well add, dont forget, dont skip,
-    dont be shy, be generous, i usually, i always, i often`,
+    i added, ive used, i used, ive gone with, i went with, well use, well add, dont forget, dont skip, dont be shy,
+    be generous, i usually, i always, i often`,
   reassurance: `is safe, are safe, be safe for, is fine, are fine, be fine, is okay, is ok, perfectly safe,
-    perfectly fine, usually safe, usually fine, generally safe, generally fine, wont hurt, wont do any harm, no harm`,
-  praise: `lovely, delicious, great, excellent, wonderful, superb, fantastic, gorgeous, perfect, ideal, beautifully, nicely,
-    brilliant, nice, good, best, the most, work, the trick, the secret, the key, the way to go, the answer, a must,
-    go well, pair, cant beat, nothing beat, to beat, cant go wrong, never hurt, never a bad, never fail, couldnt be,
-    wont regret, better, worth, unbeatable, amazing, terrific, glorious, tasty, a treat, a winner, a classic, crowd pleaser,
-    the one, all the difference`,
+    perfectly fine, usually safe, usually fine, generally safe, generally fine, wont hurt, wouldnt hurt,
+    wont do any harm, no harm`,
+  praise: `lovely, delicious, great, excellent, wonderful, superb, fantastic, gorgeous, perfect, ideal, beautifully,
+    nicely, brilliant, nice, good, best, the most, work, the trick, the secret, the key, the way to go, the answer,
+    a must, go well, pair, cant beat, nothing beat, to beat, cant go wrong, never hurt, never a bad, never fail,
+    couldnt be, wont regret, better, worth, unbeatable, amazing, terrific, glorious, tasty, a treat, a winner,
+    a classic, crowd pleaser, the one, all the difference`,
   prediction: 'will, would, should',
   contrast: `instead, this version, this one, our version, my version, yours, your own, homemade, in its place,
     in their place, same job, do that, does that, does exactly that, do the same, does the same, take over, stand in,
-    usual swap, for your, here we, here i, well use, ive used, similar, just as, nearest, closest, this time,
-    ours`,
+    usual swap, here we, here i, well use, ive used, similar, just as, nearest, closest, this time, ours`,
 }
 
 /** These contain a cue without being one. */
@@ -66,7 +66,7 @@ export const ACCEPTANCE_WORDS = createWordSet(`
 `)
 
 export const NEGATED_VERBS = createWordSet(`
-  not never isnt arent wasnt cant cannot wont wouldnt shouldnt mustnt dont doesnt didnt havent hasnt
+  not never isnt arent wasnt cant cannot wont wouldnt couldnt shouldnt mustnt dont doesnt didnt havent hasnt
 `)
 
 /** At the start of a clause, these tell the cook to use or handle what follows. */
@@ -86,8 +86,8 @@ export const INSTRUCTION_FILLERS = createWordSet(`
 export const CLAUSE_OPENERS = {
   consequence: 'so i, so ive, so id, so we, so use, so its, so it, therefore, which is why',
   opposition: 'but, whereas, however',
-  background: `if, unless, whether, since, because, although, even though, where, wherever, the way you, as you, like you,
-    what you, what youd, as youd, like youd, given, due to`,
+  background: `if, unless, whether, since, because, although, even though, where, wherever, the way you, as you,
+    like you, what you, what youd, as youd, like youd, given, due to`,
   other: 'then, while, :, —, –',
 }
 
@@ -110,8 +110,8 @@ export const ANAPHORS = createWordSet('it its them they theyre some few those sa
 /** With "of", these measure out the food after them. */
 export const PORTION_WORDS = createWordSet(`
   handful spoon spoonful teaspoon tablespoon tsp tbsp cup pinch dash splash glug drizzle drop knob pat dollop swirl
-  sprinkle sprinkling scattering dusting grating shaving squeeze slice layer scoop bowl plate pot glass bottle block tin
-  can head bit touch g ml oz
+  sprinkle sprinkling scattering dusting grating shaving squeeze slice layer scoop bowl plate pot glass bottle block
+  tin can head shake shot bit touch g ml oz
 `)
 
 /** A noun phrase starts at one of these. */
@@ -119,11 +119,11 @@ export const ARTICLES = createWordSet('the a an any some your this that these th
 
 /** A noun phrase starts after one of these. They are lemmas. */
 export const PHRASE_BOUNDARIES = createWordSet(`
-  of for with in on to from into over out off at by about after before when as than like unlike and or nor but so if is are was were be it you i
-  we they has have had make give need use using used without minus san skip skipped skipping omit omitted omitting
-  avoid avoided avoiding remove removed removing drop dropped dropping ditch ditched lose losing hold leave left leaving
-  take took taken taking keep kept keeping replace replaced replacing swap swapped swapping switch switched trade
-  substitute substituted sub mimic resemble miss contain include add eat suggest recommend equal
+  of for with in on to from into over out off at by about after before when as than like unlike and or nor but so if is
+  are was were be it you i we they has have had make give need use using used without minus san skip skipped skipping
+  omit omitted omitting avoid avoided avoiding remove removed removing drop dropped dropping ditch ditched lose losing
+  hold leave left leaving take took taken taking keep kept keeping replace replaced replacing swap swapped swapping
+  switch switched trade substitute substituted sub mimic resemble miss contain include add eat suggest recommend equal
 `)
 
 /** These negate only a food that follows directly, which "no-bake peanut bars" does not. */
@@ -131,9 +131,9 @@ export const BARE_NEGATIONS = createWordSet('no not non never zero')
 
 /** Before a noun phrase, these make it a standard of comparison or the object of a check. */
 export const COMPARISON_PREFIXES = splitList(`than, unlike, compared with, compared to, versus, vs, close to, closer to,
-  closest to, equal, equal roughly, equivalent of, equivalent to, for each, for every, per, taste of, get from, got from,
-  expect from, expect of, find in, love about, version of, take on, riff on, twist on, inspired by, spirit of, hold, lose,
-  losing, cut out`)
+  closest to, equal, equal roughly, equivalent of, equivalent to, for each, for every, per, taste of, get from,
+  got from, expect from, expect of, find in, love about, version of, take on, riff on, twist on, inspired by, spirit of,
+  hold, lose, losing, cut out`)
 
 /** After a noun phrase, these do the same: "the crunch that peanuts would have added". */
 export const COMPARISON_SUFFIXES = splitList(`would have, would normally, would usually, normally would, usually would,
@@ -142,8 +142,11 @@ export const COMPARISON_SUFFIXES = splitList(`would have, would normally, would 
 /** In "the crunch of celery", these are what another food provides. A noun in "-ness" is one too. */
 export const QUALITY_WORDS = createWordSet(`
   crunch texture flavor flavour taste depth body bite tang chew stretch grip heat kick punch umami funk smoke look feel
-  aroma job role part work
+  aroma job role part work same similar acidity lift structure
 `)
+
+/** Join such a quality to its food. */
+export const QUALITY_LINKS = createWordSet('of from as that')
 
 export const COPULAS = createWordSet('is are its theyre')
 

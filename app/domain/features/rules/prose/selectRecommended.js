@@ -1,16 +1,6 @@
-import { getComposition } from '../../../foods/getComposition'
-import { buildPhraseIndex, findPhrases } from '../../../text/findPhrases'
-import { matchPhrase } from '../../../text/phraseIndex'
-import { getTerm, getTokensBefore, isInRange } from '../../../text/tokenQueries'
-import {
-  ANAPHORS,
-  COMPARISON_PREFIXES,
-  COMPARISON_SUFFIXES,
-  COPULAS,
-  DEMONSTRATIVES,
-  PORTION_WORDS,
-  QUALITY_WORDS,
-} from './proseWords'
+import { getTerm, isInRange } from '../../../text/tokenQueries'
+import { followsPassive, isCompared, isDefinite, isDishUnderDiscussion, isInDefinition, isMeasured } from './mentionContext'
+import { ANAPHORS } from './proseWords'
 import { splitClauses } from './splitClauses'
 
 /** @import { Mention } from './findMentions' */
@@ -18,108 +8,76 @@ import { splitClauses } from './splitClauses'
 const WARNINGS = ['prohibition', 'caution']
 const DESCRIPTIONS = ['habit', 'generality', 'composition']
 const ENDORSEMENTS = ['suggestion', 'reassurance', 'praise']
-const MAX_PREFIX_LENGTH = 2
 const LIST_ITEM = /^([-•]|\d+[.)])\s/
-
-const prefixIndex = buildPhraseIndex([[COMPARISON_PREFIXES]])
-const suffixIndex = buildPhraseIndex([[COMPARISON_SUFFIXES]])
 
 function hasCue(cues, values) {
   return cues.some(cue => values.includes(cue.value))
 }
 
-/** Whether the food is only a standard for another: "crisper than wheat flour", "all the crunch of celery". */
-function isCompared({ tokens }, { nounPhrase }) {
-  const previousTokens = getTokensBefore(tokens, nounPhrase.startIndex + 1, MAX_PREFIX_LENGTH + 1)
-  const hasPrefix = findPhrases(prefixIndex, previousTokens).some(match => match.endIndex >= previousTokens.length - 1)
-  const quality = getTerm(tokens, nounPhrase.startIndex - 1) === 'of' && getTerm(tokens, nounPhrase.startIndex - 2)
-  const isQuality = quality && (QUALITY_WORDS.has(quality) || quality.endsWith('ness'))
-  return hasPrefix || isQuality || matchPhrase(suffixIndex, tokens, nounPhrase.endIndex) !== null
-}
-
-/** Whether it names what is being cooked ("this puttanesca", "the batter"), whose recipe is checked on its own. */
-function isDishUnderDiscussion({ tokens }, { food, isAmbiguous, nounPhrase }) {
-  if (!food?.isDish || food.family === 'bread' || food.family === 'pasta') return false
-  const article = getTerm(tokens, nounPhrase.startIndex)
-  const isWholeDish = food.family === 'dish' || food.family === 'dessert'
-  return isAmbiguous || (DEMONSTRATIVES.has(article) && (isWholeDish || article !== 'the'))
-}
-
-/** Whether the sentence says what one food is in terms of another: "gammon is cured pork". */
-function isInDefinition({ tokens, mentions }, mention) {
-  const sharesSource = ({ food }) =>
-    [...getComposition(food.id).contains].some(id => getComposition(mention.food.id).contains.has(id))
-  const isLinked = other =>
-    tokens
-      .slice(Math.min(mention.endIndex, other.endIndex), Math.max(mention.startIndex, other.startIndex))
-      .some(token => COPULAS.has(token.normalized))
-  return (
-    mention.food !== null &&
-    mentions.some(other => other.food && !other.isAmbiguous && isLinked(other) && sharesSource(other))
-  )
-}
-
-/** Whether an amount is given: "a handful of peanuts", "2 eggs". */
-function isMeasured({ tokens }, { nounPhrase, startIndex }) {
-  const modifiers = tokens.slice(nounPhrase.startIndex, startIndex)
-  return modifiers.some(token => token.type === 'number' || PORTION_WORDS.has(token.lemma))
-}
-
-/** Whether the food is new to the conversation, as "olive oil" is and "the sauce" is not. */
-function isNewFood(tokens, { nounPhrase, isNegated }) {
-  return !isNegated && !DEMONSTRATIVES.has(getTerm(tokens, nounPhrase.startIndex))
+function isNewFood(sentence, mention) {
+  return !mention.isNegated && !isDefinite(sentence, mention)
 }
 
 /** Returns what later clauses say about the foods of `clause`: those that have no food of their own refer back. */
-function readFollowingClauses({ tokens, mentions, clauses }, clause) {
+function readFollowingClauses(sentence, clause) {
+  const { tokens, mentions, clauses } = sentence
   const laterClauses = clauses.slice(clauses.indexOf(clause) + 1)
   const listOwnMentions = other => mentions.filter(mention => isInRange(other, mention.startIndex))
   const listLeadingCues = other =>
     other.cues.filter(cue => listOwnMentions(other).every(mention => cue.startIndex < mention.startIndex))
-  const isEndorsement = other =>
-    listOwnMentions(other).every(mention => mention.food?.isDish) &&
-    tokens.slice(other.startIndex, other.endIndex).some(token => ANAPHORS.has(token.normalized)) &&
-    other.cues.length > 0 &&
-    other.cues.every(cue => ENDORSEMENTS.includes(cue.value))
+  const refersBack = other =>
+    listOwnMentions(other).every(mention => mention.food?.isDish || isDefinite(sentence, mention)) &&
+    tokens.slice(other.startIndex, other.endIndex).some(token => ANAPHORS.has(token.normalized))
+  const isEndorsement = ({ cues }) => cues.length > 0 && cues.every(cue => ENDORSEMENTS.includes(cue.value))
   return {
     cues: laterClauses.flatMap(listLeadingCues),
-    isEndorsed: laterClauses.some(isEndorsement),
-    hasAlternative: laterClauses.some(
-      other => other.type !== 'other' && listOwnMentions(other).some(mention => isNewFood(tokens, mention)),
-    ),
+    isEndorsed: laterClauses.some(other => refersBack(other) && isEndorsement(other)),
+    changesSubject: laterClauses.some(other => ['consequence', 'opposition'].includes(other.type) && !refersBack(other)),
   }
 }
 
 /** Whether `sentence` turns from the food of the one before, to another food or to a warning. */
-function changesSubject({ tokens, mentions, clauses }) {
-  const cues = clauses.flatMap(clause => clause.cues)
+function changesSubject(sentence) {
+  const cues = sentence.clauses.flatMap(clause => clause.cues)
   if (hasCue(cues, [...WARNINGS, 'contrast'])) return true
-  const refersBack = cues[0]?.value === 'suggestion' && ANAPHORS.has(getTerm(tokens, cues[0].endIndex))
-  return !refersBack && mentions.some(mention => isNewFood(tokens, mention))
+  const refersBack = cues[0]?.value === 'suggestion' && ANAPHORS.has(getTerm(sentence.tokens, cues[0].endIndex))
+  return !refersBack && sentence.mentions.some(mention => isNewFood(sentence, mention))
 }
 
-/** The nearest evidence decides: cues before the food, then those after it, then the rest of the text. */
-function isRecommended(sentence, mention, nextSentence) {
-  const clause = sentence.clauses.find(candidate => isInRange(candidate, mention.startIndex))
+/**
+ * Decides by the nearest explicit cue: those before the food, then those after it.
+ * @returns {boolean | null} Whether the food is recommended, or null for a plain statement.
+ */
+function judgeByCues(sentence, mention, { clause, following }) {
   const cuesBefore = clause.cues.filter(cue => cue.startIndex < mention.startIndex)
   const cuesAfter = clause.cues.filter(cue => cue.startIndex >= mention.endIndex)
-  const following = readFollowingClauses(sentence, clause)
+  const [nextCue] = cuesAfter
 
   if (hasCue(cuesBefore, [...WARNINGS, 'premise'])) return false
   if (clause.type === 'background' || hasCue(cuesBefore, ['habit'])) return following.isEndorsed
-  if (hasCue(cuesBefore, ['suggestion']) || cuesAfter[0]?.value === 'reassurance') return true
+  if (hasCue(cuesBefore, ['suggestion']) || nextCue?.value === 'reassurance') return true
   if (clause.isInWarningList || hasCue(cuesAfter.concat(following.cues), ['prohibition'])) return false
-  if (cuesAfter[0]?.value === 'praise' || following.isEndorsed) return true
-  if (hasCue(cuesAfter, ['caution'])) return false
+  if (nextCue?.value === 'praise' || following.isEndorsed) return true
+  if (hasCue(cuesAfter, ['caution']) || followsPassive(sentence, mention)) return false
   if (LIST_ITEM.test(sentence.text) && clause.cues.length === 0) return true
   if (isMeasured(sentence, mention) || cuesBefore.at(-1)?.value === 'praise') return true
-  if (cuesAfter[0]?.value === 'prediction') return true
+  if (nextCue?.value === 'prediction' && !isDefinite(sentence, mention)) return true
   if (hasCue(clause.cues, DESCRIPTIONS) || hasCue(cuesBefore, ['possession', 'negation'])) return false
-  if (isInDefinition(sentence, mention)) return false
+  return nextCue?.value === 'negation' && nextCue.startIndex === mention.endIndex ? false : null
+}
+
+/** A plain statement such as "barley makes the soup more filling" is advice, unless it explains or leads elsewhere. */
+function isAdvice(sentence, mention, { following, nextSentence }) {
+  if (isDefinite(sentence, mention) || isInDefinition(sentence, mention)) return false
   if (sentence.mentions.some(other => other.isNegated && other.food === mention.food)) return false
-  // A plain statement such as "butter gives shortbread its snap" is advice, unless it leads to something else.
-  if (following.hasAlternative || sentence.clauses.some(other => hasCue(other.cues, WARNINGS))) return false
+  if (following.changesSubject || sentence.clauses.some(other => hasCue(other.cues, WARNINGS))) return false
   return !hasCue(following.cues, ['contrast']) && !(nextSentence && changesSubject(nextSentence))
+}
+
+function isRecommended(sentence, mention, nextSentence) {
+  const clause = sentence.clauses.find(candidate => isInRange(candidate, mention.startIndex))
+  const context = { clause, following: readFollowingClauses(sentence, clause), nextSentence }
+  return judgeByCues(sentence, mention, context) ?? isAdvice(sentence, mention, context)
 }
 
 /** Adds `clauses`, and marks those that continue a warning that ends in a colon: "Best avoided: satay, pad thai". */

@@ -28,8 +28,8 @@ const commaOpenerIndex = buildKeyIndex(COMMA_CLAUSE_OPENERS)
 const cueIndex = buildKeyIndex(CUE_PHRASES, NON_CUE_PHRASES)
 
 function isUseVerb(tokens, index, foodRanges) {
-  const startsFoodName = foodRanges.some(range => range.startIndex === index && range.endIndex > index + 1)
-  return USE_VERBS.has(getTerm(tokens, index)) && !startsFoodName
+  const startsFoodName = range => range.startIndex === index && range.endIndex > index + 1
+  return USE_VERBS.has(getTerm(tokens, index)) && !foodRanges.some(startsFoodName)
 }
 
 /** Returns the type of the clause that starts at `index`, or null if `currentClause` continues. */
