@@ -1,7 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native'
 
 import ConfirmationSheet from '../../components/core/ConfirmationSheet'
-import RuleBreakSheet from '../../components/rules/RuleBreakSheet'
+import RuleViolationSheet from '../../components/rules/RuleViolationSheet'
 import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
 import { useAction } from '../core/useAction'
@@ -30,7 +30,7 @@ export function useDraftActions(draft) {
   }
 
   const save = useAction(async ({ certainViolations }) => {
-    if (certainViolations.length > 0 && !(await openSheet(RuleBreakSheet, { violations: certainViolations }))) return
+    if (certainViolations.length > 0 && !(await openSheet(RuleViolationSheet, { violations: certainViolations }))) return
     const recipeId = await draftStore.saveDraft(draft.id)
     if (draft.origin === 'import') {
       navigation.popTo('Tabs', { screen: 'Library' })

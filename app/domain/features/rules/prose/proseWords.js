@@ -24,7 +24,7 @@ export const CUE_PHRASES = {
     fructan, high fodmap, high in fodmap, alcoholic, sorry, sadly, unfortunately, afraid, shared, separate, same oil,
     same line, same fryer, same slicer, same equipment, same facility, same family, same species, related to, relation,
     relative of, nothing to do with, wash, scrub, myth, despite, unrelated, high in, worry, concern, trap, upset, cause,
-    exposure, residue, against, carry, transfer, certified`,
+    exposure, residue, against, transfer, certified`,
   habit: `usually, normally, traditionally, typically, ordinarily, classically, commonly, generally, often, frequently,
     sometimes, nearly always, almost always, tend to, originally, currently, otherwise, would have`,
   generality: `most, many, some brand, lots of recipe, classic, traditional, original, standard, authentic, typical,
@@ -74,7 +74,7 @@ export const USE_VERBS = createWordSet(`
   add added use used try stir whisk fold beat mix blend toss throw top finish garnish decorate sprinkle scatter drizzle
   spoon pour spread brush dust rub season sweeten thicken serve pair offer swap sub substitute switch replace replaced
   swapped fry sear grill roast bake toast melt soften simmer cook brown deglaze marinate soak dip wrap stuff fill layer
-  crumble grate shave crush chop slice tuck swirl put pop start build reach opt grab consider include bring dress coat
+  crumble grate shave crush chop slice tuck swirl put pop set start build reach opt grab consider include bring dress coat
 `)
 
 /** These may precede the verb of an instruction. */

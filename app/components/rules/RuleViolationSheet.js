@@ -3,7 +3,7 @@ import ConfirmationSheet from '../core/ConfirmationSheet'
 import ViolationList from './ViolationList'
 
 /** Asks before a typed or imported recipe that breaks a rule is saved. */
-export default function RuleBreakSheet({ violations, onClose }) {
+export default function RuleViolationSheet({ violations, onClose }) {
   return (
     <ConfirmationSheet
       isDestructive
