@@ -38,7 +38,7 @@ export const VERB_HOMONYMS = createWordSet(`
 export const CLAUSE_OPENERS = createWordSet('and then to or now finely roughly lightly gently tightly evenly')
 
 /** Near "pepper", these show that it is the spice. */
-export const SEASONING_WORDS = createWordSet('salt season seasoning pinch grind ground cracked taste')
+export const SEASONING_WORDS = createWordSet('salt season seasoning pinch grind ground cracked taste tsp teaspoon')
 
 /** After a food, these make it a colour: "turns hazelnut brown". */
 export const COLOR_WORDS = createWordSet('brown green yellow red pink color colour colored coloured hue')
