@@ -9,7 +9,9 @@ import ScaleByLineButton from '../scaling/ScaleByLineButton'
 import LineHeading from './LineHeading'
 import LineText from './LineText'
 
-function IngredientRow({ line, isFlagged, recipeId }) {
+const DEFAULT_FLAG = { icon: 'alert-outline', color: 'error' }
+
+function IngredientRow({ line, flag, recipeId }) {
   const styles = useStyles()
   const content = (
     <>
@@ -30,17 +32,20 @@ function IngredientRow({ line, isFlagged, recipeId }) {
       ) : (
         <View style={styles.content}>{content}</View>
       )}
-      {isFlagged && (
+      {flag && (
         <View accessible role='img' aria-label='Rule warning'>
-          <Icon name='alert-outline' color='error' />
+          <Icon name={flag.icon} color={flag.color} />
         </View>
       )}
     </View>
   )
 }
 
-/** `flaggedIndexes` are the indexes of the `lines` that break a rule. With `recipeId`, pressing a line scales by it. */
-export default function IngredientList({ lines, flaggedIndexes = [], recipeId }) {
+/**
+ * `flaggedIndexes` are the indexes of the `lines` that break a rule, and `getFlag(index)` gives the icon and color of
+ * each. With `recipeId`, pressing a line scales by it.
+ */
+export default function IngredientList({ lines, flaggedIndexes = [], getFlag = () => DEFAULT_FLAG, recipeId }) {
   const styles = useStyles()
   const approximationText = describeApproximation(lines)
   return (
@@ -49,7 +54,12 @@ export default function IngredientList({ lines, flaggedIndexes = [], recipeId })
         line.isHeading ? (
           <LineHeading key={index} text={line.text} />
         ) : (
-          <IngredientRow key={index} line={line} isFlagged={flaggedIndexes.includes(index)} recipeId={recipeId} />
+          <IngredientRow
+            key={index}
+            line={line}
+            flag={flaggedIndexes.includes(index) && getFlag(index)}
+            recipeId={recipeId}
+          />
         ),
       )}
       {approximationText && (

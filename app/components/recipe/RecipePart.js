@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native'
 
+import { sortViolations } from '../../domain/features/rules/ruleOrder'
 import { describeLeadTime, getPartName } from '../../domain/recipe/parts'
 import { sizes, spacing, typography } from '../../style/tokens'
 import Notice from '../core/Notice'
 import Section from '../core/Section'
+import { getViolationAppearance } from '../rules/ruleAppearance'
 import IngredientList from './IngredientList'
 import PartHeader from './PartHeader'
 import StepList from './StepList'
@@ -25,9 +27,11 @@ export default function RecipePart({
 }) {
   const leadTime = describeLeadTime(part)
   const hasHeader = partCount > 1 || part.name !== ''
-  const flaggedIndexes = violations
-    .filter(({ location }) => location?.partIndex === partIndex && location.field === 'ingredients')
-    .map(({ location }) => location.lineIndex)
+  const lineViolations = sortViolations(violations).filter(
+    ({ location }) => location?.partIndex === partIndex && location.field === 'ingredients',
+  )
+  const flaggedIndexes = lineViolations.map(({ location }) => location.lineIndex)
+  const getFlag = lineIndex => getViolationAppearance(lineViolations[flaggedIndexes.indexOf(lineIndex)])
 
   return (
     <>
@@ -40,7 +44,12 @@ export default function RecipePart({
               title='Ingredients'
               action={ingredientsAction && <View style={styles.ingredientsAction}>{ingredientsAction}</View>}
             >
-              <IngredientList lines={part.ingredients} flaggedIndexes={flaggedIndexes} recipeId={recipeId} />
+              <IngredientList
+                lines={part.ingredients}
+                flaggedIndexes={flaggedIndexes}
+                getFlag={getFlag}
+                recipeId={recipeId}
+              />
             </Section>
           </View>
         )}

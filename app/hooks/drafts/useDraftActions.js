@@ -30,7 +30,8 @@ export function useDraftActions(draft) {
   }
 
   const save = useAction(async ({ certainViolations }) => {
-    if (certainViolations.length > 0 && !(await openSheet(RuleViolationSheet, { violations: certainViolations }))) return
+    if (certainViolations.length > 0 && !(await openSheet(RuleViolationSheet, { violations: certainViolations })))
+      return
     const recipeId = await draftStore.saveDraft(draft.id)
     if (draft.origin === 'import') {
       navigation.popTo('Tabs', { screen: 'Library' })

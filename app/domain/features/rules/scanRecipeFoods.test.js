@@ -55,3 +55,16 @@ test.each([
 
   expect(findRuleViolations(recipe, [{ kind: 'allergy', subject }])).toHaveLength(expectedCount)
 })
+
+test.each([
+  ['check_label', { steps: ['Skip the usual peanuts.'] }],
+  ['check_label', { steps: ['Do not garnish with peanuts.'] }],
+  ['check_label', { ingredients: ['1 cup rice (check the label for peanuts)'] }],
+  ['contains', { steps: ['If nobody has an allergy, top with peanuts.'] }],
+  ['contains', { ingredients: ['2 tbsp oil (or use peanut oil)'] }],
+  ['contains', { ingredients: ['1 cup peanuts (check the label)'] }],
+])('the severity is %s for %j', (severity, fields) => {
+  expect(findRuleViolations(parseTestRecipe({ ingredients: ['1 cup rice'], ...fields }), [PEANUT_RULE])).toMatchObject([
+    { severity },
+  ])
+})

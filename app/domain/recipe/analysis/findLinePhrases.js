@@ -28,7 +28,7 @@ function listOrdinaryAlternatives(tokens, matches) {
   return [{ food, startIndex, endIndex: startIndex + 1, isAmbiguous: false }]
 }
 
-/** Whether `match` only describes the next food of its noun phrase: "chicken sausage", "garlic infused oil". */
+/** Whether `match` only describes the next food of its noun phrase: "chicken sausage", "basil infused oil". */
 function isModifier(tokens, { endIndex }, nextMatch) {
   if (!nextMatch) return false
   const isParticiple = token => token.normalized.endsWith('ed')

@@ -32,6 +32,14 @@ function isBakedIngredient({ food, endIndex }, nextMatch) {
   return nextMatch?.startIndex === endIndex && hasTrait(food, 'baked') && food.parentId !== null
 }
 
+/** Whether the title names a food that the recipe imitates: "Mushroom burgers", "Tofu feta", "Nut-free dukkah". */
+function isImitated(tokens, match, previousMatch, isHead) {
+  if (isMeatless(tokens, match, previousMatch) || isQuoted(tokens, match)) return true
+  const followsPlantProtein =
+    previousMatch?.endIndex === match.startIndex && previousMatch.food.family === 'plant_protein'
+  return isHead && (followsPlantProtein || match.excludedIds !== undefined)
+}
+
 /** "Peanut butter cookies" makes the cookies and not the peanut butter; "Homemade ricotta" makes its only food. */
 function readTitle(title, sources) {
   const tokens = tokenizeText(title)
@@ -44,8 +52,8 @@ function readTitle(title, sources) {
   const headMatch = matches.findLast(match => conjunctionIndex === -1 || match.startIndex < conjunctionIndex)
   // In "Spaghetti and meatballs", neither is the dish as a whole.
   const isDish = madeMatches.includes(headMatch) && !['and', '&'].includes(getTerm(tokens, headMatch.startIndex - 1))
-  const imitations = matches.filter(
-    (match, index) => isMeatless(tokens, match, matches[index - 1]) || isQuoted(tokens, match),
+  const imitations = matches.filter((match, index) =>
+    isImitated(tokens, match, matches[index - 1], match === headMatch),
   )
   return {
     dishFoods: isDish ? [headMatch.food] : [],

@@ -4,7 +4,8 @@ import { createWordSet, splitList } from '../../../text/wordLists'
 export const STATE_PHRASES = {
   egg: `runny, jammy, oozy, oozing, soft boiled, soft boil, soft yolk, stay soft, still soft, sunny side, over easy,
     poach, poached, coddled`,
-  flesh: 'rare, still pink, pink in the middle, pink in the center, pink in the centre, pink inside, served pink, rosy',
+  flesh: `rare, rosy, still pink, served pink, pink inside, pink in the middle, pink in the center, pink in the centre,
+    pink at the center, pink at the centre, pink center, pink centre`,
   animal: `it raw, them raw, serve raw, served raw, eaten raw, raw in the middle, raw in the center, raw in the centre,
     raw inside, center raw, centre raw, middle raw, sushi grade, sashimi grade, tartare, carpaccio, crudo, tataki,
     on the half shell`,

@@ -1,8 +1,14 @@
 import { selectNegatedRanges } from '../../../text/negation'
-import { isInRange } from '../../../text/tokenQueries'
+import { getTerm, isInRange } from '../../../text/tokenQueries'
+import { isCompared } from './mentionContext'
+import { ARTICLES } from './proseWords'
 import { splitClauses } from './splitClauses'
 
 const DISPUTING_CUES = ['prohibition', 'caution', 'habit']
+
+function includeArticle(tokens, { startIndex, endIndex }) {
+  return { startIndex: ARTICLES.has(getTerm(tokens, startIndex - 1)) ? startIndex - 1 : startIndex, endIndex }
+}
 
 function isWarnedAgainst(clauses, { startIndex }) {
   const clause = clauses.find(candidate => isInRange(candidate, startIndex))
@@ -26,7 +32,10 @@ export function markDisputedPhrases(sentence, isDisputable) {
   if (candidates.length === 0) return sentence
   const clauses = splitClauses(tokens, candidates)
   const negatedPhrases = selectNegatedRanges(tokens, candidates, true)
-  const isDisputed = phrase => negatedPhrases.includes(phrase) || isWarnedAgainst(clauses, phrase)
+  const isDisputed = phrase =>
+    negatedPhrases.includes(phrase) ||
+    isWarnedAgainst(clauses, phrase) ||
+    isCompared(sentence, { nounPhrase: includeArticle(tokens, phrase) })
   return {
     ...sentence,
     phrases: phrases.map(phrase =>

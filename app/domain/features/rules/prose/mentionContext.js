@@ -16,7 +16,7 @@ import {
 
 const MAX_PREFIX_LENGTH = 2
 const MAX_QUALITY_DISTANCE = 5
-const PARTICIPLE = /[^e]ed$/
+const PARTICIPLE = /[^e]ed$|^(bound|built|cut|made|set)$/
 
 const prefixIndex = buildPhraseIndex([[COMPARISON_PREFIXES]])
 const suffixIndex = buildPhraseIndex([[COMPARISON_SUFFIXES]])
@@ -35,7 +35,9 @@ function isQualitySource(tokens, { startIndex }) {
 export function isCompared({ tokens }, { nounPhrase }) {
   const previousTokens = getTokensBefore(tokens, nounPhrase.startIndex + 1, MAX_PREFIX_LENGTH + 1)
   const hasPrefix = findPhrases(prefixIndex, previousTokens).some(match => match.endIndex >= previousTokens.length - 1)
-  return hasPrefix || isQualitySource(tokens, nounPhrase) || matchPhrase(suffixIndex, tokens, nounPhrase.endIndex) !== null
+  return (
+    hasPrefix || isQualitySource(tokens, nounPhrase) || matchPhrase(suffixIndex, tokens, nounPhrase.endIndex) !== null
+  )
 }
 
 /** Whether the food is already known to the cook, as "the tahini" is and "some tahini" is not. */
@@ -59,7 +61,10 @@ export function isInDefinition({ tokens, mentions }, mention) {
   const hasVerbBetween = other => {
     const [first, second] = other.startIndex < mention.startIndex ? [other, mention] : [mention, other]
     const gap = tokens.slice(first.nounPhrase.endIndex, second.startIndex)
-    return gap.length > 0 && (gap.some(token => COPULAS.has(token.normalized)) || !gap.some(token => LIST_JOINERS.has(token.normalized)))
+    return (
+      gap.length > 0 &&
+      (gap.some(token => COPULAS.has(token.normalized)) || !gap.some(token => LIST_JOINERS.has(token.normalized)))
+    )
   }
   return mentions.some(
     other => other.food && !other.isAmbiguous && !other.isFigurative && hasVerbBetween(other) && sharesSource(other),

@@ -1,5 +1,12 @@
 import { getTerm, isInRange } from '../../../text/tokenQueries'
-import { followsPassive, isCompared, isDefinite, isDishUnderDiscussion, isInDefinition, isMeasured } from './mentionContext'
+import {
+  followsPassive,
+  isCompared,
+  isDefinite,
+  isDishUnderDiscussion,
+  isInDefinition,
+  isMeasured,
+} from './mentionContext'
 import { ANAPHORS } from './proseWords'
 import { splitClauses } from './splitClauses'
 
@@ -32,7 +39,9 @@ function readFollowingClauses(sentence, clause) {
   return {
     cues: laterClauses.flatMap(listLeadingCues),
     isEndorsed: laterClauses.some(other => refersBack(other) && isEndorsement(other)),
-    changesSubject: laterClauses.some(other => ['consequence', 'opposition'].includes(other.type) && !refersBack(other)),
+    changesSubject: laterClauses.some(
+      other => ['consequence', 'opposition'].includes(other.type) && !refersBack(other),
+    ),
   }
 }
 
