@@ -59,6 +59,11 @@ describe('no line is lost', () => {
     ).toEqual(steps)
   })
 
+  test('when steps look like chapters or message headers', () => {
+    const steps = ['0:00 Boil the udon', '0:30 Drain', 'Melt the butter today at 9:00']
+    expect(splitLines(INGREDIENTS, 'Method', steps).steps).toEqual(steps)
+  })
+
   test('when a list follows the method', () => {
     const { ingredients } = splitLines(INGREDIENTS, STEPS, 'Toppings', '1 tbsp peanut butter')
     expect(ingredients).toEqual([...INGREDIENTS, '# Toppings', '1 tbsp peanut butter'])
@@ -110,7 +115,7 @@ test('an order above its ingredients also becomes a step', () => {
   })
 })
 
-test.each(['[09:47] Ann: ', '[3/9/24, 5:41:02 PM] Ann Lee: ', '3/9/24, 17:41 - Ann: ', 'Ann: ', '> '])(
+test.each(['[09:47] Ann: ', '[3/9/24, 5:41:02 PM] Ann Lee: ', '3/9/24, 17:41 – Ann: ', 'Ann: ', '> '])(
   'the message prefix %j is removed',
   prefix => {
     const lines = ['*Garlic udon*', INGREDIENTS.join(', '), ...STEPS].map(line => prefix + line)

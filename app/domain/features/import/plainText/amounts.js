@@ -9,7 +9,8 @@ export function isAmountAt(tokens, index) {
   if (endIndex === null) return readArticle(tokens, index) !== null && readUnit(tokens, index + 1) !== null
   const nextIndex = skipHyphen(tokens, endIndex)
   const isCompoundWord = tokens[index].type === 'word' && nextIndex > endIndex && !readUnit(tokens, nextIndex)
-  return !isCompoundWord && !NON_AMOUNT_WORDS.has(tokens[nextIndex]?.lemma)
+  const isClockTime = tokens[endIndex]?.text === ':'
+  return !isCompoundWord && !isClockTime && !NON_AMOUNT_WORDS.has(tokens[nextIndex]?.lemma)
 }
 
 export function hasNumberWithUnit(tokens) {

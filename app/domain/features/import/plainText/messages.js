@@ -11,7 +11,7 @@ const TIMESTAMP = `(?:${DATE},? ${TIME}|${TIME},? ${DATE})`
 const SENDER = '[^:]{1,40}:(?: |$)'
 /** "[09:47] Ann: " and "3/9/24, 5:41 PM - Ann: ". */
 const TIMESTAMP_PREFIX = new RegExp(
-  String.raw`^(?:\[(?:${TIMESTAMP}|${TIME})\] ?|${TIMESTAMP} - )(?:${SENDER})?|^${TIME} - \p{L}+: `,
+  String.raw`^(?:\[(?:${TIMESTAMP}|${TIME})\] ?|${TIMESTAMP} [-–—] )(?:${SENDER})?|^${TIME} [-–—] \p{L}+: `,
   'iu',
 )
 /** "Ann — Today at 8:14 PM", "Ann, [03.09.24 17:41]" and a note's "March 3, 2024 at 4:18 PM". */
@@ -25,11 +25,19 @@ const MAIL_HEADER =
   /^(?:(?:from|to|cc|bcc|date|sent|reply-to): .{0,100}|on .{6,100} wrote:|-* ?(?:begin )?(?:forwarded|original) message[ :-]*)$/i
 const SUBJECT_PREFIX = /^subject: (?:(?:re|fwd?): ?)*/i
 
+function hasRecipeWords(text) {
+  const tokens = tokenizeText(text)
+  return isRecipeTerm(tokens) || findFoods(tokens).length > 0
+}
+
+/** "Date: 100 g" and "Feed the starter today at 9:00" have the form of a header too. */
+function isHeaderLine(line) {
+  return (MAIL_HEADER.test(line) || TIMESTAMP_LINE.test(line)) && (/@|\d{4}/.test(line) || !hasRecipeWords(line))
+}
+
 function getNamePrefix(line) {
   const name = NAME_PREFIX.exec(line)?.[1]
-  if (!name) return null
-  const tokens = tokenizeText(name)
-  return isRecipeTerm(tokens) || findFoods(tokens).length > 0 ? null : name.toLowerCase()
+  return name && !hasRecipeWords(name) ? name.toLowerCase() : null
 }
 
 /** Names before a colon are senders only in a text that starts with one, and where one of them repeats. */
@@ -47,7 +55,7 @@ function hasSenderNames(lines) {
 export function removeMessageHeaders(lines) {
   const bodyLines = lines
     .map(line => line.replace(QUOTE_PREFIX, '').replace(SUBJECT_PREFIX, ''))
-    .map(line => (MAIL_HEADER.test(line) || TIMESTAMP_LINE.test(line) ? MESSAGE_BREAK : line))
+    .map(line => (isHeaderLine(line) ? MESSAGE_BREAK : line))
   const removesNames = hasSenderNames(bodyLines)
   return bodyLines.flatMap(line => {
     const prefix = removesNames && getNamePrefix(line) ? NAME_PREFIX : TIMESTAMP_PREFIX

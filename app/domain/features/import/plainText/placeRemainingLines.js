@@ -1,16 +1,12 @@
 import { findFoods } from '../../../foods/findFoods'
 import { getFoodLineage } from '../../../foods/foodTable'
 import { tokenizeText } from '../../../text/tokenizeText'
+import { hasNumberWithUnit, isAmountAt } from './amounts'
 import { listSections } from './findBlocks'
-import { hasTimeOrTemperature } from './instructions'
+import { hasInstruction, hasTimeOrTemperature } from './instructions'
 import { CONVERSATION_WORDS } from './sectionWords'
 
-const MAX_DESCRIPTION_LINE_COUNT = 3
 const NOTES_LABEL = /^(?:recipe )?notes?:?$/i
-
-function listFoods(text) {
-  return findFoods(tokenizeText(text)).map(match => match.food)
-}
 
 /** Whether `details` say everything that `line` does. */
 function isCoveredByDetails({ text, times, sourceName }, details) {
@@ -22,10 +18,17 @@ function isCoveredByDetails({ text, times, sourceName }, details) {
   return !/[\p{L}\p{N}]/u.test(usedTexts.reduce((remainder, usedText) => remainder.replace(usedText, ''), text))
 }
 
-/** A line above the recipe is preamble unless it has a measure, a cooking instruction or a food that the recipe lacks. */
-function isPreamble({ text, contentType, hasUnit, marker, isConversational }, isTitle, recipeFoods) {
-  const isStep = contentType === 'instruction' ? !isConversational || hasTimeOrTemperature(text) : marker === 'number'
-  return (isTitle || !(hasUnit || isStep)) && listFoods(text).every(food => recipeFoods.has(food))
+/** Beside the title, preamble has no measure, step or timing, and no food that the recipe lacks. */
+function isPreamble(line, title, recipeFoods) {
+  const text = line.text
+    .toLowerCase()
+    .replace(title.toLowerCase(), '')
+    .replace(line.yieldText?.toLowerCase() ?? '', '')
+  const tokens = tokenizeText(text)
+  const foodMatches = findFoods(tokens)
+  const hasMeasure = hasNumberWithUnit(tokens) || (foodMatches.length > 0 && isAmountAt(tokens, 0))
+  const isStep = hasInstruction(tokens, foodMatches) || (hasTimeOrTemperature(text) && !line.isConversational)
+  return !hasMeasure && !isStep && line.marker !== 'number' && foodMatches.every(match => recipeFoods.has(match.food))
 }
 
 function isDescription({ text, type }) {
@@ -46,7 +49,7 @@ function isDescription({ text, type }) {
 export function placeRemainingLines(lines, blocks, { title, details, isPage }) {
   const placedLines = new Set(blocks.flatMap(block => block.lines))
   const recipeText = [title, ...Array.from(placedLines, line => line.text)].join('\n')
-  const recipeFoods = new Set(listFoods(recipeText).flatMap(food => getFoodLineage(food)))
+  const recipeFoods = new Set(findFoods(tokenizeText(recipeText)).flatMap(match => getFoodLineage(match.food)))
   const sections = listSections(lines)
   const recipeIndex = blocks[0].startIndex
   const preambleEndIndex = lines.findIndex(
@@ -63,9 +66,8 @@ export function placeRemainingLines(lines, blocks, { title, details, isPage }) {
     if (line.type === 'note' && !line.text.endsWith('?') && index > titleIndex && titleIndex >= 0) return 'notes'
     if (index >= preambleEndIndex) return 'unplaced'
 
-    const followsTitle = titleIndex >= 0 && index > titleIndex && index <= titleIndex + MAX_DESCRIPTION_LINE_COUNT
-    if (!isPreamble(line, index === titleIndex, recipeFoods)) return 'unplaced'
-    return followsTitle && isDescription(line) ? 'description' : null
+    if (!isPreamble(line, title, recipeFoods)) return 'unplaced'
+    return titleIndex >= 0 && index > titleIndex && isDescription(line) ? 'description' : null
   }
 
   const destinations = lines.map(getDestination)

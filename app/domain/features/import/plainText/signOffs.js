@@ -37,6 +37,13 @@ export function removePromotions(text, tokens) {
     .join(' ')
 }
 
+/** A timed method starts at 0:00 too: "0:00 Pour 50 g water". */
+function isFirstChapter({ text }) {
+  if (!FIRST_CHAPTER.test(text)) return false
+  const [title] = text.replace(FIRST_CHAPTER, '').split('|')
+  return !hasRecipeContent(title) && !hasInstruction(tokenizeText(title), [])
+}
+
 function isControl({ text }) {
   const words = text.toLowerCase().match(/\p{L}+/gu) ?? []
   return CONTROL_LINES.has(words.join(' '))
@@ -48,7 +55,7 @@ function isControl({ text }) {
  * @param {import('./classifyLine').Line[]} lines
  */
 export function removeSignOffs(lines) {
-  const hasChapters = lines.some(line => FIRST_CHAPTER.test(line.text))
+  const hasChapters = lines.some(isFirstChapter)
   let expectsSignature = false
   let followsSignOff = false
 
