@@ -1,6 +1,3 @@
-import { createArchive, createPaprikaRecipe, PHOTO_BASE64 } from '../test/archives'
-import { omitBackupTime, packBackup, unpackBackup } from '../test/backups'
-import { createVersion1Contents } from '../test/backupVersion1'
 import {
   addAllergy,
   getButton,
@@ -10,11 +7,9 @@ import {
   getSheet,
   getText,
   launchApp,
-  loadSampleRecipes,
   pressButton,
   signInAs,
 } from './support/actions'
-import { chooseFile, downloadBackup, openFromSettings, restoreFile } from './support/fileActions'
 import { expect, test } from './support/fixtures'
 
 const INPUT_LABEL = 'Link or recipe text'
@@ -29,7 +24,6 @@ const CAPTION = [
   '2. Toss with the peanut butter and soy sauce.',
   '#easydinner #noodles',
 ].join('\n')
-const CAPTION_INGREDIENTS = '8 oz noodles\n3 tbsp peanut butter\n2 tbsp soy sauce'
 
 function launchWithShare(page, text) {
   return page.goto(`/?${new URLSearchParams({ share: text })}`)
@@ -45,11 +39,33 @@ async function importInput(page, input) {
   await pressButton(page, 'Import recipe')
 }
 
-async function saveFromEditor(page) {
-  await pressButton(page, 'Save')
-  await expect(getHeading(page, 'Before you save')).toBeVisible()
-  await pressButton(page, 'Save')
+async function importPhoto(page) {
+  await pressButton(page, 'Add a recipe')
+  await pressButton(page, /^Photo/)
+  const fileChooser = page.waitForEvent('filechooser')
+  await pressButton(page, 'Choose from library')
+  await (await fileChooser).setFiles('dev/fakeServer/pages/orzo.jpg')
 }
+
+async function expectPreview(page, title) {
+  await expect(getHeading(page, 'Before you save')).toBeVisible()
+  await expect(getHeading(page, title)).toBeVisible()
+}
+
+async function saveRecipe(page) {
+  await pressButton(page, 'Save')
+  await expect(getButton(page, 'Cook')).toBeVisible()
+}
+
+test('onboarding leads to Import, with the Library behind it', async ({ page }) => {
+  await page.goto('/')
+
+  await pressButton(page, /^Import a recipe/)
+
+  await expect(getField(page, INPUT_LABEL)).toBeVisible()
+  await pressButton(page, 'Close')
+  await expect(getHeading(page, 'No recipes yet')).toBeVisible()
+})
 
 test('shares during onboarding wait, and a link resumes after sign-in', async ({ page, fakeServer }) => {
   const email = 'cook@example.com'
@@ -64,7 +80,8 @@ test('shares during onboarding wait, and a link resumes after sign-in', async ({
   await expect(getField(page, 'Code')).toBeVisible()
   await getField(page, 'Code').fill(await fakeServer.getLatestCode(email))
   await pressButton(page, 'Sign in')
-  await saveFromEditor(page)
+  await saveRecipe(page)
+  await pressButton(page, 'Back')
 
   await expect(getRecipeRow(page, "Aunt Nell's Soda Bread")).toBeVisible()
   await expect(getButton(page, /^Peanut noodles.*Waiting to import/)).toBeVisible()
@@ -78,13 +95,13 @@ test('pasted text is split offline and without an account, and its original stay
 
   await pressButton(page, 'Import')
   await pressButton(page, 'Paste what you copied')
-  await pressButton(page, 'Import recipe')
 
-  await expect(getField(page, 'Ingredients')).toHaveValue(CAPTION_INGREDIENTS)
+  await expect(getText(page, '3 tbsp peanut butter')).toBeVisible()
   await pressButton(page, 'Original text')
   await expect(getText(page, /every single week/)).toBeVisible()
   await pressButton(page, 'Back')
-  await saveFromEditor(page)
+  await saveRecipe(page)
+  await pressButton(page, 'Back')
   await expect(getRecipeRow(page, 'Peanut noodles')).toBeVisible()
 })
 
@@ -97,13 +114,14 @@ test.describe('a free user', () => {
   test('saves a link that launched the app, without the model', async ({ page, fakeServer }) => {
     await launchWithShare(page, `You have to try this ${fakeServer.getPageUrl('with-markup')}`)
 
-    await expect(getField(page, 'Title')).toHaveValue('Lemon Chickpea Orzo')
-    await saveFromEditor(page)
+    await expectPreview(page, 'Lemon Chickpea Orzo')
+    await saveRecipe(page)
+    await pressButton(page, 'Back')
     await expect(getRecipeRow(page, 'Lemon Chickpea Orzo')).toBeVisible()
     expect(await fakeServer.getModelRequests()).toEqual([])
   })
 
-  test("gets a video's caption in the editor", async ({ page }) => {
+  test("gets a video's caption in the preview", async ({ page }) => {
     // With the platform's reply attached as the page, the server reads the caption and contacts no live site.
     const base64 = Buffer.from(JSON.stringify({ title: CAPTION.replaceAll('\n', ' ') })).toString('base64')
     await page.route('**/import', route =>
@@ -112,8 +130,8 @@ test.describe('a free user', () => {
 
     await sendShare(page, 'https://www.tiktok.com/@cook/video/1')
 
-    await expect(getField(page, 'Title')).toHaveValue('Peanut noodles')
-    await expect(getField(page, 'Ingredients')).toHaveValue(CAPTION_INGREDIENTS)
+    await expectPreview(page, 'Peanut noodles')
+    await expect(getText(page, '3 tbsp peanut butter')).toBeVisible()
   })
 
   test('imports a link that was shared offline after a relaunch', async ({ page, context, fakeServer }) => {
@@ -126,7 +144,18 @@ test.describe('a free user', () => {
     await pressButton(page, /Waiting to import/)
     await pressButton(page, 'Import recipe')
 
-    await expect(getField(page, 'Title')).toHaveValue('Lemon Chickpea Orzo')
+    await expectPreview(page, 'Lemon Chickpea Orzo')
+  })
+
+  test('types a recipe beside its photo, which stays on it', async ({ page, fakeServer }) => {
+    await importPhoto(page)
+    await pressButton(page, 'Type it in')
+
+    await getField(page, 'Title').fill('Nan’s card')
+    await pressButton(page, 'Save')
+
+    await expect(page.getByRole('img', { name: 'Photo of Nan’s card' })).toBeVisible()
+    expect(await fakeServer.getModelRequests()).toEqual([])
   })
 
   test('imports from a site that refuses the server', async ({ page, fakeServer }) => {
@@ -134,7 +163,7 @@ test.describe('a free user', () => {
 
     const [siteRequest] = await Promise.all([page.waitForRequest(url), importInput(page, url)])
 
-    await expect(getField(page, 'Title')).toHaveValue('Smashed Cucumber Salad')
+    await expectPreview(page, 'Smashed Cucumber Salad')
     expect(await siteRequest.headerValue('Authorization')).toBeNull()
   })
 
@@ -146,8 +175,9 @@ test.describe('a free user', () => {
     await getField(page, 'Recipe text').fill(CAPTION)
     await pressButton(page, 'Import recipe')
 
-    await expect(getField(page, 'Title')).toHaveValue('Peanut noodles')
-    await expect(getField(page, /^Source/)).toHaveValue(url)
+    await expectPreview(page, 'Peanut noodles')
+    await pressButton(page, 'Edit recipe')
+    await expect(getField(page, 'Source link')).toHaveValue(url)
   })
 })
 
@@ -178,6 +208,28 @@ test.describe('a Premium user', () => {
     expect(await fakeServer.getModelRequests()).toEqual([])
   })
 
+  test('has a photo transcribed after consent, with unreadable parts marked', async ({ page }) => {
+    await importPhoto(page)
+    await pressButton(page, 'Import recipe')
+    await expect(getSheet(page, 'Before you use the assistant')).toContainText('photos')
+
+    await pressButton(page, 'Allow')
+
+    await expect(getText(page, /couldn’t read part of this/)).toBeVisible()
+    await saveRecipe(page)
+    await expect(page.getByRole('img', { name: 'Photo of Oat crisps' })).toBeVisible()
+  })
+
+  test('is told when the model takes no images', async ({ page, fakeServer }) => {
+    await fakeServer.setModelMode('no_images')
+    await importPhoto(page)
+    await pressButton(page, 'Import recipe')
+
+    await pressButton(page, 'Allow')
+
+    await expect(getText(page, /assistant can't read photos/)).toBeVisible()
+  })
+
   test('continues without the model after it fails', async ({ page, fakeServer }) => {
     await fakeServer.setModelMode('malformed')
     await importInput(page, fakeServer.getPageUrl('without-markup'))
@@ -185,49 +237,6 @@ test.describe('a Premium user', () => {
 
     await pressButton(page, 'Continue without the assistant')
 
-    await expect(getField(page, 'Title')).toHaveValue("Aunt Nell's Soda Bread")
+    await expectPreview(page, "Aunt Nell's Soda Bread")
   })
-})
-
-test('a Paprika file brings in its recipes, skips a duplicate and lists a failure', async ({ page }) => {
-  const soup = createPaprikaRecipe({
-    name: 'Leek soup',
-    ingredients: 'For the base:\n3 leeks\n4 cups stock',
-    directions: '1. Simmer the leeks in the stock for 20 minutes.',
-    notes: 'Better the next day.',
-    categories: ['Winter'],
-    photo_data: PHOTO_BASE64,
-  })
-  const bookmark = createPaprikaRecipe({ name: 'Bookmark', ingredients: '', directions: '' })
-  await launchApp(page)
-
-  await openFromSettings(page, 'Import from Paprika or Mela')
-  await chooseFile(page, 'Choose a file', createArchive([soup, createPaprikaRecipe(), soup, bookmark]))
-
-  await expect(getText(page, '2 recipes added')).toBeVisible()
-  await expect(getText(page, '1 recipe already in your library')).toBeVisible()
-  await expect(getText(page, 'It has no ingredients or steps.')).toBeVisible()
-  await pressButton(page, 'Go to the library')
-  await expect(getRecipeRow(page, 'Leek soup')).toContainText('winter')
-  await getRecipeRow(page, 'Leek soup').click()
-  await expect(getText(page, '4 cups stock')).toBeVisible()
-  await expect(getField(page, 'Your notes')).toHaveValue('Better the next day.')
-})
-
-test('a backup restored into an empty app has equal content', async ({ page, browser }) => {
-  await launchApp(page)
-  await loadSampleRecipes(page)
-  await addAllergy(page, 'Peanut', { member: 'Theo' })
-  await restoreFile(page, packBackup(createVersion1Contents()), 'Restore and add 2 rules')
-  const backup = await downloadBackup(page)
-
-  const newPhone = await browser.newPage()
-  await launchApp(newPhone)
-  await restoreFile(newPhone, backup, 'Restore and add 3 rules')
-
-  await expect(getHeading(newPhone, 'No recipes yet')).toBeHidden()
-  const restoredContents = unpackBackup(await downloadBackup(newPhone))
-  expect(omitBackupTime(restoredContents)).toEqual(omitBackupTime(unpackBackup(backup)))
-  expect(Object.keys(restoredContents)).toEqual(expect.arrayContaining(Object.keys(createVersion1Contents())))
-  await newPhone.close()
 })

@@ -38,6 +38,7 @@ export async function createTestServices(overrides) {
     createId: randomUUID,
     documents: createFakeDocuments(),
     errorReporter: createFakeErrorReporter(),
+    getBrowserAgent: async () => 'Mozilla/5.0',
     locale: {
       getDefaultUnits: () => 'imperial',
       getFirstWeekday: () => 0,

@@ -32,21 +32,23 @@ async function readBodyAsBase64(response) {
 /**
  * Fetches a web page from the phone, with no session token and no cookies. The bytes stay undecoded: Hermes decodes
  * only UTF-8, and the server decodes every charset.
- * @returns {Promise<import('./types').ImportRequest['page'] | null>} Null if the site gives the phone no page either.
+ * @returns {Promise<Pick<import('./types').ImportRequest, 'url' | 'page'> | null>} `url` is the address after
+ *   redirects. Null if the site gives the phone no page either.
  * @throws {ApiError} With the code `page_too_large`, `page_timeout` or `cancelled`.
  */
-export async function fetchPage(url, { signal, timeoutMs = FETCH_TIMEOUT_MS }) {
+export async function fetchPage(url, { signal, userAgent, timeoutMs = FETCH_TIMEOUT_MS }) {
   const controller = new AbortController()
   const timeout = setTimeout(() => controller.abort(), timeoutMs)
   try {
     const response = await fetch(url, {
       credentials: 'omit',
-      headers: { Accept: 'text/html,application/xhtml+xml' },
+      headers: { Accept: 'text/html,application/xhtml+xml', 'User-Agent': userAgent },
       signal: AbortSignal.any([signal, controller.signal]),
     })
     const contentType = response.headers.get('Content-Type') ?? 'text/html'
     if (!response.ok || !HTML_MEDIA_TYPE.test(contentType)) return null
-    return { base64: await readBodyAsBase64(response), charset: contentType.match(CHARSET_PARAMETER)?.[1] }
+    const page = { base64: await readBodyAsBase64(response), charset: contentType.match(CHARSET_PARAMETER)?.[1] }
+    return { url: response.url || url, page }
   } catch (error) {
     if (error instanceof ApiError) throw error
     if (signal.aborted) throw new ApiError('cancelled')

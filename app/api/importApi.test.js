@@ -11,6 +11,7 @@ const IMPORT_RESULT = { method: 'markup' }
 const handleSiteRequest = jest.fn()
 const site = createServer(handleSiteRequest)
 const apiClient = { sendRequest: jest.fn() }
+const getBrowserAgent = async () => 'Mozilla/5.0'
 let url
 let controller
 
@@ -35,10 +36,10 @@ function servePage(body, { status = 200, headers } = {}) {
 
 function importAfterError(code) {
   apiClient.sendRequest.mockRejectedValueOnce(createImportError(code)).mockResolvedValue(IMPORT_RESULT)
-  return requestImport(apiClient, { url, useModel: true }, controller.signal)
+  return requestImport(apiClient, { url, useModel: true }, { signal: controller.signal, getBrowserAgent })
 }
 
-test.each(['address_blocked', 'site_unreachable', 'page_empty', 'caption_unavailable', 'rate_limited', 'offline'])(
+test.each(['address_blocked', 'site_unreachable', 'page_empty', 'rate_limited', 'offline'])(
   'the phone fetches nothing after %s',
   async code => {
     await expect(importAfterError(code)).rejects.toMatchObject({ code })
@@ -47,7 +48,37 @@ test.each(['address_blocked', 'site_unreachable', 'page_empty', 'caption_unavail
   },
 )
 
+test('after caption_unavailable, the page is posted with its address after redirects', async () => {
+  handleSiteRequest.mockImplementation((request, response) =>
+    request.url === '/soup' ? response.writeHead(302, { Location: '/soup/1' }).end() : response.end('<p>Soup</p>'),
+  )
+
+  await importAfterError('caption_unavailable')
+
+  expect(apiClient.sendRequest.mock.lastCall[0].data).toMatchObject({ url: `${url}/1`, page: expect.any(Object) })
+})
+
+test.each([
+  [200, 'markup'],
+  [403, 'caption'],
+])("a caption's refusedUrl that answers the phone with %i gives a %s result", async (status, expectedMethod) => {
+  servePage('<p>Soup</p>', { status })
+  apiClient.sendRequest.mockResolvedValueOnce({ method: 'caption', refusedUrl: url }).mockResolvedValue(IMPORT_RESULT)
+
+  const result = await requestImport(apiClient, { url: `${url}/video` }, { signal: controller.signal, getBrowserAgent })
+
+  expect(result.method).toBe(expectedMethod)
+})
+
 describe('after site_refused', () => {
+  test('the site gets the browser agent', async () => {
+    servePage('<p>Soup</p>')
+
+    await importAfterError('site_refused')
+
+    expect(handleSiteRequest.mock.lastCall[0].headers['user-agent']).toBe('Mozilla/5.0')
+  })
+
   test("the page's exact bytes and charset are posted with the same options", async () => {
     const bytes = Buffer.from(Array.from({ length: 256 }, (_, byte) => byte))
     servePage(bytes, { headers: { 'Content-Type': 'text/html; charset="windows-1252"' } })

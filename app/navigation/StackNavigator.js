@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { observer } from 'mobx-react-lite'
+import { useState } from 'react'
 
 import { useStores } from '../context/StoresContext'
 import { useMaintenance } from '../hooks/lifecycle/useMaintenance'
@@ -12,15 +13,16 @@ const Stack = createNativeStackNavigator()
 
 function StackNavigator() {
   const { settingsStore } = useStores()
+  const [firstRouteName, setFirstRouteName] = useState(null)
   useMaintenance()
   usePhotoSync()
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, ...FROM_RIGHT }}>
       {settingsStore.isOnboarded ? (
-        <Stack.Screen name='Tabs' component={TabNavigator} />
+        <Stack.Screen name='Tabs'>{() => <TabNavigator firstRouteName={firstRouteName} />}</Stack.Screen>
       ) : (
-        <Stack.Screen name='Onboarding' component={OnboardingScreen} />
+        <Stack.Screen name='Onboarding'>{() => <OnboardingScreen onChooseRoute={setFirstRouteName} />}</Stack.Screen>
       )}
       {Object.entries(ROUTES).map(([name, route]) => (
         <Stack.Screen key={name} name={name} {...route} />

@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { useNavigation } from '@react-navigation/native'
+import { useEffect } from 'react'
 
 import { useTimerAlarm } from '../hooks/cooking/useTimerAlarm'
 import { useNotificationTaps } from '../hooks/lifecycle/useNotificationTaps'
@@ -12,7 +14,13 @@ import TabBar from './TabBar'
 
 const Tabs = createBottomTabNavigator()
 
-export default function TabNavigator() {
+/** `firstRouteName` is the screen that the cook chose in onboarding, or null. */
+export default function TabNavigator({ firstRouteName }) {
+  const navigation = useNavigation()
+  useEffect(() => {
+    if (firstRouteName) navigation.navigate(firstRouteName)
+  }, [firstRouteName, navigation])
+
   useTimerAlarm()
   // These open a screen, so they start once onboarding is over.
   useShareIntake()

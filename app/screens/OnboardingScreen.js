@@ -4,20 +4,27 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 
 import saltBoxImage from '../../assets/splash.png'
 import Button from '../components/core/Button'
+import Icon from '../components/core/Icon'
+import ListRow from '../components/core/ListRow'
 import Logo from '../components/core/Logo'
 import ScrollBody from '../components/core/ScrollBody'
 import Section from '../components/core/Section'
 import Text from '../components/core/Text'
+import LibraryTransferRows from '../components/import/LibraryTransferRows'
 import UnitsToggle from '../components/recipe/UnitsToggle'
 import RuleList from '../components/rules/RuleList'
 import { useStores } from '../context/StoresContext'
 import { useAction } from '../hooks/core/useAction'
 import { spacing } from '../style/tokens'
 
-export default function OnboardingScreen() {
+/** `onChooseRoute` gets the name of the route to open over the Library, or null. */
+export default function OnboardingScreen({ onChooseRoute }) {
   const { settingsStore } = useStores()
-  // Storing the default units keeps them when the phone's region changes.
-  const finish = useAction(() => settingsStore.updateSettings({ units: settingsStore.units, isOnboarded: true }))
+  const finish = useAction(routeName => {
+    onChooseRoute(routeName)
+    // Storing the default units keeps them when the phone's region changes.
+    return settingsStore.updateSettings({ units: settingsStore.units, isOnboarded: true })
+  })
 
   return (
     <SafeAreaView style={styles.screen}>
@@ -36,8 +43,18 @@ export default function OnboardingScreen() {
           <Text color='textMuted'>Optional. You can add them later in Preferences.</Text>
           <RuleList />
         </Section>
+        <Section title='Already have recipes?'>
+          <ListRow
+            icon='link-variant'
+            title='Import a recipe'
+            description='From a link, text or a photo'
+            trailing={<Icon name='chevron-right' />}
+            onPress={() => finish.run('Import')}
+          />
+          <LibraryTransferRows onSelect={finish.run} />
+        </Section>
       </ScrollBody>
-      <Button label='Get started' onPress={finish.run} style={styles.finishButton} />
+      <Button label='Get started' onPress={() => finish.run(null)} style={styles.finishButton} />
     </SafeAreaView>
   )
 }

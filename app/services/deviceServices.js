@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto'
 import { openDatabaseAsync } from 'expo-sqlite'
 
 import * as alarm from './alarm'
+import { getBrowserAgent } from './browserAgent'
 import * as calendar from './calendar'
 import * as clipboard from './clipboard'
 import * as documents from './documents'
@@ -33,6 +34,7 @@ export function createDeviceServices() {
     createId: randomUUID,
     documents,
     errorReporter: createErrorReporter(SENTRY_DSN, `saltbox@${Constants.expoConfig?.version}`),
+    getBrowserAgent,
     locale,
     network,
     notifications,

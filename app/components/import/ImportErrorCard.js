@@ -10,22 +10,21 @@ import ErrorCard from '../core/ErrorCard'
 import Text from '../core/Text'
 
 /** The error of a failed useImportRequest, with every way to continue from it. */
-function ImportErrorCard({ request, source }) {
+function ImportErrorCard({ request }) {
   const { importStore } = useStores()
   const { error } = request
-  const isLink = source.text === null
+  const { source, skipsModel } = request.variables
+  const isLink = source.kind === 'link'
   const openLink = useAction(() => openURL(source.url))
 
-  if (isUnreadablePageError(error)) {
-    // Pasted text has replaced the page.
-    if (!isLink) return null
+  if (isLink && isUnreadablePageError(error)) {
     const { extraction } = error
     return (
       <ErrorCard error={error}>
         <ButtonRow>
           <Button variant='raised' icon='open-in-new' label='Open link' onPress={openLink.run} />
           {extraction ? (
-            <Button variant='raised' label='Use it anyway' onPress={() => request.start({ extraction })} />
+            <Button variant='raised' label='Use it anyway' onPress={() => request.start({ source, extraction })} />
           ) : (
             <Button variant='raised' icon='refresh' label='Retry' onPress={request.retry} />
           )}
@@ -35,7 +34,7 @@ function ImportErrorCard({ request, source }) {
   }
 
   const needsConnection = isLink && error.code === 'offline'
-  const canSkipModel = importStore.canUseModel && !request.variables.skipsModel && !needsConnection
+  const canSkipModel = importStore.canUseModel && !skipsModel && source.kind !== 'photos' && !needsConnection
   return (
     <ErrorCard error={error} onRetry={request.retry}>
       {needsConnection && <Text>The link will wait in your library.</Text>}
@@ -43,7 +42,7 @@ function ImportErrorCard({ request, source }) {
         <Button
           variant='raised'
           label='Continue without the assistant'
-          onPress={() => request.start({ skipsModel: true })}
+          onPress={() => request.start({ source, skipsModel: true })}
         />
       )}
     </ErrorCard>

@@ -7,9 +7,16 @@ const MAX_VISIBLE_ROW_COUNT = 10
 
 /**
  * A field for a link or a recipe's text, with an offer to paste while it is empty.
- * @param {{ onChange: (text: string) => Promise<void> }} props
+ * @param {{ onChange: (text: string) => Promise<void>, onPaste?: (text: string) => Promise<void> }} props
  */
-export default function ImportField({ value, isDisabled, offersLink = false, onChange, ...fieldProps }) {
+export default function ImportField({
+  value,
+  isDisabled,
+  offersLink = false,
+  onChange,
+  onPaste = onChange,
+  ...fieldProps
+}) {
   const handleError = useErrorHandler()
   const changeText = text => onChange(text).catch(handleError)
 
@@ -26,7 +33,7 @@ export default function ImportField({ value, isDisabled, offersLink = false, onC
         onChangeText={changeText}
         {...fieldProps}
       />
-      {value === '' && !isDisabled && <PasteButton offersLink={offersLink} onPaste={changeText} />}
+      {value === '' && !isDisabled && <PasteButton offersLink={offersLink} onPaste={onPaste} />}
     </>
   )
 }

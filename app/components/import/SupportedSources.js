@@ -6,7 +6,7 @@ import ListRow from '../core/ListRow'
 
 const SOURCE_HINTS = [
   { icon: 'web', text: 'Recipe pages, without the life story' },
-  { icon: 'play-circle-outline', text: 'TikTok, Instagram and YouTube captions' },
+  { icon: 'play-circle-outline', text: 'TikTok, Instagram, YouTube, Facebook and Pinterest' },
   { icon: 'share-variant-outline', text: 'From any app: tap Share, then choose Saltbox' },
 ]
 
@@ -17,7 +17,8 @@ export default function SupportedSources() {
       <IconList items={SOURCE_HINTS} />
       <ListRow
         icon='archive-arrow-down-outline'
-        title='Import from Paprika or Mela'
+        title='Move from another app'
+        description='Paprika, Mela, Crouton and more'
         trailing={<Icon name='chevron-right' />}
         onPress={() => navigation.navigate('ArchiveImport')}
       />

@@ -1,1 +1,4 @@
-export default 'SELECT 1'
+export default `
+  ALTER TABLE pendingImports ADD COLUMN photoIds TEXT NOT NULL DEFAULT '[]';
+  ALTER TABLE pendingImports ADD COLUMN fallbackUrl TEXT;
+`

@@ -2,20 +2,25 @@ import { observer } from 'mobx-react-lite'
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
 import { Keyboard } from 'react-native'
 
-import Button from '../../components/core/Button'
 import ConfirmationSheet from '../../components/core/ConfirmationSheet'
 import IconButton from '../../components/core/IconButton'
-import ProgressCard from '../../components/core/ProgressCard'
 import Screen from '../../components/core/Screen'
 import ScrollBody from '../../components/core/ScrollBody'
 import ImportErrorCard from '../../components/import/ImportErrorCard'
 import ImportField from '../../components/import/ImportField'
+import ImportFooter from '../../components/import/ImportFooter'
 import ImportHints from '../../components/import/ImportHints'
+import ImportPhotos from '../../components/import/ImportPhotos'
 import SupportedSources from '../../components/import/SupportedSources'
 import { useServices } from '../../context/ServicesContext'
 import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
-import { hasContent, selectImportSource } from '../../domain/features/import/pendingImport'
+import {
+  getFallbackText,
+  hasContent,
+  isLinkOrRecipe,
+  selectImportSource,
+} from '../../domain/features/import/pendingImport'
 import { useImportRequest } from '../../hooks/api/useImportRequest'
 import { useAction } from '../../hooks/core/useAction'
 
@@ -27,22 +32,26 @@ function ImportScreen({ navigation, route }) {
   const request = useImportRequest(importId)
   const pendingImport = importStore.getImport(importId)
   const source = useMemo(() => selectImportSource(pendingImport), [pendingImport])
-  const isLink = source?.text === null
+  const fallbackText = getFallbackText(pendingImport)
   const scrollViewRef = useRef(null)
 
   useEffect(() => {
     if (request.error) scrollViewRef.current.scrollTo({ y: 0 })
   }, [request.error])
 
-  function startImport() {
+  function startImport(options) {
     Keyboard.dismiss()
-    request.start({})
+    request.start(options)
   }
 
-  const startSharedImport = useEffectEvent(() => {
-    const needsSignIn = isLink && !accountStore.isSignedIn
-    if (source && !needsSignIn) startImport()
-  })
+  /** Starts at once, unless the cook has a hint to read or a choice to make first. */
+  function startIfReady() {
+    const readySource = selectImportSource(importStore.getImport(importId))
+    if (!readySource || readySource.kind === 'photos' || readySource.unreadUrl) return
+    if (readySource.kind === 'text' || accountStore.isSignedIn) startImport({ source: readySource })
+  }
+
+  const startSharedImport = useEffectEvent(startIfReady)
   useEffect(() => {
     if (route.params?.startsAutomatically) startSharedImport()
   }, [route.params])
@@ -52,10 +61,21 @@ function ImportScreen({ navigation, route }) {
     return importStore.setInput(importId, input)
   }
 
+  function changeFallbackText(text) {
+    request.clearError()
+    return importStore.updateImport(importId, { fallbackText: text })
+  }
+
+  async function pasteInput(input) {
+    await changeInput(input)
+    // The clipboard may hold anything, and only the cook's own press sends other text to the assistant.
+    if (isLinkOrRecipe(input)) startIfReady()
+  }
+
   const discard = useAction(async () => {
     const isConfirmed = await openSheet(ConfirmationSheet, {
       title: 'Discard this import?',
-      message: 'Saltbox will forget the link and any text.',
+      message: 'Saltbox will forget its link, text and photos.',
       confirmLabel: 'Discard',
       isDestructive: true,
     })
@@ -64,41 +84,43 @@ function ImportScreen({ navigation, route }) {
     navigation.goBack()
   })
 
+  const hasOnlyPhotos = source?.kind === 'photos' && pendingImport.input === ''
   const canDiscard = hasContent(pendingImport) && !request.isPending
-  const footer = request.isPending ? (
-    <ProgressCard message={isLink ? 'Fetching the recipe…' : 'Reading the recipe…'} onCancel={request.cancel} />
-  ) : (
-    <Button label='Import recipe' isDisabled={!source} onPress={startImport} />
-  )
+  // Photos that replace a failed link outdate its error.
+  const showsError = Boolean(request.error) && (source?.kind !== 'photos' || request.variables.source.kind === 'photos')
 
   return (
     <Screen
       isModal
       title='Import'
       actions={canDiscard && <IconButton icon='trash-can-outline' label='Discard import' onPress={discard.run} />}
-      footer={footer}
+      footer={<ImportFooter request={request} source={source} onStart={startImport} />}
     >
       <ScrollBody ref={scrollViewRef}>
-        {request.error && source && <ImportErrorCard request={request} source={source} />}
-        <ImportField
-          label='Link or recipe text'
-          placeholder='A web page, a video link or the whole recipe'
-          value={pendingImport.input}
-          isDisabled={request.isPending}
-          offersLink
-          onChange={changeInput}
-        />
-        {pendingImport.fallbackText !== null && (
+        {showsError && <ImportErrorCard request={request} />}
+        {!hasOnlyPhotos && (
+          <ImportField
+            label='Link or recipe text'
+            placeholder='A web page, a video link or the whole recipe'
+            value={pendingImport.input}
+            isDisabled={request.isPending}
+            offersLink
+            onChange={changeInput}
+            onPaste={pasteInput}
+          />
+        )}
+        {fallbackText !== null && (
           <ImportField
             label='Recipe text'
             placeholder='The caption, or the ingredients and steps'
-            value={pendingImport.fallbackText}
+            value={fallbackText}
             isDisabled={request.isPending}
-            onChange={fallbackText => importStore.updateImport(importId, { fallbackText })}
+            onChange={changeFallbackText}
           />
         )}
+        <ImportPhotos pendingImport={pendingImport} />
         {!hasContent(pendingImport) && <SupportedSources />}
-        {source && !request.error && !request.isPending && <ImportHints source={source} />}
+        {source && !showsError && !request.isPending && <ImportHints source={source} onStart={startImport} />}
       </ScrollBody>
     </Screen>
   )

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
-import { createImportResult, PAGE_URL, PLAIN_RECIPE } from '../../../test/imports'
+import { createImportResult, INGREDIENT_LIST, PAGE_URL, PLAIN_RECIPE } from '../../../test/imports'
 import { pressButton } from '../../../test/pressButton'
 import { renderApp } from '../../../test/renderApp'
 import { createTestStores, enableAssistant, saveRecipe, signIn } from '../../../test/testStores'
@@ -22,9 +22,10 @@ beforeEach(async () => {
 })
 
 const getInputField = () => screen.getByLabelText('Link or recipe text')
+const findHeading = name => screen.findByRole('heading', { name })
 const sendShare = text => act(() => stores.services.shareIntake.sendShare(text))
 
-test('a copied link is offered without reading the clipboard, and pasted on a press', async () => {
+test('a copied link is offered without reading the clipboard, and imported on a press', async () => {
   const { clipboard } = stores.services
   clipboard.text = PAGE_URL
   await pressButton('Import')
@@ -32,7 +33,36 @@ test('a copied link is offered without reading the clipboard, and pasted on a pr
 
   await pressButton('Paste the link you copied')
 
-  expect(getInputField()).toHaveDisplayValue(PAGE_URL)
+  expect(await findHeading('Pancakes')).toBeOnTheScreen()
+})
+
+test('copied text that is no recipe is only pasted', async () => {
+  await act(() => enableAssistant(stores))
+  stores.services.clipboard.text = 'Door code 4711'
+  await pressButton('Import')
+
+  await pressButton('Paste what you copied')
+
+  expect(getInputField()).toHaveDisplayValue('Door code 4711')
+  expect(postImport).not.toHaveBeenCalled()
+})
+
+test('ingredients beside a link wait for a choice, and the link can be imported instead', async () => {
+  await sendShare(`${INGREDIENT_LIST}\n${PAGE_URL}`)
+
+  await pressButton(/Import the linked page instead/)
+
+  expect(await findHeading('Pancakes')).toBeOnTheScreen()
+})
+
+test('a short link to a saved recipe offers to open it', async () => {
+  await act(() => saveRecipe(stores, { title: 'Saved pancakes', sourceUrl: PAGE_URL }))
+  await sendShare('https://short.test/a')
+
+  await pressButton('Open it')
+
+  expect(await findHeading('Saved pancakes')).toBeOnTheScreen()
+  expect(stores.draftStore.storedDrafts).toEqual([])
 })
 
 test('overlong text names the limit and cannot be imported', async () => {
@@ -67,22 +97,22 @@ test('an import that ends beneath a later share becomes a draft without taking t
   await sendShare(PAGE_URL)
   await screen.findByText('Fetching the recipe…')
   await sendShare(PLAIN_RECIPE.replace('Pancakes', 'Crepes'))
-  await screen.findByDisplayValue('Crepes')
+  await findHeading('Crepes')
 
   await act(async () => resolveImport(createImportResult('markup')))
 
-  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Crepes')
-  await pressButton('Close')
+  expect(await findHeading('Crepes')).toBeOnTheScreen()
+  await pressButton('Back')
   expect(screen.getByText('2 unfinished drafts')).toBeOnTheScreen()
 })
 
-test('a page without a recipe can still prefill the editor', async () => {
+test('a page without a recipe can still become a draft', async () => {
   postImport.mockResolvedValue(createImportResult('page_text', { text: 'Alles gut verrühren.' }))
   await sendShare(PAGE_URL)
 
   await pressButton('Use it anyway')
 
-  expect(await screen.findByLabelText('Steps')).toHaveDisplayValue('Alles gut verrühren.')
+  expect(await screen.findByText('Alles gut verrühren.')).toBeOnTheScreen()
   expect(postImport).toHaveBeenCalledTimes(1)
 })
 
@@ -99,7 +129,7 @@ test('a confirmed discard removes the input', async () => {
 
 test.each([
   ['Open it', 'Saved pancakes', 0],
-  ['Import again', 'Edit recipe', 1],
+  ['Import again', 'Before you save', 1],
 ])('for a link that is already saved, "%s" leads to "%s"', async (choice, heading, requestCount) => {
   await act(() => saveRecipe(stores, { title: 'Saved pancakes', sourceUrl: PAGE_URL }))
   await sendShare(PAGE_URL)
@@ -117,7 +147,7 @@ test('declining consent splits the text on the device and sends nothing', async 
 
   await pressButton('Decline')
 
-  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Pancakes')
+  expect(await findHeading('Pancakes')).toBeOnTheScreen()
   expect(postImport).not.toHaveBeenCalled()
 })
 

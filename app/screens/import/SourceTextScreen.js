@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native'
 import Screen from '../../components/core/Screen'
 import Text from '../../components/core/Text'
 import SourceLink from '../../components/recipe/SourceLink'
-import { useStores } from '../../context/StoresContext'
 import { parseSharedText } from '../../domain/features/import/parseSharedText'
 import { spacing } from '../../style/tokens'
 
@@ -24,13 +23,13 @@ function renderParagraph({ item }) {
 }
 
 export default function SourceTextScreen({ route }) {
-  const { form, source } = useStores().draftStore.getDraft(route.params.draftId)
-  const { url } = parseSharedText(form.sourceUrl)
+  const { text, sourceUrl = '' } = route.params
+  const { url } = parseSharedText(sourceUrl)
 
   return (
     <Screen title='Original text'>
       <FlashList
-        data={splitParagraphs(source.text)}
+        data={splitParagraphs(text)}
         renderItem={renderParagraph}
         ListHeaderComponent={url && <SourceLink url={url} />}
         contentContainerStyle={styles.content}

@@ -4,6 +4,7 @@ import ButtonRow from '../../components/core/ButtonRow'
 import EmptyState from '../../components/core/EmptyState'
 import Logo from '../../components/core/Logo'
 import Screen from '../../components/core/Screen'
+import LibraryTransferRows from '../../components/import/LibraryTransferRows'
 import PendingImports from '../../components/import/PendingImports'
 import RecipeBrowser from '../../components/library/RecipeBrowser'
 import UnfinishedDrafts from '../../components/library/UnfinishedDrafts'
@@ -23,13 +24,14 @@ export default function LibraryScreen({ navigation }) {
     <EmptyState
       icon='book-open-page-variant-outline'
       title='No recipes yet'
-      message='Write one down, bring one in from the web, or ask for an idea.'
+      message='Bring one in from a link or a photo, write one down, or ask for an idea.'
     >
       <ButtonRow>
-        <Button icon='pencil-outline' label='New' onPress={openNewRecipe} />
-        <Button variant='secondary' icon='link-variant' label='Import' onPress={() => navigation.navigate('Import')} />
+        <Button icon='link-variant' label='Import' onPress={() => navigation.navigate('Import')} />
+        <Button variant='secondary' icon='pencil-outline' label='New' onPress={openNewRecipe} />
         <Button variant='secondary' icon='chat-outline' label='Ask' onPress={() => navigation.navigate('Ask')} />
       </ButtonRow>
+      <LibraryTransferRows onSelect={navigation.navigate} />
     </EmptyState>
   )
 

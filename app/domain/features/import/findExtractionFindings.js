@@ -6,6 +6,8 @@ import { findCookedTextViolations } from '../rules/findCookedTextViolations'
 import { findRuleViolations } from '../rules/findRuleViolations'
 import { formatRule } from '../rules/ruleText'
 
+/** What the model writes in place of a word or figure that it can't read in a photo. */
+const UNREADABLE_MARK = '[unreadable]'
 const MAX_QUOTE_LENGTH = 200
 const MIN_EXCERPT_WORD_COUNT = 4
 
@@ -56,6 +58,20 @@ function findAddedIngredients(recipe, sourceText) {
   )
 }
 
+function findUnreadableLines(recipe) {
+  return recipe.parts
+    .flatMap(part => [...part.ingredients, ...part.steps])
+    .filter(line => line.text.includes(UNREADABLE_MARK))
+    .map(({ text, location }) => ({
+      type: 'other',
+      key: `other:unreadable:${text}`,
+      message: 'The assistant couldn’t read part of this, and allergy checks can’t see it. Check the photo.',
+      lineLabel: location.field === 'steps' ? 'A step' : text,
+      lineText: text,
+      location,
+    }))
+}
+
 /**
  * Whether the recipe has `sentence` word for word, as it has a title or a step such as "Frost the cake". A shorter
  * sentence has to be a whole line, since "milk" is not copied by "oat milk".
@@ -89,13 +105,18 @@ function findDroppedFoods(recipe, sourceText, rules) {
 
 /**
  * Compares a recipe that the model extracted with its source. It reports each ingredient that the source doesn't
- * mention, and each ruled-out food that the source names but the recipe lacks.
+ * mention, each ruled-out food that the source names but the recipe lacks, and each line with an unreadable part.
  * @param {import('../../recipe/types').ParsedRecipe} recipe
  * @returns {import('../audit/findings').Finding[]}
  */
 export function findExtractionFindings(recipe, sourceText, rules) {
   const findingsByKey = new Map()
-  for (const finding of [...findDroppedFoods(recipe, sourceText, rules), ...findAddedIngredients(recipe, sourceText)]) {
+  const findings = [
+    ...findUnreadableLines(recipe),
+    ...findDroppedFoods(recipe, sourceText, rules),
+    ...findAddedIngredients(recipe, sourceText),
+  ]
+  for (const finding of findings) {
     if (!findingsByKey.has(finding.key)) findingsByKey.set(finding.key, finding)
   }
   return [...findingsByKey.values()]

@@ -8,6 +8,11 @@ function findFindings(ingredients, sourceText, rules = []) {
   return findExtractionFindings(parseRecipe({ title: 'Salad', kind: 'food', servings: 2, parts }), sourceText, rules)
 }
 
+test('a line with an unreadable part is reported', () => {
+  const lines = ['2 tomatoes', '1 c. [unreadable]']
+  expect(findFindings(lines, lines.join('\n'))).toMatchObject([{ lineText: lines[1], location: { lineIndex: 1 } }])
+})
+
 describe('an ingredient that the source lacks', () => {
   test('is reported on its line', () => {
     expect(findFindings(['# Salad', '2 tomatoes', '1 tbsp butter'], 'Slice two tomatoes.')).toMatchObject([

@@ -43,10 +43,34 @@ export function isUnreadablePageError(error) {
  * @returns {Extraction}
  */
 export function buildExtraction({ method, recipe = null, title, text, sourceUrl, imageUrl = null }) {
-  const recipeText = recipe ? completeImportedRecipe(recipe) : splitRecipeText(text, { title })
+  const { unplacedLineCount = 0, ...recipeText } = recipe
+    ? completeImportedRecipe(recipe)
+    : splitRecipeText(text, { title, isPage: method === 'page_text' })
   return {
     recipeText: { ...recipeText, sourceUrl },
-    source: { text, imageUrl, isExtractedByModel: method === 'model' },
+    source: { text, imageUrl, isExtractedByModel: method === 'model', unplacedLineCount },
     isStructured: recipe !== null,
+  }
+}
+
+/**
+ * Takes the recipe that the model read from photos. Its lines, as transcribed, are the original text.
+ * @returns {Extraction}
+ */
+export function buildTranscription(result) {
+  const { title, parts } = result.recipe
+  const text = [title, ...parts.flatMap(part => [...part.ingredients, ...part.steps])].join('\n')
+  return buildExtraction({ ...result, text })
+}
+
+/**
+ * An empty recipe for the cook to type from photos. Any text that came with them becomes its notes.
+ * @returns {Extraction}
+ */
+export function buildEmptyExtraction({ url, text }) {
+  return {
+    recipeText: { ...splitRecipeText(''), authorNotes: text, sourceUrl: url },
+    source: null,
+    isStructured: false,
   }
 }

@@ -5,6 +5,10 @@ import { MAX_TEXT_LENGTH } from './splitRecipeText'
 const OTHER_URL = 'https://other.test/recipe'
 const OVERLONG_TEXT = 'a'.repeat(MAX_TEXT_LENGTH + 1)
 
+function selectSource(input, fields) {
+  return selectImportSource({ input, fallbackText: null, fallbackUrl: PAGE_URL, photoIds: [], ...fields })
+}
+
 describe('selectImportSource', () => {
   test.each([
     ['alone', PAGE_URL],
@@ -14,22 +18,41 @@ describe('selectImportSource', () => {
     ['in a message', `Mix these up on Sunday! ${PAGE_URL} Add 2 eggs.`],
     ['after ingredients without steps', `${INGREDIENT_LIST}\nMethod: ${PAGE_URL}`],
   ])('fetches a link %s', (_, input) => {
-    expect(selectImportSource({ input, fallbackText: null })).toEqual({ url: PAGE_URL, text: null })
+    expect(selectSource(input)).toEqual({ kind: 'link', url: PAGE_URL, text: null })
   })
 
   test.each([
     ['without a link', PLAIN_RECIPE, null],
     ['with a link', `${PLAIN_RECIPE}\n${PAGE_URL}`, PAGE_URL],
   ])('reads a complete recipe %s as text', (_, input, url) => {
-    expect(selectImportSource({ input, fallbackText: null })).toEqual({ url, text: input })
+    expect(selectSource(input)).toEqual({ kind: 'text', url, text: input })
   })
 
   test.each([
-    ['text replaces the page', PLAIN_RECIPE, { url: PAGE_URL, text: PLAIN_RECIPE }],
-    ['a link replaces the link', OTHER_URL, { url: OTHER_URL, text: null }],
-    ['blank text changes nothing', ' \n', { url: PAGE_URL, text: null }],
+    ['text replaces the page', PLAIN_RECIPE, { kind: 'text', url: PAGE_URL, text: PLAIN_RECIPE }],
+    ['a link replaces the link', OTHER_URL, { kind: 'link', url: OTHER_URL, text: null }],
+    ['blank text changes nothing', ' \n', { kind: 'link', url: PAGE_URL, text: null }],
   ])('as fallbackText, %s', (_, fallbackText, expectedSource) => {
-    expect(selectImportSource({ input: PAGE_URL, fallbackText })).toEqual(expectedSource)
+    expect(selectSource(PAGE_URL, { fallbackText })).toEqual(expectedSource)
+  })
+
+  test('ignores the fallbackText of another link', () => {
+    expect(selectSource(OTHER_URL, { fallbackText: PLAIN_RECIPE })).toMatchObject({ kind: 'link', url: OTHER_URL })
+  })
+
+  test('reads ingredients beside an unrelated link as text, and offers the link', () => {
+    const input = `${INGREDIENT_LIST}\nMy whisk: ${OTHER_URL}`
+    expect(selectSource(input)).toEqual({ kind: 'text', url: null, text: input, unreadUrl: OTHER_URL })
+  })
+
+  test.each([
+    ['alone', '', null, 'photos'],
+    ['with a remark', 'From Nan', null, 'photos'],
+    ['with a recipe', PLAIN_RECIPE, null, 'text'],
+    ['with a link', PAGE_URL, null, 'link'],
+    ['with a link that failed', PAGE_URL, '', 'photos'],
+  ])('with photos %s', (_, input, fallbackText, expectedKind) => {
+    expect(selectSource(input, { fallbackText, photoIds: ['photo-1'] }).kind).toBe(expectedKind)
   })
 
   test.each([
@@ -37,7 +60,7 @@ describe('selectImportSource', () => {
     ['overlong input', OVERLONG_TEXT, null],
     ['overlong fallbackText', PAGE_URL, OVERLONG_TEXT],
   ])('returns null for %s', (_, input, fallbackText) => {
-    expect(selectImportSource({ input, fallbackText })).toBeNull()
+    expect(selectSource(input, { fallbackText })).toBeNull()
   })
 })
 
@@ -60,6 +83,7 @@ test.each([
   [{ input: PAGE_URL, sharedTitle: 'Best pancakes' }, 'Best pancakes'],
   [{ input: `${PAGE_URL}\r\nPancakes\r\nSo good` }, 'Pancakes'],
   [{ input: ' ', fallbackText: PLAIN_RECIPE }, 'Pancakes'],
+  [{ input: '', fallbackText: null, photoIds: ['a', 'b'] }, '2 photos'],
   [{ input: '🥞'.repeat(2000) }, `${'🥞'.repeat(60)}…`],
 ])('formatImportLabel case %# gives one short line', (pendingImport, expectedLabel) => {
   expect(formatImportLabel(pendingImport)).toBe(expectedLabel)

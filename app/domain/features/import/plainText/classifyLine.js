@@ -81,7 +81,8 @@ function isNumberedInstruction(text, tokens) {
   return foodMatches[0]?.startIndex !== 0 && hasInstruction(stepTokens, foodMatches)
 }
 
-function isSentence(text, tokens, wordCount) {
+function isSentence(text, tokens) {
+  const wordCount = text.replace(/\([^()]*\)/g, '').match(/\p{L}\S*/gu)?.length ?? 0
   const maxWordCount = SENTENCE_END.test(text) ? MAX_PUNCTUATED_WORD_COUNT : MAX_SHORT_WORD_COUNT
   return wordCount > maxWordCount || CONVERSATION_WORDS.has(tokens[0].normalized)
 }
@@ -100,7 +101,7 @@ function classifyContent(text, tokens, wordCount) {
   if (startsWithAmount && tokens[0].type === 'number' && (hasFood || hasMeasure)) return 'measured'
   if (hasInstruction(tokens, foodMatches)) return 'instruction'
   if (describesAction(text, tokens, foodMatches)) return 'action'
-  if (isSentence(text, tokens, wordCount)) return 'prose'
+  if (isSentence(text, tokens)) return 'prose'
   if (hasFood) return tokens.some((_, index) => isAmountAt(tokens, index)) ? 'measured' : 'food'
   return startsWithAmount ? 'food' : 'fragment'
 }

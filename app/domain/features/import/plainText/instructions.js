@@ -53,6 +53,7 @@ export function describesAction(text, tokens, foodMatches) {
   if (remarkIndex === -1 && PLAIN_SENTENCE.test(text) && foodMatches[0]?.startIndex === 0) return true
   return tokens.slice(0, remarkIndex === -1 ? undefined : remarkIndex).some(({ normalized }, index) => {
     if (foodMatches.some(match => match.startIndex <= index && index < match.endIndex)) return false
+    if (index === 0 && normalized === 'the') return false
     if (ACTION_PARTICLES.has(normalized)) return tokens[index + 1]?.type !== 'word' && tokens[index - 1]?.text !== '-'
     return ACTION_WORDS.has(normalized) || (isCookingVerb(tokens, foodMatches, index) && !readUnit(tokens, index))
   })

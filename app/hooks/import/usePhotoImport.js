@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native'
+
+import { useServices } from '../../context/ServicesContext'
+import { useStores } from '../../context/StoresContext'
+import { MAX_PHOTO_COUNT } from '../../domain/features/import/pendingImport'
+import { useAction } from '../core/useAction'
+import { usePhotoPicker } from '../photos/usePhotoPicker'
+
+/** Returns a function that picks photos of a recipe, and opens Import on them. */
+export function usePhotoImport() {
+  const { createId } = useServices()
+  const { photoPickerStore } = useStores()
+  const navigation = useNavigation()
+  const pickImages = usePhotoPicker()
+
+  const action = useAction(async () => {
+    const target = { importId: createId() }
+    const sourceUris = await pickImages({ target, limit: MAX_PHOTO_COUNT })
+    if (sourceUris.length === 0) return
+    await photoPickerStore.addImages(target, sourceUris)
+    navigation.navigate('Import', target)
+  })
+  return action.run
+}
