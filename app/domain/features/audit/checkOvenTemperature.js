@@ -24,7 +24,7 @@ const nonOvenBakingIndex = buildPhraseIndex([[NON_OVEN_BAKING_PHRASES]])
 const nonOvenRoastingIndex = buildPhraseIndex([[NON_OVEN_BAKING_PHRASES], [NON_OVEN_ROASTING_PHRASES]])
 
 /** Tells "cover and roast" and "blind-bake" from "the roast" and "no-bake". */
-function isBakingInstruction(token, index, tokens) {
+export function isBakingInstruction(token, index, tokens) {
   if (!BAKING_VERBS.has(token.normalized)) return false
   if (isCompoundHyphen(tokens, index - 1)) return INSTRUCTION_OPENERS.has(tokens[index - 2].normalized)
   const previousToken = tokens[index - 1]
