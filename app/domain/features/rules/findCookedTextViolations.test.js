@@ -79,3 +79,7 @@ test.each([
 ])('finds no %s in "%s"', (subject, text) => {
   expect(listContainedNames(subject, text)).toEqual([])
 })
+
+test('finds a food at the end of a very long sentence', () => {
+  expect(listContainedNames('peanut', `${'rice and beans, '.repeat(200)}peanut butter`)).toEqual(['peanut butter'])
+})

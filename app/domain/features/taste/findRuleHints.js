@@ -58,7 +58,7 @@ function readImpliedTerms(clause, { value: cue, endIndex }, clauses) {
   const hasOtherCause =
     CAUSE_PREPOSITIONS.has(getTerm(tokens, endIndex)) && !FOOD_PRONOUNS.has(getTerm(tokens, endIndex + 1))
   if (hasOtherCause) return []
-  const excludedTerms = clauses.flatMap(other => findExcludedTerms(other.tokens))
+  const excludedTerms = clauses.flatMap(other => other.excludedTerms)
   if (excludedTerms.length > 0 || !cue.takesNearestFood) return excludedTerms
   const clauseIndex = clauses.indexOf(clause)
   return readLastList(clause.terms.length > 0 || clauseIndex === 0 ? clause : clauses[clauseIndex - 1])
@@ -113,7 +113,12 @@ function analyzeClause(clause) {
   )
   // "Kosher" in "kosher salt" is part of a name.
   const cueMatches = matches.filter(match => !terms.some(term => isInRange(term, match.endIndex - 1)))
-  return { ...clause, terms, matches: cueMatches.map(match => applyFallback(tokens, terms, match)) }
+  return {
+    ...clause,
+    terms,
+    excludedTerms: findExcludedTerms(tokens),
+    matches: cueMatches.map(match => applyFallback(tokens, terms, match)),
+  }
 }
 
 /**

@@ -23,6 +23,8 @@ import { ARTICLES, BARE_NEGATIONS, PHRASE_BOUNDARIES, PORTION_WORDS } from './pr
  */
 
 const MARKDOWN_EMPHASIS = /[*_]+/g
+// The analysis is cubic in the length of a sentence, so one over 600 characters is split, at a comma if it has one.
+const BOUNDED_SEGMENT = /[\s\S]{1,600}$|[\s\S]{1,600},|[\s\S]{1,600}\s|[\s\S]{1,600}/g
 const MAX_MODIFIER_COUNT = 8
 
 /** A homonym is a food after another food or a preposition ("lemon tart", "on toast"), but not in "sweet and tart". */
@@ -111,9 +113,9 @@ function analyzeSentence(text, literalWords) {
  * @param {Set<string>} [literalWords] Lemmas that count as mentions although the food table lacks them.
  */
 export function findMentions(text, literalWords = new Set()) {
-  const sentences = splitStatements(text.replace(MARKDOWN_EMPHASIS, '')).map(line =>
-    analyzeSentence(line, literalWords),
-  )
+  const sentences = splitStatements(text.replace(MARKDOWN_EMPHASIS, ''))
+    .flatMap(statement => statement.match(BOUNDED_SEGMENT))
+    .map(segment => analyzeSentence(segment, literalWords))
   const mentions = sentences.flatMap(sentence => sentence.mentions)
   const absentIds = new Set([
     ...sentences.flatMap(sentence => sentence.qualifiers).flatMap(qualifier => qualifier.foodIds),
