@@ -1,6 +1,5 @@
+import { listPendingImports } from './importRepository'
 import { insertRows, updateRow } from './rows'
-
-const UNSAVED_PHOTO_IDS = `SELECT value AS photoId FROM drafts, json_each(content, '$.photoIds')`
 
 export async function selectPhotoIds(database, sql, parameters) {
   const rows = await database.getAll(sql, parameters)
@@ -54,22 +53,26 @@ export async function addRecipePhotos(transaction, recipeId, photoIds = []) {
   if (photoIds.length > 0) await updateRecipePhotos(transaction, recipeId, current => [...current, ...photoIds])
 }
 
-/** Lists the photos of work that is not a recipe yet. */
-export function listUnsavedPhotoIds(database) {
-  return selectPhotoIds(database, UNSAVED_PHOTO_IDS)
+/** Lists the photos of drafts and pending imports. */
+export async function listUnsavedPhotoIds(database) {
+  // Imports first, since their photos move to drafts.
+  const importPhotoIds = (await listPendingImports(database)).flatMap(({ photoIds }) => photoIds)
+  const sql = `SELECT value AS photoId FROM drafts, json_each(content, '$.photoIds')`
+  return [...importPhotoIds, ...(await selectPhotoIds(database, sql))]
 }
 
-export function listPhotoIdsInUse(database) {
-  return selectPhotoIds(database, `SELECT photoId FROM recipePhotos UNION ${UNSAVED_PHOTO_IDS}`)
+export async function listPhotoIdsInUse(database) {
+  const unsavedPhotoIds = await listUnsavedPhotoIds(database)
+  return [...unsavedPhotoIds, ...(await selectPhotoIds(database, 'SELECT photoId FROM recipePhotos'))]
 }
 
-/** Resolves to those of `photoIds` that nothing refers to. */
-export function selectUnusedPhotoIds(database, photoIds) {
+/** Resolves to those of `photoIds` that nothing refers to. It reads recipes last, since a draft's photos move there. */
+export async function selectUnusedPhotoIds(database, photoIds) {
+  const unsavedPhotoIds = await listUnsavedPhotoIds(database)
   return selectPhotoIds(
     database,
-    `SELECT value AS photoId FROM json_each(?)
-     WHERE value NOT IN (SELECT photoId FROM recipePhotos) AND value NOT IN (${UNSAVED_PHOTO_IDS})`,
-    [JSON.stringify(photoIds)],
+    'SELECT value AS photoId FROM json_each(?) WHERE value NOT IN (SELECT photoId FROM recipePhotos)',
+    [JSON.stringify(photoIds.filter(photoId => !unsavedPhotoIds.includes(photoId)))],
   )
 }
 

@@ -141,6 +141,35 @@ describe("a draft's photos", () => {
   })
 })
 
+describe("a pending import's photos", () => {
+  let photoIds
+
+  beforeEach(async () => {
+    photoIds = await photoStore.saveImages([photoFiles.addSourceFile(PICKED_IMAGE)])
+    await stores.importStore.updateImport('import-1', { photoIds })
+  })
+
+  test('are deleted when it is discarded', async () => {
+    await stores.importStore.discardImport('import-1')
+
+    expect(await photoFiles.listPhotoIds()).toEqual([])
+  })
+
+  test('survive when a draft replaces it', async () => {
+    await stores.draftStore.addDraft({ origin: 'import', photoIds })
+    await stores.importStore.discardImport('import-1')
+
+    expect(await photoFiles.listPhotoIds()).toEqual(photoIds)
+  })
+
+  test('survive the cleanup after an interrupted restore', async () => {
+    await stores.settingsStore.updateSettings({ hasUncommittedPhotos: true })
+    await relaunchStores(stores)
+
+    expect(await photoFiles.listPhotoIds()).toEqual(photoIds)
+  })
+})
+
 describe("an imported page's image", () => {
   test('waits while offline, and downloads after a relaunch', async () => {
     setConnected(false)

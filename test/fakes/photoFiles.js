@@ -30,7 +30,7 @@ export function createFakePhotoFiles() {
       bytesByUri.set(uri, bytes)
       return uri
     },
-    listPhotoIds: () =>
+    listPhotoIds: async () =>
       [...bytesByUri.keys()]
         .filter(uri => uri.startsWith(PHOTO_URI_PREFIX))
         .map(uri => uri.slice(PHOTO_URI_PREFIX.length)),

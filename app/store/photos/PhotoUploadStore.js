@@ -65,20 +65,18 @@ export class PhotoUploadStore {
   /** Deletes before it uploads, which frees quota. Rejects at the first failed request; the rest stay queued. */
   async syncAccount(accountId) {
     if (accountId === null) return
-    await this.loadUploadQueue(accountId)
+    const photoIds = await this.loadUploadQueue(accountId)
     if (!(await this.network.isConnected())) return
     await this.renameLegacyUploads(accountId)
-    await this.discoverUploads(accountId)
+    await this.discoverUploads(accountId, photoIds)
     await this.deleteOrphanedUploads(accountId)
     await this.fetchMissingFiles(accountId)
-    for (const photoId of await this.loadUploadQueue(accountId)) {
-      if (!this.canUpload(accountId)) return
-      await this.uploadPhoto(accountId, photoId)
-    }
+    if (photoIds.length > 0 && this.canUpload(accountId)) await this.uploadPhotos(accountId)
   }
 
+  /** Resolves to the photos that have no known copy. */
   async loadUploadQueue(accountId) {
-    const photoIds = this.consent ? await uploadRepository.listPhotoIdsToUpload(this.database, accountId) : []
+    const photoIds = await uploadRepository.listPhotoIdsToUpload(this.database, accountId)
     runInAction(() => (this.pendingCount = photoIds.length))
     return photoIds
   }
@@ -98,8 +96,7 @@ export class PhotoUploadStore {
   }
 
   /** Records the copies that another install made, or whose upload response was lost. */
-  async discoverUploads(accountId) {
-    const photoIds = await uploadRepository.listPhotoIdsToUpload(this.database, accountId)
+  async discoverUploads(accountId, photoIds) {
     const checkedPhotoIds = this.checkedPhotoIdsByAccountId.get(accountId)
     const areAllChecked = photoIds.every(photoId => checkedPhotoIds?.has(photoId))
     if (areAllChecked && !(await uploadRepository.hasQueuedDeletions(this.database))) return
@@ -131,6 +128,13 @@ export class PhotoUploadStore {
       if (upload.mediaId) await deleteMedia(this.getApiClient(accountId), upload.mediaId)
       await uploadRepository.deleteUpload(this.database, upload)
       runInAction(() => (this.overQuotaAccountId = null))
+    }
+  }
+
+  async uploadPhotos(accountId) {
+    for (const photoId of await this.loadUploadQueue(accountId)) {
+      if (!this.canUpload(accountId)) return
+      await this.uploadPhoto(accountId, photoId)
     }
   }
 

@@ -10,11 +10,14 @@ let stores, server, sendRequest
 
 const isListRequest = ({ method, url }) => method === 'GET' && url === '/media'
 
-/** `sendRequest` gets every request but the one that lists ids. */
+/** `sendRequest` gets every /media request but the one that lists ids. */
 function setStores(nextStores) {
   stores = nextStores
   sendRequest = jest.fn(server.sendRequest)
-  stores.apiClient.sendRequest = request => (isListRequest(request) ? server.sendRequest : sendRequest)(request)
+  stores.apiClient.sendRequest = async request => {
+    if (!request.url.startsWith('/media')) return undefined
+    return isListRequest(request) ? server.sendRequest(request) : sendRequest(request)
+  }
 }
 
 async function installApp() {
@@ -53,7 +56,7 @@ async function addUploadedPhoto() {
 
 async function switchAccount() {
   const account = { ...stores.accountStore.account, id: 'account-2' }
-  await stores.accountStore.clearSession()
+  await stores.accountStore.clearAccount()
   await stores.accountStore.startSession({ token: 'token-2', account })
 }
 
@@ -67,7 +70,7 @@ describe('uploads', () => {
 
   test.each([
     ['consent is withdrawn', () => stores.photoStore.uploadStore.setConsent(false)],
-    ['the cook signs out', () => stores.accountStore.clearSession()],
+    ['the cook signs out', () => stores.accountStore.clearAccount()],
     ['another account signs in', switchAccount],
   ])('nothing if %s, even while a photo is being encoded', async (_, changeState) => {
     await addRecipeWithPhoto()
