@@ -13,6 +13,7 @@ import CookHistory from '../cooking/CookHistory'
 import ListRow from '../core/ListRow'
 import ScrollBody from '../core/ScrollBody'
 import Section from '../core/Section'
+import SourceTextRow from '../import/SourceTextRow'
 import NutritionSection from '../nutrition/NutritionSection'
 import LabelReminder from '../rules/LabelReminder'
 import RuleWarnings from '../rules/RuleWarnings'
@@ -63,6 +64,7 @@ function RecipeOverview({ recipe, onEdit }) {
       <ShapedBy preferences={shapedBy} />
       {hasLines(recipeText) && <ElevateButton recipe={recipe} />}
       <AboutRecipe recipeText={recipeText} tags={recipe.tags} />
+      <SourceTextRow recipe={recipe} />
       <Section
         title='Your rating'
         action={

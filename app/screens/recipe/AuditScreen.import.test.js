@@ -26,6 +26,13 @@ test('Save ends on the recipe, with the Library behind it', async () => {
   expect(await screen.findByLabelText('Search recipes')).toBeOnTheScreen()
 })
 
+test("the preview says that unplaced lines are in the author's notes", async () => {
+  await openImport({ authorNotes: 'Nan used lard' }, { unplacedLineCount: 1 })
+
+  expect(screen.getByText(/couldn’t place 1 line/)).toBeOnTheScreen()
+  expect(screen.getByText('Nan used lard')).toBeOnTheScreen()
+})
+
 test('a missing title and servings are entered in the preview', async () => {
   await openImport({ title: '', servings: null })
 

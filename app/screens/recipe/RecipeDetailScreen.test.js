@@ -58,6 +58,14 @@ test('a recipe with only a title offers the editor in place of scaling and cooki
   expect(screen.queryByRole('button', { name: /^(Cook|More servings|Elevate)$/ })).toBeNull()
 })
 
+test('opens the text that the recipe was imported from', async () => {
+  await openRecipe({}, { origin: 'import', source: { text: 'flour and milk, whisked' } })
+
+  await pressButton(/^Original text/)
+
+  expect(await screen.findByText('flour and milk, whisked')).toBeOnTheScreen()
+})
+
 test('the heart is stored', async () => {
   await openRecipe()
 
