@@ -9,6 +9,7 @@ import { getScalingAdvice } from '../../recipe/scalingAdvice'
 import { EFFORT_LABELS, REGISTER_LABELS } from '../../recipe/styles'
 import { describeDrink } from '../drinks/describeDrink'
 import { findRuleViolations } from '../rules/findRuleViolations'
+import { sortViolations } from '../rules/ruleOrder'
 import { formatViolation } from '../rules/ruleText'
 import { LABEL_REMINDER, WARNING_TITLES } from '../rules/warningText'
 
@@ -99,7 +100,7 @@ export function buildRecipeDocument(parsedRecipe, { servings, units, scaleTarget
     descriptionLines: splitParagraphs(parsedRecipe.description),
     noteLines: splitParagraphs(parsedRecipe.authorNotes),
     advice: listAdvice(advice),
-    warnings: listWarnings(findRuleViolations(parsedRecipe, rules), parts),
+    warnings: listWarnings(sortViolations(findRuleViolations(parsedRecipe, rules)), parts),
     scalingAdvice: getScalingAdvice(parsedRecipe, servings),
     drink: drinkSpec ? describeDrink(parsedRecipe, { servings, units }) : null,
     techniqueSummary: techniqueSummary ?? null,
