@@ -4,7 +4,7 @@ import { commitDraft } from '../database/commitDraft'
 import { deleteDraft, listDrafts, upsertDraft } from '../database/draftRepository'
 import { createDraft, upgradeDraft } from '../domain/features/drafts/draft'
 import { createRecipeForm } from '../domain/features/drafts/recipeForm'
-import { reviewDraft } from '../domain/features/drafts/reviewDraft'
+import { reviewDraft, selectDraftRules } from '../domain/features/drafts/reviewDraft'
 import { validateRecipeForm } from '../domain/features/drafts/validateRecipeForm'
 import { UserFacingError } from '../lib/errors'
 
@@ -100,7 +100,7 @@ export class DraftStore {
   /** Saves a draft whose form is valid. Resolves to the id of its recipe. */
   async saveDraft(draftId) {
     const draft = this.getDraft(draftId)
-    const { recipeText, findings, isBlockedByRule } = reviewDraft(draft, this.ruleStore.rulesInForce)
+    const { recipeText, findings, isBlockedByRule } = reviewDraft(draft, selectDraftRules(draft, this.ruleStore))
     if (isBlockedByRule) throw new UserFacingError('This recipe breaks one of your rules. Edit that line out first.')
 
     const recipeId = draft.recipeId ?? this.createId()

@@ -161,6 +161,15 @@ describe('saving a new recipe', () => {
     expect(await countRows(stores.database, 'recipes')).toBe(0)
   })
 
+  test("the assistant's draft for a guest cannot be saved while it breaks that guest's rule", async () => {
+    await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'milk', member: 'Sam', role: 'guest' })
+    const shapedBy = [...stores.ruleStore.rules]
+    const draftId = await draftStore.addDraft({ origin: 'assistant', recipeText: createRecipeText(), shapedBy })
+
+    expect(stores.ruleStore.rulesInForce).toEqual([])
+    await expect(draftStore.saveDraft(draftId)).rejects.toThrow('breaks one of your rules')
+  })
+
   test('an effort level is suggested where none is chosen', async () => {
     const recipe = await saveRecipe(stores, BEEF_CHILI)
 

@@ -18,7 +18,7 @@ import LabelReminder from '../../components/rules/LabelReminder'
 import RuleWarnings from '../../components/rules/RuleWarnings'
 import { useStores } from '../../context/StoresContext'
 import { hasLines } from '../../domain/features/drafts/recipeForm'
-import { reviewDraft } from '../../domain/features/drafts/reviewDraft'
+import { reviewDraft, selectDraftRules } from '../../domain/features/drafts/reviewDraft'
 import { formatViolation } from '../../domain/features/rules/ruleText'
 import { useAssumedFields } from '../../hooks/drafts/useAssumedFields'
 import { useDraftActions } from '../../hooks/drafts/useDraftActions'
@@ -38,8 +38,11 @@ function AuditScreen({ navigation, route }) {
   const { draftStore, ruleStore } = useStores()
   const { draftId } = route.params
   const draft = draftStore.getDraft(draftId)
-  const { rulesInForce } = ruleStore
-  const review = useMemo(() => reviewDraft(draft, rulesInForce), [draft, rulesInForce])
+  const { rules, rulesInForce } = ruleStore
+  const review = useMemo(
+    () => reviewDraft(draft, selectDraftRules(draft, { rules, rulesInForce })),
+    [draft, rules, rulesInForce],
+  )
   const { save, discard } = useDraftActions(draft)
   const assumedFields = useAssumedFields(draft)
   const scrollViewRef = useRef(null)

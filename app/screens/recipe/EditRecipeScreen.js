@@ -14,7 +14,7 @@ import DraftPhotoPanel from '../../components/photos/DraftPhotoPanel'
 import DraftPhotos from '../../components/photos/DraftPhotos'
 import StyleBar from '../../components/style/StyleBar'
 import { useStores } from '../../context/StoresContext'
-import { reviewDraft } from '../../domain/features/drafts/reviewDraft'
+import { reviewDraft, selectDraftRules } from '../../domain/features/drafts/reviewDraft'
 import { validateRecipeForm } from '../../domain/features/drafts/validateRecipeForm'
 import { useErrorHandler } from '../../hooks/core/useErrorHandler'
 import { useDraftActions } from '../../hooks/drafts/useDraftActions'
@@ -51,7 +51,7 @@ function EditRecipeScreen({ navigation, route }) {
   }
 
   function submitForm() {
-    const review = reviewDraft(draft, ruleStore.rulesInForce)
+    const review = reviewDraft(draft, selectDraftRules(draft, ruleStore))
     if (!review) return showErrors()
     Keyboard.dismiss()
     if (needsAudit(draft, review)) navigation.navigate('Audit', { draftId })

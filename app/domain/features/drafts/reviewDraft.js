@@ -11,6 +11,13 @@ function isWrittenByAssistant(draft, lineText) {
   return splitLines(lineText).some(line => draft.assistantLines.includes(line))
 }
 
+/** The assistant's draft must also meet the rules that it was requested with, such as those of a meal's guests. */
+export function selectDraftRules({ origin, shapedBy }, { rules, rulesInForce }) {
+  if (origin !== 'assistant') return rulesInForce
+  const ruleIds = new Set([...rulesInForce, ...shapedBy].map(({ id }) => id))
+  return rules.filter(rule => ruleIds.has(rule.id))
+}
+
 /**
  * Runs every check that stands between `draft` and a save. Returns null while its form is invalid.
  * `isBlockedByRule` means that the assistant wrote a line that breaks one of `rules`; no confirmation overrides that.
