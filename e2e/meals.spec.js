@@ -15,7 +15,7 @@ import {
 import { expect, test } from './support/fixtures'
 import { chooseFromDayMenu, chooseRecipe, getDay, openMeal, openNextWeek, planRecipe } from './support/mealActions'
 
-const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday']
+const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday']
 const TOAST = {
   title: 'Onion toast',
   ingredients: ['1 onion, sliced', '4 slices bread', 'Salt'],
@@ -81,7 +81,7 @@ test.describe('with a stew planned for Monday', () => {
     await pressButton(page, /^Beef stew/)
     await pressButton(page, 'Add dinner on Tuesday')
     await addText(page, 'Eating out', 'Add as a note')
-    for (const weekday of ['Wednesday', 'Thursday', 'Sunday']) await planRecipe(page, weekday, TOAST.title)
+    for (const weekday of ['Wednesday', 'Thursday', 'Friday']) await planRecipe(page, weekday, TOAST.title)
 
     await expect(getDay(page, 'Monday')).toContainText('+ Onion toast')
     await expect(getDay(page, 'Tuesday')).toContainText(/Leftovers: Beef stew.*Lunch.*Eating out/)

@@ -3,13 +3,13 @@ import { useState } from 'react'
 import { MAX_NOTE_LENGTH } from '../../domain/features/planner/meals'
 import TextField from '../core/TextField'
 
-/** Calls `onChange` for each keystroke, so leaving the screen loses nothing. */
-export default function MealNoteField({ initialNote, isReadOnly, onChange }) {
-  const [note, setNote] = useState(initialNote)
+/** Calls `onChange` for each keystroke, so leaving the screen loses nothing. It resolves to true once stored. */
+export default function MealNoteField({ note, isReadOnly, onChange }) {
+  const [unsavedNote, setUnsavedNote] = useState(null)
 
-  function changeNote(text) {
-    setNote(text)
-    onChange(text)
+  async function changeNote(text) {
+    setUnsavedNote(text)
+    if (await onChange(text)) setUnsavedNote(latestText => (latestText === text ? null : latestText))
   }
 
   return (
@@ -19,7 +19,7 @@ export default function MealNoteField({ initialNote, isReadOnly, onChange }) {
       placeholder='Eating out, or “take the fish out at noon”'
       maxLength={MAX_NOTE_LENGTH}
       readOnly={isReadOnly}
-      value={note}
+      value={unsavedNote ?? note}
       onChangeText={changeNote}
     />
   )

@@ -1,8 +1,7 @@
-import { Fraction } from 'fraction.js'
-
 import { useStores } from '../../context/StoresContext'
 import { STAPLES_TITLE } from '../../domain/features/shopping/formatShoppingList'
 import { buildIngredientLine } from '../../domain/recipe/buildDisplayLine'
+import { createDisplayOptions } from '../../domain/recipe/buildDisplayRecipe'
 import ListRow from '../core/ListRow'
 import Sheet from '../core/Sheet'
 import Span from '../core/Span'
@@ -32,10 +31,10 @@ export default function ItemDetailsSheet({ item, onClose }) {
 
   return (
     <Sheet title={item.name} onClose={onClose}>
-      {needs.map(({ ingredient, factor, isDrink, recipeTitle }, index) => (
+      {needs.map(({ ingredient, recipe, servings }, index) => (
         <Text key={index}>
-          {buildIngredientLine(ingredient, { factor: new Fraction(factor), units, isDrink }).text}
-          <Span color='textMuted'> · {recipeTitle}</Span>
+          {buildIngredientLine(ingredient, createDisplayOptions(recipe, { servings, units })).text}
+          <Span color='textMuted'> · {recipe.title}</Span>
         </Text>
       ))}
       {options.map(({ value, ...rowProps }) => (

@@ -15,7 +15,7 @@ function ShoppingItemRow({ item, onToggle }) {
   const styles = useStyles()
   const { name, amountText } = item
   const isChecked = item.status === 'checked'
-  const recipeTitles = [...new Set(item.lines.flatMap(line => line.recipeTitle ?? []))]
+  const recipeTitles = [...new Set(item.lines.flatMap(line => line.recipe?.title ?? []))]
   const violations = findItemViolations(item, useStores().shoppingStore.list.getItemRules(item))
   const color = isChecked ? 'textMuted' : 'text'
 

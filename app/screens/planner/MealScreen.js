@@ -64,12 +64,7 @@ function MealScreen({ navigation, route: { params: slot } }) {
         <Section title='Guests'>
           <GuestPicker selectedIds={meal.guestIds} onChange={guestIds => updateMeal({ guestIds })} />
         </Section>
-        <MealNoteField
-          key={title}
-          initialNote={meal.note}
-          isReadOnly={!accountStore.isPremium}
-          onChange={note => updateMeal({ note })}
-        />
+        <MealNoteField note={meal.note} isReadOnly={!accountStore.isPremium} onChange={note => updateMeal({ note })} />
       </ScrollBody>
     </Screen>
   )

@@ -10,7 +10,7 @@ import TextField from '../../components/core/TextField'
 import { useServices } from '../../context/ServicesContext'
 import { useStores } from '../../context/StoresContext'
 import { isDefaultAisle } from '../../domain/features/shopping/aisles'
-import { useSaveAndClose } from '../../hooks/shopping/useSaveAndClose'
+import { useSaveAndClose } from '../../hooks/core/useSaveAndClose'
 
 const MAX_NAME_LENGTH = 60
 

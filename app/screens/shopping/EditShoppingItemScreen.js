@@ -10,7 +10,7 @@ import Section from '../../components/core/Section'
 import TextField from '../../components/core/TextField'
 import { useStores } from '../../context/StoresContext'
 import { MAX_TYPED_ITEM_LENGTH } from '../../domain/features/shopping/typedItems'
-import { useSaveAndClose } from '../../hooks/shopping/useSaveAndClose'
+import { useSaveAndClose } from '../../hooks/core/useSaveAndClose'
 
 export default function EditShoppingItemScreen({ route }) {
   const { shoppingStore } = useStores()

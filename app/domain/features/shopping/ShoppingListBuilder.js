@@ -1,6 +1,8 @@
 import { groupByKeys } from '../../../lib/collections'
 import { GenerationCache } from '../../../lib/GenerationCache'
 import { hasTrait } from '../../foods/foodTable'
+import { parseRecipe } from '../../recipe/parseRecipe'
+import { getScaleFactor } from '../../recipe/servings'
 import { getDefaultAisleId } from './aisles'
 import { buildProductItems } from './buildProductItems'
 import { listProductLines, parseProductLine } from './productLines'
@@ -38,7 +40,7 @@ function applyEdit(item, edit) {
 
 /** Derives the list. It caches each step, so that checking one item derives only that product again. */
 export class ShoppingListBuilder {
-  #recipeLines = new GenerationCache()
+  #recipes = new GenerationCache()
   #purchaseLines = new GenerationCache()
   #items = new GenerationCache()
 
@@ -47,7 +49,7 @@ export class ShoppingListBuilder {
    * @returns {{ needsByKey: Map<string, Need[]>, needsByText: Map<string, Need> }}
    */
   indexNeeds(sources, today) {
-    this.#recipeLines.startGeneration()
+    this.#recipes.startGeneration()
     const needs = sources.flatMap(source => source.recipes.flatMap(recipe => this.#listNeeds(source, recipe, today)))
     return {
       needsByKey: groupByKeys(needs, need => [need.product.key]),
@@ -88,14 +90,16 @@ export class ShoppingListBuilder {
   }
 
   #listNeeds(source, { variant: { id, recipeText }, servings }, today) {
+    const recipe = this.#recipes.getValue(`recipe/${id}`, [], () => parseRecipe(recipeText))
+    const lines = this.#recipes.getValue(`lines/${id}`, [], () => listProductLines(recipe))
     const fields = {
       sourceId: source.id,
-      factor: servings / recipeText.servings,
+      recipe,
+      servings,
+      factor: getScaleFactor(servings, recipe.servings).valueOf(),
       date: source.isActive ? (source.slot?.date ?? today) : null,
       isListed: isSourceListed(source, today),
-      recipeTitle: recipeText.title,
-      isDrink: recipeText.kind === 'drink',
     }
-    return this.#recipeLines.getValue(id, [], () => listProductLines(recipeText)).map(line => ({ ...line, ...fields }))
+    return lines.map(line => ({ ...line, ...fields }))
   }
 }

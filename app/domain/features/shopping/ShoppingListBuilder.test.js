@@ -1,6 +1,7 @@
 import * as fc from 'fast-check'
 
 import { createRecipeText } from '../../../../test/recipes'
+import { parseRecipe } from '../../recipe/parseRecipe'
 import { groupByAisle, listAisles } from './aisles'
 import { formatShoppingList } from './formatShoppingList'
 import { listProductLines } from './productLines'
@@ -52,6 +53,8 @@ test.each([
   [['2 tbsp chopped parsley', '2 tbsp fresh parsley leaves'], 'Fresh parsley: 1 bunch'],
   [['1 (15-ounce) can chickpeas', '2 (15 oz) cans garbanzo beans'], 'Garbanzo beans: 3 cans (15 oz each)'],
   [['1 (14 oz) can tomatoes', '1 (28 oz) can tomatoes'], 'Tomatoes: 1 can (14 oz) + 1 can (28 oz)'],
+  [['1 cup heavy cream or milk', '1 cup heavy cream'], 'Heavy cream: 2 cups'],
+  [['1 cup chicken or vegetable stock', '1 cup chicken stock'], 'Chicken stock: 2 cups'],
   [['1 dozen eggs', '2 large eggs'], 'Eggs: 14'],
   [['1\u00a0JALAPEÑO ', '2 jalapen\u0303os'], 'Jalapeños: 3'],
 ])('%j merge into "%s"', (ingredients, expected) => {
@@ -97,6 +100,11 @@ test.each([
   ['1/4 + 1/8 teaspoon fine sea salt', { servings: 8 }, 'Fine sea salt: 3/4 tsp'],
   ['1 (14 oz) can coconut milk', { servings: 6 }, 'Coconut milk: 2 cans (14 oz each)'],
   ['1 pork shoulder (about 4 lb)', { servings: 6 }, 'Pork shoulder: 6 lb'],
+  ['1/2 cup juice from about 3 lemons', {}, 'Lemons: 3'],
+  ['2 plum (Roma) tomatoes', {}, 'Plum tomatoes: 2'],
+  ['2 tbsp paprika', { units: 'metric' }, 'Paprika: 2 tbsp'],
+  ['2 tbsp butter', { units: 'weight' }, 'Butter: 30 g'],
+  ['450 g spaghetti', { units: 'original' }, 'Spaghetti: 450 g'],
   ['Juice of 1 lemon', { servings: 8 }, 'Lemons: 2'],
   ['2 tbsp butter or 1 tbsp oil', { servings: 8 }, 'Butter: 2 oz'],
   ['1 1/2 cups milk', { units: 'metric' }, 'Milk: 360 ml'],
@@ -152,7 +160,9 @@ test('what another part of the recipe makes is not shopped for', () => {
     { name: 'Pasta', leadTimeMinutes: 0, ingredients: ['1 lb pasta', '1 batch pesto'], steps: [] },
   ]
 
-  const texts = listProductLines({ title: 'Pasta with pesto', kind: 'food', servings: 4, parts }).map(line => line.text)
+  const texts = listProductLines(parseRecipe(createRecipeText({ title: 'Pasta with pesto', parts }))).map(
+    line => line.text,
+  )
 
   expect(texts).toEqual(['2 cups basil', '1 lb pasta'])
 })
@@ -161,6 +171,7 @@ test.each([
   ['2 sprigs thyme', 'Fruit and vegetables'],
   ['1 tsp dried thyme', 'Spices'],
   ['1 cup frozen peas', 'Frozen'],
+  ['14 oz chopped tomatoes (1 can)', 'Cans and jars'],
   ['1 can black beans', 'Cans and jars'],
   ['1 cup dried black beans', 'Pasta, rice and beans'],
   ['1 tbsp garlic infused oil', 'Oils and sauces'],

@@ -25,7 +25,10 @@ function selectSystem(lines, units) {
 }
 
 function createItem(lines, amounts, system) {
-  const { amountText, count } = formatAmounts(amounts, { system, isDrink: lines.every(line => line.isDrink) })
+  const { amountText, count } = formatAmounts(amounts, {
+    system,
+    isDrink: lines.every(line => line.recipe.kind === 'drink'),
+  })
   return { product: lines[0].product, name: selectName(lines, count), amountText, lines }
 }
 

@@ -2,9 +2,8 @@ import { parseIngredientLine } from '../../recipe/analysis/parseIngredientLine'
 import { matchRules } from '../rules/findRuleViolations'
 import { scanIngredient } from '../rules/scanLine'
 
-function matchTexts(texts, rules) {
-  if (rules.length === 0) return []
-  return matchRules({ lines: texts.map(text => scanIngredient(parseIngredientLine(text))) }, rules)
+function matchIngredients(ingredients, rules) {
+  return matchRules({ lines: ingredients.map(ingredient => scanIngredient(ingredient)) }, rules)
 }
 
 /**
@@ -12,9 +11,10 @@ function matchTexts(texts, rules) {
  * component or just an alternative, as in "oil (canola or peanut)", so that is a label check.
  */
 export function findItemViolations({ name, lines }, rules) {
-  const nameViolations = matchTexts([name], rules)
+  if (rules.length === 0) return []
+  const nameViolations = matchIngredients([parseIngredientLine(name)], rules)
   const otherRules = rules.filter(rule => !nameViolations.some(violation => violation.rule === rule))
-  const lineTexts = lines.map(line => line.text)
-  const lineViolations = matchTexts(lineTexts, otherRules)
+  const ingredients = lines.map(line => line.ingredient)
+  const lineViolations = matchIngredients(ingredients, otherRules)
   return [...nameViolations, ...lineViolations.map(violation => ({ ...violation, severity: 'check_label' }))]
 }

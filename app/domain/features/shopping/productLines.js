@@ -1,5 +1,4 @@
 import { parseIngredientLine } from '../../recipe/analysis/parseIngredientLine'
-import { parseRecipe } from '../../recipe/parseRecipe'
 import { listIngredients } from '../../recipe/parts'
 import { splitIngredient } from '../../recipe/splitIngredient'
 import { describeProduct } from './describeProduct'
@@ -26,13 +25,13 @@ export function parseProductLine(text) {
 
 /**
  * Lists what a recipe needs from a shop. Tap water and what the recipe itself makes are left out.
- * @param {import('../../recipe/types').RecipeText} recipeText
+ * @param {import('../../recipe/types').ParsedRecipe} recipe
  * @returns {ProductLine[]}
  */
-export function listProductLines(recipeText) {
-  return listIngredients(parseRecipe(recipeText))
+export function listProductLines(recipe) {
+  return listIngredients(recipe)
     .filter(ingredient => !ingredient.isRecipeResult)
-    .flatMap(ingredient => splitIngredient(ingredient, { isDrink: recipeText.kind === 'drink' }))
+    .flatMap(ingredient => splitIngredient(ingredient, { isDrink: recipe.kind === 'drink' }))
     .map(toProductLine)
     .filter(line => !isTapWater(line))
 }

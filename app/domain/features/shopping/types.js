@@ -24,8 +24,8 @@
  * @property {number} factor
  * @property {string | null} date When it is used. Null if its source is not active.
  * @property {boolean} isListed False for a past or inactive source, which still uses up what was bought for it.
- * @property {string} recipeTitle
- * @property {boolean} isDrink
+ * @property {import('../../recipe/types').ParsedRecipe} recipe
+ * @property {number} servings
  */
 
 /**

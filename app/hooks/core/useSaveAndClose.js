@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
 
-import { useAction } from '../core/useAction'
-import { useLeaveConfirmation } from '../core/useLeaveConfirmation'
+import { useAction } from './useAction'
+import { useLeaveConfirmation } from './useLeaveConfirmation'
 
 const LEAVE_SHEET_PROPS = {
   title: 'Discard your changes?',
