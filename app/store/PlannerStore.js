@@ -21,7 +21,6 @@ import {
   selectValidSuggestions,
 } from '../domain/features/planner/suggestions'
 import { DAYS_PER_WEEK, getWeekEnd, getWeekStart, shiftDate } from '../domain/features/planner/weeks'
-import { formatRule } from '../domain/features/rules/ruleText'
 import { EMPTY_STYLE } from '../domain/recipe/styles'
 import { groupItems } from '../lib/collections'
 import { UserFacingError } from '../lib/errors'
@@ -203,9 +202,9 @@ export class PlannerStore {
   }
 
   /** Has the assistant write the recipe for a title. Resolves to the draft's id; saving it links the dish. */
-  async draftRecipe(meal, dish, signal) {
+  async draftRecipe({ meal, dish, onProgress }, signal) {
     const input = `Write the recipe for ${dish.title}.`
-    const options = { task: 'chat', input, style: this.style, rules: this.getRules(meal) }
+    const options = { task: 'chat', input, style: this.style, rules: this.getRules(meal), onProgress }
     const draftId = await this.assistantStore.requestDraft(options, signal)
     await this.mealStore.updateDish(dish.id, { draftId })
     return draftId
@@ -213,14 +212,13 @@ export class PlannerStore {
 
   /**
    * Has the assistant revise a recipe so that everyone at `meal` can eat it. Resolves to the draft's id.
-   * @param {import('../domain/features/planner/reviewMeal').ReviewedDish} dish
+   * @param {{ dish: import('../domain/features/planner/reviewMeal').ReviewedDish }} options
    */
-  async draftVariant(meal, dish, signal) {
+  async draftVariant({ meal, dish, onProgress }, signal) {
     const recipe = await this.recipeStore.loadRecipe(dish.recipeId)
-    const brokenRules = new Set(dish.conflicts.flatMap(conflict => conflict.violations.map(({ rule }) => rule)))
-    const changes = [...brokenRules].map(rule => `Replace whatever breaks this rule: ${formatRule(rule)}`)
+    const changes = dish.conflicts.map(({ personName }) => `Adapt it for ${personName}, changing as little as possible`)
     const style = getStyle(recipe.variant.recipeText)
-    const options = { task: 'rebuild', recipe, style, rules: this.getRules(meal), context: { changes } }
+    const options = { task: 'rebuild', recipe, style, rules: this.getRules(meal), onProgress, context: { changes } }
     return this.assistantStore.requestDraft(options, signal)
   }
 

@@ -176,6 +176,13 @@ test('a suggestion that still breaks a rule after the retry is dropped', async (
   expect(listTitles()).toEqual(['Lentil soup', 'Leek risotto'])
 })
 
+test('a suggestion whose main foods break a rule is dropped, whatever its title', async () => {
+  await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame' })
+  mockReplies(() => ({ planSuggestions: [{ date: FRIDAY, recipeId: null, title: 'Carrots', mainFoods: ['tahini'] }] }))
+
+  await expect(plannerStore.fillWeek(SUNDAY)).rejects.toThrow('broke your rules')
+})
+
 test('a slot that the cook fills during the request is kept', async () => {
   const recipe = await saveDinner('Fried chicken')
   suggestTitles(['Lentil soup', 'Bean tacos', 'Leek risotto'], () =>
@@ -252,14 +259,14 @@ describe('after Fill week', () => {
     await inviteGuest(stores, THURSDAY, { name: 'Priya', subject: 'sesame' })
     mockReplies(() => ({ recipe: createRecipeText() }))
 
-    await plannerStore.draftRecipe(await loadDinner(stores, THURSDAY), dinner.dishes[0])
+    await plannerStore.draftRecipe({ meal: await loadDinner(stores, THURSDAY), dish: dinner.dishes[0] })
 
     expect(requests.at(-1).rules).toMatchObject([{ subject: 'sesame' }])
   })
 
   test('saving the draft of a suggestion links its slot, also after a move and a relaunch', async () => {
     mockReplies(() => ({ recipe: createRecipeText({ title: 'Red lentil soup', servings: 6 }) }))
-    const draftId = await plannerStore.draftRecipe(dinner, listDishes()[0])
+    const draftId = await plannerStore.draftRecipe({ meal: dinner, dish: dinner.dishes[0] })
     await stores.mealStore.moveMeal(dinner.id, SATURDAY)
     const relaunched = await relaunchStores(stores)
 

@@ -1,11 +1,11 @@
 import Button from '../core/Button'
 import ButtonRow from '../core/ButtonRow'
 import ErrorCard from '../core/ErrorCard'
-import ProgressCard from '../core/ProgressCard'
+import RequestStatus from '../core/RequestStatus'
 
 /** For a footer: shows the progress or the error of a usePlannerRequest in place of `children`. */
 export default function AssistantStatus({ request, children }) {
-  if (request.isPending) return <ProgressCard message={request.variables.message} onCancel={request.cancel} />
+  if (request.isPending) return <RequestStatus request={request} message={request.variables.message} />
   if (!request.error) return children
   return (
     <ErrorCard error={request.error}>

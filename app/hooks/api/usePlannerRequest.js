@@ -12,7 +12,7 @@ export function usePlannerRequest() {
   const navigation = useNavigation()
   const openDraft = useOpenDraft()
   const showUndoToast = useUndoToast()
-  const request = useAiRequest(({ runTask }, signal) => runTask(signal))
+  const request = useAiRequest(({ runTask }, signal, onProgress) => runTask(signal, onProgress))
   const startTask = (message, runTask) => request.start({ message, runTask })
 
   /** Retry fills `weekStart` too, whichever week is showing by then. */
@@ -33,8 +33,8 @@ export function usePlannerRequest() {
   }
 
   function startDraft(message, requestDraft) {
-    return startTask(message, async signal => {
-      const draftId = await requestDraft(signal)
+    return startTask(message, async (signal, onProgress) => {
+      const draftId = await requestDraft(signal, onProgress)
       // If the cook has left the screen, the draft waits in the Library.
       if (navigation.isFocused()) openDraft(draftId)
     })
@@ -45,8 +45,12 @@ export function usePlannerRequest() {
     fillWeek,
     swapDish,
     draftRecipe: (meal, dish) =>
-      startDraft('Writing the recipe…', signal => plannerStore.draftRecipe(meal, dish, signal)),
+      startDraft('Writing the recipe…', (signal, onProgress) =>
+        plannerStore.draftRecipe({ meal, dish, onProgress }, signal),
+      ),
     draftVariant: (meal, dish) =>
-      startDraft('Writing a variant…', signal => plannerStore.draftVariant(meal, dish, signal)),
+      startDraft('Writing a variant…', (signal, onProgress) =>
+        plannerStore.draftVariant({ meal, dish, onProgress }, signal),
+      ),
   }
 }

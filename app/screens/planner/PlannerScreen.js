@@ -15,9 +15,11 @@ import StyleBar from '../../components/style/StyleBar'
 import { useStores } from '../../context/StoresContext'
 import { usePlannerRequest } from '../../hooks/api/usePlannerRequest'
 import { useMealActions } from '../../hooks/planner/useMealActions'
+import { useBreakpoints } from '../../style/useBreakpoints'
 
 function PlannerScreen() {
   const { accountStore, clockStore, plannerStore } = useStores()
+  const { isShort } = useBreakpoints()
   const assistant = usePlannerRequest()
   const actions = useMealActions()
   const { weekStart } = plannerStore.week
@@ -25,22 +27,22 @@ function PlannerScreen() {
   useEffect(() => plannerStore.watchWeek(), [plannerStore])
 
   const styleBar = <StyleBar value={plannerStore.style} onChange={style => plannerStore.setStyle(style)} />
-  const footer = (
-    <AssistantStatus request={assistant.request}>
-      <ButtonRow>
-        <ShopWeekButton />
-        <Button
-          icon='creation-outline'
-          label='Fill week'
-          isDisabled={!plannerStore.canFillWeek}
-          onPress={() => assistant.fillWeek(weekStart)}
-        />
-      </ButtonRow>
-    </AssistantStatus>
+  const weekActions = (
+    <ButtonRow>
+      <ShopWeekButton />
+      <Button
+        icon='creation-outline'
+        label='Fill week'
+        isDisabled={!plannerStore.canFillWeek}
+        onPress={() => assistant.fillWeek(weekStart)}
+      />
+    </ButtonRow>
   )
+  const hasFooter = !isShort || assistant.request.isPending || Boolean(assistant.request.error)
+  const footer = hasFooter && <AssistantStatus request={assistant.request}>{weekActions}</AssistantStatus>
 
   return (
-    <Screen title={<WeekTitle />} actions={<WeekButtons />} pinnedContent={styleBar} footer={footer}>
+    <Screen title={<WeekTitle />} actions={<WeekButtons />} pinnedContent={!isShort && styleBar} footer={footer}>
       <DayList
         key={weekStart}
         days={plannerStore.days}
@@ -48,6 +50,9 @@ function PlannerScreen() {
         actions={actions}
         assistant={assistant}
       >
+        {/* In landscape, pinned controls would leave room for only one day. */}
+        {isShort && styleBar}
+        {isShort && weekActions}
         {plannerStore.error && <ErrorCard error={plannerStore.error} onRetry={() => plannerStore.loadWeek()} />}
         {!accountStore.isPremium && <Notice icon='star-outline'>Changing the plan needs Premium.</Notice>}
       </DayList>

@@ -1,4 +1,5 @@
 import { buildAvoidList, findAvoidedConventions } from '../assistant/avoidLists'
+import { checkIdea } from '../assistant/checkProposals'
 import { findCookedTextViolations } from '../rules/findCookedTextViolations'
 import { getSlotMeal, isMealDecided } from './meals'
 import { listWeekDates } from './weeks'
@@ -44,8 +45,10 @@ export function listRecentDinners(plannedDinners, cookedDinners) {
 
 /** Keeps the suggestions that are for one of `week.dates`, break no rule, and link only to an offered recipe. */
 export function selectValidSuggestions(suggestions, { week, rules }) {
-  return suggestions.filter(({ date, recipeId, title }) => {
+  return suggestions.filter(({ date, recipeId, title, mainFoods }) => {
     const isOffered = recipeId === null || week.savedRecipes.some(recipe => recipe.id === recipeId)
-    return week.dates.includes(date) && isOffered && !breaksRule(title, rules)
+    // Only the title is stored, so it must also pass alone, or the plan would show a warning for it.
+    const keepsRules = checkIdea({ title, mainFoods }, rules).isUsable && !breaksRule(title, rules)
+    return week.dates.includes(date) && isOffered && keepsRules
   })
 }

@@ -75,8 +75,12 @@ function removeFillers(text, tokens, isFiller) {
     .replace(EDGE_SYMBOLS, '')
 }
 
+function listFoodTerms({ id }) {
+  return (GENERAL_NAMES_BY_FOOD_ID.get(id) ?? id).split(' ')
+}
+
 function listMatchTerms(tokens, { food, startIndex, endIndex }) {
-  if (SYNONYMOUS_FOOD_IDS.has(food.id)) return (GENERAL_NAMES_BY_FOOD_ID.get(food.id) ?? food.id).split(' ')
+  if (SYNONYMOUS_FOOD_IDS.has(food.id)) return listFoodTerms(food)
   const terms = listTokenTerms(tokens.slice(startIndex, endIndex))
   // "Cheddar cheese" is cheddar.
   const isClassified = getFoodLineage(food).some(ancestor => terms.join(' ') === `${food.id} ${ancestor.id}`)
@@ -100,9 +104,7 @@ function listKeyTerms(tokens, food) {
   const matches = findFoods(tokens)
   const [firstMatch] = matches
   if (food && tokens[firstMatch?.endIndex]?.normalized === 'or') {
-    return firstMatch.food === food
-      ? listTerms(tokens.slice(0, firstMatch.endIndex), [firstMatch])
-      : [...listTokenTerms(tokens.slice(0, firstMatch.startIndex)), ...food.id.split(' ')]
+    return [...listTokenTerms(tokens.slice(0, firstMatch.startIndex)), ...listFoodTerms(food)]
   }
   // Only the whole line tells "2 peppers" from "1 tsp pepper".
   return listTerms(tokens, matches.length === 1 && food ? [{ ...firstMatch, food }] : matches)
