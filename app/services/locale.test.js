@@ -1,6 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization'
 
-import { getDefaultUnits, getFirstWeekday } from './locale'
+import { getDefaultUnits, getFirstWeekday, is24HourClock } from './locale'
 
 jest.mock('expo-localization')
 
@@ -24,4 +24,14 @@ test.each([
   getCalendars.mockReturnValue([{ firstWeekday }])
 
   expect(getFirstWeekday()).toBe(expected)
+})
+
+test.each([
+  [false, false],
+  [true, true],
+  [null, true],
+])('uses24hourClock %s gives %s', (uses24hourClock, expected) => {
+  getCalendars.mockReturnValue([{ uses24hourClock }])
+
+  expect(is24HourClock()).toBe(expected)
 })

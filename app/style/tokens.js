@@ -78,7 +78,7 @@ export const radii = { button: 5, thumbnail: 8, surface: 12, pill: 999 }
 
 export const sizes = { touchTarget: 44, control: 48, cookTouchTarget: 64, tabBar: 64, thumbnail: 52, icon: 22 }
 
-export const breakpoints = { wide: 700 }
+export const breakpoints = { wide: 700, short: 500 }
 
 /** The widest that one column of text, and a layout of several, may grow. */
 export const maxWidths = { readable: 720, columns: 1100 }

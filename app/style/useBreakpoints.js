@@ -3,6 +3,6 @@ import { useWindowDimensions } from 'react-native'
 import { breakpoints } from './tokens'
 
 export function useBreakpoints() {
-  const { width } = useWindowDimensions()
-  return { isWide: width >= breakpoints.wide }
+  const { width, height } = useWindowDimensions()
+  return { isWide: width >= breakpoints.wide, isShort: height < breakpoints.short }
 }
