@@ -1,6 +1,6 @@
 import { groupByKeys } from '../../../lib/collections'
 import { GenerationCache } from '../../../lib/GenerationCache'
-import { hasTrait } from '../../foods/foodTable'
+import { STAPLE_FOOD_IDS } from '../../foods/data/products'
 import { parseRecipe } from '../../recipe/parseRecipe'
 import { getScaleFactor } from '../../recipe/servings'
 import { getDefaultAisleId } from './aisles'
@@ -34,7 +34,7 @@ function applyEdit(item, edit) {
     amountKey,
     name: edit?.name ?? item.name,
     amountText: edit?.amountKey === amountKey ? edit.amountText : item.amountText,
-    isStaple: edit?.stock ? edit.stock === 'staple' : hasTrait(item.product.food, 'staple'),
+    isStaple: edit?.stock ? edit.stock === 'staple' : STAPLE_FOOD_IDS.has(item.product.food?.id),
   }
 }
 

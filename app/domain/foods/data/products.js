@@ -39,3 +39,9 @@ export const GENERAL_NAMES_BY_FOOD_ID = new Map([
   ['flat leaf parsley', 'parsley'],
   ['granulated sugar', 'sugar'],
 ])
+
+/** What most kitchens always have. Their other kinds, such as garlic salt and truffle oil, are bought. */
+export const STAPLE_FOOD_IDS = new Set(
+  splitList(`black pepper, canola oil, cooking spray, extra virgin olive oil, flaky salt, kosher salt, oil, olive oil,
+    peppercorn, rock salt, salt, sea salt, table salt, vegetable oil`),
+)

@@ -136,11 +136,5 @@ export const TRAITS = {
       plant_protein, seed, snack, spread, vegetable`,
     foods: `breadcrumb, butter, cocoa, creme fraiche, lard, margarine, shortening, sour cream, sugar, yogurt`,
   },
-  /** Most kitchens always have it. */
-  staple: {
-    foods: 'black pepper, canola oil, cooking spray, olive oil, salt, vegetable oil',
-    exceptions: `black salt, celery salt, curing salt, garlic salt, green peppercorn, onion salt, pickling salt,
-      saline solution, smoked salt, truffle salt, white pepper`,
-  },
   usuallyFresh: { foods: 'chervil, chive, cilantro, fennel frond, lemongrass, mint, parsley, thai basil' },
 }
