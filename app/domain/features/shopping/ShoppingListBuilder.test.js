@@ -55,6 +55,7 @@ test.each([
   [['1 (14 oz) can tomatoes', '1 (28 oz) can tomatoes'], 'Tomatoes: 1 can (14 oz) + 1 can (28 oz)'],
   [['1 cup heavy cream or milk', '1 cup heavy cream'], 'Heavy cream: 2 cups'],
   [['1 cup chicken or vegetable stock', '1 cup chicken stock'], 'Chicken stock: 2 cups'],
+  [['1 (14 oz) can tomatoes', '1 can tomatoes'], 'Tomatoes: 2 cans (14 oz each)'],
   [['1 dozen eggs', '2 large eggs'], 'Eggs: 14'],
   [['1\u00a0JALAPEÑO ', '2 jalapen\u0303os'], 'Jalapeños: 3'],
 ])('%j merge into "%s"', (ingredients, expected) => {
@@ -105,6 +106,8 @@ test.each([
   ['2 tbsp paprika', { units: 'metric' }, 'Paprika: 2 tbsp'],
   ['2 tbsp butter', { units: 'weight' }, 'Butter: 30 g'],
   ['450 g spaghetti', { units: 'original' }, 'Spaghetti: 450 g'],
+  ['12 oz cauliflower rice', {}, 'Cauliflower rice: 12 oz'],
+  ['440 g flour', {}, 'Flour: 1 lb'],
   ['Juice of 1 lemon', { servings: 8 }, 'Lemons: 2'],
   ['2 tbsp butter or 1 tbsp oil', { servings: 8 }, 'Butter: 2 oz'],
   ['1 1/2 cups milk', { units: 'metric' }, 'Milk: 360 ml'],

@@ -28,11 +28,11 @@ export function roundUp(value, step) {
   return nearest >= value * (1 - TOLERANCE) ? nearest : nearest + step
 }
 
-/** Where one line is a package of a stated size, the measured lines can come out of such packages too. */
+/** Where one line is a package of a stated size, such packages also serve the lines that state no size. */
 function addPackageOptions(optionLists) {
   const packageOption = optionLists.flat().find(({ unit, sizes }) => sizes && unit?.countType === 'package')
   if (!packageOption) return optionLists
-  const sizes = listSizeOptions(packageOption)
+  const sizes = [...listSizeOptions(packageOption), { key: packageOption.unit.name, value: 1 }]
   return optionLists.map(options => {
     const size = sizes.find(({ key }) => findOptionValue(options, key))
     return size ? [{ ...packageOption, value: findOptionValue(options, size.key) / size.value }, ...options] : options

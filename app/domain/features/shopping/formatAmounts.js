@@ -13,7 +13,7 @@ const LITERS = { minSize: 1000, name: 'liter', steps: [0.05] }
 const SHOP_UNITS = {
   imperial: {
     mass: [
-      { minSize: 453.6, name: 'pound', steps: [1 / 4] },
+      { minSize: 434, name: 'pound', steps: [1 / 4] },
       { minSize: 56, name: 'ounce', steps: [1] },
       { minSize: 0, name: 'ounce', steps: [1 / 4] },
     ],

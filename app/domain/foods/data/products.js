@@ -14,9 +14,11 @@ const GROUND_SPICE_IDS = splitList(`allspice, cayenne, cinnamon, cumin, nutmeg, 
 /** Words that add nothing to one food's name: cumin is ground unless the line says otherwise. */
 export const IMPLIED_WORDS_BY_FOOD_ID = new Map([
   ...GROUND_SPICE_IDS.map(id => [id, ['ground']]),
+  ['all purpose flour', ['unbleached']],
   ['black pepper', ['coarse', 'fresh', 'ground']],
   ['flat leaf parsley', ['italian']],
   ['garlic', ['crushed']],
+  ['granulated sugar', ['white']],
 ])
 
 /**
@@ -29,7 +31,7 @@ export const SYNONYMOUS_FOOD_IDS = new Set(
     extra virgin olive oil, flat leaf parsley, garlic, ginger, granulated sugar, greek yogurt, green bell pepper,
     ground beef, ground coriander, ground ginger, ground lamb, ground pork, half and half, heavy cream, jalapeno,
     ketchup, mayonnaise, panko, parmesan, poblano, powdered sugar, red bell pepper, red pepper flake, rice vinegar,
-    scallion, serrano, shrimp, sour cream, superfine sugar, vanilla extract, yellow onion, zucchini`),
+    scallion, serrano, shrimp, sour cream, superfine sugar, vanilla extract, vegetable oil, yellow onion, zucchini`),
 )
 
 /** What a recipe means by the general name. The list shows the more specific name of the two. */
