@@ -108,6 +108,7 @@ test.each([
   ['450 g spaghetti', { units: 'original' }, 'Spaghetti: 450 g'],
   ['12 oz cauliflower rice', {}, 'Cauliflower rice: 12 oz'],
   ['440 g flour', {}, 'Flour: 1 lb'],
+  ['6 cloves (2 tablespoons) garlic', {}, 'Garlic: 1 head'],
   ['Juice of 1 lemon', { servings: 8 }, 'Lemons: 2'],
   ['2 tbsp butter or 1 tbsp oil', { servings: 8 }, 'Butter: 2 oz'],
   ['1 1/2 cups milk', { units: 'metric' }, 'Milk: 360 ml'],

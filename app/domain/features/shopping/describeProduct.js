@@ -115,9 +115,9 @@ function formatName(prefix, text, tokens) {
   return capitalizeText(prefix + (isTitleCase ? text.toLowerCase() : text))
 }
 
-/** "Water or stock" is bought as stock, and "juice of 1 lemon" as a lemon. */
-function findBoughtFood({ food, foods, phrases }) {
-  if (food?.family === 'water') return foods.at(-1)
+/** "Water or stock" is bought as stock, "6 cloves (2 tbsp) garlic" as garlic, and "juice of 1 lemon" as a lemon. */
+function findBoughtFood({ food, foods, phrases, unit }) {
+  if (food?.family === 'water' || food?.id === unit) return foods.at(-1)
   return (FRUIT_PARTS.has(food?.id) && phrases.find(phrase => phrase.food.family === 'fruit')?.food) || food
 }
 

@@ -30,8 +30,8 @@ function listEntries(foodIds, retailUnit) {
 
 /**
  * The unit in which a fresh food is sold, and roughly how many of each recipe unit one gives. `cup` stands for any
- * volume, `gram` for any weight, and `whole` for a bare count.
- * @type {Map<string, { name: string, yields: Record<string, number> }>}
+ * volume, `gram` for any weight, and `whole` for a bare count. False keeps a food from inheriting its parent's unit.
+ * @type {Map<string, { name: string, yields: Record<string, number> } | false>}
  */
 export const RETAIL_UNITS_BY_FOOD_ID = new Map([
   ...listEntries('basil, chervil, cilantro, dill, mint, parsley', LEAFY_HERB),
@@ -43,4 +43,5 @@ export const RETAIL_UNITS_BY_FOOD_ID = new Map([
   ['lettuce', { name: 'head', yields: { cup: 8, gram: 450, handful: 8, leaf: 20 } }],
   ['cabbage', { name: 'head', yields: { cup: 10, gram: 900, whole: 1 } }],
   ['cauliflower', { name: 'head', yields: { cup: 6, gram: 600, whole: 1 } }],
+  ...listEntries('black garlic, cauliflower rice, celeriac, celery leaf, garlic scape, green garlic', false),
 ])
