@@ -41,16 +41,23 @@ test.each([
   expect(analyzeLines([line])).toEqual({ calories: expected, uncounted: [] })
 })
 
-test.each(['salt, to taste', '1 tsp sumac', '1 cup walnuts (optional)', 'rice, to serve', '1 tbsp Horlicks'])(
-  'lists %j as uncounted, and still gives a figure',
+test.each([
+  'salt, to taste',
+  '1 tsp sumac',
+  '1 cup walnuts (optional)',
+  'rice, to serve',
+  '1 tbsp Horlicks',
+  '8 skewers',
+])('lists %j as uncounted, and still gives a figure', line => {
+  expect(analyzeLines(['1 cup sugar', line])).toEqual({ calories: 774, uncounted: [line] })
+})
+
+test.each(['500 g Horlicks', 'pork ribs', '2 bags potatoes', '8 vegan sausages'])(
+  'gives no figure if %j cannot be counted',
   line => {
-    expect(analyzeLines(['1 cup sugar', line])).toEqual({ calories: 774, uncounted: [line] })
+    expect(analyzeLines(['1/2 cup sugar', line])).toEqual({ calories: null, uncounted: [line] })
   },
 )
-
-test.each(['500 g Horlicks', 'pork ribs', '2 bags potatoes'])('gives no figure if %j cannot be counted', line => {
-  expect(analyzeLines(['1/2 cup sugar', line])).toEqual({ calories: null, uncounted: [line] })
-})
 
 test('counts the measured part of a line that also asks for more to serve', () => {
   expect(analyzeLines(['1 cup sugar, plus more to serve']).calories).toBe(774)

@@ -1,7 +1,7 @@
 import { hasTrait } from '../../foods/foodTable'
 import { listMeasures } from '../../recipe/listMeasures'
 import { hasLemma } from '../../text/tokenQueries'
-import { SMALL_AMOUNT_WORDS } from './nutritionWords'
+import { SMALL_AMOUNT_WORDS, SUPPLY_NOUNS } from './nutritionWords'
 
 const CALORIES_PER_GRAM = { lowCalorie: 0.3, other: 2.5 }
 const GRAMS_BY_COUNT_TYPE = { approximate: 10, piece: 50, package: 300 }
@@ -20,7 +20,8 @@ function guessGrams(ingredient, servings) {
 
 /** Guesses the order of magnitude of a line that cannot be counted, only to judge whether leaving it out matters. */
 export function guessCalories(ingredient, servings) {
-  const { food } = ingredient
+  const { food, headWords } = ingredient
+  if (!food && [...headWords].some(word => SUPPLY_NOUNS.has(word))) return 0
   if (hasTrait(food, 'addedToTaste') && food.family !== 'oil') return 0
   return guessGrams(ingredient, servings) * CALORIES_PER_GRAM[hasTrait(food, 'lowCalorie') ? 'lowCalorie' : 'other']
 }

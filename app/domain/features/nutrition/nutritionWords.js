@@ -16,3 +16,6 @@ export const FRYING_WORDS = createWordSet('fry fryer frying')
 export const BONELESS_WORDS = createWordSet(`
   boned boneless chunk cube cubed diced fillet meat shelled shucked sliced strip
 `)
+
+/** Lemmas of supplies that recipes list among their ingredients. */
+export const SUPPLY_NOUNS = createWordSet('bag foil jar liner paper skewer stick toothpick twine')

@@ -1,5 +1,5 @@
 import { getFoodFigures, getVolumeFigures } from '../../foods/figures/foodFigures'
-import { getFood, isKindOf } from '../../foods/foodTable'
+import { getFood, hasTrait, isKindOf } from '../../foods/foodTable'
 import { listMeasures } from '../../recipe/listMeasures'
 import { weighMeasure } from '../../recipe/weighMeasure'
 import { hasLemma } from '../../text/tokenQueries'
@@ -13,6 +13,12 @@ function selectEatenPart(ingredient) {
   const partToken = fruit && ingredient.tokens.findLast(({ lemma }) => FRUIT_PARTS_BY_WORD.has(lemma))
   const food = partToken && getFood(`${fruit.id} ${FRUIT_PARTS_BY_WORD.get(partToken.lemma)}`)
   return food ? { ...ingredient, food } : ingredient
+}
+
+/** "Vegan sausages" share nothing with the figures of pork. */
+function isImitationMeat({ food, phrases }) {
+  if (!hasTrait(food, 'animal')) return false
+  return phrases.some(phrase => phrase.food === food && phrase.excludedIds?.some(id => isKindOf(food, id)))
 }
 
 function isWeight({ unit, sizes }) {
@@ -35,6 +41,7 @@ function getRangeFactor({ quantity, quantityMax }) {
  * @returns {{ grams: number, figures: import('../../foods/figures/figureTable').FoodFigures } | null}
  */
 export function weighLine(line) {
+  if (isImitationMeat(line)) return null
   const ingredient = selectEatenPart(line)
   const measures = listMeasures(ingredient)
   const statedWeight = measures.find(isWeight)

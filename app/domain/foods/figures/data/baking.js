@@ -5,7 +5,7 @@ bread, white bread, toast | 18069 | 266 8.8 3.3 49 2.7 5.7 490 | cup 35, slice 2
 whole wheat bread, multigrain bread | 18075 | 252 12.4 3.5 43 6 4.3 455 | slice 32
 rye bread, pumpernickel | 18060 | 259 8.5 3.3 48 5.8 3.9 603 | slice 32
 baguette, sourdough, ciabatta, country bread, italian bread | 18029 | 272 10.8 2.4 52 2.2 4.6 602 | cup ~40, slice ~40, piece ~280, loaf ~450
-brioche, challah | 18027 | 287 9.5 6 48 2.3 1.8 380 | slice 40, loaf ~450
+brioche, challah | 18027 | 287 9.5 6 48 2.3 1.8 380 | slice 40, loaf ~450, cup ~40
 english muffin | 18258 | 227 8.9 1.7 44 3.5 3.5 425 | piece 57
 bagel* | 18001 | 264 10.6 1.3 52 1.6 8.4 422 | piece 105
 bun, hamburger bun, hot dog bun | 18350 | 279 9.8 3.9 50 1.8 7.3 494 | piece 44
@@ -33,7 +33,7 @@ popcorn | 19034 | 387 12.9 4.5 78 14.5 0.9 8 | cup 8
 graham cracker, digestive biscuit | 18173 | 430 6.7 10.6 78 3.4 25 459 | cup 84, piece 15, sheet 15
 potato chip | 19411 | 532 6.4 34 54 3.1 0.3 527
 tortilla chip | 19056 | 472 7.1 21 68 5.4 0.8 328 | bag 213, cup ~28
-oreo | 18166 | 464 5.2 19.1 71 2.9 41 388 | piece 12
+oreo | 18166 | 464 5.2 19.1 71 2.9 41 388 | piece 12, cup ~125
 vanilla wafer | 18212 | 441 5 15.2 74 1.9 38 388 | cup 80, piece 4, small 3, large 6
 gingersnap | 18172 | 416 5.6 9.8 77 2.2 19.9 501 | piece 7, cup ~110
 shortbread, cookie, biscuit | 18192 | 514 5.4 26 64 1.3 22 353 | piece 11.8
@@ -56,6 +56,7 @@ sugar, granulated sugar, superfine sugar, raw sugar, vanilla sugar, cinnamon sug
 brown sugar* | 19334 | 380 0.1 0 98 0 97 28 | cup 220
 coconut sugar, palm sugar, jaggery, piloncillo | 19334 | 380 0.1 0 98 0 97 28 | cup ~160
 powdered sugar | 19336 | 389 0 0 100 0 98 2 | cup 120, sifted 100
+maple sugar | 19340 | 354 0.1 0.2 91 0 85 11 | cup 144
 sprinkles | 19335 | 387 0 0 100 0 100 1 | cup ~170
 corn syrup, golden syrup, glucose | 19350 | 283 0 0.2 77 0 77 62 | cup 341
 syrup, pancake syrup | 19129 | 234 0 0 61 0 21 82 | cup 314

@@ -36,7 +36,7 @@ teriyaki | 06112 | 89 5.9 0 15.6 0.1 14.1 3833 | cup 288
 hoisin | 06175 | 220 3.3 3.4 44 2.8 27 1615 | cup 256
 fish sauce | 06179 | 35 5.1 0 3.6 0 3.6 7851 | cup 288
 oyster sauce | 06176 | 51 1.4 0.3 10.9 0.3 0 2733 | cup 288
-sweet and sour sauce | 27050 | 150 0.3 0 38 0.1 18.8 371 | cup 280
+sweet and sour sauce, sweet chili sauce | 27050 | 150 0.3 0 38 0.1 18.8 371 | cup 280
 peanut sauce | 27059 | 257 6.3 16 22 1.8 17.1 1338 | cup 288
 cranberry sauce | 09081 | 159 0.9 0.1 40 1.1 32 5 | cup 277
 tamarind, tamarind paste | 09322 | 239 2.8 0.6 63 5.1 39 28 | cup 120

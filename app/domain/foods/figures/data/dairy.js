@@ -42,7 +42,7 @@ cream of coconut | 12116 | 357 1.2 16.3 53 0.2 52 36 | cup 296
 `
 
 export const CHEESE_FIGURES = `
-cheese, cheddar, colby, red leicester, manchego | 01009 | 404 23 33 3.1 0 0.5 653 | cup 113, chopped 132, slice 28
+cheese, cheddar, colby, red leicester, manchego, double gloucester, cheshire cheese, lancashire cheese, dubliner, cantal | 01009 | 404 23 33 3.1 0 0.5 653 | cup 113, chopped 132, slice 28
 cream cheese | 01017 | 350 6.2 34 5.5 0 3.8 314 | cup 232, package ~227, block ~227
 cottage cheese, farmer cheese | 01012 | 98 11.1 4.3 3.4 0 2.7 364 | cup 210
 ricotta | 01036 | 174 11.3 13 3 0 0.3 84 | cup 248

@@ -2,6 +2,9 @@
 
 export const COOKED_FIGURES = `
 rice* | 20445 | 130 2.7 0.3 28 0.4 0.1 1 | cup 158
+beef, stewing beef, chuck roast, oxtail | 13810 | 302 30 19.2 0 0 0 50 | cup ~140
+pork, pulled pork, pork shoulder | 10071 | 292 23 21 0 0 0 68 | cup 135
+lamb | 17002 | 294 25 21 0 0 0 72 | cup ~140
 brown rice | 20037 | 123 2.7 1 26 1.6 0.2 4 | cup 202
 wild rice | 20089 | 101 4 0.3 21 1.8 0.7 3 | cup 164
 quinoa | 20137 | 120 4.4 1.9 21 2.8 0.9 7 | cup 185

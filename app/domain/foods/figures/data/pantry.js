@@ -52,6 +52,7 @@ edamame | 11212 | 121 11.9 5.2 8.9 5.2 2.2 6 | cup 155
 tofu, firm tofu, smoked tofu | 16126 | 78 9 4.2 2.9 0.9 0.6 12 | cup 252, block ~400, package ~400
 silken tofu | 16127 | 61 7.2 3.7 1.2 0.2 0.7 8 | cup 248, block ~350, package ~350
 tempeh | 16114 | 192 20 10.8 7.6 0 0 9 | cup 166, package ~227, block ~227
+veggie sausage | 16107 | 255 20 18.2 8.1 2.8 0 888
 adzuki bean | 16002 | 128 7.5 0.1 25 7.3 0 8 | cup 230
 textured vegetable protein | 16117 | 327 51 1.2 34 17.5 16.4 20
 `
@@ -79,11 +80,11 @@ polenta, grits | 08159 | 368 6.7 1.5 80 3.9 0.6 2 | cup 170
 granola | 08037 | 489 13.7 24 54 8.9 19.8 26 | cup 122
 cornflake | 08020 | 357 7.5 0.4 84 3.3 9.5 729 | cup 28
 crisp rice cereal | 08065 | 381 6.8 2 85 0.4 9.9 527 | cup 26
-flour, all purpose flour, wheat flour, 00 flour | 20081 | 364 10.3 1 76 2.7 0.3 2 | cup 125
+flour, all purpose flour, wheat flour, 00 flour, instant flour | 20081 | 364 10.3 1 76 2.7 0.3 2 | cup 125
 bread flour | 20083 | 361 12 1.7 73 2.4 0.3 2 | cup 137
 cake flour, pastry flour | 20084 | 362 8.2 0.9 78 1.7 0.3 2 | cup ~115
 self rising flour | 20082 | 354 9.9 1 74 2.7 0.2 1193 | cup 125
-whole wheat flour, atta, spelt flour, einkorn flour | 20080 | 340 13.2 2.5 72 10.7 0.4 2 | cup 120
+whole wheat flour, atta, spelt flour, einkorn flour, kamut flour | 20080 | 340 13.2 2.5 72 10.7 0.4 2 | cup 120
 semolina, semolina flour, durum flour | 20466 | 360 12.7 1.1 73 3.9 0 1 | cup 167
 rye flour | 20064 | 349 10.9 1.5 75 11.8 1.1 2 | cup 102
 oat flour | 20132 | 404 14.7 9.1 66 6.5 0.8 19 | cup 104
@@ -94,7 +95,7 @@ sorghum flour | 20648 | 359 8.4 3.3 77 6.6 1.9 3 | cup 121
 millet flour | 20647 | 382 10.8 4.3 75 3.5 1.7 4 | cup 119
 potato flour, potato starch | 11413 | 357 6.9 0.3 83 5.9 3.5 55 | cup 160
 chickpea flour | 16157 | 387 22 6.7 58 10.8 10.8 64 | cup 92
-cornstarch, starch, tapioca starch, tapioca flour | 20027 | 381 0.3 0.1 91 0.9 0 9 | cup 128
+cornstarch, starch, wheat starch, tapioca starch, tapioca flour | 20027 | 381 0.3 0.1 91 0.9 0 9 | cup 128
 arrowroot, arrowroot starch, arrowroot flour | 20003 | 357 0.3 0.1 88 3.4 0 2 | cup 128
 tapioca | 20068 | 358 0.2 0 89 0.9 3.4 1 | cup 152
 cornmeal | 20020 | 362 8.1 3.6 77 7.3 0.6 35 | cup 122
@@ -105,7 +106,7 @@ orzo, pastina, acini di pepe, fregola | 20120 | 371 13 1.5 75 3.2 2.7 6 | cup ~1
 lasagna noodle | 20120 | 371 13 1.5 75 3.2 2.7 6 | piece ~22, sheet ~22, package ~454, box ~454
 egg noodle | 20109 | 384 14.2 4.4 71 3.3 1.9 21 | cup 38, package ~340
 ramen | 06583 | 440 10.2 17.6 60 2.9 2 1855 | package 81
-somen | 20116 | 356 11.3 0.8 74 4.3 0 1840
+somen, udon | 20116 | 356 11.3 0.8 74 4.3 0 1840
 soba | 20114 | 336 14.4 0.7 75 0 0 792
 rice noodle, rice vermicelli | 20133 | 364 6 0.6 80 1.6 0.1 182
 glass noodle | 16082 | 351 0.2 0.1 86 0.5 0 10 | cup 140

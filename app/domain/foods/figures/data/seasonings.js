@@ -49,11 +49,11 @@ flaky salt | 02047 | 0 0 0 0 0 0 38758 | cup ~130
 black pepper, peppercorn | 02030 | 251 10.4 3.3 64 25 0.6 20 | cup 110, whole 139
 white pepper | 02032 | 296 10.4 2.1 69 26 0 5 | cup 114
 coriander, coriander seed, ground coriander | 02013 | 298 12.4 17.8 55 42 0 35 | cup 80
-curry powder, masala* | 02015 | 325 14.3 14 56 53 2.8 52 | cup 101
+curry powder, masala*, five spice, ras el hanout, baharat, berbere, sambar powder | 02015 | 325 14.3 14 56 53 2.8 52 | cup 101
 pumpkin pie spice, apple pie spice, mixed spice | 02035 | 342 5.8 12.6 69 14.8 7.8 52 | cup 90
 italian seasoning, herbes de provence | 02027 | 265 9 4.3 69 43 4.1 25 | cup 48, ground 86
 poultry seasoning | 02034 | 307 9.6 7.5 66 11.3 1.8 27 | cup 70
-taco seasoning, fajita seasoning | 02075 | 322 4.5 0 58 13.3 10.8 7203 | cup 137, package ~28
+taco seasoning, fajita seasoning, cajun seasoning, barbecue rub | 02075 | 322 4.5 0 58 13.3 10.8 7203 | cup 137, package ~28
 mustard seed, mustard powder | 02024 | 508 26 36 28 12.2 6.8 13 | cup 101
 cinnamon stick | 02010 | 247 4 1.2 81 53 2.2 10
 star anise | 02002 | 337 17.6 15.9 50 14.6 0 16
