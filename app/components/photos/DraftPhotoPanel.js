@@ -23,5 +23,5 @@ export default function DraftPhotoPanel({ draft }) {
 
 const useStyles = createStyles(({ colors }) => ({
   panel: { backgroundColor: colors.divider },
-  sidePanel: { flex: 1 },
+  sidePanel: { width: '45%' },
 }))
