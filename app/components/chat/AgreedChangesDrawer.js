@@ -25,16 +25,11 @@ function AgreedChangesDrawer({ chat, request, isDisabled }) {
   const [isCollapsed, setIsCollapsed] = useState(false)
   const hasChanges = pendingChanges.length > 0
   const isExpanded = hasChanges && !isCollapsed && !isKeyboardVisible
-  const hasStatus = usableChanges.length > 0 && (request.isPending || Boolean(request.error))
+  const hasError = usableChanges.length > 0 && Boolean(request.error)
 
   function setExpanded(shouldExpand) {
     if (shouldExpand) Keyboard.dismiss()
     setIsCollapsed(!shouldExpand)
-  }
-
-  function startRebuild() {
-    setExpanded(true)
-    request.start()
   }
 
   const dragGesture = Gesture.Pan()
@@ -44,7 +39,13 @@ function AgreedChangesDrawer({ chat, request, isDisabled }) {
     .onEnd(event => setExpanded(event.translationY < 0))
 
   return (
-    <View role='group' aria-label='Agreed changes'>
+    <View role='group' aria-label='Agreed changes' style={styles.drawer}>
+      {/* Above the header, so that Cancel cannot move under the second press of a double tap on Rebuild. */}
+      {request.isPending && (
+        <View style={styles.progress}>
+          <RequestStatus request={request} message='Rebuilding the recipe…' />
+        </View>
+      )}
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
           {hasChanges && <View style={styles.handle} />}
@@ -60,7 +61,7 @@ function AgreedChangesDrawer({ chat, request, isDisabled }) {
               </Text>
               {hasChanges && <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} />}
             </Touchable>
-            <Button label='Rebuild' isDisabled={isDisabled || usableChanges.length === 0} onPress={startRebuild} />
+            <Button label='Rebuild' isDisabled={isDisabled || usableChanges.length === 0} onPress={request.start} />
           </View>
         </View>
       </GestureDetector>
@@ -69,10 +70,10 @@ function AgreedChangesDrawer({ chat, request, isDisabled }) {
           Rebuild starts from “{chat.recipe.variant.label}”
         </Text>
       )}
-      {(isExpanded || hasStatus) && !isKeyboardVisible && (
-        // Remounted when a rebuild starts or ends, so that its status at the top is in view.
-        <ScrollView key={request.isPending} style={[styles.list, { maxHeight: windowHeight * MAX_HEIGHT_FRACTION }]}>
-          {hasStatus && <RequestStatus request={request} message='Rebuilding the recipe…' />}
+      {(isExpanded || hasError) && !isKeyboardVisible && (
+        // Remounted when a rebuild fails, so that its error at the top is in view.
+        <ScrollView key={hasError} style={[styles.list, { maxHeight: windowHeight * MAX_HEIGHT_FRACTION }]}>
+          {hasError && <RequestStatus request={request} />}
           {isExpanded &&
             pendingChanges.map(change => (
               <AgreedChangeRow key={change.id} chat={chat} change={change} isDisabled={request.isPending} />
@@ -86,6 +87,8 @@ function AgreedChangesDrawer({ chat, request, isDisabled }) {
 export default observer(AgreedChangesDrawer)
 
 const useStyles = createStyles(({ colors }) => ({
+  drawer: { flexShrink: 1 },
+  progress: { marginBottom: spacing.sm },
   handle: {
     width: 40,
     height: 5,

@@ -93,6 +93,7 @@ export default observer(ChatView)
 const useStyles = createStyles(({ colors, shadows }) => ({
   container: { flex: 1 },
   footer: {
+    flexShrink: 1,
     width: '100%',
     maxWidth: maxWidths.readable,
     alignSelf: 'center',
