@@ -41,7 +41,9 @@ export default function ReportSheet({ replyText, onClose }) {
           onPress={() => setSelectedReason(reason)}
         />
       ))}
-      <Notice>This emails the reply’s text to the Saltbox team, without your messages, rules or email address.</Notice>
+      <Notice>
+        This emails the reply, as you see it, to the Saltbox team. Your messages and email address stay out of it.
+      </Notice>
       {request.isPending || request.error ? (
         <RequestStatus request={request} isCancellable={false} message='Sending your report…' />
       ) : (

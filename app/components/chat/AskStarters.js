@@ -27,7 +27,7 @@ function AskStarters({ messageSender }) {
   const examples = EXAMPLE_MESSAGES.filter(({ text }) => checkIdea({ title: text }, ruleStore.rulesInForce).isUsable)
 
   return (
-    <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>
+    <ScrollView keyboardShouldPersistTaps='handled' style={styles.scrollView} contentContainerStyle={styles.content}>
       {leftovers.length > 0 && (
         <Section title='Got leftovers?'>
           {leftovers.map(({ recipeId, title, ageLabel }) => (
@@ -62,5 +62,6 @@ function AskStarters({ messageSender }) {
 export default observer(AskStarters)
 
 const styles = StyleSheet.create({
+  scrollView: { flex: 1 },
   content: { width: '100%', maxWidth: maxWidths.readable, alignSelf: 'center', gap: spacing.md, padding: spacing.lg },
 })

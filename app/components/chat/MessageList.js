@@ -34,7 +34,12 @@ function MessageList({ chat, request, messageSender, children }) {
   }
 
   return (
-    <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps='handled'
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
       {hiddenCount > 0 && (
         <Button
           variant='text'
@@ -65,6 +70,7 @@ function MessageList({ chat, request, messageSender, children }) {
 export default observer(MessageList)
 
 const styles = StyleSheet.create({
+  scrollView: { flex: 1 },
   content: {
     flexGrow: 1,
     width: '100%',

@@ -11,7 +11,7 @@ export default function PendingReply({ request }) {
     <View style={styles.reply}>
       {text !== '' && <ReplyBubble text={text} />}
       <ProgressCard
-        message={text === '' ? 'Thinking it over…' : 'Writing…'}
+        message={text === '' ? 'Thinking it over…' : 'Still working…'}
         detail={detail}
         onCancel={request.cancel}
       />
