@@ -31,6 +31,7 @@ export function createSettings(overrides) {
     LOG_LEVEL: 'warn',
     EXPO_PUBLIC_API_URL: `http://localhost:${PORT}`,
     EXPO_PUBLIC_FAKE_SERVER_URL: fakeServerUrl,
+    EXPO_PUBLIC_MODEL_PROVIDER_NAME: 'the development server',
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     ...definedOverrides,

@@ -4,7 +4,7 @@ import { SMTPServer } from 'smtp-server'
 
 const SIGN_IN_CODE_PATTERN = /\b\d{6}\b/
 
-/** An SMTP server that delivers nothing. It prints each sign-in code and keeps the latest one per recipient. */
+/** An SMTP server that delivers nothing. It prints each message, and keeps the latest sign-in code per recipient. */
 export class MailCatcher {
   #latestCodes = new Map()
 
@@ -22,9 +22,9 @@ export class MailCatcher {
   }
 
   async #receiveMessage(stream, { envelope }) {
-    const { text } = await simpleParser(stream)
-    const code = text?.match(SIGN_IN_CODE_PATTERN)?.[0]
-    if (!code) throw new Error('The message text has no 6-digit sign-in code.')
+    const { subject, text } = await simpleParser(stream)
+    const code = subject?.match(SIGN_IN_CODE_PATTERN)?.[0]
+    if (!code) return console.log(`${subject}\n${text}`)
 
     for (const { address } of envelope.rcptTo) {
       this.#latestCodes.set(address.toLowerCase(), code)
