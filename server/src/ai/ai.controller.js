@@ -41,7 +41,9 @@ export class AiController {
       onEvent('reply', await this.aiService.createReply({ ...options, onEvent }))
       response.end()
     } else {
-      response.json(await this.aiService.createReply(options))
+      // `response.json` would hash each reply for an ETag, which a POST cannot use.
+      const content = JSON.stringify(await this.aiService.createReply(options))
+      response.type('json').end(content)
     }
   }
 }
