@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite'
 
-import { formatServings } from '../../domain/recipe/servings'
+import { formatYield } from '../../domain/recipe/recipeYield'
 import { useRecipeView } from '../../hooks/recipe/useRecipeView'
 import { useBreakpoints } from '../../style/useBreakpoints'
 import DraftPhotos from '../photos/DraftPhotos'
@@ -15,7 +15,7 @@ function DraftPreview({ draft, parsedRecipe }) {
   const recipeView = useRecipeView(parsedRecipe, parsedRecipe.servings)
   return (
     <>
-      <PartHeader title={parsedRecipe.title} caption={formatServings(parsedRecipe.servings)} />
+      <PartHeader title={parsedRecipe.title} caption={formatYield(parsedRecipe, parsedRecipe.servings)} />
       <RecipeFacts parsedRecipe={parsedRecipe} />
       <RecipeBody parsedRecipe={parsedRecipe} hasColumns={isWide} {...recipeView} />
       <DraftPhotos draft={draft} />

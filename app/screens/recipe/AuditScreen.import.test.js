@@ -33,6 +33,12 @@ test("the preview says that unplaced lines are in the author's notes", async () 
   expect(screen.getByText('Nan used lard')).toBeOnTheScreen()
 })
 
+test('the preview shows the yield in its own word', async () => {
+  await openImport({ servings: 12, yieldText: 'Makes 12 pancakes' })
+
+  expect(screen.getByText('12 pancakes')).toBeOnTheScreen()
+})
+
 test('a missing title and servings are entered in the preview', async () => {
   await openImport({ title: '', servings: null })
 

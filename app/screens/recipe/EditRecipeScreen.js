@@ -83,18 +83,20 @@ function EditRecipeScreen({ navigation, route }) {
     >
       <View style={[styles.body, isWide && styles.columns]}>
         <DraftPhotoPanel draft={draft} />
-        <ScrollBody style={styles.body} ref={scrollViewRef}>
-          <SourceTextRow draft={draft} />
-          <UnplacedLinesNotice draft={draft} />
-          <RecipeFields
-            draft={draft}
-            getValidationProps={path => ({ error: errors[path], ref: getFieldRef(path) })}
-            target={target}
-            onChangeForm={changeForm}
-            onChangeDraft={changeDraft}
-          />
-          <DraftPhotos draft={draft} />
-        </ScrollBody>
+        <View style={styles.body}>
+          <ScrollBody ref={scrollViewRef}>
+            <SourceTextRow draft={draft} />
+            <UnplacedLinesNotice draft={draft} />
+            <RecipeFields
+              draft={draft}
+              getValidationProps={path => ({ error: errors[path], ref: getFieldRef(path) })}
+              target={target}
+              onChangeForm={changeForm}
+              onChangeDraft={changeDraft}
+            />
+            <DraftPhotos draft={draft} />
+          </ScrollBody>
+        </View>
       </View>
     </Screen>
   )
