@@ -1,15 +1,29 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 
 import { MAX_NOTE_LENGTH } from '../../domain/features/planner/meals'
 import TextField from '../core/TextField'
 
-/** Calls `onChange` for each keystroke, so leaving the screen loses nothing. It resolves to true once stored. */
+/**
+ * Saves as the cook types, so leaving the screen loses nothing. Keystrokes during a save share the next one. `onChange`
+ * resolves to whether it stored the text.
+ */
 export default function MealNoteField({ note, isReadOnly, onChange }) {
   const [unsavedNote, setUnsavedNote] = useState(null)
+  const pendingTextRef = useRef(null)
 
-  async function changeNote(text) {
+  async function savePendingText() {
+    const text = pendingTextRef.current
+    const isSaved = await onChange(text)
+    if (pendingTextRef.current !== text) return savePendingText()
+    pendingTextRef.current = null
+    if (isSaved) setUnsavedNote(null)
+  }
+
+  function changeNote(text) {
+    const isSaving = pendingTextRef.current !== null
+    pendingTextRef.current = text
     setUnsavedNote(text)
-    if (await onChange(text)) setUnsavedNote(latestText => (latestText === text ? null : latestText))
+    if (!isSaving) savePendingText()
   }
 
   return (

@@ -7,7 +7,9 @@ import Text from '../core/Text'
 
 function WeekTitle() {
   const { clockStore, plannerStore } = useStores()
-  const { weekStart, currentWeekStart } = plannerStore
+  const { currentWeekStart } = plannerStore
+  // The loaded week, whose days are showing.
+  const { weekStart } = plannerStore.week
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE }
   return (
     <>

@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 
 import { loadDinner, planDinner } from '../../../test/meals'
 import { RAMEN } from '../../../test/multiPartRecipe'
@@ -54,6 +54,16 @@ test('"A week later" names the dinner that it would exchange dates with', async 
 
   const option = await screen.findByRole('button', { name: /^A week later/ })
   expect(within(option).getByText('Trades places with Fish pie')).toBeOnTheScreen()
+})
+
+test('a note that is typed faster than it is stored is stored whole', async () => {
+  await pressButton(/^Pancakes/)
+  const field = await screen.findByLabelText('Note')
+
+  for (const text of ['O', 'Ou', 'Out']) fireEvent.changeText(field, text)
+
+  await waitFor(async () => expect((await loadDinner(stores, today)).note).toBe('Out'))
+  expect(field).toHaveDisplayValue('Out')
 })
 
 test('a planned recipe opens at the planned servings', async () => {
