@@ -3,9 +3,11 @@ import { getTermsBefore } from '../../text/tokenQueries'
 import {
   CLAUSE_STARTERS,
   COOKING_VERBS,
+  DETERMINERS,
   HANDLING_VERBS,
   LABEL_OVERRIDES,
   NOUN_FOLLOWERS,
+  PROCESS_NOUNS,
   PROCESS_VERBS,
 } from './timerWords'
 
@@ -28,14 +30,19 @@ function startsClause(previousTerm) {
   return previousTerm === undefined || CLAUSE_STARTERS.has(previousTerm) || previousTerm.endsWith('ly')
 }
 
+/** Whether one of PROCESS_VERBS names a thing here, and not a process. */
+function isUsedAsName(term, previousTerm, nextTerm) {
+  return PROCESS_VERBS.has(term) && !PROCESS_NOUNS.has(term) && (DETERMINERS.has(previousTerm) || nextTerm === 'mixer')
+}
+
 function matchMainVerb(term, previousTerm, nextTerm) {
   if (previousTerm === 'continue' || previousTerm === 'keep') return findBaseVerb(term)
-  if (PROCESS_VERBS.has(term)) return previousTerm === 'the' ? undefined : term
+  if (PROCESS_VERBS.has(term)) return isUsedAsName(term, previousTerm, nextTerm) ? undefined : term
   return COOKING_VERBS.has(term) && startsClause(previousTerm) && !NOUN_FOLLOWERS.has(nextTerm) ? term : undefined
 }
 
-function matchLocation(term) {
-  return LABEL_OVERRIDES.has(term) ? term : undefined
+function matchLocation(term, previousTerm, nextTerm) {
+  return LABEL_OVERRIDES.has(term) && !isUsedAsName(term, previousTerm, nextTerm) ? term : undefined
 }
 
 function matchClauseVerb(term, previousTerm) {

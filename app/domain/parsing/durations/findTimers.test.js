@@ -67,3 +67,11 @@ test.each([
 ])('labels the timer in %j as %s', (text, expected) => {
   expect(findTextTimers(text)[0].label).toBe(expected)
 })
+
+test.each([
+  ['Knead in a stand mixer for 8 minutes.', 'Knead'],
+  ['Work in stand mixer for 8 minutes.', 'Timer'],
+  ['Hold at a simmer for 8 minutes.', 'Simmer'],
+])('a verb that is used as a noun in %j gives the label %s', (text, label) => {
+  expect(findTextTimers(text)[0].label).toBe(label)
+})

@@ -51,3 +51,9 @@ export const LABEL_OVERRIDES = new Map(
 
 /** After a cooking verb, these show that it is part of a name: "brown sugar", "cream cheese", "warm water". */
 export const NOUN_FOLLOWERS = createWordSet('cheese ingredients rice sugar water')
+
+/** After one of these, a verb is a noun: "the rest", "a stand mixer". */
+export const DETERMINERS = createWordSet('a an the your')
+
+/** Nouns that still name the timed process: "bring to a boil". */
+export const PROCESS_NOUNS = createWordSet('boil simmer')
