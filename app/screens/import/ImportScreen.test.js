@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { createImportResult, INGREDIENT_LIST, PAGE_URL, PLAIN_RECIPE } from '../../../test/imports'
 import { pressButton } from '../../../test/pressButton'
 import { renderApp } from '../../../test/renderApp'
+import { completeSignInScreen } from '../../../test/signInScreen'
 import { createTestStores, enableAssistant, saveRecipe, signIn } from '../../../test/testStores'
 import { ApiError } from '../../api/ApiError'
 import { MAX_TEXT_LENGTH } from '../../domain/features/import/splitRecipeText'
@@ -104,6 +105,31 @@ test('an import that ends beneath a later share becomes a draft without taking t
   expect(await findHeading('Crepes')).toBeOnTheScreen()
   await pressButton('Back')
   expect(screen.getByText('2 unfinished drafts')).toBeOnTheScreen()
+})
+
+describe('a refused import', () => {
+  test('resumes after signing in again', async () => {
+    postImport.mockRejectedValueOnce(new ApiError('unauthorized', { status: 401, message: 'Refused.' }))
+    await sendShare(PAGE_URL)
+    await act(() => stores.accountStore.expireSession(stores.accountStore.token))
+
+    await pressButton('Sign in again')
+    await completeSignInScreen(stores)
+
+    expect(await findHeading('Pancakes')).toBeOnTheScreen()
+  })
+
+  test('loses its error after a purchase', async () => {
+    postImport.mockRejectedValueOnce(new ApiError('premium_required', { status: 403, message: 'Refused.' }))
+    await sendShare(PAGE_URL)
+    await screen.findByRole('button', { name: /^Restore/ })
+    await pressButton('Close')
+    await screen.findByText('Refused.')
+
+    await act(() => stores.accountStore.setEntitlement({ plan: 'premium', expiresAt: null }))
+
+    await waitFor(() => expect(screen.queryByText('Refused.')).toBeNull())
+  })
 })
 
 test('a page without a recipe can still become a draft', async () => {
