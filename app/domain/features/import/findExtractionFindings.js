@@ -65,7 +65,6 @@ function findUnreadableLines(recipe) {
     .map(({ text, location }) => ({
       type: 'other',
       key: `other:unreadable:${text}`,
-      needsManualFix: true,
       message: 'The assistant couldn’t read part of this, and allergy checks can’t see it. Check the photo.',
       lineLabel: location.field === 'steps' ? 'A step' : text,
       lineText: text,
