@@ -1,4 +1,5 @@
 import { groupByKeys } from '../../lib/collections'
+import { isOneEditApart } from '../text/isOneEditApart'
 import { isInRange } from '../text/tokenQueries'
 import { getFoodByName, listFoodNames } from './foodTable'
 import { ALLERGEN_NAMES, CORRECT_SPELLINGS } from './spellingWords'
@@ -14,16 +15,6 @@ const MAX_TOKEN_COUNT = 12
 const allergenNamesByInitial = groupByKeys(ALLERGEN_NAMES, name => [name[0]])
 
 let foodNamesByInitial = null
-
-/** Whether one deletion, insertion, substitution or transposition turns `word` into `name`. */
-function isOneEditApart(word, name) {
-  if (Math.abs(word.length - name.length) > 1 || word === name) return false
-  let offset = 0
-  while (word[offset] === name[offset]) offset++
-  const isTransposed = word[offset] === name[offset + 1] && word[offset + 1] === name[offset]
-  const hasSameSuffix = (wordSkip, nameSkip) => word.slice(offset + wordSkip) === name.slice(offset + nameSkip)
-  return hasSameSuffix(1, 0) || hasSameSuffix(0, 1) || hasSameSuffix(1, 1) || (isTransposed && hasSameSuffix(2, 2))
-}
 
 /** The whole lexicon is searched only in a line with no known food. */
 function getCandidateNames({ normalized, lemma }, hasKnownFood) {

@@ -19,6 +19,9 @@ const SYMBOL = /[^\s\p{Cf}\ufe0f]/u
 const TOKEN = new RegExp(`(${WORD.source})|(${NUMBER.source})|${SYMBOL.source}`, 'gu')
 
 const SYMBOL_VARIANTS = { '‐': '-', '‑': '-', '−': '-', '⁄': '/', '∕': '/', º: '°', '˚': '°' }
+/** Latin letters that Unicode does not decompose, as people type them without the key. */
+const LETTER_VARIANTS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd', þ: 'th', ħ: 'h', ı: 'i' }
+const VARIANT_LETTER = new RegExp(`[${Object.keys(LETTER_VARIANTS).join('')}]`, 'g')
 const MAX_CACHE_SIZE = 20000
 
 const wordFormCache = new Map()
@@ -30,6 +33,7 @@ function getWordForms(word) {
       .normalize('NFKD')
       .replace(/[\p{M}\p{Cf}'’]/gu, '')
       .toLowerCase()
+      .replace(VARIANT_LETTER, letter => LETTER_VARIANTS[letter])
     forms = { normalized, lemma: singularizeWord(normalized) }
     if (wordFormCache.size >= MAX_CACHE_SIZE) wordFormCache.clear()
     wordFormCache.set(word, forms)

@@ -12,6 +12,11 @@ function matchesQuery(terms, query) {
 test.each([
   ['jalapeno', 'Jalapeños'],
   ['JALAPEN\u0303O', 'jalapeno poppers'],
+  ['smorrebrod', 'Smørrebrød'],
+  ['weisswurst', 'Weißwurst'],
+  ['Weißwurst', 'WEISSWURST'],
+  ['boeuf', 'Bœuf bourguignon'],
+  ['golabki', 'Gołąbki'],
   ['jalap', 'Jalapeños'],
   ['anchovies', 'Anchovy toast'],
   ['anchovy', 'Anchovies'],
