@@ -26,6 +26,7 @@ const FEATURE_ORDER = [
   'audit',
   'taste',
   'variants',
+  'pantry',
   'library',
   'cooking',
   'timeline',

@@ -136,5 +136,13 @@ export const TRAITS = {
       plant_protein, seed, snack, spread, vegetable`,
     foods: `breadcrumb, butter, cocoa, creme fraiche, lard, margarine, shortening, sour cream, sugar, yogurt`,
   },
+  /** A cook who has its parent does not thereby have it, nor the reverse: bacon and pork, scallions and onions. */
+  stockedSeparately: {
+    foods: `bacon, ham, pancetta, guanciale, sausage, salt pork, pork rind, spam, corned beef, pastrami, bresaola, veal,
+      oxtail, bone marrow, chicken liver, anchovy, smoked salmon, scallion, shallot, hominy, baked bean, refried bean,
+      cottage cheese, ricotta, mascarpone, paneer, halloumi, creme fraiche, clotted cream, milk powder, kefir, ghee,
+      brown sugar, powdered sugar, vital wheat gluten, puffed rice, sesame oil, coconut oil, truffle oil, chile oil,
+      crouton, flatbread, bun, bagel, naan, english muffin, cornbread, banana bread`,
+  },
   usuallyFresh: { foods: 'chervil, chive, cilantro, fennel frond, lemongrass, mint, parsley, thai basil' },
 }
