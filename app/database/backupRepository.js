@@ -1,4 +1,5 @@
 import { buildRecipeSummary } from '../domain/features/library/recipeSummary'
+import { buildNoteTerms } from '../domain/features/search/searchTerms'
 import { parseRecipe } from '../domain/recipe/parseRecipe'
 import { SECTION_TABLES } from './backupTables'
 import { insertRecipePhotos } from './photoRepository'
@@ -83,7 +84,8 @@ export async function mergeRecipes(transaction, { recipes, newRecipes }) {
   const parsedVariants = newVariants.map(variant => ({ ...variant, parsedRecipe: parseRecipe(variant.recipeText) }))
   const recipeRows = newRecipes.map(({ variants, findings, photoIds, ...fields }) => {
     const currentVariant = parsedVariants.find(variant => variant.id === fields.currentVariantId)
-    return { ...fields, photoId: photoIds[0], ...buildRecipeSummary(currentVariant, fields.tagEdits) }
+    const summary = buildRecipeSummary(currentVariant, fields.tagEdits)
+    return { ...fields, photoId: photoIds[0], noteTerms: buildNoteTerms(fields.notes), ...summary }
   })
   await insertRows(transaction, 'recipes', recipeRows)
   await insertVariants(transaction, parsedVariants)

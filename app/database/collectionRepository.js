@@ -1,4 +1,4 @@
-import { insertRows } from './rows'
+import { deleteRow, insertRows, updateRow } from './rows'
 
 /** @typedef {{ id: string, name: string, createdAt: string }} Collection */
 
@@ -28,4 +28,44 @@ export async function listCollectionRecipeIds(database, collectionId) {
     [collectionId],
   )
   return rows.map(row => row.recipeId)
+}
+
+/**
+ * @returns {Promise<(Collection & { recipeCount: number, selectedCount: number })[]>} Sorted by name. The counts leave
+ *   out deleted recipes, and `selectedCount` counts only `selectedRecipeIds`.
+ */
+export function listCountedCollections(database, selectedRecipeIds = []) {
+  return database.getAll(
+    `SELECT id, name, createdAt, count(recipeId) AS recipeCount,
+       count(*) FILTER (WHERE recipeId IN (SELECT value FROM json_each(?))) AS selectedCount
+     FROM collections LEFT JOIN collectionRecipes
+       ON collectionId = id AND recipeId NOT IN (SELECT id FROM recipes WHERE deletedAt IS NOT NULL)
+     GROUP BY id ORDER BY name COLLATE NOCASE`,
+    [JSON.stringify(selectedRecipeIds)],
+  )
+}
+
+export function renameCollection(database, collectionId, name) {
+  return updateRow(database, 'collections', collectionId, { name })
+}
+
+/** Its recipes stay. */
+export function deleteCollection(database, collectionId) {
+  return deleteRow(database, 'collections', collectionId)
+}
+
+/** Skips the `recipeIds` that are in the collection already, or no longer stored. */
+export function addCollectionRecipes(database, collectionId, recipeIds) {
+  return database.runStatement(
+    `INSERT OR IGNORE INTO collectionRecipes (collectionId, recipeId)
+     SELECT ?, id FROM (SELECT value AS id FROM json_each(?)) CROSS JOIN recipes USING (id)`,
+    [collectionId, JSON.stringify(recipeIds)],
+  )
+}
+
+export function deleteCollectionRecipes(database, collectionId, recipeIds) {
+  return database.runStatement(
+    'DELETE FROM collectionRecipes WHERE collectionId = ? AND recipeId IN (SELECT value FROM json_each(?))',
+    [collectionId, JSON.stringify(recipeIds)],
+  )
 }

@@ -1,4 +1,5 @@
 import { buildRecipeSummary } from '../domain/features/library/recipeSummary'
+import { buildNoteTerms } from '../domain/features/search/searchTerms'
 import { insertCollectionRecipes } from './collectionRepository'
 import { insertRecipePhotos } from './photoRepository'
 import { deleteRow, insertRows, parseJsonColumns, updateRow } from './rows'
@@ -71,6 +72,7 @@ function toRecipeRow({ variant, tagEdits, notes = '', photoIds = [], isFavorite 
     createdAt: variant.createdAt,
     updatedAt: variant.createdAt,
     notes,
+    noteTerms: buildNoteTerms(notes),
     photoId: photoIds[0],
     isFavorite,
     rating,
@@ -104,12 +106,27 @@ export function setCurrentVariant(database, variant, tagEdits) {
   return updateRecipe(database, variant.recipeId, buildRecipeSummary(variant, tagEdits))
 }
 
+/** Keeps the search index current if `fields` has `notes`. */
 export function updateRecipe(database, recipeId, fields) {
-  return updateRow(database, 'recipes', recipeId, fields)
+  const noteIndex = fields.notes !== undefined && { noteTerms: buildNoteTerms(fields.notes) }
+  return updateRow(database, 'recipes', recipeId, { ...fields, ...noteIndex })
 }
 
-export async function listDeletedRecipeIds(database) {
-  const rows = await database.getAll('SELECT id FROM recipes WHERE deletedAt IS NOT NULL')
+/** A null `deletedAt` restores the recipes. */
+export function setDeletedAt(database, recipeIds, deletedAt) {
+  return database.runStatement('UPDATE recipes SET deletedAt = ? WHERE id IN (SELECT value FROM json_each(?))', [
+    deletedAt,
+    JSON.stringify(recipeIds),
+  ])
+}
+
+/** Lists the recipes that await their purge, and those of `knownIds` that have been purged. */
+export async function listDeletedRecipeIds(database, knownIds = []) {
+  const rows = await database.getAll(
+    `SELECT id FROM recipes WHERE deletedAt IS NOT NULL
+     UNION ALL SELECT value FROM json_each(?) WHERE NOT EXISTS (SELECT 1 FROM recipes WHERE recipes.id = value)`,
+    [JSON.stringify(knownIds)],
+  )
   return rows.map(row => row.id)
 }
 

@@ -1,8 +1,8 @@
 import { createTestStores, saveRecipe } from '../../test/testStores'
 import { matchRules } from '../domain/features/rules/findRuleViolations'
-import { searchRecipes } from './libraryRepository'
 import { listDinnerCandidates, listMeals } from './planRepository'
 import { updateRecipe } from './recipeRepository'
+import { searchRecipes } from './searchRepository'
 
 const RULES = [{ kind: 'allergy', subject: 'sesame', active: true }]
 const NO_STYLE = { register: null, effort: null }
@@ -19,7 +19,7 @@ beforeEach(async () => {
 })
 
 function listRecipes(rules) {
-  return searchRecipes(stores.database, { query: '', ...NO_STYLE, rules }, { limit: 10, offset: 0 })
+  return searchRecipes(stores.database, { query: '', sort: 'newest', ...NO_STYLE, rules }, { limit: 10, offset: 0 })
 }
 
 describe('a recipe that awaits re-indexing', () => {

@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native'
 import { QueryClientProvider } from '@tanstack/react-query'
 
 import { queryClient } from '../api/queryClient'
-import ToastHost from '../components/core/ToastHost'
+import DeletionToastHost from '../components/library/DeletionToastHost'
 import { ServicesContext } from '../context/ServicesContext'
 import { SheetProvider } from '../context/SheetContext'
 import { StoresContext } from '../context/StoresContext'
@@ -20,7 +20,7 @@ export default function NavigationRoot({ services, stores, children }) {
               <StackNavigator />
               {children}
             </SheetProvider>
-            <ToastHost />
+            <DeletionToastHost />
           </NavigationContainer>
         </QueryClientProvider>
       </StoresContext>

@@ -10,6 +10,14 @@ import BuildScheduleScreen from '../screens/cooking/BuildScheduleScreen'
 import CookScreen from '../screens/cooking/CookScreen'
 import ImportScreen from '../screens/import/ImportScreen'
 import SourceTextScreen from '../screens/import/SourceTextScreen'
+import AddToCollectionScreen from '../screens/library/AddToCollectionScreen'
+import CollectionRecipesScreen from '../screens/library/CollectionRecipesScreen'
+import CollectionScreen from '../screens/library/CollectionScreen'
+import CollectionsScreen from '../screens/library/CollectionsScreen'
+import EditCollectionScreen from '../screens/library/EditCollectionScreen'
+import PantryScreen from '../screens/library/PantryScreen'
+import TagRecipesScreen from '../screens/library/TagRecipesScreen'
+import TagScreen from '../screens/library/TagScreen'
 import PhotosScreen from '../screens/photos/PhotosScreen'
 import AddDishScreen from '../screens/planner/AddDishScreen'
 import MealScreen from '../screens/planner/MealScreen'
@@ -40,6 +48,15 @@ export const ROUTES = {
   Audit: { component: AuditScreen },
   ScaleByAmount: { component: ScaleByAmountScreen, options: FROM_BOTTOM },
   ScaleByPan: { component: ScaleByPanScreen, options: FROM_BOTTOM },
+
+  Collections: { component: CollectionsScreen },
+  Collection: { component: CollectionScreen },
+  EditCollection: { component: EditCollectionScreen, options: FROM_BOTTOM },
+  CollectionRecipes: { component: CollectionRecipesScreen, options: FROM_BOTTOM },
+  AddToCollection: { component: AddToCollectionScreen, options: FROM_BOTTOM },
+  Tag: { component: TagScreen },
+  TagRecipes: { component: TagRecipesScreen, options: FROM_BOTTOM },
+  Pantry: { component: PantryScreen },
 
   Cook: { component: CookScreen, options: FROM_BOTTOM },
   BuildSchedule: { component: BuildScheduleScreen },

@@ -1,11 +1,17 @@
-import { listDeletedRecipeIds, purgeRecipe, updateRecipe } from '../database/recipeRepository'
+import { makeAutoObservable, observableRef, runInAction } from 'mobx'
+import pLimit from 'p-limit'
+
+import { countVariants } from '../database/libraryRepository'
+import { listDeletedRecipeIds, purgeRecipe, setDeletedAt } from '../database/recipeRepository'
 import { UserFacingError } from '../lib/errors'
 
 export const UNDO_WINDOW_MS = 5000
 
-/** Hides a deleted recipe at once, and purges it when the undo window ends or on the next launch. */
+/** Hides deleted recipes at once, and purges them when the undo window ends or on the next launch. */
 export class DeletionStore {
-  purgeTimers = new Map()
+  /** What Undo would restore. A deletion within the undo window adds to it and restarts the window. */
+  undoableRecipeIds = []
+  purgeTimer = null
 
   /**
    * @param {object} dependencies
@@ -13,36 +19,60 @@ export class DeletionStore {
    *   hold something for a recipe outside SQLite, such as a file or a scheduled notification.
    */
   constructor({ database, services, resourceOwners }) {
+    makeAutoObservable(this, { undoableRecipeIds: observableRef, purgeTimer: false })
     this.database = database
     this.errorReporter = services.errorReporter
     this.resourceOwners = resourceOwners
+    // Keeps `undoableRecipeIds` in step with the database, so that no purge takes a recipe that is being restored.
+    this.enqueueTask = pLimit(1)
   }
 
-  async deleteRecipe(recipeId) {
-    await this.setDeletedAt(recipeId, new Date().toISOString())
-    const runPurge = () => this.purgeRecipe(recipeId).catch(this.errorReporter.reportError)
-    this.purgeTimers.set(recipeId, setTimeout(runPurge, UNDO_WINDOW_MS))
+  countVariants(recipeIds) {
+    return countVariants(this.database, recipeIds)
   }
 
-  async undoDeletion(recipeId) {
-    if (!this.purgeTimers.has(recipeId)) throw new UserFacingError("It's too late to undo that.")
-    clearTimeout(this.purgeTimers.get(recipeId))
-    await this.setDeletedAt(recipeId, null)
-    this.purgeTimers.delete(recipeId)
+  deleteRecipe(recipeId) {
+    return this.deleteRecipes([recipeId])
   }
 
-  /** Purges the recipes whose undo window was cut short by the app closing. */
+  deleteRecipes(recipeIds) {
+    return this.enqueueTask(async () => {
+      await setDeletedAt(this.database, recipeIds, new Date().toISOString())
+      const undoableRecipeIds = [...new Set([...this.undoableRecipeIds, ...recipeIds])]
+      runInAction(() => (this.undoableRecipeIds = undoableRecipeIds))
+      clearTimeout(this.purgeTimer)
+      const endWindow = () => this.endUndoWindow(undoableRecipeIds).catch(this.errorReporter.reportError)
+      this.purgeTimer = setTimeout(endWindow, UNDO_WINDOW_MS)
+    })
+  }
+
+  undoDeletion() {
+    return this.enqueueTask(async () => {
+      if (this.undoableRecipeIds.length === 0) throw new UserFacingError("It's too late to undo that.")
+      await setDeletedAt(this.database, this.undoableRecipeIds, null)
+      clearTimeout(this.purgeTimer)
+      runInAction(() => (this.undoableRecipeIds = []))
+    })
+  }
+
+  /** Does nothing to `recipeIds` if an undo or another deletion was running when their window ended. */
+  async endUndoWindow(recipeIds) {
+    await this.enqueueTask(() => {
+      if (this.undoableRecipeIds === recipeIds) runInAction(() => (this.undoableRecipeIds = []))
+    })
+    await this.purgeDeletedRecipes()
+  }
+
+  /** Purges the deleted recipes whose undo window has ended, or was cut short by the app closing. */
   async purgeDeletedRecipes() {
-    const recipeIds = await listDeletedRecipeIds(this.database)
-    for (const recipeId of recipeIds.filter(id => !this.purgeTimers.has(id))) await this.purgeRecipe(recipeId)
-  }
-
-  async setDeletedAt(recipeId, deletedAt) {
-    await updateRecipe(this.database, recipeId, { deletedAt })
+    const expiredIds = await this.enqueueTask(async () => {
+      const undoableIds = new Set(this.undoableRecipeIds)
+      return (await listDeletedRecipeIds(this.database)).filter(id => !undoableIds.has(id))
+    })
+    for (const recipeId of expiredIds) await this.purgeRecipe(recipeId)
   }
 
   async purgeRecipe(recipeId) {
-    this.purgeTimers.delete(recipeId)
     for (const owner of this.resourceOwners) await owner.releaseRecipe(recipeId)
     await purgeRecipe(this.database, recipeId)
   }

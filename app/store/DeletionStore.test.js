@@ -10,7 +10,7 @@ beforeEach(async () => {
   recipe = await saveRecipe(stores)
   await stores.draftStore.addDraft({ origin: 'editor', recipe })
   jest.useFakeTimers()
-  await stores.deletionStore.deleteRecipe(recipe.id)
+  await stores.deletionStore.deleteRecipes([recipe.id])
 })
 
 afterEach(() => jest.useRealTimers())
@@ -26,7 +26,7 @@ test('the draft of a deleted recipe is hidden at once', () => {
 test('undo restores the whole recipe for good', async () => {
   await jest.advanceTimersByTimeAsync(UNDO_WINDOW_MS - 1)
 
-  await stores.deletionStore.undoDeletion(recipe.id)
+  await stores.deletionStore.undoDeletion()
   await jest.advanceTimersByTimeAsync(UNDO_WINDOW_MS)
 
   expect(await stores.recipeStore.loadRecipe(recipe.id)).toEqual(recipe)
@@ -44,7 +44,7 @@ test.each(['recipes', 'variants', 'parts', 'ingredients', 'steps', 'drafts'])(
 test('undo after the window says that it is too late', async () => {
   await jest.advanceTimersByTimeAsync(UNDO_WINDOW_MS)
 
-  await expect(stores.deletionStore.undoDeletion(recipe.id)).rejects.toThrow('too late')
+  await expect(stores.deletionStore.undoDeletion()).rejects.toThrow('too late')
 })
 
 test('after the app is killed in the undo window, the next launch purges only that recipe', async () => {
@@ -55,4 +55,36 @@ test('after the app is killed in the undo window, the next launch purges only th
   await deletionStore.purgeDeletedRecipes()
 
   expect(await database.getAll('SELECT id FROM recipes')).toEqual([{ id: keptRecipe.id }])
+})
+
+test('a second deletion keeps the first one undoable for its own window', async () => {
+  const secondRecipe = await saveRecipe(stores, { title: 'Waffles' })
+  await jest.advanceTimersByTimeAsync(UNDO_WINDOW_MS - 1)
+  await stores.deletionStore.deleteRecipes([secondRecipe.id])
+  await jest.advanceTimersByTimeAsync(UNDO_WINDOW_MS - 1)
+
+  await stores.deletionStore.undoDeletion()
+
+  expect(await stores.recipeStore.loadRecipe(recipe.id)).toEqual(recipe)
+  expect(await stores.recipeStore.loadRecipe(secondRecipe.id)).toEqual(secondRecipe)
+})
+
+describe('a recipe that no screen has opened', () => {
+  beforeEach(async () => {
+    await stores.deletionStore.undoDeletion()
+    stores = await relaunchStores(stores)
+    await stores.deletionStore.deleteRecipes([recipe.id])
+  })
+
+  test.each([0, UNDO_WINDOW_MS])('has its draft hidden after %i ms', async delayMs => {
+    await jest.advanceTimersByTimeAsync(delayMs)
+
+    expect(stores.draftStore.storedDrafts).toEqual([])
+  })
+
+  test('has its draft again after undo', async () => {
+    await stores.deletionStore.undoDeletion()
+
+    expect(stores.draftStore.storedDrafts).toHaveLength(1)
+  })
 })

@@ -33,7 +33,7 @@ export class DraftStore {
   /** The drafts that await Save or Discard, without those of a recipe that was just deleted. */
   get storedDrafts() {
     return [...this.draftsById.values()].filter(
-      draft => this.isStored(draft.id) && this.recipeStore.recipesById.get(draft.recipeId) !== null,
+      draft => this.isStored(draft.id) && !this.recipeStore.isDeleted(draft.recipeId),
     )
   }
 

@@ -89,7 +89,7 @@ test('a food precedes the longer words that start with its name', async () => {
   await searchStore.updateFilter({ query: 'pea' })
 
   expect(searchStore.recipes).toMatchObject([
-    { title: 'Risotto', isPrefixMatch: false },
-    { title: 'Pear tart', isPrefixMatch: true },
+    { title: 'Risotto', matchType: 'content' },
+    { title: 'Pear tart', matchType: 'prefix' },
   ])
 })

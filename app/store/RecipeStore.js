@@ -1,8 +1,10 @@
-import { compareStructural, makeAutoObservable, observableShallow, runInAction } from 'mobx'
+import { compareStructural, makeAutoObservable, observableShallow, observableStruct, runInAction } from 'mobx'
 
 import { reindexStaleRecipes } from '../database/libraryRepository'
-import { listRecipeRows, setCurrentVariant, updateRecipe } from '../database/recipeRepository'
+import { listDeletedRecipeIds, listRecipeRows, setCurrentVariant, updateRecipe } from '../database/recipeRepository'
+import { listTags, updateTagEdits } from '../database/tagRepository'
 import { findVariant, listUnparsedVariants } from '../database/variantRepository'
+import { addTags, removeTag } from '../domain/features/library/tagEdits'
 import { fillChangeSummaries } from '../domain/features/variants/summarizeChanges'
 
 /** @import { Recipe } from '../database/recipeRepository' */
@@ -14,13 +16,29 @@ const REINDEX_BATCH_SIZE = 10
 export class RecipeStore {
   /** @type {Map<string, Recipe | null>} Null marks a recipe that is unknown or deleted. */
   recipesById = new Map()
+  /** Every recipe that was deleted since launch and not restored, whether or not a screen has opened it. */
+  deletedRecipeIds = new Set()
   /** The edits that are shown but not yet committed, oldest first. */
   pendingEdits = new Set()
 
   constructor({ database }) {
-    makeAutoObservable(this, { recipesById: observableShallow, pendingEdits: false })
+    makeAutoObservable(this, {
+      recipesById: observableShallow,
+      deletedRecipeIds: observableStruct,
+      pendingEdits: false,
+    })
     this.database = database
+    database.subscribe(['recipes'], () => this.loadDeletedRecipeIds())
     database.subscribe(['recipes', 'auditFindings'], () => this.loadRecipes([...this.recipesById.keys()]))
+  }
+
+  isDeleted(recipeId) {
+    return this.deletedRecipeIds.has(recipeId)
+  }
+
+  async loadDeletedRecipeIds() {
+    const recipeIds = await listDeletedRecipeIds(this.database, [...this.deletedRecipeIds])
+    runInAction(() => (this.deletedRecipeIds = new Set(recipeIds.sort())))
   }
 
   async loadRecipe(recipeId) {
@@ -98,6 +116,23 @@ export class RecipeStore {
   /** A null `rating` clears it. */
   setRating(recipeId, rating) {
     return this.updateOptimistically(recipeId, { rating })
+  }
+
+  listTags(selectedRecipeIds) {
+    return listTags(this.database, selectedRecipeIds)
+  }
+
+  /** Adds the tags in typed `text` to each of `recipeIds`. */
+  addTags(recipeIds, text) {
+    return this.database.runTransaction(transaction =>
+      updateTagEdits(transaction, recipeIds, edits => addTags(edits, text)),
+    )
+  }
+
+  removeTag(recipeIds, tag) {
+    return this.database.runTransaction(transaction =>
+      updateTagEdits(transaction, recipeIds, edits => removeTag(edits, tag)),
+    )
   }
 
   async updateOptimistically(recipeId, fields) {

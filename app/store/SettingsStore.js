@@ -1,6 +1,7 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
 import { getSettings, saveSettings } from '../database/settingsRepository'
+import { DEFAULT_SORT } from '../domain/features/library/libraryFilter'
 import { getViewSystem } from '../domain/parsing/units/unitViews'
 
 /** The answer belongs to the stored account. One that is given without an account belongs to the next sign-in. */
@@ -20,6 +21,10 @@ export class SettingsStore {
   photoUploadAccountId = null
   /** The account as last fetched, so that its entitlement holds offline. */
   account = null
+  /** A key of SORT_LABELS. */
+  librarySort = DEFAULT_SORT
+  /** Whether narrow screens show the photo grid. Wide ones always do. */
+  isLibraryGrid = false
 
   constructor({ database, services }) {
     makeAutoObservable(this, { account: observableRef })

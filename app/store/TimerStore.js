@@ -44,7 +44,7 @@ export class TimerStore {
   /** In the order started, without those of a recipe that was just deleted. */
   get timers() {
     return [...this.timersById.values()]
-      .filter(timer => this.recipeStore.recipesById.get(timer.recipeId) !== null)
+      .filter(timer => !this.recipeStore.isDeleted(timer.recipeId))
       .sort((first, second) => first.startedAt - second.startedAt)
   }
 

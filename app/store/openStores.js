@@ -8,6 +8,7 @@ import { BillingStore } from './BillingStore'
 import { ChatSession } from './ChatSession'
 import { ChatStore } from './ChatStore'
 import { ClockStore } from './ClockStore'
+import { CollectionStore } from './CollectionStore'
 import { CookingStore } from './CookingStore'
 import { CookLogStore } from './CookLogStore'
 import { DeletionStore } from './DeletionStore'
@@ -16,6 +17,7 @@ import { ImportStore } from './ImportStore'
 import { KitchenStore } from './KitchenStore'
 import { PhotoPickerStore } from './photos/PhotoPickerStore'
 import { MealStore } from './MealStore'
+import { PantryStore } from './PantryStore'
 import { PhotoStore } from './PhotoStore'
 import { PlannerStore } from './PlannerStore'
 import { RecipeStore } from './RecipeStore'
@@ -42,6 +44,7 @@ function createStores(services, database) {
   const kitchenStore = new KitchenStore({ database })
 
   const recipeStore = new RecipeStore({ database })
+  const collectionStore = new CollectionStore({ database, services })
   const photoStore = new PhotoStore({ apiClient, database, services, accountStore, settingsStore })
   const draftStore = new DraftStore({ database, services, photoStore, recipeStore, ruleStore })
 
@@ -103,6 +106,7 @@ function createStores(services, database) {
     scheduleStore,
   })
   const shoppingStore = new ShoppingStore({ database, services, clockStore, ruleStore, settingsStore })
+  const pantryStore = new PantryStore({ database, services, clockStore, recipeStore, shoppingStore })
 
   const backupStore = new BackupStore({ database, services, clockStore, ruleStore })
 
@@ -116,6 +120,7 @@ function createStores(services, database) {
     billingStore,
     chatStore,
     clockStore,
+    collectionStore,
     cookingStore,
     cookLogStore,
     deletionStore,
@@ -124,6 +129,7 @@ function createStores(services, database) {
     kitchenStore,
     photoPickerStore,
     mealStore,
+    pantryStore,
     photoStore,
     plannerStore,
     recipeStore,
@@ -143,6 +149,7 @@ async function loadStoredState(stores) {
     stores.accountStore.loadToken(),
     stores.ruleStore.loadRules(),
     stores.tasteStore.loadTastes(),
+    stores.collectionStore.loadCollections(),
     stores.photoStore.trackUnsavedPhotos(),
     stores.kitchenStore.loadKitchen(),
     stores.draftStore.loadDrafts(),

@@ -7,6 +7,7 @@ import {
 } from '../../test/releaseFixtures'
 import { countRows } from '../../test/sqliteConnection'
 import { listLegacyUploads } from '../database/photoUploadRepository'
+import { RecipeSearchStore } from './RecipeSearchStore'
 
 let stores
 
@@ -67,7 +68,29 @@ describe.each([
   })
 
   test('tags', async () => {
-    expect((await loadRecipe('pancakes')).tags).toEqual(expect.arrayContaining(['favorite', 'sunday']))
+    expect((await loadRecipe('pancakes')).tags).toContain('sunday')
+  })
+
+  test('the tag "favorite", as a favorite', async () => {
+    const { isFavorite, tags, tagEdits } = await loadRecipe('pancakes')
+
+    expect(isFavorite).toBe(true)
+    expect([...tags, ...tagEdits.added]).not.toContain('favorite')
+    expect((await loadRecipe('ramen')).isFavorite).toBe(false)
+  })
+
+  test.each([
+    { query: 'batter' },
+    { query: 'example.com' },
+    { query: 'pancaeks' },
+    { maxMinutes: 15, register: 'diner' },
+  ])('a recipe that the Library finds by %j after re-indexing', async filter => {
+    await stores.recipeStore.reindexRecipes()
+    const searchStore = new RecipeSearchStore(stores)
+
+    await searchStore.updateFilter(filter)
+
+    expect(searchStore.recipes).toMatchObject([{ id: FIXTURE_IDS.pancakes }])
   })
 
   test('dismissed findings', async () => {

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native'
+import { useEffect, useState } from 'react'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast from 'react-native-toast-message'
@@ -8,22 +9,15 @@ import { radii, sizes, spacing } from '../../style/tokens'
 import Text from './Text'
 import Touchable from './Touchable'
 
-function ToastNotice({ isVisible, text1: message, props: { action }, hide }) {
+function ToastNotice({ message, action }) {
   const styles = useStyles()
-  if (!isVisible) return null
-
-  function handleActionPress() {
-    hide()
-    action.onPress()
-  }
-
   return (
     <View role='status' style={styles.toast}>
       <Text color='textInverse' style={styles.message}>
         {message}
       </Text>
       {action && (
-        <Touchable onPress={handleActionPress} style={styles.action}>
+        <Touchable onPress={action.onPress} style={styles.action}>
           <Text isBold color='accentInverse'>
             {action.label}
           </Text>
@@ -33,13 +27,33 @@ function ToastNotice({ isVisible, text1: message, props: { action }, hide }) {
   )
 }
 
-const TOAST_CONFIG = { notice: props => <ToastNotice {...props} /> }
+function TimedNotice({ isVisible, text1: message, props: { action }, hide }) {
+  if (!isVisible) return null
+
+  function handleActionPress() {
+    hide()
+    action.onPress()
+  }
+
+  return <ToastNotice message={message} action={action && { ...action, onPress: handleActionPress }} />
+}
+
+const TOAST_CONFIG = { notice: props => <TimedNotice {...props} /> }
 
 // Clears the tab bar and a footer or composer above it.
 const BOTTOM_OFFSET = sizes.tabBar + sizes.control + 3 * spacing.md
 
-export default function ToastHost() {
+/** No toast replaces `pinnedNotice`, a `{ message, action }`: they show above it. */
+export default function ToastHost({ pinnedNotice }) {
+  const styles = useStyles()
   const insets = useSafeAreaInsets()
+  const [pinnedHeight, setPinnedHeight] = useState(0)
+  const bottom = insets.bottom + BOTTOM_OFFSET
+  const pinnedMessage = pinnedNotice?.message
+
+  useEffect(() => {
+    if (pinnedMessage) AccessibilityInfo.announceForAccessibility(pinnedMessage)
+  }, [pinnedMessage])
 
   // Toast's own `avoidKeyboard` does nothing on Android, and on iOS covers a footer that is above the keyboard.
   return (
@@ -48,10 +62,15 @@ export default function ToastHost() {
       pointerEvents='box-none'
       style={StyleSheet.absoluteFill}
     >
+      {pinnedNotice && (
+        <View style={[styles.pinned, { bottom }]} onLayout={event => setPinnedHeight(event.nativeEvent.layout.height)}>
+          <ToastNotice {...pinnedNotice} />
+        </View>
+      )}
       <Toast
         config={TOAST_CONFIG}
         position='bottom'
-        bottomOffset={insets.bottom + BOTTOM_OFFSET}
+        bottomOffset={pinnedNotice ? bottom + pinnedHeight + spacing.sm : bottom}
         avoidKeyboard={false}
       />
     </KeyboardStickyView>
@@ -59,6 +78,7 @@ export default function ToastHost() {
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
+  pinned: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',

@@ -1,41 +1,111 @@
-import { observer } from 'mobx-react-lite'
+import { memo } from 'react'
 import { View } from 'react-native'
 
 import { matchRules } from '../../domain/features/rules/findRuleViolations'
+import { formatRecipeTime } from '../../domain/recipe/recipeTime'
+import { EFFORT_LABELS } from '../../domain/recipe/styles'
 import { createStyles } from '../../style/createStyles'
 import { radii, spacing } from '../../style/tokens'
+import { useBreakpoints } from '../../style/useBreakpoints'
+import Icon from '../core/Icon'
+import Span from '../core/Span'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 import RecipeThumbnail from '../photos/RecipeThumbnail'
-import RecipeLabels from '../recipe/RecipeLabels'
 import ViolationSummary from '../rules/ViolationSummary'
+import RegisterBadge from '../style/RegisterBadge'
+import RecipeMarks from './RecipeMarks'
 
-/** `recipe` is a row from searchRecipes. */
-function RecipeRow({ recipe, rules, onSelect }) {
+const CARD_ICON_SIZE = 52
+
+function CardPhoto({ recipe }) {
   const styles = useStyles()
+  const aspectRatio = useBreakpoints().isShort ? 9 / 4 : 4 / 3
+  return <RecipeThumbnail recipe={recipe} iconSize={CARD_ICON_SIZE} style={[styles.cardPhoto, { aspectRatio }]} />
+}
+
+/**
+ * A recipe summary as a row, or with `isCard` as a cell of the photo grid. It is a checkbox when `isSelected` is given.
+ * `caption` follows its labels.
+ */
+function RecipeRow({ recipe, rules, isCard = false, isSelected, caption, onPress, onLongPress }) {
+  const styles = useStyles()
+  const isSelectable = isSelected !== undefined
+  const labels = [EFFORT_LABELS[recipe.effort], ...recipe.tags].filter(Boolean).join(' · ')
+  const badge = <RegisterBadge register={recipe.register} />
   return (
-    <Touchable onPress={() => onSelect(recipe)} style={styles.row}>
-      <RecipeThumbnail recipe={recipe} />
-      <View style={styles.texts}>
+    <Touchable
+      role={isSelectable ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      onPress={() => onPress(recipe)}
+      onLongPress={onLongPress && (() => onLongPress(recipe))}
+      style={[styles.container, !isCard && styles.row, isSelected && styles.selected]}
+    >
+      {isCard ? <CardPhoto recipe={recipe} /> : <RecipeThumbnail recipe={recipe} />}
+      <View style={isCard ? styles.cardTexts : styles.rowTexts}>
         <Text numberOfLines={2}>{recipe.title}</Text>
-        <RecipeLabels register={recipe.register} effort={recipe.effort} tags={recipe.tags} numberOfLines={1} />
+        <View style={styles.labels}>
+          {!isCard && badge}
+          <Text variant='caption' color='textMuted' numberOfLines={1} style={styles.labelText}>
+            {recipe.time && <Span color='text'>{formatRecipeTime(recipe.time)}</Span>}
+            {recipe.time && labels ? ` · ${labels}` : labels}
+          </Text>
+          <RecipeMarks isFavorite={recipe.isFavorite} rating={recipe.rating} />
+        </View>
+        {caption && (
+          <Text variant='caption' color='textMuted'>
+            {caption}
+          </Text>
+        )}
         <ViolationSummary violations={matchRules(recipe.foodScan, rules)} />
       </View>
+      {isCard && <View style={styles.cardBadge}>{badge}</View>}
+      {isSelectable && (
+        <View style={isCard && styles.cardCheck}>
+          <Icon
+            name={isSelected ? 'check-circle' : 'circle-outline'}
+            color={isSelected ? 'accent' : 'textMuted'}
+            size={24}
+          />
+        </View>
+      )}
     </Touchable>
   )
 }
 
-export default observer(RecipeRow)
+export default memo(RecipeRow)
+
+const BORDER_WIDTH = 2
 
 const useStyles = createStyles(({ colors }) => ({
+  container: {
+    flexGrow: 1,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.surface,
+    borderRadius: radii.surface,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.accent },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    marginBottom: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radii.surface,
-    backgroundColor: colors.surface,
+    padding: spacing.sm - BORDER_WIDTH,
+    paddingRight: spacing.sm,
   },
-  texts: { flex: 1, gap: spacing.xs },
+  rowTexts: { flex: 1, gap: 2 },
+  // The badge takes a line of its own where it would leave too little room for the time.
+  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  labelText: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  cardPhoto: { width: '100%', borderRadius: radii.surface - BORDER_WIDTH },
+  cardTexts: { gap: 2, padding: spacing.sm - BORDER_WIDTH },
+  cardBadge: { position: 'absolute', top: spacing.sm, left: spacing.sm, maxWidth: '72%' },
+  cardCheck: {
+    position: 'absolute',
+    top: spacing.xs,
+    right: spacing.xs,
+    padding: 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.raised,
+  },
 }))

@@ -8,7 +8,7 @@ const DEBOUNCE_MS = 100
 const MAX_QUERY_LENGTH = 200
 
 /** Holds the typed text itself and reports it once typing pauses. Change its `key` to clear it. */
-export default function SearchField({ onSearch }) {
+export default function SearchField({ onSearch, style }) {
   const [text, setText] = useState('')
   const searchDebounced = useMemo(() => debounce(onSearch, DEBOUNCE_MS), [onSearch])
   useEffect(() => searchDebounced.cancel, [searchDebounced])
@@ -22,11 +22,12 @@ export default function SearchField({ onSearch }) {
     <TextField
       isLabelHidden
       label='Search recipes'
-      placeholder='Search dishes, ingredients, tags'
+      placeholder='Dish, ingredient or tag'
       icon='magnify'
       returnKeyType='search'
       autoCorrect={false}
       maxLength={MAX_QUERY_LENGTH}
+      style={style}
       value={text}
       onChangeText={changeText}
       action={text !== '' && <IconButton icon='close' label='Clear search' onPress={() => changeText('')} />}

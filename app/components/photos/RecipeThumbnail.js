@@ -4,13 +4,22 @@ import { radii, sizes } from '../../style/tokens'
 import RegisterTile from '../style/RegisterTile'
 import PhotoImage from './PhotoImage'
 
-export default function RecipeThumbnail({ recipe }) {
+/** `style` replaces the size and shape of a thumbnail. `iconSize` is for a recipe without a photo. */
+export default function RecipeThumbnail({ recipe, iconSize, style = styles.image }) {
   return (
     <PhotoImage
       photoId={recipe.photoId}
-      fallback={<RegisterTile register={recipe.register} kind={recipe.kind} />}
+      fallback={
+        <RegisterTile
+          register={recipe.register}
+          kind={recipe.kind}
+          tags={recipe.tags}
+          iconSize={iconSize}
+          style={style}
+        />
+      }
       enforceEarlyResizing
-      style={styles.image}
+      style={style}
     />
   )
 }

@@ -10,7 +10,7 @@ export default function FavoriteButton({ recipe }) {
     <IconButton
       role='checkbox'
       aria-checked={isFavorite}
-      label='Favourite'
+      label='Favorite'
       icon={isFavorite ? 'heart' : 'heart-outline'}
       color={isFavorite ? 'accent' : 'textMuted'}
       onPress={() => recipeStore.setFavorite(id, !isFavorite).catch(handleError)}

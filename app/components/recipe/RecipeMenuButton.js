@@ -3,28 +3,31 @@ import { useNavigation } from '@react-navigation/native'
 import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
 import { useAction } from '../../hooks/core/useAction'
-import { useUndoToast } from '../../hooks/core/useUndoToast'
+import { useDeleteRecipes } from '../../hooks/library/useDeleteRecipes'
 import ChoiceSheet from '../core/ChoiceSheet'
 import IconButton from '../core/IconButton'
 
 export default function RecipeMenuButton({ recipe }) {
-  const { deletionStore, draftStore } = useStores()
+  const { draftStore } = useStores()
   const navigation = useNavigation()
   const openSheet = useSheet()
-  const showUndoToast = useUndoToast()
+  const deleteRecipes = useDeleteRecipes()
 
   function checkRecipe() {
     navigation.navigate('Audit', { draftId: draftStore.startChecking(recipe) })
   }
 
-  async function deleteRecipe() {
-    navigation.popToTop()
-    await deletionStore.deleteRecipe(recipe.id)
-    showUndoToast('Recipe deleted', () => deletionStore.undoDeletion(recipe.id))
+  function deleteRecipe() {
+    return deleteRecipes([recipe.id], navigation.goBack)
   }
 
   const openMenu = useAction(async () => {
     const options = [
+      {
+        icon: 'folder-plus-outline',
+        title: 'Add to collection',
+        value: () => navigation.navigate('AddToCollection', { recipeIds: [recipe.id] }),
+      },
       {
         icon: 'clipboard-check-outline',
         title: 'Check',

@@ -34,6 +34,8 @@ const EXCLUDED_TABLES = [
   // These stand for notifications and calendar events on one phone.
   'timers',
   'schedules',
+  // Derived from the recipes.
+  'vocabulary',
   // Transfer queues.
   'photoUploads',
   'photoDownloads',

@@ -2,16 +2,26 @@ import DishesInProgress from '../../components/cooking/DishesInProgress'
 import Button from '../../components/core/Button'
 import ButtonRow from '../../components/core/ButtonRow'
 import EmptyState from '../../components/core/EmptyState'
+import IconButton from '../../components/core/IconButton'
 import Logo from '../../components/core/Logo'
-import Screen from '../../components/core/Screen'
 import LibraryTransferRows from '../../components/import/LibraryTransferRows'
 import PendingImports from '../../components/import/PendingImports'
-import RecipeBrowser from '../../components/library/RecipeBrowser'
+import SelectableRecipeScreen from '../../components/library/SelectableRecipeScreen'
 import UnfinishedDrafts from '../../components/library/UnfinishedDrafts'
+import { useStores } from '../../context/StoresContext'
 import { useNewRecipe } from '../../hooks/drafts/useNewRecipe'
 
 export default function LibraryScreen({ navigation }) {
+  const { pantryStore } = useStores()
   const openNewRecipe = useNewRecipe()
+
+  function openPantry(query) {
+    if (query) {
+      pantryStore.clearFoods()
+      pantryStore.addFoods(query)
+    }
+    navigation.navigate('Pantry')
+  }
 
   const banners = (
     <>
@@ -36,12 +46,18 @@ export default function LibraryScreen({ navigation }) {
   )
 
   return (
-    <Screen title={<Logo />}>
-      <RecipeBrowser
-        header={banners}
-        emptyState={emptyState}
-        onSelect={recipe => navigation.navigate('RecipeDetail', { recipeId: recipe.id })}
-      />
-    </Screen>
+    <SelectableRecipeScreen
+      title={<Logo />}
+      listActions={
+        <IconButton
+          icon='folder-multiple-outline'
+          label='Collections and tags'
+          onPress={() => navigation.navigate('Collections')}
+        />
+      }
+      banners={banners}
+      emptyState={emptyState}
+      onOpenPantry={openPantry}
+    />
   )
 }

@@ -69,7 +69,7 @@ test('opens the text that the recipe was imported from', async () => {
 test('the heart is stored', async () => {
   await openRecipe()
 
-  await user.press(screen.getByRole('checkbox', { name: 'Favourite' }))
+  await user.press(screen.getByRole('checkbox', { name: 'Favorite' }))
 
   expect((await loadStoredRecipe()).isFavorite).toBe(true)
 })

@@ -53,6 +53,19 @@ function listPurchases({ id, planEntryId, recipeId, text, servings, baseServings
   return [{ id, batchId: 'version1', ...line, status: 'checked', date: null }]
 }
 
+const FAVORITE_TAGS = ['favorite', 'favourite']
+
+/** Version 1.0 imported another app's favorites as a tag. Migration 16 converts the stored ones. */
+function convertFavoriteTag({ tagEdits }) {
+  if (!Array.isArray(tagEdits?.added)) return {}
+  const added = tagEdits.added.filter(tag => !FAVORITE_TAGS.includes(tag))
+  return { tagEdits: { ...tagEdits, added }, isFavorite: added.length < tagEdits.added.length }
+}
+
+function upgradeRecipe(recipe, photoIds) {
+  return { ...recipe, ...convertFavoriteTag(recipe), photoIds: photoIds.has(recipe.id) ? [recipe.id] : [] }
+}
+
 /**
  * By current section. One that is not listed is read unchanged, and is empty if format 1 lacked it.
  * `sourceName` is the format 1 section to read, if it is another one. `upgradeRecord` gets an unvalidated object and
@@ -67,9 +80,7 @@ const UPGRADES = {
   typedItems: { sourceName: 'shoppingLines', upgradeRecord: line => (line.recipeId ? [] : line) },
   people: { sourceName: 'rules', upgradeRecord: listMembers },
   rules: { upgradeRecord: rule => ({ ...rule, personId: getMemberId(rule) }) },
-  recipes: {
-    upgradeRecord: (recipe, photoIds) => ({ ...recipe, photoIds: photoIds.has(recipe.id) ? [recipe.id] : [] }),
-  },
+  recipes: { upgradeRecord: upgradeRecipe },
 }
 
 export function getVersion1SourceName(sectionName) {

@@ -7,6 +7,14 @@ import { capitalizeText } from '../../text/strings'
 import { tokenizeText } from '../../text/tokenizeText'
 import { PLURAL_COMPLETIONS, STOP_WORDS } from './searchWords'
 
+// A flag, which is two regional indicators, or one pictograph without its skin tone or variation selector.
+const EMOJI = /[\u{1F1E6}-\u{1F1FF}]{2}|(?![°©®™])\p{So}/gu
+const URL_HOST = /^https?:\/\/(?:www\.)?([^/?#]+)/i
+
+function listEmoji(text) {
+  return text.match(EMOJI) ?? []
+}
+
 function isSearchable(token) {
   return token.type !== 'symbol'
 }
@@ -22,10 +30,8 @@ function listTerms(tokens, foods) {
 
 function listTextTerms(text) {
   const tokens = tokenizeText(text)
-  return listTerms(
-    tokens,
-    findFoods(tokens).map(match => match.food),
-  )
+  const foods = findFoods(tokens).map(match => match.food)
+  return [...listTerms(tokens, foods), ...listEmoji(text)]
 }
 
 function listIngredientTerms({ name, tokens, phrases, foods }) {
@@ -45,16 +51,31 @@ function formatTerms(terms) {
   return [...new Set(terms)].map(formatTerm).join('')
 }
 
+/** Builds the terms of prose, which is indexed only under its own words. */
+export function buildNoteTerms(text) {
+  const words = listTerms(tokenizeText(text), []).filter(word => !STOP_WORDS.has(word))
+  return formatTerms([...words, ...listEmoji(text)])
+}
+
+function buildSourceTerms({ sourceName, sourceUrl, authorNotes }) {
+  return buildNoteTerms([sourceName, URL_HOST.exec(sourceUrl ?? '')?.[1], authorNotes].filter(Boolean).join('\n'))
+}
+
 /**
  * Builds the strings that `parseSearchQuery`'s substrings are matched against.
  * @param {import('../../recipe/types').ParsedRecipe} recipe
  * @param {string[]} tags
- * @returns {{ titleTerms: string, terms: string }} `terms` covers the title, every food of the ingredients and `tags`.
+ * @returns {{ titleTerms: string, terms: string, sourceTerms: string }} `terms` covers the title, every food of the
+ *   ingredients and `tags`. `sourceTerms` covers the source's name, its site and the author's notes.
  */
 export function buildSearchTerms(recipe, tags) {
   const titleTerms = listTextTerms(recipe.title)
   const otherTerms = [...listIngredients(recipe).flatMap(listIngredientTerms), ...tags.flatMap(listTextTerms)]
-  return { titleTerms: formatTerms(titleTerms), terms: formatTerms([...titleTerms, ...otherTerms]) }
+  return {
+    titleTerms: formatTerms(titleTerms),
+    terms: formatTerms([...titleTerms, ...otherTerms]),
+    sourceTerms: buildSourceTerms(recipe),
+  }
 }
 
 /** Returns the singular of each plural that `prefix` may be the start of. */
@@ -75,8 +96,8 @@ function listWordAlternatives({ normalized, lemma }, food, isComplete) {
 }
 
 /**
- * Returns one list of alternative substrings for each word of `query`. A recipe matches when its terms contain an
- * alternative of every word. A query with no word gives an empty list. No substring has a GLOB wildcard.
+ * Returns one list of alternative substrings for each word or emoji of `query`. A recipe matches when its terms
+ * contain an alternative of every word. A query with no word gives an empty list. No substring has a GLOB wildcard.
  * @returns {string[][]}
  */
 export function parseSearchQuery(query) {
@@ -88,9 +109,10 @@ export function parseSearchQuery(query) {
   )
   const words = tokens.filter(isSearchable)
   const keywords = words.filter(token => !STOP_WORDS.has(token.lemma))
-  return (keywords.length > 0 ? keywords : words).map(token =>
+  const wordAlternatives = (keywords.length > 0 ? keywords : words).map(token =>
     listWordAlternatives(token, foodByToken.get(token), token.end < query.length),
   )
+  return [...wordAlternatives, ...listEmoji(query).map(emoji => [formatTerm(emoji)])]
 }
 
 /**
