@@ -90,6 +90,25 @@ test('the rest of a head of garlic covers a later dinner', async () => {
   expect(getAmountsToBuy(stores)).not.toHaveProperty('Garlic')
 })
 
+test.each(['1 cup rice', 'Rice, to serve'])('%j, bought for a past dinner, covers no later one', async ingredient => {
+  await shopForDinner(THURSDAY, [ingredient])
+  await checkItem(stores, 'Rice')
+  await advanceTo(FRIDAY)
+
+  await shopForDinner(FRIDAY, ['Rice, to serve'])
+
+  expect(getAmountsToBuy(stores)).toEqual({ Rice: '' })
+})
+
+test('servings that are lowered and raised again after a purchase need nothing more', async () => {
+  await checkItem(stores, 'Ground beef')
+
+  await stores.mealStore.updateDish(dinner.dishes[0].id, { servings: 2 })
+  await stores.mealStore.updateDish(dinner.dishes[0].id, { servings: 4 })
+
+  expect(getAmountsToBuy(stores)).toEqual({ Onions: '2' })
+})
+
 test('a removed item stays removed for its dinner, and is listed for a new one', async () => {
   await shoppingStore.removeItem(findItem(stores, 'Onions'))
   await stores.mealStore.updateDish(dinner.dishes[0].id, { servings: 8 })

@@ -3,7 +3,7 @@ import { getViewSystem } from '../../parsing/units/unitViews'
 import { inflectWord } from '../../text/inflection'
 import { isWeighed, selectAmounts } from './amounts'
 import { formatAmounts } from './formatAmounts'
-import { allocatePurchases, hasShortfall, listBalances } from './shortfalls'
+import { allocatePurchases, hasRemainder, listBalances } from './shortfalls'
 
 /** @import { Need, ProductLine, Purchase, ShoppingItem } from './types' */
 
@@ -33,7 +33,7 @@ function createItem(lines, amounts, system) {
 }
 
 function createNeededItem(balances, system) {
-  const shortfalls = balances.filter(hasShortfall)
+  const shortfalls = balances.filter(hasRemainder)
   const isAddition = balances.some(balance => balance.batchIds.size > 0)
   const amounts = shortfalls.map(({ amount, remainder }) => ({ ...amount, value: remainder }))
   const item = createItem(
@@ -88,5 +88,5 @@ export function buildProductItems(needs, purchaseLines, units) {
 
   const batches = groupItems(purchases, line => line.batchId)
   const items = batches.flatMap(batch => listBatchItems(batch, { needs: measuredNeeds, balances, system }))
-  return balances.some(hasShortfall) ? [...items, createNeededItem(balances, system)] : items
+  return balances.some(hasRemainder) ? [...items, createNeededItem(balances, system)] : items
 }

@@ -40,7 +40,8 @@ function listSupplies(batch) {
 }
 
 function isAvailableOn(supply, date) {
-  return supply.date !== null && supply.date <= date && date <= shiftDate(supply.date, SURPLUS_DAY_COUNT)
+  if (supply.date === null || !hasRemainder(supply)) return false
+  return supply.date <= date && date <= shiftDate(supply.date, SURPLUS_DAY_COUNT)
 }
 
 function consumeSupplies(demand, supplies) {
@@ -50,7 +51,7 @@ function consumeSupplies(demand, supplies) {
     const value = isUnstated ? demand.remainder : Math.min(demand.remainder, supply.remainder)
     if (value > demand.amount.value * TOLERANCE) demand.batchIds.add(supply.lines[0].batchId)
     demand.remainder -= value
-    if (!isUnstated) supply.remainder -= value
+    if (supply.amount.key === demand.amount.key) supply.remainder -= value
   }
 }
 
@@ -78,6 +79,7 @@ export function allocatePurchases(needs, purchases) {
   return demands.filter(({ lines }) => lines[0].isListed)
 }
 
-export function hasShortfall({ amount, remainder }) {
+/** @param {Balance} balance */
+export function hasRemainder({ amount, remainder }) {
   return remainder > amount.value * TOLERANCE
 }
