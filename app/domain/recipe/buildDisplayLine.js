@@ -1,5 +1,5 @@
 import { hasTrait } from '../foods/foodTable'
-import { buildAmountEdits, isOwnView } from '../parsing/amounts/buildAmountEdits'
+import { buildAmountEdits, isOwnView, removeScale } from '../parsing/amounts/buildAmountEdits'
 import { createIdentityEdit } from '../parsing/amounts/measureEdits'
 import { buildTemperatureEdits } from '../parsing/steps/buildTemperatureEdits'
 import { getHeadingTitle } from '../text/headings'
@@ -70,17 +70,19 @@ function isShownAsWritten({ amounts }, { isScaled, units }) {
 
 /**
  * @param {Ingredient} ingredient
- * @param {DisplayOptions} options
+ * @param {DisplayOptions} displayOptions
  * @returns {DisplayLine}
  */
-export function buildIngredientLine(ingredient, options) {
+export function buildIngredientLine(ingredient, displayOptions) {
   if (ingredient.isHeading) return createHeadingLine(ingredient.name)
+  const isRate = Boolean(ingredient.amounts[0]?.rateBasis)
+  const options = isRate ? removeScale(displayOptions) : displayOptions
   const edits = isShownAsWritten(ingredient, options)
     ? ingredient.amounts.map(amount => createIdentityEdit(ingredient, amount))
     : buildEdits(ingredient, ingredient.amounts, options)
   const line = applyEdits(ingredient, edits)
   line.hint = describePartialEgg(ingredient, options)
-  line.scalableLocation = ingredient.quantity ? ingredient.location : null
+  line.scalableLocation = ingredient.quantity && !isRate ? ingredient.location : null
   return line
 }
 

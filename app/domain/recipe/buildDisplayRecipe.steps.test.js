@@ -86,6 +86,7 @@ test.each([
   'Roll into 12 balls of about 2 oz.',
   'Place a tablespoon of hominy on a tortilla.',
   'Allow 20 minutes per 2 lb.',
+  'Cut into 8 sticks and brush with butter.',
   'For every 2 cups of juice, add 1 cup sugar.',
   'Lay 1 tortilla on the board.',
   'Fry 2 tortillas. Repeat with the rest.',

@@ -21,6 +21,13 @@ describe.each([
       ['0.33333334326744 cup sugar', 1, '1/3 cup sugar'],
       ['1.6666666269302 onions', 1, '1 2/3 onions'],
       ['1.500 g flour', 1, '1.500 g flour'],
+      ['100 g pasta per person', 3, '100 g pasta per person'],
+      ['1 egg per serving', 0.5, '1 egg per serving'],
+      ['1 tsp salt per pound of meat', 3, '1 tsp salt per pound of meat'],
+      ['1 tsp salt per 500 g meat', 2, '2 tsp salt per 1 kg meat'],
+      ['8 tortillas - 2 per person', 2, '16 tortillas - 2 per person'],
+      ['1 tsp salt as per taste', 2, '2 tsp salt as per taste'],
+      ['1 cup rice cooked per package directions', 2, '2 cups rice cooked per package directions'],
     ],
   ],
   [
@@ -79,6 +86,7 @@ describe.each([
       ['500 ml water', 1, '≈500 g water'],
       ['1 cup (140 g) flour', 1, '140 g flour'],
       ['1 cup (4 oz) flour', 1, '115 g flour'],
+      ['1 cup (2 sticks; 226g) butter', 1, '226g butter'],
       ['1 cup (240 ml) milk', 1, '≈245 g milk'],
       ['2 cups flour, about 300 g', 1, '≈300 g flour, about 300 g'],
       ['1 cup flour, plus 2 tbsp for dusting', 1, '≈125 g flour, plus ≈16 g for dusting'],
@@ -104,6 +112,7 @@ describe.each([
 test.each([
   ['Add 1/2 cup of the flour.', 'Add ≈70 g of the flour.'],
   ['Stir in 2 tbsp sugar.', 'Stir in ≈25 g sugar.'],
+  ['Stir in the rest of the sugar (1/4 cup).', 'Stir in the rest of the sugar (≈50 g).'],
   ['Add 1/4 cup lemon juice.', 'Add ≈60 g lemon juice.'],
   ['Fold in 1 cup of the flour mixture.', 'Fold in 240 ml of the flour mixture.'],
 ])('the weight view shows the step %j as %j', (text, expected) => {
@@ -139,4 +148,12 @@ test.each([
   expect(formatIngredient('1 tsp oil', { factor, units: 'original', sourceUrl: 'https://example.com.au/' })).toBe(
     expected,
   )
+})
+
+test('an amount before "per package directions" in a step scales', () => {
+  const fields = { ingredients: ['1 cup rice'], steps: ['Cook 1 cup rice per package directions.'] }
+
+  const [step] = buildPart({ ...fields, factor: 2, units: 'original' }).steps
+
+  expect(step.text).toBe('Cook 2 cups rice per package directions.')
 })

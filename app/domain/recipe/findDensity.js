@@ -6,7 +6,7 @@ import { readNounPhrase } from '../parsing/amounts/readNounPhrase'
 import { getRelativeError } from '../parsing/quantities/rounding'
 import { PARTITIVE_TERMS } from '../parsing/steps/stepWords'
 import { getCupCount } from '../parsing/units/units'
-import { getPreviousTerm, getTerm, isInBrackets, skipTerms } from '../text/tokenQueries'
+import { findClosingBracket, getPreviousTerm, getTerm, isInBrackets, skipTerms } from '../text/tokenQueries'
 
 /** @import { Amount } from '../parsing/amounts/findAmounts' */
 
@@ -55,15 +55,22 @@ function findLaterFood(line, amount) {
   return phrase ? { food: phrase.food, tokens: ownTokens } : null
 }
 
+/** Returns the index of the noun that `amount` measures: the one after it, or the one before it in "sugar (1 cup)". */
+function findMeasuredNounIndex(tokens, amount) {
+  const { startIndex } = amount.measure
+  const isBracketed = findClosingBracket(tokens, startIndex - 1) === amount.endIndex
+  return isBracketed ? startIndex - 2 : readMeasuredPhrase(tokens, amount).headIndex
+}
+
 function findStepFood(sentences, step, amount) {
-  const { headIndex } = readMeasuredPhrase(step.tokens, amount)
+  const headIndex = findMeasuredNounIndex(step.tokens, amount)
   for (const { tokens, phrases } of sentences) {
     const phrase = phrases.find(({ endIndex }) => tokens[endIndex - 1] === step.tokens[headIndex])
     if (!phrase) continue
     const [line] = phrase.lines
     // "The lemon juice" refers to a line of lemons, but does not weigh what they do.
     if (line && (!phrase.food || getFoodLineage(line.food).includes(phrase.food))) return line
-    if (phrase.role === 'result') return null
+    if (phrase.role === 'result' || headIndex < amount.endIndex) return null
     return { food: phrase.food, tokens: step.tokens.slice(amount.endIndex, headIndex + 1) }
   }
   return null

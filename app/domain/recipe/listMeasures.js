@@ -47,11 +47,16 @@ function listCountMeasures({ tokens, amounts, food }, countAmount) {
 /**
  * Lists the author's equivalent statements of a line's amount, the preferred one first.
  * @param {import('./types').Ingredient} ingredient
- * @returns {LineMeasure[]} Empty for a line without an amount.
+ * @returns {LineMeasure[]} Empty for a line without an amount, and for a rate whose total is unknown.
  */
 export function listMeasures(ingredient) {
   const amount = ingredient.amounts.find(({ isFixed }) => !isFixed)
-  if (!amount) return []
+  if (!amount || amount.rateBasis === 'other') return []
   const measures = amount.item ? listCountMeasures(ingredient, amount) : listEquivalents(amount)
   return measures.filter(({ value }) => value.gt(0))
+}
+
+/** Whether the measures of `ingredient` are for one serving, and not for the whole recipe. */
+export function isPerServing({ amounts }) {
+  return amounts[0]?.rateBasis === 'serving'
 }

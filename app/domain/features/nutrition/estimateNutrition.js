@@ -1,5 +1,6 @@
 import { NUTRIENT_NAMES } from '../../foods/figures/figureTable'
 import { hasTrait } from '../../foods/foodTable'
+import { isPerServing } from '../../recipe/listMeasures'
 import { listIngredients } from '../../recipe/parts'
 import { splitIngredient } from '../../recipe/splitIngredient'
 import { hasLemma } from '../../text/tokenQueries'
@@ -30,6 +31,11 @@ function isDeepFryingFat(recipe, { food, tokens }, grams) {
   return hasLemma(tokens, FRYING_WORDS) || recipe.sentences.some(sentence => hasLemma(sentence.tokens, FRYING_WORDS))
 }
 
+function getEatenGrams(recipe, line, grams) {
+  if (isPerServing(line)) return grams * recipe.servings
+  return isDeepFryingFat(recipe, line, grams) ? grams * ABSORBED_FAT_SHARE : grams
+}
+
 function listFoodLines(ingredient, isDrink) {
   const hasFurtherFood = ingredient.phrases.some(phrase => phrase.role === 'further')
   return hasFurtherFood && ingredient.amounts.length > 0 ? splitIngredient(ingredient, { isDrink }) : [ingredient]
@@ -54,7 +60,7 @@ export function analyzeNutrition(recipe) {
     for (const line of listFoodLines(ingredient, recipe.kind === 'drink')) {
       const weight = weighLine(line)
       if (weight) {
-        const grams = weight.grams * (isDeepFryingFat(recipe, line, weight.grams) ? ABSORBED_FAT_SHARE : 1)
+        const grams = getEatenGrams(recipe, line, weight.grams)
         weight.figures.nutrients.forEach((value, index) => (totals[index] += (value * grams) / 100))
       } else {
         uncountedLines.push(line)

@@ -66,3 +66,9 @@ test('counts the measured part of a line that also asks for more to serve', () =
 test('gives no figure for a recipe without ingredients', () => {
   expect(estimateNutrition(parseTestRecipe({}))).toBeNull()
 })
+
+test('an amount per person is not divided by the servings', () => {
+  const recipe = parseTestRecipe({ baseServings: 4, ingredients: ['100 g flour per person'] })
+
+  expect(estimateNutrition(recipe).calories).toBe(364)
+})

@@ -1,6 +1,7 @@
 import { groupByKeys } from '../../../lib/collections'
 import { GenerationCache } from '../../../lib/GenerationCache'
 import { STAPLE_FOOD_IDS } from '../../foods/data/products'
+import { isPerServing } from '../../recipe/listMeasures'
 import { parseRecipe } from '../../recipe/parseRecipe'
 import { getScaleFactor } from '../../recipe/servings'
 import { getDefaultAisleId } from './aisles'
@@ -96,10 +97,10 @@ export class ShoppingListBuilder {
       sourceId: source.id,
       recipe,
       servings,
-      factor: getScaleFactor(servings, recipe.servings).valueOf(),
       date: source.isActive ? (source.slot?.date ?? today) : null,
       isListed: isSourceListed(source, today),
     }
-    return lines.map(line => ({ ...line, ...fields }))
+    const factor = getScaleFactor(servings, recipe.servings).valueOf()
+    return lines.map(line => ({ ...line, ...fields, factor: isPerServing(line.ingredient) ? servings : factor }))
   }
 }

@@ -94,6 +94,8 @@ test.each([
 
 test.each([
   ['3 eggs', { servings: 6 }, 'Eggs: 5'],
+  ['100 g pasta per person', { servings: 6, units: 'metric' }, 'Pasta: 600 g'],
+  ['2 slices bacon per sandwich', {}, 'Bacon'],
   ['1 lemon', { servings: 1 }, 'Lemon: 1'],
   ['4 beef short ribs', { servings: 6 }, 'Beef short ribs: 6'],
   ['2 celery ribs', {}, 'Celery: 1 head'],

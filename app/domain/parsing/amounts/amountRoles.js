@@ -1,7 +1,14 @@
 import { getTerm, getTermsFrom, getTokensAround, hasLemma, skipTerm, skipTerms } from '../../text/tokenQueries'
 import { createWordSet } from '../../text/wordLists'
 import { readUnit } from '../units/units'
-import { CLAUSE_BOUNDARIES, NUTRIENT_NOUNS, NUTRITION_TERMS, PORTION_NOUNS, RATE_TERMS } from './amountWords'
+import {
+  CLAUSE_BOUNDARIES,
+  NON_RATE_NOUNS,
+  NUTRIENT_NOUNS,
+  NUTRITION_TERMS,
+  PORTION_NOUNS,
+  RATE_TERMS,
+} from './amountWords'
 import { PHRASE_BOUNDARIES } from './phraseWords'
 import { readNounPhrase, skipDescriptors } from './readNounPhrase'
 
@@ -32,6 +39,13 @@ export function getClauseTerms(tokens, amount) {
   return boundaryIndex < 0 ? terms : terms.slice(0, boundaryIndex)
 }
 
+/** Returns the token index of the "per" that makes `amount` a rate, or -1. */
+export function findRateIndex(tokens, amount) {
+  const terms = getClauseTerms(tokens, amount)
+  const offset = terms.findIndex(term => RATE_TERMS.has(term))
+  return offset === -1 || terms.slice(offset).some(term => NON_RATE_NOUNS.has(term)) ? -1 : amount.endIndex + offset
+}
+
 /** Whether the words after `amount` make it a rate: "6 oz each", "2 tbsp per cookie", "1/2 cup at a time". */
 export function isRate(tokens, amount) {
   const eachIndex = skipTerm(tokens, amount.endIndex, ')')
@@ -40,8 +54,7 @@ export function isRate(tokens, amount) {
     const nextIndex = skipTerm(tokens, skipTerm(tokens, eachIndex + 1, 'of'), ':')
     return tokens[nextIndex]?.type !== 'word' || PHRASE_BOUNDARIES.has(getTerm(tokens, nextIndex))
   }
-  const terms = getClauseTerms(tokens, amount)
-  return terms.some((term, index) => RATE_TERMS.has(term) || (term === 'time' && terms[index - 2] === 'at'))
+  return findRateIndex(tokens, amount) >= 0 || getClauseTerms(tokens, amount).join(' ').includes('at a time')
 }
 
 /** Whether a weight belongs to nutrition facts: "320 calories, 12 g fat, 5 g sugar". */

@@ -73,6 +73,12 @@ export const CLAUSE_BOUNDARIES = createWordSet(', ( ) and then until or')
 /** Later in its clause, these make an amount a rate: "2 tbsp per cookie". */
 export const RATE_TERMS = createWordSet('per apiece')
 
+/** After "per", these show that it states no rate: "per package directions", "70 per cent". */
+export const NON_RATE_NOUNS = createWordSet('cent choice directions instructions need preference requirement taste')
+
+/** After "per", these make the rate one per serving. */
+export const SERVING_NOUNS = createWordSet('adult diner guest person portion serve serving')
+
 /** After one of these, a bracketed amount may belong to another food. */
 export const FOOD_SEPARATORS = createWordSet('and or plus with from in into to for )')
 

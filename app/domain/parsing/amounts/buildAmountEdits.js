@@ -74,10 +74,15 @@ function buildMeasuredEdits({ text }, amount, options) {
   return [edit, { start: equivalents.start, end: equivalents.end, text: equivalentsText, type: 'text' }]
 }
 
+/** @returns {DisplayOptions} `options` with a factor of 1. */
+export function removeScale(options) {
+  return { ...options, factor: ONE, isScaled: false }
+}
+
 function getAmountOptions({ tokens }, amount, options) {
   const isScalable = !amount.isFixed || (amount.isTrace && options.factor.gt(MAX_NEGLIGIBLE_FACTOR))
   if (isScalable) return options
-  return { ...options, factor: ONE, isScaled: false, isPackageSize: isPackageSize(tokens, amount) }
+  return { ...removeScale(options), isPackageSize: isPackageSize(tokens, amount) }
 }
 
 /** Whether the view shows an unscaled weight or volume in `unit` as its author wrote it, with any second figure. */

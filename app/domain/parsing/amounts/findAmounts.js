@@ -21,6 +21,8 @@ import { skipLength } from './skipSize'
  * @property {import('./readCountedItem').CountedItem | null} item Null for a weight or volume.
  * @property {number} endIndex Index after the measure and the equivalents that directly follow it.
  * @property {boolean} [isFixed] Whether it is a size or a per-piece amount, which converts but never scales.
+ * @property {'serving' | 'other'} [rateBasis] Set for a line's main amount that is a rate, which never scales: "100 g
+ *   pasta per person".
  * @property {boolean} [isImplicit] Whether it is a count of 1 that the line gives no quantity for: "Can of beans".
  * @property {boolean} [isWhole] Whether it is a count that never takes a fraction: "4 patties".
  * @property {boolean} [isTrace] Whether it is "a pinch" or the like, which is fixed unless the factor is large.

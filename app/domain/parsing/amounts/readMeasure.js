@@ -69,7 +69,7 @@ export function attachUnit(line, quantity, unitIndex) {
   }
 }
 
-/** Nobody weighs to a thousandth of a gram, so the point in "1.500 g" separates thousands. */
+/** In grams and milliliters, a point before three digits is a thousands separator: "1.500 g". */
 function applyThousandsPoint(tokens, measure) {
   const isGrouped = measure.unit.baseSize.equals(1) && POINT_GROUPED_NUMBER.test(tokens[measure.startIndex].normalized)
   return isGrouped

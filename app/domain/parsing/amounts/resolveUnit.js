@@ -1,7 +1,7 @@
 import { findFoods } from '../../foods/findFoods'
 import { getFoodByName, hasTrait, isKindOf } from '../../foods/foodTable'
 import { getFoodState } from '../../foods/getFoodState'
-import { getTermsBefore, getTermsFrom, skipTerm, skipTerms } from '../../text/tokenQueries'
+import { getTerm, getTokensAround, skipTerm, skipTerms } from '../../text/tokenQueries'
 import { createWordSet } from '../../text/wordLists'
 import { BUTTER_STICK, getUnit, readUnit } from '../units/units'
 import { readNounPhrase } from './readNounPhrase'
@@ -14,10 +14,12 @@ function isSoldInSticks(name) {
 }
 
 function isButterStick(tokens, index) {
-  const { headIndex } = readNounPhrase(tokens, skipTerm(tokens, index, 'of'))
+  const { headIndex } = readNounPhrase(tokens, skipTerms(tokens, index, NAME_INTRODUCERS))
   if (headIndex >= 0) return isSoldInSticks(tokens[headIndex].lemma)
-  const contexts = [getTermsFrom(tokens, index), getTermsBefore(tokens, index)]
-  return contexts.some(terms => terms.slice(0, STICK_CONTEXT_LENGTH).some(isSoldInSticks))
+  // "Cut into 8 sticks" counts pieces.
+  if (getTerm(tokens, index - 3) === 'into') return false
+  const context = getTokensAround(tokens, { startIndex: index, endIndex: index }, STICK_CONTEXT_LENGTH)
+  return context.some(token => isSoldInSticks(token.lemma))
 }
 
 /** In a drink, an unknown food is a liquid, and an ounce of lime is its juice. */

@@ -1,8 +1,8 @@
 import { findFoods } from '../../foods/findFoods'
 import { hasTrait } from '../../foods/foodTable'
 import { getPreviousTerm, getTerm, getTermsBefore } from '../../text/tokenQueries'
-import { isItemSize, isRate } from '../amounts/amountRoles'
-import { APPROXIMATION_TERMS, PORTION_NOUNS } from '../amounts/amountWords'
+import { findRateIndex, isItemSize, isRate } from '../amounts/amountRoles'
+import { APPROXIMATION_TERMS, PORTION_NOUNS, SERVING_NOUNS } from '../amounts/amountWords'
 import { findAmounts } from '../amounts/findAmounts'
 import { isEquipmentAmount } from '../amounts/isEquipmentAmount'
 import { findCountedFood } from '../amounts/readCountedItem'
@@ -56,6 +56,13 @@ function isFixedMeasure(tokens, amount, previousCount) {
   return previousCount !== null && isSizeOfCountedItem(tokens, amount, previousCount)
 }
 
+/** Leaves out "1 tsp per 500 g", whose two amounts scale together, and "8 tortillas - 2 per person". */
+function addRateBasis(tokens, amount, nextAmount) {
+  const rateIndex = findRateIndex(tokens, amount)
+  if (rateIndex === -1 || nextAmount?.measure.startIndex <= rateIndex + 1) return amount
+  return { ...amount, rateBasis: SERVING_NOUNS.has(getTerm(tokens, rateIndex + 1)) ? 'serving' : 'other' }
+}
+
 /**
  * Finds the amounts of an ingredient line that scale or convert.
  * @param {import('../amounts/readMeasure').SourceLine} line
@@ -74,10 +81,11 @@ export function findIngredientAmounts(line, lineStart) {
     if (amount.item) {
       if (!isLeading && !isFoodCount(tokens, amount, isFirst)) continue
       previousCount = amount
-      amounts.push(amount)
+      amounts.push(isLeading ? addRateBasis(tokens, amount, candidates[1]) : amount)
     } else if (isLeading) {
       // "2 cups tuna casserole" ends in the name of equipment too.
-      if (!isEquipmentAmount(tokens, amount) || namesIngredient(tokens)) amounts.push(amount)
+      if (isEquipmentAmount(tokens, amount) && !namesIngredient(tokens)) continue
+      amounts.push(addRateBasis(tokens, amount, candidates[1]))
     } else if (!isEquipmentAmount(tokens, amount)) {
       amounts.push({ ...amount, isFixed: isFixedMeasure(tokens, amount, previousCount) })
     }

@@ -26,5 +26,5 @@ export const NAME_PREFIXES = createWordSet('of the each , : . - – — )')
 
 /** After the name of a food, these start its note. */
 export const NOTE_STARTERS = createWordSet(`
-  , ( [ ; : - – — * + × about as at for from if optional plus preferably such to x
+  , ( [ ; : - – — * + × about as at for from if optional per plus preferably such to x
 `)
