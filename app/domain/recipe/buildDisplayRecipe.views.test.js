@@ -83,6 +83,7 @@ describe.each([
       ['1 packed cup brown sugar', 1, '≈220 g brown sugar'],
       ['1 cup sliced onion', 1, '≈115 g sliced onion'],
       ['1 cup chopped onion', 1, '≈160 g chopped onion'],
+      ['1/2 cup popcorn kernels', 1, '≈100 g popcorn kernels'],
       ['500 ml water', 1, '≈500 g water'],
       ['1 cup (140 g) flour', 1, '140 g flour'],
       ['1 cup (4 oz) flour', 1, '115 g flour'],

@@ -1,5 +1,6 @@
 import { groupItems } from '../../../lib/collections'
 import { hasTrait } from '../../foods/foodTable'
+import { getRelativeError } from '../../parsing/quantities/rounding'
 import { findOptionValue, listSizeOptions } from './listAmountOptions'
 
 /** @import { AmountOption } from './listAmountOptions' */
@@ -9,6 +10,9 @@ export const UNSTATED = { key: 'unstated', value: 1, unit: null }
 
 /** A shortfall of this share or less is none: 450 g covers 1 lb. */
 export const TOLERANCE = 0.01
+
+/** Packages whose sizes differ by this share or less are interchangeable: 14 oz, 400 g and 15 oz cans. */
+const PACKAGE_SIZE_TOLERANCE = 0.1
 
 // Less of a solid than this is shown in spoons.
 const MIN_WEIGHED_MILLILITERS = 60
@@ -28,12 +32,21 @@ export function roundUp(value, step) {
   return nearest >= value * (1 - TOLERANCE) ? nearest : nearest + step
 }
 
+function isSimilarPackage(option, packageOption) {
+  if (option?.unit?.name !== packageOption.unit.name) return false
+  const sizes = listSizeOptions(packageOption)
+  return listSizeOptions(option).some(
+    ({ key, value }) => getRelativeError(value, findOptionValue(sizes, key)) <= PACKAGE_SIZE_TOLERANCE,
+  )
+}
+
 /** Where one line is a package of a stated size, such packages also serve the lines that state no size. */
 function addPackageOptions(optionLists) {
   const packageOption = optionLists.flat().find(({ unit, sizes }) => sizes && unit?.countType === 'package')
   if (!packageOption) return optionLists
   const sizes = [...listSizeOptions(packageOption), { key: packageOption.unit.name, value: 1 }]
   return optionLists.map(options => {
+    if (isSimilarPackage(options[0], packageOption)) return [{ ...packageOption, value: options[0].value }]
     const size = sizes.find(({ key }) => findOptionValue(options, key))
     return size ? [{ ...packageOption, value: findOptionValue(options, size.key) / size.value }, ...options] : options
   })

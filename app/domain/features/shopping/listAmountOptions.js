@@ -1,7 +1,8 @@
 import { PRODUCE } from '../../foods/data/aisles'
 import { RETAIL_UNITS_BY_FOOD_ID } from '../../foods/data/retailUnits'
 import { getGramsPerCup, getGramsPerPiece } from '../../foods/figures/foodFigures'
-import { getInheritedValue, hasTrait } from '../../foods/foodTable'
+import { getInheritedValue, hasTrait, isKindOf } from '../../foods/foodTable'
+import { findCountedFood } from '../../parsing/amounts/readCountedItem'
 import { getBaseValue, getUnit } from '../../parsing/units/units'
 import { listMeasures } from '../../recipe/listMeasures'
 import { getDefaultAisleId } from './aisles'
@@ -66,6 +67,15 @@ function countItemsForPart([{ key, value, unit }], partSize) {
   return unit ? value * FRUIT_PER_SMALL_PART : value
 }
 
+/** Returns the author's count of whole items in "8 cups sliced apples (about 7)", or undefined. */
+function findStatedCount({ tokens, amounts }, food) {
+  const [mainAmount, count] = amounts
+  if (mainAmount.item || !count?.item || count.unit) return undefined
+  const countedFood = count.item.nounIndexes.length > 0 ? findCountedFood(tokens, count.item) : food
+  const { value, maxValue } = count.measure
+  return countedFood && isKindOf(food, countedFood.id) ? (maxValue ?? value).valueOf() : undefined
+}
+
 /**
  * Lists the stated amounts of a line and their conversions. The first is how the line alone would be bought, except
  * that selectAmounts decides between a solid's volume and its weight.
@@ -79,8 +89,8 @@ export function listAmountOptions(ingredient, product) {
   if (options.length === 0 || !food || options[0].unit?.countType === 'package') return options
 
   const listEstimate = (key, value) => (value && !findOptionValue(options, key) ? [createOption(key, value)] : [])
-  if (partSize)
-    return [createOption('whole', findOptionValue(options, 'whole') ?? countItemsForPart(options, partSize))]
+  const statedCount = findOptionValue(options, 'whole') ?? findStatedCount(ingredient, food)
+  if (partSize) return [createOption('whole', statedCount || countItemsForPart(options, partSize))]
 
   const isFresh = getDefaultAisleId(product) === PRODUCE
   const retailUnit = isFresh && getInheritedValue(RETAIL_UNITS_BY_FOOD_ID, food)
@@ -89,11 +99,11 @@ export function listAmountOptions(ingredient, product) {
 
   const grams = findOptionValue(options, 'mass') ?? estimateGrams(ingredient, options)
   if (hasTrait(food, 'liquid')) {
-    const gramsPerCup = getGramsPerCup(ingredient) ?? CUP_MILLILITERS
-    return [...options, ...listEstimate('volume', (grams / gramsPerCup) * CUP_MILLILITERS)]
+    const gramsPerCup = getGramsPerCup(ingredient)
+    return [...options, ...listEstimate('volume', gramsPerCup && (grams / gramsPerCup) * CUP_MILLILITERS)]
   }
   const gramsPerPiece = isFresh && hasTrait(food, 'soldByPiece') && getGramsPerPiece(ingredient, null)
-  const pieces = gramsPerPiece ? listEstimate('whole', grams / gramsPerPiece) : []
+  const pieces = gramsPerPiece ? listEstimate('whole', statedCount || grams / gramsPerPiece) : []
   const weighedOptions = [...options, ...listEstimate('mass', grams)]
   return options[0].key === 'mass' ? [...weighedOptions, ...pieces] : [...pieces, ...weighedOptions]
 }

@@ -7,7 +7,7 @@ export const MAX_TYPED_ITEM_COUNT = 500
 // A comma without a space is a decimal comma: "1,5 kg".
 const FOOD_SEPARATOR = /,\s+/
 const LINE_BREAK = /[\n\r\u2028\u2029]/
-const LIST_MARKER = /^(?:(?:[-–*]\s|[•◦☐▢]|\[ ?\]|\d+[.)]\s)\s*)+/
+const LIST_MARKER = /^(?:(?:[-–*]\s|[•◦☐▢☑✅✓✔]\uFE0F?|\[[ xX]?\]|\d+[.)]\s)\s*)+/
 // The two forms that formatShoppingList gives an item.
 const SHARED_WARNING = / \((?:Contains|Check the label for) [^()]*\)$/
 const NAME_AND_AMOUNT = /^(.+?): (\d.*)$/

@@ -16,6 +16,7 @@ test.each([
 test.each([
   ['milk, 6 eggs', ['milk', '6 eggs']],
   ['  ', []],
+  ['✅ milk\n- [x] bread', ['milk', 'bread']],
   ['milk\nfoil\n', ['milk', 'foil']],
   ['For the party:\r\n• crisps\r\n• 2 l cola', ['crisps', '2 l cola']],
   ['- [ ] eggs\n1. rice\n1.5 kg flour', ['eggs', 'rice', '1.5 kg flour']],

@@ -39,7 +39,7 @@ export const RETAIL_UNITS_BY_FOOD_ID = new Map([
   ['garlic', { name: 'head', yields: { bulb: 1, clove: 10, cup: 0.21, gram: 40, piece: 10, whole: 10 } }],
   ['scallion', { name: 'bunch', yields: { cup: 1, gram: 100, sprig: 7, stalk: 7, stem: 7, whole: 7 } }],
   ['celery', { name: 'head', yields: { bunch: 1, cup: 4.5, gram: 500, rib: 9, stalk: 9, stick: 9, whole: 9 } }],
-  ['kale', { name: 'bunch', yields: { cup: 6, gram: 250, handful: 6, head: 1, leaf: 12 } }],
+  ['kale', { name: 'bunch', yields: { cup: 6, gram: 250, handful: 6, head: 1, leaf: 12, stalk: 12 } }],
   ['lettuce', { name: 'head', yields: { cup: 8, gram: 450, handful: 8, leaf: 20 } }],
   ['cabbage', { name: 'head', yields: { cup: 10, gram: 900, whole: 1 } }],
   ['cauliflower', { name: 'head', yields: { cup: 6, gram: 600, whole: 1 } }],

@@ -134,7 +134,8 @@ export const TRAITS = {
   soldByWeight: {
     families: `${ANIMALS}, candy, cheese, dried_fruit, flour, fruit, grain, legume, meat, mushroom, nut, pasta, pickle,
       plant_protein, seed, snack, spread, vegetable`,
-    foods: `breadcrumb, butter, cocoa, creme fraiche, lard, margarine, shortening, sour cream, sugar, yogurt`,
+    foods: `breadcrumb, butter, chocolate, chocolate chip, cocoa, creme fraiche, lard, margarine, shortening,
+      sour cream, sugar, yogurt`,
   },
   /** A cook who has its parent does not thereby have it, nor the reverse: bacon and pork, scallions and onions. */
   stockedSeparately: {

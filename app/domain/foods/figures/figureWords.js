@@ -14,6 +14,7 @@ export const FORMS_BY_WORD = indexByWord({
   lean: 'lean',
   skinless: 'boneless skinless',
   sweetened: 'sweetened',
+  unpopped: 'popping unpopped',
   usual: 'raw uncooked',
 })
 
@@ -22,6 +23,7 @@ export const FORMS_BY_TRAILING_WORD = indexByWord({
   canned: 'canned tinned',
   lean: 'lean',
   skinless: 'boneless skinless',
+  unpopped: 'kernel unpopped',
 })
 
 /** Keyed by the lemmas that change how much a cup holds. The two brands of kosher salt differ by over half. */

@@ -79,3 +79,7 @@ mustard | 02024 | 508 26 36 28 12.2 6.8 13 | cup 101
 export const LEAN_FIGURES = `
 ground beef, ground meat | 23562 | 176 20 10 0 0 0 66
 `
+
+export const UNPOPPED_FIGURES = `
+popcorn | 20014 | 365 9.4 4.7 74 7.3 0.6 35 | cup ~200
+`

@@ -38,4 +38,5 @@ export const FIGURE_TABLES_BY_FORM = {
   lean: [forms.LEAN_FIGURES],
   skinless: [forms.SKINLESS_FIGURES],
   sweetened: [forms.SWEETENED_FIGURES],
+  unpopped: [forms.UNPOPPED_FIGURES],
 }
