@@ -14,9 +14,9 @@ export default function PanForm({ recipe, unitSystem }) {
   const initialForm = createPanForm(namedPan ?? { unit: unitSystem === 'metric' ? 'cm' : 'inch' })
   const [sourceForm, setSourceForm] = useState(initialForm)
   const [targetForm, setTargetForm] = useState({ ...initialForm, width: '', length: '', count: '1' })
-  const source = parsePanForm(sourceForm)
-  const target = parsePanForm(targetForm)
-  const scale = source.pan && target.pan && scaleByPan(parsedRecipe, source.pan, target.pan)
+  const sourceResult = parsePanForm(sourceForm)
+  const targetResult = parsePanForm(targetForm)
+  const scale = sourceResult.pan && targetResult.pan && scaleByPan(parsedRecipe, sourceResult.pan, targetResult.pan)
   const { submit, isSubmitted } = useScaleSubmission(recipe.id, scale)
 
   return (
@@ -25,13 +25,13 @@ export default function PanForm({ recipe, unitSystem }) {
       <PanFields
         title='The recipe’s pan'
         form={sourceForm}
-        errors={isSubmitted ? source.errors : null}
+        errors={isSubmitted ? sourceResult.errors : null}
         onChange={setSourceForm}
       />
       <PanFields
         title='Your pan'
         form={targetForm}
-        errors={isSubmitted ? target.errors : null}
+        errors={isSubmitted ? targetResult.errors : null}
         onChange={setTargetForm}
       />
       {scale?.error ? (

@@ -1,6 +1,7 @@
 import { hasTrait } from '../foods/foodTable'
 import { APPROXIMATION_TERMS } from '../parsing/amounts/amountWords'
-import { BUTTER_STICK, convertValue, getUnit } from '../parsing/units/units'
+import { sumTerms } from '../parsing/amounts/buildAmountEdits'
+import { BUTTER_STICK, getUnit } from '../parsing/units/units'
 import { getPreviousTerm } from '../text/tokenQueries'
 
 /**
@@ -15,9 +16,9 @@ const DOZEN = 12
 const STICKS_PER_CUP = 2
 const RESTATEMENT_INTRODUCERS = ['(', '[', ',', '/']
 
-function toLineMeasure({ value, maxValue, unit, addend }) {
-  const upperBound = maxValue ?? value
-  return { value: addend ? upperBound.add(convertValue(addend.value, addend.unit, unit)) : upperBound, unit }
+function toLineMeasure(measure) {
+  const { value, maxValue, unit } = sumTerms(measure)
+  return { value: maxValue ?? value, unit }
 }
 
 function listEquivalents({ measure, equivalents }) {

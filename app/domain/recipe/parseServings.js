@@ -1,10 +1,11 @@
+import { SERVING_NOUNS } from '../parsing/amounts/amountWords'
 import { readMeasure } from '../parsing/amounts/readMeasure'
 import { skipLength } from '../parsing/amounts/skipSize'
 import { readArticle, readQuantity } from '../parsing/quantities/readQuantity'
 import { tokenizeText } from '../text/tokenizeText'
 import { getPreviousTerm, getTerm } from '../text/tokenQueries'
 import { MAX_SERVINGS, MIN_SERVINGS } from './limits'
-import { FILLER_TERMS, SERVING_NOUNS, SERVING_VERBS } from './yieldWords'
+import { FILLER_TERMS, SERVING_VERBS } from './yieldWords'
 
 const DOZEN = 12
 

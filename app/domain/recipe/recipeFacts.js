@@ -1,8 +1,9 @@
+import { SERVING_NOUNS } from '../parsing/amounts/amountWords'
 import { formatDuration } from '../parsing/durations/durations'
 import { capitalizeText } from '../text/strings'
 import { tokenizeText } from '../text/tokenizeText'
 import { formatOwnYield, formatYield, isCountedInYield } from './recipeYield'
-import { SERVING_NOUNS, SERVING_VERBS } from './yieldWords'
+import { SERVING_VERBS } from './yieldWords'
 
 /** @import { ParsedRecipe } from './types' */
 

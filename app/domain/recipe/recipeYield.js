@@ -1,3 +1,4 @@
+import { SERVING_NOUNS } from '../parsing/amounts/amountWords'
 import { tokenizeText } from '../text/tokenizeText'
 import { getPreviousTerm } from '../text/tokenQueries'
 import { canStartNumber } from '../parsing/quantities/readNumber'
@@ -5,7 +6,7 @@ import { parseIngredientLine } from './analysis/parseIngredientLine'
 import { buildIngredientLine } from './buildDisplayLine'
 import { createDisplayOptions } from './buildDisplayRecipe'
 import { formatServings, roundServings } from './servings'
-import { FILLER_TERMS, SERVING_NOUNS, SERVING_VERBS } from './yieldWords'
+import { FILLER_TERMS, SERVING_VERBS } from './yieldWords'
 
 /**
  * Parses a yield in its own word, such as "Makes about 36 cookies" or "2 cups", as an ingredient line.

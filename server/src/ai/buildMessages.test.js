@@ -37,9 +37,9 @@ test.each([
 })
 
 test('gives each task its own system prompt', () => {
-  const prompts = CHAT_TASKS.map(task => getSystemPrompt(createAiRequest({ task })))
+  const systemPrompts = CHAT_TASKS.map(task => getSystemPrompt(createAiRequest({ task })))
 
-  expect(new Set(prompts).size).toBe(CHAT_TASKS.length)
+  expect(new Set(systemPrompts).size).toBe(CHAT_TASKS.length)
 })
 
 test.each(Object.keys(JSON_SCHEMAS))('shows the model the schema for %s', task => {

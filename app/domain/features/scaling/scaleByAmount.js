@@ -38,15 +38,19 @@ function listComparableMeasures(line) {
   ])
 }
 
-/** Returns `target` as a multiple of the amount of `line`, or null if they cannot be compared. */
-function getRatio(line, target) {
+/** Returns `targetMeasure` as a multiple of the amount of `line`, or null if they cannot be compared. */
+function getRatio(line, targetMeasure) {
   const measures = listComparableMeasures(line)
-  const sameUnit = measures.find(({ unit }) => unit?.name === target.unit?.name)
-  if (sameUnit) return target.value.div(sameUnit.value).valueOf()
-  const sameDimension = measures.filter(({ unit }) => unit?.system && unit.dimension === target.unit?.dimension)
-  const source = sameDimension.find(({ unit }) => unit.system === target.unit.system) ?? sameDimension[0]
-  if (source) return (target.value.valueOf() * target.unit.size) / (source.value.valueOf() * source.unit.size)
-  const targetGrams = weighMeasure(line, target)
+  const sameUnit = measures.find(({ unit }) => unit?.name === targetMeasure.unit?.name)
+  if (sameUnit) return targetMeasure.value.div(sameUnit.value).valueOf()
+  const sameDimension = measures.filter(({ unit }) => unit?.system && unit.dimension === targetMeasure.unit?.dimension)
+  const sourceMeasure = sameDimension.find(({ unit }) => unit.system === targetMeasure.unit.system) ?? sameDimension[0]
+  if (sourceMeasure)
+    return (
+      (targetMeasure.value.valueOf() * targetMeasure.unit.size) /
+      (sourceMeasure.value.valueOf() * sourceMeasure.unit.size)
+    )
+  const targetGrams = weighMeasure(line, targetMeasure)
   const sourceGrams = measures.map(measure => weighMeasure(line, measure)).find(Boolean)
   return targetGrams && sourceGrams ? targetGrams / sourceGrams : null
 }
@@ -75,14 +79,14 @@ export function scaleByAmount(recipe, line, input, viewOptions) {
   const typedLine = parseLine(recipe, amountText)
   // The food decides whether an ounce is a weight and a stick is butter.
   const targetLine = typedLine.name && typedLine.unit ? typedLine : parseLine(recipe, `${amountText} ${line.name}`)
-  const target = listComparableMeasures(targetLine).find(measure => !measure.sizes)
-  if (!typedLine.quantity || !target || /^[-−]/.test(amountText))
+  const targetMeasure = listComparableMeasures(targetLine).find(measure => !measure.sizes)
+  if (!typedLine.quantity || !targetMeasure || /^[-−]/.test(amountText))
     return { error: 'Enter an amount, such as 340 g or 3.' }
 
-  const isUnknownUnit = !target.unit && typedLine.name !== '' && !sharesKeyword(typedLine, line)
-  const ratio = isUnknownUnit ? null : getRatio(line, target)
+  const isUnknownUnit = !targetMeasure.unit && typedLine.name !== '' && !sharesKeyword(typedLine, line)
+  const ratio = isUnknownUnit ? null : getRatio(line, targetMeasure)
   if (!ratio) return { error: `Saltbox can’t compare that with “${shownLine.text}”. Use the same unit.` }
   const scale = createScale(ratio * recipe.servings, targetLine.text.trim())
-  if (scale.error || target.unit?.system) return scale
+  if (scale.error || targetMeasure.unit?.system) return scale
   return { ...scale, scaleTarget: formatWithoutNote(recipe, line, { ...viewOptions, servings: scale.servings }) }
 }

@@ -76,8 +76,8 @@ export const RATE_TERMS = createWordSet('per apiece')
 /** After "per", these show that it states no rate: "per package directions", "70 per cent". */
 export const NON_RATE_NOUNS = createWordSet('cent choice directions instructions need preference requirement taste')
 
-/** After "per", these make the rate one per serving. */
-export const SERVING_NOUNS = createWordSet('adult diner guest person portion serve serving')
+/** Lemmas that name a serving: "4 people", "per portion". */
+export const SERVING_NOUNS = createWordSet('people person portion serve serving')
 
 /** After one of these, a bracketed amount may belong to another food. */
 export const FOOD_SEPARATORS = createWordSet('and or plus with from in into to for )')

@@ -41,7 +41,7 @@ export const TWO_TERM_PENALTY = 0.03
 export const UNIT_CHANGE_PENALTY = 0.012
 
 /** The preferred unit for a metric amount: the first row whose `minSize`, in milliliters or grams, it reaches. */
-export const CONVERSION_TARGETS = {
+export const PREFERRED_UNITS = {
   mass: [
     { minSize: 445, name: 'pound' },
     { minSize: 0, name: 'ounce' },

@@ -95,9 +95,9 @@ function roundForImperialView(measure, options) {
     const volume = mapBounds(measure, MILLILITER, value => (value * measure.unit.size) / gramsPerMilliliter)
     return { ...roundToImperial(volume, { ...options, isDrink: false }), isApproximate: true }
   }
-  const rounded = roundToImperial(measure, options)
-  const introducesCups = units === 'original' && isMetricRecipe && rounded?.unit === CUP && measure.unit !== CUP
-  return rounded && !introducesCups ? rounded : roundToMetric(measure, options)
+  const roundedMeasure = roundToImperial(measure, options)
+  const introducesCups = units === 'original' && isMetricRecipe && roundedMeasure?.unit === CUP && measure.unit !== CUP
+  return roundedMeasure && !introducesCups ? roundedMeasure : roundToMetric(measure, options)
 }
 
 /**
@@ -108,9 +108,9 @@ function roundForImperialView(measure, options) {
  */
 export function roundMeasure(measure, options) {
   const { unit } = measure
-  const exact = mapBounds(measure, unit, Number)
-  if (INDIVISIBLE_UNIT_NAMES.has(unit?.name)) return mapBounds(exact, unit, value => roundToMultiple(value, 1))
-  if (!unit?.system) return mapBounds(exact, unit, roundToFraction)
+  const exactMeasure = mapBounds(measure, unit, Number)
+  if (INDIVISIBLE_UNIT_NAMES.has(unit?.name)) return mapBounds(exactMeasure, unit, value => roundToMultiple(value, 1))
+  if (!unit?.system) return mapBounds(exactMeasure, unit, roundToFraction)
   const system = getViewSystem(options.units) ?? unit.system
-  return system === 'metric' ? roundForMetricView(exact, options) : roundForImperialView(exact, options)
+  return system === 'metric' ? roundForMetricView(exactMeasure, options) : roundForImperialView(exactMeasure, options)
 }

@@ -1,6 +1,6 @@
 import { EPSILON, getRelativeError, roundToMultiple, SMALLEST_FRACTION } from '../quantities/rounding'
 import {
-  CONVERSION_TARGETS,
+  PREFERRED_UNITS,
   SCALES_BY_UNIT_NAME,
   TWO_TERM_PENALTY,
   TWO_TERM_SCALES_BY_UNIT_NAME,
@@ -73,8 +73,8 @@ function findRangeCandidate(context, { value, maxValue }, unit) {
 function selectPreferredUnit(unit, size, { isDrink, isPackageSize }) {
   if (unit.system === 'imperial') return unit
   const volumeKey = isPackageSize ? 'packageVolume' : isDrink ? 'drinkVolume' : 'volume'
-  const targets = CONVERSION_TARGETS[unit.dimension === 'mass' ? 'mass' : volumeKey]
-  return getUnit(targets.find(({ minSize }) => size >= minSize).name)
+  const preferredUnits = PREFERRED_UNITS[unit.dimension === 'mass' ? 'mass' : volumeKey]
+  return getUnit(preferredUnits.find(({ minSize }) => size >= minSize).name)
 }
 
 /** @returns {Candidate} */
