@@ -30,7 +30,7 @@ export default function DraftChanges({ draft, recipeText }) {
     if (parentVariantId) assistantStore.loadVariant(parentVariantId).then(setParentVariant, handleError)
   }, [assistantStore, parentVariantId, handleError])
 
-  const warnings = <ProseWarnings text={changeSummary} advice={draft} />
+  const warnings = <ProseWarnings text={changeSummary} titles={[recipeText.title]} advice={draft} />
   const reportButton = draft.origin === 'assistant' && (
     <ReportButton getReplyText={() => formatDraft(draft, recipeText)} />
   )

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
+import { listKnownTitles } from '../../domain/features/assistant/checkProposals'
 import { formatReply } from '../../domain/features/chat/buildChatHistory'
 import { spacing } from '../../style/tokens'
 import ProseWarnings from '../assistant/ProseWarnings'
@@ -15,11 +16,12 @@ import SavedRecipeCard from './SavedRecipeCard'
 /** A reply and its cards. Each is checked as it renders, so a stored chat follows the current rules. */
 function AssistantMessage({ chat, message, messageSender }) {
   const changes = chat.changes.filter(change => change.messageId === message.id)
+  const titles = [message, { recipe: chat.recipe?.variant.recipeText }].flatMap(listKnownTitles)
 
   return (
     <View style={styles.message}>
       <ReplyBubble text={message.text} />
-      <ProseWarnings text={message.text} advice={message} />
+      <ProseWarnings text={message.text} titles={titles} advice={message} />
       {message.savedRecipes.map(({ id }) => (
         <SavedRecipeCard key={id} recipeId={id} />
       ))}

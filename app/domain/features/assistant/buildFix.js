@@ -14,9 +14,9 @@ import { listRecipeLines } from './listRecipeLines'
  * @property {Partial<import('../drafts/draft').Draft>} draftChanges What applying the fix writes to the draft.
  */
 
-/** The assistant is not sent an import's source, so it cannot restore a food that the transcription dropped. */
+/** The assistant is not sent an import's source, so it cannot restore what the transcription dropped or misread. */
 export function isFixable(finding) {
-  return !finding.key.startsWith('other:not_in_result:')
+  return !/^other:(?:not_in_result|unreadable):/.test(finding.key)
 }
 
 /** A fix may edit only the parts and the drink details. Every other field stays as the cook set it. */

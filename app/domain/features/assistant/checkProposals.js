@@ -4,7 +4,6 @@
 import { groupItems } from '../../../lib/collections'
 import { findFoods } from '../../foods/findFoods'
 import { hasTrait } from '../../foods/foodTable'
-import { joinTerms } from '../../text/strings'
 import { tokenizeText } from '../../text/tokenizeText'
 import { findCookedTextViolations } from '../rules/findCookedTextViolations'
 import { findTextViolations } from '../rules/findTextViolations'
@@ -15,15 +14,47 @@ import { isRuledOut } from '../rules/isRuledOut'
 
 /** A recipe makes a food of these families from its own ingredients, so their usual composition does not apply. */
 const RECIPE_RESULT_FAMILIES = ['dish', 'pasta', 'sauce', 'stock']
+const BOUGHT_PRODUCT_CUE = /\b(?:bought|buy|jar|jarred|bottled?|packet|ready-made)\b/i
 
 export const isCertainViolation = violation => violation.severity === 'contains'
 
-const getLemmaText = text => joinTerms(tokenizeText(text).map(token => token.lemma))
 const getFood = ({ foodName }) => findFoods(tokenizeText(foodName))[0]?.food
-const checkTexts = (texts, rules) => texts.flatMap(text => findCookedTextViolations(text, rules))
+
+/** Returns the offsets of `foodName` in `text`, singular or plural, or null. */
+function findFoodRange(text, foodName) {
+  const tokens = tokenizeText(text)
+  const lemmas = tokenizeText(foodName).map(token => token.lemma)
+  const index = tokens.findIndex((_, startIndex) =>
+    lemmas.every((lemma, offset) => tokens[startIndex + offset]?.lemma === lemma),
+  )
+  return index === -1 ? null : { start: tokens[index].start, end: tokens[index + lemmas.length - 1].end }
+}
 
 function isFoodListed({ foodName }, foodNames) {
-  return foodNames.some(name => getLemmaText(name).includes(getLemmaText(foodName)))
+  return foodNames.some(name => findFoodRange(name, foodName) !== null)
+}
+
+/**
+ * A sentence gives one violation of a rule, which can hide a second: "satay with peanuts". So where the first is
+ * explained, the sentence is scanned again with a symbol in place of that food.
+ */
+function findUnexplainedViolations(text, rules, { findViolations, isExplained }) {
+  return findViolations(text, rules).flatMap(violation => {
+    const { lineText, foodName, rule } = violation
+    const range = isExplained(violation) && findFoodRange(lineText, foodName)
+    if (!range) return [violation]
+    const remainder = `${lineText.slice(0, range.start)}•${lineText.slice(range.end)}`
+    return findUnexplainedViolations(remainder, [rule], { findViolations, isExplained }).map(other => ({
+      ...other,
+      lineText,
+    }))
+  })
+}
+
+function checkTexts(texts, rules, isExplained = () => false) {
+  return texts.flatMap(text =>
+    findUnexplainedViolations(text, rules, { findViolations: findCookedTextViolations, isExplained }),
+  )
 }
 
 /** A food that is both listed and named in the wording is reported once. */
@@ -45,7 +76,7 @@ export function addChangeDetails(change, changeDetails = []) {
 export function checkChange({ text, removes = [], adds = [] }, rules) {
   const isRemoved = violation =>
     isFoodListed(violation, removes) && !findTextViolations(text, [violation.rule]).some(isCertainViolation)
-  const textViolations = checkTexts([text], rules).filter(violation => !isRemoved(violation))
+  const textViolations = checkTexts([text], rules, isRemoved)
   return createCheck([...checkTexts(adds, rules), ...textViolations], rules)
 }
 
@@ -57,7 +88,7 @@ export function checkChange({ text, removes = [], adds = [] }, rules) {
 export function checkIdea({ title, description = '', mainFoods = [] }, rules) {
   const isExplained = violation =>
     isFoodListed(violation, mainFoods) || (mainFoods.length > 0 && getFood(violation)?.family === 'dish')
-  const textViolations = checkTexts([title, description], rules).filter(violation => !isExplained(violation))
+  const textViolations = checkTexts([title, description], rules, isExplained)
   return createCheck([...checkTexts(mainFoods, rules), ...textViolations], rules)
 }
 
@@ -78,7 +109,22 @@ function hasBasicFood(text) {
  * @returns {Violation[]}
  */
 export function findNameViolations(names, ingredients, rules) {
-  return checkTexts(names, rules).filter(
-    violation => !isFoodListed(violation, ingredients) && !isRecipeResult(violation),
-  )
+  return checkTexts(names, rules, violation => isFoodListed(violation, ingredients) || isRecipeResult(violation))
+}
+
+/**
+ * Checks prose that accompanies recipes with `titles`. Those recipes are checked by their ingredients, so naming one
+ * ("start with your chicken satay") is no violation.
+ * @returns {Violation[]}
+ */
+export function checkProse(text, titles, rules) {
+  const namesRecipe = violation =>
+    isFoodListed(violation, titles) && isRecipeResult(violation) && !BOUGHT_PRODUCT_CUE.test(violation.lineText)
+  return findUnexplainedViolations(text, rules, { findViolations: findTextViolations, isExplained: namesRecipe })
+}
+
+/** Lists the titles in a reply, a stored message or a request's context whose foods are known. */
+export function listKnownTitles({ recipe, savedRecipes = [], ideas = [] }) {
+  const dishes = [recipe, ...savedRecipes, ...ideas.filter(idea => idea.mainFoods?.length > 0)]
+  return dishes.filter(Boolean).map(dish => dish.title)
 }

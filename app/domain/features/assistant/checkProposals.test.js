@@ -38,6 +38,7 @@ describe('checkIdea', () => {
   test.each([
     ['only `mainFoods` names the food', { title: 'Cold noodles', mainFoods: ['noodles', 'peanut butter'] }],
     ['`mainFoods` omits the food', { title: 'Noodles', description: 'Top with peanuts.', mainFoods: ['noodles'] }],
+    ['a dish name precedes the food', { title: 'Chicken satay with peanuts', mainFoods: ['chicken'] }],
     ['nothing says what is in a dish that usually has it', { title: 'Chicken satay' }],
   ])('an idea is not usable when %s', (_, idea) => {
     expect(checkIdea(idea, createRules('peanut')).isUsable).toBe(false)
@@ -49,6 +50,7 @@ test.each([
   ['tree nuts', 'Pesto', false],
   ['gluten', 'Pastry', false],
   ['peanut', 'Peanut sauce', true],
+  ['peanut', 'Satay with peanuts', true],
   ['sesame', 'Tahini drizzle', true],
 ])('under a %s rule, the name "%s" is a violation: %s', (subject, name, isViolation) => {
   expect(findNameViolations([name], [], createRules(subject)).some(isCertainViolation)).toBe(isViolation)

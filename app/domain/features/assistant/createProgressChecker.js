@@ -1,3 +1,4 @@
+import { listKnownTitles } from './checkProposals'
 import { findProseViolations } from './findReplyViolations'
 
 /** A period after a digit may be a decimal point, so there a sentence ends only once a space follows. */
@@ -29,7 +30,8 @@ function closeBoldSpan(text) {
  * Returns a function that takes a stream's `{ stage, text }` so far, and calls `onProgress` when there is more to show.
  * @param {(progress: ReplyProgress) => void} onProgress
  */
-export function createProgressChecker({ task, rules, violations }, onProgress) {
+export function createProgressChecker({ task, rules, violations, context }, onProgress) {
+  const titles = listKnownTitles(context)
   const defaultDetail = violations.length > 0 ? RETRY_DETAIL : null
   let checkedText = ''
   let progress = { text: '', detail: defaultDetail }
@@ -39,7 +41,7 @@ export function createProgressChecker({ task, rules, violations }, onProgress) {
     const [finishedText = ''] = FINISHED_SENTENCES.exec(streamedText) ?? []
     if (task !== 'chat' || finishedText.length <= checkedText.length) return progress.text
     checkedText = finishedText
-    const hasViolation = Object.values(findProseViolations([finishedText], rules)).flat().length > 0
+    const hasViolation = Object.values(findProseViolations([finishedText], titles, rules)).flat().length > 0
     return hasViolation ? progress.text : closeBoldSpan(finishedText)
   }
 

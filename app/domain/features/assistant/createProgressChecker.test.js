@@ -1,6 +1,11 @@
 import { createProgressChecker } from './createProgressChecker'
 
-const REQUEST = { task: 'chat', rules: [{ kind: 'allergy', subject: 'sesame', active: true }], violations: [] }
+const REQUEST = {
+  task: 'chat',
+  rules: [{ kind: 'allergy', subject: 'sesame', active: true }],
+  violations: [],
+  context: {},
+}
 
 /** Streams `text` one character at a time, and returns each text that was shown. */
 function listShownTexts(text, request = REQUEST) {

@@ -1,9 +1,16 @@
 import { parseRecipe } from '../../recipe/parseRecipe'
 import { findRuleViolations } from '../rules/findRuleViolations'
-import { findTextViolations } from '../rules/findTextViolations'
 import { formatViolation } from '../rules/ruleText'
 import { findAvoidedConventions } from './avoidLists'
-import { addChangeDetails, checkChange, checkIdea, findNameViolations, isCertainViolation } from './checkProposals'
+import {
+  addChangeDetails,
+  checkChange,
+  checkIdea,
+  checkProse,
+  findNameViolations,
+  isCertainViolation,
+  listKnownTitles,
+} from './checkProposals'
 import { findSafetyClaims } from './findSafetyClaims'
 import { MAX_VIOLATION_COUNT, MAX_VIOLATION_LENGTH } from './limits'
 import { listRecipeLines } from './listRecipeLines'
@@ -17,9 +24,9 @@ import { listRecipeLines } from './listRecipeLines'
 
 const NO_VIOLATIONS = { conventions: [], rules: [], safetyClaims: [] }
 
-export function findProseViolations(texts, rules) {
+export function findProseViolations(texts, titles, rules) {
   return {
-    rules: texts.flatMap(text => findTextViolations(text, rules)).filter(isCertainViolation),
+    rules: texts.flatMap(text => checkProse(text, titles, rules)).filter(isCertainViolation),
     safetyClaims: texts.flatMap(findSafetyClaims),
   }
 }
@@ -91,7 +98,8 @@ export function findReplyViolations(reply, request) {
     ...reply.labelChecks,
     ...reply.safetyNotes,
   ]
-  const proseViolations = findProseViolations(proseTexts.filter(Boolean), rules)
+  const titles = [reply, request.context].flatMap(listKnownTitles)
+  const proseViolations = findProseViolations(proseTexts.filter(Boolean), titles, rules)
   return {
     conventions: findConventions({ recipe, changes, ideas }, request),
     rules: [...cookedViolations.filter(isCertainViolation), ...proseViolations.rules],

@@ -66,6 +66,16 @@ describe.each([
   })
 })
 
+test.each([
+  ['I’d start with chicken satay.', 'Chicken satay', false],
+  ['I’d start with chicken satay.', 'Fried chicken', true],
+  ['Or buy chicken satay and serve it with rice.', 'Chicken satay', true],
+  ['Serve chicken satay with chopped peanuts.', 'Chicken satay', true],
+  ['Top the chicken satay with peanuts.', 'Chicken satay', true],
+])('"%s" beside a peanut-free "%s" is a violation: %s', (text, title, isViolation) => {
+  expect(checkReply({ text, recipe: createRecipe({ title }) }).rules.length > 0).toBe(isViolation)
+})
+
 test('the cook’s own title does not count against a regenerated part', () => {
   const reply = { recipe: createRecipe({ title: 'Chicken with peanuts' }) }
 
