@@ -86,6 +86,31 @@ export default `
   INSERT INTO purchases (id, batchId, sourceId, text, factor, status)
     SELECT id, 'version1', coalesce(planEntryId, recipeId), text, 1.0 * servings / baseServings, 'checked'
     FROM shoppingLines WHERE recipeId IS NOT NULL AND isChecked ORDER BY rowid;
+  -- Version 1.0 deleted a cleared line, so an ingredient without a line becomes a cleared purchase. A line may be part
+  -- of its ingredient's text. A source is skipped if one of its lines matches no ingredient, as after an edit.
+  WITH sourceIngredients AS (
+    SELECT sourceId, factor, partId || '/' || ingredients.position AS ingredientId, ingredients.text
+    FROM (
+      SELECT coalesce(planEntryId, recipeId) AS sourceId, recipeId, 1.0 * servings / baseServings AS factor
+      FROM shoppingLines GROUP BY sourceId
+    ) AS sources
+    CROSS JOIN recipes ON recipes.id = sources.recipeId
+    CROSS JOIN parts ON variantId = currentVariantId
+    CROSS JOIN ingredients ON partId = parts.id
+    -- Excludes headings.
+    WHERE ingredients.text NOT LIKE '#%' AND ingredients.text NOT LIKE '%:'
+  ), matches AS (
+    SELECT shoppingLines.id AS lineId, sourceId, ingredientId FROM shoppingLines JOIN sourceIngredients
+      ON sourceId = coalesce(planEntryId, recipeId) AND instr(sourceIngredients.text, shoppingLines.text)
+  )
+  INSERT INTO purchases (id, batchId, sourceId, text, factor, status)
+    SELECT sourceId || '/' || ingredientId, 'version1-cleared', sourceId, text, factor, 'cleared' FROM sourceIngredients
+    WHERE (sourceId, ingredientId) NOT IN (SELECT sourceId, ingredientId FROM matches)
+      AND NOT EXISTS (
+        SELECT 1 FROM shoppingLines
+        WHERE coalesce(planEntryId, recipeId) = sourceId AND id NOT IN (SELECT lineId FROM matches)
+      );
+
   INSERT INTO typedItems (id, text, isChecked)
     SELECT id, text, isChecked FROM shoppingLines WHERE recipeId IS NULL ORDER BY rowid;
 

@@ -1,20 +1,35 @@
+import { FIXTURE_TIME, readFixture } from '../../../test/releaseFixtures'
 import { createSqliteConnection } from '../../../test/sqliteConnection'
-import { openDatabase } from '../openDatabase'
-import { MIGRATIONS } from '.'
+import { createTestStores } from '../../../test/testStores'
 
-let database
+beforeEach(() => jest.useFakeTimers({ now: FIXTURE_TIME, advanceTimers: true }))
+afterEach(() => jest.useRealTimers())
 
-beforeEach(async () => {
-  const connection = await createSqliteConnection()
-  const oldDatabase = await openDatabase(connection, { migrations: MIGRATIONS.slice(0, 8) })
-  await oldDatabase.runScript(
-    "INSERT INTO planEntries (id, date, suggestionTitle, draftId) VALUES ('plan-1', '2027-02-03', 'Dal', 'draft-1')",
-  )
-  database = await openDatabase(connection)
-})
+/** Runs `sql` on the database of version 1.0, then migrates it. */
+async function openChangedFixture(sql) {
+  const connection = await createSqliteConnection(readFixture('saltbox.sqlite'))
+  await connection.execAsync(sql)
+  return createTestStores({ connectDatabase: async () => connection })
+}
+
+function listNamesToBuy({ shoppingStore }) {
+  return shoppingStore.list.itemsToBuy.map(item => item.name).sort()
+}
 
 test('a suggestion keeps the draft that was written for it', async () => {
-  expect(await database.getAll('SELECT * FROM dishes')).toMatchObject([
-    { mealId: 'plan-1', title: 'Dal', draftId: 'draft-1' },
-  ])
+  const { mealStore } = await openChangedFixture("UPDATE planEntries SET draftId = 'draft-1' WHERE date = '2027-02-03'")
+
+  expect(await mealStore.listMeals('2027-02-03', '2027-02-03')).toMatchObject([{ dishes: [{ draftId: 'draft-1' }] }])
+})
+
+test('shopping items that were cleared do not return', async () => {
+  const stores = await openChangedFixture("DELETE FROM shoppingLines WHERE isChecked OR text LIKE '% gin'")
+
+  expect(listNamesToBuy(stores)).toEqual(['Eggs', 'Foil', 'Lime cordial', 'Milk'])
+})
+
+test('a shopping item stays if its line has since been edited in the recipe', async () => {
+  const stores = await openChangedFixture("UPDATE shoppingLines SET text = '3 eggs' WHERE text = '2 eggs'")
+
+  expect(listNamesToBuy(stores)).toContain('Eggs')
 })
