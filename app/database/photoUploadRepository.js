@@ -40,6 +40,10 @@ export function listLegacyUploads(database, accountId) {
   return database.getAll('SELECT * FROM photoUploads WHERE accountId = ? AND mediaId != photoId', [accountId])
 }
 
+export async function hasAnyUpload(database, accountId) {
+  return (await database.getFirst('SELECT 1 FROM photoUploads WHERE accountId = ? LIMIT 1', [accountId])) !== null
+}
+
 export async function hasUpload(database, { accountId, photoId }) {
   const sql = 'SELECT 1 FROM photoUploads WHERE accountId = ? AND photoId = ?'
   return (await database.getFirst(sql, [accountId, photoId])) !== null
@@ -50,15 +54,21 @@ export async function hasQueuedDeletions(database) {
 }
 
 /**
- * Inserts an upload for each of the account's `mediaIds` that is a stored or a removed photo, which settles
+ * Makes the account's uploads equal those of its `mediaIds` that are a stored or a removed photo, and empties
  * photoDeletions. Other ids belong to another phone. Resolves to the number of new rows.
  */
 export function recordServerCopies(database, accountId, mediaIds) {
   return database.runTransaction(async transaction => {
+    const parameters = [accountId, JSON.stringify(mediaIds)]
+    await transaction.runStatement(
+      `DELETE FROM photoUploads
+       WHERE accountId = ? AND mediaId IS NOT NULL AND mediaId NOT IN (SELECT value FROM json_each(?))`,
+      parameters,
+    )
     const { changes } = await transaction.runStatement(
       `INSERT OR IGNORE INTO photoUploads (accountId, photoId, mediaId) SELECT ?, value, value FROM json_each(?)
        WHERE value IN (SELECT photoId FROM recipePhotos) OR value IN photoDeletions`,
-      [accountId, JSON.stringify(mediaIds)],
+      parameters,
     )
     await transaction.runStatement('DELETE FROM photoDeletions')
     return changes

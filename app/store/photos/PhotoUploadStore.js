@@ -8,7 +8,7 @@ import { UnreadableImageError } from '../../lib/UnreadableImageError'
 
 const REJECTED_FILE_CODES = ['invalid_request', 'too_large']
 
-/** Keeps the signed-in account's copies on the server in step with the photos of saved recipes. */
+/** Keeps the signed-in account's copies on the server synchronized with the photos of saved recipes. */
 export class PhotoUploadStore {
   pendingCount = 0
   /** The account whose quota refused an upload. Its uploads pause until a copy is deleted or the app relaunches. */
@@ -65,10 +65,10 @@ export class PhotoUploadStore {
   /** Deletes before it uploads, which frees quota. Rejects at the first failed request; the rest stay queued. */
   async syncAccount(accountId) {
     if (accountId === null) return
-    const photoIds = await this.loadUploadQueue(accountId)
+    let photoIds = await this.loadUploadQueue(accountId)
     if (!(await this.network.isConnected())) return
+    if (await this.needsMediaIds(accountId, photoIds)) photoIds = await this.reconcileUploads(accountId)
     await this.renameLegacyUploads(accountId)
-    await this.discoverUploads(accountId, photoIds)
     await this.deleteOrphanedUploads(accountId)
     await this.fetchMissingFiles(accountId)
     if (photoIds.length > 0 && this.canUpload(accountId)) await this.uploadPhotos(accountId)
@@ -95,16 +95,25 @@ export class PhotoUploadStore {
     }
   }
 
-  /** Records the copies that another install made, or whose upload response was lost. */
-  async discoverUploads(accountId, photoIds) {
+  /** Known copies are verified once per launch, and each of `photoIds` is looked up once. */
+  async needsMediaIds(accountId, photoIds) {
     const checkedPhotoIds = this.checkedPhotoIdsByAccountId.get(accountId)
-    const areAllChecked = photoIds.every(photoId => checkedPhotoIds?.has(photoId))
-    if (areAllChecked && !(await uploadRepository.hasQueuedDeletions(this.database))) return
+    if (photoIds.some(photoId => !checkedPhotoIds?.has(photoId))) return true
+    if (!checkedPhotoIds && (await uploadRepository.hasAnyUpload(this.database, accountId))) return true
+    return uploadRepository.hasQueuedDeletions(this.database)
+  }
 
+  /**
+   * Records the copies that another install made or deleted, and those whose upload response was lost. Resolves to the
+   * photos that have no copy.
+   */
+  async reconcileUploads(accountId) {
     const mediaIds = await listMediaIds(this.getApiClient(accountId))
     const newCopyCount = await uploadRepository.recordServerCopies(this.database, accountId, mediaIds)
     if (newCopyCount > 0) this.fetchedAccountIds.clear()
+    const photoIds = await this.loadUploadQueue(accountId)
     this.checkedPhotoIdsByAccountId.set(accountId, new Set(photoIds))
+    return photoIds
   }
 
   async fetchMissingFiles(accountId) {

@@ -3,6 +3,7 @@ import { createTestStores, relaunchStores, saveRecipe, signIn } from '../../../t
 import { ApiError } from '../../api/ApiError'
 import { addRecipePhotos } from '../../database/photoRepository'
 import { upsertUpload } from '../../database/photoUploadRepository'
+import { updateRecipe } from '../../database/recipeRepository'
 
 const IMAGE = Uint8Array.of(0xff, 1)
 
@@ -127,7 +128,7 @@ describe('uploads', () => {
 describe('the deletion of a copy', () => {
   test("waits for the recipe's purge", async () => {
     const recipeId = await addUploadedPhoto()
-    await stores.deletionStore.setDeletedAt(recipeId, new Date().toISOString())
+    await updateRecipe(stores.database, recipeId, { deletedAt: new Date().toISOString() })
     expect(await syncPhotos()).toEqual([])
 
     await stores.deletionStore.purgeDeletedRecipes()
@@ -253,6 +254,15 @@ describe('a copy from version 1.0', () => {
     expect([...server.getCopies().keys()]).toEqual(['photo-1'])
   })
 
+  test('is still renamed after a server that lacked the route is upgraded', async () => {
+    stores.apiClient.sendRequest = () => Promise.reject(new ApiError('not_found', { status: 404 }))
+    await syncPhotos()
+    setStores(stores)
+    await syncPhotos()
+
+    expect([...server.getCopies().keys()]).toEqual(['photo-1'])
+  })
+
   test('is deleted if its photo was removed first', async () => {
     await stores.photoStore.removePhoto(recipeId, 'photo-1')
     await syncPhotos()
@@ -270,4 +280,13 @@ test('a photo that stays on the phone is looked up on the server only once', asy
   await syncPhotos()
 
   expect(sendAnyRequest).toHaveBeenCalledTimes(1)
+})
+
+test('a copy that another phone deleted is uploaded again after a relaunch, since this phone has the photo', async () => {
+  await addUploadedPhoto()
+  server.getCopies().clear()
+  setStores(await relaunchStores(stores))
+  await syncPhotos()
+
+  expect([...server.getCopies().keys()]).toEqual(['photo-1'])
 })
