@@ -1,5 +1,7 @@
 import { createBackup, omitBackupTime, openBackup, packBackup, restoreBackup, unpackBackup } from '../../test/backups'
 import { createVersion1Contents } from '../../test/backupVersion1'
+import { editRecipe } from '../../test/editRecipe'
+import { loadDinner, planDinner } from '../../test/meals'
 import { createTestStores } from '../../test/testStores'
 import { deleteChat, insertMessage, listChanges, listMessages } from '../database/chatRepository'
 import { purgeRecipe, updateRecipe } from '../database/recipeRepository'
@@ -21,10 +23,8 @@ async function listValues(tableName, columnName) {
   return rows.map(row => row[columnName])
 }
 
-async function renameRecipe({ draftStore, recipeStore }, recipeId, title) {
-  const draftId = draftStore.startEditing(await recipeStore.loadRecipe(recipeId))
-  await draftStore.updateForm(draftId, { title })
-  await draftStore.saveDraft(draftId)
+async function renameRecipe(phoneStores, recipeId, title) {
+  await editRecipe(phoneStores, await phoneStores.recipeStore.loadRecipe(recipeId), { title })
 }
 
 describe('after a first restore', () => {
@@ -127,6 +127,23 @@ test("the phone's plan for a day wins", async () => {
 
   expect(await listValues('dishes', 'title')).toEqual(['Tacos', 'Lentil soup'])
 })
+
+test.each([
+  ['Roast chicken', ['Roast chicken']],
+  ['Tacos', []],
+])(
+  'with %s planned on the phone, the leftovers of a roast chicken on that day give %j',
+  async (title, expectedNames) => {
+    const otherStores = await createTestStores()
+    const { dishes } = await planDinner(otherStores, '2026-03-05', { title: 'Roast chicken' })
+    await planDinner(otherStores, '2026-03-06', { sourceDishId: dishes[0].id })
+    await planDinner(stores, '2026-03-05', { title })
+    await planDinner(stores, '2026-03-05', { title: 'Salad' })
+    await restoreBackup(stores, await createBackup(otherStores))
+
+    expect((await loadDinner(stores, '2026-03-06')).dishes.map(dish => dish.name)).toEqual(expectedNames)
+  },
+)
 
 test('a recipe or item that is on the shopping list under other ids is not doubled', async () => {
   await restoreBackup(stores, BACKUP)

@@ -90,6 +90,7 @@ describe('a backup restored into an empty app', () => {
     await shoppingStore.editItem(shoppingStore.list.items[0], { stock: 'staple' })
     await shoppingStore.saveAisles(shoppingStore.list.orderedAisles)
     await shoppingStore.addTypedText('Foil')
+    await stores.kitchenStore.toggleEquipment('Wok')
     const emptyStores = await createTestStores()
 
     const addedCounts = await restoreBackup(emptyStores, await createBackup(stores))

@@ -32,3 +32,21 @@ test("a member's rule stays in force beside a guest of the same name", async () 
 
   expect(stores.ruleStore.rulesInForce).toMatchObject([{ subject: 'egg' }])
 })
+
+test("a member's rule is restored even if a guest of the same name has it", async () => {
+  const stores = await createStoresWithRule('egg', 'guest')
+  await restoreBackup(stores, await createBackup(await createStoresWithRule('egg', 'member')))
+
+  expect(stores.ruleStore.rulesInForce).toMatchObject([{ subject: 'egg' }])
+})
+
+test('a restored rule has the name that its person has on the phone', async () => {
+  const stores = await createStoresWithRule('egg', 'member')
+  const { ruleStore } = stores
+  const backup = await createBackup(stores)
+  await ruleStore.removeRule(ruleStore.rules[0].id)
+  await ruleStore.updatePerson(ruleStore.people[0].id, { name: 'Samira', role: 'member' })
+  await restoreBackup(stores, backup)
+
+  expect(ruleStore.rules).toMatchObject([{ subject: 'egg', member: 'Samira' }])
+})

@@ -19,14 +19,14 @@ const TITLE = 'Restore'
 /** @param {{ restore: import('../../store/backup/BackupRestore').BackupRestore }} props */
 function RestoreFlow({ restore }) {
   const { task } = restore.runner
-  const [declinedRules, setDeclinedRules] = useState([])
-  const confirmedRules = restore.incomingRules.filter(rule => !declinedRules.includes(rule))
+  const [declinedRuleIds, setDeclinedRuleIds] = useState([])
+  const confirmedRules = restore.incomingRules.filter(rule => !declinedRuleIds.includes(rule.id))
   const restoreAction = useFileAction(() => restore.restoreBackup(confirmedRules))
 
   useLeaveConfirmation(task !== null, { title: 'Stop restoring?', message: 'Nothing on this phone will change.' })
 
-  function toggleRule(rule) {
-    setDeclinedRules(rules => (rules.includes(rule) ? rules.filter(other => other !== rule) : [...rules, rule]))
+  function toggleRule({ id }) {
+    setDeclinedRuleIds(ids => (ids.includes(id) ? ids.filter(otherId => otherId !== id) : [...ids, id]))
   }
 
   if (task) {

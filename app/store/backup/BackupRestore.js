@@ -1,6 +1,7 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
 import { listRecipeRows } from '../../database/recipeRepository'
+import { BACKUP_SECTIONS } from '../../domain/features/backup/backupFormat'
 import { mergeNotes } from '../../domain/features/backup/compareRecipes'
 import { isSameRule, MAX_RULE_COUNT } from '../../domain/features/rules/validateRuleForm'
 import { UserFacingError } from '../../lib/errors'
@@ -24,18 +25,37 @@ export class BackupRestore {
     this.runner = new TaskRunner()
   }
 
+  /** The rules of the backup, each with the id and the name that its person has on the phone. */
+  get backupRules() {
+    return this.contents.rules.map(rule => {
+      const person = rule.personId && this.findStoredPerson(rule.personId)
+      return person ? { ...rule, personId: person.id, member: person.name } : rule
+    })
+  }
+
+  /** The rules of the backup that equal none on the phone. A member and a guest may have the same name. */
+  get differingRules() {
+    const { rules } = this.ruleStore
+    return this.backupRules.filter(
+      rule => !rules.some(other => other.personId === rule.personId && isSameRule(other, rule)),
+    )
+  }
+
   /** The rules of the backup that the phone lacks. */
   get incomingRules() {
-    const isStored = rule => this.ruleStore.rules.some(other => other.id === rule.id || isSameRule(other, rule))
-    return this.contents.rules.filter(rule => !isStored(rule))
+    return this.differingRules.filter(rule => !this.ruleStore.getRule(rule.id))
   }
 
   /** The rules of the backup that have been edited on the phone. */
   get conflictingRules() {
-    const { rules } = this.ruleStore
-    return this.contents.rules.filter(
-      rule => rules.some(other => other.id === rule.id) && !rules.some(other => isSameRule(other, rule)),
-    )
+    return this.differingRules.filter(rule => this.ruleStore.getRule(rule.id))
+  }
+
+  /** Matches as mergeBackup does: by id, or else by merge key. */
+  findStoredPerson(personId) {
+    const { getMergeKey } = BACKUP_SECTIONS.people
+    const mergeKey = getMergeKey(this.contents.people.find(person => person.id === personId))
+    return this.ruleStore.getPerson(personId) ?? this.ruleStore.people.find(person => getMergeKey(person) === mergeKey)
   }
 
   /**

@@ -34,37 +34,49 @@ async function mergeRecipeSection(context) {
   return merger
 }
 
-/** Returns a function that finds the stored record with a record's id, or else with its merge key. */
+/** `findRecord` matches by id, or else by merge key. `hasGroup` matches by group key. */
 async function indexStoredRecords(transaction, sectionName) {
-  const { getMergeKey } = BACKUP_SECTIONS[sectionName]
-  if (!getMergeKey) return () => undefined
+  const { getMergeKey, getGroupKey = getMergeKey } = BACKUP_SECTIONS[sectionName]
+  if (!getMergeKey) return { findRecord: () => undefined, hasGroup: () => false }
   const recordsById = new Map()
   const recordsByKey = new Map()
+  const groupKeys = new Set()
   await readStoredSection(transaction, sectionName, records => {
     for (const record of records) {
       if (record.id) recordsById.set(record.id, record)
       recordsByKey.set(getMergeKey(record), record)
+      groupKeys.add(getGroupKey(record))
     }
   })
-  return record => recordsById.get(record.id) ?? recordsByKey.get(getMergeKey(record))
+  return {
+    findRecord: record => recordsById.get(record.id) ?? recordsByKey.get(getMergeKey(record)),
+    hasGroup: record => groupKeys.has(getGroupKey(record)),
+  }
 }
 
 function hasOtherValues(storedRecord, { id, createdAt, ...values }) {
   return Object.entries(values).some(([name, value]) => !compareStructural(value, storedRecord[name]))
 }
 
-async function mergeFlatSection({ transaction, reader, task, storedIds, confirmedRules }, sectionName) {
-  const findStoredRecord = await indexStoredRecords(transaction, sectionName)
+async function mergeFlatSection({ transaction, reader, task, storedIds, skippedIds, confirmedRules }, sectionName) {
+  const referenceFields = Object.keys(BACKUP_SECTIONS[sectionName].references ?? {})
+  const index = await indexStoredRecords(transaction, sectionName)
   const counts = { addedCount: 0, conflictCount: 0 }
 
   async function mergePage(records) {
     const newRecords = []
     for (const backupRecord of records) {
       const record = replaceIds(backupRecord, storedIds)
-      const storedRecord = findStoredRecord(record)
-      if (!storedRecord) newRecords.push(record)
-      if (storedRecord?.id) storedIds.set(record.id, storedRecord.id)
-      if (storedRecord && hasOtherValues(storedRecord, record)) counts.conflictCount++
+      const storedRecord = index.findRecord(record)
+      if (storedRecord) {
+        if (storedRecord.id) storedIds.set(record.id, storedRecord.id)
+        if (hasOtherValues(storedRecord, record)) counts.conflictCount++
+      } else if (index.hasGroup(record) || referenceFields.some(field => skippedIds.has(record[field]))) {
+        skippedIds.add(record.id)
+        counts.conflictCount++
+      } else {
+        newRecords.push(record)
+      }
     }
     counts.addedCount += await insertNewRecords(transaction, sectionName, newRecords)
     await task.yieldControl()
@@ -101,7 +113,7 @@ async function mergeSections(context) {
  * @returns {Promise<RestoreResult>}
  */
 export function mergeBackup({ database, services }, backup) {
-  const context = { ...backup, photoFiles: services.photoFiles, storedIds: new Map() }
+  const context = { ...backup, photoFiles: services.photoFiles, storedIds: new Map(), skippedIds: new Set() }
   return runWithPhotoRollback({ database, services }, addPhoto =>
     database.runTransaction(transaction => mergeSections({ ...context, transaction, addPhoto })),
   )

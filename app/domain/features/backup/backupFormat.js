@@ -18,8 +18,10 @@ export const MANIFEST_NAME = 'saltbox-backup.json'
 /**
  * The sections of a backup, each after those that it refers to.
  * `references` maps a field to the section whose id it holds. A record is not restored if the phone has one with the
- * same id or the same `getMergeKey`; records that refer to it then refer to the phone's.
- * @type {Record<string, { schema: z.ZodType, references?: Record<string, string>, getMergeKey?: Function }>}
+ * same id or the same `getMergeKey`; records that refer to it then refer to the phone's. Nor is it restored if the
+ * phone has another with the same `getGroupKey`; records that refer to it are then skipped too.
+ * @type {Record<string, { schema: z.ZodType, references?: Record<string, string>, getMergeKey?: Function,
+ *   getGroupKey?: Function }>}
  */
 export const BACKUP_SECTIONS = {
   ...RECIPE_SECTIONS,

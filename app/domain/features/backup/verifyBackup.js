@@ -10,7 +10,9 @@ class IdRegistry {
 
   addRecord(sectionName, record) {
     const { references = {} } = BACKUP_SECTIONS[sectionName]
-    Object.entries(references).forEach(([field, target]) => this.#assertReference(target, record[field]))
+    Object.entries(references).forEach(([field, referencedName]) =>
+      this.#assertReference(referencedName, record[field]),
+    )
     // A record without an id, which links two others, is identified by its values.
     this.#addId(sectionName, record.id ?? JSON.stringify(record))
     record.variants?.forEach(variant => this.#addId('variants', variant.id))
@@ -40,8 +42,8 @@ class IdRegistry {
  * Reads all of a backup, photos included, and rejects if any part is damaged.
  * @param {import('./BackupReader').BackupReader} reader
  * @param {{ startCounting: Function, completeItems: Function, yieldControl: Function }} task
- * @returns {Promise<{ counts: Record<string, number>, rules: object[], recipeIds: Set<string> }>} `counts` has each
- *   section and `photos`.
+ * @returns {Promise<{ counts: Record<string, number>, people: object[], rules: object[], recipeIds: Set<string> }>}
+ *   `counts` has each section and `photos`.
  */
 export async function verifyBackup(reader, task) {
   const { photoIds } = reader.manifest
@@ -50,20 +52,28 @@ export async function verifyBackup(reader, task) {
   )
 
   const registry = new IdRegistry()
-  const rules = []
+  const reviewedRecords = { people: [], rules: [] }
   for (const sectionName of SECTION_NAMES) {
     const verifyPage = records => {
-      records.forEach(record => registry.addRecord(sectionName, record))
-      if (sectionName === 'rules') records.forEach(rule => rules.push(rule))
+      for (const record of records) {
+        registry.addRecord(sectionName, record)
+        reviewedRecords[sectionName]?.push(record)
+      }
       return task.completeItems(1)
     }
     await reader.readSection(sectionName, verifyPage, task.yieldControl)
   }
-  if (rules.length > MAX_REVIEWED_RULE_COUNT) throw new DamagedFileError(`it has over ${MAX_REVIEWED_RULE_COUNT} rules`)
+  if (reviewedRecords.rules.length > MAX_REVIEWED_RULE_COUNT) {
+    throw new DamagedFileError(`it has over ${MAX_REVIEWED_RULE_COUNT} rules`)
+  }
 
   for (const photoId of photoIds) {
     await reader.readPhoto(photoId, task.yieldControl)
     await task.completeItems(1)
   }
-  return { counts: { ...registry.getCounts(), photos: photoIds.length }, rules, recipeIds: registry.recipeIds }
+  return {
+    counts: { ...registry.getCounts(), photos: photoIds.length },
+    ...reviewedRecords,
+    recipeIds: registry.recipeIds,
+  }
 }

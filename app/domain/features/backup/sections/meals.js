@@ -66,8 +66,9 @@ export const MEAL_SECTIONS = {
   dishes: {
     schema: dishSchema,
     references: { mealId: 'meals', recipeId: 'recipes', sourceDishId: 'dishes' },
+    getMergeKey: dish => `${dish.mealId}/${dish.recipeId ?? dish.sourceDishId ?? foldText(dish.title)}`,
     // A meal that has dishes on the phone keeps exactly those.
-    getMergeKey: dish => dish.mealId,
+    getGroupKey: dish => dish.mealId,
   },
   shoppingSources: { schema: shoppingSourceSchema, references: { recipeId: 'recipes' } },
   // Otherwise an item that was unchecked and checked again would count as bought twice.
