@@ -33,6 +33,7 @@ export class PhotoStore {
       this.saveDownload(recipeId, bytes),
     )
     database.subscribe(['drafts', 'pendingImports'], () => this.trackUnsavedPhotos())
+    database.subscribe(['recipePhotos'], () => this.refreshMissingUris())
   }
 
   /** Deletes the files that drafts and pending imports have dropped since the last call, unless a recipe took them. */
@@ -144,6 +145,13 @@ export class PhotoStore {
     const uri = await this.photoFiles.findPhotoUri(photoId)
     runInAction(() => this.urisByPhotoId.set(photoId, uri))
     return uri
+  }
+
+  /** A restore or an import may have written a file that was missing. */
+  async refreshMissingUris() {
+    for (const [photoId, uri] of [...this.urisByPhotoId]) {
+      if (uri === null) await this.refreshUri(photoId)
+    }
   }
 
   async deleteUnusedFiles(photoIds) {

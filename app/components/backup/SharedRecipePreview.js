@@ -5,12 +5,15 @@ import { StyleSheet } from 'react-native'
 
 import { useServices } from '../../context/ServicesContext'
 import { parseRecipe } from '../../domain/recipe/parseRecipe'
-import { formatCount } from '../../domain/text/formatCount'
+import { formatYield } from '../../domain/recipe/recipeYield'
 import { useRecipeView } from '../../hooks/recipe/useRecipeView'
 import { encodeBase64 } from '../../lib/files/bytes'
 import { radii } from '../../style/tokens'
 import Text from '../core/Text'
+import AboutRecipe from '../recipe/AboutRecipe'
+import RecipeAdvice from '../recipe/RecipeAdvice'
 import RecipeBody from '../recipe/RecipeBody'
+import RecipeFacts from '../recipe/RecipeFacts'
 import LabelReminder from '../rules/LabelReminder'
 import RuleWarnings from '../rules/RuleWarnings'
 
@@ -28,7 +31,7 @@ function useCoverPhotoUri(item) {
 
 /** Everything below the title of an `item` from createSharedItem. */
 function SharedRecipePreview({ item }) {
-  const { title, servings, description } = item.recipeText
+  const { title, servings } = item.recipeText
   const parsedRecipe = useMemo(() => parseRecipe(item.recipeText), [item])
   const { displayRecipe, violations } = useRecipeView(parsedRecipe, servings)
   const photoUri = useCoverPhotoUri(item)
@@ -45,10 +48,16 @@ function SharedRecipePreview({ item }) {
           style={styles.photo}
         />
       )}
-      {description && <Text>{description}</Text>}
-      <Text color='textMuted'>{formatCount(servings, 'serving')}</Text>
-      <RecipeBody parsedRecipe={parsedRecipe} displayRecipe={displayRecipe} violations={violations} />
+      <Text color='textMuted'>{formatYield(parsedRecipe, servings)}</Text>
+      <RecipeFacts parsedRecipe={parsedRecipe} />
+      <RecipeBody
+        parsedRecipe={parsedRecipe}
+        displayRecipe={displayRecipe}
+        violations={violations}
+        advice={<RecipeAdvice safetyNotes={item.safetyNotes} />}
+      />
       <LabelReminder />
+      <AboutRecipe recipeText={item.recipeText} />
     </>
   )
 }

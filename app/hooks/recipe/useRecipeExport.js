@@ -30,8 +30,7 @@ export function useRecipeExport(recipe) {
   /** A shared copy leaves the household, so its warnings and advice name no member. */
   function buildSharedDocument() {
     const rules = ruleStore.rulesInForce.map(rule => ({ ...rule, member: null }))
-    const names = ruleStore.people.map(person => person.name)
-    return buildDocument(rules, anonymizeAdvice(recipe.variant, names))
+    return buildDocument(rules, anonymizeAdvice(recipe.variant, ruleStore.people))
   }
 
   async function renderPage(recipeDocument) {

@@ -154,7 +154,7 @@ export class ArchiveImport {
     const photoIds = []
     for (const photo of photos) {
       const photoSet = await this.duplicateIndex.getPhotoSet(recipe.recipeId)
-      if (photoSet.addPhoto(photo)) photoIds.push(await addPhoto(photo))
+      if (photoSet.addPhoto(photo)) photoIds.push(await addPhoto(photo.bytes, photo.id))
     }
     return { ...recipe, photoIds }
   }

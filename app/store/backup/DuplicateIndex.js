@@ -6,6 +6,8 @@ import { foldText } from '../../domain/text/foldText'
 import { groupByKeys } from '../../lib/collections'
 import { PhotoSet } from './PhotoSet'
 
+/** @import { Photo } from '../../domain/features/archives/types' */
+
 /** Finds the stored copy of a recipe. It compares every variant, so that an edit hides no duplicate. */
 export class DuplicateIndex {
   #database
@@ -29,7 +31,7 @@ export class DuplicateIndex {
 
   /**
    * Resolves to a recipe id, or undefined. Two recipes that share nothing but a title differ if their photos do.
-   * @param {() => Uint8Array[] | Promise<Uint8Array[]>} readPhotos The photos of the incoming recipe.
+   * @param {() => Photo[] | Promise<Photo[]>} readPhotos The photos of the incoming recipe.
    */
   async findDuplicateId(recipeText, readPhotos) {
     await this.#loadRecipes(foldText(recipeText.title))

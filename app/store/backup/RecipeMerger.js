@@ -89,35 +89,36 @@ export class RecipeMerger {
 
   /** Adds the photos that `storedRecipe` lacks, or whose file it lacks. Resolves to its photo ids. */
   async #mergePhotos(storedRecipe, backupRecipe) {
-    const newPhotoIds = []
+    const restoredPhotoIds = []
     let photoSet
     for (const photoId of backupRecipe.photoIds) {
+      let storedPhotoId = photoId
       if (storedRecipe.photoIds.includes(photoId)) {
-        if (!(await this.photoFiles.findPhotoUri(photoId))) await this.#writePhoto(photoId)
-        continue
+        if (await this.photoFiles.findPhotoUri(photoId)) continue
+      } else {
+        photoSet ??= await PhotoSet.loadPhotos(this.photoFiles, storedRecipe.photoIds)
+        const photo = await this.#readPhoto(photoId)
+        // Without its bytes, a photo may be any of those that the recipe has.
+        if (photo ? photoSet.hasPhoto(photo) : !photoSet.isEmpty) continue
+        // Format 1 has no photo ids, so its one photo replaces a cover whose file is missing.
+        if (this.reader.manifest.version === 1 && photoSet.isEmpty) storedPhotoId = storedRecipe.photoId ?? photoId
       }
-      photoSet ??= await PhotoSet.loadPhotos(this.photoFiles, storedRecipe.photoIds)
-      const bytes = await this.#readPhoto(photoId)
-      // Without its bytes, a photo may be any of those that the recipe has.
-      if (bytes ? photoSet.hasPhoto(bytes) : !photoSet.isEmpty) continue
-      // Format 1 has no photo ids, so its one photo stands for a cover whose file is missing.
-      const isMissingCover = this.reader.manifest.version === 1 && photoSet.isEmpty && storedRecipe.photoIds.length > 0
-      await this.#writePhoto(photoId, isMissingCover ? storedRecipe.photoIds[0] : photoId)
-      if (!isMissingCover) newPhotoIds.push(photoId)
+      await this.#writePhoto(photoId, storedPhotoId)
+      restoredPhotoIds.push(storedPhotoId)
     }
-    await addRecipePhotos(this.transaction, storedRecipe.id, newPhotoIds)
-    return [...storedRecipe.photoIds, ...newPhotoIds]
+    await addRecipePhotos(this.transaction, storedRecipe.id, restoredPhotoIds)
+    return [...new Set([...storedRecipe.photoIds, ...restoredPhotoIds])]
   }
 
   /** Resolves to null if the backup has only the id. The id is restored anyway, since the account may have the photo. */
-  async #readPhoto(photoId) {
-    return this.reader.hasPhoto(photoId) ? this.reader.readPhoto(photoId, this.task.yieldControl) : null
+  async #readPhoto(id) {
+    return this.reader.hasPhoto(id) ? { id, bytes: await this.reader.readPhoto(id, this.task.yieldControl) } : null
   }
 
   async #writePhoto(photoId, storedPhotoId = photoId) {
-    const bytes = await this.#readPhoto(photoId)
-    if (!bytes) return
-    await this.addPhoto(bytes, storedPhotoId)
+    const photo = await this.#readPhoto(photoId)
+    if (!photo) return
+    await this.addPhoto(photo.bytes, storedPhotoId)
     this.addedCounts.photos++
     await this.task.yieldControl()
   }

@@ -24,7 +24,7 @@ export async function writeSharedRecipes({ database, services, ruleStore }, { wr
   if (recipes.length === 0) throw new UserFacingError('There are no recipes to share.')
   task.startCounting(recipes.reduce((count, recipe) => count + recipe.photoIds.length, recipes.length))
 
-  const context = { sharedAt: new Date().toISOString(), personNames: ruleStore.people.map(person => person.name) }
+  const context = { sharedAt: new Date().toISOString(), people: ruleStore.people, rules: ruleStore.rules }
   for (const page of splitIntoBatches(recipes, PAGE_SIZE)) {
     const pageRecipeIds = page.map(recipe => recipe.id)
     const variants = await listUnparsedVariants(database, pageRecipeIds)

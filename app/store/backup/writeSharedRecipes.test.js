@@ -1,9 +1,11 @@
-import { createPhoto, importFile, listStoredRecipes, openFile } from '../../../test/archives'
+import { createBase64Photo, createPhoto, importFile, listStoredRecipes, openFile } from '../../../test/archives'
+import { packBackup, unpackBackup } from '../../../test/backups'
 import { createRecipeText } from '../../../test/recipes'
 import { countRows } from '../../../test/sqliteConnection'
 import { createTestStores, saveRecipe } from '../../../test/testStores'
 import { appendVariant, insertRecipes } from '../../database/recipeRepository'
 import { createChildVariant, createFirstVariant } from '../../domain/features/library/variant'
+import { MAX_NOTES_LENGTH } from '../../domain/recipe/limits'
 
 const PHOTO_IDS = ['bowl', 'plate']
 const SAFETY_NOTE = 'Boil dried chickpeas hard for 10 minutes.'
@@ -114,4 +116,37 @@ test('opening the same file again adds nothing', async () => {
 test('sharing only deleted recipes fails without leaving a file', async () => {
   await expect(shareRecipes({ recipeIds: ['deleted'] })).rejects.toThrow('no recipes to share')
   expect(sender.services.documents).toMatchObject({ sharedFiles: [], openDocumentCount: 0 })
+})
+
+test('a recipe that comes back to its sender does not repeat its photos', async () => {
+  const { photoFiles } = sender.services
+  jest
+    .spyOn(photoFiles, 'createDataUri')
+    .mockImplementation(async uri => `data:image/jpeg;base64,${createBase64Photo(uri)}`)
+  const { lastRecipeId } = await importFile(receiver, await shareRecipes())
+  await receiver.backupStore.shareRecipes({ recipeIds: [lastRecipeId], name: 'Hummus' })
+  await importFile(sender, receiver.services.documents.sharedFiles.pop())
+
+  expect(await listStoredRecipes(sender)).toMatchObject([{ photoIds: PHOTO_IDS }])
+})
+
+test.each([
+  ['Cool Theo’s portion first.', { kind: 'allergy', subject: 'kiwi', member: 'Theo Park' }],
+  ['Use a board that has not touched peanuts.', { kind: 'allergy', subject: 'peanut' }],
+  ['Wash the whisk, given the allergy at home.', { kind: 'allergy', subject: 'kiwi' }],
+  ['As you are pregnant, cook the eggs through.', { kind: 'diet', subject: 'pregnancy' }],
+])('the safety note "%s" is left out, since it reveals a rule', async (note, rule) => {
+  await sender.ruleStore.saveConfirmedRule(rule)
+  const draftFields = { origin: 'assistant', recipeText: createRecipeText(), safetyNotes: [note, SAFETY_NOTE] }
+  const recipeId = await sender.draftStore.saveDraft(sender.draftStore.startDraft(draftFields))
+  await importFile(receiver, await shareRecipes({ recipeIds: [recipeId] }))
+
+  expect(await listStoredRecipes(receiver)).toMatchObject([{ variant: { safetyNotes: [SAFETY_NOTE] } }])
+})
+
+test('a file with a recipe over the limits of the editor is refused before its preview', async () => {
+  const contents = unpackBackup(await shareRecipes())
+  contents['data/recipes-1.json'][0].variants[0].recipeText.authorNotes = 'x'.repeat(MAX_NOTES_LENGTH + 1)
+
+  await expect(openFile(receiver, packBackup(contents))).rejects.toThrow('damaged')
 })

@@ -15,14 +15,14 @@ async function readSource(source, yieldControl) {
 
 /**
  * @param {import('./types').ArchiveRecipe['photos']} photoSources
- * @returns {Promise<{ photos: Uint8Array[], unreadablePhotoCount: number }>}
+ * @returns {Promise<{ photos: import('./types').Photo[], unreadablePhotoCount: number }>}
  */
 export async function readPhotos(photoSources, yieldControl) {
   const photos = []
   for (const copies of photoSources) {
     let bytes = null
     for (const source of [copies].flat()) bytes ??= await readSource(source, yieldControl)
-    if (bytes) photos.push(bytes)
+    if (bytes) photos.push({ id: copies.photoId, bytes })
   }
   return { photos, unreadablePhotoCount: photoSources.length - photos.length }
 }

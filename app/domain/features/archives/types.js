@@ -23,7 +23,12 @@
  * @property {string} [imageUrl] Where the app got its photo.
  */
 
-/** @typedef {string | FileEntry | undefined} PhotoSource Base64, a file, or undefined for a file that is missing. */
+/**
+ * Base64, a file, or undefined for a file that is missing. Only a file from Saltbox has a `photoId`.
+ * @typedef {string | (FileEntry & { photoId?: string }) | undefined} PhotoSource
+ */
+
+/** @typedef {{ id?: string, bytes: Uint8Array }} Photo */
 
 /**
  * @typedef {object} JsonFormat
@@ -46,7 +51,7 @@
  * @property {boolean} isFavorite
  * @property {import('../library/tagEdits').TagEdits} tagEdits
  * @property {string[]} collectionNames
- * @property {Uint8Array[]} photos
+ * @property {Photo[]} photos
  * @property {string | null} [imageUrl] To download if there are no `photos`.
  * @property {number} unreadablePhotoCount
  */

@@ -1,28 +1,20 @@
-import { foldText } from '../../text/foldText'
 import { validateRecipeText } from '../archives/convertArchiveRecipe'
 import { readPhotos } from '../archives/readPhotos'
 import { EMPTY_TAG_EDITS } from '../library/tagEdits'
+import { listImpersonalSafetyNotes } from '../sharing/anonymizeAdvice'
 
 export function getCurrentVariant({ variants, currentVariantId }) {
   return variants.find(variant => variant.id === currentVariantId)
 }
 
-function hasName(text, name) {
-  const padWords = words =>
-    ` ${foldText(words)
-      .replace(/[^\p{L}\p{N}]+/gu, ' ')
-      .trim()} `
-  return padWords(text).includes(padWords(name))
-}
-
 /**
  * Returns the backup record that another cook gets for `recipe`. It names each field that it copies, so that a new
  * personal field is not shared by default. Label checks are left out, since each reveals one of the sender's rules.
- * @param {{ sharedAt: string, personNames: string[] }} context
+ * @param {{ sharedAt: string, people: object[], rules: object[] }} context
  */
-export function createSharedRecord(recipe, { sharedAt, personNames }) {
-  const { id: variantId, recipeText, safetyNotes, shapedBy } = getCurrentVariant(recipe)
-  const names = [...personNames, ...shapedBy.map(preference => preference.member)].filter(Boolean)
+export function createSharedRecord(recipe, { sharedAt, people, rules }) {
+  const currentVariant = getCurrentVariant(recipe)
+  const { id: variantId, recipeText } = currentVariant
   const variant = {
     id: variantId,
     parentVariantId: null,
@@ -30,7 +22,7 @@ export function createSharedRecord(recipe, { sharedAt, personNames }) {
     label: 'Original',
     changeSummary: '',
     shapedBy: [],
-    safetyNotes: safetyNotes.filter(note => !names.some(name => hasName(note, name))),
+    safetyNotes: listImpersonalSafetyNotes(currentVariant, { people, rules }),
     recipeText,
   }
   return {
@@ -48,22 +40,26 @@ export function createSharedRecord(recipe, { sharedAt, personNames }) {
 }
 
 /**
- * Returns a record of a shared file as an ImportItem, with the `recipeText` and `readCoverPhoto` for its preview.
+ * Returns a record of a shared file as an ImportItem, with `recipeText`, `safetyNotes` and `readCoverPhoto` for
+ * its preview.
  * @param {import('./BackupReader').BackupReader} reader
+ * @throws {import('../../../lib/errors').UserFacingError} If the editor would not accept the recipe.
  */
 export function createSharedItem(record, reader) {
-  const { recipeText, safetyNotes } = getCurrentVariant(record)
+  const { safetyNotes, ...variant } = getCurrentVariant(record)
+  const recipeText = validateRecipeText(variant.recipeText)
   const { name, isCollection } = reader.manifest.share
-  const photoSources = record.photoIds
+  const photoSources = [...new Set(record.photoIds)]
     .filter(photoId => reader.hasPhoto(photoId))
-    .map(photoId => ({ readBytes: yieldControl => reader.readPhoto(photoId, yieldControl) }))
+    .map(photoId => ({ photoId, readBytes: yieldControl => reader.readPhoto(photoId, yieldControl) }))
 
   return {
     title: recipeText.title,
     recipeText,
-    readCoverPhoto: async () => (await readPhotos(photoSources.slice(0, 1), async () => {})).photos[0],
+    safetyNotes,
+    readCoverPhoto: async () => (await readPhotos(photoSources.slice(0, 1), async () => {})).photos[0]?.bytes,
     readRecipe: async yieldControl => ({
-      recipeText: validateRecipeText(recipeText),
+      recipeText,
       hasAssumedServings: false,
       safetyNotes,
       notes: '',

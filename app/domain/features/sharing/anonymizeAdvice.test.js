@@ -1,10 +1,16 @@
 import { anonymizeAdvice } from './anonymizeAdvice'
 
-test('replaces whole names and no other word', () => {
-  const advice = { labelChecks: ['Buns will often break Will’s rule.'], safetyNotes: ['Zoë needs Williams pears.'] }
+const PEOPLE = [{ name: 'Will' }, { name: 'zoë' }, { name: 'Aunt Bea' }]
+const SHAPED_BY = [{ kind: 'allergy', subject: 'egg', member: 'Theo' }]
 
-  expect(anonymizeAdvice(advice, ['Will', 'zoë'])).toEqual({
-    labelChecks: ['Buns will often break someone’s rule.'],
-    safetyNotes: ['Someone needs Williams pears.'],
+test.each([
+  ['a name that is also a verb', 'Buns will often break Will’s rule.', 'Buns will often break someone’s rule.'],
+  ['a name but no longer word', 'Zoë needs Williams pears.', 'Someone needs Williams pears.'],
+  ['a name of two words', 'Cool it for Aunt Bea.', 'Cool it for someone.'],
+  ['the name of a removed person', 'Cool it for Theo.', 'Cool it for someone.'],
+])('replaces %s', (_, text, expectedText) => {
+  expect(anonymizeAdvice({ labelChecks: [text], safetyNotes: [text], shapedBy: SHAPED_BY }, PEOPLE)).toEqual({
+    labelChecks: [expectedText],
+    safetyNotes: [expectedText],
   })
 })
