@@ -1,6 +1,5 @@
 import { groupItems, narrowItems } from '../../../lib/collections'
-import { matchRules } from '../rules/findRuleViolations'
-import { findCookedTextViolations } from '../rules/findCookedTextViolations'
+import { findMealViolations } from '../rules/findMealViolations'
 import { isSlotBefore } from './meals'
 
 /**
@@ -23,8 +22,7 @@ import { isSlotBefore } from './meals'
 
 const UNNAMED_MEMBER = 'Someone at home'
 
-function reviewDish(meal, dish, rules) {
-  const violations = dish.recipe ? matchRules(dish.recipe.foodScan, rules) : findCookedTextViolations(dish.name, rules)
+function reviewDish(meal, dish, violations) {
   const getPersonName = violation => violation.rule.member ?? UNNAMED_MEMBER
   const certainViolations = violations.filter(violation => violation.severity === 'contains')
   const conflicts = groupItems(certainViolations, getPersonName).map(group => {
@@ -47,6 +45,7 @@ function listNamesWithoutMain(dishes) {
  * @returns {ReviewedMeal}
  */
 export function reviewMeal(meal, rules) {
-  const dishes = meal.dishes.map(dish => reviewDish(meal, dish, rules))
+  const violationLists = findMealViolations(meal.dishes, rules)
+  const dishes = meal.dishes.map((dish, index) => reviewDish(meal, dish, violationLists[index]))
   return { ...meal, dishes, namesWithoutMain: listNamesWithoutMain(dishes) }
 }
