@@ -1,11 +1,14 @@
 import { buildPhraseIndex } from './findPhrases'
+import { NEGATED_VERBS, PARTICIPLE } from './grammarWords'
 import {
   DESTINATION_PHRASES,
   DETERMINER_WORDS,
+  FORM_ADJECTIVES,
   LIST_JOINERS,
   NEGATION_CANCEL_PHRASES,
   NEGATION_PHRASES,
   PREPOSITIONS_BY_SWAP_VERB,
+  PROPERTY_NOUNS,
   PROSE_NEGATION_PHRASES,
   PROSE_NEGATION_SUFFIXES,
   REMOVAL_PARTICLES,
@@ -13,11 +16,13 @@ import {
   SEPARABLE_VERBS,
 } from './negationWords'
 import { matchPhrase, skipHyphen } from './phraseIndex'
+import { getTerm, getTokensBefore } from './tokenQueries'
 
 /** @typedef {{ startIndex: number, endIndex: number }} TokenRange */
 
 const MAX_PHRASE_TOKEN_COUNT = 4
 const MAX_DETERMINER_COUNT = 4
+const MAX_DOUBLE_NEGATION_DISTANCE = 5
 
 const recipeNegationIndex = buildPhraseIndex([[NEGATION_PHRASES]])
 const proseNegationIndex = buildPhraseIndex([[NEGATION_PHRASES], [PROSE_NEGATION_PHRASES]])
@@ -34,13 +39,34 @@ function findPhraseBefore(index, tokens, endIndex) {
   return -1
 }
 
+/** Whether the negation at `phraseIndex` is itself negated: "don't skip the nuts", "never serve it without nuts". */
+function isCanceled(tokens, phraseIndex) {
+  if (findPhraseBefore(cancelIndex, tokens, phraseIndex) !== -1) return true
+  if (tokens[phraseIndex].normalized !== 'without') return false
+  const clauseStart = getTokensBefore(tokens, phraseIndex, MAX_DOUBLE_NEGATION_DISTANCE).findLast(
+    ({ type, normalized }) => type === 'symbol' || NEGATED_VERBS.has(normalized),
+  )
+  return clauseStart?.type === 'word'
+}
+
+function contrastsForms(tokens, phraseIndex) {
+  const word = getTerm(tokens, getTerm(tokens, phraseIndex - 1) === ',' ? phraseIndex - 2 : phraseIndex - 1)
+  const isContrast = ['not', 'instead', 'rather'].includes(tokens[phraseIndex].normalized)
+  return isContrast && (FORM_ADJECTIVES.has(word) || PARTICIPLE.test(word))
+}
+
+/** Whether the negating phrase from `phraseIndex` to `endIndex` says that the food after it is absent. */
+function deniesFood(tokens, phraseIndex, endIndex) {
+  const nextWord = tokens[endIndex].normalized
+  if (PROPERTY_NOUNS.includes(tokens[phraseIndex].lemma)) return nextWord !== 'the' && nextWord !== 'your'
+  // Before "of", the word is a noun: "a drop of sesame oil".
+  return nextWord !== 'of' && !isCanceled(tokens, phraseIndex) && !contrastsForms(tokens, phraseIndex)
+}
+
 function followsNegation(index, tokens, startIndex) {
   for (let endIndex = startIndex; endIndex > 0 && startIndex - endIndex <= MAX_DETERMINER_COUNT; endIndex--) {
     const phraseIndex = findPhraseBefore(index, tokens, endIndex)
-    // Before "of", the word is a noun: "a drop of sesame oil".
-    if (phraseIndex !== -1) {
-      return tokens[endIndex].normalized !== 'of' && findPhraseBefore(cancelIndex, tokens, phraseIndex) === -1
-    }
+    if (phraseIndex !== -1) return deniesFood(tokens, phraseIndex, endIndex)
     if (!DETERMINER_WORDS.has(tokens[endIndex - 1].normalized)) break
   }
   return false
@@ -68,6 +94,19 @@ function getListJoiner(tokens, first, second) {
   const words = tokens.slice(first.endIndex, second.startIndex).map(token => token.normalized)
   const joiner = words.filter(word => !DETERMINER_WORDS.has(word))
   return joiner.length > 0 && joiner.every(word => LIST_JOINERS.has(word)) ? joiner : null
+}
+
+/**
+ * Returns `range` and those of `ranges` that form one list with it: "flour, sugar and the eggs".
+ * @param {TokenRange[]} ranges In text order.
+ */
+export function listCoordinatedRanges(tokens, ranges, range) {
+  const isJoinedToNext = index => ranges[index + 1] && getListJoiner(tokens, ranges[index], ranges[index + 1])
+  let firstIndex = ranges.indexOf(range)
+  let lastIndex = firstIndex
+  while (firstIndex > 0 && isJoinedToNext(firstIndex - 1)) firstIndex--
+  while (isJoinedToNext(lastIndex)) lastIndex++
+  return ranges.slice(firstIndex, lastIndex + 1)
 }
 
 function closesList(joiner, nextToken) {
@@ -106,15 +145,12 @@ function selectEnclosedItems(tokens, ranges, firstIndex) {
   const verbIndex = findPreviousWordIndex(tokens, ranges[firstIndex].startIndex)
   const verb = tokens[verbIndex]?.normalized
   if (!SEPARABLE_VERBS.has(verb) && !PREPOSITIONS_BY_SWAP_VERB.has(verb)) return []
-  let lastIndex = firstIndex
-  while (ranges[lastIndex + 1] && getListJoiner(tokens, ranges[lastIndex], ranges[lastIndex + 1])) lastIndex++
-  const { endIndex } = ranges[lastIndex]
+  const items = listCoordinatedRanges(tokens, ranges, ranges[firstIndex])
+  const { endIndex } = items.at(-1)
   const nextWord = tokens[endIndex]?.normalized
   const isRemoved = REMOVAL_PARTICLES.has(nextWord) && !matchPhrase(destinationIndex, tokens, endIndex)
   const isEnclosed = isRemoved || PREPOSITIONS_BY_SWAP_VERB.get(verb)?.includes(nextWord)
-  return isEnclosed && findPhraseBefore(cancelIndex, tokens, verbIndex) === -1
-    ? ranges.slice(firstIndex, lastIndex + 1)
-    : []
+  return isEnclosed && !isCanceled(tokens, verbIndex) ? items : []
 }
 
 /** Whether a negating phrase follows `range`, or the item that is paired with it: "peanut and sesame allergies". */

@@ -1,13 +1,21 @@
 import { createWordSet, splitList } from './wordLists'
 
+/** With "of", these compare with a food ("the size of a walnut"), unless it is one in use ("the size of the eggs"). */
+export const PROPERTY_NOUNS = splitList('size, consistency, texture, thickness, color, colour')
+
 /** Phrases that negate the food after them in any text. */
 export const NEGATION_PHRASES = splitList(`no, not, non, nor, neither, without, instead of, in place of, in lieu of,
-  rather than, free of, free from, substitute for, replacement for, alternative to, stand in for, size of, resemble,
-  resembling, consistency of, texture of, thickness of, color of, colour of, look like, feel like, thick like, thick as,
-  smell like, taste like, similar to, as you would, like you would, you would for, you would with, the place of,
-  the job of, the role of, standing in for, replaces, mimic, mimicking, imitate, reminiscent of, wont miss, never miss,
-  no need for, none of, would normally use, would usually use, youd normally use, youd usually use, would normally add,
-  youd normally add, would get from, youd get from, usually get from, normally get from, make up for, unlike`)
+  rather than, free of, free from, substitute for, replacement for, alternative to, stand in for, resemble, resembling,
+  look like, feel like, thick like, thick as, smell like, taste like, similar to, as you would, like you would,
+  you would for, you would with, the place of, the job of, the role of, standing in for, replaces, mimic, mimicking,
+  imitate, reminiscent of, wont miss, never miss, no need for, none of, would normally use, would usually use,
+  youd normally use, youd usually use, would normally add, youd normally add, would get from, youd get from,
+  usually get from, normally get from, make up for, unlike`).concat(PROPERTY_NOUNS.map(noun => `${noun} of`))
+
+/** After one of these or a participle, a negation contrasts two forms of one food: "raw, not roasted peanuts". */
+export const FORM_ADJECTIVES = createWordSet(`
+  raw fresh frozen cold warm soft firm whole ground fine coarse large small skim light dark white smooth crunchy
+`)
 
 /** Phrases that also negate in conversation. In a recipe's steps they handle the food: "remove the shrimp". */
 export const PROSE_NEGATION_PHRASES = splitList(`skip, skipped, skipping, omit, omitted, omitting, avoid, avoided,
@@ -36,10 +44,10 @@ export const PROSE_NEGATION_SUFFIXES = splitList(`allergy, allergic, intolerance
   are replaced, was replaced, were replaced, is omitted, are omitted, was removed, were removed, is ruled out,
   are ruled out, have been replaced, has been replaced, have all been replaced, has been swapped, have been swapped,
   is swapped, are swapped, have been removed, has been removed, is removed, are removed, out of it, out of this,
-  out entirely, out altogether`)
+  out entirely, out altogether, →, - >`)
 
 /** Before a negation, these cancel it: "don't skip the peanuts", "with or without peanuts", "why not peanuts". */
-export const NEGATION_CANCEL_PHRASES = splitList('dont, not, never, wouldnt, cant, why, with or, same, complete')
+export const NEGATION_CANCEL_PHRASES = splitList('dont, no, not, never, wouldnt, cant, why, with or, same, complete')
 
 /** Words that may stand between a negation and its food: "without any of the usual peanuts". */
 export const DETERMINER_WORDS = createWordSet(`

@@ -1,8 +1,9 @@
 import { getStepLabel } from '../../recipe/analysis/sections'
+import { INSTRUCTION_VERBS } from '../../text/grammarWords'
 import { getRangeText, getTerm, hasLemma } from '../../text/tokenQueries'
 import { createStepFinding } from './findings'
 import { isDrinkGarnish, listRequiredPhrases } from './listRequiredPhrases'
-import { ADDING_VERBS, NOTE_WORDS } from './words/missingWords'
+import { NOTE_WORDS } from './words/missingWords'
 
 /** Returns the steps labelled as notes ("Tip: …"), and every step after a "Notes" heading. */
 function listNoteSteps({ steps }) {
@@ -15,7 +16,7 @@ function listNoteSteps({ steps }) {
 function isRemark({ tokens, phrases }) {
   const isRequired = ({ startIndex, candidates }) => candidates.length > 0 || getTerm(tokens, startIndex - 1) === 'the'
   const hasNumber = tokens.some(token => token.type === 'number')
-  return !ADDING_VERBS.has(tokens[0].lemma) && !hasNumber && !phrases.some(isRequired)
+  return !INSTRUCTION_VERBS.has(tokens[0].lemma) && !hasNumber && !phrases.some(isRequired)
 }
 
 /** The last step often ends with ideas that use no listed food: "Simmer 5 minutes. Mop up with bread." */

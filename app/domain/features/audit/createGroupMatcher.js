@@ -1,6 +1,6 @@
 import { hasTrait } from '../../foods/foodTable'
 import { getPreviousTerm, getTokensBefore } from '../../text/tokenQueries'
-import { DETERMINERS } from './words/missingWords'
+import { ARTICLES } from '../../text/grammarWords'
 import {
   FAMILIES_BY_GROUP_ADJECTIVE,
   FAMILIES_BY_GROUP_WORD,
@@ -65,7 +65,7 @@ function hasInitialMixingStep(sentences) {
 function hasRemainderReference({ tokens }) {
   return tokens.some(
     ({ lemma }, index) =>
-      lemma === 'rest' && getPreviousTerm(tokens, index, DETERMINERS) === 'add' && tokens[index + 1]?.lemma !== 'of',
+      lemma === 'rest' && getPreviousTerm(tokens, index, ARTICLES) === 'add' && tokens[index + 1]?.lemma !== 'of',
   )
 }
 

@@ -1,12 +1,12 @@
 import { hasTrait } from '../../foods/foodTable'
 import { buildPhraseIndex, findPhraseStart, hasPhrase } from '../../text/findPhrases'
+import { ARTICLES, PARTICIPLE } from '../../text/grammarWords'
 import { skipHyphen } from '../../text/phraseIndex'
 import { getTokensAround, getTokensBefore, hasLemma, isInBrackets } from '../../text/tokenQueries'
 import {
   ALTERNATIVE_JOINERS,
   CLAUSE_STARTERS,
   DESCRIPTION_SUFFIXES,
-  DETERMINERS,
   DRINK_GARNISH_WORDS,
   GREASING_WORDS,
   OPTION_PHRASES,
@@ -24,8 +24,6 @@ const CONDITION_DISTANCE = 5
 const AMOUNT_DISTANCE = 5
 const GARNISH_DISTANCE = 2
 
-const PARTICIPLE_SUFFIX = /[^e]ed$/
-
 const optionIndex = buildPhraseIndex([[OPTION_PHRASES]])
 const suggestionIndex = buildPhraseIndex([[SUGGESTION_PHRASES]])
 const lastStepSuggestionIndex = buildPhraseIndex([[SUGGESTION_PHRASES], [TOPPING_PHRASES]])
@@ -40,7 +38,7 @@ export function isDrinkGarnish({ tokens }, phrase) {
 
 function isPanGrease(tokens, { food, startIndex, endIndex }) {
   if (!hasTrait(food, 'panCoating')) return false
-  const isVerb = DETERMINERS.has(tokens[endIndex]?.lemma)
+  const isVerb = ARTICLES.has(tokens[endIndex]?.lemma)
   const hasSmallAmount = hasLemma(getTokensBefore(tokens, startIndex, AMOUNT_DISTANCE), SMALL_AMOUNT_WORDS)
   const nearbyTokens = getTokensAround(tokens, { startIndex, endIndex }, GREASING_DISTANCE)
   return isVerb || (food.family === 'oil' && hasSmallAmount) || hasLemma(nearbyTokens, GREASING_WORDS)
@@ -71,7 +69,7 @@ function isDescription(tokens, phrases, index) {
   const nextPhrase = phrases[index + 1]
   const isModifier =
     nextPhrase?.startIndex === endIndex && (nextPhrase.food?.isDish || nextPhrase.food?.family === 'oil')
-  const isParticiple = PARTICIPLE_SUFFIX.test(tokens[endIndex - 1].lemma)
+  const isParticiple = PARTICIPLE.test(tokens[endIndex - 1].lemma)
   return isModifier || isParticiple || DESCRIPTION_SUFFIXES.has(tokens[skipHyphen(tokens, endIndex)]?.lemma)
 }
 

@@ -37,8 +37,17 @@ describe('pregnancy', () => {
     [['2 sirloin steaks'], 'Cook to 160°F, not medium-rare.'],
     [['2 eggs', '1 tbsp honey'], 'Scramble the eggs and add the runny honey.'],
     [['1 Camembert'], 'Bake the cheese until steaming.'],
+    [['2 eggs', '4 slices bread'], 'Beat the eggs. Dip the bread. Fry the bread.'],
+    [['1 lb chicken', '1 can tomatoes'], 'Slice the chicken. Add the tomatoes and simmer.'],
   ])('allows %j with "%s"', (ingredients, step) => {
     expect(listWarnings('pregnancy', ingredients, step)).toEqual([])
+  })
+
+  test('asks for a check where a later step cooks only another food', () => {
+    const step = 'Whisk the yolk and oil. Grill the chicken.'
+    expect(listWarnings('pregnancy', ['1 egg yolk', '1/2 cup oil', '1 lb chicken'], step)).toEqual([
+      'Check for raw or runny egg',
+    ])
   })
 })
 

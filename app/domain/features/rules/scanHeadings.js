@@ -24,11 +24,14 @@ function scanIngredientHeading({ text, location }, nextLine, recipe) {
 }
 
 /**
- * Scans the names of parts, and the headings among ingredients and steps.
+ * Scans the names of parts, and the headings among ingredients and steps. A recipe with no lines has only its title to
+ * show what is in it.
  * @param {import('../../recipe/types').ParsedRecipe} recipe
  * @returns {import('./scanLine').ScannedLine[]}
  */
 export function scanHeadings(recipe) {
+  const hasLines = recipe.parts.some(part => part.ingredients.length > 0 || part.steps.length > 0)
+  if (!hasLines) return [scanTitle(parseHeading(recipe.title), recipe)]
   return recipe.parts.flatMap(({ name, ingredients, steps }) => {
     const titles = [name, ...steps.filter(step => step.isHeading).map(step => step.text)].filter(Boolean)
     return [

@@ -19,8 +19,8 @@ function mayAddFood({ role, isUncertain, isMoreSpecific }) {
   return role === 'addition' || (role !== 'mention' && (isUncertain || isMoreSpecific))
 }
 
-function isUnlistedFood({ role, food }) {
-  return role === 'addition' && !hasTrait(food, 'assumed')
+function isUnlistedFood(phrase) {
+  return mayAddFood(phrase) && !hasTrait(phrase.food, 'assumed')
 }
 
 /** The summary describes the steps, so it is analysed as one more of them. */
@@ -64,8 +64,8 @@ function scanNotes({ description, authorNotes }) {
 }
 
 /**
- * Lists the foods in every text of a recipe but its title. The result is JSON-serialisable and independent of any rule,
- * and is valid until LEXICON_VERSION changes.
+ * Lists the foods in every text of a recipe. The result is JSON-serialisable and independent of any rule, and is
+ * valid until LEXICON_VERSION changes.
  * @param {import('../../recipe/types').ParsedRecipe} recipe
  * @returns {FoodScan}
  */

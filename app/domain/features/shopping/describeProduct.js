@@ -115,10 +115,9 @@ function formatName(prefix, text, tokens) {
   return capitalizeText(prefix + (isTitleCase ? text.toLowerCase() : text))
 }
 
-/** "Water or stock" is bought as stock, "6 cloves (2 tbsp) garlic" as garlic, and "juice of 1 lemon" as a lemon. */
-function findBoughtFood({ food, foods, phrases, unit }) {
-  if (food?.family === 'water' || food?.id === unit) return foods.at(-1)
-  return (FRUIT_PARTS.has(food?.id) && phrases.find(phrase => phrase.food.family === 'fruit')?.food) || food
+/** "Water or stock" is bought as stock. */
+function findBoughtFood({ food, foods }) {
+  return food?.family === 'water' ? foods.at(-1) : food
 }
 
 /** Reads "juice of 1 lemon" and "1 lemon, zested". A line that names both parts uses the whole fruit. */

@@ -16,6 +16,7 @@ import {
   PAST_PHRASES,
   RELATIVE_PRONOUNS,
   RULE_CUES,
+  SUBJECTLESS_VERBS,
 } from './ruleHintWords'
 
 /** @typedef {{ kind: 'allergy' | 'diet', subject: string, member: string | null }} RuleHint */
@@ -41,7 +42,7 @@ function describesPerson({ tokens, terms }, { value: cue, startIndex, endIndex }
     tokens[endIndex] && tokens[endIndex].type !== 'symbol' && !NON_OBJECT_WORDS.has(tokens[endIndex].lemma)
   const isPast = getTerm(tokens, startIndex - 1) === 'was'
   if (isPast || modifiesDish || (cue.isIntransitive && hasObject)) return false
-  return !isDenied && (cue.impliesPerson || personIndex !== -1)
+  return !isDenied && (cue.impliesPerson || personIndex !== -1 || hasLemma(predicateTokens, SUBJECTLESS_VERBS))
 }
 
 /** Returns the last list of foods in `clause`. */

@@ -1,4 +1,5 @@
 import { buildPhraseIndex, findPhrases } from '../../text/findPhrases'
+import { PARTICIPLE } from '../../text/grammarWords'
 import { selectNegatedRanges } from '../../text/negation'
 import { matchPhrase } from '../../text/phraseIndex'
 import { getTerm, hasLemma } from '../../text/tokenQueries'
@@ -20,7 +21,6 @@ import {
   WEIGHTS,
 } from './tasteWords'
 
-const PARTICIPLE = /[^e]ed$/
 const OPPOSITE_KINDS = { like: 'dislike', dislike: 'like' }
 
 const cueIndex = buildPhraseIndex(TASTE_CUES.map(cue => [splitList(cue.phrases), cue]))
@@ -69,7 +69,8 @@ function readListBefore({ tokens, ranges }, endIndex, { kind, weight }) {
 function hasPerson(tokens, startIndex, { personIndex, isNegated }) {
   const person = tokens[personIndex]
   const verb = tokens[startIndex].normalized
-  if (!person || CONJUNCTIONS.has(person.normalized)) return isNegated || !PREPOSITION_CUES.has(verb)
+  const isSubjectOmitted = !person || CONJUNCTIONS.has(person.normalized) || person.normalized === verb
+  if (isSubjectOmitted) return isNegated || !PREPOSITION_CUES.has(verb)
   const isThirdPerson = verb.endsWith('s') || THIRD_PERSON_AUXILIARIES.has(tokens[personIndex + 1].normalized)
   return isPersonToken(person) || isThirdPerson || person.normalized === 'here'
 }
@@ -114,7 +115,7 @@ function isLinkingToken({ normalized, lemma }) {
   return isAuxiliary(normalized) || NEGATION_WORDS.has(normalized) || LINKING_WORDS.has(lemma)
 }
 
-/** Reads "olives are just gross", "it's my favourite" and "our favourite herb is dill". */
+/** Reads "olives are just gross", "it's my favourite", "capers? yuck" and "our favourite herb is dill". */
 function readPredicateCue(clause, { value: cue, startIndex, endIndex }) {
   const { tokens, ranges } = clause
   let linkIndex = startIndex
@@ -128,7 +129,9 @@ function readPredicateCue(clause, { value: cue, startIndex, endIndex }) {
   const linkTokens = tokens.slice(linkIndex, startIndex)
   const opinion = hasLemma(linkTokens, NEGATION_WORDS) ? negateOpinion(cue) : cue
   if (isAfterFood()) return readListBefore(clause, linkIndex, opinion)
-  if (hasLemma(linkTokens, SUBJECT_PRONOUNS)) return readAntecedent(clause, linkIndex, opinion)
+  const isExclamation =
+    startIndex === 0 && tokens[endIndex]?.type !== 'word' && clause.previous?.tokens.at(-1)?.text === '?'
+  if (isExclamation || hasLemma(linkTokens, SUBJECT_PRONOUNS)) return readAntecedent(clause, linkIndex, opinion)
   const copulaIndex = [endIndex, endIndex + 1].find(index => COPULA_WORDS.has(getTerm(tokens, index)))
   return copulaIndex && linkTokens.length > 0 ? readListAfter(clause, copulaIndex + 1, opinion) : []
 }

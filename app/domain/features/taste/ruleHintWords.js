@@ -214,3 +214,6 @@ export const RELATIVE_PRONOUNS = createWordSet('who whos')
 
 /** After a verb, these show that it has no object: "expecting in March", but not "expecting guests". */
 export const NON_OBJECT_WORDS = createWordSet('so and in again now too')
+
+/** With no subject, these are said of the writer: "been vegan for years". */
+export const SUBJECTLESS_VERBS = createWordSet('diagnosed been went gone turned became raised')

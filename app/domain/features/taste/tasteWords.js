@@ -21,7 +21,7 @@ export const TASTE_CUES = [
       cant resist, cant live without, cant say no to, sucker for, could live on, would live on, could live off,
       would live off, live for, go mad for, go crazy for, go wild for, go nuts for, soft spot for, weakness for,
       a thing for, all about, swear by, could happily eat, never get tired of, never tire of, never get sick of,
-      never say no to`,
+      never say no to, will eat anything with`,
   },
   {
     type: 'verb',
@@ -35,7 +35,8 @@ export const TASTE_CUES = [
     type: 'idiom',
     kind: 'like',
     weight: WEIGHTS.opinion,
-    phrases: 'nothing beat, cant beat, never have too much, never have too many, no such thing as too much',
+    phrases: `nothing beat, cant beat, never have too much, never have too many, no such thing as too much,
+      cant go wrong with, nothing better than, nothing make me happier than`,
   },
   {
     type: 'verb',
@@ -51,7 +52,8 @@ export const TASTE_CUES = [
     kind: 'dislike',
     weight: WEIGHTS.opinion,
     phrases: `dislike, disliked, dislike of, dislike for, dont eat, doesnt eat, do not eat, does not eat, never eat,
-      gone off, cant handle, cant do, went off, cant deal with, pick out, turn his nose up at, turn her nose up at,
+      gone off, cant handle, cant do, went off, cant deal with, cant get on with,
+      pick out, turn his nose up at, turn her nose up at,
       turn their nose up at, could do without, sick of, tired of, fed up with, gag at, gag on`,
   },
   {
@@ -60,7 +62,8 @@ export const TASTE_CUES = [
     weight: WEIGHTS.opinion,
     phrases: `favorite, favourite, fave, fav, the best, delicious, amazing, heaven, heavenly, yum, yummy, my weakness,
       my jam, my thing, my happy place, hit, winner, goes down well, go down well, went down well, go down a treat,
-      goes down a treat, popular here, popular with, grown on me, make everything better`,
+      goes down a treat, popular here, popular with, grown on me, make everything better,
+      do it for me, does it for me, done it for me, on everything, in everything`,
   },
   {
     type: 'predicate',
@@ -73,7 +76,12 @@ export const TASTE_CUES = [
       do nothing for me, does nothing for me, not my cup of tea, isnt my cup of tea, arent my cup of tea, overrated,
       evil, unpleasant, terrible, inedible, ruin`,
   },
-  { type: 'noun', kind: 'like', weight: WEIGHTS.opinion, phrases: 'person, people, fan, lover, fiend, addict' },
+  {
+    type: 'noun',
+    kind: 'like',
+    weight: WEIGHTS.opinion,
+    phrases: 'person, people, family, household, fan, fanatic, lover, fiend, addict',
+  },
   { type: 'noun', kind: 'dislike', weight: WEIGHTS.opinion, phrases: 'hater' },
   {
     type: 'request',
@@ -138,7 +146,7 @@ export const COMPOUND_PREPOSITIONS = createWordSet('on in')
 /** Words that may stand between a food and what is said of it, besides AUXILIARY_WORDS. They are lemmas. */
 export const LINKING_WORDS = createWordSet(`
   my our his her their the kid family absolute time it theyre they think find taste smell thing dish by far hand down
-  two three top ? , = - :
+  of two three top ? , = - :
 `)
 
 /** After a verb, these stand for an earlier food: "I hate the stuff". */

@@ -56,6 +56,9 @@ describe('a reference', () => {
     [['2 tbsp Zorblax Quux'], 'Add the Zorblax Quux.', [0]],
     [['4 tbsp butter, cold', '2 tbsp butter, melted'], 'Pour in the melted butter.', [1]],
     [['1 cup sugar', '2 tbsp sugar'], 'Toss the fruit with 2 tbsp sugar.', [1]],
+    [['2 tsp flour', '3 cups flour'], 'Add 1 cup flour.', [1]],
+    [['1 tsp onion powder', '1 red onion'], 'Fry the onion.', [1]],
+    [['1/4 cup sour cream', '1 cup heavy cream'], 'Beat the sour cream and cream.', [0, 1]],
     [['1 cup milk', '1 tbsp milk, for brushing'], 'Brush the tops with milk.', [1]],
   ])('resolves %j by the words of "%s"', (ingredients, step, expected) => {
     expect(listLineIndexes(ingredients, step)).toEqual(expected)
@@ -71,6 +74,7 @@ describe('a reference', () => {
     ['1 cup peas', 'Rub to lumps the size of peas.'],
     ['2 tbsp oil, to coat the dough', 'Knead the dough.'],
     ['1 onion finely chopped', 'Add the chopped stems.'],
+    ['1 tsp black pepper', 'Top with the peppers.'],
     ['2 bell peppers', 'Rub in some salt and pepper.'],
   ])('does not resolve to "%s" in "%s"', (ingredient, step) => {
     expect(listLineIndexes([ingredient], step)).toEqual([])
@@ -117,6 +121,8 @@ describe('an ingredient line', () => {
     ['2 tbsp oil, for frying the shrimp', { oil: 'main', shrimp: 'addition' }],
     ['2 peppers, sliced', { 'bell pepper': 'main' }],
     ['1/2 tsp pepper', { 'black pepper': 'main' }],
+    ['Juice of 2 limes', { juice: 'further', lime: 'main' }],
+    ['6 cloves (2 tbsp) garlic', { clove: 'further', garlic: 'main' }],
     ['1 t. soda', { 'baking soda': 'main' }],
   ])('"%s" has the roles %j', (text, expected) => {
     const [{ phrases }] = listIngredients(parseTestRecipe({ ingredients: [text] }))

@@ -1,12 +1,13 @@
 import { narrowItems } from '../../../lib/collections'
-import { getFood } from '../../foods/foodTable'
+import { getFood, isKindOf } from '../../foods/foodTable'
 import { selectPresentFoods } from '../../foods/selectPresentFoods'
 import { skipHyphen } from '../../text/phraseIndex'
 import { hasLemma, isInBrackets, isPlural } from '../../text/tokenQueries'
 import { findIngredientFoods } from './findIngredientFoods'
-import { PLUS_TERMS, REMARK_CLOSERS, REMARK_OPENERS, ROLES_BY_JOINER } from './lineWords'
+import { EXAMPLE_WORDS, PLUS_TERMS, REMARK_CLOSERS, REMARK_OPENERS, ROLES_BY_JOINER } from './lineWords'
+import { PART_WORDS } from './referenceWords'
 import { CONTRAST_WORDS } from './senseWords'
-import { applySense, isAlternative, isImitation, isInNote, isPurposeModifier } from './wordSenses'
+import { applySense, isAlternative, isDefinite, isImitation, isInNote, isPurposeModifier } from './wordSenses'
 
 const SPOON_UNIT_NAMES = ['teaspoon', 'tablespoon', 'pinch']
 
@@ -28,6 +29,13 @@ function listOrdinaryAlternatives(tokens, matches) {
   return [{ food, startIndex, endIndex: startIndex + 1, isAmbiguous: false }]
 }
 
+/** In "gluten-free pasta, such as penne", the claim covers the example. */
+function extendClaim(tokens, match, firstMatch) {
+  if (!firstMatch.excludedIds || match.excludedIds || !isKindOf(match.food, firstMatch.food.id)) return match
+  const isExample = hasLemma(tokens.slice(firstMatch.endIndex, match.startIndex), EXAMPLE_WORDS)
+  return isExample ? { ...match, excludedIds: firstMatch.excludedIds } : match
+}
+
 /** Whether `match` only describes the next food of its noun phrase: "chicken sausage", "basil infused oil". */
 function isModifier(tokens, { endIndex }, nextMatch) {
   if (!nextMatch) return false
@@ -44,19 +52,27 @@ function listRoles(tokens, matches) {
     isInRemark = (isInRemark || hasLemma(gap, REMARK_OPENERS)) && !hasLemma(gap, REMARK_CLOSERS)
     joinedRole = gap.map(token => ROLES_BY_JOINER.get(token.lemma)).findLast(Boolean) ?? joinedRole
     if (isInBrackets(tokens, match.startIndex) && !hasLemma(gap, PLUS_TERMS)) joinedRole = 'alternative'
+    // The lemons of "juice from 3 lemons" are what the line supplies.
+    const isSourceFruit = match.food.family === 'fruit' && gap[0]?.lemma === 'from' && !isDefinite(tokens, match)
+    if (isSourceFruit) return 'further'
     if (matches.length > 1 && isInNote(tokens, match)) return 'mention'
     if (isInRemark) return 'addition'
     return isModifier(tokens, match, matches[index + 1]) ? 'modifier' : joinedRole
   })
 }
 
-/** The first food is the main one, unless it is as vague as the fillets in "4 fillets of cod". */
-function findMainIndex(matches, roles) {
+/** Whether `match` is only a part or a unit of another food: "4 fillets of cod", "juice of 2 limes", "6 cloves garlic". */
+function isPart({ tokens, unit }, { food, isAmbiguous, startIndex }) {
+  return food.id === unit || (isAmbiguous && (food.family === 'meat' || PART_WORDS.has(tokens[startIndex].lemma)))
+}
+
+/** The main food is the first that the line supplies as a food of its own. */
+function findMainIndex(ingredient, matches, roles) {
   const indexes = [...matches.keys()]
   const offeredIndexes = narrowItems(indexes, index => roles[index] !== 'mention' && roles[index] !== 'addition')
   const headIndexes = narrowItems(
     offeredIndexes,
-    index => roles[index] !== 'modifier' && !(matches[index].isAmbiguous && matches[index].food.family === 'meat'),
+    index => roles[index] !== 'modifier' && !isPart(ingredient, matches[index]),
   )
   return headIndexes[0]
 }
@@ -72,9 +88,11 @@ export function findLinePhrases(ingredient, isDrink) {
     .filter((match, index, matches) => !isPurposeModifier(tokens, match, matches[index + 1]))
     .map(match => applySense(tokens, match, isPlural(tokens[match.startIndex]) ? ['counted'] : contexts))
   const { matches: presentMatches, absentRanges } = selectPresentFoods(tokens, foodMatches, 'ingredient')
-  const matches = presentMatches.concat(listOrdinaryAlternatives(tokens, presentMatches))
+  const matches = presentMatches
+    .map(match => extendClaim(tokens, match, presentMatches[0]))
+    .concat(listOrdinaryAlternatives(tokens, presentMatches))
   const roles = listRoles(tokens, matches)
-  const mainIndex = findMainIndex(matches, roles)
+  const mainIndex = findMainIndex(ingredient, matches, roles)
   const phrases = matches.map((match, index) => ({
     ...match,
     role: index === mainIndex ? 'main' : roles[index],

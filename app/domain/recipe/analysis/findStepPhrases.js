@@ -2,10 +2,11 @@ import { SENSES_BY_WORD } from '../../foods/data/stepNames'
 import { findFoods } from '../../foods/findFoods'
 import { getFoodByName, hasTrait, isFoodName } from '../../foods/foodTable'
 import { selectPresentFoods } from '../../foods/selectPresentFoods'
+import { PARTICIPLE } from '../../text/grammarWords'
 import { compareRanges, getTerm, getTokensAround, hasLemma, isInRange, isPlural } from '../../text/tokenQueries'
 import { BY_PRODUCT_WORDS, PART_WORDS, RESULT_WORDS } from './referenceWords'
 import { hasHeadWord, resolvePhrase } from './resolvePhrase'
-import { getResultCertainty, hasListedComponent, hasListedSource } from './results'
+import { findTitleKind, getResultCertainty, hasListedComponent, hasListedSource } from './results'
 import { CONTRAST_WORDS, SEASONING_WORDS } from './senseWords'
 import {
   applySense,
@@ -14,7 +15,6 @@ import {
   isImitation,
   isReadyMade,
   isVerb,
-  isVerbHomonym,
   listPrecedingWords,
 } from './wordSenses'
 
@@ -60,7 +60,7 @@ function isAttributive(tokens, { endIndex }) {
     nextWord === 'mixture' ||
     RESULT_WORDS.has(nextWord) ||
     getFoodByName(nextWord)?.isDish ||
-    /[^e]ed$/.test(tokens[endIndex - 1].normalized)
+    PARTICIPLE.test(tokens[endIndex - 1].normalized)
   )
 }
 
@@ -72,7 +72,8 @@ function selectNamedLines(tokens, match, lines) {
   const partWord = [tokens[endIndex - 1].lemma, nextLemma].find(word => PART_WORDS.has(word))
   const { lemma, normalized } = tokens[startIndex]
   if (endIndex - startIndex === 1) {
-    if (hasTrait(food, 'seasoning')) return lines.filter(line => line.food?.family !== 'vegetable')
+    if (hasTrait(food, 'seasoning'))
+      return isPlural(tokens[startIndex]) ? [] : lines.filter(line => line.food?.family !== 'vegetable')
     if (BY_PRODUCT_WORDS.has(normalized)) return []
     if (RESULT_WORDS.has(lemma)) return lines.filter(line => food && line.food === food)
     if (isAmbiguous) return lines.filter(line => line.headWords.has(lemma) || !line.keywords.has(lemma))
@@ -106,6 +107,8 @@ function classifyListedPhrase({ scope, results }, tokens, phrase) {
 }
 
 function classifyUnlistedPhrase(context, tokens, phrase) {
+  const titleKind = phrase.isAmbiguous && findTitleKind(context, phrase.food)
+  if (titleKind) return { role: 'addition', food: titleKind, isUncertain: true }
   const certainty = isReadyMade(tokens, phrase) ? null : getResultCertainty(context, tokens, phrase)
   if (certainty === 'certain') return { role: 'result' }
   const isMeasuredIn = phrase.amount !== null && !hasListedComponent(context.scope, phrase.food)
@@ -146,7 +149,7 @@ function createPhrase(context, sentence, match, { isMention = false, isUncertain
 /** Finds the foods of a sentence. `absentRanges` also has the food names that are verbs: "cream the butter". */
 export function findSentenceFoods(tokens) {
   const foodMatches = findFoods(tokens)
-  const verbs = foodMatches.filter((match, index) => isVerb(tokens, foodMatches, index) || isVerbHomonym(tokens, match))
+  const verbs = foodMatches.filter((match, index) => isVerb(tokens, foodMatches, index))
   const nouns = foodMatches.filter(match => !verbs.includes(match))
   const { matches, absentRanges } = selectPresentFoods(tokens, nouns, 'step')
   return { matches, negatedMatches: absentRanges.filter(range => range.food), absentRanges: absentRanges.concat(verbs) }

@@ -49,3 +49,5 @@ export const ROLES_BY_JOINER = new Map(
 )
 
 export const PLUS_TERMS = createWordSet('+ plus')
+
+export const EXAMPLE_WORDS = createWordSet('such like eg preferably')

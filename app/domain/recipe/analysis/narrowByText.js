@@ -3,7 +3,9 @@ import { getFoodLineage } from '../../foods/foodTable'
 import { PHRASE_BOUNDARIES } from '../../parsing/amounts/phraseWords'
 import { PARTITIVE_TERMS } from '../../parsing/steps/stepWords'
 import { readUnit } from '../../parsing/units/units'
+import { listCoordinatedRanges } from '../../text/negation'
 import { getPreviousTerm, getTokensBefore, hasLemma, skipTerm } from '../../text/tokenQueries'
+import { listMeasures } from '../listMeasures'
 import { DIVIDED_LINE_WORDS, PORTION_WORDS, REMAINDER_WORDS } from './referenceWords'
 
 /** Bounds the work for a phrase. No real recipe lists one food more often. */
@@ -16,6 +18,13 @@ const REMAINDER_DISTANCE = 5
 
 function hasSameAmount(line, { measure, unit }) {
   return line.amounts.some(amount => amount.unit === unit && amount.measure.value.equals(measure.value))
+}
+
+/** Whether `line` has less than a step takes: "1 cup flour" is not from "2 tsp flour". */
+function isSmallerThan(line, { measure, unit }) {
+  const isComparable = other => unit?.size && other.unit?.dimension === unit.dimension
+  const supply = listMeasures(line).find(isComparable)
+  return Boolean(supply) && supply.value * supply.unit.size < measure.value * unit.size
 }
 
 export function isDivided(line) {
@@ -49,15 +58,22 @@ function isOnlyAlternative({ phrases }, food) {
 }
 
 /** Narrows by what the step says: the words of the phrase, then its amount, then its section or purpose. */
-export function narrowByText({ tokens, step }, { food, startIndex, amount, lines }) {
+export function narrowByText({ tokens, phrases, step, phrase }) {
+  const { food, startIndex, amount, lines } = phrase
+  // One list names a line once: "sour cream, nutmeg and cream".
+  const otherItems = listCoordinatedRanges(tokens, phrases, phrase).filter(
+    item => item.lines.length === 1 && item.lines[0].foods.length === 1,
+  )
   const modifier = tokens[startIndex - 1]
   const hasModifier =
     modifier?.type === 'word' && !PHRASE_BOUNDARIES.has(modifier.lemma) && !readUnit(tokens, startIndex - 1)
   const predicates = [
     line => !isOnlyAlternative(line, food),
+    line => !otherItems.some(item => item.lines[0] === line),
     hasModifier && (line => line.tokens.some(token => token.lemma === modifier.lemma)),
     isRemainder(tokens, { startIndex }) && isDivided,
     amount && (line => hasSameAmount(line, amount)),
+    amount && (line => !isSmallerThan(line, amount)),
     step.sectionWords.length > 0 && (line => line.sectionWords.some(word => step.sectionWords.includes(word))),
     line => hasPurposeIn(tokens, line),
   ]

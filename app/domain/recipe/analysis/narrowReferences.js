@@ -94,6 +94,11 @@ function isBackReference({ tokens, phrase }) {
   return phrase.amount === null && CONDITION_WORDS.has(getPreviousTerm(tokens, phrase.startIndex, PARTITIVE_TERMS))
 }
 
+/** In "mix the glaze ingredients until the sugar dissolves", the sugar is a new line. */
+function addsUnnamedLines(tokens) {
+  return tokens.some(token => token.normalized === 'ingredients')
+}
+
 /** Returns the most likely line, or several if nothing tells them apart. */
 function selectLikelyLines(reference, usage) {
   const { phrase, sentenceIndex, step, tokens } = reference
@@ -101,7 +106,7 @@ function selectLikelyLines(reference, usage) {
   const usedLines = phrase.lines.filter(line => latestUsesByLine.has(line))
   const getAge = line => sentenceIndex - latestUsesByLine.get(line).sentenceIndex
   const latestLine = findCheapest(usedLines, getAge)
-  if (latestLine && isBackReference(reference)) return [latestLine]
+  if (latestLine && isBackReference(reference) && !addsUnnamedLines(tokens)) return [latestLine]
   const startedLine = usedLines.find(line => !latestUsesByLine.get(line).isSpent)
   if (startedLine && isRemainder(tokens, phrase)) return [startedLine]
 
@@ -152,13 +157,13 @@ function recordUse(reference, usage) {
  */
 export function narrowReferences(sentences) {
   const references = sentences.flatMap(({ step, tokens, phrases }, sentenceIndex) =>
-    phrases.filter(isReference).map(phrase => ({ step, tokens, sentenceIndex, phrase })),
+    phrases.filter(isReference).map(phrase => ({ step, tokens, phrases, sentenceIndex, phrase })),
   )
   /** @type {LineUsage} */
   const usage = { firstUsesByPosition: new Map(), lastPhrasesByLine: new Map(), latestUsesByLine: new Map() }
   for (const reference of references) {
     const { phrase } = reference
-    if (phrase.lines.length > 1) phrase.lines = narrowByText(reference, phrase)
+    if (phrase.lines.length > 1) phrase.lines = narrowByText(reference)
     if (phrase.lines.length === 1) recordFirstUse(reference, usage)
     else if (!isBackReference(reference)) phrase.lines.forEach(line => usage.lastPhrasesByLine.set(line, phrase))
   }

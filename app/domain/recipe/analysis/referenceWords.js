@@ -28,6 +28,9 @@ export const CUT_WORDS = createWordSet('steak fillet filet cutlet breast thigh')
 /** The food after one of these is made by the recipe: "to make the pesto". */
 export const RESULT_VERBS = createWordSet('make making form create prepare preparing prep become assemble')
 
+/** Before "your", these give a substitute the name of what it replaces: "this is your buttermilk". */
+export const NAMING_VERBS = createWordSet('is are thats be become becomes as')
+
 /** With a listed food before it, one of these names a mixture of the two: "cinnamon sugar". */
 export const CARRIER_WORDS = createWordSet('sugar butter oil cream mayo mayonnaise yogurt')
 
@@ -42,4 +45,4 @@ export const DIVIDED_LINE_WORDS = createWordSet('divided reserve reserved separa
 export const REMAINDER_WORDS = createWordSet('remainder remaining rest')
 
 /** Before a food, these describe its state and do not add it. */
-export const CONDITION_WORDS = createWordSet('after as excess if once so till until when while')
+export const CONDITION_WORDS = createWordSet('after as excess if let once so till until when while')

@@ -86,15 +86,21 @@ function findByCoreWords(scope, food, tokens) {
   return lines.length > 0 ? lines : getLines(scope.linesByLineageId, words.join(' '))
 }
 
+/** Beside a fresh onion, the onion powder is not "the onion". */
+function dropPowders(food, lines) {
+  return food.family === 'vegetable' ? narrowItems(lines, line => !line.headWords.has('powder')) : lines
+}
+
 /** "The flour" is a line that says "flour" where there is one, and only otherwise the ground almonds. */
 function findKinds(scope, food, { lemma }) {
-  return narrowItems(getLines(scope.linesByLineageId, food.id), line => line.keywords.has(lemma) || line.food === food)
+  const isNamed = line => line.keywords.has(lemma) || line.food === food
+  return dropPowders(food, narrowItems(getLines(scope.linesByLineageId, food.id), isNamed))
 }
 
 function findBestLines(scope, food, tokens, coreWordLines) {
   const lastToken = tokens.at(-1)
   if (scope.linesByLineageId.has(food.id)) {
-    if (isPlural(lastToken)) return scope.linesByLineageId.get(food.id)
+    if (isPlural(lastToken)) return dropPowders(food, scope.linesByLineageId.get(food.id))
     // With a line for the milk itself, "the milk" may also be the whole milk, but not the coconut milk.
     const kindLines = findKinds(scope, food, lastToken)
     const isTrueKind = line => line.foods.some(kind => kind.family === food.family && isKindOf(kind, food.id))

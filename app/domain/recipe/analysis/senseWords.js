@@ -8,14 +8,12 @@ export const TOPPING_VERBS = createWordSet('top topped sprinkle scatter finish')
 export const SERVING_PREPOSITIONS = createWordSet('with on over in alongside atop onto')
 
 /** Food names that are verbs before an object and add none of that food. "Butter the pan" does add butter. */
-export const FOOD_VERBS = createWordSet('cream fish bread milk toast roll wrap chop mince sandwich crumble rice squash')
+export const FOOD_VERBS = createWordSet('cream fish bread sandwich rice')
 
 /** Before another food, these are nouns: "Fish tacos". */
-export const RARE_FOOD_VERBS = createWordSet('bread fish milk rice')
+export const RARE_FOOD_VERBS = createWordSet('bread fish rice')
 
 export const OBJECT_WORDS = createWordSet('the your each it them out softened vegan wet')
-
-export const CLAUSE_OPENING_WORDS = createWordSet('and then to first next now just you lightly finely roughly')
 
 /** After a food, these leave it open whether the product has any: "egg substitute", "butter-flavored". */
 export const IMITATION_SUFFIXES = createWordSet(`
@@ -34,8 +32,6 @@ export const CONJUNCTIONS = createWordSet('and or with plus')
 export const VERB_HOMONYMS = createWordSet(`
   roll wrap toast chop mince sprinkle crumble crisp pulse char preserve roast rub spread dip squash
 `)
-
-export const CLAUSE_OPENERS = createWordSet('and then to or now finely roughly lightly gently tightly evenly')
 
 /** Near "pepper", these show that it is the spice. */
 export const SEASONING_WORDS = createWordSet('salt season seasoning pinch grind ground cracked taste tsp teaspoon')

@@ -1,4 +1,5 @@
 import { getComposition } from '../../foods/getComposition'
+import { listCoordinatedRanges } from '../../text/negation'
 import { isDefinite } from './wordSenses'
 
 /** Whether `phrase` calls a substitute by the name of the food that it replaces: "milk" for coconut milk. */
@@ -22,7 +23,9 @@ export function separateSubstitutes(sentences) {
     )
     for (const line of sentenceLines) spentLines.add(line)
     for (const phrase of plainPhrases) {
-      if (isDefinite(tokens, phrase) || !phrase.lines.every(line => spentLines.has(line))) continue
+      if (!phrase.lines.every(line => spentLines.has(line))) continue
+      const isSubstitute = item => item.food && !plainPhrases.includes(item) && item.lines.includes(phrase.lines[0])
+      if (isDefinite(tokens, phrase) && !listCoordinatedRanges(tokens, phrases, phrase).some(isSubstitute)) continue
       const isSecondFood = phrase.amount !== null && sentenceLines.includes(phrase.lines[0])
       Object.assign(phrase, isSecondFood ? { role: 'addition', lines: [], candidates: [] } : { isUncertain: true })
     }

@@ -1,13 +1,12 @@
 import { SENSES_BY_WORD } from '../../foods/data/stepNames'
 import { getFood, hasTrait, isFoodName, matchFoodName } from '../../foods/foodTable'
+import { VERB_PREFIXES } from '../../text/grammarWords'
 import { singularizeWord } from '../../text/inflection'
 import { DETERMINER_WORDS } from '../../text/negationWords'
 import { skipHyphen } from '../../text/phraseIndex'
-import { getPreviousTerm, getTerm, isPlural, isSentenceEnd, skipTerms } from '../../text/tokenQueries'
+import { getPreviousTerm, getTerm, getTermsBefore, isPlural, isSentenceEnd, skipTerms } from '../../text/tokenQueries'
 import { ALTERNATIVE_FILLERS, DISCARD_WORDS, PURPOSE_DISHES, PURPOSE_WORDS } from './lineWords'
 import {
-  CLAUSE_OPENERS,
-  CLAUSE_OPENING_WORDS,
   COLOR_WORDS,
   CONJUNCTIONS,
   DEFINITE_WORDS,
@@ -29,6 +28,8 @@ import {
 } from './senseWords'
 
 const MAX_CONTEXT_WORD_COUNT = 4
+/** From the preposition to the last item of "with rice or some warm flatbread". */
+const MAX_ACCOMPANIMENT_DISTANCE = 6
 
 /** Lists the few words before `match` in its own phrase, nearest first. */
 export function listPrecedingWords(tokens, { startIndex }) {
@@ -46,14 +47,23 @@ function hasObject(tokens, nextMatch, index) {
   return isFood || OBJECT_WORDS.has(getTerm(tokens, index))
 }
 
-/** Whether `matches[index]` is a verb: "cream the butter", or "Cream butter and sugar" at the start of a clause. */
+function opensClause(token) {
+  return token?.type !== 'word' || VERB_PREFIXES.has(token.lemma) || token.lemma === 'to' || token.lemma === 'you'
+}
+
+/** Whether `matches[index]` is a verb at the start of a clause: "cream the butter", "and toast until golden". */
 export function isVerb(tokens, matches, index) {
   const { startIndex, endIndex } = matches[index]
   const word = tokens[startIndex].normalized
-  if (endIndex - startIndex > 1 || !FOOD_VERBS.has(word)) return false
   const previousToken = tokens[startIndex - 1]
-  if (previousToken?.type === 'word' && !CLAUSE_OPENING_WORDS.has(previousToken.normalized)) return false
+  if (endIndex - startIndex > 1 || !opensClause(previousToken)) return false
   const nextWord = getTerm(tokens, endIndex)
+  if (VERB_HOMONYMS.has(word)) {
+    const isListItem =
+      nextWord === ',' || nextWord === 'and' || (nextWord === '' && isAccompaniment(tokens, matches[index]))
+    return startIndex === 0 || !isListItem
+  }
+  if (!FOOD_VERBS.has(word)) return false
   // In "beat the eggs and cream together", it ends a list of foods.
   if (nextWord === 'together') {
     const precedesObject =
@@ -71,7 +81,7 @@ export function isAccompaniment(tokens, match) {
     // A dish after "top with" is usually the recipe's own frosting or batter.
     if (SERVING_VERBS.has(word) || (TOPPING_VERBS.has(word) && !match.food.isDish)) return hasPreposition
     if (hasPreposition) continue
-    if (DEFINITE_WORDS.has(word) || match.startIndex - index > MAX_CONTEXT_WORD_COUNT) return false
+    if (DEFINITE_WORDS.has(word) || match.startIndex - index > MAX_ACCOMPANIMENT_DISTANCE) return false
     hasPreposition = SERVING_PREPOSITIONS.has(word)
   }
   return false
@@ -128,14 +138,6 @@ export function isAlternative(tokens, index) {
   return getPreviousTerm(tokens, index, ALTERNATIVE_FILLERS) === 'or' && nextToken?.normalized !== 'free'
 }
 
-/** Whether `match` is a verb such as "toast" or "roll" at the start of a clause. */
-export function isVerbHomonym(tokens, { startIndex, endIndex }) {
-  if (endIndex - startIndex > 1 || !VERB_HOMONYMS.has(tokens[startIndex].normalized)) return false
-  const previousToken = tokens[startIndex - 1]
-  const isListItem = previousToken !== undefined && [',', 'and'].includes(tokens[endIndex]?.lemma)
-  return !isListItem && (previousToken?.type !== 'word' || CLAUSE_OPENERS.has(previousToken.lemma))
-}
-
 /** Whether `match` is the standard of a comparison: "milder than soy sauce", "as smooth as cream", "as wine would". */
 function isCompared(tokens, { startIndex, endIndex }) {
   const verbIndex = skipTerms(tokens, endIndex, HABIT_ADVERBS)
@@ -147,10 +149,10 @@ function isCompared(tokens, { startIndex, endIndex }) {
   while (DETERMINER_WORDS.has(getTerm(tokens, index))) index--
   const [word, earlierWord] = [getTerm(tokens, index), getTerm(tokens, index - 1)]
   const earlierWords = listPrecedingWords(tokens, { startIndex: index - 1 })
-  if (word === 'like') return LIKENESS_WORDS.has(tokens[index - 1]?.lemma)
+  if (word === 'like') return LIKENESS_WORDS.has(tokens[index - 1]?.lemma) && !earlierWords[0]?.endsWith('thing')
   if (word === 'as') return earlierWords[0] === 'as' && !NON_COMPARING_WORDS.has(earlierWord)
-  if (word !== 'than') return false
-  if (earlierWord.endsWith('er') && !isFoodName(earlierWord)) return earlierWord !== 'other'
+  if (word !== 'than' || getTermsBefore(tokens, index).includes('nothing')) return false
+  if (earlierWord.endsWith('er') && !isFoodName(earlierWord)) return earlierWord !== 'other' && earlierWord !== 'rather'
   return !isFoodName(earlierWord) && earlierWords.some(other => other === 'more' || other === 'less')
 }
 

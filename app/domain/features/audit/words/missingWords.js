@@ -63,12 +63,3 @@ export const DESCRIPTION_SUFFIXES = createWordSet(`
 export const DRINK_GARNISH_WORDS = createWordSet('twist peel zest wheel slice wedge sprig grate skewered rim')
 
 export const ALTERNATIVE_JOINERS = createWordSet('or /')
-
-/** After a fat, these show that it is a verb: "butter a dish". */
-export const DETERMINERS = createWordSet('a an the your')
-
-/** A sentence that starts with one of these puts its foods into the dish. */
-export const ADDING_VERBS = createWordSet(`
-  add arrange beat blend boil brush chop coat combine cook cover fill fold fry glaze grate heat knead layer melt mix
-  place pour put saute sear season sift simmer slice spread stir toss warm whip whisk
-`)

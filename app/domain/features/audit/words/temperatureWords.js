@@ -1,11 +1,13 @@
+import { VERB_PREFIXES } from '../../../text/grammarWords'
 import { createWordSet, splitList } from '../../../text/wordLists'
 
 export const BAKING_VERBS = createWordSet('bake roast prebake parbake')
 
 /** Words after which "bake" or "roast" is an instruction. It is one after any punctuation too. */
-export const INSTRUCTION_OPENERS = createWordSet(`
-  and then to or now first next finally just simply blind par pre slow oven let it them will should
-`)
+export const INSTRUCTION_OPENERS = new Set([
+  ...VERB_PREFIXES,
+  ...createWordSet('to blind par pre slow oven let it them will should'),
+])
 
 /** In a part that names one of these and no oven, nothing needs an oven temperature. */
 export const APPLIANCE_PHRASES = splitList(`bread machine, bread maker, breadmaker, waffle iron, waffle maker, the iron,

@@ -1,3 +1,4 @@
+import { NEGATED_VERBS } from '../../../text/grammarWords'
 import { createWordSet, splitList } from '../../../text/wordLists'
 
 /** Phrases that state how a food is served, by the kind of food that each can describe. */
@@ -15,9 +16,10 @@ export const STATE_PHRASES = {
 export const NON_STATE_PHRASES = splitList('tartare sauce, sauce tartare, prosciutto crudo, a rare treat')
 
 /** Shortly before a state, these deny it: "not medium-rare", "until no longer runny". */
-export const DENIAL_WORDS = createWordSet(`
-  no not never nor without than instead avoid skip dont isnt arent shouldnt if past beyond nothing
-`)
+export const DENIAL_WORDS = new Set([
+  ...NEGATED_VERBS,
+  ...createWordSet('no nor without than instead avoid skip if past beyond nothing'),
+])
 
 /** Lemmas that show that a sentence heats its food through. Melting and warming do not. */
 export const COOKING_WORDS = createWordSet(`
@@ -30,6 +32,11 @@ export const COOKING_WORDS = createWordSet(`
 /** Before "heat" or "pan", these take the food away from it. */
 export const NON_COOKING_PHRASES = splitList(`off the heat, off heat, from the heat, from heat, no bake, no cook,
   baking sheet, baking paper, baking powder, baking soda, brown sugar, golden syrup, loaf pan, springform pan`)
+
+/** A sentence with one of these puts its foods with those of the sentence before. */
+export const COMBINING_WORDS = createWordSet('add stir fold mix whisk beat pour top dip dredge coat sprinkle sift')
+
+export const MIXTURE_WORDS = createWordSet('mixture filling topping ingredient everything')
 
 /** On an ingredient line, these show that the food is bought ready to eat. */
 export const READY_TO_EAT_WORDS = createWordSet(`

@@ -1,14 +1,15 @@
+import { groupByKeys } from '../../../../lib/collections'
 import { hasTrait } from '../../../foods/foodTable'
 import { CONDITIONS } from '../../../foods/ruleGroups'
 import { listIngredients } from '../../../recipe/parts'
 import { buildPhraseIndex, hasPhrase } from '../../../text/findPhrases'
 import { getRangeText, getTerm, hasLemma } from '../../../text/tokenQueries'
-import { COOKING_WORDS, COOLING_PHRASES, NON_COOKING_PHRASES, READY_TO_EAT_WORDS } from './conditionWords'
+import { COOLING_PHRASES, READY_TO_EAT_WORDS } from './conditionWords'
+import { hasCooking, isLineCooked, listUsedLines } from './isLineCooked'
 import { getRawCondition } from './statedConditions'
 
 /** @import { ScannedFood } from '../scanLine' */
 
-const cookingIndex = buildPhraseIndex([[[...COOKING_WORDS]], [NON_COOKING_PHRASES, null]])
 const coolingIndex = buildPhraseIndex([[COOLING_PHRASES]])
 
 /** Returns the condition of a food that is sold ready to eat but is a listeria or parasite risk until heated, or null. */
@@ -25,7 +26,7 @@ export function findUncookedMentions({ text, tokens, phrases }) {
     const id = getChilledCondition(phrase) ?? (isRaw && getRawCondition(phrase.food))
     return id ? { id, name: getRangeText({ text, tokens }, phrase) } : []
   })
-  return conditions.length > 0 && hasPhrase(cookingIndex, tokens) ? [] : conditions
+  return conditions.length > 0 && hasCooking({ tokens }) ? [] : conditions
 }
 
 function findUncookedIngredient(line, isUncertain) {
@@ -45,23 +46,22 @@ function findUncookedIngredient(line, isUncertain) {
  */
 export function findUncookedFoods(recipe) {
   const { sentences } = recipe
-  const lastCookingIndex = sentences.findLastIndex(sentence => hasPhrase(cookingIndex, sentence.tokens))
-  const hasCooking = lastCookingIndex !== -1
-  const listUsedLines = someSentences => someSentences.flatMap(({ phrases }) => phrases.flatMap(({ lines }) => lines))
-  const laterSentences = sentences.slice(lastCookingIndex + 1)
+  const lastCookingIndex = sentences.findLastIndex(hasCooking)
+  const isCooled = sentences.slice(lastCookingIndex).some(({ tokens }) => hasPhrase(coolingIndex, tokens))
   const needsCooking = line => getChilledCondition(line) || (sentences.length > 0 && hasTrait(line.food, 'soldRaw'))
-  const lateLines = [...new Set(hasCooking ? listUsedLines(laterSentences) : listIngredients(recipe))].filter(
-    needsCooking,
-  )
-  const cookedLines = lateLines.length > 0 ? listUsedLines(sentences.slice(0, lastCookingIndex + 1)) : []
-  // A food that is added last may still cook in the hot pan.
-  const mayBeHot =
-    hasCooking && !sentences.slice(lastCookingIndex).some(({ tokens }) => hasPhrase(coolingIndex, tokens))
+  const sentenceIndexesByLine = groupByKeys(sentences.keys(), index => listUsedLines(sentences[index]))
 
-  const ingredients = lateLines
-    .filter(line => !cookedLines.includes(line) && !line.isRecipeResult)
-    .map(line => ({ location: line.location, food: findUncookedIngredient(line, mayBeHot) }))
-  const additions = laterSentences.flatMap(sentence => {
+  const findUncookedFood = line => {
+    if (lastCookingIndex === -1) return findUncookedIngredient(line, false)
+    const firstUseIndex = sentenceIndexesByLine.get(line)?.[0]
+    if (firstUseIndex === undefined || isLineCooked(line, sentences.slice(firstUseIndex))) return null
+    // It may still cook with another food, or in the hot pan.
+    return findUncookedIngredient(line, firstUseIndex <= lastCookingIndex || !isCooled)
+  }
+  const ingredients = listIngredients(recipe)
+    .filter(line => needsCooking(line) && !line.isRecipeResult)
+    .map(line => ({ location: line.location, food: findUncookedFood(line) }))
+  const additions = sentences.slice(lastCookingIndex + 1).flatMap(sentence => {
     const phrases = sentence.phrases.filter(phrase => phrase.role === 'addition')
     return findUncookedMentions({ ...sentence, phrases }).map(food => ({ location: sentence.location, food }))
   })

@@ -4,12 +4,13 @@ import { RULE_GROUPS } from '../../../foods/ruleGroups'
 import { selectPresentFoods } from '../../../foods/selectPresentFoods'
 import { SERVING_PREPOSITIONS } from '../../../recipe/analysis/senseWords'
 import { isFigurative, isImitation, isMeatless, isVerb } from '../../../recipe/analysis/wordSenses'
+import { ARTICLES } from '../../../text/grammarWords'
 import { selectNegatedRanges } from '../../../text/negation'
 import { skipHyphen } from '../../../text/phraseIndex'
 import { splitStatements } from '../../../text/sentences'
 import { tokenizeText } from '../../../text/tokenizeText'
 import { compareRanges, getTerm, isCompoundHyphen, isInRange } from '../../../text/tokenQueries'
-import { ARTICLES, BARE_NEGATIONS, PHRASE_BOUNDARIES, PORTION_WORDS } from './proseWords'
+import { BARE_NEGATIONS, PHRASE_BOUNDARIES, PORTION_WORDS } from './proseWords'
 
 /**
  * One naming of a food in running text.
@@ -70,6 +71,17 @@ function listNounPhrases(tokens, ranges) {
   return nounPhrases
 }
 
+/** Returns `ranges`, which are in text order, each with its `nounPhrase` and `isNegated`. */
+export function addNounPhrases(tokens, ranges) {
+  const nounPhrases = listNounPhrases(tokens, ranges)
+  const negatedPhrases = selectNegatedRanges(tokens, [...new Set(nounPhrases)], true)
+  return ranges.map((range, index) => ({
+    ...range,
+    nounPhrase: nounPhrases[index],
+    isNegated: negatedPhrases.includes(nounPhrases[index]),
+  }))
+}
+
 function findLiteralMatches(tokens, literalWords, knownRanges) {
   return tokens.flatMap(({ lemma }, index) =>
     literalWords.has(lemma) && !knownRanges.some(range => isInRange(range, index))
@@ -92,15 +104,11 @@ function analyzeSentence(text, literalWords) {
   )
   const literalMatches = findLiteralMatches(tokens, literalWords, foodMatches.concat(qualifiers))
   const ranges = [...matches, ...negatedMatches, ...literalMatches].sort(compareRanges)
-  const nounPhrases = listNounPhrases(tokens, ranges)
-  const negatedPhrases = selectNegatedRanges(tokens, [...new Set(nounPhrases)], true)
-  const mentions = ranges.map((range, index) => ({
+  const mentions = addNounPhrases(tokens, ranges).map((range, index) => ({
     ...range,
     ...(isMeatless(tokens, range, ranges[index - 1]) && {
       excludedIds: RULE_GROUPS.vegetarian.foodIds.concat(range.excludedIds ?? []),
     }),
-    nounPhrase: nounPhrases[index],
-    isNegated: negatedPhrases.includes(nounPhrases[index]),
     isFigurative: isFigurative(tokens, range),
     isUncertain: range.food !== null && isImitation(tokens, range, ranges[index - 1]),
   }))

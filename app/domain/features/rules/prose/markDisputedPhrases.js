@@ -1,23 +1,41 @@
-import { selectNegatedRanges } from '../../../text/negation'
-import { getTerm, isInRange } from '../../../text/tokenQueries'
-import { isCompared } from './mentionContext'
-import { ARTICLES } from './proseWords'
-import { splitClauses } from './splitClauses'
+import { getTerm, isInRange, skipTerms } from '../../../text/tokenQueries'
+import { addNounPhrases } from './findMentions'
+import { isCompared, isDefinite, isMeasured } from './mentionContext'
+import { INSTRUCTION_FILLERS, OBJECT_MARKERS, SUBORDINATORS } from './proseWords'
+import { ENDORSEMENTS, hasCue, splitClauses } from './splitClauses'
 
 const DISPUTING_CUES = ['prohibition', 'caution', 'habit']
 
-function includeArticle(tokens, { startIndex, endIndex }) {
-  return { startIndex: ARTICLES.has(getTerm(tokens, startIndex - 1)) ? startIndex - 1 : startIndex, endIndex }
-}
-
-function isWarnedAgainst(clauses, { startIndex }) {
-  const clause = clauses.find(candidate => isInRange(candidate, startIndex))
+function isWarnedAgainst(clauses, clause, { startIndex }) {
   const isDecisive = cue =>
     cue.value === 'suggestion' ||
     DISPUTING_CUES.includes(cue.value) ||
     (cue.value === 'negation' && clause.cues.includes(cue))
   const cueBefore = clauses.flatMap(({ cues }) => cues).findLast(cue => cue.startIndex < startIndex && isDecisive(cue))
-  return cueBefore ? cueBefore.value !== 'suggestion' : clause.cues.some(cue => DISPUTING_CUES.includes(cue.value))
+  return cueBefore ? cueBefore.value !== 'suggestion' : hasCue(clause.cues, DISPUTING_CUES)
+}
+
+/** Whether `mention` is in a comparison or a subordinate clause of `clause`: "as finely as you'd chop pistachios". */
+function isSubordinate({ tokens }, clause, mention) {
+  const words = tokens.slice(clause.startIndex, mention.startIndex).map(token => token.normalized)
+  const index = words.findLastIndex(word => SUBORDINATORS.has(word) || word === ',' || word === 'with')
+  return SUBORDINATORS.has(words[index]) && words[index - 1] !== 'such' && words[index - 1] !== 'well'
+}
+
+/** Whether `mention` is what the first verb of `clause` acts on, or follows a word such as "with". */
+function isObject({ tokens }, clause, { nounPhrase: { startIndex } }) {
+  if (startIndex <= skipTerms(tokens, clause.startIndex, INSTRUCTION_FILLERS) + 1) return true
+  return tokens[startIndex - 1].type !== 'word' || OBJECT_MARKERS.has(getTerm(tokens, startIndex - 1))
+}
+
+/** Whether a step explains with the food and does not ask for it: "real pesto has pine nuts", "it passes for bacon". */
+function isExplanation(sentence, clause, mention) {
+  if (!sentence.step || isMeasured(sentence, mention)) return false
+  if (isSubordinate(sentence, clause, mention)) return true
+  if (hasCue(clause.cues, ENDORSEMENTS)) return false
+  const isGeneral = ({ value, startIndex }) =>
+    value === 'composition' || (value === 'generality' && startIndex <= clause.startIndex + 1)
+  return clause.cues.some(isGeneral) || !(isDefinite(sentence, mention) || isObject(sentence, clause, mention))
 }
 
 /**
@@ -27,19 +45,17 @@ function isWarnedAgainst(clauses, { startIndex }) {
  * @param {(phrase: object) => boolean} isDisputable
  */
 export function markDisputedPhrases(sentence, isDisputable) {
-  const { tokens, phrases } = sentence
-  const candidates = phrases.filter(phrase => phrase.food && isDisputable(phrase))
-  if (candidates.length === 0) return sentence
-  const clauses = splitClauses(tokens, candidates)
-  const negatedPhrases = selectNegatedRanges(tokens, candidates, true)
-  const isDisputed = phrase =>
-    negatedPhrases.includes(phrase) ||
-    isWarnedAgainst(clauses, phrase) ||
-    isCompared(sentence, { nounPhrase: includeArticle(tokens, phrase) })
-  return {
-    ...sentence,
-    phrases: phrases.map(phrase =>
-      candidates.includes(phrase) && isDisputed(phrase) ? { ...phrase, isUncertain: true } : phrase,
-    ),
+  const { tokens } = sentence
+  const foodPhrases = sentence.phrases.filter(phrase => phrase.food)
+  if (!foodPhrases.some(isDisputable)) return sentence
+  const clauses = splitClauses(tokens, foodPhrases)
+  const isDisputed = mention => {
+    const clause = clauses.find(candidate => isInRange(candidate, mention.startIndex))
+    if (mention.isNegated || isCompared(sentence, mention)) return true
+    return isWarnedAgainst(clauses, clause, mention) || isExplanation(sentence, clause, mention)
   }
+  const phrases = addNounPhrases(tokens, foodPhrases).map(mention =>
+    isDisputable(mention) && isDisputed(mention) ? { ...mention, isUncertain: true } : mention,
+  )
+  return { ...sentence, phrases }
 }

@@ -3,20 +3,23 @@ import { getComposition } from '../../../foods/getComposition'
 import { buildPhraseIndex, findPhrases } from '../../../text/findPhrases'
 import { LIST_JOINERS } from '../../../text/negationWords'
 import { matchPhrase } from '../../../text/phraseIndex'
-import { getTerm, getTokensBefore } from '../../../text/tokenQueries'
+import { getTerm, getTermsBefore, getTokensBefore } from '../../../text/tokenQueries'
 import {
   COMPARISON_PREFIXES,
   COMPARISON_SUFFIXES,
   COPULAS,
   DEMONSTRATIVES,
   PORTION_WORDS,
+  PRO_VERBS,
   QUALITY_LINKS,
   QUALITY_WORDS,
 } from './proseWords'
 
-const MAX_PREFIX_LENGTH = 2
+const MAX_PREFIX_LENGTH = 3
 const MAX_QUALITY_DISTANCE = 5
-const PARTICIPLE = /[^e]ed$|^(bound|built|cut|made|set)$/
+const PASSIVE_PARTICIPLE = /[^e]ed$|^(bound|built|cut|made|set)$/
+
+const SIMILE_OPENERS_BY_LINK = new Map(Object.entries({ like: 'until', to: 'similar' }))
 
 const prefixIndex = buildPhraseIndex([[COMPARISON_PREFIXES]])
 const suffixIndex = buildPhraseIndex([[COMPARISON_SUFFIXES]])
@@ -31,12 +34,22 @@ function isQualitySource(tokens, { startIndex }) {
   )
 }
 
+/** Finds "until crisp, like bacon", "a similar heat to mustard" and "as long as egg whites do". */
+function isSimile(tokens, { startIndex, endIndex }) {
+  const opener = SIMILE_OPENERS_BY_LINK.get(getTerm(tokens, startIndex - 1))
+  if (opener && getTermsBefore(tokens, startIndex).includes(opener)) return true
+  return PRO_VERBS.has(getTerm(tokens, endIndex)) && tokens[endIndex + 1]?.type !== 'word'
+}
+
 /** Whether the food is only a standard for another: "crisper than wheat flour". */
 export function isCompared({ tokens }, { nounPhrase }) {
   const previousTokens = getTokensBefore(tokens, nounPhrase.startIndex + 1, MAX_PREFIX_LENGTH + 1)
   const hasPrefix = findPhrases(prefixIndex, previousTokens).some(match => match.endIndex >= previousTokens.length - 1)
   return (
-    hasPrefix || isQualitySource(tokens, nounPhrase) || matchPhrase(suffixIndex, tokens, nounPhrase.endIndex) !== null
+    hasPrefix ||
+    isSimile(tokens, nounPhrase) ||
+    isQualitySource(tokens, nounPhrase) ||
+    matchPhrase(suffixIndex, tokens, nounPhrase.endIndex) !== null
   )
 }
 
@@ -58,13 +71,11 @@ export function isInDefinition({ tokens, mentions }, mention) {
   if (mention.food === null) return false
   const sharesSource = ({ food }) =>
     [...getComposition(food.id).contains].some(id => getComposition(mention.food.id).contains.has(id))
+  const isJoiner = ({ normalized }, index) => LIST_JOINERS.has(normalized) || (index === 0 && normalized === 'with')
   const hasVerbBetween = other => {
     const [first, second] = other.startIndex < mention.startIndex ? [other, mention] : [mention, other]
     const gap = tokens.slice(first.nounPhrase.endIndex, second.startIndex)
-    return (
-      gap.length > 0 &&
-      (gap.some(token => COPULAS.has(token.normalized)) || !gap.some(token => LIST_JOINERS.has(token.normalized)))
-    )
+    return gap.length > 0 && (gap.some(token => COPULAS.has(token.normalized)) || !gap.some(isJoiner))
   }
   return mentions.some(
     other => other.food && !other.isAmbiguous && !other.isFigurative && hasVerbBetween(other) && sharesSource(other),
@@ -73,7 +84,7 @@ export function isInDefinition({ tokens, mentions }, mention) {
 
 /** Whether it follows a passive that says how something is made: "egg rolls are sealed with peanut butter". */
 export function followsPassive({ tokens }, { nounPhrase: { startIndex } }) {
-  return COPULAS.has(getTerm(tokens, startIndex - 3)) && PARTICIPLE.test(getTerm(tokens, startIndex - 2))
+  return COPULAS.has(getTerm(tokens, startIndex - 3)) && PASSIVE_PARTICIPLE.test(getTerm(tokens, startIndex - 2))
 }
 
 /** Whether an amount is given: "a handful of peanuts", "2 eggs". */

@@ -1,3 +1,4 @@
+import { INSTRUCTION_VERBS, VERB_PREFIXES } from '../../../text/grammarWords'
 import { createWordSet, splitList } from '../../../text/wordLists'
 
 /**
@@ -28,7 +29,7 @@ export const CUE_PHRASES = {
     exposure, residue, against, transfer, certified`,
   habit: `usually, normally, traditionally, typically, ordinarily, classically, commonly, generally, often, frequently,
     sometimes, nearly always, almost always, tend to, originally, currently, otherwise, would have`,
-  generality: `most, many, some brand, lots of recipe, classic, traditional, original, standard, authentic, typical,
+  generality: `most, many, some brand, of brand, lots of recipe, classic, traditional, original, standard, authentic, typical,
     conventional, usual, regular, commercial, restaurant, recipe call, recipe use, recipe say, takeout, takeaway,
     old recipe, your recipe`,
   possession: 'has, have, had, use',
@@ -41,11 +42,11 @@ export const CUE_PHRASES = {
   suggestion: `id, i would, i like to, i suggest, i recommend, you could, you can, you might, youll want, all you need,
     how about, what about, why not, lets, feel free, go ahead, treat yourself, my pick, my vote, my choice, ive added,
     i added, ive used, i used, ive gone with, i went with, well use, well add, dont forget, dont skip, dont be shy,
-    be generous, i usually, i always, i often,
+    dont skimp, be generous, i usually, i always, i often,
     ive swapped, i swapped, ive replaced, i replaced, ive switched, i switched`,
   reassurance: `is safe, are safe, be safe for, is fine, are fine, be fine, is okay, is ok, perfectly safe,
     perfectly fine, usually safe, usually fine, generally safe, generally fine, wont hurt, wouldnt hurt,
-    wont do any harm, no harm`,
+    wont do any harm, no harm, shouldnt be a problem, wont be a problem, isnt a problem, is no problem`,
   praise: `lovely, delicious, great, excellent, wonderful, superb, fantastic, gorgeous, perfect, ideal, beautifully,
     nicely, brilliant, nice, good, best, the most, work, the trick, the secret, the key, the way to go, the answer,
     a must, go well, pair, cant beat, nothing beat, to beat, cant go wrong, never hurt, never a bad, never fail,
@@ -67,22 +68,26 @@ export const ACCEPTANCE_WORDS = createWordSet(`
   suggest recommend recommended advise advised use using eat have go goes going one way give offer include
 `)
 
-export const NEGATED_VERBS = createWordSet(`
-  not never isnt arent wasnt cant cannot wont wouldnt couldnt shouldnt mustnt dont doesnt didnt havent hasnt
-`)
+/** At the start of a clause, these propose what follows. */
+export const USE_VERBS = new Set([
+  ...INSTRUCTION_VERBS,
+  ...createWordSet(`
+    added use used try throw top finish garnish decorate sprinkle scatter drizzle spoon dust serve pair offer swap sub
+    substitute switch replace replaced swapped pop set start build reach opt grab consider include bring
+  `),
+])
 
-/** At the start of a clause, these tell the cook to use or handle what follows. */
-export const USE_VERBS = createWordSet(`
-  add added use used try stir whisk fold beat mix blend toss throw top finish garnish decorate sprinkle scatter drizzle
-  spoon pour spread brush dust rub season sweeten thicken serve pair offer swap sub substitute switch replace replaced
-  swapped fry sear grill roast bake toast melt soften simmer cook brown deglaze marinate soak dip wrap stuff fill layer
-  crumble grate shave crush chop slice tuck swirl put pop set start build reach opt grab consider include bring dress coat
-`)
+/** These may precede the verb or the subject of a clause. */
+export const INSTRUCTION_FILLERS = new Set([
+  ...VERB_PREFIXES,
+  ...createWordSet('so but please also maybe definitely do , : — – - • ( .'),
+])
 
-/** These may precede the verb of an instruction. */
-export const INSTRUCTION_FILLERS = createWordSet(`
-  and or so but then just simply now please first next finally also maybe definitely do gently lightly , : — – - • ( .
-`)
+/** A food after one of these is not the object of the instruction before it. */
+export const SUBORDINATORS = createWordSet('as when than way')
+
+/** In an instruction, a food directly after one of these goes into the dish. */
+export const OBJECT_MARKERS = createWordSet('with in into on onto over and or plus add use using')
 
 /** Each starts a clause of the given type. The foods of a `background` clause are a condition, reason or comparison. */
 export const CLAUSE_OPENERS = {
@@ -97,8 +102,8 @@ export const CLAUSE_OPENERS = {
 export const COMMA_CLAUSE_OPENERS = {
   consequence: 'so',
   background: 'as',
-  other: `which, just, though, i, id, ive, ill, we, weve, you, youll, it, its, they, theyre, this, that, there, and i,
-    and id, and it, and its, and they, and that, and thats, and you, and youll, and once`,
+  other: `which, whose, just, though, i, id, ive, ill, we, weve, you, youll, it, its, they, theyre, this, that, there,
+    and i, and id, and it, and its, and they, and that, and thats, and you, and youll, and once`,
 }
 
 /** A clause that starts with one of these ends at its first comma. */
@@ -116,9 +121,6 @@ export const PORTION_WORDS = createWordSet(`
   tin can head shake shot bit touch g ml oz
 `)
 
-/** A noun phrase starts at one of these. */
-export const ARTICLES = createWordSet('the a an any some your this that these those each all its')
-
 /** A noun phrase starts after one of these. They are lemmas. */
 export const PHRASE_BOUNDARIES = createWordSet(`
   of for with in on to from into over out off at by about after before when as than like unlike and or nor but so if is
@@ -135,7 +137,8 @@ export const BARE_NEGATIONS = createWordSet('no not non never zero')
 export const COMPARISON_PREFIXES = splitList(`than, unlike, compared with, compared to, versus, vs, close to, closer to,
   closest to, equal, equal roughly, equivalent of, equivalent to, for each, for every, per, taste of, get from,
   got from, expect from, expect of, find in, love about, version of, take on, riff on, twist on, inspired by, spirit of,
-  hold, lose, losing, cut out`)
+  hold, lose, losing, cut out, rival, echo, evoke, recall, recreate, replicate, pass for, mistaken for, you of,
+  until you have, until you get`)
 
 /** After a noun phrase, these do the same: "the crunch that peanuts would have added". */
 export const COMPARISON_SUFFIXES = splitList(`would have, would normally, would usually, normally would, usually would,
@@ -144,11 +147,14 @@ export const COMPARISON_SUFFIXES = splitList(`would have, would normally, would 
 /** In "the crunch of celery", these are what another food provides. A noun in "-ness" is one too. */
 export const QUALITY_WORDS = createWordSet(`
   crunch texture flavor flavour taste depth body bite tang chew stretch grip heat kick punch umami funk smoke look feel
-  aroma job role part work same similar acidity lift structure
+  aroma job role part work same similar acidity lift structure note color colour
 `)
 
 /** Join such a quality to its food. */
 export const QUALITY_LINKS = createWordSet('of from as that')
+
+/** At the end of a clause, these repeat the verb of a comparison: "as long as egg whites do". */
+export const PRO_VERBS = createWordSet('do does did')
 
 export const COPULAS = createWordSet('is are its theyre')
 

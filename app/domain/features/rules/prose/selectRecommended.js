@@ -8,18 +8,13 @@ import {
   isMeasured,
 } from './mentionContext'
 import { ANAPHORS } from './proseWords'
-import { splitClauses } from './splitClauses'
+import { ENDORSEMENTS, hasCue, splitClauses } from './splitClauses'
 
 /** @import { Mention } from './findMentions' */
 
 const WARNINGS = ['prohibition', 'caution']
 const DESCRIPTIONS = ['habit', 'generality', 'composition']
-const ENDORSEMENTS = ['suggestion', 'reassurance', 'praise']
 const LIST_ITEM = /^([-•]|\d+[.)])\s/
-
-function hasCue(cues, values) {
-  return cues.some(cue => values.includes(cue.value))
-}
 
 function isNewFood(sentence, mention) {
   return !mention.isNegated && !isDefinite(sentence, mention)
@@ -66,7 +61,8 @@ function judgeByCues(sentence, mention, { clause, following }) {
   if (clause.type === 'background' || hasCue(cuesBefore, ['habit'])) return following.isEndorsed
   if (hasCue(cuesBefore, ['suggestion']) || nextCue?.value === 'reassurance') return true
   if (clause.isInWarningList || hasCue(cuesAfter.concat(following.cues), ['prohibition'])) return false
-  if (nextCue?.value === 'praise' || following.isEndorsed) return true
+  const isReplacement = nextCue?.value === 'contrast' && nextCue.startIndex === mention.endIndex
+  if (nextCue?.value === 'praise' || isReplacement || following.isEndorsed) return true
   if (hasCue(cuesAfter, ['caution']) || followsPassive(sentence, mention)) return false
   if (LIST_ITEM.test(sentence.text) && clause.cues.length === 0) return true
   if (isMeasured(sentence, mention) || cuesBefore.at(-1)?.value === 'praise') return true

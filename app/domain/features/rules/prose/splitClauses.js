@@ -1,4 +1,5 @@
 import { buildKeyIndex, findPhrases } from '../../../text/findPhrases'
+import { NEGATED_VERBS } from '../../../text/grammarWords'
 import { matchPhrase } from '../../../text/phraseIndex'
 import { compareRanges, getTerm, isInRange, skipTerms } from '../../../text/tokenQueries'
 import {
@@ -8,7 +9,6 @@ import {
   CUE_PHRASES,
   INSTRUCTION_FILLERS,
   INTRODUCTORY_WORDS,
-  NEGATED_VERBS,
   NON_CUE_PHRASES,
   USE_VERBS,
 } from './proseWords'
@@ -26,6 +26,12 @@ const MAX_ACCEPTANCE_DISTANCE = 3
 const openerIndex = buildKeyIndex(CLAUSE_OPENERS)
 const commaOpenerIndex = buildKeyIndex(COMMA_CLAUSE_OPENERS)
 const cueIndex = buildKeyIndex(CUE_PHRASES, NON_CUE_PHRASES)
+
+export const ENDORSEMENTS = ['suggestion', 'reassurance', 'praise']
+
+export function hasCue(cues, values) {
+  return cues.some(cue => values.includes(cue.value))
+}
 
 function isUseVerb(tokens, index, foodRanges) {
   const startsFoodName = range => range.startIndex === index && range.endIndex > index + 1
