@@ -26,6 +26,16 @@ const STEW = {
   ingredients: ['1 1/2 lb beef', '2 onions', '2 tbsp tahini'],
   steps: ['Brown the beef and onions, add the tahini and simmer.'],
 }
+const CHICKEN = {
+  title: 'Roast chicken',
+  ingredients: ['1 whole chicken'],
+  steps: ['Preheat the oven to 425°F.', 'Roast the chicken for 50 minutes.'],
+}
+const CRUMBLE = {
+  title: 'Apple crumble',
+  ingredients: ['4 apples', '1 cup flour'],
+  steps: ['Slice the apples and top with the flour.', 'Bake at 350°F for 40 minutes.'],
+}
 
 async function createRecipes(page, recipes) {
   for (const recipe of recipes) {
@@ -180,5 +190,60 @@ test.describe('for a free user who is offline', () => {
 
     for (const name of ['2 l milk', 'Lemons, 2', '6 pack beer']) await expect(getChip(page, name)).toBeVisible()
     await expect(getText(page, '5 to buy')).toBeVisible()
+  })
+})
+
+test.describe('a dinner of two oven dishes', () => {
+  test.beforeEach(async ({ page }) => {
+    await page.evaluate(() => localStorage.setItem('permission.notifications', 'granted'))
+    await page.reload()
+    await createRecipes(page, [CHICKEN, CRUMBLE])
+    await openNextWeek(page)
+    await planRecipe(page, 'Friday', CHICKEN.title)
+    await openMeal(page, 'Friday')
+    await pressButton(page, 'Add a dish')
+    await chooseRecipe(page, CRUMBLE.title)
+  })
+
+  test('bakes the dish that keeps better first, unless there is a second oven', async ({ page }) => {
+    const reason = page.getByText(/^Apple crumble goes in the oven before Roast chicken, because it keeps better/)
+
+    await pressButton(page, 'Timeline')
+    await expect(reason).toBeVisible()
+    await expect(page.getByRole('listitem').last()).toContainText('6:08 PM Roast chicken')
+
+    await getRadio(page, '2 ovens').click()
+    await expect(reason).toBeHidden()
+  })
+
+  test("uses the cook's own estimate for a step", async ({ page }) => {
+    await pressButton(page, 'Timeline')
+
+    for (const name of [/step 1 of Apple crumble$/, '3', '0', 'Save']) await pressButton(page, name)
+
+    await expect(page.getByRole('listitem').first()).toContainText('30 min hands-on')
+  })
+
+  test('shows the new serve time when the cook runs late, also after a reload', async ({ page }) => {
+    await pressButton(page, 'Cook this meal')
+
+    await pressButton(page, /Running late/)
+    await pressButton(page, /^15 minutes later/)
+    await pressButton(page, 'Close')
+    await expect(getButton(page, 'Resume cooking')).toBeVisible()
+    await page.reload()
+    await pressButton(page, /^Cooking /)
+
+    await expect(getButton(page, /^Serve Friday 7:15 PM/)).toContainText('Running 15 min late')
+  })
+
+  test('walks the merged steps, and then offers a review of each dish', async ({ page }) => {
+    await pressButton(page, 'Cook this meal')
+    for (let stepNumber = 1; stepNumber < 5; stepNumber++) await pressButton(page, 'Next step')
+    await expect(page.getByRole('heading', { name: CHICKEN.title })).toBeVisible()
+
+    await pressButton(page, 'Finish')
+
+    await expect(getField(page, /^Note on/)).toHaveCount(2)
   })
 })

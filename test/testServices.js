@@ -9,6 +9,7 @@ import { createFakeNotifications } from './fakes/notifications'
 import { createFakePhotoFiles } from './fakes/photoFiles'
 import { createFakePhotoPicker } from './fakes/photoPicker'
 import { createFakeShareIntake } from './fakes/shareIntake'
+import { createFakeSpeech } from './fakes/speech'
 import { createSqliteConnection } from './sqliteConnection'
 
 function createFakeTokenStorage() {
@@ -51,6 +52,7 @@ export async function createTestServices(overrides) {
     photoFiles: createFakePhotoFiles(),
     photoPicker: createFakePhotoPicker(),
     shareIntake: createFakeShareIntake(),
+    speech: createFakeSpeech(),
     tokenStorage: createFakeTokenStorage(),
     ...overrides,
   }

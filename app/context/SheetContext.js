@@ -1,6 +1,8 @@
 import { createContext, use, useCallback, useRef, useState } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 
+import { TargetSizeContext } from './TargetSizeContext'
+
 const SheetContext = createContext(null)
 
 /**
@@ -9,7 +11,9 @@ const SheetContext = createContext(null)
  * of an open sheet comes from a double tap, and resolves as dismissed.
  */
 export function useSheet() {
-  return use(SheetContext)
+  const openSheet = use(SheetContext)
+  const targetSize = use(TargetSizeContext)
+  return useCallback((Component, props) => openSheet(Component, props, targetSize), [openSheet, targetSize])
 }
 
 export function SheetProvider({ children }) {
@@ -17,17 +21,22 @@ export function SheetProvider({ children }) {
   const nextKeyRef = useRef(0)
   const [visibleSheet, setVisibleSheet] = useState()
 
-  const openSheet = useCallback(async (Component, props = {}) => {
-    if (queueRef.current.some(sheet => sheet.type === Component && sheet.props.title === props.title)) return undefined
+  const openSheet = useCallback(async (Component, props = {}, targetSize) => {
+    if (queueRef.current.some(sheet => sheet.Component === Component && sheet.title === props.title)) return undefined
 
     function setQueue(sheets) {
       queueRef.current = sheets
-      setVisibleSheet(sheets[0])
+      setVisibleSheet(sheets[0]?.element)
     }
 
     Keyboard.dismiss()
     return new Promise(resolve => {
-      const sheet = <Component key={nextKeyRef.current++} {...props} onClose={closeSheet} />
+      const element = (
+        <TargetSizeContext key={nextKeyRef.current++} value={targetSize}>
+          <Component {...props} onClose={closeSheet} />
+        </TargetSizeContext>
+      )
+      const sheet = { Component, title: props.title, element }
       function closeSheet(result) {
         setQueue(queueRef.current.filter(other => other !== sheet))
         resolve(result)

@@ -1,8 +1,18 @@
-import { deleteRow, insertRows } from './rows'
+import { deleteRow, insertRows, updateRow } from './rows'
 
 /** @param {{ id: string, recipeId: string, variantId: string, date: string }} entry */
 export function insertCookLogEntry(database, entry) {
   return insertRows(database, 'cookLog', [entry])
+}
+
+/** @param {{ rating?: number | null, note?: string }} review */
+export function updateCookLogEntry(database, entryId, review) {
+  return updateRow(database, 'cookLog', entryId, review)
+}
+
+/** Newest first. */
+export function listCookLogEntries(database, recipeId) {
+  return database.getAll('SELECT * FROM cookLog WHERE recipeId = ? ORDER BY date DESC, rowid DESC', [recipeId])
 }
 
 export function deleteCookLogEntry(database, entryId) {
@@ -19,11 +29,4 @@ export function listDinnersSince(database, firstDate) {
      GROUP BY date, variantId ORDER BY date DESC, max(cookLog.rowid) DESC`,
     [firstDate],
   )
-}
-
-/** @returns {Promise<{ cookCount: number, lastDate: string | null }>} */
-export function getCookSummary(database, recipeId) {
-  return database.getFirst('SELECT count(*) AS cookCount, max(date) AS lastDate FROM cookLog WHERE recipeId = ?', [
-    recipeId,
-  ])
 }

@@ -1,11 +1,12 @@
-import { listRowsOfSavedRecipes, upsertRow } from './rows'
+import { listRowsOfSavedRecipes, parseJsonColumns, upsertRow } from './rows'
 
-export function listCookSessions(database) {
-  return listRowsOfSavedRecipes(database, 'cookSessions')
+export async function listCookSessions(database) {
+  const rows = await listRowsOfSavedRecipes(database, 'cookSessions')
+  return rows.map(row => parseJsonColumns(row, ['checkedKeys']))
 }
 
-export function upsertCookSession(database, { recipeId, variantId, title, servings, stepIndex, stepCount }) {
-  return upsertRow(database, 'cookSessions', { recipeId, variantId, title, servings, stepIndex, stepCount })
+export function upsertCookSession(database, { variant, isStored, ...row }) {
+  return upsertRow(database, 'cookSessions', row)
 }
 
 export function deleteCookSession(database, recipeId) {

@@ -1,24 +1,31 @@
-import { listRowsOfSavedRecipes, parseJsonColumns, upsertRow } from './rows'
+import { deleteRow, parseJsonColumns, upsertRow } from './rows'
 
-function fromScheduleRow(row) {
-  return parseJsonColumns(row, ['notificationIds', 'calendarEvents'])
-}
+const JSON_COLUMNS = ['recipeIds', 'madeAheadIds', 'progress', 'notificationIds', 'calendarEvents']
 
 export async function listSchedules(database) {
-  const rows = await listRowsOfSavedRecipes(database, 'schedules')
-  return rows.map(fromScheduleRow)
-}
-
-/** Unlike listSchedules, also reads the schedule of a deleted recipe. */
-export async function findSchedule(database, recipeId) {
-  const row = await database.getFirst('SELECT * FROM schedules WHERE recipeId = ?', [recipeId])
-  return row && fromScheduleRow(row)
+  const rows = await database.getAll('SELECT * FROM schedules')
+  return rows.map(row => ({
+    ...parseJsonColumns(row, JSON_COLUMNS),
+    isMeal: row.isMeal === 1,
+    hasNotifications: row.hasNotifications === 1,
+    hasCalendarEvents: row.hasCalendarEvents === 1,
+  }))
 }
 
 export function upsertSchedule(database, schedule) {
   return upsertRow(database, 'schedules', schedule)
 }
 
-export function deleteSchedule(database, recipeId) {
-  return database.runStatement('DELETE FROM schedules WHERE recipeId = ?', [recipeId])
+export function deleteSchedule(database, scheduleId) {
+  return deleteRow(database, 'schedules', scheduleId)
+}
+
+export function listStepEstimates(database) {
+  return database.getAll('SELECT id, minutes FROM stepEstimates')
+}
+
+/** With `minutes` null, the step has its default estimate again. */
+export function saveStepEstimate(database, { id, recipeId, minutes }) {
+  if (minutes === null) return deleteRow(database, 'stepEstimates', id)
+  return upsertRow(database, 'stepEstimates', { id, recipeId, minutes })
 }

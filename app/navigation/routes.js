@@ -6,8 +6,10 @@ import RecipeChatScreen from '../screens/assistant/RecipeChatScreen'
 import RegeneratePartScreen from '../screens/assistant/RegeneratePartScreen'
 import BackupScreen from '../screens/backup/BackupScreen'
 import OpenFileScreen from '../screens/backup/OpenFileScreen'
-import BuildScheduleScreen from '../screens/cooking/BuildScheduleScreen'
+import CookMealScreen from '../screens/cooking/CookMealScreen'
+import CookReviewScreen from '../screens/cooking/CookReviewScreen'
 import CookScreen from '../screens/cooking/CookScreen'
+import TimelineScreen from '../screens/cooking/TimelineScreen'
 import ImportScreen from '../screens/import/ImportScreen'
 import SourceTextScreen from '../screens/import/SourceTextScreen'
 import AddToCollectionScreen from '../screens/library/AddToCollectionScreen'
@@ -59,7 +61,9 @@ export const ROUTES = {
   Pantry: { component: PantryScreen },
 
   Cook: { component: CookScreen, options: FROM_BOTTOM },
-  BuildSchedule: { component: BuildScheduleScreen },
+  CookMeal: { component: CookMealScreen, options: FROM_BOTTOM },
+  CookReview: { component: CookReviewScreen, options: FROM_BOTTOM },
+  Timeline: { component: TimelineScreen },
 
   RecipeChat: { component: RecipeChatScreen },
   ChatHistory: { component: ChatHistoryScreen },

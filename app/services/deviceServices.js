@@ -19,6 +19,7 @@ import * as photoPicker from './photoPicker'
 import * as printing from './printing'
 import * as shareIntake from './shareIntake'
 import * as sharing from './sharing'
+import * as speech from './speech'
 import * as tokenStorage from './tokenStorage'
 
 /** Everything that the app needs from outside itself. An entry point creates it and passes it to App. */
@@ -44,6 +45,7 @@ export function createDeviceServices() {
     privacyUrl: PRIVACY_URL,
     shareIntake,
     sharing,
+    speech,
     termsUrl: TERMS_URL,
     tokenStorage,
   }

@@ -58,16 +58,17 @@ export function enableForegroundDisplay() {
 
 /**
  * Replaces any pending notification with the same `id`.
- * @param {{ id: string, kind: 'timer' | 'reminder', recipeId: string, title: string, body: string, firesAt: number }} request
+ * @param {{ id: string, kind: 'timer' | 'reminder', recipeId: string, scheduleId?: string, title: string,
+ *   body: string, firesAt: number }} request
  */
-export async function scheduleNotification({ id, kind, recipeId, title, body, firesAt }) {
+export async function scheduleNotification({ id, kind, recipeId, scheduleId, title, body, firesAt }) {
   await createAndroidChannel(kind)
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: {
       title,
       body,
-      data: { kind, recipeId },
+      data: { kind, recipeId, ...(scheduleId && { scheduleId }) },
       sound: kind === 'timer' ? ALARM_SOUND : true,
       interruptionLevel: 'timeSensitive',
       priority: AndroidNotificationPriority.HIGH,
@@ -87,7 +88,7 @@ export async function cancelNotification(id) {
 }
 
 /**
- * Calls `listener({ kind, recipeId })` for each tapped notification, starting with the one that launched the app.
+ * Calls `listener({ kind, recipeId, scheduleId })` for each tapped notification, first the one that launched the app.
  * Returns a subscription with a `remove` method.
  */
 export function addTapListener(listener) {

@@ -1,23 +1,28 @@
 import { subDays } from 'date-fns/subDays'
 import { makeAutoObservable, observableRef, observableShallow, runInAction } from 'mobx'
 
-import { getCookSummary, listDinnersSince } from '../database/cookLogRepository'
+import { listCookLogEntries, listDinnersSince, updateCookLogEntry } from '../database/cookLogRepository'
+import { listVariantReviews } from '../domain/features/cooking/cookNotes'
 import { parseLocalDate, toLocalDate } from '../lib/localDate'
+
+/** @import { CookLogEntry } from '../domain/features/cooking/cookNotes' */
 
 const RECENT_DAY_COUNT = 14
 
-/** Reads the cook log, which CookingStore writes when a dish is finished. */
+/** The cook log, which gets an entry when a dish is finished, and the cook's reviews of its entries. */
 export class CookLogStore {
   loadedDinners = []
-  /** @type {Map<string, { cookCount: number, lastDate: string | null }>} Of the recipes that screens have opened. */
-  summariesByRecipeId = new Map()
+  /** @type {Map<string, CookLogEntry[]>} Of the recipes that screens have opened, newest first. */
+  entriesByRecipeId = new Map()
+  /** The entry that Detail offers to review, because it was just cooked. */
+  offeredEntryId = null
 
   constructor({ database, clockStore }) {
-    makeAutoObservable(this, { loadedDinners: observableRef, summariesByRecipeId: observableShallow })
+    makeAutoObservable(this, { loadedDinners: observableRef, entriesByRecipeId: observableShallow })
     this.database = database
     this.clockStore = clockStore
     database.subscribe(['cookLog', 'recipes'], () => this.loadDinners())
-    database.subscribe(['cookLog'], () => this.reloadSummaries())
+    database.subscribe(['cookLog'], () => this.reloadEntries())
   }
 
   async loadDinners() {
@@ -25,13 +30,33 @@ export class CookLogStore {
     runInAction(() => (this.loadedDinners = dinners))
   }
 
-  async reloadSummaries() {
-    await Promise.all([...this.summariesByRecipeId.keys()].map(recipeId => this.loadSummary(recipeId)))
+  async reloadEntries() {
+    await Promise.all([...this.entriesByRecipeId.keys()].map(recipeId => this.loadEntries(recipeId)))
   }
 
-  async loadSummary(recipeId) {
-    const summary = await getCookSummary(this.database, recipeId)
-    runInAction(() => this.summariesByRecipeId.set(recipeId, summary))
+  async loadEntries(recipeId) {
+    const entries = await listCookLogEntries(this.database, recipeId)
+    runInAction(() => this.entriesByRecipeId.set(recipeId, entries))
+    return entries
+  }
+
+  /** @param {{ rating?: number | null, note?: string }} review */
+  saveReview(entryId, review) {
+    return updateCookLogEntry(this.database, entryId, review)
+  }
+
+  setReviewOffer(entryId) {
+    this.offeredEntryId = entryId
+  }
+
+  /** Resolves to the ratings of a variant and notes on it, newest first, as the assistant gets them. */
+  async listCookNotes({ id: variantId, recipeId }) {
+    const entries = await listCookLogEntries(this.database, recipeId)
+    return listVariantReviews(entries, variantId).map(({ date, rating, note }) => ({
+      date,
+      rating,
+      note: note.trim() || null,
+    }))
   }
 
   get firstRecentDate() {

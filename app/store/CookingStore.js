@@ -3,7 +3,10 @@ import { makeAutoObservable, observableShallow, runInAction } from 'mobx'
 import { deleteCookLogEntry, insertCookLogEntry } from '../database/cookLogRepository'
 import { deleteCookSession, listCookSessions, upsertCookSession } from '../database/cookSessionRepository'
 import { findVariant } from '../database/variantRepository'
+import { toggleKey } from '../domain/features/cooking/checkedIngredients'
 import { listCookSteps } from '../domain/features/cooking/listCookSteps'
+import { MINUTE_MS } from '../domain/features/schedule/schedule'
+import { estimateMinutes } from '../domain/recipe/recipeTime'
 import { getCurrentServings } from '../domain/recipe/servings'
 import { toLocalDate } from '../lib/localDate'
 
@@ -16,10 +19,15 @@ import { toLocalDate } from '../lib/localDate'
  * @property {number} servings
  * @property {number} stepIndex An index into the result of listCookSteps.
  * @property {number} stepCount
+ * @property {string[]} checkedKeys The ticked ingredients.
+ * @property {number} expiresAt The instant from which the session counts as abandoned.
  * @property {import('../domain/features/library/variant').Variant} [variant] Set by openSession.
- * @property {boolean} isStored True from the first move or timer until the session ends. An ended session stays in
- *   memory, so that its screen can still render while it slides away.
+ * @property {boolean} isStored True from the first move, tick or timer until the session ends. An ended session
+ *   stays in memory, so that its screen can still render while it slides away.
  */
+
+/** How long a session may stay untouched beyond the time that its whole recipe takes. */
+const MAX_IDLE_MINUTES = 18 * 60
 
 function createSession(recipe) {
   const { variant } = recipe
@@ -30,24 +38,22 @@ function createSession(recipe) {
     servings: getCurrentServings(recipe),
     stepIndex: 0,
     stepCount: listCookSteps(variant.parsedRecipe).length,
+    checkedKeys: [],
+    expiresAt: 0,
     variant,
     isStored: false,
   }
-}
-
-/** One timer button always gives the same id, so a double press starts one timer. */
-export function getStepTimerId({ variantId, stepIndex }, timerIndex) {
-  return `${variantId}.${stepIndex}.${timerIndex}`
 }
 
 export class CookingStore {
   /** @type {Map<string, CookSession>} */
   sessionsByRecipeId = new Map()
 
-  constructor({ database, services, recipeStore, timerStore }) {
+  constructor({ database, services, clockStore, recipeStore, timerStore }) {
     makeAutoObservable(this, { sessionsByRecipeId: observableShallow })
     this.database = database
     this.createId = services.createId
+    this.clockStore = clockStore
     this.recipeStore = recipeStore
     this.timerStore = timerStore
   }
@@ -66,50 +72,46 @@ export class CookingStore {
     return this.sessionsByRecipeId.get(recipeId)
   }
 
-  isInProgress(recipeId) {
-    return Boolean(this.getSession(recipeId)?.isStored) && this.recipeStore.recipesById.get(recipeId) !== null
+  /** Whether the dish has a saved step, however old. */
+  isResumable(recipeId) {
+    return Boolean(this.getSession(recipeId)?.isStored) && !this.recipeStore.isDeleted(recipeId)
   }
 
-  /** Resumes the session of `recipe`, or prepares a new one. Its servings follow Detail while both show one variant. */
+  isInProgress(recipeId) {
+    return this.isResumable(recipeId) && this.getSession(recipeId).expiresAt > this.clockStore.now
+  }
+
+  /**
+   * Resumes the session of `recipe`, or prepares a new one. Its servings follow Detail while both show one variant. Only
+   * a session in progress keeps an earlier variant.
+   */
   async openSession(recipe) {
     const session = this.getSession(recipe.id)
-    if (!this.isInProgress(recipe.id)) {
-      this.setSession(createSession(recipe))
-    } else if (session.variantId === recipe.variant.id) {
+    if (this.isResumable(recipe.id) && session.variantId === recipe.variant.id) {
       const servings = getCurrentServings(recipe)
       this.updateSession(recipe.id, { variant: recipe.variant, servings })
       if (servings !== session.servings) await upsertCookSession(this.database, this.getSession(recipe.id))
-    } else {
+    } else if (this.isInProgress(recipe.id)) {
       this.updateSession(recipe.id, { variant: await findVariant(this.database, session.variantId) })
+    } else {
+      this.setSession(createSession(recipe))
     }
   }
 
-  /** Opens the session at the first step of a part of the current variant, unless it is within that part already. */
-  async openPart(recipe, partIndex) {
-    await this.openSession(recipe)
-    const { variantId, stepIndex } = this.getSession(recipe.id)
-    if (variantId !== recipe.variant.id) return
-    const partIndexes = listCookSteps(recipe.variant.parsedRecipe).map(step => step.partIndex)
-    if (partIndexes.includes(partIndex) && partIndexes[stepIndex] !== partIndex) {
-      await this.goToStep(recipe.id, partIndexes.indexOf(partIndex))
-    }
-  }
-
-  /** Shows the step at once, and then stores it. */
   goToStep(recipeId, stepIndex) {
-    this.updateSession(recipeId, { stepIndex, isStored: true })
-    return upsertCookSession(this.database, this.getSession(recipeId))
+    return this.saveSession(recipeId, { stepIndex })
   }
 
-  /** Starts the timer at `timerIndex` of the current step. */
-  async startTimer(recipeId, timerIndex, { name, seconds }) {
-    const session = this.getSession(recipeId)
-    const id = getStepTimerId(session, timerIndex)
-    const description = `${session.title}, step ${session.stepIndex + 1}`
-    await Promise.all([
-      this.timerStore.startTimer({ id, recipeId, name, description, seconds }),
-      this.goToStep(recipeId, session.stepIndex),
-    ])
+  toggleIngredient(recipeId, ingredientKey) {
+    return this.saveSession(recipeId, { checkedKeys: toggleKey(this.getSession(recipeId).checkedKeys, ingredientKey) })
+  }
+
+  /** Shows `changes` at once, and then stores the session as in progress. */
+  saveSession(recipeId, changes) {
+    const durationMinutes = estimateMinutes(this.getSession(recipeId).variant.parsedRecipe)
+    const expiresAt = Date.now() + Math.ceil(durationMinutes + MAX_IDLE_MINUTES) * MINUTE_MS
+    this.updateSession(recipeId, { ...changes, expiresAt, isStored: true })
+    return upsertCookSession(this.database, this.getSession(recipeId))
   }
 
   /**

@@ -46,10 +46,10 @@ export class PlannerStore {
     clockStore,
     cookingStore,
     cookLogStore,
+    mealCookingStore,
     mealStore,
     recipeStore,
     ruleStore,
-    scheduleStore,
   }) {
     makeAutoObservable(this, {
       week: observableRef,
@@ -63,10 +63,10 @@ export class PlannerStore {
     this.clockStore = clockStore
     this.cookingStore = cookingStore
     this.cookLogStore = cookLogStore
+    this.mealCookingStore = mealCookingStore
     this.mealStore = mealStore
     this.recipeStore = recipeStore
     this.ruleStore = ruleStore
-    this.scheduleStore = scheduleStore
     this.week = { weekStart: this.weekStart, meals: [] }
     mealStore.subscribe(() => this.loadWeek())
   }
@@ -100,8 +100,7 @@ export class PlannerStore {
   }
 
   get days() {
-    const { schedulesByRecipeId } = this.scheduleStore
-    return buildDays(this.week, { getRules: meal => this.getRules(meal), schedulesByRecipeId })
+    return buildDays(this.week, { getRules: meal => this.getRules(meal) })
   }
 
   get canFillWeek() {
@@ -115,9 +114,14 @@ export class PlannerStore {
   /** `isOverdue` marks a dish that is still to be served, should have been started, and is not in progress. */
   listDishStarts(meal) {
     const { now } = this.clockStore
-    return listDishStarts(meal, this.scheduleStore.schedulesByRecipeId).map(start => ({
+    const isMealInProgress = this.mealCookingStore.schedulesInProgress.some(({ id }) => id === meal.id)
+    return listDishStarts(meal).map(start => ({
       ...start,
-      isOverdue: start.startsAt < now && now < start.serveAt && !this.cookingStore.isInProgress(start.dish.recipeId),
+      isOverdue:
+        start.startsAt < now &&
+        now < start.serveAt &&
+        !isMealInProgress &&
+        !this.cookingStore.isInProgress(start.dish.recipeId),
     }))
   }
 

@@ -1,158 +1,214 @@
-import { makeAutoObservable, observableShallow, reaction, runInAction } from 'mobx'
+import { compareStructural, makeAutoObservable, observableShallow, reaction, runInAction } from 'mobx'
 import pLimit from 'p-limit'
 
-import { deleteSchedule, findSchedule, listSchedules, upsertSchedule } from '../database/scheduleRepository'
-import { findVariant } from '../database/variantRepository'
-import { listReminders } from '../domain/features/schedule/schedule'
+import { deleteSchedule, listSchedules, upsertSchedule } from '../database/scheduleRepository'
+import { getServeInstant, toServeTime } from '../domain/features/planner/meals'
+import { getTimeOfDay, MINUTE_MS } from '../domain/features/schedule/schedule'
+import { shiftTimeline } from '../domain/features/timeline/buildTimeline'
+import { listReminders, listStartReminders } from '../domain/features/timeline/listReminders'
 import { UserFacingError } from '../lib/errors'
+import { toLocalDate } from '../lib/localDate'
+import { ReminderSync } from './schedule/ReminderSync'
 
 /**
  * @typedef {object} Schedule
- * @property {string} recipeId
- * @property {string} variantId The variant whose parts the notifications and events describe.
- * @property {number} serveAt
+ * @property {string} id That of its Menu.
+ * @property {boolean} isMeal
+ * @property {number} serveAt For a meal, this and `recipeIds` are copies that follow the meal.
+ * @property {string[]} recipeIds
+ * @property {string[]} madeAheadIds The recipes that the timeline leaves out.
+ * @property {import('../domain/features/timeline/mealProgress').MealProgress | null} progress
+ * @property {boolean} hasNotifications The cook's choice, which holds even while no start is in the future.
+ * @property {boolean} hasCalendarEvents
  * @property {string[]} notificationIds
- * @property {import('../services/calendar').EventReference[]} calendarEvents
+ * @property {(import('../services/calendar').EventReference & { text?: string })[]} calendarEvents
  */
 
-function buildNotification(recipeId, { partIndex, title, body, startsAt }) {
-  return { id: `${recipeId}.${partIndex}`, kind: 'reminder', recipeId, title, body, firesAt: startsAt }
+/** A meal can be cooked this long after its serve time, or moved to another day with its reminders. */
+const MEAL_GRACE_MINUTES = 12 * 60
+const SOURCE_TABLE_NAMES = ['meals', 'dishes', 'recipes', 'stepEstimates', 'settings']
+
+function createSchedule({ id, meal }) {
+  return {
+    id,
+    isMeal: Boolean(meal),
+    serveAt: meal ? getServeInstant(meal) : null,
+    recipeIds: meal ? [] : [id],
+    madeAheadIds: [],
+    progress: null,
+    hasNotifications: false,
+    hasCalendarEvents: false,
+    notificationIds: [],
+    calendarEvents: [],
+  }
 }
 
-/** Each recipe's serve time, and the notifications and calendar events that were created for it. */
+function isExpired({ isMeal, serveAt, progress }, now) {
+  const graceMinutes = isMeal ? MEAL_GRACE_MINUTES + Math.max(0, progress?.shiftMinutes ?? 0) : 0
+  return serveAt + graceMinutes * MINUTE_MS <= now
+}
+
+/** The schedules of meals and of single builds. Their notifications and calendar events follow every change. */
 export class ScheduleStore {
   /** @type {Map<string, Schedule>} */
-  schedulesByRecipeId = new Map()
+  schedulesById = new Map()
+  /** As last read. */
+  hasCalendarAccess = true
 
-  constructor({ database, services, clockStore, recipeStore, timerStore }) {
-    makeAutoObservable(this, { schedulesByRecipeId: observableShallow })
+  constructor({ database, services, clockStore, mealStore, menuStore, timerStore }) {
+    makeAutoObservable(this, { schedulesById: observableShallow })
     this.database = database
-    this.calendar = services.calendar
-    this.notifications = services.notifications
+    this.services = services
     this.clockStore = clockStore
-    this.recipeStore = recipeStore
-    // Overlapping updates would each create their own events.
+    this.mealStore = mealStore
+    this.menuStore = menuStore
+    this.reminderSync = new ReminderSync(services, (scheduleId, changes) => this.saveSchedule(scheduleId, changes))
+    // Overlapping updates would each create their own events. A queued task must not write to a source table, whose
+    // listener waits for the queue.
     this.enqueueTask = pLimit(1)
-    database.subscribe(['recipes'], () => this.updateStaleSchedules())
-    // The permission is first read at launch.
+    database.subscribe(SOURCE_TABLE_NAMES, () => this.syncSchedules())
     reaction(
-      () => timerStore.notificationPermission === 'granted',
-      isGranted => isGranted && this.restoreNotifications().catch(services.errorReporter.reportError),
+      () => timerStore.notificationPermission,
+      () => this.syncSchedules().catch(services.errorReporter.reportError),
     )
   }
 
   async loadSchedules() {
     const schedules = await listSchedules(this.database)
-    runInAction(() => this.schedulesByRecipeId.replace(schedules.map(schedule => [schedule.recipeId, schedule])))
+    runInAction(() => this.schedulesById.replace(schedules.map(schedule => [schedule.id, schedule])))
   }
 
-  /** Returns null once the serve time has passed, so the next schedule leaves the past events in the calendar. */
-  getSchedule(recipeId) {
-    const schedule = this.schedulesByRecipeId.get(recipeId)
-    return schedule && schedule.serveAt > this.clockStore.now ? schedule : null
+  /** Those that are still to be served and have a dish, soonest first. */
+  get schedules() {
+    return [...this.schedulesById.values()]
+      .filter(schedule => !isExpired(schedule, this.clockStore.now) && schedule.recipeIds.length > 0)
+      .sort((first, second) => first.serveAt - second.serveAt)
+  }
+
+  /** Returns null once the schedule has expired, so the next one leaves its past events in the calendar. */
+  getSchedule(scheduleId) {
+    const schedule = this.schedulesById.get(scheduleId)
+    return schedule && !isExpired(schedule, this.clockStore.now) ? schedule : null
+  }
+
+  /** Returns the soonest schedule that has the recipe, which may be that of a meal. */
+  findRecipeSchedule(recipeId) {
+    const isMatch = ({ recipeIds, serveAt }) => recipeIds.includes(recipeId) && serveAt > this.clockStore.now
+    return this.schedules.find(isMatch) ?? null
+  }
+
+  /** A meal stores only the time of day, and keeps its date. */
+  async setServeTime(menu, serveAt) {
+    if (serveAt <= Date.now()) throw new UserFacingError('That time has passed. Choose a later time to serve.')
+    if (menu.meal) await this.mealStore.updateMeal(menu.meal, { serveTime: toServeTime(getTimeOfDay(serveAt)) })
+    else await this.updateSchedule(menu, { serveAt })
   }
 
   /**
-   * Stores the serve time, and replaces the notifications and calendar events that it affects.
-   * @param {{ serveAt?: number, hasNotifications?: boolean, hasCalendarEvents?: boolean }} changes An omitted field
-   *   keeps its value. A new schedule requires `serveAt`.
+   * Shows `changes` at once, then stores them and updates the reminders.
+   * @param {Pick<import('./MenuStore').Menu, 'id' | 'meal'>} menu
+   * @param {Partial<Schedule>} changes The first schedule of a recipe requires `serveAt`.
    */
-  updateSchedule(recipe, changes) {
-    return this.enqueueTask(async () => {
-      const previous = this.getSchedule(recipe.id) ?? { recipeId: recipe.id, notificationIds: [], calendarEvents: [] }
-      const hadCalendarEvents = previous.calendarEvents.length > 0
-      const {
-        serveAt = previous.serveAt,
-        hasNotifications = previous.notificationIds.length > 0,
-        hasCalendarEvents = hadCalendarEvents,
-      } = changes
-      if (serveAt <= Date.now()) throw new UserFacingError('That time has passed. Choose a later time to serve.')
-      const isRescheduled = serveAt !== previous.serveAt || recipe.variant.id !== previous.variantId
-      const reminders = listReminders(recipe.variant.recipeText, serveAt, Date.now())
-      if (reminders.length === 0 && (changes.hasNotifications || changes.hasCalendarEvents)) {
-        throw new UserFacingError('Every start time has passed. Choose a later time to serve.')
-      }
-
-      await this.saveSchedule(recipe.id, { ...previous, variantId: recipe.variant.id, serveAt })
-      await this.replaceNotifications(previous, hasNotifications ? reminders : [])
-      if (isRescheduled || hasCalendarEvents !== hadCalendarEvents) {
-        await this.replaceCalendarEvents(previous, hasCalendarEvents ? reminders : [])
-      }
-    })
-  }
-
-  /** Removes the schedule of a recipe with its notifications, and its events if the calendar is accessible. */
-  releaseRecipe(recipeId) {
-    return this.enqueueTask(async () => {
-      const schedule = await findSchedule(this.database, recipeId)
-      if (!schedule) return
-      for (const id of schedule.notificationIds) await this.notifications.cancelNotification(id)
-      if (await this.hasCalendarAccess()) await this.deleteCalendarEvents(schedule.calendarEvents)
-      await deleteSchedule(this.database, recipeId)
-      runInAction(() => this.schedulesByRecipeId.delete(recipeId))
-    })
-  }
-
-  /** Moves each schedule to its recipe's current variant, whose parts and lead times may differ. */
-  async updateStaleSchedules() {
-    for (const { recipeId, variantId } of [...this.schedulesByRecipeId.values()]) {
-      const recipe = this.recipeStore.recipesById.get(recipeId)
-      if (recipe && recipe.variant.id !== variantId && this.getSchedule(recipeId)) await this.updateSchedule(recipe, {})
-    }
-  }
-
-  /** Schedules the notifications that are still due again, since Android's Force stop clears them. */
-  restoreNotifications() {
-    return this.enqueueTask(async () => {
-      for (const { recipeId, variantId, serveAt, notificationIds } of await listSchedules(this.database)) {
-        if (notificationIds.length === 0 || serveAt <= Date.now()) continue
-        const { recipeText } = await findVariant(this.database, variantId)
-        for (const reminder of listReminders(recipeText, serveAt, Date.now())) {
-          await this.notifications.scheduleNotification(buildNotification(recipeId, reminder))
-        }
-      }
-    })
-  }
-
-  async replaceNotifications({ recipeId, notificationIds }, reminders) {
-    const requests = reminders.map(reminder => buildNotification(recipeId, reminder))
-    for (const id of notificationIds) await this.notifications.cancelNotification(id)
-    // The ids are stored first, so that no notification exists which a later update could not cancel.
-    await this.saveSchedule(recipeId, { notificationIds: requests.map(request => request.id) })
-    for (const request of requests) await this.notifications.scheduleNotification(request)
-  }
-
-  async replaceCalendarEvents({ recipeId, calendarEvents: previousEvents }, reminders) {
-    if (previousEvents.length === 0 && reminders.length === 0) return
-    if (!(await this.hasCalendarAccess())) {
-      throw new UserFacingError("Calendar access is off, so the events in your calendar weren't changed.")
-    }
-    await this.deleteCalendarEvents(previousEvents)
-    await this.saveSchedule(recipeId, { calendarEvents: [] })
-    const calendarEvents = []
-    try {
-      for (const { title, body, startsAt } of reminders) {
-        calendarEvents.push(await this.calendar.createEvent({ title, notes: body, startsAt }))
-      }
-      await this.saveSchedule(recipeId, { calendarEvents })
-    } catch (error) {
-      // A retry would duplicate any event whose reference is not stored.
-      await this.deleteCalendarEvents(calendarEvents)
-      throw error
-    }
-  }
-
-  async deleteCalendarEvents(calendarEvents) {
-    for (const event of calendarEvents) await this.calendar.deleteEvent(event)
-  }
-
-  async hasCalendarAccess() {
-    return (await this.calendar.getPermission()) === 'granted'
-  }
-
-  async saveSchedule(recipeId, changes) {
-    const schedule = { ...this.schedulesByRecipeId.get(recipeId), ...changes }
+  async updateSchedule(menu, changes) {
+    const schedule = { ...(this.getSchedule(menu.id) ?? createSchedule(menu)), ...changes }
+    this.schedulesById.set(menu.id, schedule)
     await upsertSchedule(this.database, schedule)
-    runInAction(() => this.schedulesByRecipeId.set(recipeId, schedule))
+    await this.syncSchedule(menu.id)
+  }
+
+  /** Its events stay in the calendar if that is not accessible. */
+  deleteSchedule(scheduleId) {
+    return this.enqueueTask(async () => {
+      if (!this.schedulesById.has(scheduleId)) return
+      await this.syncReminders(scheduleId, null)
+      await this.removeSchedule(scheduleId)
+    })
+  }
+
+  async syncSchedules() {
+    await Promise.all([...this.schedulesById.keys()].map(scheduleId => this.syncSchedule(scheduleId)))
+  }
+
+  async syncSchedule(scheduleId) {
+    const schedule = this.getSchedule(scheduleId)
+    const meal = schedule && !schedule.isMeal ? await this.findPlannedMeal(schedule) : null
+    if (meal?.serveTime === null) {
+      // The listener for this write continues with the transfer.
+      await this.mealStore.updateMeal(meal, { serveTime: toServeTime(getTimeOfDay(schedule.serveAt)) })
+      return
+    }
+    await this.enqueueTask(async () => {
+      if (meal) await this.transferToMeal(scheduleId, meal)
+      await this.refreshSchedule(meal?.id ?? scheduleId)
+    })
+  }
+
+  async findPlannedMeal({ id: recipeId, serveAt }) {
+    const meals = await this.mealStore.listMeals(toLocalDate(serveAt), toLocalDate(serveAt))
+    return meals.findLast(meal => meal.dishes.some(dish => dish.recipeId === recipeId))
+  }
+
+  /** A recipe's schedule becomes that of the meal which has it on that day, so that it moves with the meal. */
+  async transferToMeal(recipeId, meal) {
+    const source = this.schedulesById.get(recipeId)
+    if (!source) return
+    const target = this.getSchedule(meal.id) ?? createSchedule({ id: meal.id, meal })
+    await this.saveSchedule(meal.id, {
+      ...target,
+      hasNotifications: source.hasNotifications || target.hasNotifications,
+      hasCalendarEvents: source.hasCalendarEvents || target.hasCalendarEvents,
+      notificationIds: [...target.notificationIds, ...source.notificationIds],
+      calendarEvents: [...target.calendarEvents, ...source.calendarEvents],
+    })
+    await this.removeSchedule(recipeId)
+  }
+
+  /** The schedule of a cleared meal or a deleted recipe loses only its reminders, so that Undo restores them. */
+  async refreshSchedule(scheduleId) {
+    if (!this.schedulesById.has(scheduleId)) return
+    const menu = await this.menuStore.loadMenu(this.schedulesById.get(scheduleId))
+    const schedule = this.getSchedule(scheduleId)
+    if (!schedule) return this.removeSchedule(scheduleId)
+
+    const serveAt = menu?.meal ? getServeInstant(menu.meal) : schedule.serveAt
+    const isMoved = serveAt !== schedule.serveAt
+    await this.saveSchedule(scheduleId, {
+      serveAt,
+      recipeIds: menu?.dishes.map(dish => dish.recipeId) ?? [],
+      progress: isMoved && schedule.progress ? { ...schedule.progress, shiftMinutes: 0 } : schedule.progress,
+    })
+    await this.syncReminders(scheduleId, menu)
+  }
+
+  /** With `menu` null, removes them all. Running late moves the notifications, but not the calendar events. */
+  async syncReminders(scheduleId, menu) {
+    const schedule = this.schedulesById.get(scheduleId)
+    const { hasNotifications, hasCalendarEvents, calendarEvents, progress } = schedule
+    const is24HourClock = this.services.locale.is24HourClock()
+    const timeline = menu && (hasNotifications || hasCalendarEvents) && this.menuStore.buildTimeline(menu, schedule)
+
+    const shiftMinutes = progress?.shiftMinutes ?? 0
+    const reminders =
+      timeline && hasNotifications ? listReminders(shiftTimeline(timeline, shiftMinutes), is24HourClock) : []
+    await this.reminderSync.syncNotifications(schedule, reminders)
+
+    if (!hasCalendarEvents && calendarEvents.length === 0) return
+    const hasCalendarAccess = (await this.services.calendar.getPermission()) === 'granted'
+    runInAction(() => (this.hasCalendarAccess = hasCalendarAccess))
+    const starts = timeline && hasCalendarEvents ? listStartReminders(timeline, is24HourClock) : []
+    if (hasCalendarAccess) await this.reminderSync.syncCalendarEvents(schedule, starts)
+  }
+
+  async saveSchedule(scheduleId, changes) {
+    const previous = this.schedulesById.get(scheduleId)
+    const schedule = { ...previous, ...changes }
+    if (compareStructural(schedule, previous)) return
+    this.schedulesById.set(scheduleId, schedule)
+    await upsertSchedule(this.database, schedule)
+  }
+
+  removeSchedule(scheduleId) {
+    this.schedulesById.delete(scheduleId)
+    return deleteSchedule(this.database, scheduleId)
   }
 }

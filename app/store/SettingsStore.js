@@ -12,6 +12,7 @@ export class SettingsStore {
   /** @type {import('../domain/parsing/units/unitViews').UnitView} The view of a recipe that has none of its own. */
   units = null
   isOnboarded = false
+  ovenCount = 1
   /** When the cook agreed to AI requests. Null while unanswered or declined. */
   aiConsentAt = null
   isAiConsentAnswered = false

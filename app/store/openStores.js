@@ -16,7 +16,9 @@ import { DraftStore } from './DraftStore'
 import { ImportStore } from './ImportStore'
 import { KitchenStore } from './KitchenStore'
 import { PhotoPickerStore } from './photos/PhotoPickerStore'
+import { MealCookingStore } from './MealCookingStore'
 import { MealStore } from './MealStore'
+import { MenuStore } from './MenuStore'
 import { PantryStore } from './PantryStore'
 import { PhotoStore } from './PhotoStore'
 import { PlannerStore } from './PlannerStore'
@@ -50,10 +52,13 @@ function createStores(services, database) {
 
   const cookLogStore = new CookLogStore({ database, clockStore })
   const timerStore = new TimerStore({ database, services, recipeStore })
-  const cookingStore = new CookingStore({ database, services, recipeStore, timerStore })
-  const scheduleStore = new ScheduleStore({ database, services, clockStore, recipeStore, timerStore })
+  const cookingStore = new CookingStore({ database, services, clockStore, recipeStore, timerStore })
+  const mealStore = new MealStore({ database, services })
+  const menuStore = new MenuStore({ database, recipeStore, settingsStore })
+  const scheduleStore = new ScheduleStore({ database, services, clockStore, mealStore, menuStore, timerStore })
+  const mealCookingStore = new MealCookingStore({ database, services, scheduleStore, timerStore })
 
-  const resourceOwners = [photoStore, timerStore, scheduleStore]
+  const resourceOwners = [photoStore, timerStore]
   const deletionStore = new DeletionStore({ database, services, resourceOwners })
 
   const assistantStore = new AssistantStore({
@@ -92,7 +97,6 @@ function createStores(services, database) {
     recipeStore,
   })
 
-  const mealStore = new MealStore({ database, services })
   const plannerStore = new PlannerStore({
     database,
     services,
@@ -100,10 +104,10 @@ function createStores(services, database) {
     clockStore,
     cookingStore,
     cookLogStore,
+    mealCookingStore,
     mealStore,
     recipeStore,
     ruleStore,
-    scheduleStore,
   })
   const shoppingStore = new ShoppingStore({ database, services, clockStore, ruleStore, settingsStore })
   const pantryStore = new PantryStore({ database, services, clockStore, recipeStore, shoppingStore })
@@ -128,7 +132,9 @@ function createStores(services, database) {
     importStore,
     kitchenStore,
     photoPickerStore,
+    mealCookingStore,
     mealStore,
+    menuStore,
     pantryStore,
     photoStore,
     plannerStore,
@@ -156,6 +162,7 @@ async function loadStoredState(stores) {
     stores.cookLogStore.loadDinners(),
     stores.timerStore.loadTimers(),
     stores.cookingStore.loadSessions(),
+    stores.menuStore.loadEstimates(),
     stores.scheduleStore.loadSchedules(),
     stores.chatStore.loadAskChat(),
     stores.importStore.loadImports(),

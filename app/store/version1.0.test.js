@@ -179,11 +179,11 @@ describe('a database from version 1.0 also keeps', () => {
   })
 
   test('running timers', () => {
-    expect(stores.timerStore.listRecipeTimers(FIXTURE_IDS.ramen)).toMatchObject([{ name: 'Cure' }])
+    expect(stores.timerStore.listRecipeTimers(FIXTURE_IDS.ramen)).toMatchObject([{ name: 'Cure', dishName: 'Ramen' }])
   })
 
   test('a build schedule and its reminders', () => {
-    const { serveAt, notificationIds, calendarEvents } = stores.scheduleStore.getSchedule(FIXTURE_IDS.ramen)
+    const { serveAt, notificationIds, calendarEvents } = stores.scheduleStore.findRecipeSchedule(FIXTURE_IDS.ramen)
 
     expect(new Date(serveAt).toISOString()).toBe('2027-02-06T19:00:00.000Z')
     expect([notificationIds.length, calendarEvents.length]).toEqual([2, 2])

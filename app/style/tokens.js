@@ -68,6 +68,7 @@ export const typography = {
   title: { fontFamily: fonts.title, fontSize: 25, lineHeight: 32 },
   heading: { fontFamily: fonts.title, fontSize: 22, lineHeight: 28 },
   step: { fontFamily: fonts.regular, fontSize: 28, lineHeight: 38 },
+  longStep: { fontFamily: fonts.regular, fontSize: 22, lineHeight: 30 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 23 },
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
 }

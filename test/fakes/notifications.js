@@ -17,9 +17,9 @@ export function createFakeNotifications() {
     },
 
     listScheduled: () => [...requestsById.values()],
-    tapNotification({ kind, recipeId }) {
-      if (tapListeners.size === 0) launchTap = { kind, recipeId }
-      tapListeners.forEach(listener => listener({ kind, recipeId }))
+    tapNotification({ kind, recipeId, scheduleId }) {
+      if (tapListeners.size === 0) launchTap = { kind, recipeId, scheduleId }
+      tapListeners.forEach(listener => listener({ kind, recipeId, scheduleId }))
     },
   }
 }

@@ -16,6 +16,7 @@ const CONTENT_TYPES = {
   tastes: { icon: 'heart-outline', noun: 'learned taste' },
   chatMessages: { icon: 'chat-outline', noun: 'chat message' },
   cookLog: { icon: 'pot-steam-outline', noun: 'cooked meal' },
+  stepEstimates: { icon: 'timer-edit-outline', noun: 'step time' },
   meals: { icon: 'calendar-outline', noun: 'planned meal' },
   dishes: { icon: 'silverware-fork-knife', noun: 'planned dish' },
   shoppingSources: { icon: 'basket-outline', noun: 'shopping list addition' },

@@ -12,7 +12,7 @@ function listIngredients({ partIndex, ingredients }) {
 }
 
 /** Every ingredient of `displayRecipe`, with its parts in cooking order. */
-export default function AllIngredients({ displayRecipe, violations }) {
+export default function AllIngredients({ displayRecipe, violations, checklist }) {
   const parts = sortPartsByLeadTime(displayRecipe.parts).filter(part => part.ingredients.length > 0)
   return (
     <View>
@@ -22,7 +22,7 @@ export default function AllIngredients({ displayRecipe, violations }) {
       {parts.map(part => (
         <View key={part.partIndex}>
           {displayRecipe.parts.length > 1 && <PartHeader title={getPartName(part, part.partIndex)} />}
-          <CookIngredients ingredients={listIngredients(part)} violations={violations} />
+          <CookIngredients ingredients={listIngredients(part)} violations={violations} checklist={checklist} />
         </View>
       ))}
     </View>

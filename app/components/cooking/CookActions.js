@@ -1,60 +1,44 @@
 import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
-import { StyleSheet } from 'react-native'
 
 import { useSheet } from '../../context/SheetContext'
-import { useStores } from '../../context/StoresContext'
 import { useDishPicker } from '../../hooks/cooking/useDishPicker'
 import { useAction } from '../../hooks/core/useAction'
-import { sizes } from '../../style/tokens'
 import ConfirmationSheet from '../core/ConfirmationSheet'
 import IconButton from '../core/IconButton'
 import OverviewSheet from './OverviewSheet'
 
 const STOP_CONFIRMATION = {
-  title: 'Stop cooking this dish?',
   message: "Its timers are cancelled, and it isn't marked as cooked.",
   confirmLabel: 'Stop',
   cancelLabel: 'Keep cooking',
   isDestructive: true,
 }
 
-/** The header buttons of Cook mode. `overviewProps` go to OverviewSheet. */
-function CookActions({ session, onGoToStep, ...overviewProps }) {
-  const { cookingStore } = useStores()
+/** The header buttons of Cook mode, for the recipe or meal `currentId`. `overview` holds the props of OverviewSheet. */
+function CookActions({ currentId, noun, overview, onGoToStep, onStop }) {
   const navigation = useNavigation()
   const openSheet = useSheet()
-  const pickDish = useDishPicker(session.recipeId)
-  const hasOtherDishes = cookingStore.sessionsInProgress.some(({ recipeId }) => recipeId !== session.recipeId)
+  const { options, pickDish } = useDishPicker(currentId)
 
   const showOverview = useAction(async () => {
-    const result = await openSheet(OverviewSheet, { ...overviewProps, session })
+    const result = await openSheet(OverviewSheet, overview)
     if (result?.stepIndex !== undefined) onGoToStep(result.stepIndex)
-    if (result?.shouldStop && (await openSheet(ConfirmationSheet, STOP_CONFIRMATION))) {
-      await cookingStore.discardSession(session.recipeId)
+    if (!result?.shouldStop) return
+    if (await openSheet(ConfirmationSheet, { title: `Stop cooking this ${noun}?`, ...STOP_CONFIRMATION })) {
+      await onStop()
       navigation.goBack()
     }
   })
 
   return (
     <>
-      {hasOtherDishes && (
-        <IconButton icon='swap-horizontal' label='Switch dish' onPress={pickDish} style={styles.button} />
+      {options.some(option => option.value !== currentId) && (
+        <IconButton icon='swap-horizontal' label='Switch dish' onPress={pickDish} />
       )}
-      {session.stepCount > 0 && (
-        <IconButton
-          icon='format-list-bulleted'
-          label='All ingredients and steps'
-          onPress={showOverview.run}
-          style={styles.button}
-        />
-      )}
+      <IconButton icon='format-list-bulleted' label='All ingredients and steps' onPress={showOverview.run} />
     </>
   )
 }
 
 export default observer(CookActions)
-
-const styles = StyleSheet.create({
-  button: { width: sizes.cookTouchTarget, height: sizes.cookTouchTarget },
-})

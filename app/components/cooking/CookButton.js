@@ -7,7 +7,7 @@ import Button from '../core/Button'
 function CookButton({ recipe }) {
   const { cookingStore } = useStores()
   const navigation = useNavigation()
-  const label = cookingStore.isInProgress(recipe.id) ? 'Resume' : 'Cook'
+  const label = cookingStore.isResumable(recipe.id) ? 'Resume' : 'Cook'
   return <Button icon='play' label={label} onPress={() => navigation.navigate('Cook', { recipeId: recipe.id })} />
 }
 

@@ -1,59 +1,87 @@
-import { useMemo } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 
-import { buildStepView } from '../../domain/features/cooking/buildStepView'
-import { formatProgress } from '../../domain/features/cooking/listCookSteps'
+import { getStepKey } from '../../domain/features/cooking/listCookSteps'
 import { selectLineViolations } from '../../domain/features/cooking/selectLineViolations'
-import { spacing } from '../../style/tokens'
-import Card from '../core/Card'
+import { createStyles } from '../../style/createStyles'
+import { radii, spacing } from '../../style/tokens'
+import { useBreakpoints } from '../../style/useBreakpoints'
 import Span from '../core/Span'
 import Text from '../core/Text'
 import ViolationSummary from '../rules/ViolationSummary'
 import CookIngredients from './CookIngredients'
 import StepTimerButton from './StepTimerButton'
 
-/** The text of `step` in large type, with its ingredients, the rules that it breaks and its timer buttons. */
-export default function CurrentStep({ session, step, displayRecipe, violations }) {
-  const { parsedRecipe } = session.variant
-  const { spans, ingredients, timers } = useMemo(
-    () => buildStepView(parsedRecipe, displayRecipe, step),
-    [parsedRecipe, displayRecipe, step],
-  )
+// Beyond either, a phone cannot show the step and its amounts together in the largest type.
+const MAX_SHORT_STEP_LENGTH = 140
+const MAX_SINGLE_COLUMN_COUNT = 3
+
+/**
+ * The StepView of `step`, a CookStep with its `stepIndex`, between `header` and `children`. Its ingredients have their
+ * own pane, so that a long step never pushes them off screen.
+ */
+export default function CurrentStep({ dish, step, stepView, violations, checklist, header, onTimerStart, children }) {
+  const styles = useStyles()
+  const { isWide } = useBreakpoints()
+  const { spans, ingredients, timers } = stepView
   const locations = [{ ...step, field: 'steps' }, ...ingredients.map(({ location }) => location)]
-  const stepViolations = locations.flatMap(location => selectLineViolations(violations, location))
+  const isCompact = !isWide && ingredients.length > MAX_SINGLE_COLUMN_COUNT
+  const textLength = spans.reduce((length, span) => length + span.text.length, 0)
+  const isLong = textLength > MAX_SHORT_STEP_LENGTH || ingredients.length > MAX_SINGLE_COLUMN_COUNT
+  const textVariant = isLong ? 'longStep' : 'step'
 
   return (
-    <>
-      <Text variant='caption' color='textMuted'>
-        {formatProgress(session, step.section)}
-      </Text>
-      <ViolationSummary violations={stepViolations} />
-      <Text variant='step'>
-        {spans.map(({ text, isIngredient }, index) => (
-          <Span key={index} isBold={isIngredient}>
-            {text}
-          </Span>
+    <View style={[styles.panes, isWide && styles.widePanes]}>
+      <ScrollView tabIndex={0} style={styles.stepPane} contentContainerStyle={styles.stepContent}>
+        {header}
+        <ViolationSummary violations={locations.flatMap(location => selectLineViolations(violations, location))} />
+        <Text variant={textVariant}>
+          {spans.map(({ text, isIngredient }, index) => (
+            <Span key={index} isBold={isIngredient}>
+              {text}
+            </Span>
+          ))}
+        </Text>
+        {timers.map((stepTimer, timerIndex) => (
+          <StepTimerButton
+            key={timerIndex}
+            // One button always gives the same id, so a double press starts one timer.
+            timerId={`${getStepKey(dish.variantId, step.stepIndex)}.${timerIndex}`}
+            dish={dish}
+            stepIndex={step.stepIndex}
+            stepTimer={stepTimer}
+            onStart={onTimerStart}
+          />
         ))}
-      </Text>
+        {children}
+      </ScrollView>
       {ingredients.length > 0 && (
-        <Card style={styles.ingredients}>
-          <View style={styles.clip}>
-            <View style={styles.list}>
-              <CookIngredients ingredients={ingredients} violations={violations} />
-            </View>
-          </View>
-        </Card>
+        <View role='group' aria-label='Ingredients for this step' style={isWide ? styles.sidePane : styles.bottomPane}>
+          <ScrollView persistentScrollbar contentContainerStyle={styles.ingredientContent}>
+            <CookIngredients
+              ingredients={ingredients}
+              violations={violations}
+              checklist={checklist}
+              amountVariant={textVariant}
+              isCompact={isCompact}
+            />
+          </ScrollView>
+        </View>
       )}
-      {timers.map((stepTimer, timerIndex) => (
-        <StepTimerButton key={timerIndex} session={session} stepTimer={stepTimer} timerIndex={timerIndex} />
-      ))}
-    </>
+    </View>
   )
 }
 
-const styles = StyleSheet.create({
-  ingredients: { paddingVertical: spacing.xs },
-  // Together, these hide the divider beneath the last ingredient.
-  clip: { overflow: 'hidden' },
-  list: { marginBottom: -1 },
-})
+const useStyles = createStyles(({ colors }) => ({
+  panes: { flex: 1 },
+  widePanes: { flexDirection: 'row' },
+  stepPane: { flex: 1 },
+  stepContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  sidePane: { width: '42%', backgroundColor: colors.surface },
+  bottomPane: {
+    maxHeight: '55%',
+    marginHorizontal: spacing.sm,
+    borderRadius: radii.surface,
+    backgroundColor: colors.surface,
+  },
+  ingredientContent: { paddingHorizontal: spacing.sm },
+}))

@@ -1,49 +1,55 @@
-import { useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { observer } from 'mobx-react-lite'
+import { Fragment, useState } from 'react'
 
-import { formatProgress } from '../../domain/features/cooking/listCookSteps'
-import { sizes } from '../../style/tokens'
+import Button from '../core/Button'
 import Icon from '../core/Icon'
 import ListRow from '../core/ListRow'
 import SegmentedControl from '../core/SegmentedControl'
 import Sheet from '../core/Sheet'
+import Text from '../core/Text'
 import DrinkDetails from '../drinks/DrinkDetails'
 import AllIngredients from './AllIngredients'
-import LargeButton from './LargeButton'
 
 const TABS = [
   { value: 'ingredients', label: 'Ingredients' },
   { value: 'steps', label: 'Steps' },
 ]
 
-/** The whole recipe. Closes with `{ stepIndex }` for a step to show, or with `{ shouldStop }`. */
-export default function OverviewSheet({ session, displayRecipe, violations, steps, onClose }) {
-  const { parsedRecipe } = session.variant
+/**
+ * A whole recipe or meal. Closes with `{ stepIndex }` for a step to show, or with `{ shouldStop }`. A sheet's props never
+ * change, so it observes the ticks through `getCheckedKeys`.
+ */
+function OverviewSheet({ title, dishes, steps, stepIndex, getCheckedKeys, onToggleIngredient, onClose }) {
   const [tab, setTab] = useState('ingredients')
   return (
-    <Sheet title='The whole recipe' onClose={onClose}>
-      <SegmentedControl label='List' options={TABS} value={tab} onChange={setTab} style={styles.tabs} />
-      {tab === 'ingredients' && <AllIngredients displayRecipe={displayRecipe} violations={violations} />}
-      {tab === 'ingredients' && parsedRecipe.drinkSpec && (
-        <DrinkDetails parsedRecipe={parsedRecipe} servings={session.servings} />
-      )}
+    <Sheet title={title} onClose={onClose}>
+      {steps.length > 0 && <SegmentedControl label='List' options={TABS} value={tab} onChange={setTab} />}
+      {tab === 'ingredients' &&
+        dishes.map(({ variantId, parsedRecipe, displayRecipe, violations }) => (
+          <Fragment key={variantId}>
+            {dishes.length > 1 && <Text variant='heading'>{parsedRecipe.title}</Text>}
+            <AllIngredients
+              displayRecipe={displayRecipe}
+              violations={violations}
+              checklist={{ variantId, checkedKeys: getCheckedKeys(), onToggle: onToggleIngredient }}
+            />
+            {parsedRecipe.drinkSpec && <DrinkDetails parsedRecipe={parsedRecipe} servings={displayRecipe.servings} />}
+          </Fragment>
+        ))}
       {tab === 'steps' &&
-        steps.map(({ partIndex, lineIndex, section }, stepIndex) => (
+        steps.map((rowProps, index) => (
           <ListRow
-            key={stepIndex}
+            key={index}
             role='radio'
-            aria-checked={stepIndex === session.stepIndex}
-            title={displayRecipe.parts[partIndex].steps[lineIndex].text}
-            description={formatProgress({ stepIndex, stepCount: steps.length }, section)}
-            trailing={stepIndex === session.stepIndex && <Icon name='map-marker' color='accent' />}
-            onPress={() => onClose({ stepIndex })}
+            aria-checked={index === stepIndex}
+            trailing={index === stepIndex && <Icon name='map-marker' color='accent' />}
+            onPress={() => onClose({ stepIndex: index })}
+            {...rowProps}
           />
         ))}
-      <LargeButton variant='text' label='Stop cooking' onPress={() => onClose({ shouldStop: true })} />
+      <Button variant='text' label='Stop cooking' onPress={() => onClose({ shouldStop: true })} />
     </Sheet>
   )
 }
 
-const styles = StyleSheet.create({
-  tabs: { minHeight: sizes.cookTouchTarget, alignContent: 'stretch' },
-})
+export default observer(OverviewSheet)

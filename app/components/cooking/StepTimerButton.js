@@ -3,9 +3,8 @@ import { View } from 'react-native'
 
 import { useStores } from '../../context/StoresContext'
 import { formatCountdown } from '../../domain/parsing/durations/durations'
+import { useStartTimer } from '../../hooks/cooking/useStartTimer'
 import { useAction } from '../../hooks/core/useAction'
-import { useReminderGates } from '../../hooks/gates/useReminderGates'
-import { getStepTimerId } from '../../store/CookingStore'
 import { createStyles } from '../../style/createStyles'
 import { radii, sizes, spacing } from '../../style/tokens'
 import Icon from '../core/Icon'
@@ -13,23 +12,20 @@ import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 
 /** Starts `stepTimer`, one of the timers of a StepView. It is disabled until that timer ends or is cancelled. */
-function StepTimerButton({ session, stepTimer, timerIndex }) {
+function StepTimerButton({ timerId, dish, stepIndex, stepTimer, onStart }) {
   const styles = useStyles()
-  const { cookingStore, timerStore } = useStores()
-  const { passNotificationGate } = useReminderGates()
+  const { timerStore } = useStores()
+  const startTimer = useStartTimer(dish)
   const { name, seconds, minSeconds } = stepTimer
-  const timer = timerStore.timersById.get(getStepTimerId(session, timerIndex))
+  const timer = timerStore.timersById.get(timerId)
   const isStarted = timer !== undefined && timerStore.getStatus(timer) !== 'ended'
   const color = isStarted ? 'textMuted' : 'accent'
   const duration = formatCountdown(seconds)
   const checkHint = minSeconds ? `check at ${formatCountdown(minSeconds)}` : undefined
 
   const start = useAction(async () => {
-    // The timer starts first: the food is cooking while the cook reads about the permission.
-    await cookingStore.startTimer(session.recipeId, timerIndex, stepTimer)
-    if (timerStore.notificationPermission !== 'requestable' || timerStore.hasOfferedNotifications) return
-    timerStore.markNotificationsOffered()
-    await passNotificationGate()
+    onStart(stepTimer)
+    await startTimer({ id: timerId, name, seconds, stepIndex })
   })
 
   return (

@@ -1,6 +1,7 @@
 import { use } from 'react'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 
+import { useTargetStyle } from '../../context/TargetSizeContext'
 import { radii, sizes, spacing } from '../../style/tokens'
 import { useTheme } from '../../style/useTheme'
 import { IsInButtonRowContext } from './ButtonRow'
@@ -21,6 +22,7 @@ const VARIANTS = {
 export default function Button({ label, icon, variant = 'primary', isBusy, isDisabled, style, ...touchableProps }) {
   const { colors } = useTheme()
   const { background, foreground } = VARIANTS[variant]
+  const targetStyle = useTargetStyle()
   const isInRow = use(IsInButtonRowContext)
   return (
     <Touchable
@@ -28,6 +30,7 @@ export default function Button({ label, icon, variant = 'primary', isBusy, isDis
       aria-busy={isBusy}
       style={[
         styles.button,
+        targetStyle,
         { backgroundColor: colors[background] },
         isInRow && styles.rowButton,
         isDisabled && styles.disabled,

@@ -1,5 +1,6 @@
 import { View } from 'react-native'
 
+import { useTargetStyle } from '../../context/TargetSizeContext'
 import { createStyles } from '../../style/createStyles'
 import { radii, sizes, spacing } from '../../style/tokens'
 import Icon from './Icon'
@@ -20,6 +21,7 @@ export default function ListRow({
   ...contentProps
 }) {
   const styles = useStyles()
+  const targetStyle = useTargetStyle()
   const content = (
     <>
       {icon && <Icon name={icon} color={color} />}
@@ -40,7 +42,7 @@ export default function ListRow({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.content} {...contentProps}>
+        <Touchable onPress={onPress} style={[styles.content, targetStyle]} {...contentProps}>
           {content}
         </Touchable>
       ) : (

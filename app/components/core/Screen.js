@@ -6,7 +6,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { createStyles } from '../../style/createStyles'
-import { maxWidths, sizes, spacing } from '../../style/tokens'
+import { maxWidths, spacing } from '../../style/tokens'
 import TimerBar from '../timers/TimerBar'
 import Header from './Header'
 import IconButton from './IconButton'
@@ -23,7 +23,6 @@ export default function Screen({
   footer,
   timerBar = <TimerBar />,
   isModal = false,
-  backButtonSize = sizes.touchTarget,
   children,
 }) {
   const styles = useStyles()
@@ -33,14 +32,7 @@ export default function Screen({
   const bottomInset = isTab ? 0 : insets.bottom
   const sideInsets = { marginLeft: insets.left, marginRight: insets.right }
   const backButtonProps = isModal ? { icon: 'close', label: 'Close' } : { icon: 'arrow-left', label: 'Back' }
-  const backButton = !isTab && (
-    <IconButton
-      color='text'
-      onPress={navigation.goBack}
-      style={{ width: backButtonSize, height: backButtonSize }}
-      {...backButtonProps}
-    />
-  )
+  const backButton = !isTab && <IconButton color='text' onPress={navigation.goBack} {...backButtonProps} />
   const headerActions = (
     <>
       {actions}

@@ -1,5 +1,6 @@
 import { View } from 'react-native'
 
+import { useTargetStyle } from '../../context/TargetSizeContext'
 import { createStyles } from '../../style/createStyles'
 import { radii, sizes, spacing } from '../../style/tokens'
 import Text from './Text'
@@ -8,6 +9,7 @@ import Touchable from './Touchable'
 /** @param {{ label: string, options: { value: string, label: string }[], value: string }} props */
 export default function SegmentedControl({ label, options, value, onChange, style }) {
   const styles = useStyles()
+  const targetStyle = useTargetStyle()
   return (
     <View role='radiogroup' aria-label={label} style={[styles.control, style]}>
       {options.map(option => {
@@ -18,7 +20,7 @@ export default function SegmentedControl({ label, options, value, onChange, styl
             role='radio'
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, targetStyle]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text color={isSelected ? 'textInverse' : 'text'}>{option.label}</Text>

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 
 import { useStores } from '../../context/StoresContext'
-import { formatServeTime, getLongestLeadTime } from '../../domain/features/schedule/schedule'
+import { getLongestLeadTime } from '../../domain/features/schedule/schedule'
 import { formatDuration } from '../../domain/parsing/durations/durations'
+import { useTimeFormats } from '../../hooks/cooking/useTimeFormats'
 import Icon from '../core/Icon'
 import ListRow from '../core/ListRow'
 
@@ -11,7 +12,8 @@ import ListRow from '../core/ListRow'
 function ScheduleRow({ recipe }) {
   const { scheduleStore } = useStores()
   const navigation = useNavigation()
-  const schedule = scheduleStore.getSchedule(recipe.id)
+  const { formatServeTime } = useTimeFormats()
+  const schedule = scheduleStore.findRecipeSchedule(recipe.id)
   const leadTimeMinutes = getLongestLeadTime(recipe.variant.recipeText)
   if (leadTimeMinutes === 0 && !schedule) return null
 
@@ -25,7 +27,7 @@ function ScheduleRow({ recipe }) {
           : `Starts ${formatDuration(leadTimeMinutes)} before you serve`
       }
       trailing={<Icon name='chevron-right' />}
-      onPress={() => navigation.navigate('BuildSchedule', { recipeId: recipe.id })}
+      onPress={() => navigation.navigate('Timeline', { recipeId: recipe.id })}
     />
   )
 }

@@ -1,13 +1,8 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { TimePickerModal } from 'react-native-paper-dates'
 
-import {
-  combineDateAndTime,
-  formatMonthDay,
-  formatWeekdayTime,
-  getTimeOfDay,
-} from '../../domain/features/schedule/schedule'
+import { combineDateAndTime, formatMonthDay, getTimeOfDay } from '../../domain/features/schedule/schedule'
+import { useTimeFormats } from '../../hooks/cooking/useTimeFormats'
 import { toLocalDate } from '../../lib/localDate'
 import { spacing } from '../../style/tokens'
 import Button from '../core/Button'
@@ -17,8 +12,10 @@ import DatePicker from '../core/DatePicker'
 import Icon from '../core/Icon'
 import Span from '../core/Span'
 import Text from '../core/Text'
+import TimePicker from '../core/TimePicker'
 
-export default function ServeTimeCard({ serveAt, minDate, onChange }) {
+export default function ServeTimeCard({ serveAt, minDate, isDateFixed, onChange }) {
+  const { formatWeekdayTime } = useTimeFormats()
   const [openPicker, setOpenPicker] = useState(null)
   const serveDate = toLocalDate(serveAt)
   const timeOfDay = getTimeOfDay(serveAt)
@@ -41,7 +38,7 @@ export default function ServeTimeCard({ serveAt, minDate, onChange }) {
         </Text>
       </View>
       <ButtonRow>
-        <Button variant='raised' label='Change day' onPress={() => setOpenPicker('date')} />
+        {!isDateFixed && <Button variant='raised' label='Change day' onPress={() => setOpenPicker('date')} />}
         <Button variant='raised' label='Change time' onPress={() => setOpenPicker('time')} />
       </ButtonRow>
       {openPicker === 'date' && (
@@ -54,13 +51,9 @@ export default function ServeTimeCard({ serveAt, minDate, onChange }) {
         />
       )}
       {openPicker === 'time' && (
-        <TimePickerModal
-          visible
-          use24HourClock
-          locale='en'
+        <TimePicker
           label='Serve at'
-          confirmLabel='Done'
-          {...timeOfDay}
+          value={timeOfDay}
           onConfirm={time => confirmServeTime(serveDate, time)}
           onDismiss={closePicker}
         />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
+import { TargetSizeContext } from '../../context/TargetSizeContext'
 import { sortTimersByUrgency } from '../../domain/features/cooking/timerState'
 import { useOpenDish } from '../../hooks/cooking/useOpenDish'
 import { useAction } from '../../hooks/core/useAction'
@@ -16,7 +17,8 @@ import TimersSheet from './TimersSheet'
 import TimerStrip from './TimerStrip'
 
 /** Every timer, in at most two rows: the first one that has ended, and then all the others. */
-function TimerBar({ targetSize = sizes.control }) {
+function TimerBar() {
+  const targetSize = use(TargetSizeContext) ?? sizes.control
   const { timerStore } = useStores()
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined
   const openSheet = useSheet()

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useTimerControls } from '../../hooks/cooking/useTimerControls'
 import { sizes, spacing } from '../../style/tokens'
-import LargeButton from '../cooking/LargeButton'
+import Button from '../core/Button'
 import ButtonRow from '../core/ButtonRow'
 import Card from '../core/Card'
 import Icon from '../core/Icon'
@@ -29,9 +29,9 @@ function TimerCard({ timer, onOpenDish }) {
         <Icon name='chevron-right' />
       </Touchable>
       <ButtonRow>
-        {status !== 'ended' && <LargeButton variant='raised' {...pauseControl} icon={null} />}
-        <LargeButton variant='raised' {...extendControl} />
-        <LargeButton variant={status === 'ended' ? 'danger' : 'raised'} {...removeControl} />
+        {status !== 'ended' && <Button variant='raised' {...pauseControl} icon={null} />}
+        <Button variant='raised' {...extendControl} />
+        <Button variant={status === 'ended' ? 'danger' : 'raised'} {...removeControl} />
       </ButtonRow>
     </Card>
   )

@@ -27,13 +27,16 @@ function TimerRow({ timer, targetSize, onPress }) {
     <View role={isEnded ? 'alert' : undefined} style={[styles.row, isEnded && styles.endedRow]}>
       <BarButton size={targetSize} accessibilityHint='Shows all timers' onPress={onPress} style={styles.summary}>
         <Icon name={isEnded ? 'bell-ring' : 'timer-outline'} color='textInverse' />
-        <View style={styles.texts}>
-          <BarText style={styles.name}>{timer.name}</BarText>
-          {isEnded ? (
-            <BarText isBold>{"Time's up"}</BarText>
-          ) : (
-            <Countdown timer={timer} color={status === 'paused' ? 'accentInverse' : 'textInverse'} />
-          )}
+        <View style={styles.lines}>
+          <BarText variant='caption'>{timer.dishName}</BarText>
+          <View style={styles.texts}>
+            <BarText style={styles.name}>{timer.name}</BarText>
+            {isEnded ? (
+              <BarText isBold>{"Time's up"}</BarText>
+            ) : (
+              <Countdown timer={timer} color={status === 'paused' ? 'accentInverse' : 'textInverse'} />
+            )}
+          </View>
         </View>
       </BarButton>
       {!isEnded && renderControl(pauseControl, <Icon name={pauseControl.icon} color='textInverse' size={28} />)}
@@ -55,9 +58,9 @@ const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', borderRadius: radii.surface, backgroundColor: colors.text },
   endedRow: { backgroundColor: colors.error },
   summary: { flex: 1, flexDirection: 'row', gap: spacing.sm, paddingLeft: spacing.md },
+  lines: { flex: 1, paddingVertical: spacing.xs },
   // The countdown moves beneath the name when one line cannot hold both.
   texts: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

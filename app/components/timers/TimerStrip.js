@@ -9,7 +9,7 @@ import BarButton from './BarButton'
 import BarText from './BarText'
 import Countdown from './Countdown'
 
-const MAX_NAME_WIDTH = 88
+const MAX_NAME_WIDTH = 120
 
 /** Any number of timers on one line, which scrolls when they do not fit. */
 function TimerStrip({ timers, targetSize, onPress }) {
@@ -27,6 +27,9 @@ function TimerStrip({ timers, targetSize, onPress }) {
             onPress={onPress}
             style={[styles.cell, status === 'ended' && styles.endedCell]}
           >
+            <BarText variant='caption' isBold style={styles.name}>
+              {timer.dishName}
+            </BarText>
             <BarText variant='caption' style={styles.name}>
               {status === 'paused' && <Icon name='pause' color='accentInverse' size={typography.caption.fontSize} />}
               {timer.name}

@@ -24,8 +24,8 @@ function getSectionTitle({ partName, field }) {
   return [partName, FIELD_LABELS[field]].filter(Boolean).join(' · ')
 }
 
-/** Two RecipeTexts side by side, as written. */
-export default function VariantComparison({ beforeText, afterText }) {
+/** Two RecipeTexts side by side, as written. `children` follow the summary. */
+export default function VariantComparison({ beforeText, afterText, children }) {
   const [scope, setScope] = useState('differences')
   const rows = useMemo(() => compareRecipes(beforeText, afterText), [beforeText, afterText])
   const differences = rows.filter(row => row.type !== 'unchanged')
@@ -37,6 +37,7 @@ export default function VariantComparison({ beforeText, afterText }) {
       {beforeText.servings !== afterText.servings && (
         <Notice>They make different numbers of servings. Amounts are as written, not scaled to match.</Notice>
       )}
+      {children}
       <SegmentedControl label='Show' options={SCOPE_OPTIONS} value={scope} onChange={setScope} />
       {sections.map(sectionRows => (
         <Section key={getSectionTitle(sectionRows[0])} title={getSectionTitle(sectionRows[0])}>

@@ -1,27 +1,46 @@
+import { useNavigation } from '@react-navigation/native'
+
 import ChoiceSheet from '../../components/core/ChoiceSheet'
 import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
 import { formatProgress } from '../../domain/features/cooking/listCookSteps'
+import { formatCount } from '../../domain/text/formatCount'
 import { useAction } from '../core/useAction'
-import { useOpenDish } from './useOpenDish'
+import { useTimeFormats } from './useTimeFormats'
 
-/** Returns a function that lists the dishes in progress, with any `currentRecipeId` ticked, and opens the chosen one. */
-export function useDishPicker(currentRecipeId) {
-  const { cookingStore } = useStores()
+/**
+ * For observer components. `options` are the meals and dishes in progress. `pickDish` lists them, with any `currentId`
+ * ticked, and opens the chosen one.
+ */
+export function useDishPicker(currentId) {
+  const { cookingStore, mealCookingStore } = useStores()
+  const navigation = useNavigation()
   const openSheet = useSheet()
-  const openDish = useOpenDish()
+  const { formatTime } = useTimeFormats()
 
-  return useAction(async () => {
-    const options = cookingStore.sessionsInProgress.map(session => ({
+  const options = [
+    ...mealCookingStore.schedulesInProgress.map(({ id, serveAt, progress }) => ({
+      value: id,
+      title: `${formatTime(serveAt)} meal`,
+      description: `${formatCount(progress.doneKeys.length, 'step')} done`,
+      open: () => navigation.navigate('CookMeal', { mealId: id }, { pop: true }),
+    })),
+    ...cookingStore.sessionsInProgress.map(session => ({
       value: session.recipeId,
       title: session.title,
       description: formatProgress(session),
-    }))
-    const recipeId = await openSheet(ChoiceSheet, {
+      open: () => navigation.navigate('Cook', { recipeId: session.recipeId }, { pop: true }),
+    })),
+  ]
+
+  const pickDish = useAction(async () => {
+    const id = await openSheet(ChoiceSheet, {
       title: 'Dishes in progress',
-      options,
-      selectedValue: currentRecipeId,
+      options: options.map(({ open, ...option }) => option),
+      selectedValue: currentId,
     })
-    if (recipeId) openDish(recipeId)
-  }).run
+    options.find(option => option.value === id)?.open()
+  })
+
+  return { options, pickDish: pickDish.run }
 }

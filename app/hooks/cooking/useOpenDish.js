@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native'
 
 import { useStores } from '../../context/StoresContext'
 
-/** Returns `openDish(recipeId)`, which opens Cook mode for a dish in progress and Detail for a finished one. */
+/** Returns `openDish(recipeId)`, which opens Cook mode for a dish or its meal in progress, and otherwise Detail. */
 export function useOpenDish() {
-  const { cookingStore } = useStores()
+  const { cookingStore, mealCookingStore } = useStores()
   const navigation = useNavigation()
 
   return function openDish(recipeId) {
-    navigation.navigate(cookingStore.isInProgress(recipeId) ? 'Cook' : 'RecipeDetail', { recipeId })
+    const schedule = mealCookingStore.schedulesInProgress.find(({ recipeIds }) => recipeIds.includes(recipeId))
+    if (schedule) navigation.navigate('CookMeal', { mealId: schedule.id })
+    else navigation.navigate(cookingStore.isInProgress(recipeId) ? 'Cook' : 'RecipeDetail', { recipeId })
   }
 }

@@ -31,7 +31,7 @@ function watchEndedTimers(timerStore, { alarm, errorReporter }) {
   let interval
   const dispose = autorun(() => {
     clearInterval(interval)
-    const names = timerStore.endedTimers.map(timer => timer.name)
+    const names = timerStore.endedTimers.map(timer => `${timer.name} for ${timer.dishName}`)
     if (names.length === 0) return alarm.stopAlarm()
     alarm.startAlarm().catch(errorReporter.reportError)
     AccessibilityInfo.announceForAccessibility(`Time's up: ${names.join(', ')}`)

@@ -6,7 +6,7 @@ const NOTIFICATION_TEXTS = {
   requestable: {
     title: 'Hear it with the phone locked',
     message:
-      "Saltbox sends a notification when a timer ends or it's time to start part of a dish, and for nothing else.",
+      "Saltbox sends a notification when a timer ends or it's time for a step that you scheduled, and for nothing else.",
   },
   denied: {
     title: 'Notifications are off',
@@ -37,5 +37,12 @@ export function useReminderGates() {
     return isGranted
   }
 
-  return { passNotificationGate, passCalendarGate: () => passGate(calendar, CALENDAR_TEXTS) }
+  /** Asks once per launch, and only while the system can still prompt. */
+  async function offerNotifications() {
+    if (timerStore.notificationPermission !== 'requestable' || timerStore.hasOfferedNotifications) return
+    timerStore.markNotificationsOffered()
+    await passNotificationGate()
+  }
+
+  return { offerNotifications, passNotificationGate, passCalendarGate: () => passGate(calendar, CALENDAR_TEXTS) }
 }

@@ -8,7 +8,7 @@ const CLOCK_INTERVAL_MS = 60_000
 
 /** Runs the work that keeps stored state current, after the first screen is showing. */
 export function useMaintenance() {
-  const { accountStore, clockStore, deletionStore, recipeStore } = useStores()
+  const { accountStore, clockStore, deletionStore, recipeStore, scheduleStore } = useStores()
   const { errorReporter, network } = useServices()
 
   useEffect(() => {
@@ -32,4 +32,7 @@ export function useMaintenance() {
     clockStore.updateTime()
     await accountStore.refreshAccount()
   })
+
+  // Permissions, the time zone and the clock format can change while the app is in the background.
+  useForegroundEffect(() => scheduleStore.syncSchedules())
 }

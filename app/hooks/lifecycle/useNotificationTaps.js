@@ -12,9 +12,12 @@ export function useNotificationTaps() {
   const navigation = useNavigation()
   const openDish = useOpenDish()
 
-  const handleTap = useEffectEvent(({ kind, recipeId }) => {
-    if (kind === 'reminder' && scheduleStore.getSchedule(recipeId)) navigation.navigate('BuildSchedule', { recipeId })
-    else openDish(recipeId)
+  const handleTap = useEffectEvent(({ kind, recipeId, scheduleId }) => {
+    // A reminder from version 1.0 has no scheduleId.
+    const schedule = scheduleStore.getSchedule(scheduleId) ?? scheduleStore.findRecipeSchedule(recipeId)
+    if (kind !== 'reminder' || !schedule) openDish(recipeId)
+    else if (!schedule.isMeal) navigation.navigate('Timeline', { recipeId })
+    else navigation.navigate(schedule.progress ? 'CookMeal' : 'Timeline', { mealId: schedule.id })
   })
 
   useEffect(() => {

@@ -32,11 +32,6 @@ export function useMealActions({ onMoved, onCleared } = {}) {
     navigation.navigate('RecipeDetail', { recipeId: dish.recipeId })
   })
 
-  const { run: openSchedule } = useAction(async (meal, dish) => {
-    await selectPlannedServings(dish)
-    navigation.navigate('BuildSchedule', { recipeId: dish.recipeId, serveDate: meal.date })
-  })
-
   const moveMeal = usePlanChange(async meal => {
     const target = await openSheet(MoveMealSheet, { meal })
     if (!target) return
@@ -59,7 +54,7 @@ export function useMealActions({ onMoved, onCleared } = {}) {
   return {
     openMeal: ({ date, kind }) => navigation.navigate('Meal', { date, kind }),
     openRecipe,
-    openSchedule,
+    openSchedule: meal => navigation.navigate('Timeline', { mealId: meal.id }),
     moveMeal,
     clearMeal,
     updateMeal: usePlanChange((slot, fields) => mealStore.updateMeal(slot, fields)),

@@ -6,7 +6,7 @@ import { buildDisplayRecipe } from '../../domain/recipe/buildDisplayRecipe'
 import { formatSegment } from '../../domain/recipe/formatDisplayLine'
 
 /** Makes a violation quote its line as the screen shows it. */
-function applyDisplayText(violation, { parts }) {
+export function applyDisplayText(violation, { parts }) {
   if (!violation.location) return violation
   const { partIndex, field, lineIndex } = violation.location
   return { ...violation, lineText: parts[partIndex][field][lineIndex].segments.map(formatSegment).join('') }

@@ -1,18 +1,17 @@
-import { useIsFocused } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 import { useEffect, useState } from 'react'
 
 import CookSession from '../../components/cooking/CookSession'
-import KeepAwake from '../../components/cooking/KeepAwake'
 import MissingRecipe from '../../components/recipe/MissingRecipe'
 import { useStores } from '../../context/StoresContext'
+import { TargetSizeContext } from '../../context/TargetSizeContext'
 import { useErrorHandler } from '../../hooks/core/useErrorHandler'
 import { useRecipe } from '../../hooks/recipe/useRecipe'
+import { sizes } from '../../style/tokens'
 
 function CookScreen({ route }) {
   const { cookingStore } = useStores()
   const handleError = useErrorHandler()
-  const isFocused = useIsFocused()
   const recipe = useRecipe(route.params.recipeId)
   // Switching dishes changes the route's params, so this lags behind them until the next session is open.
   const [openedRecipeId, setOpenedRecipeId] = useState(null)
@@ -24,10 +23,14 @@ function CookScreen({ route }) {
   if (recipe?.id !== openedRecipeId) return <MissingRecipe isLoading={recipe !== null} />
 
   return (
-    <>
-      {isFocused && <KeepAwake />}
-      <CookSession key={recipe.id} recipe={recipe} session={cookingStore.getSession(recipe.id)} />
-    </>
+    <TargetSizeContext value={sizes.cookTouchTarget}>
+      <CookSession
+        key={recipe.id}
+        recipe={recipe}
+        session={cookingStore.getSession(recipe.id)}
+        previewStepIndex={route.params.previewStepIndex}
+      />
+    </TargetSizeContext>
   )
 }
 

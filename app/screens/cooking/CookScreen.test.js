@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { Text as NativeText, Vibration, View } from 'react-native'
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
 import { pressButton } from '../../../test/pressButton'
 import { renderApp } from '../../../test/renderApp'
@@ -151,4 +152,54 @@ test('a recipe with no steps shows its ingredients and can be finished', async (
   await pressButton('Finish')
 
   expect(await screen.findByText('Last cooked today')).toBeOnTheScreen()
+})
+
+test('starting a timer puts the dish in progress', async () => {
+  await startFirstTimer()
+
+  expect(stores.cookingStore.isInProgress(recipe.id)).toBe(true)
+})
+
+test('a timer of any length names its dish', async () => {
+  await openRecipe()
+  await pressButton('Cook')
+
+  for (const name of ['New timer', '4', '7', 'Start']) await pressButton(name)
+
+  const [{ dishName, startedAt, endsAt }] = stores.timerStore.timers
+  expect([dishName, endsAt - startedAt]).toEqual(['Pancakes', 47 * 60_000])
+})
+
+test('reading aloud follows the step, and stops with Cook mode', async () => {
+  const { speech } = stores.services
+  await openRecipe()
+  await pressButton('Cook')
+  await user.press(await screen.findByRole('switch', { name: 'Read steps aloud' }))
+
+  await pressButton('Next step')
+  expect(speech.queuedTexts).toEqual([`${STEPS[1]}\nYou need: 1 cup milk.`])
+
+  await pressButton('Close')
+  expect(speech.queuedTexts).toEqual([])
+})
+
+test('a swipe to the left turns to the next step', async () => {
+  await openRecipe()
+  await pressButton('Cook')
+  await screen.findByText('Step 1 of 2')
+
+  await act(async () => fireGestureHandler(getByGestureTestId('stepSwipe'), [{ translationX: -120 }]))
+
+  expect(screen.getByText('Step 2 of 2')).toBeOnTheScreen()
+})
+
+test('a rating and a note given after cooking are shown on Detail', async () => {
+  await openRecipe()
+  for (const name of ['Cook', 'Next step', 'Finish', /^How did it turn out/]) await pressButton(name)
+
+  await user.press(await screen.findByRole('radio', { name: '4 stars' }))
+  fireEvent.changeText(screen.getByLabelText('Note on Pancakes'), 'More salt')
+  await pressButton('Done')
+
+  expect(await screen.findByText('Rated 4 of 5: “More salt”')).toBeOnTheScreen()
 })

@@ -13,6 +13,7 @@ import DishCard from '../../components/planner/DishCard'
 import MealNoteField from '../../components/planner/MealNoteField'
 import ServeTimeRow from '../../components/planner/ServeTimeRow'
 import LabelReminder from '../../components/rules/LabelReminder'
+import MealButtons from '../../components/timeline/MealButtons'
 import { useStores } from '../../context/StoresContext'
 import { formatSlot, getSlotMeal, isMealEmpty } from '../../domain/features/planner/meals'
 import { reviewMeal } from '../../domain/features/planner/reviewMeal'
@@ -42,9 +43,11 @@ function MealScreen({ navigation, route: { params: slot } }) {
     { icon: 'close', title: `Clear ${meal.kind}`, value: () => actions.clearMeal(meal) },
   ]
   const menuButton = !isMealEmpty(meal) && <MenuButton label='More for this meal' title={title} options={menuOptions} />
+  const hasRecipe = meal.dishes.some(dish => dish.recipeId !== null)
+  const addButtonProps = { icon: 'plus', label: 'Add a dish', onPress: () => actions.addDish(slot) }
   const footer = (
     <AssistantStatus request={assistant.request}>
-      <Button icon='plus' label='Add a dish' onPress={() => actions.addDish(slot)} />
+      {hasRecipe ? <MealButtons meal={meal} /> : <Button {...addButtonProps} />}
     </AssistantStatus>
   )
 
@@ -59,6 +62,7 @@ function MealScreen({ navigation, route: { params: slot } }) {
         {meal.dishes.map(dish => (
           <DishCard key={dish.id} meal={meal} dish={dish} actions={actions} assistant={assistant} />
         ))}
+        {hasRecipe && <Button variant='secondary' {...addButtonProps} />}
         {rules.length > 0 && meal.dishes.length > 0 && <LabelReminder />}
         <ServeTimeRow meal={meal} onChange={serveTime => updateMeal({ serveTime })} />
         <Section title='Guests'>

@@ -11,6 +11,7 @@ import SwitchRow from '../../components/core/SwitchRow'
 import PhotoSettings from '../../components/photos/PhotoSettings'
 import ConsentSheet from '../../components/premium/ConsentSheet'
 import UnitsToggle from '../../components/recipe/UnitsToggle'
+import OvenSettings from '../../components/timeline/OvenSettings'
 import { useSheet } from '../../context/SheetContext'
 import { useStores } from '../../context/StoresContext'
 import { useAction } from '../../hooks/core/useAction'
@@ -27,6 +28,7 @@ function SettingsScreen() {
           <UnitsToggle />
         </Section>
         <KitchenSettings />
+        <OvenSettings />
         <AccountSettings />
         <Section title='Privacy'>
           <SwitchRow

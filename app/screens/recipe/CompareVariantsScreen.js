@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import VariantReviews from '../../components/cooking/VariantReviews'
 import Screen from '../../components/core/Screen'
 import VariantButton from '../../components/variants/VariantButton'
 import VariantComparison from '../../components/variants/VariantComparison'
@@ -45,7 +46,9 @@ export default function CompareVariantsScreen({ route }) {
 
   return (
     <Screen title={TITLE} pinnedContent={pickers}>
-      <VariantComparison beforeText={left.recipeText} afterText={right.recipeText} />
+      <VariantComparison beforeText={left.recipeText} afterText={right.recipeText}>
+        <VariantReviews variants={[left, right]} />
+      </VariantComparison>
     </Screen>
   )
 }

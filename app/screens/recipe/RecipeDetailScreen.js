@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite'
 
 import ChatButton from '../../components/chat/ChatButton'
 import CookButton from '../../components/cooking/CookButton'
+import ReviewOffer from '../../components/cooking/ReviewOffer'
 import ButtonRow from '../../components/core/ButtonRow'
 import IconButton from '../../components/core/IconButton'
 import Screen from '../../components/core/Screen'
@@ -42,6 +43,7 @@ function RecipeDetailScreen({ navigation, route }) {
 
   return (
     <Screen actions={actions} footer={footer}>
+      <ReviewOffer recipeId={recipe.id} />
       <RecipeOverview recipe={recipe} onEdit={openEditor} />
     </Screen>
   )

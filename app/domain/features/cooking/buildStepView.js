@@ -1,5 +1,6 @@
 import { PARTITIVE_TERMS } from '../../parsing/steps/stepWords'
 import { getDisplayOffset } from '../../recipe/buildDisplayLine'
+import { formatSegment } from '../../recipe/formatDisplayLine'
 import { getPreviousTerm } from '../../text/tokenQueries'
 
 /** @import { DisplayLine, DisplayRecipe, LineLocation, ParsedRecipe } from '../../recipe/types' */
@@ -30,10 +31,25 @@ function listReferences(sentences, stepLine) {
   return references
 }
 
-function splitAtReferences(text, references) {
+/** Returns a range of the line's text, with the mark of each approximate amount in it. */
+function formatRange({ segments }, start, end = Infinity) {
+  let offset = 0
+  return segments
+    .map(segment => {
+      const text = segment.text.slice(Math.max(0, start - offset), Math.max(0, end - offset))
+      offset += segment.text.length
+      return text === segment.text ? formatSegment(segment) : text
+    })
+    .join('')
+}
+
+function splitAtReferences(stepLine, references) {
   const offsets = [0, ...references.flatMap(({ start, end }) => [start, end])]
   return offsets
-    .map((offset, index) => ({ text: text.slice(offset, offsets[index + 1]), isIngredient: index % 2 === 1 }))
+    .map((offset, index) => ({
+      text: formatRange(stepLine, offset, offsets[index + 1]),
+      isIngredient: index % 2 === 1,
+    }))
     .filter(span => span.text !== '')
 }
 
@@ -79,7 +95,7 @@ export function buildStepView(parsedRecipe, displayRecipe, { partIndex, lineInde
   const sentences = parsedRecipe.sentences.filter(sentence => sentence.step === step)
   const references = listReferences(sentences, stepLine)
   return {
-    spans: splitAtReferences(stepLine.text, references),
+    spans: splitAtReferences(stepLine, references),
     ingredients: listStepIngredients(displayRecipe, references),
     timers: step.timers.map(({ label, seconds, minSeconds }) => ({
       name: getTimerName(label, { step, stepLine, references }),
@@ -87,4 +103,11 @@ export function buildStepView(parsedRecipe, displayRecipe, { partIndex, lineInde
       minSeconds,
     })),
   }
+}
+
+/** Returns a StepView as it is read aloud: the step, and then its amounts. */
+export function formatSpokenStep({ spans, ingredients }) {
+  const stepText = spans.map(span => span.text).join('')
+  const lineTexts = ingredients.map(({ line, isAlternative }) => (isAlternative ? `or ${line.text}` : line.text))
+  return lineTexts.length > 0 ? `${stepText}\nYou need: ${lineTexts.join('; ')}.` : stepText
 }

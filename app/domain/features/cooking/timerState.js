@@ -4,6 +4,7 @@
  * @property {string} id
  * @property {string} recipeId
  * @property {string} name
+ * @property {string} dishName
  * @property {string} description The dish and the step.
  * @property {number} startedAt
  * @property {number} endsAt While paused, the end time that applied at `pausedAt`.
@@ -13,8 +14,8 @@
 const EXTENSION_MS = 60_000
 
 /** @returns {Timer} */
-export function createRunningTimer({ id, recipeId, name, description, seconds }, now) {
-  return { id, recipeId, name, description, startedAt: now, endsAt: now + seconds * 1000, pausedAt: null }
+export function createRunningTimer({ id, recipeId, name, dishName = '', description, seconds }, now) {
+  return { id, recipeId, name, dishName, description, startedAt: now, endsAt: now + seconds * 1000, pausedAt: null }
 }
 
 /** Negative once the timer has ended. */

@@ -16,18 +16,12 @@ import { listWeekDates } from './weeks'
  * @property {DishStart[]} dishStarts The dishes of later days whose first part starts on `date`.
  */
 
-/** A meal without a serve time takes that of the recipe's schedule, if it is on the same date. */
-function getDishServeInstant(meal, schedule) {
-  const isScheduled = meal.serveTime === null && schedule !== undefined && toLocalDate(schedule.serveAt) === meal.date
-  return isScheduled ? schedule.serveAt : getServeInstant(meal)
-}
-
 /** @returns {DishStart[]} One for each recipe of `meal` that has a lead time. */
-export function listDishStarts(meal, schedulesByRecipeId) {
+export function listDishStarts(meal) {
   return meal.dishes
     .filter(dish => dish.recipeId !== null && dish.recipe.leadTimeMinutes > 0)
     .map(dish => {
-      const serveAt = getDishServeInstant(meal, schedulesByRecipeId.get(dish.recipeId))
+      const serveAt = getServeInstant(meal)
       const [{ startsAt }] = listPartStarts({ parts: [{ leadTimeMinutes: dish.recipe.leadTimeMinutes }] }, serveAt)
       return { meal, dish, startsAt, serveAt }
     })
@@ -37,8 +31,8 @@ export function listDishStarts(meal, schedulesByRecipeId) {
  * @param {{ weekStart: string, meals: Meal[] }} week `meals` includes later ones whose dishes may start in it.
  * @returns {PlanDay[]}
  */
-export function buildDays({ weekStart, meals }, { getRules, schedulesByRecipeId }) {
-  const dishStarts = meals.flatMap(meal => listDishStarts(meal, schedulesByRecipeId))
+export function buildDays({ weekStart, meals }, { getRules }) {
+  const dishStarts = meals.flatMap(listDishStarts)
   return listWeekDates(weekStart).map(date => ({
     date,
     meals: MEAL_KINDS.map(kind => getSlotMeal(meals, { date, kind }))

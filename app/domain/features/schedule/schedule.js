@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays'
-import { lightFormat } from 'date-fns/lightFormat'
 import { set as setDateFields } from 'date-fns/set'
 
+import { formatClockTime } from '../../../lib/clockTime'
 import { formatLocalDate, parseLocalDate, toLocalDate } from '../../../lib/localDate'
 import { getPartName } from '../../recipe/parts'
 
@@ -35,10 +35,9 @@ export function listPartStarts({ title, parts }, serveAt) {
   }))
 }
 
-/** Returns the first multiple of five minutes for which every part starts more than a minute after `now`. */
-export function getEarliestServeTime(recipe, now) {
-  const readyAt = now + (getLongestLeadTime(recipe) + 1) * MINUTE_MS
-  return (Math.floor(readyAt / SERVE_TIME_STEP_MS) + 1) * SERVE_TIME_STEP_MS
+/** Returns the first multiple of five minutes for which cooking of `durationMs` starts over a minute after `now`. */
+export function getEarliestServeTime(durationMs, now) {
+  return (Math.floor((now + durationMs + MINUTE_MS) / SERVE_TIME_STEP_MS) + 1) * SERVE_TIME_STEP_MS
 }
 
 export function getTimeOfDay(instant) {
@@ -50,17 +49,16 @@ export function combineDateAndTime(localDate, { hours, minutes }) {
   return setDateFields(parseLocalDate(localDate), { hours, minutes }).getTime()
 }
 
-/** Returns dinner time on `serveDate`, or without one, on the first day that leaves time for every part. */
-export function suggestServeTime(recipe, now, serveDate) {
-  if (serveDate) return combineDateAndTime(serveDate, DINNER_TIME)
-  const earliestServeAt = getEarliestServeTime(recipe, now)
+/** Returns dinner time on the first day that leaves `durationMs` for cooking. */
+export function suggestServeTime(durationMs, now) {
+  const earliestServeAt = getEarliestServeTime(durationMs, now)
   const dinnerAt = combineDateAndTime(toLocalDate(earliestServeAt), DINNER_TIME)
   return dinnerAt >= earliestServeAt ? dinnerAt : addDays(dinnerAt, 1).getTime()
 }
 
-/** Formats an instant as "Saturday 19:00". */
-export function formatWeekdayTime(instant) {
-  return `${formatLocalDate(toLocalDate(instant), { weekday: 'long' })} ${lightFormat(instant, 'HH:mm')}`
+/** Formats an instant as "Saturday 19:00" or "Saturday 7:00 PM". */
+export function formatWeekdayTime(instant, is24HourClock) {
+  return `${formatLocalDate(toLocalDate(instant), { weekday: 'long' })} ${formatClockTime(instant, is24HourClock)}`
 }
 
 /** Formats an instant as "March 13", in the order of the phone's locale. */
@@ -69,14 +67,6 @@ export function formatMonthDay(instant) {
 }
 
 /** Formats an instant as "Saturday 19:00 (March 13)". */
-export function formatServeTime(instant) {
-  return `${formatWeekdayTime(instant)} (${formatMonthDay(instant)})`
-}
-
-/** Returns what a notification or a calendar event says about each part that starts after `now`. */
-export function listReminders(recipe, serveAt, now) {
-  const body = `To serve ${recipe.title} on ${formatServeTime(serveAt)}.`
-  return listPartStarts(recipe, serveAt)
-    .filter(({ startsAt }) => startsAt > now)
-    .map(({ partIndex, name, startsAt }) => ({ partIndex, title: `Time to start: ${name}`, body, startsAt }))
+export function formatServeTime(instant, is24HourClock) {
+  return `${formatWeekdayTime(instant, is24HourClock)} (${formatMonthDay(instant)})`
 }

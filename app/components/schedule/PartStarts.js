@@ -1,7 +1,8 @@
 import { View } from 'react-native'
 
-import { formatMonthDay, formatWeekdayTime } from '../../domain/features/schedule/schedule'
+import { formatMonthDay, MINUTE_MS } from '../../domain/features/schedule/schedule'
 import { formatDuration } from '../../domain/parsing/durations/durations'
+import { useTimeFormats } from '../../hooks/cooking/useTimeFormats'
 import { createStyles } from '../../style/createStyles'
 import { radii, spacing } from '../../style/tokens'
 import { useTheme } from '../../style/useTheme'
@@ -11,13 +12,14 @@ import Text from '../core/Text'
 const DOT_SIZE = spacing.md
 const LINE_WIDTH = 2
 
-function TimelineEntry({ partStart: { name, leadTimeMinutes, startsAt }, isPast, onPress }) {
+function PartStart({ partStart: { name, startsAt }, dishName, serveAt, isPast, onPress }) {
+  const { formatWeekdayTime } = useTimeFormats()
   const { colors } = useTheme()
   const styles = useStyles()
   const color = isPast ? 'error' : 'accent'
   const leadTime = (
     <Text variant='caption' color='textMuted'>
-      {leadTimeMinutes > 0 ? `${formatDuration(leadTimeMinutes)} ahead` : 'To serve'}
+      {startsAt < serveAt ? `${formatDuration((serveAt - startsAt) / MINUTE_MS)} ahead` : 'To serve'}
     </Text>
   )
   return (
@@ -31,22 +33,30 @@ function TimelineEntry({ partStart: { name, leadTimeMinutes, startsAt }, isPast,
           {isPast ? `Passed · ${formatMonthDay(startsAt)}` : formatMonthDay(startsAt)}
         </Text>
       </View>
-      <ListRow title={name} trailing={leadTime} accessibilityHint='Opens this part in Cook mode' onPress={onPress} />
+      <ListRow
+        title={name}
+        description={dishName !== name && dishName}
+        trailing={leadTime}
+        accessibilityHint='Opens this part in Cook mode'
+        onPress={onPress}
+      />
     </View>
   )
 }
 
-/** `partStarts` is the result of listPartStarts. */
-export default function Timeline({ partStarts, now, onOpenPart }) {
+/** When each dish of a Timeline starts, or each of its parts. */
+export default function PartStarts({ timeline: { dishes, partStarts, serveAt }, now, onOpenPart }) {
   const styles = useStyles()
   return (
     <View role='list' style={styles.timeline}>
       {partStarts.map(partStart => (
-        <TimelineEntry
-          key={partStart.partIndex}
+        <PartStart
+          key={`${partStart.dish.recipeId}.${partStart.partIndex}`}
+          dishName={dishes.length > 1 && partStart.dish.parsedRecipe.title}
+          serveAt={serveAt}
           partStart={partStart}
           isPast={partStart.startsAt <= now}
-          onPress={() => onOpenPart(partStart.partIndex)}
+          onPress={() => onOpenPart(partStart)}
         />
       ))}
     </View>
