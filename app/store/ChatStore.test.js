@@ -4,6 +4,7 @@ import { mockAiReplies } from '../../test/aiReplies'
 import { createRecipeText } from '../../test/recipes'
 import { countRows } from '../../test/sqliteConnection'
 import { createTestStores, enableAssistant, relaunchStores, saveRecipe } from '../../test/testStores'
+import { setDeletedAt } from '../database/recipeRepository'
 
 let stores
 let chatStore
@@ -113,7 +114,7 @@ describe('the recipe in a reply', () => {
     await setImmediate()
     expect(getReply().savedRecipeId).toBe(recipeId)
 
-    await stores.deletionStore.setDeletedAt(recipeId, new Date().toISOString())
+    await setDeletedAt(stores.database, [recipeId], new Date().toISOString())
     await setImmediate()
     expect(getReply().savedRecipeId).toBeNull()
   })
@@ -149,7 +150,7 @@ describe("a recipe's chat", () => {
     await sendMessage('Add lemon', chat)
     expect(await listFirstTexts()).toEqual(['Add lemon'])
 
-    await stores.deletionStore.setDeletedAt(recipe.id, new Date().toISOString())
+    await setDeletedAt(stores.database, [recipe.id], new Date().toISOString())
     expect(await listFirstTexts()).toEqual([])
 
     await stores.deletionStore.purgeDeletedRecipes()
