@@ -30,13 +30,17 @@ export class ChatSession {
   changes = []
 
   /** @param {Partial<ChatState>} state */
-  constructor({ database, services, assistantStore, draftStore, recipeStore, ruleStore, tasteStore }, state) {
+  constructor(
+    { database, services, assistantStore, cookLogStore, draftStore, recipeStore, ruleStore, tasteStore },
+    state,
+  ) {
     Object.assign(this, state)
     makeAutoObservable(this, { messages: observableRef, changes: observableRef })
     this.database = database
     this.createId = services.createId
     this.errorReporter = services.errorReporter
     this.assistantStore = assistantStore
+    this.cookLogStore = cookLogStore
     this.draftStore = draftStore
     this.recipeStore = recipeStore
     this.ruleStore = ruleStore
@@ -105,7 +109,7 @@ export class ChatSession {
 
     const { style, unansweredMessage: question } = this
     const context = {
-      ...(this.recipe ? this.getRecipeContext() : { savedRecipes: await this.listMatchingRecipes() }),
+      ...(this.recipe ? await this.loadRecipeContext() : { savedRecipes: await this.listMatchingRecipes() }),
       messages: buildChatHistory(this.messages.slice(0, -1), this.changes),
       changes: this.usableChanges.map(change => change.text),
     }
@@ -122,14 +126,12 @@ export class ChatSession {
     await this.addReply(question, { ...reply, savedRecipes, recipe: reply.recipe && applyStyle(reply.recipe, style) })
   }
 
-  getRecipeContext() {
-    return { recipe: this.recipe.variant.recipeText, cookNotes: this.listCookNotes() }
-  }
-
-  /** @returns {{ date?: string, rating: number | null, note: string }[]} The most relevant first. */
-  listCookNotes() {
-    const { rating, notes } = this.recipe
-    return rating || notes ? [{ rating, note: notes }] : []
+  /** The recipe's own note precedes the reviews of its cooks, so that trimming never drops it. */
+  async loadRecipeContext() {
+    const { variant, rating, notes } = this.recipe
+    const recipeNotes = rating || notes ? [{ rating, note: notes }] : []
+    const reviews = await this.cookLogStore.listCookNotes(variant)
+    return { recipe: variant.recipeText, cookNotes: [...recipeNotes, ...reviews] }
   }
 
   /** The previous question counts too, so that a follow-up such as "anything quicker?" keeps its subject. */
@@ -172,7 +174,7 @@ export class ChatSession {
     const { recipe, style, usableChanges } = this
     const agreedChangeIds = usableChanges.map(change => change.id)
     const context = {
-      ...this.getRecipeContext(),
+      ...(await this.loadRecipeContext()),
       messages: buildChatHistory(this.messages, this.changes),
       changes: usableChanges.map(change => change.text),
     }

@@ -5,6 +5,7 @@ import { createRecipeText } from '../../test/recipes'
 import { countRows, failInserts } from '../../test/sqliteConnection'
 import { createTestStores, enableAssistant, relaunchStores, saveRecipe } from '../../test/testStores'
 import { ApiError } from '../api/ApiError'
+import { insertCookLogEntry } from '../database/cookLogRepository'
 
 const ADD_LEMON = 'Add lemon zest'
 const ADD_SESAME = 'Add sesame seeds'
@@ -121,6 +122,20 @@ describe('messages', () => {
     const [request] = await sendMessage('Any tips?', {})
 
     expect(request.context.cookNotes).toEqual([{ rating: 3, note: 'Too thick' }])
+  })
+
+  test('the request carries the reviews of the variant', async () => {
+    const review = { date: '2027-01-02', rating: 2, note: 'Burnt' }
+    await insertCookLogEntry(stores.database, {
+      id: 'cook-1',
+      recipeId: recipe.id,
+      variantId: recipe.variant.id,
+      ...review,
+    })
+
+    const [request] = await sendMessage('Any tips?', {})
+
+    expect(request.context.cookNotes).toEqual([review])
   })
 
   test('the request carries the recipe at its base servings', async () => {

@@ -74,7 +74,10 @@ function createStores(services, database) {
     tasteStore,
   })
   const createSession = state =>
-    new ChatSession({ database, services, assistantStore, draftStore, recipeStore, ruleStore, tasteStore }, state)
+    new ChatSession(
+      { database, services, assistantStore, cookLogStore, draftStore, recipeStore, ruleStore, tasteStore },
+      state,
+    )
   const chatStore = new ChatStore({ database, services, clockStore, createSession })
 
   const importStore = new ImportStore({
