@@ -6,7 +6,7 @@ import {
 } from '../domain/features/search/spellingCorrections'
 import { COURSES } from '../domain/features/tags/courses'
 import { capitalizeText } from '../domain/text/strings'
-import { joinConditions, matchColumns, matchPatterns, matchSubstrings, negateCondition } from './conditions'
+import { joinConditions, matchColumns, matchPatterns, matchSubstrings } from './conditions'
 import { excludeViolations, listRecipeSummaries } from './libraryRepository'
 
 /**
@@ -18,7 +18,7 @@ const COOK_SUMMARY_JOIN = `LEFT JOIN (
   SELECT recipeId, count(*) AS cookCount, max(date) AS lastDate FROM cookLog GROUP BY recipeId
 ) ON recipeId = id`
 
-/** Ties go to the most recently saved. That is the order of the index, so `newest` stops at the last row of the page. */
+/** Ties go to the most recently saved. That is the order of the index, so `newest` alone needs no sorting. */
 const ORDERINGS = {
   newest: { keys: [] },
   title: { keys: ['sortTitle'] },
@@ -29,38 +29,39 @@ const ORDERINGS = {
   notCookedLately: { join: COOK_SUMMARY_JOIN, keys: ["coalesce(lastDate, (SELECT date('now', '-30 days')))"] },
 }
 
+/** Best first: the title, ingredients and tags, notes and source, then words that only start with a typed food. */
+const MATCH_TYPES = ['title', 'content', 'notes', 'prefix']
+const TERM_COLUMNS = ['terms', 'noteTerms', 'sourceTerms']
 const NO_LIMIT = -1
 
-function matchQueryWords(columnNames, queryWords, operator = 'AND') {
+function matchQueryWords(columnNames, queryWords) {
   const conditions = queryWords.map(alternatives =>
     matchPatterns(
       columnNames,
       alternatives.map(substring => `*${substring}*`),
     ),
   )
-  // SQLite stops at the first word that decides a row, so the cheapest words go first.
+  // SQLite stops at the first word that a row lacks, so the cheapest words go first.
   conditions.sort((first, second) => first.parameters.length - second.parameters.length)
-  return joinConditions(conditions, operator)
+  return joinConditions(conditions, 'AND')
 }
 
 /**
- * Returns disjoint conditions by match type, best first: the title, ingredients and tags, notes and source, then words
- * that only start with a typed food.
+ * Returns the condition for any match of `query`, and an expression for its index in MATCH_TYPES. Ranking in the same
+ * scan is cheaper than a scan for each type, since reading the index takes most of the time.
  */
-function listQueryRanks(query) {
+function buildQueryMatch(query) {
   const prefixWords = parseSearchQuery(query)
-  if (prefixWords.length === 0) return { title: [] }
-  const wholeWords = parseWholeFoodQuery(query)
-  const words = wholeWords ?? prefixWords
-  const titleMatch = matchQueryWords(['titleTerms'], words)
-  const termMatch = matchQueryWords(['terms'], words)
-  const anyMatch = matchQueryWords(['noteTerms', 'terms', 'sourceTerms'], words)
+  const words = parseWholeFoodQuery(query) ?? prefixWords
+  const ranks = [['titleTerms'], ['terms'], TERM_COLUMNS].map(columnNames => matchQueryWords(columnNames, words))
+  const cases = ranks.map(({ sql }, index) => `WHEN ${sql} THEN ${index}`)
   return {
-    title: [titleMatch],
-    content: [termMatch, negateCondition(titleMatch)],
-    // The first condition follows from the others. It spares most rows a second scan of their terms.
-    notes: [matchQueryWords(['noteTerms', 'sourceTerms'], words, 'OR'), anyMatch, negateCondition(termMatch)],
-    ...(wholeWords && { prefix: [matchQueryWords(['terms'], prefixWords), negateCondition(anyMatch)] }),
+    hasWords: words.length > 0,
+    condition: matchQueryWords(TERM_COLUMNS, prefixWords),
+    rank: {
+      sql: `CASE ${cases.join(' ')} ELSE ${ranks.length} END`,
+      parameters: ranks.flatMap(rank => rank.parameters),
+    },
   }
 }
 
@@ -93,28 +94,25 @@ function listFilterConditions({ register, effort, isFavorite, maxMinutes, course
  * @param {Search} search
  * @returns {Promise<{ id: string, matchType: string }[]>} By match type, and within each in the order of `sort`.
  */
-export async function listMatches(database, search, limit = Infinity) {
+export async function listMatches(database, search, { limit = NO_LIMIT, offset = 0 } = {}) {
   const { join = '', keys } = ORDERINGS[search.sort]
-  const filterConditions = listFilterConditions(search)
-  const ruleCondition = excludeViolations(search.rules)
-  let matches = []
-  for (const [matchType, queryConditions] of Object.entries(listQueryRanks(search.query))) {
-    if (matches.length === limit) break
-    const { sql, parameters } = joinConditions([...filterConditions, ...queryConditions, ruleCondition], 'AND')
-    const rows = await database.getAll(
-      `SELECT id FROM recipes INDEXED BY recipesForLibrary ${join} WHERE deletedAt IS NULL AND ${sql}
-       ORDER BY ${[...keys, 'updatedAt DESC', 'id']} LIMIT ?`,
-      [...parameters, limit === Infinity ? NO_LIMIT : limit - matches.length],
-    )
-    matches = matches.concat(rows.map(({ id }) => ({ id, matchType })))
-  }
-  return matches
+  const { hasWords, condition, rank } = buildQueryMatch(search.query)
+  const { sql, parameters } = joinConditions(
+    [...listFilterConditions(search), condition, excludeViolations(search.rules)],
+    'AND',
+  )
+  const rows = await database.getAll(
+    `SELECT id, ${rank.sql} AS matchRank FROM recipes INDEXED BY recipesForLibrary ${join}
+     WHERE deletedAt IS NULL AND ${sql}
+     ORDER BY ${[...(hasWords ? ['matchRank'] : []), ...keys, 'updatedAt DESC', 'id']} LIMIT ? OFFSET ?`,
+    [...rank.parameters, ...parameters, limit, offset],
+  )
+  return rows.map(({ id, matchRank }) => ({ id, matchType: MATCH_TYPES[matchRank] }))
 }
 
 /** Returns one page of recipe summaries, each with its `matchType`. */
 export async function searchRecipes(database, search, { limit, offset }) {
-  const matches = await listMatches(database, search, offset + limit)
-  return listRecipeSummaries(database, matches.slice(offset))
+  return listRecipeSummaries(database, await listMatches(database, search, { limit, offset }))
 }
 
 async function listVocabularyTerms(database, patterns, limit = NO_LIMIT) {

@@ -109,7 +109,7 @@ export class RecipeSearchStore {
       if (correctedPage.length > 0) return { page: correctedPage, correctedQuery }
     }
     const scopeSearch = { ...EMPTY_FILTER, ...this.scope, sort: 'newest', rules: [] }
-    return { page, isScopeEmpty: (await listMatches(database, scopeSearch, 1)).length === 0 }
+    return { page, isScopeEmpty: (await listMatches(database, scopeSearch, { limit: 1 })).length === 0 }
   }
 
   async findNextPage(limit, offset) {
