@@ -3,6 +3,7 @@ import pLimit from 'p-limit'
 
 import { countVariants } from '../database/libraryRepository'
 import { listDeletedRecipeIds, purgeRecipe, setDeletedAt } from '../database/recipeRepository'
+import { coalesceCalls } from '../lib/coalesceCalls'
 import { UserFacingError } from '../lib/errors'
 
 export const UNDO_WINDOW_MS = 5000
@@ -25,6 +26,7 @@ export class DeletionStore {
     this.resourceOwners = resourceOwners
     // Keeps `undoableRecipeIds` in step with the database, so that no purge takes a recipe that is being restored.
     this.enqueueTask = pLimit(1)
+    this.requestPurge = coalesceCalls(() => this.purgeExpiredRecipes())
   }
 
   countVariants(recipeIds) {
@@ -64,7 +66,11 @@ export class DeletionStore {
   }
 
   /** Purges the deleted recipes whose undo window has ended, or was cut short by the app closing. */
-  async purgeDeletedRecipes() {
+  purgeDeletedRecipes() {
+    return this.requestPurge()
+  }
+
+  async purgeExpiredRecipes() {
     const expiredIds = await this.enqueueTask(async () => {
       const undoableIds = new Set(this.undoableRecipeIds)
       return (await listDeletedRecipeIds(this.database)).filter(id => !undoableIds.has(id))

@@ -111,16 +111,16 @@ describe('with leftovers on the next day', () => {
   })
 
   test('deleting the recipe hides both until it is undone', async () => {
-    await stores.deletionStore.deleteRecipe(recipe.id)
+    await stores.deletionStore.deleteRecipes([recipe.id])
     expect([await listNames(WEDNESDAY), await listNames(THURSDAY)]).toEqual([[], []])
 
-    await stores.deletionStore.undoDeletion(recipe.id)
+    await stores.deletionStore.undoDeletion()
 
     expect(await listNames(THURSDAY)).toEqual(['Leftovers: Noodles'])
   })
 
   test('the dishes of a deleted recipe are removed when the undo window ends', async () => {
-    await stores.deletionStore.deleteRecipe(recipe.id)
+    await stores.deletionStore.deleteRecipes([recipe.id])
 
     await jest.runOnlyPendingTimersAsync()
 

@@ -78,8 +78,8 @@ test('a selection with an unreadable image is refused and leaves no file', async
 
 test('a photo survives an undone deletion', async () => {
   await pickPhoto()
-  await stores.deletionStore.deleteRecipe(recipeId)
-  await stores.deletionStore.undoDeletion(recipeId)
+  await stores.deletionStore.deleteRecipes([recipeId])
+  await stores.deletionStore.undoDeletion()
 
   await expectPhotos([PICKED_IMAGE])
 })

@@ -102,7 +102,7 @@ test('a failed update leaves the list as it was', async () => {
 })
 
 test('a deleted recipe is hidden at once and removed when the undo window ends', async () => {
-  await stores.deletionStore.deleteRecipe(soup.id)
+  await stores.deletionStore.deleteRecipes([soup.id])
   expect(list.items).toEqual([])
 
   await jest.runOnlyPendingTimersAsync()

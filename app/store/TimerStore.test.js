@@ -113,10 +113,10 @@ test('a timer that cannot be stored still runs and rings', async () => {
 
 test("a deleted recipe's timer is hidden until the deletion is undone", async () => {
   await startTimer()
-  await stores.deletionStore.deleteRecipe(recipeId)
+  await stores.deletionStore.deleteRecipes([recipeId])
   expect(timerStore.timers).toEqual([])
 
-  await stores.deletionStore.undoDeletion(recipeId)
+  await stores.deletionStore.undoDeletion()
 
   expect(timerStore.runningTimers).toHaveLength(1)
 })
@@ -126,7 +126,7 @@ test.each([
   ['on the next launch', async () => (await relaunchStores(stores)).deletionStore.purgeDeletedRecipes()],
 ])("a deleted recipe's notification is cancelled %s", async (_, purgeRecipe) => {
   await startTimer()
-  await stores.deletionStore.deleteRecipe(recipeId)
+  await stores.deletionStore.deleteRecipes([recipeId])
 
   await purgeRecipe()
 
