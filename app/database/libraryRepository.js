@@ -9,16 +9,18 @@ import { findVariant } from './variantRepository'
 
 // Unlike `!=`, two ranges can use the index.
 const IS_STALE = `lexiconVersion < ${LEXICON_VERSION} OR lexiconVersion > ${LEXICON_VERSION}`
+// The index of a recipe that awaits re-indexing may lack a food, and a photographed card has no lines to check.
+const UNCHECKED_IDS = `SELECT id FROM recipes WHERE ${IS_STALE} UNION ALL SELECT id FROM recipes WHERE lineCount = 0`
 
-/** With any `rules`, also excludes the recipes that await re-indexing, whose index may lack a food. */
+/** With any `rules`, also excludes the recipes that are not checked. */
 export function excludeViolations(rules) {
   const { groups, words } = getRuleFilter(rules)
-  const isStale = {
-    sql: rules.length > 0 ? `id IN (SELECT id FROM recipes WHERE ${IS_STALE})` : 'FALSE',
+  const isUnchecked = {
+    sql: rules.length > 0 ? `id IN (${UNCHECKED_IDS})` : 'FALSE',
     parameters: [],
   }
   return negateCondition(
-    joinConditions([matchSubstrings('foodGroups', groups), matchSubstrings('foodWords', words), isStale], 'OR'),
+    joinConditions([matchSubstrings('foodGroups', groups), matchSubstrings('foodWords', words), isUnchecked], 'OR'),
   )
 }
 
@@ -44,7 +46,7 @@ function toRecipeSummary({ minutes, isTimeEstimated, isFavorite, ...row }) {
 export async function listRecipeSummaries(database, matches) {
   const rows = await database.getAll(
     `SELECT title, kind, register, effort, tags, photoId, isFavorite, rating, minutes, isTimeEstimated,
-       foodScan, lexiconVersion, currentVariantId, matchIndex,
+       lineCount, foodScan, lexiconVersion, currentVariantId, matchIndex,
        (SELECT json_object('cookCount', count(*), 'lastDate', max(date)) FROM cookLog WHERE recipeId = recipes.id)
          AS cookSummary
      FROM (SELECT key AS matchIndex, value AS id FROM json_each(?)) CROSS JOIN recipes USING (id) ORDER BY matchIndex`,

@@ -13,6 +13,7 @@ async function listDishes(database, mealIds) {
        json_object('date', meals.date, 'kind', meals.kind) AS cookingSlot,
        iif(recipes.id IS NULL, NULL, json_object(
          'id', recipes.id, 'title', recipes.title, 'kind', recipes.kind, 'register', register, 'photoId', photoId,
+         'tags', json(tags), 'lineCount', lineCount,
          'baseServings', baseServings, 'leadTimeMinutes', ${LEAD_TIME}, 'foodScan', json(foodScan),
          'lexiconVersion', lexiconVersion, 'currentVariantId', currentVariantId, 'variantId', currentVariantId
        )) AS recipe

@@ -8,10 +8,10 @@ import { createStyles } from '../../style/createStyles'
 import { radii, spacing } from '../../style/tokens'
 import { useBreakpoints } from '../../style/useBreakpoints'
 import Icon from '../core/Icon'
-import Span from '../core/Span'
 import Text from '../core/Text'
 import Touchable from '../core/Touchable'
 import RecipeThumbnail from '../photos/RecipeThumbnail'
+import UncheckedNotice from '../rules/UncheckedNotice'
 import ViolationSummary from '../rules/ViolationSummary'
 import RegisterBadge from '../style/RegisterBadge'
 import RecipeMarks from './RecipeMarks'
@@ -46,9 +46,9 @@ function RecipeRow({ recipe, rules, isCard = false, isSelected, caption, onPress
         <Text numberOfLines={2}>{recipe.title}</Text>
         <View style={styles.labels}>
           {!isCard && badge}
+          {recipe.time && <Text variant='caption'>{formatRecipeTime(recipe.time)}</Text>}
           <Text variant='caption' color='textMuted' numberOfLines={1} style={styles.labelText}>
-            {recipe.time && <Span color='text'>{formatRecipeTime(recipe.time)}</Span>}
-            {recipe.time && labels ? ` · ${labels}` : labels}
+            {labels}
           </Text>
           <RecipeMarks isFavorite={recipe.isFavorite} rating={recipe.rating} />
         </View>
@@ -58,6 +58,7 @@ function RecipeRow({ recipe, rules, isCard = false, isSelected, caption, onPress
           </Text>
         )}
         <ViolationSummary violations={matchRules(recipe.foodScan, rules)} />
+        <UncheckedNotice recipes={[recipe]} rules={rules} />
       </View>
       {isCard && <View style={styles.cardBadge}>{badge}</View>}
       {isSelectable && (
@@ -94,9 +95,9 @@ const useStyles = createStyles(({ colors }) => ({
     paddingRight: spacing.sm,
   },
   rowTexts: { flex: 1, gap: 2 },
-  // The badge takes a line of its own where it would leave too little room for the time.
+  // The tags are cut short first. The time and the marks wrap.
   labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  labelText: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  labelText: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
   cardPhoto: { width: '100%', borderRadius: radii.surface - BORDER_WIDTH },
   cardTexts: { gap: 2, padding: spacing.sm - BORDER_WIDTH },
   cardBadge: { position: 'absolute', top: spacing.sm, left: spacing.sm, maxWidth: '72%' },

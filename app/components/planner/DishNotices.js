@@ -9,6 +9,7 @@ import { groupItems } from '../../lib/collections'
 import { toLocalDate } from '../../lib/localDate'
 import Notice from '../core/Notice'
 import Span from '../core/Span'
+import UncheckedNotice from '../rules/UncheckedNotice'
 import ViolationSummary from '../rules/ViolationSummary'
 
 /** "Sesame allergy: tahini. Vegetarian: chicken, bacon". */
@@ -24,7 +25,7 @@ function describeViolations(violations) {
 /** Who cannot eat a ReviewedDish, and when it must be started. */
 function DishNotices({ meal, dish }) {
   const { locale } = useServices()
-  const { plannerStore } = useStores()
+  const { plannerStore, ruleStore } = useStores()
   const start = plannerStore.listDishStarts(meal).find(candidate => candidate.dish.id === dish.id)
   return (
     <>
@@ -41,6 +42,7 @@ function DishNotices({ meal, dish }) {
         )
       })}
       <ViolationSummary violations={dish.violations.filter(violation => violation.severity !== 'contains')} />
+      <UncheckedNotice recipes={[dish.recipe]} rules={ruleStore.getMealRules(meal.date, meal.guestIds)} />
       {start && (
         <Notice
           icon={start.isOverdue ? 'clock-alert-outline' : 'clock-outline'}

@@ -14,7 +14,7 @@ export const RECIPE_TABLES = {
     excludedColumns: [
       ...['deletedAt', 'tags', 'title', 'kind', 'register', 'effort', 'baseServings', 'sourceUrl'],
       ...['lexiconVersion', 'titleTerms', 'terms', 'foodGroups', 'foodWords', 'foodScan'],
-      ...['sortTitle', 'minutes', 'isTimeEstimated', 'noteTerms', 'sourceTerms', 'requirements'],
+      ...['sortTitle', 'lineCount', 'minutes', 'isTimeEstimated', 'noteTerms', 'sourceTerms', 'requirements'],
     ],
   },
 }

@@ -14,6 +14,7 @@ export default `
 
   -- Derived from the current variant and the notes. Re-indexing fills them.
   ALTER TABLE recipes ADD COLUMN sortTitle TEXT NOT NULL DEFAULT '';
+  ALTER TABLE recipes ADD COLUMN lineCount INTEGER;
   ALTER TABLE recipes ADD COLUMN minutes INTEGER;
   ALTER TABLE recipes ADD COLUMN isTimeEstimated INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE recipes ADD COLUMN noteTerms TEXT NOT NULL DEFAULT '';
@@ -32,6 +33,7 @@ export default `
     deletedAt, updatedAt DESC, id, titleTerms, terms, foodGroups, register, effort,
     kind, isFavorite, rating, minutes, sortTitle, tags, noteTerms, sourceTerms
   );
+  CREATE INDEX recipesWithoutLines ON recipes (id) WHERE lineCount = 0;
   CREATE INDEX recipesForPantry ON recipes (id, deletedAt, requirements);
 
   -- Every term that was ever indexed, as the candidates for correcting a typo. It leaves out noteTerms, which are

@@ -21,6 +21,7 @@ function buildSortTitle(title) {
 export function buildRecipeIndex(parsedRecipe, tags) {
   const foodScan = scanRecipeFoods(parsedRecipe)
   const { groups, words } = buildFoodIndex(foodScan)
+  const lines = parsedRecipe.parts.flatMap(part => [...part.ingredients, ...part.steps])
   const time = getRecipeTime(parsedRecipe)
   return {
     lexiconVersion: LEXICON_VERSION,
@@ -29,6 +30,7 @@ export function buildRecipeIndex(parsedRecipe, tags) {
     foodGroups: groups,
     foodWords: words,
     sortTitle: buildSortTitle(parsedRecipe.title),
+    lineCount: lines.filter(line => !line.isHeading).length,
     minutes: time?.minutes ?? null,
     isTimeEstimated: time?.isEstimate ?? false,
     requirements: listRequirements(parsedRecipe),

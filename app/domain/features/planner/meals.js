@@ -42,6 +42,8 @@ import { formatWeekday } from './weeks'
  * @property {string | null} photoId
  * @property {string} variantId The current variant.
  * @property {number} baseServings
+ * @property {string[]} tags
+ * @property {number | null} lineCount Of ingredients and steps. Null until the recipe is re-indexed.
  * @property {number} leadTimeMinutes The longest of its parts.
  * @property {import('../rules/scanRecipeFoods').FoodScan} foodScan
  */
