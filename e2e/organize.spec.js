@@ -137,6 +137,7 @@ test.describe('with saved recipes', () => {
     await pressButton(page, 'Add to collection')
     await getField(page, 'Find or create a collection').fill('Winter')
     await pressButton(page, 'Done')
+    await expect(getButton(page, 'In Winter')).toBeVisible()
     await pressButton(page, 'Back')
 
     await pressButton(page, 'Collections and tags')

@@ -45,6 +45,15 @@ export function listCountedCollections(database, selectedRecipeIds = []) {
   )
 }
 
+export async function listRecipeCollectionNames(database, recipeId) {
+  const rows = await database.getAll(
+    `SELECT name FROM collectionRecipes JOIN collections ON id = collectionId
+     WHERE recipeId = ? ORDER BY name COLLATE NOCASE`,
+    [recipeId],
+  )
+  return rows.map(row => row.name)
+}
+
 export function renameCollection(database, collectionId, name) {
   return updateRow(database, 'collections', collectionId, { name })
 }

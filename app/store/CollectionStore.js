@@ -8,6 +8,7 @@ import {
   listCollectionRecipeIds,
   listCollections,
   listCountedCollections,
+  listRecipeCollectionNames,
   renameCollection,
 } from '../database/collectionRepository'
 import { foldText } from '../domain/text/foldText'
@@ -49,6 +50,10 @@ export class CollectionStore {
 
   listCountedCollections(selectedRecipeIds) {
     return listCountedCollections(this.database, selectedRecipeIds)
+  }
+
+  listRecipeCollectionNames(recipeId) {
+    return listRecipeCollectionNames(this.database, recipeId)
   }
 
   listRecipeIds(collectionId) {

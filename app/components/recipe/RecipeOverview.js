@@ -14,6 +14,7 @@ import ListRow from '../core/ListRow'
 import ScrollBody from '../core/ScrollBody'
 import Section from '../core/Section'
 import SourceTextRow from '../import/SourceTextRow'
+import RecipeCollectionsRow from '../library/RecipeCollectionsRow'
 import NutritionSection from '../nutrition/NutritionSection'
 import LabelReminder from '../rules/LabelReminder'
 import RuleWarnings from '../rules/RuleWarnings'
@@ -64,6 +65,7 @@ function RecipeOverview({ recipe, onEdit }) {
       <ShapedBy preferences={shapedBy} />
       {hasLines(recipeText) && <ElevateButton recipe={recipe} />}
       <AboutRecipe recipeText={recipeText} tags={recipe.tags} />
+      <RecipeCollectionsRow recipeId={recipe.id} />
       <SourceTextRow recipe={recipe} />
       <Section
         title='Your rating'
