@@ -1,6 +1,8 @@
 import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx'
 
 import { listRecipeRequirements, listRecipeSummaries } from '../database/libraryRepository'
+import { listMatches } from '../database/searchRepository'
+import { DEFAULT_SORT, EMPTY_FILTER } from '../domain/features/library/libraryFilter'
 import { Pantry } from '../domain/features/pantry/Pantry'
 import { parseFoodNames, parseProductName } from '../domain/features/pantry/parseFoodNames'
 import { getCurrentServings } from '../domain/recipe/servings'
@@ -9,6 +11,7 @@ import { PAGE_SIZE } from './RecipeSearchStore'
 /** "What can I make?": the foods that the cook has named since launch, and the saved recipes that use them. */
 export class PantryStore {
   foodNames = []
+  filter = EMPTY_FILTER
   /** Recipe summaries with `ownedNames` and `missingNames`, best first. Null until there is a result. */
   recipes = null
   error = null
@@ -18,17 +21,17 @@ export class PantryStore {
   /** The pending or settled result of listRecipeRequirements. */
   requirementsPromise = null
 
-  constructor({ database, services, clockStore, recipeStore, shoppingStore }) {
+  constructor({ database, recipeStore, ruleStore, shoppingStore }) {
     makeAutoObservable(this, {
       foodNames: observableRef,
+      filter: observableRef,
       recipes: observableRef,
       error: observableRef,
       requirementsPromise: false,
     })
     this.database = database
-    this.createId = services.createId
-    this.clockStore = clockStore
     this.recipeStore = recipeStore
+    this.ruleStore = ruleStore
     this.shoppingStore = shoppingStore
   }
 
@@ -39,8 +42,18 @@ export class PantryStore {
     return new Pantry({ foodNames: this.foodNames, stapleNames: listNames('staple'), boughtNames: listNames('bought') })
   }
 
+  /** The search that a recipe must also match, or null for none. */
+  get search() {
+    const rules = this.filter.hidesViolations ? this.ruleStore.rulesInForce : []
+    return this.filter.course || rules.length > 0 ? { ...this.filter, sort: DEFAULT_SORT, rules } : null
+  }
+
+  updateFilter(changes) {
+    this.filter = { ...this.filter, ...changes }
+  }
+
   addFoods(text) {
-    this.foodNames = [...new Set([...this.foodNames, ...parseFoodNames(text)])]
+    this.foodNames = [...new Set([...parseFoodNames(text), ...this.foodNames])]
   }
 
   removeFood(removedName) {
@@ -49,6 +62,7 @@ export class PantryStore {
 
   clearFoods() {
     this.foodNames = []
+    this.filter = EMPTY_FILTER
     this.recipes = null
   }
 
@@ -56,7 +70,7 @@ export class PantryStore {
   watchRecipes() {
     const unsubscribe = this.database.subscribe(['recipes'], () => this.reloadRecipes())
     const disposeReaction = reaction(
-      () => this.pantry,
+      () => [this.pantry, this.search],
       () => this.loadRecipes(),
     )
     this.reloadRecipes()
@@ -77,10 +91,16 @@ export class PantryStore {
   }
 
   async findRecipes(limit) {
+    const { database, pantry, search } = this
+    // Loaded even without foods, so that it is ready when the cook has typed the first.
+    this.requirementsPromise ??= listRecipeRequirements(database)
+    let recipes = await this.requirementsPromise
     if (this.foodNames.length === 0) return null
-    const { pantry } = this
-    this.requirementsPromise ??= listRecipeRequirements(this.database)
-    return listRecipeSummaries(this.database, pantry.rankRecipes(await this.requirementsPromise).slice(0, limit))
+    if (search) {
+      const matchingIds = new Set((await listMatches(database, search)).map(match => match.id))
+      recipes = recipes.filter(recipe => matchingIds.has(recipe.id))
+    }
+    return listRecipeSummaries(database, pantry.rankRecipes(recipes).slice(0, limit))
   }
 
   async loadRecipes(limit = PAGE_SIZE) {
@@ -99,20 +119,10 @@ export class PantryStore {
     }
   }
 
-  /** Adds the recipe to the shopping list, and removes from there each item that the cook need not buy for it. */
   async addMissingToList(recipeId) {
     const { pantry, shoppingStore } = this
     const recipe = await this.recipeStore.loadRecipe(recipeId)
     await shoppingStore.addRecipe(recipeId, getCurrentServings(recipe))
-
-    const isForRecipe = ({ sourceId }) => sourceId === recipeId
-    const shortfalls = shoppingStore.list.itemsToBuy
-      .filter(
-        item => item.shortfalls && !item.lines.some(line => isForRecipe(line) && pantry.lacksLine(line.ingredient)),
-      )
-      .flatMap(item => item.shortfalls.filter(isForRecipe))
-    const fields = { batchId: this.createId(), status: 'removed', date: this.clockStore.today }
-    const rows = shortfalls.map(shortfall => ({ id: this.createId(), ...fields, ...shortfall }))
-    await shoppingStore.applyChanges({ purchases: { rows } })
+    await shoppingStore.keepSourceLines(recipeId, ingredient => pantry.lacksLine(ingredient))
   }
 }

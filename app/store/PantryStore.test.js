@@ -75,3 +75,17 @@ test('an owned food stays on the list for a recipe that was added whole', async 
 
   expect(listItemsToBuy()).toEqual(['leek', 'rice', 'unsalted butter'])
 })
+
+test('a course narrows the ranking', async () => {
+  pantryStore.updateFilter({ course: 'soup' })
+
+  expect(await listMatches()).toEqual([['Chicken broth', ['carrot', 'onion']]])
+})
+
+test('rule breakers can be hidden', async () => {
+  await stores.ruleStore.saveConfirmedRule({ kind: 'diet', subject: 'vegetarian' })
+
+  pantryStore.updateFilter({ hidesViolations: true })
+
+  expect(await listMatches()).toEqual([['Pilaf', []]])
+})

@@ -47,6 +47,17 @@ export class ShoppingStore {
     })
   }
 
+  /** Removes, for one source, each item that none of its lines needs. `isNeeded` takes a parsed ingredient. */
+  keepSourceLines(sourceId, isNeeded) {
+    const isForSource = row => row.sourceId === sourceId
+    return this.#writeChanges(({ itemsToBuy }) => {
+      const items = itemsToBuy.filter(
+        ({ lines }) => !lines.some(line => isForSource(line) && isNeeded(line.ingredient)),
+      )
+      return this.#buildPurchases(items.flatMap(item => item.shortfalls ?? []).filter(isForSource), 'removed')
+    })
+  }
+
   removeSource(source) {
     return this.applyChanges({ shoppingSources: { rows: [toInactiveRow(source)] } })
   }
@@ -130,9 +141,13 @@ export class ShoppingStore {
   #settleShortfalls({ id }, status) {
     return this.#writeChanges(({ items }) => {
       const shortfalls = items.find(item => item.id === id)?.shortfalls ?? []
-      const fields = { batchId: this.createId(), status, date: this.clockStore.today }
-      return { purchases: { rows: shortfalls.map(shortfall => ({ id: this.createId(), ...fields, ...shortfall })) } }
+      return this.#buildPurchases(shortfalls, status)
     })
+  }
+
+  #buildPurchases(shortfalls, status) {
+    const fields = { batchId: this.createId(), status, date: this.clockStore.today }
+    return { purchases: { rows: shortfalls.map(shortfall => ({ id: this.createId(), ...fields, ...shortfall })) } }
   }
 
   #writeChanges(buildChanges) {

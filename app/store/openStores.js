@@ -113,7 +113,7 @@ function createStores(services, database) {
     ruleStore,
   })
   const shoppingStore = new ShoppingStore({ database, services, clockStore, ruleStore, settingsStore })
-  const pantryStore = new PantryStore({ database, services, clockStore, recipeStore, shoppingStore })
+  const pantryStore = new PantryStore({ database, recipeStore, ruleStore, shoppingStore })
 
   const backupStore = new BackupStore({ database, services, clockStore, ruleStore })
 

@@ -2,16 +2,15 @@ import { observer } from 'mobx-react-lite'
 
 import { useStores } from '../../context/StoresContext'
 import { formatTimeLimit, TIME_LIMITS_MINUTES } from '../../domain/features/library/libraryFilter'
-import { COURSES } from '../../domain/features/tags/courses'
 import Chip from '../core/Chip'
 import ChipRow from '../core/ChipRow'
 import CookingForControl from '../people/CookingForControl'
 import EffortChips from '../style/EffortChips'
 import RegisterChips from '../style/RegisterChips'
 import ChoiceChip from './ChoiceChip'
+import CourseChip from './CourseChip'
 
 const TIME_OPTIONS = TIME_LIMITS_MINUTES.map(value => ({ value, title: formatTimeLimit(value) }))
-const COURSE_OPTIONS = Object.entries(COURSES).map(([value, { label }]) => ({ value, title: label }))
 
 function FilterChips({ searchStore, isSingleRow, onOpenPantry }) {
   const { collections } = useStores().collectionStore
@@ -27,7 +26,7 @@ function FilterChips({ searchStore, isSingleRow, onOpenPantry }) {
       {onOpenPantry && <Chip icon='fridge-outline' label='What can I make?' onPress={onOpenPantry} />}
       <Chip icon='heart-outline' label='Favorites' {...bindToggle('isFavorite')} />
       <ChoiceChip label='Time' anyTitle='Any time' options={TIME_OPTIONS} {...bindField('maxMinutes')} />
-      <ChoiceChip label='Course' anyTitle='Any course' options={COURSE_OPTIONS} {...bindField('course')} />
+      <CourseChip {...bindField('course')} />
       {collections.length > 0 && !searchStore.scope.collectionId && (
         <ChoiceChip
           label='Collection'

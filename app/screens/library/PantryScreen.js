@@ -3,20 +3,17 @@ import { observer } from 'mobx-react-lite'
 import { useCallback, useRef, useState } from 'react'
 
 import Button from '../../components/core/Button'
-import Chip from '../../components/core/Chip'
-import ChipRow from '../../components/core/ChipRow'
 import EmptyState from '../../components/core/EmptyState'
 import ErrorCard from '../../components/core/ErrorCard'
 import IconButton from '../../components/core/IconButton'
 import Screen from '../../components/core/Screen'
 import TextField from '../../components/core/TextField'
+import PantryChips from '../../components/library/PantryChips'
 import PantryMatch from '../../components/library/PantryMatch'
 import ReadableList from '../../components/library/ReadableList'
 import { useStores } from '../../context/StoresContext'
-import { spacing } from '../../style/tokens'
 
 const MAX_TEXT_LENGTH = 500
-const HEADER_STYLE = { paddingBottom: spacing.sm }
 
 const INTRODUCTION = {
   title: 'What’s in the fridge?',
@@ -41,19 +38,6 @@ function PantryScreen() {
 
   const hasFoods = foodNames.length > 0
   const emptyStateProps = hasFoods ? recipes && NO_MATCH : INTRODUCTION
-  const foodChips = (
-    <ChipRow>
-      {foodNames.map(name => (
-        <Chip
-          key={name}
-          label={name}
-          aria-label={`Remove ${name}`}
-          trailingIcon='close'
-          onPress={() => pantryStore.removeFood(name)}
-        />
-      ))}
-    </ChipRow>
-  )
 
   return (
     <Screen
@@ -65,8 +49,7 @@ function PantryScreen() {
         data={recipes}
         keyExtractor={recipe => recipe.id}
         renderItem={({ item }) => <PantryMatch recipe={item} />}
-        ListHeaderComponent={foodChips}
-        ListHeaderComponentStyle={HEADER_STYLE}
+        ListHeaderComponent={<PantryChips />}
         ListEmptyComponent={emptyStateProps && <EmptyState icon='fridge-outline' {...emptyStateProps} />}
         onEndReached={() => pantryStore.loadNextPage()}
       >
