@@ -162,3 +162,21 @@ describe('text around the recipe', () => {
     expect(splitRecipeText(lines.join('\n'), { title: 'Udon', isPage: true }).authorNotes).toBe('It keeps.')
   })
 })
+
+test('a second group of the same foods in smaller units is no unit conversion', () => {
+  const ingredients = ['1 cup flour', '1 cup sugar', '1 cup butter', '2 tbsp flour', '2 tbsp sugar', '2 tbsp butter']
+  const { parts } = splitRecipeText(['Crumb cake', ...ingredients, 'Bake for 30 minutes.'].join('\n'))
+
+  expect(parts[0].ingredients).toEqual(ingredients)
+})
+
+test.each([
+  'Follow along the edge with a knife.',
+  'Share this between two bowls.',
+  'Ladle out some of the liquid. Save this for later.',
+])('the step "%s" is no promotion', step => {
+  const steps = ['Boil the udon.', step, 'Stir in the butter.']
+  const { parts } = splitRecipeText(['Udon', '200 g udon', '2 tbsp butter', ...steps].join('\n'))
+
+  expect(parts[0].steps).toEqual(steps)
+})

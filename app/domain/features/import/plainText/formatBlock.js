@@ -38,21 +38,22 @@ function joinAmounts(lines) {
   return joinedLines
 }
 
-function splitUnitsAndName(text) {
+function describeIngredient(text) {
   const words = tokenizeText(text).filter(token => token.type === 'word')
-  const joinWords = isUnit =>
-    words.flatMap((word, index) => (Boolean(readUnit(words, index)) === isUnit ? word.lemma : [])).join(' ')
-  return { units: joinWords(true), name: joinWords(false) }
+  const units = words.map((_, index) => readUnit(words, index)?.unit)
+  const name = words.flatMap((word, index) => (units[index] ? [] : word.lemma)).join(' ')
+  return { text, name, isMetric: units.some(unit => unit?.system === 'metric') }
 }
 
-/** A page with a unit switch holds its list twice: the same names, in other units. */
+/** A page with a unit switch holds its list twice: each line is equal in both halves, or metric in only one. */
 function removeSecondUnitSystem(texts) {
   const half = texts.length / 2
   if (!Number.isInteger(half) || half < MIN_REPEATED_LINE_COUNT) return texts
-  const pairs = texts.slice(0, half).map((text, index) => [text, texts[half + index]].map(splitUnitsAndName))
+  const pairs = texts.slice(0, half).map((text, index) => [text, texts[half + index]].map(describeIngredient))
+  const changedPairs = pairs.filter(([first, second]) => first.text !== second.text)
   const isConverted =
-    pairs.every(([first, second]) => first.name === second.name) &&
-    pairs.some(([first, second]) => first.units !== second.units)
+    changedPairs.length > 0 &&
+    changedPairs.every(([first, second]) => first.name === second.name && first.isMetric !== second.isMetric)
   return isConverted ? texts.slice(0, half) : texts
 }
 
@@ -83,7 +84,7 @@ function removeBareNumbers(lines) {
   })
 }
 
-/** An old card gives an order above the lines that it applies to: "Cream together:", "1 c. butter", "1 c. sugar". */
+/** An old card has an instruction above the lines that it applies to: "Cream together:", "1 c. butter", "1 c. sugar". */
 function formatHeadingSteps(lines) {
   return lines.flatMap((line, index) => {
     if (line.type !== 'heading' || line.contentType !== 'instruction' || !line.text.endsWith(':')) return []

@@ -58,10 +58,11 @@ export const NON_AMOUNT_WORDS = createWordSet(`
   kcal from kb am pm night lunch dinner meal
 `)
 
-export const PROMOTION_PHRASES = splitList(`follow me, follow us, follow for, follow @, follow along, for more recipe,
+export const PROMOTION_PHRASES = splitList(`follow me, follow us, follow for, follow @, follow along for,
+  for more recipe, share this with, share this recipe, share this post, share this video, share this reel,
   for more easy, like and follow, like and share, like and save, like and subscribe, subscribe, link in bio, in my bio,
   in bio, link below, save this recipe, save this post, save this video, save this reel, save this one,
-  save this for later, tag a friend, tag someone, tag me, tag us, tag @, share this, send this to, comment below,
+  save this for later, tag a friend, tag someone, tag me, tag us, tag @, send this to, comment below,
   in the comment, leave a comment, drop a comment, let me know, let us know, dm me, ill dm, ill send you, double tap,
   would you try, would you eat, will you try, full recipe, on my blog, on the blog, my website, my cookbook, my ebook,
   newsletter, use code, discount code, affiliate, sponsored, hashtag, tried this recipe, did you make this,

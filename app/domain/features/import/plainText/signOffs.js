@@ -6,6 +6,8 @@ import { hasNumberWithUnit } from './amounts'
 import { hasInstruction, hasTimeOrTemperature } from './instructions'
 import { CONTROL_LINES, PROMOTION_PHRASES } from './sectionWords'
 
+/** Beside an instruction, "Save this for later." refers to a food and not to the post. */
+const RESERVING_INSTRUCTION = /^\W*save (?:this )?for\b.*[.)]$/i
 const PARENTHESIS = / ?\([^()]*\)/g
 const GREETING = /^(?:hi|hiya|hey|hello|dear|(?:good )?(?:morning|evening)(?= \p{L}))(?: \p{L}+){0,2}[,!.]*$/iu
 const CLOSING =
@@ -32,8 +34,10 @@ function isPromotion(sentence) {
 /** Removes the sentences and brackets of `text` that only promote or sign off. */
 export function removePromotions(text, tokens) {
   if (!hasPhrase(promotionIndex, tokens)) return text
-  return splitSentences(text.replace(PARENTHESIS, aside => (isPromotion(aside) ? '' : aside)))
-    .filter(sentence => !isPromotion(sentence))
+  const isStep = hasInstruction(tokens, [])
+  const isKept = sentence => !isPromotion(sentence) || (isStep && RESERVING_INSTRUCTION.test(sentence))
+  return splitSentences(text.replace(PARENTHESIS, aside => (isKept(aside) ? aside : '')))
+    .filter(isKept)
     .join(' ')
 }
 
