@@ -14,8 +14,13 @@ const OPEN_GRAPH_IMAGE_TAG = /<meta\s[^<>]{0,2000}?og:image["'\s][^<>]{0,2000}>/
 const TAGS = String.raw`\s*(?:<[^<>]*>\s*){0,6}`
 const MEASURED_ITEM = new RegExp(
   String.raw`<li\b[^<>]*>${TAGS}[\d¼-¾][\d¼-¾./ ]{0,6}${TAGS}(?:k?g|ml|oz|lbs?|cups?|tsp|tbsp|teaspoon|tablespoon)`,
-  'g',
+  'y',
 )
+
+/** Skips the head, whose inline styles and scripts are much of a page. */
+function sliceBody(html) {
+  return html.slice(Math.max(html.indexOf('<body'), 0))
+}
 
 /** Returns the source of the `tagName` element at the start of `html`, or null if it has no end tag. */
 function sliceElement(html, tagName) {
@@ -28,7 +33,8 @@ function sliceElement(html, tagName) {
 }
 
 /** Returns the text of the recipe card's notes, which schema.org has no property for, or null. */
-export function scanCardNotes(html) {
+export function scanCardNotes(pageHtml) {
+  const html = sliceBody(pageHtml)
   for (const { index } of html.matchAll(NOTES_CLASS_END)) {
     const precedingText = html.slice(Math.max(0, index - MAX_TAG_LENGTH), index)
     const tagStart = precedingText.slice(precedingText.lastIndexOf('<'))
@@ -48,5 +54,11 @@ export function scanOpenGraphImage(html) {
 
 /** Counts the list items that start with an amount and a common unit. */
 export function countMeasuredItems(html) {
-  return html.match(MEASURED_ITEM)?.length ?? 0
+  let itemCount = 0
+  // indexOf finds the tags several times faster than a global pattern does.
+  for (let index = html.indexOf('<li'); index !== -1; index = html.indexOf('<li', index + 1)) {
+    MEASURED_ITEM.lastIndex = index
+    if (MEASURED_ITEM.test(html)) itemCount++
+  }
+  return itemCount
 }
