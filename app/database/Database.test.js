@@ -12,8 +12,8 @@ beforeEach(async () => {
   database = await openDatabase(await createSqliteConnection(), { migrations, onListenerError })
 })
 
-function insertNote(target, text) {
-  return insertRows(target, 'notes', [{ text }])
+function insertNote(executor, text) {
+  return insertRows(executor, 'notes', [{ text }])
 }
 
 async function listNotes() {
@@ -29,7 +29,9 @@ function runFailingTransaction() {
 }
 
 test('overlapping transactions run one after the other', async () => {
-  await Promise.all(['first', 'second'].map(text => database.runTransaction(target => insertNote(target, text))))
+  await Promise.all(
+    ['first', 'second'].map(text => database.runTransaction(transaction => insertNote(transaction, text))),
+  )
 
   expect(await listNotes()).toEqual(['first', 'second'])
 })
@@ -79,7 +81,9 @@ describe('a listener', () => {
   test('is called once for a transaction', async () => {
     const listener = addListener()
 
-    await database.runTransaction(target => Promise.all([insertNote(target, 'a'), insertNote(target, 'b')]))
+    await database.runTransaction(transaction =>
+      Promise.all([insertNote(transaction, 'a'), insertNote(transaction, 'b')]),
+    )
 
     expect(listener).toHaveBeenCalledTimes(1)
   })
@@ -88,7 +92,7 @@ describe('a listener', () => {
     let notes
     database.subscribe(['notes'], async () => (notes = await listNotes()))
 
-    await database.runTransaction(target => insertNote(target, 'a'))
+    await database.runTransaction(transaction => insertNote(transaction, 'a'))
 
     expect(notes).toEqual(['a'])
   })

@@ -1,4 +1,4 @@
-import { deleteRow, insertRows } from './rows'
+import { deleteRow, upsertRow } from './rows'
 
 export async function listDrafts(database) {
   const rows = await database.getAll(
@@ -10,7 +10,7 @@ export async function listDrafts(database) {
 
 export function upsertDraft(database, draft) {
   const row = { id: draft.id, recipeId: draft.recipeId, content: draft }
-  return insertRows(database, 'drafts', [row], { onConflict: 'REPLACE' })
+  return upsertRow(database, 'drafts', row)
 }
 
 export function deleteDraft(database, draftId) {

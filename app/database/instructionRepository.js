@@ -1,4 +1,4 @@
-import { deleteRow, insertRows } from './rows'
+import { deleteRow, upsertRow } from './rows'
 
 /** Resolves to an empty string if none is stored. */
 export async function getInstructionText(database, instructionId) {
@@ -9,5 +9,5 @@ export async function getInstructionText(database, instructionId) {
 /** An empty `text` deletes the instruction. */
 export function saveInstruction(database, { id, recipeId, text }) {
   if (text === '') return deleteRow(database, 'revisionInstructions', id)
-  return insertRows(database, 'revisionInstructions', [{ id, recipeId, text }], { onConflict: 'REPLACE' })
+  return upsertRow(database, 'revisionInstructions', { id, recipeId, text })
 }

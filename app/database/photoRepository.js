@@ -75,16 +75,3 @@ export async function selectUnusedPhotoIds(database, photoIds) {
     [JSON.stringify(photoIds.filter(photoId => !unsavedPhotoIds.includes(photoId)))],
   )
 }
-
-/** @param {{ recipeId: string, imageUrl: string, createdAt: string }} download */
-export function insertDownload(database, download) {
-  return insertRows(database, 'photoDownloads', [download], { onConflict: 'REPLACE' })
-}
-
-export function listDownloads(database) {
-  return database.getAll('SELECT recipeId, imageUrl, createdAt FROM photoDownloads ORDER BY createdAt DESC')
-}
-
-export function deleteDownload(database, recipeId) {
-  return database.runStatement('DELETE FROM photoDownloads WHERE recipeId = ?', [recipeId])
-}

@@ -1,4 +1,4 @@
-import { deleteRow, insertRows } from './rows'
+import { deleteRow, upsertRow } from './rows'
 
 export async function listPreferences(database, kinds) {
   const rows = await database.getAll(
@@ -9,7 +9,7 @@ export async function listPreferences(database, kinds) {
 }
 
 export function savePreference(database, preference) {
-  return insertRows(database, 'preferences', [preference], { onConflict: 'REPLACE' })
+  return upsertRow(database, 'preferences', preference)
 }
 
 export function deletePreference(database, preferenceId) {

@@ -91,3 +91,11 @@ export async function listUnparsedVariants(database, recipeIds) {
   )
   return rows.map(fromVariantRow)
 }
+
+/** Lists each distinct title among the variants of each saved recipe. */
+export function listVariantTitles(database) {
+  return database.getAll(
+    `SELECT DISTINCT recipeId, title FROM variants
+     WHERE recipeId NOT IN (SELECT id FROM recipes WHERE deletedAt IS NOT NULL)`,
+  )
+}

@@ -1,9 +1,9 @@
 import { makeAutoObservable, runInAction } from 'mobx'
 
 import { ApiError } from '../api/ApiError'
+import { deleteDownload } from '../database/photoDownloadRepository'
 import {
   addRecipePhotos,
-  deleteDownload,
   listUnsavedPhotoIds,
   selectUnusedPhotoIds,
   updateRecipePhotos,

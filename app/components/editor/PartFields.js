@@ -8,10 +8,18 @@ import LinesField from './LinesField'
 
 /**
  * The fields of one part. The only part of a recipe needs no header or name.
- * @param {{ target?: { location: import('../../domain/recipe/types').LineLocation, message: string } }} props `target`
- *   is the line that Audit sent the cook to.
+ * @param {{ focusedLine?: { location: import('../../domain/recipe/types').LineLocation, message: string } }} props
+ *   `focusedLine` is the line of the finding that was opened from Audit.
  */
-export default function PartFields({ part, partIndex, isOnlyPart, getValidationProps, target, onChange, onRemove }) {
+export default function PartFields({
+  part,
+  partIndex,
+  isOnlyPart,
+  getValidationProps,
+  focusedLine,
+  onChange,
+  onRemove,
+}) {
   const partLabel = `Part ${partIndex + 1}`
 
   function getFieldProps(field, label) {
@@ -24,9 +32,9 @@ export default function PartFields({ part, partIndex, isOnlyPart, getValidationP
     }
   }
 
-  function getTargetProps(field) {
-    if (target?.location.partIndex !== partIndex || target.location.field !== field) return {}
-    return { focusedLineIndex: target.location.lineIndex, hint: target.message }
+  function getFocusProps(field) {
+    if (focusedLine?.location.partIndex !== partIndex || focusedLine.location.field !== field) return {}
+    return { focusedLineIndex: focusedLine.location.lineIndex, hint: focusedLine.message }
   }
 
   return (
@@ -43,13 +51,13 @@ export default function PartFields({ part, partIndex, isOnlyPart, getValidationP
         hint='One per line, or paste a whole list. A line like “Filling:” is a heading.'
         autoCapitalize='none'
         {...getFieldProps('ingredients', 'Ingredients')}
-        {...getTargetProps('ingredients')}
+        {...getFocusProps('ingredients')}
       />
       <LinesField
         placeholder='Whisk the flour and eggs.'
         hint='One per line. Times in a step become timers.'
         {...getFieldProps('steps', 'Steps')}
-        {...getTargetProps('steps')}
+        {...getFocusProps('steps')}
       />
       <TextField
         keyboardType='decimal-pad'

@@ -5,7 +5,7 @@ import Button from '../core/Button'
 import ConfirmationSheet from '../core/ConfirmationSheet'
 import PartFields from './PartFields'
 
-export default function PartsEditor({ parts, getValidationProps, target, onChange }) {
+export default function PartsEditor({ parts, getValidationProps, focusedLine, onChange }) {
   const openSheet = useSheet()
 
   async function removePart(partIndex) {
@@ -30,7 +30,7 @@ export default function PartsEditor({ parts, getValidationProps, target, onChang
           partIndex={partIndex}
           isOnlyPart={parts.length === 1}
           getValidationProps={getValidationProps}
-          target={target}
+          focusedLine={focusedLine}
           onChange={nextPart => onChange(parts.map((other, index) => (index === partIndex ? nextPart : other)))}
           onRemove={() => removePart(partIndex)}
         />

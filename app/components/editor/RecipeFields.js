@@ -18,7 +18,7 @@ const KIND_OPTIONS = [
 ]
 
 /** `getValidationProps(path)` returns the `error` and `ref` of the field at a path such as "parts.0.steps". */
-export default function RecipeFields({ draft, getValidationProps, target, onChangeForm, onChangeDraft }) {
+export default function RecipeFields({ draft, getValidationProps, focusedLine, onChangeForm, onChangeDraft }) {
   const { form } = draft
 
   function getFieldProps(field) {
@@ -45,11 +45,11 @@ export default function RecipeFields({ draft, getValidationProps, target, onChan
         onChange={kind => onChangeForm({ kind })}
       />
       <PartsEditor
-        // A field reads `target` when it mounts.
-        key={target?.requestedAt}
+        // A field reads `focusedLine` when it mounts.
+        key={focusedLine?.requestedAt}
         parts={form.parts}
         getValidationProps={getValidationProps}
-        target={target}
+        focusedLine={focusedLine}
         onChange={parts => onChangeForm({ parts })}
       />
       {form.kind === 'drink' && (

@@ -5,9 +5,9 @@ import PhotoStrip from '../photos/PhotoStrip'
 
 /** The photos of `pendingImport`, or an offer to add some while it is empty or its link has failed. */
 export default function ImportPhotos({ pendingImport }) {
-  const target = { importId: pendingImport.id }
-  const { addPhotos, isSaving } = useAddPhotos(target, { maxCount: MAX_PHOTO_COUNT })
-  if (pendingImport.photoIds.length > 0) return <PhotoStrip target={target} maxCount={MAX_PHOTO_COUNT} />
+  const owner = { importId: pendingImport.id }
+  const { addPhotos, isSaving } = useAddPhotos(owner, { maxCount: MAX_PHOTO_COUNT })
+  if (pendingImport.photoIds.length > 0) return <PhotoStrip owner={owner} maxCount={MAX_PHOTO_COUNT} />
 
   const hasFailedLink = getFallbackText(pendingImport) === ''
   if (pendingImport.input !== '' && !hasFailedLink) return null

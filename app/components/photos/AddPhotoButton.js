@@ -5,10 +5,10 @@ import { radii, sizes } from '../../style/tokens'
 import { useTheme } from '../../style/useTheme'
 import IconButton from '../core/IconButton'
 
-/** `target`, `maxCount` and `onAdded` are those of useAddPhotos. */
-export default function AddPhotoButton({ target, maxCount, onAdded, color, style }) {
+/** `owner`, `maxCount` and `onAdded` are those of useAddPhotos. */
+export default function AddPhotoButton({ owner, maxCount, onAdded, color, style }) {
   const { colors } = useTheme()
-  const { addPhotos, isSaving } = useAddPhotos(target, { maxCount, onAdded })
+  const { addPhotos, isSaving } = useAddPhotos(owner, { maxCount, onAdded })
   if (isSaving) {
     return (
       <ActivityIndicator

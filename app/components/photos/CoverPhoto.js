@@ -26,14 +26,14 @@ function CoverPhoto({ recipe }) {
   const navigation = useNavigation()
   const requestConsent = useAction(usePhotoConsent())
   const height = Math.max(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION, MIN_HEIGHT)
-  const target = { recipeId: recipe.id }
+  const owner = { recipeId: recipe.id }
   const photoCount = recipe.photoIds.length
 
   return (
     <View>
       <Touchable
         aria-label={photoCount > 1 ? `View ${photoCount} photos` : 'View photo'}
-        onPress={() => navigation.navigate('Photos', { target })}
+        onPress={() => navigation.navigate('Photos', { owner })}
         style={[styles.frame, { height }]}
       >
         <PhotoImage
@@ -62,7 +62,7 @@ function CoverPhoto({ recipe }) {
             style={styles.button}
           />
         )}
-        <AddPhotoButton target={target} color='text' style={styles.button} />
+        <AddPhotoButton owner={owner} color='text' style={styles.button} />
       </View>
     </View>
   )

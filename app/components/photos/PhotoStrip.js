@@ -12,11 +12,11 @@ import PhotoImage from './PhotoImage'
 
 const TILE_SIZE = 72
 
-/** Thumbnails of the photos of `target`, each opening the viewer, and a tile that adds more up to `maxCount`. */
-function PhotoStrip({ target, maxCount = Infinity }) {
+/** Thumbnails of the photos of `owner`, each opening the viewer, and a tile that adds more up to `maxCount`. */
+function PhotoStrip({ owner, maxCount = Infinity }) {
   const styles = useStyles()
   const navigation = useNavigation()
-  const photoIds = useStores().photoPickerStore.getPhotoIds(target)
+  const photoIds = useStores().photoPickerStore.getPhotoIds(owner)
 
   return (
     <View role='group' aria-label='Photos' style={styles.strip}>
@@ -24,7 +24,7 @@ function PhotoStrip({ target, maxCount = Infinity }) {
         <Touchable
           key={photoId}
           aria-label={`View photo ${index + 1}`}
-          onPress={() => navigation.navigate('Photos', { target, photoId })}
+          onPress={() => navigation.navigate('Photos', { owner, photoId })}
           style={styles.tile}
         >
           <PhotoImage
@@ -35,7 +35,7 @@ function PhotoStrip({ target, maxCount = Infinity }) {
           />
         </Touchable>
       ))}
-      {photoIds.length < maxCount && <AddPhotoButton target={target} maxCount={maxCount} style={styles.tile} />}
+      {photoIds.length < maxCount && <AddPhotoButton owner={owner} maxCount={maxCount} style={styles.tile} />}
     </View>
   )
 }

@@ -11,7 +11,7 @@ export default function RecipePhoto({ recipe, children }) {
       {recipe.photoId && <CoverPhoto recipe={recipe} />}
       <View style={styles.titleRow}>
         <View style={styles.title}>{children}</View>
-        {!recipe.photoId && <AddPhotoButton target={{ recipeId: recipe.id }} />}
+        {!recipe.photoId && <AddPhotoButton owner={{ recipeId: recipe.id }} />}
       </View>
     </>
   )

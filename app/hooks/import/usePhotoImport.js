@@ -14,11 +14,11 @@ export function usePhotoImport() {
   const pickImages = usePhotoPicker()
 
   const action = useAction(async () => {
-    const target = { importId: createId() }
-    const sourceUris = await pickImages({ target, limit: MAX_PHOTO_COUNT })
+    const owner = { importId: createId() }
+    const sourceUris = await pickImages({ owner, limit: MAX_PHOTO_COUNT })
     if (sourceUris.length === 0) return
-    await photoPickerStore.addImages(target, sourceUris)
-    navigation.navigate('Import', target)
+    await photoPickerStore.addImages(owner, sourceUris)
+    navigation.navigate('Import', owner)
   })
   return action.run
 }

@@ -23,8 +23,8 @@ const CAMERA_TEXTS = {
 }
 
 /**
- * Returns `pickImages({ target, source, limit })`, which resolves to the URIs of the picked images, or to none if the
- * cook cancels. Without `source`, it asks for the camera or the library. See PhotoPickerStore for `target`.
+ * Returns `pickImages({ owner, source, limit })`, which resolves to the URIs of the picked images, or to none if the
+ * cook cancels. Without `source`, it asks for the camera or the library. See PhotoPickerStore for `owner`.
  */
 export function usePhotoPicker() {
   const { photoPicker } = useServices()
@@ -32,9 +32,9 @@ export function usePhotoPicker() {
   const openSheet = useSheet()
   const passGate = usePermissionGate()
 
-  return async function pickImages({ target, source, limit = Infinity }) {
+  return async function pickImages({ owner, source, limit = Infinity }) {
     source ??= await openSheet(ChoiceSheet, { title: 'Add a photo', options: SOURCE_OPTIONS })
     if (!source || (source === 'camera' && !(await passGate(photoPicker, CAMERA_TEXTS)))) return []
-    return photoPickerStore.pickImages({ target, source, limit: Math.min(limit, MAX_SELECTION_COUNT) })
+    return photoPickerStore.pickImages({ owner, source, limit: Math.min(limit, MAX_SELECTION_COUNT) })
   }
 }

@@ -17,9 +17,9 @@ export function usePhotoRecovery() {
   const handleError = useErrorHandler()
 
   useForegroundEffect(async () => {
-    const target = await photoPickerStore.recoverImages().catch(handleError)
-    if (!target) return
-    navigation.navigate(getRouteName(target), target)
+    const owner = await photoPickerStore.recoverImages().catch(handleError)
+    if (!owner) return
+    navigation.navigate(getRouteName(owner), owner)
     showToast('Photo added')
   })
 }

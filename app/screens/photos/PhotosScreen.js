@@ -20,20 +20,20 @@ const REMOVAL_TEXTS = {
   confirmLabel: 'Remove',
 }
 
-/** The full-screen view of the photos of `target`, starting at `photoId` or else the cover. */
+/** The full-screen view of the photos of `owner`, starting at `photoId` or else the cover. */
 function PhotosScreen({ navigation, route }) {
-  const { target } = route.params
+  const { owner } = route.params
   const { photoPickerStore } = useStores()
   const openSheet = useSheet()
   const [selectedPhotoId, setSelectedPhotoId] = useState(route.params.photoId)
-  const photoIds = photoPickerStore.getPhotoIds(target)
+  const photoIds = photoPickerStore.getPhotoIds(owner)
   const index = Math.max(photoIds.indexOf(selectedPhotoId), 0)
   const hasSeveralPhotos = photoIds.length > 1
 
-  const setCover = useAction(() => photoPickerStore.setCover(target, photoIds[index]))
+  const setCover = useAction(() => photoPickerStore.setCover(owner, photoIds[index]))
   const removePhoto = useAction(async () => {
     if (!(await openSheet(ConfirmationSheet, { ...REMOVAL_TEXTS, isDestructive: true }))) return
-    await photoPickerStore.removePhoto(target, photoIds[index])
+    await photoPickerStore.removePhoto(owner, photoIds[index])
     if (hasSeveralPhotos) setSelectedPhotoId(photoIds[index + 1] ?? photoIds[index - 1])
     else navigation.goBack()
   })
@@ -46,7 +46,7 @@ function PhotosScreen({ navigation, route }) {
           Cover
         </Text>
       )}
-      {target.recipeId && <AddPhotoButton target={target} onAdded={([photoId]) => setSelectedPhotoId(photoId)} />}
+      {owner.recipeId && <AddPhotoButton owner={owner} onAdded={([photoId]) => setSelectedPhotoId(photoId)} />}
       <IconButton icon='trash-can-outline' label='Remove photo' onPress={removePhoto.run} />
     </>
   )

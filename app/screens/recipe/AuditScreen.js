@@ -54,10 +54,10 @@ function AuditScreen({ navigation, route }) {
   function openEditor({ location, message } = {}) {
     if (save.isRunning) return
     draftStore.normalizeForm(draftId)
-    const target = location ? { location, message, requestedAt: Date.now() } : undefined
+    const focusedLine = location ? { location, message, requestedAt: Date.now() } : undefined
     // popTo alone would also return to the editor of another draft, as when a share has interrupted it.
-    if (hasEditorRoute(navigation.getState(), draftId)) navigation.popTo('EditRecipe', { draftId, target })
-    else navigation.replace('EditRecipe', { draftId, target })
+    if (hasEditorRoute(navigation.getState(), draftId)) navigation.popTo('EditRecipe', { draftId, focusedLine })
+    else navigation.replace('EditRecipe', { draftId, focusedLine })
   }
 
   function saveDraft() {

@@ -28,7 +28,7 @@ function needsAudit(draft, { openFindings, violations, certainViolations }) {
 
 function EditRecipeScreen({ navigation, route }) {
   const { draftStore, ruleStore } = useStores()
-  const { draftId, target } = route.params
+  const { draftId, focusedLine } = route.params
   const draft = draftStore.getDraft(draftId)
   const { save, discard } = useDraftActions(draft)
   const handleError = useErrorHandler()
@@ -90,7 +90,7 @@ function EditRecipeScreen({ navigation, route }) {
             <RecipeFields
               draft={draft}
               getValidationProps={path => ({ error: errors[path], ref: getFieldRef(path) })}
-              target={target}
+              focusedLine={focusedLine}
               onChangeForm={changeForm}
               onChangeDraft={changeDraft}
             />

@@ -2,7 +2,7 @@ import { makeAutoObservable, observableRef, observableShallow, runInAction, when
 
 import { StorageError } from '../../database/Database'
 import { ASSUMED_SERVINGS } from '../../domain/features/archives/convertArchiveRecipe'
-import { mergeNotes } from '../../domain/features/backup/compareRecipes'
+import { mergeNotes } from '../../domain/features/backup/duplicateRecipes'
 import { createFirstVariant } from '../../domain/features/library/variant'
 import { findRuleViolations } from '../../domain/features/rules/findRuleViolations'
 import { formatViolation } from '../../domain/features/rules/ruleText'

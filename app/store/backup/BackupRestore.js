@@ -2,7 +2,7 @@ import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
 import { listRecipeRows } from '../../database/recipeRepository'
 import { BACKUP_SECTIONS } from '../../domain/features/backup/backupFormat'
-import { mergeNotes } from '../../domain/features/backup/compareRecipes'
+import { mergeNotes } from '../../domain/features/backup/duplicateRecipes'
 import { isSameRule, MAX_RULE_COUNT } from '../../domain/features/rules/validateRuleForm'
 import { UserFacingError } from '../../lib/errors'
 import { saveRecipeFields } from './completeRecipe'

@@ -2,7 +2,7 @@ import { listVariantOwners, mergeRecipes, selectNewRecords } from '../../databas
 import { addRecipePhotos } from '../../database/photoRepository'
 import { listRecipeRows } from '../../database/recipeRepository'
 import { listUnparsedVariants } from '../../database/variantRepository'
-import { findMissingFields, mergeNotes } from '../../domain/features/backup/compareRecipes'
+import { findMissingFields, mergeNotes } from '../../domain/features/backup/duplicateRecipes'
 import { replaceIds } from '../../domain/features/backup/replaceIds'
 import { getCurrentVariant } from '../../domain/features/backup/sharedRecipes'
 import { isSameRecipeText } from '../../domain/features/drafts/recipeForm'

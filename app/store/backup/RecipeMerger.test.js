@@ -151,6 +151,15 @@ describe('a recipe that both phones imported from the same archive', () => {
   })
 })
 
+test('a deleted recipe that awaits its purge is restored', async () => {
+  await restoreToDestination()
+  await updateRecipe(destination.database, recipeId, { deletedAt: new Date().toISOString() })
+  await restoreToDestination()
+  await destination.deletionStore.purgeDeletedRecipes()
+
+  expect(await listStoredRecipes(destination)).toMatchObject([{ id: recipeId, photos: PHOTOS }])
+})
+
 test('two equal recipes in one backup stay apart', async () => {
   const { id } = await saveRecipe(source)
   await restoreToDestination()

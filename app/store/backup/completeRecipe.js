@@ -2,7 +2,7 @@ import { insertCollectionRecipes } from '../../database/collectionRepository'
 import { addRecipePhotos } from '../../database/photoRepository'
 import { appendVariant, listRecipeRows, setCurrentVariant, updateRecipe } from '../../database/recipeRepository'
 import { findVariant, listUnparsedVariants } from '../../database/variantRepository'
-import { findMissingDetails, findMissingFields, mergeNotes } from '../../domain/features/backup/compareRecipes'
+import { findMissingDetails, findMissingFields, mergeNotes } from '../../domain/features/backup/duplicateRecipes'
 import { createChildVariant } from '../../domain/features/library/variant'
 
 /** Writes `fields`, which may be empty, to a stored `recipe`. */

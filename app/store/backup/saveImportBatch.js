@@ -1,5 +1,5 @@
 import { insertCollections, listCollections } from '../../database/collectionRepository'
-import { insertDownload } from '../../database/photoRepository'
+import { insertDownload } from '../../database/photoDownloadRepository'
 import { insertRecipes } from '../../database/recipeRepository'
 import { foldText } from '../../domain/text/foldText'
 import { splitIntoBatches } from '../../lib/collections'

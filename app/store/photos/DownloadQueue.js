@@ -1,6 +1,6 @@
 import { ApiError } from '../../api/ApiError'
 import { downloadImage } from '../../api/downloadImage'
-import { deleteDownload, insertDownload, listDownloads } from '../../database/photoRepository'
+import { deleteDownload, insertDownload, listDownloads } from '../../database/photoDownloadRepository'
 import { coalesceCalls } from '../../lib/coalesceCalls'
 import { UnreadableImageError } from '../../lib/UnreadableImageError'
 

@@ -2,7 +2,7 @@ import { getSettings, saveSettings } from '../../database/settingsRepository'
 
 /**
  * What photos belong to. It is JSON, so it can be stored and be a route parameter.
- * @typedef {{ recipeId: string } | { draftId: string } | { importId: string }} PhotoTarget
+ * @typedef {{ recipeId: string } | { draftId: string } | { importId: string }} PhotoOwner
  */
 
 /** Picks images, and edits the photos of a recipe, a draft or a pending import alike. */
@@ -16,50 +16,50 @@ export class PhotoPickerStore {
     this.recipeStore = recipeStore
   }
 
-  /** @param {PhotoTarget} target */
+  /** @param {PhotoOwner} owner */
   getPhotoIds({ recipeId, draftId, importId }) {
     if (recipeId) return this.recipeStore.recipesById.get(recipeId)?.photoIds ?? []
     return (draftId ? this.draftStore.getDraft(draftId) : this.importStore.getImport(importId)).photoIds
   }
 
   /**
-   * Resolves to the URIs of cache files. `target` is stored for recoverImages.
-   * @param {{ source: 'camera' | 'library', limit: number, target: PhotoTarget }} request
+   * Resolves to the URIs of cache files. `owner` is stored for recoverImages.
+   * @param {{ source: 'camera' | 'library', limit: number, owner: PhotoOwner }} request
    */
-  async pickImages({ source, limit, target }) {
-    await saveSettings(this.database, { photoPickerTarget: target })
+  async pickImages({ source, limit, owner }) {
+    await saveSettings(this.database, { pickedPhotoOwner: owner })
     return source === 'camera' ? this.photoPicker.takePhoto() : this.photoPicker.chooseImages(limit)
   }
 
-  /** Adds the images that were picked while Android destroyed the app. Resolves to their target, or null if none. */
+  /** Adds the images that were picked while Android destroyed the app. Resolves to their owner, or null if none. */
   async recoverImages() {
     const sourceUris = await this.photoPicker.takePendingImages()
     if (sourceUris.length === 0) return null
-    const { photoPickerTarget } = await getSettings(this.database)
+    const { pickedPhotoOwner } = await getSettings(this.database)
     // A draft is stored only from its first change.
-    const isDraftLost = photoPickerTarget.draftId && !this.draftStore.getDraft(photoPickerTarget.draftId)
-    const target = isDraftLost ? { draftId: this.draftStore.startDraft({ origin: 'editor' }) } : photoPickerTarget
-    await this.addImages(target, sourceUris)
-    return target
+    const isDraftLost = pickedPhotoOwner.draftId && !this.draftStore.getDraft(pickedPhotoOwner.draftId)
+    const owner = isDraftLost ? { draftId: this.draftStore.startDraft({ origin: 'editor' }) } : pickedPhotoOwner
+    await this.addImages(owner, sourceUris)
+    return owner
   }
 
-  async addImages(target, sourceUris) {
-    if (target.recipeId) return this.photoStore.addPhotos(target.recipeId, sourceUris)
+  async addImages(owner, sourceUris) {
+    if (owner.recipeId) return this.photoStore.addPhotos(owner.recipeId, sourceUris)
     const photoIds = await this.photoStore.saveImages(sourceUris)
-    return this.setUnsavedPhotoIds(target, [...this.getPhotoIds(target), ...photoIds])
+    return this.setUnsavedPhotoIds(owner, [...this.getPhotoIds(owner), ...photoIds])
   }
 
-  removePhoto(target, photoId) {
-    if (target.recipeId) return this.photoStore.removePhoto(target.recipeId, photoId)
+  removePhoto(owner, photoId) {
+    if (owner.recipeId) return this.photoStore.removePhoto(owner.recipeId, photoId)
     return this.setUnsavedPhotoIds(
-      target,
-      this.getPhotoIds(target).filter(id => id !== photoId),
+      owner,
+      this.getPhotoIds(owner).filter(id => id !== photoId),
     )
   }
 
-  setCover(target, photoId) {
-    if (target.recipeId) return this.photoStore.setCover(target.recipeId, photoId)
-    return this.setUnsavedPhotoIds(target, [...new Set([photoId, ...this.getPhotoIds(target)])])
+  setCover(owner, photoId) {
+    if (owner.recipeId) return this.photoStore.setCover(owner.recipeId, photoId)
+    return this.setUnsavedPhotoIds(owner, [...new Set([photoId, ...this.getPhotoIds(owner)])])
   }
 
   setUnsavedPhotoIds({ draftId, importId }, photoIds) {

@@ -9,9 +9,9 @@ beforeEach(async () => {
 })
 
 /** Android kills the app while the camera is open, and holds the photo for the next process. */
-async function relaunchDuringCapture(target) {
+async function relaunchDuringCapture(owner) {
   const { photoFiles, photoPicker } = stores.services
-  await stores.photoPickerStore.pickImages({ source: 'camera', limit: 1, target })
+  await stores.photoPickerStore.pickImages({ source: 'camera', limit: 1, owner })
   photoPicker.pendingUris = [photoFiles.addSourceFile(IMAGE)]
   stores = await relaunchStores(stores)
 }

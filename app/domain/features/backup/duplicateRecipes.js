@@ -39,7 +39,8 @@ function includesText(text, part) {
 
 /** Appends the paragraphs of `incomingNotes` that `storedNotes` lacks. */
 export function mergeNotes(storedNotes, incomingNotes) {
-  const newParagraphs = incomingNotes.split(/\n{2,}/).filter(paragraph => !includesText(storedNotes, paragraph))
+  const foldedNotes = foldText(storedNotes)
+  const newParagraphs = incomingNotes.split(/\n{2,}/).filter(paragraph => !foldedNotes.includes(foldText(paragraph)))
   return newParagraphs.length === 0 ? storedNotes : [storedNotes.trim(), ...newParagraphs].filter(Boolean).join('\n\n')
 }
 
