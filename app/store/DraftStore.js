@@ -11,7 +11,7 @@ import { UserFacingError } from '../lib/errors'
 /** @import { Draft } from '../domain/features/drafts/draft' */
 
 export class DraftStore {
-  /** @type {Map<string, Draft>} A closed draft stays, so that its screen can still render while it slides away. */
+  /** @type {Map<string, Draft>} A closed draft stays, so that its screen can render during the exit transition. */
   draftsById = new Map()
   /** @type {Map<string, 'untouched' | 'stored' | 'closed'>} */
   statusById = new Map()

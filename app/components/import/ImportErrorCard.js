@@ -9,7 +9,7 @@ import ButtonRow from '../core/ButtonRow'
 import ErrorCard from '../core/ErrorCard'
 import Text from '../core/Text'
 
-/** The error of a failed useImportRequest, with every way to continue from it. */
+/** The error of a failed useImportRequest, with its recovery actions. */
 function ImportErrorCard({ request }) {
   const { importStore } = useStores()
   const { error } = request

@@ -6,3 +6,7 @@ export function capitalizeText(text) {
 export function joinTerms(terms) {
   return ` ${terms.join(' ')} `
 }
+
+export function collapseWhitespace(text) {
+  return text.replace(/\s+/g, ' ').trim()
+}

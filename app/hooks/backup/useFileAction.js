@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { useServices } from '../../context/ServicesContext'
 import { useAction } from '../core/useAction'
 
-/** A useAction for long work on a file. Its `result` or `error` stays until the next run, where a toast would pass. */
+/** A useAction for long work on a file. Its `result` or `error` is kept until the next run, and shows no toast. */
 export function useFileAction(handler) {
   const { errorReporter } = useServices()
   const [outcome, setOutcome] = useState({})

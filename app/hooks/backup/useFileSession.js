@@ -9,7 +9,7 @@ export function useFileSession(incomingFile) {
   const [session] = useState(() => backupStore.createFileSession())
   const openAction = useFileAction(async file => {
     await session.openFile(file)
-    // Picking an archive is its confirmation. One that another app hands over waits for the cook.
+    // A picked archive is imported at once. An incoming `file` needs a confirmation.
     if (!file && session.contents?.type === 'archive') session.contents.archiveImport.importRecipes()
   })
 

@@ -16,7 +16,7 @@ function endAtRecipeDetail(routes, recipeId) {
   return index >= 0 ? routes.slice(0, index + 1) : [...routes, { name: 'RecipeDetail', params: { recipeId } }]
 }
 
-/** The two ways out of a draft, shared by the editor and Audit. `save.run` takes the result of reviewDraft. */
+/** The actions that close `draft`, shared by the editor and Audit. `save.run` takes the result of reviewDraft. */
 export function useDraftActions(draft) {
   const { draftStore } = useStores()
   const navigation = useNavigation()

@@ -50,7 +50,7 @@ function AuditScreen({ navigation, route }) {
   const [firstViolation] = review.certainViolations
   const showsPreview = draft.origin === 'import' || draft.origin === 'assistant'
 
-  /** The editor takes this screen's place, so Audit never shows a half-typed form. */
+  /** The editor replaces this screen, so Audit never renders an invalid form. */
   function openEditor({ location, message } = {}) {
     if (save.isRunning) return
     draftStore.normalizeForm(draftId)

@@ -21,7 +21,7 @@ import { useDraftActions } from '../../hooks/drafts/useDraftActions'
 import { useFieldFocus } from '../../hooks/drafts/useFieldFocus'
 import { useBreakpoints } from '../../style/useBreakpoints'
 
-/** The cook did not write an import, so there a label check is also worth a stop. */
+/** For an import, which the cook did not write, a label check also opens Audit. */
 function needsAudit(draft, { openFindings, violations, certainViolations }) {
   return openFindings.length > 0 || (draft.origin === 'import' ? violations : certainViolations).length > 0
 }

@@ -2,9 +2,10 @@ import { UserFacingError } from '../../../lib/errors'
 import { DamagedFileError } from '../../../lib/files/bytes'
 import { MAX_NOTES_LENGTH, MAX_RATING, MAX_TITLE_LENGTH } from '../../recipe/limits'
 import { parseServings } from '../../recipe/parseServings'
+import { collapseWhitespace } from '../../text/strings'
 import { createRecipeForm } from '../drafts/recipeForm'
 import { validateRecipeForm } from '../drafts/validateRecipeForm'
-import { completeImportedRecipe } from '../import/completeImportedRecipe'
+import { completeImportedRecipe, PLAIN_YIELD } from '../import/completeImportedRecipe'
 import { addTags, EMPTY_TAG_EDITS } from '../library/tagEdits'
 import { convertLines, removeAppMarkup } from './archiveLines'
 import { convertTimes } from './archiveTimes'
@@ -15,8 +16,6 @@ import { joinTexts } from './formats/fields'
 export const ASSUMED_SERVINGS = 4
 
 const WEB_ADDRESS = /^https?:\/\/\S+$/i
-/** A yield that says no more than the servings stepper does. */
-const PLAIN_YIELD = /^(?:(?:serves|servings):? )?\d+(?: (?:servings?|serving\(s\)|people))?$/i
 
 /** @type {ArchiveRecipe} */
 const EMPTY_RECIPE = {
@@ -32,10 +31,6 @@ const EMPTY_RECIPE = {
   categories: [],
   tags: [],
   imageUrl: '',
-}
-
-function collapseSpaces(text) {
-  return text.replace(/\s+/g, ' ')
 }
 
 /** The first web address in `texts` is the link. The other texts name the source, unless the link already does. */
@@ -60,7 +55,7 @@ function convertYield({ servingsText, yieldText }) {
 
 /** Returns `text` as a one-line `field`, or as a `detail` for the author's notes if it is too long for one. */
 function fitField(text) {
-  return text.length > MAX_TITLE_LENGTH ? { detail: text } : { field: collapseSpaces(text) }
+  return text.length > MAX_TITLE_LENGTH ? { detail: text } : { field: collapseWhitespace(text) }
 }
 
 function formatDetails(details) {
@@ -105,7 +100,7 @@ export function convertArchiveRecipe(archiveRecipe) {
 
   const recipeText = validateRecipeText({
     ...completeImportedRecipe({
-      title: collapseSpaces(recipe.title),
+      title: collapseWhitespace(recipe.title),
       servings: servings ?? ASSUMED_SERVINGS,
       parts: [{ name: '', leadTimeMinutes: 0, ingredients, steps }],
     }),
@@ -123,7 +118,7 @@ export function convertArchiveRecipe(archiveRecipe) {
     rating: convertRating(recipe.rating),
     isFavorite: recipe.isFavorite,
     tagEdits: addTags(EMPTY_TAG_EDITS, recipe.tags.join('\n')),
-    collectionNames: recipe.categories.filter(Boolean).map(collapseSpaces),
+    collectionNames: recipe.categories.filter(Boolean).map(collapseWhitespace),
     imageUrl: WEB_ADDRESS.test(recipe.imageUrl) ? recipe.imageUrl : null,
   }
 }

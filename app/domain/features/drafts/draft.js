@@ -7,7 +7,7 @@ import { splitLines } from './splitLines'
 /** @import { RecipeForm } from './recipeForm' */
 
 /**
- * A recipe on its way to becoming a variant.
+ * An unsaved variant.
  * @typedef {object} Draft
  * @property {string} id Becomes the id of the variant, so a draft can be saved only once.
  * @property {'editor' | 'check' | 'import' | 'assistant'} origin

@@ -19,7 +19,7 @@ export function selectDraftRules({ origin, shapedBy }, { rules, rulesInForce }) 
 }
 
 /**
- * Runs every check that stands between `draft` and a save. Returns null while its form is invalid.
+ * Runs every check that precedes the save of `draft`. Returns null while its form is invalid.
  * `isBlockedByRule` means that the assistant wrote a line that breaks one of `rules`; no confirmation overrides that.
  * @param {Draft} draft
  */

@@ -12,7 +12,8 @@ import { isDrinkRecipe } from './isDrinkRecipe'
 const LINE_PIECE = new RegExp(`[^]{1,${MAX_LINE_LENGTH}}(?=\\s|$)|[^]{1,${MAX_LINE_LENGTH}}`, 'g')
 
 /** "4", "Serves 4" and "4 servings" say no more than `servings` does. */
-const PLAIN_YIELD = /^(?:(?:serves|servings|portions) ?:? ?)?\d+(?: (?:servings?|portions?|people))?$/i
+export const PLAIN_YIELD =
+  /^(?:(?:serves|servings|portions) ?:? ?)?\d+(?: (?:servings?|serving\(s\)|portions?|people))?$/i
 
 function splitLongLine(line) {
   return line.length > MAX_LINE_LENGTH ? line.match(LINE_PIECE).map(piece => piece.trim()) : line

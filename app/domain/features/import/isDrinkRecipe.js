@@ -29,7 +29,7 @@ function hasDrinkTitle(title) {
   return findPhrases(nameIndex, tokens).some(match => match.value && match.endIndex === tokens.length)
 }
 
-/** Whether a RecipeText is named as a drink, or is made at a bar and not at a stove. */
+/** Whether a RecipeText has a drink's title, or steps with BAR_PHRASES and no KITCHEN_WORDS. */
 export function isDrinkRecipe({ title, parts }) {
   if (hasDrinkTitle(title)) return true
   const tokens = tokenizeText(parts.flatMap(part => part.steps).join('\n'))

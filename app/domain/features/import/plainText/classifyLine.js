@@ -15,7 +15,7 @@ import { removePromotions } from './signOffs'
 /**
  * What a line's words say, whatever their letter case, bullet or number.
  * - `measured`: a food with its amount. `food`: a short line that names one. `amount`: an amount alone.
- * - `instruction`: gives an order. `action`: describes a step without giving one.
+ * - `instruction`: has an imperative verb. `action`: describes a step without one.
  * - `prose`: any other sentence. `fragment`: any other short line.
  * @typedef {'measured' | 'food' | 'amount' | 'instruction' | 'action' | 'prose' | 'fragment'} ContentType
  */

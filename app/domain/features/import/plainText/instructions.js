@@ -28,7 +28,7 @@ export function isCookingVerb(tokens, foodMatches, index) {
   return food.endIndex - food.startIndex === 1 && hasObject
 }
 
-/** Whether any sentence gives an order: "Stir well", "Then gently fold", "In a large bowl, whisk". */
+/** Whether any sentence is imperative: "Stir well", "Then gently fold", "In a large bowl, whisk". */
 export function hasInstruction(tokens, foodMatches) {
   let position = 'start'
   return tokens.some(({ normalized }, index) => {
@@ -46,7 +46,7 @@ export function hasTimeOrTemperature(text) {
   return TIME_OR_TEMPERATURE.test(text)
 }
 
-/** Whether a line that gives no order still describes a step: "Noodles back in", "I fry it", "Low for 8 hrs". */
+/** Whether a line with no imperative still describes a step: "Noodles back in", "I fry it", "Low for 8 hrs". */
 export function describesAction(text, tokens, foodMatches) {
   if (hasTimeOrTemperature(text)) return true
   const remarkIndex = tokens.findIndex((token, index) => index > 0 && REMARK_OPENERS.has(token.normalized))
