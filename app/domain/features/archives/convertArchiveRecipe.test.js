@@ -119,7 +119,7 @@ test.each([
   const photos = [{ filename: 'large.jpg', data: original }]
   const recipe = await convertFile(createPaprikaRecipe({ photos, photo_large: 'large.jpg', photo_data: thumbnail }))
 
-  expect(recipe).toMatchObject({ photos: [PHOTO_BYTES], unreadablePhotoCount: 0 })
+  expect(recipe).toMatchObject({ photos: [{ bytes: PHOTO_BYTES }], unreadablePhotoCount: 0 })
 })
 
 test.each([
