@@ -10,10 +10,12 @@ export class BackupStore {
   /** Runs the writing of a file. */
   runner = new TaskRunner()
 
-  constructor({ database, services, clockStore, ruleStore }) {
+  constructor({ database, services, clockStore, deletionStore, photoStore, ruleStore }) {
     this.database = database
     this.services = services
     this.clockStore = clockStore
+    this.deletionStore = deletionStore
+    this.photoStore = photoStore
     this.ruleStore = ruleStore
   }
 

@@ -115,7 +115,7 @@ function createStores(services, database) {
   const shoppingStore = new ShoppingStore({ database, services, clockStore, ruleStore, settingsStore })
   const pantryStore = new PantryStore({ database, recipeStore, ruleStore, shoppingStore })
 
-  const backupStore = new BackupStore({ database, services, clockStore, ruleStore })
+  const backupStore = new BackupStore({ database, services, clockStore, deletionStore, photoStore, ruleStore })
 
   return {
     apiClient,

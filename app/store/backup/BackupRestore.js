@@ -15,10 +15,11 @@ export class BackupRestore {
   result = null
 
   /** `contents` is the result of verifyBackup. */
-  constructor({ database, services, ruleStore }, reader, contents) {
+  constructor({ database, services, deletionStore, ruleStore }, reader, contents) {
     makeAutoObservable(this, { result: observableRef })
     this.database = database
     this.services = services
+    this.deletionStore = deletionStore
     this.ruleStore = ruleStore
     this.reader = reader
     this.contents = contents
@@ -69,6 +70,8 @@ export class BackupRestore {
     const { recipeIds } = this.contents
     await this.runner.runTask(async task => {
       task.startCounting(recipeIds.size)
+      // A recipe that awaits its purge would count as stored, and then be purged.
+      await this.deletionStore.purgeDeletedRecipes()
       const result = await mergeBackup(this, { reader: this.reader, recipeIds, confirmedRules, task })
       runInAction(() => (this.result = result))
     })

@@ -5,21 +5,19 @@ import { createSharedRecord } from '../../domain/features/backup/sharedRecipes'
 import { splitIntoBatches } from '../../lib/collections'
 import { UserFacingError } from '../../lib/errors'
 import { decodeBase64 } from '../../lib/files/bytes'
-import { UnreadableImageError } from '../../lib/UnreadableImageError'
 
-/** Re-encodes the photo, since one from an archive may carry the location of the cook's kitchen. Null if unreadable. */
-async function readPhotoWithoutMetadata(photoFiles, photoId) {
-  const uri = await photoFiles.findPhotoUri(photoId)
-  try {
-    return uri && decodeBase64((await photoFiles.createDataUri(uri)).split(',')[1])
-  } catch (error) {
-    if (error instanceof UnreadableImageError) return null
-    throw error
-  }
+/** Re-encodes the photo, since one from an archive may have GPS metadata. Null if it is missing or unreadable. */
+async function readPhotoWithoutMetadata(photoStore, photoId) {
+  const dataUri = await photoStore.createDataUri(photoId)
+  return dataUri && decodeBase64(dataUri.split(',')[1])
 }
 
 /** Like writeBackup, for the file that gives `recipeIds` to another cook. */
-export async function writeSharedRecipes({ database, services, ruleStore }, { writer, task }, { recipeIds, ...share }) {
+export async function writeSharedRecipes(
+  { database, photoStore, ruleStore },
+  { writer, task },
+  { recipeIds, ...share },
+) {
   const recipes = await listRecipeRows(database, [...new Set(recipeIds)])
   if (recipes.length === 0) throw new UserFacingError('There are no recipes to share.')
   task.startCounting(recipes.reduce((count, recipe) => count + recipe.photoIds.length, recipes.length))
@@ -32,6 +30,6 @@ export async function writeSharedRecipes({ database, services, ruleStore }, { wr
     writer.writePage('recipes', records)
     await task.completeItems(page.length)
   }
-  await writer.writePhotos(photoId => readPhotoWithoutMetadata(services.photoFiles, photoId), task)
+  await writer.writePhotos(photoId => readPhotoWithoutMetadata(photoStore, photoId), task)
   writer.writeManifest({ share })
 }
