@@ -62,9 +62,6 @@ async function chooseFebruaryDay(page, dayOfMonth) {
   await pressButton(page, 'Done')
 }
 
-// A US phone that is set to the 24-hour clock.
-test.use({ locale: 'en-US-u-hc-h23' })
-
 test.beforeEach(async ({ page }) => {
   await page.clock.install({ time: MONDAY_NOON })
   // Headless Chromium has no screen, so the locks are counted instead.

@@ -210,7 +210,7 @@ test.describe('a dinner of two oven dishes', () => {
 
     await pressButton(page, 'Timeline')
     await expect(reason).toBeVisible()
-    await expect(page.getByRole('listitem').last()).toContainText('6:08 PM Roast chicken')
+    await expect(page.getByRole('listitem').last()).toContainText('18:08 Roast chicken')
 
     await getRadio(page, '2 ovens').click()
     await expect(reason).toBeHidden()
@@ -234,7 +234,7 @@ test.describe('a dinner of two oven dishes', () => {
     await page.reload()
     await pressButton(page, /^Cooking /)
 
-    await expect(getButton(page, /^Serve Friday 7:15 PM/)).toContainText('Running 15 min late')
+    await expect(getButton(page, /^Serve Friday 19:15/)).toContainText('Running 15 min late')
   })
 
   test('walks the merged steps, and then offers a review of each dish', async ({ page }) => {

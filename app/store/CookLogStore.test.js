@@ -54,7 +54,7 @@ test('a deleted recipe leaves the recent dinners at once', async () => {
   const recipe = await saveRecipe(stores)
   await cookRecipe(recipe, '2027-02-01')
 
-  await stores.deletionStore.deleteRecipe(recipe.id)
+  await stores.deletionStore.deleteRecipes([recipe.id])
 
   expect(stores.cookLogStore.recentDinners).toEqual([])
   expect((await relaunchStores(stores)).cookLogStore.recentDinners).toEqual([])

@@ -4,9 +4,11 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 
 import { createStyles } from '../../style/createStyles'
 import { radii, spacing } from '../../style/tokens'
+import { useBreakpoints } from '../../style/useBreakpoints'
 import Button from '../core/Button'
 import IconButton from '../core/IconButton'
 import Screen from '../core/Screen'
+import TimerBar from '../timers/TimerBar'
 import CustomTimerButton from './CustomTimerButton'
 import KeepAwake from './KeepAwake'
 import ReadAloudButton from './ReadAloudButton'
@@ -27,6 +29,7 @@ export default function CookFrame({
   children,
 }) {
   const styles = useStyles()
+  const { isWide } = useBreakpoints()
   const isFocused = useIsFocused()
   const forwardProps =
     stepIndex + 1 < stepCount
@@ -46,6 +49,8 @@ export default function CookFrame({
 
   const footer = (
     <View style={styles.footer}>
+      {/* A phone in landscape has no height for a separate row of timers. */}
+      {isWide && <TimerBar style={styles.timerBar} />}
       {stepCount > 1 && (
         <IconButton
           icon='chevron-left'
@@ -64,7 +69,7 @@ export default function CookFrame({
   )
 
   return (
-    <Screen isModal title={title} actions={actions} footer={footer}>
+    <Screen isModal title={title} actions={actions} timerBar={isWide ? null : undefined} footer={footer}>
       {isFocused && <KeepAwake />}
       {stepCount > 0 && (
         <View style={styles.progressTrack}>
@@ -84,7 +89,8 @@ const useStyles = createStyles(({ colors }) => ({
   progressTrack: { backgroundColor: colors.divider },
   progress: { height: spacing.xs, backgroundColor: colors.accent },
   body: { flex: 1 },
-  footer: { flexDirection: 'row', gap: spacing.sm, marginVertical: -spacing.xs },
+  timerBar: { flex: 3, paddingHorizontal: 0, paddingVertical: 0 },
+  footer: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, marginVertical: -spacing.xs },
   tool: { borderRadius: radii.button, backgroundColor: colors.surface },
   forwardButton: { flex: 1 },
 }))

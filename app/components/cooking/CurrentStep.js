@@ -1,9 +1,9 @@
-import { ScrollView, View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 
 import { getStepKey } from '../../domain/features/cooking/listCookSteps'
 import { selectLineViolations } from '../../domain/features/cooking/selectLineViolations'
 import { createStyles } from '../../style/createStyles'
-import { radii, spacing } from '../../style/tokens'
+import { breakpoints, radii, spacing } from '../../style/tokens'
 import { useBreakpoints } from '../../style/useBreakpoints'
 import Span from '../core/Span'
 import Text from '../core/Text'
@@ -22,12 +22,13 @@ const MAX_SINGLE_COLUMN_COUNT = 3
 export default function CurrentStep({ dish, step, stepView, violations, checklist, header, onTimerStart, children }) {
   const styles = useStyles()
   const { isWide } = useBreakpoints()
+  const isTablet = useWindowDimensions().height >= breakpoints.wide && isWide
   const { spans, ingredients, timers } = stepView
   const locations = [{ ...step, field: 'steps' }, ...ingredients.map(({ location }) => location)]
-  const isCompact = !isWide && ingredients.length > MAX_SINGLE_COLUMN_COUNT
+  const isCompact = !isTablet && ingredients.length > MAX_SINGLE_COLUMN_COUNT
   const textLength = spans.reduce((length, span) => length + span.text.length, 0)
-  const isLong = textLength > MAX_SHORT_STEP_LENGTH || ingredients.length > MAX_SINGLE_COLUMN_COUNT
-  const textVariant = isLong ? 'longStep' : 'step'
+  const isLong = !isTablet && textLength > MAX_SHORT_STEP_LENGTH
+  const textVariant = isLong || isCompact ? 'longStep' : 'step'
 
   return (
     <View style={[styles.panes, isWide && styles.widePanes]}>

@@ -11,6 +11,8 @@ import Notice from '../core/Notice'
 import Span from '../core/Span'
 import Text from '../core/Text'
 
+const MAX_SHOWN_WAIT_MINUTES = 12 * 60
+
 /** Names the dish of a timeline entry, and says when it is due. */
 function MealStepHeader({ timeline: { entries, ovenCount }, entryIndex }) {
   const { now } = useStores().clockStore
@@ -27,7 +29,7 @@ function MealStepHeader({ timeline: { entries, ovenCount }, entryIndex }) {
         </Text>
         <Text>
           <Span isBold>{formatTime(entry.startsAt)}</Span>
-          {waitMinutes > 1 && `, in ${formatDuration(waitMinutes)}`}
+          {waitMinutes > 1 && waitMinutes <= MAX_SHOWN_WAIT_MINUTES && `, in ${formatDuration(waitMinutes)}`}
         </Text>
         <Text variant='caption' color='textMuted'>
           {[progressText, describeEntry(entry, ovenCount)].filter(Boolean).join(' · ')}

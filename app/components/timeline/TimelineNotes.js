@@ -5,7 +5,7 @@ import Chip from '../core/Chip'
 import ChipRow from '../core/ChipRow'
 import Notice from '../core/Notice'
 
-const ICONS = { move: 'swap-vertical', oven: 'stove', makeAhead: 'fridge-outline' }
+const ICONS = { thaw: 'snowflake', move: 'swap-vertical', oven: 'stove', makeAhead: 'fridge-outline' }
 
 /** What the timeline moved and why, and the dishes that can be made ahead and so left out of it. */
 export default function TimelineNotes({ menu, timeline, madeAheadIds = [], onChangeMadeAhead }) {

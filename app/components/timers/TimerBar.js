@@ -17,7 +17,7 @@ import TimersSheet from './TimersSheet'
 import TimerStrip from './TimerStrip'
 
 /** Every timer, in at most two rows: the first one that has ended, and then all the others. */
-function TimerBar() {
+function TimerBar({ style }) {
   const targetSize = use(TargetSizeContext) ?? sizes.control
   const { timerStore } = useStores()
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined
@@ -38,7 +38,7 @@ function TimerBar() {
   const rowProps = { targetSize, onPress: showTimers.run }
 
   return (
-    <View role='group' aria-label='Timers' style={[styles.bar, isAboveTabBar && styles.barAboveTabBar]}>
+    <View role='group' aria-label='Timers' style={[styles.bar, isAboveTabBar && styles.barAboveTabBar, style]}>
       {timerStore.areNotificationsOff && (
         <Notice icon='bell-off-outline'>Notifications are off: timers show on screen only.</Notice>
       )}

@@ -57,3 +57,11 @@ test('looking through another part leaves the saved step', async () => {
   expect(screen.getByText('Step 3 of 3 · Noodles')).toBeOnTheScreen()
   expect(stores.cookingStore.getSession(recipe.id).stepIndex).toBe(0)
 })
+
+test("start times follow the phone's 12-hour setting", async () => {
+  stores.services.locale.is24HourClock = () => false
+
+  await openSchedule()
+
+  expect(await screen.findByText(/day 5:00 PM$/)).toBeOnTheScreen()
+})

@@ -53,6 +53,8 @@ export const STORAGE_VERBS = createWordSet('defrost freeze re thaw')
 
 export const ADVICE_WORDS = createWordSet('leftovers keeps month months reheat store stored')
 
+export const THAWING_VERBS = createWordSet('defrost thaw')
+
 export const SERVING_OPENERS = createWordSet('enjoy garnish serve')
 
 export const CONCURRENCY_WORDS = createWordSet('meantime meanwhile while whilst')

@@ -1,12 +1,13 @@
 import { hasLemma } from '../../text/tokenQueries'
 import { listCookSteps } from '../cooking/listCookSteps'
-import { CONCURRENCY_WORDS } from './activityWords'
+import { CONCURRENCY_WORDS, THAWING_VERBS } from './activityWords'
 import { getHolding } from './getHolding'
 import { isPreheatOnly, preheatsOven } from './ovenUse'
 import { readPhases, skipLabel } from './readPhases'
 
 // "In the meantime" is the longest opening.
 const OPENING_TOKEN_COUNT = 3
+const OPENING_STEP_COUNT = 2
 
 const analysesByRecipe = new WeakMap()
 
@@ -21,6 +22,7 @@ function createAnalysis(recipe) {
       cookStep,
       phases,
       isConcurrent: !usesOven && hasLemma(skipLabel(step.tokens).slice(0, OPENING_TOKEN_COUNT), CONCURRENCY_WORDS),
+      hasUncountedThaw: hasLemma(step.tokens, THAWING_VERBS) && !phases.some(phase => phase.type === 'rest'),
       preheatsOven: preheatsOven(step),
       preheatCelsius: isPreheatOnly(step) ? step.ovenTempC : null,
     }
@@ -30,6 +32,8 @@ function createAnalysis(recipe) {
   return {
     steps: steps.filter(step => !isPreheatStep(step)),
     preheatSteps: steps.filter(isPreheatStep),
+    // In later steps, thawing is advice on leftovers.
+    needsThawing: steps.slice(0, OPENING_STEP_COUNT).some(step => step.hasUncountedThaw),
     holding: getHolding(recipe, phases),
   }
 }

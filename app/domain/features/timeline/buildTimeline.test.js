@@ -39,7 +39,16 @@ test('the notes say what moved, why, and what can be made ahead', () => {
 })
 
 test('dishes within 15°C share the oven', () => {
-  expect(listNotes(createTimeline([POTATOES, createCake(205)]))[0]).toBe('Potatoes and Cake share the oven at 220°C.')
+  expect(listNotes(createTimeline([POTATOES, createCake(205)]))[0]).toBe(
+    'Potatoes and Cake share the oven at 220°C. Their temperatures differ a little, so check that each is done.',
+  )
+})
+
+test('thawing that depends on what was bought is noted and not counted', () => {
+  const timeline = createTimeline([createDish('Turkey', ['If frozen, thaw for 72 hours.'])])
+
+  expect(timeline.startsAt).toBe(SERVE_AT)
+  expect(listNotes(timeline)).toEqual(["Thaw anything frozen for Turkey first. That time isn't counted here."])
 })
 
 test('a second oven lets both dishes end at the serve time', () => {

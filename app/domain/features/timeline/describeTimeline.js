@@ -46,9 +46,10 @@ function joinTitles(dishes) {
   return [titles.slice(0, -1).join(', '), titles.at(-1)].filter(Boolean).join(' and ')
 }
 
-function describeSharedOven({ dishes, setting }) {
+function describeSharedOven({ dishes, setting, isCompromise }) {
   const settingText = setting.type === 'stated' ? ` at ${formatOvenSetting(setting, dishes[0].units)}` : ''
-  return `${joinTitles(dishes)} share the oven${settingText}.`
+  const advice = isCompromise ? ' Their temperatures differ a little, so check that each is done.' : ''
+  return `${joinTitles(dishes)} share the oven${settingText}.${advice}`
 }
 
 export function canMakeAhead(dish) {
@@ -58,7 +59,7 @@ export function canMakeAhead(dish) {
 /**
  * Says what was moved and why, what shares an oven, and what can be made the day before.
  * @param {Timeline} timeline
- * @returns {{ type: 'move' | 'oven' | 'makeAhead', text: string }[]}
+ * @returns {{ type: 'thaw' | 'move' | 'oven' | 'makeAhead', text: string }[]}
  */
 export function listTimelineNotes({ dishes, moves, sharedOvens }) {
   const reportedMoves = moves.filter(
@@ -67,7 +68,10 @@ export function listTimelineNotes({ dishes, moves, sharedOvens }) {
   )
   const aheadDishes = dishes.length > 1 ? dishes.filter(canMakeAhead) : []
   const aheadNote = { type: 'makeAhead', text: `${joinTitles(aheadDishes)} can be made the day before.` }
+  const describeThaw = dish =>
+    `Thaw anything frozen for ${dish.parsedRecipe.title} first. That time isn't counted here.`
   return [
+    ...dishes.filter(dish => analyzeDish(dish).needsThawing).map(dish => ({ type: 'thaw', text: describeThaw(dish) })),
     ...reportedMoves.map(move => ({ type: 'move', text: describeMove(move) })),
     ...sharedOvens.map(share => ({ type: 'oven', text: describeSharedOven(share) })),
     ...(aheadDishes.length > 0 ? [aheadNote] : []),

@@ -52,7 +52,8 @@ export function planOven(ovenReservations, cookReservations) {
     if (!isSuitable) setting = ovenSetting
 
     const occupants = [...earlierReservations.filter(({ end }) => end > start), reservation]
-    shares.push({ dishes: [...new Set(occupants.map(occupant => occupant.chain.dish))], setting })
+    const isCompromise = occupants.some(occupant => occupant.ovenSetting.celsius !== setting.celsius)
+    shares.push({ dishes: [...new Set(occupants.map(occupant => occupant.chain.dish))], setting, isCompromise })
   })
 
   const isSubset = (share, other) => share.dishes.every(dish => other.dishes.includes(dish))

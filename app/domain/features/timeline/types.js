@@ -81,7 +81,7 @@
  * @property {{ dish: TimelineDish, partIndex: number, name: string, leadTimeMinutes: number, startsAt: number,
  *   stepIndex?: number }[]} partStarts In order of start.
  * @property {Move[]} moves
- * @property {{ dishes: TimelineDish[], setting: OvenSetting }[]} sharedOvens
+ * @property {{ dishes: TimelineDish[], setting: OvenSetting, isCompromise: boolean }[]} sharedOvens
  */
 
 export {}
