@@ -83,6 +83,7 @@ describe('a backup restored into an empty app', () => {
     await chatStore.askChat.sendMessage({ text: 'Pancakes', isTyped: true })
     await cookingStore.openSession(recipe)
     await cookingStore.finishSession(recipe.id)
+    await stores.menuStore.saveEstimate({ key: `${recipe.variant.id}.0`, dish: { recipeId: recipe.id } }, 25)
     await mealStore.addDish({ date: clockStore.today, kind: 'dinner' }, { recipeId: recipe.id })
     await mealStore.updateMeal({ date: clockStore.today, kind: 'lunch' }, { serveTime: '12:30', note: 'Out' })
     await shoppingStore.addRecipe(recipe.id, 6)

@@ -24,7 +24,7 @@ export default function DayRow({ day, today, actions, assistant, onLayout }) {
           ),
         )}
         {dishStarts.map(({ meal, dish }) => (
-          <DishStartRow key={dish.id} meal={meal} dish={dish} onPress={() => actions.openSchedule(meal, dish)} />
+          <DishStartRow key={dish.id} meal={meal} dish={dish} onPress={() => actions.openSchedule(meal)} />
         ))}
       </View>
       <DayMenuButton day={day} actions={actions} assistant={assistant} />

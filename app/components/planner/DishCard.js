@@ -51,7 +51,7 @@ function DishCard({ meal, dish, actions, assistant }) {
       dish.recipe.leadTimeMinutes > 0 && {
         icon: 'calendar-clock-outline',
         title: 'Build schedule',
-        value: () => actions.openSchedule(meal, dish),
+        value: () => actions.openSchedule(meal),
       },
     { icon: 'close', title: 'Remove', value: () => actions.removeDish(dish) },
   ]
