@@ -13,7 +13,7 @@ export async function createOpenApiDocument() {
   const app = await NestFactory.create(AppModule.register({}), { preview: true, logger: false, abortOnError: false })
   const baseDocument = new DocumentBuilder()
     .setTitle('Saltbox API')
-    .setVersion('1.0.0')
+    .setVersion('1.1.0')
     .addSecurity('session', { type: 'http', scheme: 'bearer' })
     .addSecurity('billingWebhookSecret', { type: 'http', scheme: 'bearer' })
     .addSecurityRequirements('session')
