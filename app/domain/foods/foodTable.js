@@ -84,7 +84,7 @@ export function getInheritedValue(valuesByFoodId, food) {
 }
 
 export function getFoodAisle(food) {
-  return AISLES_BY_FOOD_ID.get(food.id) ?? AISLES_BY_FAMILY.get(food.family)
+  return getInheritedValue(AISLES_BY_FOOD_ID, food) ?? AISLES_BY_FAMILY.get(food.family)
 }
 
 export function getFoodTag(food) {

@@ -1,17 +1,12 @@
-import {
-  GENERAL_NAMES_BY_FOOD_ID,
-  IMPLIED_WORDS_BY_FOOD_ID,
-  PRODUCT_FAMILIES_BY_WORD,
-  SYNONYMOUS_FOOD_IDS,
-} from '../../foods/data/products'
+import { IMPLIED_WORDS_BY_FAMILY, IMPLIED_WORDS_BY_FOOD_ID, PRODUCT_FAMILIES_BY_WORD } from '../../foods/data/products'
 import { PARTS_BY_FOOD_ID } from '../../foods/data/retailUnits'
-import { findFoods } from '../../foods/findFoods'
-import { getFood, getFoodLineage, hasTrait } from '../../foods/foodTable'
+import { getFood, getInheritedValue, hasTrait } from '../../foods/foodTable'
 import { FRUIT_PARTS } from '../../parsing/amounts/phraseWords'
 import { capitalizeText } from '../../text/strings'
 import { tokenizeText } from '../../text/tokenizeText'
 import { isAttached, isCapitalized } from '../../text/tokenQueries'
 import { getProductName } from './getProductName'
+import { getProductKey, listKeyTerms } from './productKey'
 import * as words from './shoppingWords'
 
 /**
@@ -20,7 +15,7 @@ import * as words from './shoppingWords'
  * @property {string} key Equal for two lines only if one purchase serves both.
  * @property {string} name The author's words, without preparation.
  * @property {import('../../foods/findFoods').Food | null} food
- * @property {string[]} terms The lemmas that make up `key`.
+ * @property {string[]} terms The lemmas from which `key` is derived.
  * @property {string | null} part What the line uses of it, if not all: "juice", "yolk".
  * @property {number} [partSize] The milliliters or grams of `part` that one item gives.
  */
@@ -36,8 +31,9 @@ function isCannedLine({ tokens, note, noteStart }) {
 function isFreshHerb(food, ingredient, terms) {
   if (food?.family !== 'herb' || food.id === 'bay leaf') return false
   if (terms.some(term => words.DRIED_HERB_CUES.has(term))) return false
+  const isFreshCue = lemma => words.FRESH_HERB_CUES.has(lemma) && !food.id.endsWith(lemma)
   // What follows "or" is an alternative: "1 tsp thyme, or 1 tbsp fresh".
-  const cue = ingredient.tokens.find(({ lemma }) => lemma === 'or' || words.FRESH_HERB_CUES.has(lemma))
+  const cue = ingredient.tokens.find(({ lemma }) => lemma === 'or' || isFreshCue(lemma))
   return (cue !== undefined && cue.lemma !== 'or') || hasTrait(food, 'usuallyFresh')
 }
 
@@ -46,14 +42,18 @@ function createFillerTest(food, { quantity, unit }, isCanned) {
   const family = food?.family
   // A can of diced tomatoes is not a can of whole ones.
   if (isCanned) return term => words.STOP_WORDS.has(term)
+  const impliedWords = food
+    ? [IMPLIED_WORDS_BY_FAMILY.get(family), getInheritedValue(IMPLIED_WORDS_BY_FOOD_ID, food)].flat()
+    : []
+  const isCounted = quantity !== null && unit === null
   return term => {
-    if (words.STOP_WORDS.has(term) || IMPLIED_WORDS_BY_FOOD_ID.get(food?.id)?.includes(term)) return true
+    if (words.STOP_WORDS.has(term) || impliedWords.includes(term)) return true
     if (words.PREPARATION_WORDS.has(term)) return !PRODUCT_FAMILIES_BY_WORD.get(term)?.has(family)
     if (words.PRODUCE_DESCRIPTORS.has(term)) return hasTrait(food, 'soldUngraded')
     if (family === 'herb') return words.HERB_PARTS.has(term) && !food.id.endsWith('leaf')
-    // "1 lemon zest and juice" counts lemons, and "lime wedges" are bought as limes.
-    if (family === 'fruit') return quantity === null ? term === 'wedges' : unit === null && FRUIT_PARTS.has(term)
-    return false
+    if (words.CUT_NOUNS.has(term)) return !isCounted && hasTrait(food, 'soldUngraded')
+    // "1 lemon zest and juice" counts lemons.
+    return family === 'fruit' && isCounted && FRUIT_PARTS.has(term)
   }
 }
 
@@ -73,41 +73,6 @@ function removeFillers(text, tokens, isFiller) {
     .map(group => text.slice(group[0].start, group.at(-1).end))
     .join(' ')
     .replace(EDGE_SYMBOLS, '')
-}
-
-function listFoodTerms({ id }) {
-  return (GENERAL_NAMES_BY_FOOD_ID.get(id) ?? id).split(' ')
-}
-
-function listMatchTerms(tokens, { food, startIndex, endIndex }) {
-  if (SYNONYMOUS_FOOD_IDS.has(food.id)) return listFoodTerms(food)
-  const terms = listTokenTerms(tokens.slice(startIndex, endIndex))
-  // "Cheddar cheese" is cheddar.
-  const isClassified = getFoodLineage(food).some(ancestor => terms.join(' ') === `${food.id} ${ancestor.id}`)
-  return isClassified ? food.id.split(' ') : terms
-}
-
-function listTokenTerms(tokens) {
-  return tokens.filter(token => token.type !== 'symbol').map(({ lemma }) => words.WORD_SYNONYMS.get(lemma) ?? lemma)
-}
-
-function listTerms(tokens, matches) {
-  const terms = matches.flatMap((match, index) => [
-    ...listTokenTerms(tokens.slice(matches[index - 1]?.endIndex ?? 0, match.startIndex)),
-    ...listMatchTerms(tokens, match),
-  ])
-  return [...terms, ...listTokenTerms(tokens.slice(matches.at(-1)?.endIndex ?? 0))]
-}
-
-/** "Cream or milk" and "chicken or vegetable stock" have the terms of their first choice. */
-function listKeyTerms(tokens, food) {
-  const matches = findFoods(tokens)
-  const [firstMatch] = matches
-  if (food && tokens[firstMatch?.endIndex]?.normalized === 'or') {
-    return [...listTokenTerms(tokens.slice(0, firstMatch.startIndex)), ...listFoodTerms(food)]
-  }
-  // Only the whole line tells "2 peppers" from "1 tsp pepper".
-  return listTerms(tokens, matches.length === 1 && food ? [{ ...firstMatch, food }] : matches)
 }
 
 function formatName(prefix, text, tokens) {
@@ -158,7 +123,7 @@ export function describeProduct(ingredient) {
   const isFresh = !isCanned && isFreshHerb(food, ingredient, terms)
   if (isFresh) terms.unshift('fresh')
   if (isCanned && hasTrait(food, 'soldFreshOrCanned')) terms.unshift('canned')
-  const key = [...new Set(terms)].join(' ') || shortName
+  const key = getProductKey(terms, food) || shortName
   return {
     key,
     name: formatName(isFresh ? 'fresh ' : '', shortName, tokens),

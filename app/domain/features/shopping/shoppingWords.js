@@ -4,18 +4,23 @@ import { createWordSet } from '../../text/wordLists'
 
 /** Say what the cook does to a food. */
 export const PREPARATION_WORDS = createWordSet(`
-  beaten bruised chilled chopped cleaned coarsely cold cored cracked crumbled cubed deseeded deveined diced divided
-  drained finely firmly freshly grated halved heaped heaping juiced julienned level lightly loosely lukewarm mashed
-  melted minced packed peeled quartered rinsed room roughly scrubbed shaved shredded sifted sliced smashed snipped
-  softened squeezed stemmed temp temperature thickly thinly tightly torn trimmed warm warmed washed whisked zested
+  beaten bruised chilled chopped cleaned coarsely cold cooled cored cracked crumbled cubed defrosted deseeded deveined
+  diced divided drained finely firmly freshly grated halved heaped heaping hulled juiced julienned level lightly
+  loosely lukewarm mashed melted minced packed peeled quartered rinsed room roughly scalded scrubbed shaved shredded
+  sifted sliced smashed snipped softened squeezed stemmed temp temperature thawed thickly thinly tightly torn trimmed
+  warm warmed washed whisked zested
 `)
 
 export const STOP_WORDS = createWordSet(`
-  additional desired favorite favourite garnish good lots more optional preferred pure quality ripe some very your
+  additional as desired favorite favourite garnish good lots more needed optional overripe preferred pure quality ripe
+  some taste very your
 `)
 
 /** Make no difference to what is bought for a food that is sold ungraded. "Large shrimp" stay large. */
 export const PRODUCE_DESCRIPTORS = createWordSet('big fresh large lg lrg md med medium size sized sm small whole')
+
+/** What the cook cuts a fruit or vegetable into. */
+export const CUT_NOUNS = createWordSet('chunks cubes florets pieces slices wedges')
 
 export const CAN_WORDS = createWordSet('can canned jar jarred tin tinned')
 
@@ -32,7 +37,7 @@ export const CONNECTORS = createWordSet('& a an and in of or the to with')
 
 /** Lemmas that show an herb to be fresh. */
 export const FRESH_HERB_CUES = createWordSet(
-  'bunch chopped cup fresh freshly garnish handful minced sliced snipped sprig stalk stem torn',
+  'bunch chopped cup fresh freshly garnish handful leaf minced sliced snipped sprig stalk stem torn',
 )
 
 export const DRIED_HERB_CUES = createWordSet('dried dry flake frozen ground paste powder rubbed')
