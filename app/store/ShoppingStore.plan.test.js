@@ -36,13 +36,18 @@ async function advanceTo(date) {
   await jest.advanceTimersByTimeAsync(0)
 }
 
-test('the list and its shared text follow a change of servings and a cleared dinner', async () => {
-  const salmonDinner = await shopForDinner(THURSDAY, ['1 lb salmon'])
-
+test('the shared text follows a change of servings', async () => {
   await stores.mealStore.updateDish(dinner.dishes[0].id, { servings: 8 })
-  await stores.mealStore.removeMeal(salmonDinner.id)
 
   expect(shoppingStore.list.sharedText).toBe('Fruit and vegetables\n- Onions: 4\n\nMeat and fish\n- Ground beef: 3 lb')
+})
+
+test('the items of a cleared dinner leave the list', async () => {
+  const salmonDinner = await shopForDinner(THURSDAY, ['1 lb salmon'])
+
+  await stores.mealStore.removeMeal(salmonDinner.id)
+
+  expect(getAmountsToBuy(stores)).toEqual({ 'Ground beef': '1 1/2 lb', Onions: '2' })
 })
 
 test('undoing the removal of a dinner lists it again', async () => {

@@ -1,11 +1,11 @@
 import { NUTRIENT_NAMES } from '../../foods/figures/figureTable'
-import { hasTrait } from '../../foods/foodTable'
+import { hasTrait, isKindOf } from '../../foods/foodTable'
 import { isPerServing } from '../../recipe/listMeasures'
 import { listIngredients } from '../../recipe/parts'
 import { splitIngredient } from '../../recipe/splitIngredient'
 import { hasLemma } from '../../text/tokenQueries'
 import { guessCalories } from './guessCalories'
-import { ACCOMPANIMENT_WORDS, FRYING_WORDS } from './nutritionWords'
+import { ACCOMPANIMENT_WORDS, DISCARDED_SALT_WORDS, FRYING_WORDS, REMARK_INTRODUCERS } from './nutritionWords'
 import { weighLine } from './weighLine'
 
 /**
@@ -19,11 +19,20 @@ const MAX_UNCOUNTED_SHARE = 0.25
 const MIN_DEEP_FRYING_GRAMS = 200
 const ABSORBED_FAT_SHARE = 0.1
 
-/** Whether a line is optional or served beside the dish. In "1 cup parsley, plus more to serve", the cup is neither. */
+/** Returns the tokens that say what a line's amount is for, which excludes "plus more to serve" and "per serving". */
+function getOwnTokens(tokens) {
+  const endIndex = tokens.findIndex(({ lemma }) => REMARK_INTRODUCERS.has(lemma))
+  return endIndex === -1 ? tokens : tokens.slice(0, endIndex)
+}
+
+/** Whether a line is optional or served beside the dish. */
 function isAccompaniment({ tokens, sectionWords = [] }) {
-  const extraIndex = tokens.findIndex(({ lemma }) => lemma === 'plus' || lemma === '+' || lemma === 'more')
-  const ownTokens = extraIndex === -1 ? tokens : tokens.slice(0, extraIndex)
-  return hasLemma(ownTokens, ACCOMPANIMENT_WORDS) || sectionWords.some(word => ACCOMPANIMENT_WORDS.has(word))
+  return hasLemma(getOwnTokens(tokens), ACCOMPANIMENT_WORDS) || sectionWords.some(word => ACCOMPANIMENT_WORDS.has(word))
+}
+
+function isDiscardedSalt({ food, tokens, sectionWords = [] }) {
+  if (!food || !isKindOf(food, 'salt')) return false
+  return hasLemma(getOwnTokens(tokens), DISCARDED_SALT_WORDS) || sectionWords.includes('brine')
 }
 
 function isDeepFryingFat(recipe, { food, tokens }, grams) {
@@ -53,7 +62,7 @@ export function analyzeNutrition(recipe) {
   let uncountedCalories = 0
   for (const ingredient of listIngredients(recipe)) {
     if (ingredient.isRecipeResult) continue
-    if (isAccompaniment(ingredient)) {
+    if (isAccompaniment(ingredient) || isDiscardedSalt(ingredient)) {
       uncountedLines.push(ingredient)
       continue
     }

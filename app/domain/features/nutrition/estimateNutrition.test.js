@@ -43,6 +43,8 @@ test.each([
 
 test.each([
   'salt, to taste',
+  '2 tbsp salt, for the pasta water',
+  '12 oz diet cola',
   '1 tsp sumac',
   '1 cup walnuts (optional)',
   'rice, to serve',
@@ -67,8 +69,14 @@ test('gives no figure for a recipe without ingredients', () => {
   expect(estimateNutrition(parseTestRecipe({}))).toBeNull()
 })
 
-test('an amount per person is not divided by the servings', () => {
-  const recipe = parseTestRecipe({ baseServings: 4, ingredients: ['100 g flour per person'] })
+test('an amount per serving is not divided by the servings', () => {
+  const recipe = parseTestRecipe({ baseServings: 4, ingredients: ['100 g flour per serving'] })
 
   expect(estimateNutrition(recipe).calories).toBe(364)
+})
+
+test('a low-sodium product counts half the sodium', () => {
+  const getSodium = line => estimateNutrition(parseTestRecipe({ ingredients: [line] })).sodium
+
+  expect(getSodium('4 cups low-sodium chicken broth')).toBe(getSodium('2 cups chicken broth'))
 })

@@ -10,6 +10,16 @@ export const SMALL_AMOUNT_WORDS = createWordSet(`
   brushing drizzling dusting few greasing little needed pinch sprinkling taste top topping
 `)
 
+/** What follows one of these does not describe the stated amount. */
+export const REMARK_INTRODUCERS = createWordSet('+ more per plus')
+
+/** Lemmas that show a line of salt to be poured away: "for the pasta water". */
+export const DISCARDED_SALT_WORDS = createWordSet('blanching boiling brine brining pasta soaking water')
+
+// Both match the words of a name, joined by spaces.
+export const REDUCED_SODIUM_CLAIM = /\b(?:less|low|lower|no|reduced) (?:salt|sodium)\b/
+export const SUGAR_FREE_CLAIM = /\b(?:diet|sugar free|zero sugar)\b/
+
 export const FRYING_WORDS = createWordSet('fry fryer frying')
 
 /** Lemmas that say that a weight of meat or shellfish includes no bone or shell. */

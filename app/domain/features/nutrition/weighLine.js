@@ -1,9 +1,13 @@
+import { NUTRIENT_NAMES } from '../../foods/figures/figureTable'
 import { getFoodFigures, getVolumeFigures } from '../../foods/figures/foodFigures'
 import { getFood, hasTrait, isKindOf } from '../../foods/foodTable'
 import { listMeasures } from '../../recipe/listMeasures'
 import { weighMeasure } from '../../recipe/weighMeasure'
 import { hasLemma } from '../../text/tokenQueries'
-import { BONELESS_WORDS } from './nutritionWords'
+import { BONELESS_WORDS, REDUCED_SODIUM_CLAIM, SUGAR_FREE_CLAIM } from './nutritionWords'
+
+// A model-estimated typical value.
+const REDUCED_SODIUM_SHARE = 0.5
 
 const FRUIT_PARTS_BY_WORD = new Map(Object.entries({ juice: 'juice', juiced: 'juice', zest: 'zest', zested: 'zest' }))
 
@@ -19,6 +23,17 @@ function selectEatenPart(ingredient) {
 function isImitationMeat({ food, phrases }) {
   if (!hasTrait(food, 'animal')) return false
   return phrases.some(phrase => phrase.food === food && phrase.excludedIds?.some(id => isKindOf(food, id)))
+}
+
+function hasClaim({ tokens, noteStart }, pattern) {
+  const nameTokens = tokens.filter(({ type, start }) => type === 'word' && start < (noteStart ?? Infinity))
+  return pattern.test(nameTokens.map(token => token.normalized).join(' '))
+}
+
+function applySodiumClaim(line, figures) {
+  if (!hasClaim(line, REDUCED_SODIUM_CLAIM)) return figures
+  const getShare = index => (NUTRIENT_NAMES[index] === 'sodium' ? REDUCED_SODIUM_SHARE : 1)
+  return { ...figures, nutrients: figures.nutrients.map((value, index) => value * getShare(index)) }
 }
 
 function isWeight({ unit, sizes }) {
@@ -41,7 +56,7 @@ function getRangeFactor({ quantity, quantityMax }) {
  * @returns {{ grams: number, figures: import('../../foods/figures/figureTable').FoodFigures } | null}
  */
 export function weighLine(line) {
-  if (isImitationMeat(line)) return null
+  if (isImitationMeat(line) || hasClaim(line, SUGAR_FREE_CLAIM)) return null
   const ingredient = selectEatenPart(line)
   const measures = listMeasures(ingredient)
   const statedWeight = measures.find(isWeight)
@@ -51,7 +66,7 @@ export function weighLine(line) {
     if (!figures) continue
     const hasRefuse = statedWeight && figures.refusePercent > 0 && !hasLemma(ingredient.tokens, BONELESS_WORDS)
     const edibleShare = hasRefuse ? 1 - figures.refusePercent / 100 : 1
-    return { grams: grams * edibleShare * getRangeFactor(ingredient), figures }
+    return { grams: grams * edibleShare * getRangeFactor(ingredient), figures: applySodiumClaim(line, figures) }
   }
   return null
 }

@@ -1,7 +1,7 @@
 import { skipDescriptors } from '../../parsing/amounts/readNounPhrase'
 import { readNumber } from '../../parsing/quantities/readNumber'
 import { tokenizeText } from '../../text/tokenizeText'
-import { getTerm, getTermsBefore, getTermsFrom, skipTerm, skipTerms } from '../../text/tokenQueries'
+import { getTerm, getTermsBefore, getTermsFrom, hasLemma, skipTerm, skipTerms } from '../../text/tokenQueries'
 import { createWordSet } from '../../text/wordLists'
 import { MAX_PAN_COUNT, PAN_SHAPES, SIDE_LIMITS_BY_UNIT } from './pans'
 
@@ -9,7 +9,12 @@ const PAN_NOUNS = createWordSet(`
   casserole dish dishes mold mould pan pans plate plates pyrex skillet springform tin tins tray
 `)
 /** Between a size and a pan, these show that the size is not the pan's: "2-inch balls on a tray". */
-const PREPOSITIONS = createWordSet('apart from inside into of on onto over the then thick up with')
+const SIZE_BOUNDARIES = createWordSet(`
+  apart balls chunks cubes from inside into of on onto over pieces slices strips the then thick to up with
+`)
+
+/** Onions are softened and nuts toasted in these before the dish goes into its own pan. */
+const PREPARATION_PAN_WORDS = createWordSet('frying sheet skillet')
 const INCH_TERMS = createWordSet(`in inch inches " ” ″ ' ’`)
 const CENTIMETER_TERMS = createWordSet('cm centimeter centimeters centimetre centimetres')
 const SIDE_SEPARATORS = createWordSet('x × by')
@@ -47,7 +52,7 @@ function readSize(tokens, startIndex) {
 function findPanTerms(tokens, startIndex, endIndex) {
   const termsBefore = getTermsBefore(tokens, startIndex).slice(0, MAX_PRECEDING_NOUN_DISTANCE)
   const termsAfter = getTermsFrom(tokens, skipTerm(tokens, endIndex, '.')).slice(0, MAX_NOUN_DISTANCE)
-  const boundaryIndex = termsAfter.findIndex(term => PAN_NOUNS.has(term) || PREPOSITIONS.has(term) || term === 'a')
+  const boundaryIndex = termsAfter.findIndex(term => PAN_NOUNS.has(term) || SIZE_BOUNDARIES.has(term) || term === 'a')
   if (PAN_NOUNS.has(termsAfter[boundaryIndex])) return [...termsBefore, ...termsAfter.slice(0, boundaryIndex + 1)]
   const isNote = termsBefore.includes('(') || termsBefore.includes('measuring')
   return isNote && termsBefore.some(term => PAN_NOUNS.has(term)) ? termsBefore : null
@@ -101,8 +106,7 @@ function findLinePan(tokens) {
 export function findPan({ parts, yieldText }) {
   const lines = [...parts.flatMap(part => part.steps), ...parts.flatMap(part => part.ingredients)]
   const tokenLists = [...lines.map(line => line.tokens), tokenizeText(yieldText ?? '')]
-  // Onions are often softened in a skillet before the dish goes into its pan.
-  const isSkilletLine = tokens => tokens.some(({ lemma }) => lemma === 'skillet' || lemma === 'frying')
-  const orderedLists = [...tokenLists.filter(tokens => !isSkilletLine(tokens)), ...tokenLists.filter(isSkilletLine)]
+  const isPreparation = tokens => hasLemma(tokens, PREPARATION_PAN_WORDS)
+  const orderedLists = [...tokenLists.filter(tokens => !isPreparation(tokens)), ...tokenLists.filter(isPreparation)]
   return orderedLists.map(findLinePan).find(Boolean) ?? null
 }

@@ -18,12 +18,14 @@ test.each([
   expect(formatPan(findStepPan(step))).toBe(expected)
 })
 
-test.each(['Put 4-inch rounds on a tray.', 'Roll into a 12-inch circle and lay it in a pan.', 'Fry 4 in a pan.'])(
-  '%j names no pan',
-  step => {
-    expect(findStepPan(step)).toBeNull()
-  },
-)
+test.each([
+  'Put 4-inch rounds on a tray.',
+  'Roll into a 12-inch circle and lay it in a pan.',
+  'Fry 4 in a pan.',
+  'Cut into 4-inch pieces and add to pan.',
+])('%j names no pan', step => {
+  expect(findStepPan(step)).toBeNull()
+})
 
 test('the baking dish is preferred to an earlier skillet', () => {
   expect(findStepPan('Fry in a 12-inch skillet.', 'Bake in a 9x13 dish.').shape).toBe('rectangular')

@@ -1,4 +1,5 @@
 import { readNumber } from '../../parsing/quantities/readNumber'
+import { getBaseValue } from '../../parsing/units/units'
 import { parseIngredientLine } from '../../recipe/analysis/parseIngredientLine'
 import { applyRegionalUnits } from '../../recipe/applyRegionalUnits'
 import { buildIngredientLine } from '../../recipe/buildDisplayLine'
@@ -38,6 +39,10 @@ function listComparableMeasures(line) {
   ])
 }
 
+function getSize({ value, unit }) {
+  return getBaseValue(value, unit)
+}
+
 /** Returns `targetMeasure` as a multiple of the amount of `line`, or null if they cannot be compared. */
 function getRatio(line, targetMeasure) {
   const measures = listComparableMeasures(line)
@@ -45,11 +50,7 @@ function getRatio(line, targetMeasure) {
   if (sameUnit) return targetMeasure.value.div(sameUnit.value).valueOf()
   const sameDimension = measures.filter(({ unit }) => unit?.system && unit.dimension === targetMeasure.unit?.dimension)
   const sourceMeasure = sameDimension.find(({ unit }) => unit.system === targetMeasure.unit.system) ?? sameDimension[0]
-  if (sourceMeasure)
-    return (
-      (targetMeasure.value.valueOf() * targetMeasure.unit.size) /
-      (sourceMeasure.value.valueOf() * sourceMeasure.unit.size)
-    )
+  if (sourceMeasure) return getSize(targetMeasure) / getSize(sourceMeasure)
   const targetGrams = weighMeasure(line, targetMeasure)
   const sourceGrams = measures.map(measure => weighMeasure(line, measure)).find(Boolean)
   return targetGrams && sourceGrams ? targetGrams / sourceGrams : null
