@@ -93,7 +93,7 @@ test('every attribute is for a known food', () => {
 })
 
 test('every family has an aisle', () => {
-  expect(Object.keys(ENTRIES_BY_FAMILY).filter(family => !getFoodAisle({ family }))).toEqual([])
+  expect(Object.keys(ENTRIES_BY_FAMILY).filter(family => !getFoodAisle({ family, parentId: null }))).toEqual([])
 })
 
 // Saved recipes are rescanned only when the version changes. Increment it, then update both values here.

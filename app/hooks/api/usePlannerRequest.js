@@ -18,7 +18,7 @@ export function usePlannerRequest() {
   /** Retry fills `weekStart` too, whichever week is showing by then. */
   function fillWeek(weekStart) {
     return startTask('Choosing dinners…', async signal => {
-      const emptyCount = await plannerStore.fillWeek(weekStart, signal)
+      const emptyCount = await plannerStore.assistant.fillWeek(weekStart, signal)
       if (emptyCount === 1) showToast('One day is still empty: its suggestion broke one of your rules.')
       if (emptyCount > 1) showToast(`${emptyCount} days are still empty: their suggestions broke your rules.`)
     })
@@ -26,9 +26,9 @@ export function usePlannerRequest() {
 
   function swapDish(dish) {
     return startTask('Finding another dinner…', async signal => {
-      const title = await plannerStore.swapDish(dish, signal)
+      const title = await plannerStore.assistant.swapDish(dish, signal)
       if (title === null) showToast('That meal changed in the meantime, so nothing was swapped.')
-      else showUndoToast(`Swapped for ${title}`, () => plannerStore.undoSwap(dish))
+      else showUndoToast(`Swapped for ${title}`, () => plannerStore.assistant.undoSwap(dish))
     })
   }
 
@@ -46,11 +46,11 @@ export function usePlannerRequest() {
     swapDish,
     draftRecipe: (meal, dish) =>
       startDraft('Writing the recipe…', (signal, onProgress) =>
-        plannerStore.draftRecipe({ meal, dish, onProgress }, signal),
+        plannerStore.assistant.draftRecipe({ meal, dish, onProgress }, signal),
       ),
     draftVariant: (meal, dish) =>
       startDraft('Writing a variant…', (signal, onProgress) =>
-        plannerStore.draftVariant({ meal, dish, onProgress }, signal),
+        plannerStore.assistant.draftVariant({ meal, dish, onProgress }, signal),
       ),
   }
 }

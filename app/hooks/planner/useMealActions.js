@@ -33,16 +33,16 @@ export function useMealActions({ onMoved, onCleared } = {}) {
   })
 
   const moveMeal = usePlanChange(async meal => {
-    const target = await openSheet(MoveMealSheet, { meal })
-    if (!target) return
+    const destinationMeal = await openSheet(MoveMealSheet, { meal })
+    if (!destinationMeal) return
     async function moveTo(date) {
       await mealStore.moveMeal(meal.id, date)
       onMoved?.(date)
     }
-    await moveTo(target.date)
-    const message = isMealEmpty(target)
-      ? `Moved to ${formatShortDate(target.date)}`
-      : `Traded places with ${formatMealTitle(target)}`
+    await moveTo(destinationMeal.date)
+    const message = isMealEmpty(destinationMeal)
+      ? `Moved to ${formatShortDate(destinationMeal.date)}`
+      : `Traded places with ${formatMealTitle(destinationMeal)}`
     showUndoToast(message, () => moveTo(meal.date))
   })
 

@@ -26,7 +26,9 @@ function PlannerScreen() {
 
   useEffect(() => plannerStore.watchWeek(), [plannerStore])
 
-  const styleBar = <StyleBar value={plannerStore.style} onChange={style => plannerStore.setStyle(style)} />
+  const styleBar = (
+    <StyleBar value={plannerStore.assistant.style} onChange={style => plannerStore.assistant.setStyle(style)} />
+  )
   const weekActions = (
     <ButtonRow>
       <ShopWeekButton />

@@ -65,7 +65,7 @@ function listOfferedTitles() {
 test('Fill week asks only for the empty slots from today on', async () => {
   await planDinner(stores, FRIDAY, { recipeId: (await saveDinner('Fried chicken')).id })
 
-  await plannerStore.fillWeek(SUNDAY)
+  await plannerStore.assistant.fillWeek(SUNDAY)
 
   expect(requests[0].context.week).toMatchObject({ dates: [THURSDAY, SATURDAY], plannedTitles: ['Fried chicken'] })
   expect(listTitles()).toEqual(['Lentil soup', 'Fried chicken', 'Bean tacos'])
@@ -74,7 +74,7 @@ test('Fill week asks only for the empty slots from today on', async () => {
 test('a suggested saved recipe is linked at its servings', async () => {
   const recipe = await saveDinner('Lentil soup', { servings: 6 })
 
-  await plannerStore.fillWeek(SUNDAY)
+  await plannerStore.assistant.fillWeek(SUNDAY)
 
   expect(listDishes()[0]).toMatchObject({ recipeId: recipe.id, servings: 6, title: null })
 })
@@ -84,7 +84,7 @@ test('each request carries the rules of its own dinners', async () => {
   await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'soy', endsOn: SUNDAY })
   await inviteGuest(stores, FRIDAY, { name: 'Priya', subject: 'sesame' })
 
-  await plannerStore.fillWeek(SUNDAY)
+  await plannerStore.assistant.fillWeek(SUNDAY)
 
   expect(requests.map(({ context, rules }) => [context.week.dates, rules.map(rule => rule.subject).sort()])).toEqual([
     [[THURSDAY, SATURDAY], ['peanut']],
@@ -95,7 +95,7 @@ test('each request carries the rules of its own dinners', async () => {
 test('a dinner that is only a note is not filled', async () => {
   await stores.mealStore.appendNote({ date: FRIDAY, kind: 'dinner' }, 'Eating out')
 
-  await plannerStore.fillWeek(SUNDAY)
+  await plannerStore.assistant.fillWeek(SUNDAY)
 
   expect(requests[0].context.week.dates).toEqual([THURSDAY, SATURDAY])
 })
@@ -104,7 +104,7 @@ test('the given week is filled, whichever is selected', async () => {
   plannerStore.shiftWeek(1)
   await plannerStore.loadWeek()
 
-  await plannerStore.fillWeek(SUNDAY)
+  await plannerStore.assistant.fillWeek(SUNDAY)
 
   expect(requests[0].context.week.dates).toEqual([THURSDAY, FRIDAY, SATURDAY])
 })
@@ -119,7 +119,7 @@ test.each([
   await saveDinner('Fried chicken')
   await saveDinner('House special', fields)
 
-  await plannerStore.fillWeek(SUNDAY)
+  await plannerStore.assistant.fillWeek(SUNDAY)
 
   expect(listOfferedTitles()).toEqual(['Fried chicken'])
 })
@@ -129,9 +129,9 @@ test('a chosen style is sent, and only recipes in it are offered', async () => {
   await saveDinner('Chicken melt', style)
   await saveDinner('Chicken pot pie', { register: 'diner', effort: 'project' })
   await saveDinner('Chicken paillard', { register: 'bistro', effort: 'quick' })
-  plannerStore.setStyle(style)
+  plannerStore.assistant.setStyle(style)
 
-  await plannerStore.fillWeek(SUNDAY)
+  await plannerStore.assistant.fillWeek(SUNDAY)
 
   expect(requests[0].style).toEqual(style)
   expect(listOfferedTitles()).toEqual(['Chicken melt'])
@@ -141,7 +141,7 @@ test('recently cooked and recently planned dinners are named and not offered', a
   await logCook(await saveDinner('Cooked chicken'), '2027-03-09')
   await planDinner(stores, '2027-03-02', { recipeId: (await saveDinner('Planned chicken')).id })
 
-  await plannerStore.fillWeek(SUNDAY)
+  await plannerStore.assistant.fillWeek(SUNDAY)
 
   expect(requests[0].context.recentDinners.map(dinner => dinner.title)).toEqual(['Cooked chicken', 'Planned chicken'])
   expect(listOfferedTitles()).toEqual([])
@@ -152,7 +152,7 @@ test('a recipe that was cooked before is offered ahead of a newer one', async ()
   jest.advanceTimersByTime(1000)
   await saveDinner('New chicken')
 
-  await plannerStore.fillWeek(SUNDAY)
+  await plannerStore.assistant.fillWeek(SUNDAY)
 
   expect(listOfferedTitles()).toEqual(['Old chicken', 'New chicken'])
 })
@@ -161,7 +161,7 @@ test('a main course is offered ahead of a recipe whose course is unknown', async
   await saveDinner('Fried chicken')
   await logCook(await saveDinner('House special', { ingredients: ['2 leeks'], steps: ['Fry.'] }), '2027-01-05')
 
-  await plannerStore.fillWeek(SUNDAY)
+  await plannerStore.assistant.fillWeek(SUNDAY)
 
   expect(listOfferedTitles()).toEqual(['Fried chicken', 'House special'])
 })
@@ -170,7 +170,7 @@ test('a suggestion that still breaks a rule after the retry is dropped', async (
   await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'peanut' })
   suggestTitles(['Lentil soup', 'Peanut noodles', 'Leek risotto'])
 
-  const emptyCount = await plannerStore.fillWeek(SUNDAY)
+  const emptyCount = await plannerStore.assistant.fillWeek(SUNDAY)
 
   expect({ emptyCount, requestCount: requests.length }).toEqual({ emptyCount: 1, requestCount: 2 })
   expect(listTitles()).toEqual(['Lentil soup', 'Leek risotto'])
@@ -180,7 +180,7 @@ test('a suggestion whose main foods break a rule is dropped, whatever its title'
   await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame' })
   mockReplies(() => ({ planSuggestions: [{ date: FRIDAY, recipeId: null, title: 'Carrots', mainFoods: ['tahini'] }] }))
 
-  await expect(plannerStore.fillWeek(SUNDAY)).rejects.toThrow('broke your rules')
+  await expect(plannerStore.assistant.fillWeek(SUNDAY)).rejects.toThrow('broke your rules')
 })
 
 test('a slot that the cook fills during the request is kept', async () => {
@@ -189,7 +189,7 @@ test('a slot that the cook fills during the request is kept', async () => {
     planDinner(stores, FRIDAY, { recipeId: recipe.id }),
   )
 
-  await plannerStore.fillWeek(SUNDAY)
+  await plannerStore.assistant.fillWeek(SUNDAY)
 
   expect(listTitles()).toEqual(['Lentil soup', 'Fried chicken', 'Leek risotto'])
 })
@@ -198,7 +198,7 @@ test('a recipe that is deleted during the request is not planned', async () => {
   const recipe = await saveDinner('Bean tacos')
   suggestTitles(['Lentil soup', 'Bean tacos', 'Leek risotto'], () => stores.deletionStore.purgeRecipe(recipe.id))
 
-  await plannerStore.fillWeek(SUNDAY)
+  await plannerStore.assistant.fillWeek(SUNDAY)
 
   expect(listTitles()).toEqual(['Lentil soup', 'Leek risotto'])
 })
@@ -207,13 +207,13 @@ describe('after Fill week', () => {
   let dinner
 
   beforeEach(async () => {
-    await plannerStore.fillWeek(SUNDAY)
+    await plannerStore.assistant.fillWeek(SUNDAY)
     dinner = await loadDinner(stores, THURSDAY)
   })
 
   function swapFirstDish(title, onRequest) {
     suggestTitles([title], onRequest)
-    return plannerStore.swapDish(listDishes()[0])
+    return plannerStore.assistant.swapDish(listDishes()[0])
   }
 
   test('a swap replaces one slot, and names the dinners swapped out before', async () => {
@@ -229,6 +229,17 @@ describe('after Fill week', () => {
     ])
   })
 
+  test('a swap keeps the servings that the cook chose', async () => {
+    await saveDinner('Fish pie')
+    await saveDinner('Dal')
+    await swapFirstDish('Fish pie')
+    await stores.mealStore.updateDish(listDishes()[0].id, { servings: 10 })
+
+    await swapFirstDish('Dal')
+
+    expect(listDishes()[0]).toMatchObject({ name: 'Dal', servings: 10 })
+  })
+
   test('a swap that breaks a rule keeps the dinner', async () => {
     await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'peanut' })
 
@@ -241,7 +252,7 @@ describe('after Fill week', () => {
     await swapFirstDish('Dal', () => stores.mealStore.moveMeal(dinner.id, SATURDAY))
     expect(listTitles()).toEqual(['Leek risotto', 'Bean tacos', 'Dal'])
 
-    await plannerStore.undoSwap(dinner.dishes[0])
+    await plannerStore.assistant.undoSwap(dinner.dishes[0])
 
     expect(listTitles()).toEqual(['Leek risotto', 'Bean tacos', 'Lentil soup'])
   })
@@ -259,14 +270,14 @@ describe('after Fill week', () => {
     await inviteGuest(stores, THURSDAY, { name: 'Priya', subject: 'sesame' })
     mockReplies(() => ({ recipe: createRecipeText() }))
 
-    await plannerStore.draftRecipe({ meal: await loadDinner(stores, THURSDAY), dish: dinner.dishes[0] })
+    await plannerStore.assistant.draftRecipe({ meal: await loadDinner(stores, THURSDAY), dish: dinner.dishes[0] })
 
     expect(requests.at(-1).rules).toMatchObject([{ subject: 'sesame' }])
   })
 
   test('saving the draft of a suggestion links its slot, also after a move and a relaunch', async () => {
     mockReplies(() => ({ recipe: createRecipeText({ title: 'Red lentil soup', servings: 6 }) }))
-    const draftId = await plannerStore.draftRecipe({ meal: dinner, dish: dinner.dishes[0] })
+    const draftId = await plannerStore.assistant.draftRecipe({ meal: dinner, dish: dinner.dishes[0] })
     await stores.mealStore.moveMeal(dinner.id, SATURDAY)
     const relaunched = await relaunchStores(stores)
 
