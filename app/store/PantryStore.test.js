@@ -30,7 +30,7 @@ async function listMatches() {
 }
 
 function listItemsToBuy() {
-  return stores.shoppingStore.list.itemsToBuy.map(item => item.product.key).sort()
+  return stores.shoppingStore.list.itemsToBuy.map(item => item.product.food.id).sort()
 }
 
 test('recipes are ranked by what is missing, then by what they use', async () => {
