@@ -197,6 +197,7 @@ test.describe('a dinner of two oven dishes', () => {
   test.beforeEach(async ({ page }) => {
     await page.evaluate(() => localStorage.setItem('permission.notifications', 'granted'))
     await page.reload()
+    await signInAs(page, 'Premium')
     await createRecipes(page, [CHICKEN, CRUMBLE])
     await openNextWeek(page)
     await planRecipe(page, 'Friday', CHICKEN.title)
