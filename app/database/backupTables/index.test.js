@@ -1,4 +1,5 @@
 import { createSqliteConnection } from '../../../test/sqliteConnection'
+import { BACKUP_SECTIONS } from '../../domain/features/backup/backupFormat'
 import { SECTION_TABLES } from '.'
 import { openDatabase } from '../openDatabase'
 
@@ -65,4 +66,13 @@ test('every table and column is either backed up or listed as left out', async (
     ...Object.entries(DERIVED_COLUMNS),
   ])
   expect([...new Set(listedColumns)].sort()).toEqual(storedColumns.sort())
+})
+
+// A schema drops an unknown field without an error, so a round trip would not reveal the loss.
+test.each(Object.entries(SECTION_TABLES))('the schema of %s has a field for each column', (sectionName, table) => {
+  const { schema } = BACKUP_SECTIONS[sectionName]
+  const { shape } = schema.options?.[0] ?? schema
+  const expectedFieldNames = table.columns.map(columnName => (columnName === 'photoId' ? 'photoIds' : columnName))
+
+  expect(Object.keys(shape)).toEqual(expect.arrayContaining(expectedFieldNames))
 })
