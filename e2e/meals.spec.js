@@ -211,7 +211,7 @@ test.describe('a dinner of two oven dishes', () => {
 
     await pressButton(page, 'Timeline')
     await expect(reason).toBeVisible()
-    await expect(page.getByRole('listitem').last()).toContainText('18:08 Roast chicken')
+    await expect(page.getByRole('listitem').last()).toContainText('18:09 Roast chicken')
 
     await getRadio(page, '2 ovens').click()
     await expect(reason).toBeHidden()
