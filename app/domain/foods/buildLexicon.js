@@ -43,7 +43,7 @@ function createFoodTemplate(entry, family) {
 function listNamedFoods({ entry, family }) {
   const template = createFoodTemplate(entry, family)
   return entry.names.split(',').map(nameList => {
-    const names = splitList(nameList, '|')
+    const names = nameList.includes('|') ? splitList(nameList, '|') : [nameList.trim()]
     return { food: { id: names[0], ...template }, names }
   })
 }

@@ -12,14 +12,19 @@ const MIN_WORD_LENGTH = 7
 /** An ingredient's name comes early in its line, and the limit bounds the work for a long one. */
 const MAX_TOKEN_COUNT = 12
 
-const allergenNamesByInitial = groupByKeys(ALLERGEN_NAMES, name => [name[0]])
+const allergenNamesByKey = groupByKeys(ALLERGEN_NAMES, listSpellingKeys)
 
 let foodNamesByInitial = null
+
+/** A misspelling keeps the initial of `name`, and its length within one. */
+function listSpellingKeys(name) {
+  return [-1, 0, 1].map(difference => name[0] + (name.length + difference))
+}
 
 /** The whole lexicon is searched only in a line with no known food. */
 function getCandidateNames({ normalized, lemma }, hasKnownFood) {
   if (normalized.length < MIN_ALLERGEN_WORD_LENGTH || CORRECT_SPELLINGS.has(lemma)) return undefined
-  if (hasKnownFood || normalized.length < MIN_WORD_LENGTH) return allergenNamesByInitial.get(lemma[0])
+  if (hasKnownFood || normalized.length < MIN_WORD_LENGTH) return allergenNamesByKey.get(lemma[0] + lemma.length)
   foodNamesByInitial ??= groupByKeys(listFoodNames(), name => [name[0]])
   return foodNamesByInitial.get(lemma[0])
 }

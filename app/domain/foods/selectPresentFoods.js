@@ -12,6 +12,7 @@ const MAX_QUALIFIER_GAP_WORD_COUNTS = { ingredient: 3, step: 1, prose: 1 }
 export function selectPresentFoods(tokens, foodMatches, textType) {
   const qualifiers = findQualifiers(tokens, foodMatches)
   const absentRanges = [...qualifiers, ...selectNegatedRanges(tokens, foodMatches, textType === 'prose')]
+  if (absentRanges.length === 0) return { matches: foodMatches, absentRanges }
   const presentMatches = foodMatches.filter(
     match => !absentRanges.some(range => range.startIndex <= match.startIndex && match.endIndex <= range.endIndex),
   )

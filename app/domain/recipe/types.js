@@ -54,6 +54,7 @@
  * @property {{ num: number, den: number } | null} quantityMax Upper bound of a range.
  * @property {string | null} unit Singular US name, such as "tablespoon".
  * @property {string} name The food without amount, unit or note: "large eggs", "garlic". The title of a heading.
+ * @property {import('../text/tokenizeText').Token[]} nameTokens
  * @property {string | null} note
  * @property {number | null} noteStart Offset in `text` at which the note starts.
  * @property {import('../text/tokenizeText').Token[]} tokens

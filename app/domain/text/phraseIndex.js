@@ -31,18 +31,14 @@ function selectLongerMatch(first, second) {
 
 function extendMatch(index, tokens, tokenIndex, phrase) {
   if (index.prefixes.has(phrase)) {
-    const longerMatch = matchPhrase(index, tokens, skipHyphen(tokens, tokenIndex + 1), `${phrase} `)
+    const longerMatch = matchWordForms(index, tokens, skipHyphen(tokens, tokenIndex + 1), `${phrase} `)
     if (longerMatch) return longerMatch
   }
   const value = index.values.get(phrase)
   return value === undefined ? null : { value, phrase, endIndex: tokenIndex + 1 }
 }
 
-/**
- * Finds the longest indexed phrase that starts at `tokenIndex`. Any word may be plural, and hyphens count as spaces.
- * @returns {{ value: any, phrase: string, endIndex: number } | null}
- */
-export function matchPhrase(index, tokens, tokenIndex, prefix = '') {
+function matchWordForms(index, tokens, tokenIndex, prefix) {
   const token = tokens[tokenIndex]
   if (!token) return null
   const word = token.text === '&' ? 'and' : token.normalized
@@ -55,4 +51,17 @@ export function matchPhrase(index, tokens, tokenIndex, prefix = '') {
     match = selectLongerMatch(match, extendMatch(index, tokens, tokenIndex, prefix + word.slice(0, -1)))
   }
   return match
+}
+
+/**
+ * Finds the longest indexed phrase that starts at `tokenIndex`. Any word may be plural, and hyphens count as spaces.
+ * @returns {{ value: any, phrase: string, endIndex: number } | null}
+ */
+export function matchPhrase(index, tokens, tokenIndex) {
+  const token = tokens[tokenIndex]
+  if (!token) return null
+  // Most words have one form and start no phrase.
+  const word = token.normalized
+  const canStart = token.hasOtherForm || index.values.has(word) || index.prefixes.has(word)
+  return canStart ? matchWordForms(index, tokens, tokenIndex, '') : null
 }

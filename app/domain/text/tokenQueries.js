@@ -69,8 +69,8 @@ export function findClosingBracket(tokens, index) {
 
 /** Whether the token at `index` ends a sentence. The period in "1 tsp. salt" does not. */
 export function isSentenceEnd(tokens, index) {
-  const term = tokens[index].normalized
-  if (!SENTENCE_TERMINATORS.has(term)) return false
+  const { type, normalized: term } = tokens[index]
+  if (type !== 'symbol' || !SENTENCE_TERMINATORS.has(term)) return false
   const isAbbreviation = term === '.' && ABBREVIATIONS.has(getTerm(tokens, index - 1))
   return !isAbbreviation || index + 1 === tokens.length || isCapitalized(tokens[index + 1])
 }

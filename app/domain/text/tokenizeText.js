@@ -7,6 +7,7 @@ import { singularizeWord } from './inflection'
  * @property {string} normalized Lower case, without accents or apostrophes: "Jalapeños" is "jalapenos".
  *   Variants of the hyphen, slash and degree sign become "-", "/" and "°", "½" is "1/2", and full-width forms become ASCII.
  * @property {string} lemma The singular of `normalized`: "jalapeno".
+ * @property {boolean} hasOtherForm Whether a word list may spell it otherwise: it may be a plural, or is "&".
  * @property {number} start Offset of the first character in the source.
  * @property {number} end Offset after the last character.
  */
@@ -16,7 +17,9 @@ import { singularizeWord } from './inflection'
 const WORD = /(?!º)\p{L}[\p{L}\p{M}]*(?:(?:['’]|\p{Cf}+)\p{L}[\p{L}\p{M}]*|(?<=s)['’](?=[\s-]))*/u
 const NUMBER = /[\d０-９]+(?:[.,．][\d０-９]+)*|[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+(?=[⁄/])|[₀-₉]+/u
 const SYMBOL = /[^\s\p{Cf}\ufe0f]/u
-const TOKEN = new RegExp(`(${WORD.source})|(${NUMBER.source})|${SYMBOL.source}`, 'gu')
+// Spares most words the slower Unicode classes.
+const ASCII_WORD = /[A-Za-z]+(?=[ ,.)-]|$)/u
+const TOKEN = new RegExp(`(?! )(?:(${ASCII_WORD.source}|${WORD.source})|(${NUMBER.source})|${SYMBOL.source})`, 'gu')
 
 const SYMBOL_VARIANTS = { '‐': '-', '‑': '-', '−': '-', '⁄': '/', '∕': '/', º: '°', '˚': '°' }
 /** Latin letters that Unicode does not decompose, as people type them without the key. */
@@ -26,23 +29,21 @@ const MAX_CACHE_SIZE = 20000
 
 const wordFormCache = new Map()
 
-function getWordForms(word) {
-  let forms = wordFormCache.get(word)
-  if (!forms) {
-    const normalized = word
-      .normalize('NFKD')
-      .replace(/[\p{M}\p{Cf}'’]/gu, '')
-      .toLowerCase()
-      .replace(VARIANT_LETTER, letter => LETTER_VARIANTS[letter])
-    forms = { normalized, lemma: singularizeWord(normalized) }
-    if (wordFormCache.size >= MAX_CACHE_SIZE) wordFormCache.clear()
-    wordFormCache.set(word, forms)
-  }
+function cacheWordForms(word) {
+  const normalized = word
+    .normalize('NFKD')
+    .replace(/[\p{M}\p{Cf}'’]/gu, '')
+    .toLowerCase()
+    .replace(VARIANT_LETTER, letter => LETTER_VARIANTS[letter])
+  const lemma = singularizeWord(normalized)
+  const forms = { normalized, lemma, hasOtherForm: lemma !== normalized || normalized.endsWith('s') }
+  if (wordFormCache.size >= MAX_CACHE_SIZE) wordFormCache.clear()
+  wordFormCache.set(word, forms)
   return forms
 }
 
 function normalizeNumber(text) {
-  return text.normalize('NFKC').replace('⁄', '/')
+  return text.length === 1 && text <= '9' ? text : text.normalize('NFKC').replace('⁄', '/')
 }
 
 function normalizeSymbol(text) {
@@ -55,11 +56,19 @@ function createToken(match) {
   const start = match.index
   const end = start + text.length
   if (match[1]) {
-    const { normalized, lemma } = getWordForms(text)
-    return { type: 'word', text, normalized, lemma, start, end }
+    const { normalized, lemma, hasOtherForm } = wordFormCache.get(text) ?? cacheWordForms(text)
+    return { type: 'word', text, normalized, lemma, hasOtherForm, start, end }
   }
   const normalized = match[2] ? normalizeNumber(text) : normalizeSymbol(text)
-  return { type: match[2] ? 'number' : 'symbol', text, normalized, lemma: normalized, start, end }
+  return {
+    type: match[2] ? 'number' : 'symbol',
+    text,
+    normalized,
+    lemma: normalized,
+    hasOtherForm: text === '&',
+    start,
+    end,
+  }
 }
 
 /**

@@ -4,9 +4,17 @@ const getTerms = text => tokenizeText(text).map(token => token.normalized)
 
 test('gives each token its type, lemma and offsets', () => {
   expect(tokenizeText('2 Jalapeños,')).toEqual([
-    { type: 'number', text: '2', normalized: '2', lemma: '2', start: 0, end: 1 },
-    { type: 'word', text: 'Jalapeños', normalized: 'jalapenos', lemma: 'jalapeno', start: 2, end: 11 },
-    { type: 'symbol', text: ',', normalized: ',', lemma: ',', start: 11, end: 12 },
+    { type: 'number', text: '2', normalized: '2', lemma: '2', hasOtherForm: false, start: 0, end: 1 },
+    {
+      type: 'word',
+      text: 'Jalapeños',
+      normalized: 'jalapenos',
+      lemma: 'jalapeno',
+      hasOtherForm: true,
+      start: 2,
+      end: 11,
+    },
+    { type: 'symbol', text: ',', normalized: ',', lemma: ',', hasOtherForm: false, start: 11, end: 12 },
   ])
 })
 

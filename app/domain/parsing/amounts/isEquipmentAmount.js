@@ -1,5 +1,4 @@
 import { isFoodName } from '../../foods/foodTable'
-import { singularizeWord } from '../../text/inflection'
 import { getPreviousTerm, getTerm, getTermsBefore, skipTerm, skipTerms } from '../../text/tokenQueries'
 import { CLOSING_BRACKETS } from './amountRoles'
 import {
@@ -58,7 +57,9 @@ function followsEquipment(tokens, { measure, endIndex }) {
   const introducer = getPreviousTerm(tokens, measure.startIndex, APPROXIMATION_TERMS)
   if (!CAPACITY_INTRODUCERS.has(introducer)) return false
   if (readNounPhrase(tokens, skipTerm(tokens, endIndex, 'of')).headIndex >= 0) return false
-  const lemmas = getTermsBefore(tokens, measure.startIndex).slice(0, EQUIPMENT_CONTEXT_LENGTH).map(singularizeWord)
+  const lemmas = getTermsBefore(tokens, measure.startIndex)
+    .slice(0, EQUIPMENT_CONTEXT_LENGTH)
+    .map((term, offset) => tokens[measure.startIndex - 1 - offset].lemma)
   const nounIndex = lemmas.findIndex((lemma, index) => isEquipmentNoun(lemma, lemmas[index + 1]))
   if (nounIndex === -1 || lemmas.slice(0, nounIndex).some(isFoodName)) return false
   // "Add the stock to the pot (about 2 cups)" measures the stock.

@@ -71,7 +71,7 @@ export function attachUnit(line, quantity, unitIndex) {
 
 /** In grams and milliliters, a point before three digits is a thousands separator: "1.500 g". */
 function applyThousandsPoint(tokens, measure) {
-  const isGrouped = measure.unit.baseSize.equals(1) && POINT_GROUPED_NUMBER.test(tokens[measure.startIndex].normalized)
+  const isGrouped = measure.unit.size === 1 && POINT_GROUPED_NUMBER.test(tokens[measure.startIndex].normalized)
   return isGrouped
     ? { ...measure, value: measure.value.mul(1000), maxValue: measure.maxValue?.mul(1000) ?? null }
     : measure

@@ -22,11 +22,12 @@ function endsFoodName(tokens, index) {
 
 /** Whether the word at `index` describes a food ("large", "chopped", "bone-in") and does not name one. */
 function isDescriptor(tokens, index) {
-  const term = getTerm(tokens, index)
+  const { text, normalized: term } = tokens[index]
   if (term === 'white' && getTerm(tokens, index - 1) === 'egg') return false
-  if (isCompoundHyphen(tokens, index + 1) || APOSTROPHE.test(tokens[index].text)) return true
-  if (isCompoundHyphen(tokens, index - 1) && PHRASE_BOUNDARIES.has(term)) return true
-  return DESCRIPTORS.has(term) || (DESCRIPTOR_SUFFIX.test(term) && !endsFoodName(tokens, index))
+  if (DESCRIPTORS.has(term) || isCompoundHyphen(tokens, index + 1)) return true
+  if (text.length !== term.length && APOSTROPHE.test(text)) return true
+  if (PHRASE_BOUNDARIES.has(term) && isCompoundHyphen(tokens, index - 1)) return true
+  return DESCRIPTOR_SUFFIX.test(term) && !endsFoodName(tokens, index)
 }
 
 function isBoundary(tokens, index) {

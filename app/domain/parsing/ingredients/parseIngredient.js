@@ -106,6 +106,7 @@ export function parseIngredient(text, { isDrink = false } = {}) {
       isHeading: true,
       ...EMPTY_AMOUNT_FIELDS,
       name: headingTitle,
+      nameTokens: tokenizeText(headingTitle),
       note: null,
       noteStart: null,
       amounts: [],
@@ -116,6 +117,19 @@ export function parseIngredient(text, { isDrink = false } = {}) {
   const leadIndex = skipTerms(tokens, startIndex, LEAD_IN_TERMS)
   const amounts = findIngredientAmounts(line, { startIndex, leadIndex })
   const temperatures = findTemperatures(tokens, null)
-  const { quantity, quantityMax, unit, name, note, noteStart } = describeLine(line, amounts, leadIndex)
-  return { text, tokens, isHeading: false, quantity, quantityMax, unit, name, note, noteStart, amounts, temperatures }
+  const { quantity, quantityMax, unit, name, nameTokens, note, noteStart } = describeLine(line, amounts, leadIndex)
+  return {
+    text,
+    tokens,
+    isHeading: false,
+    quantity,
+    quantityMax,
+    unit,
+    name,
+    nameTokens,
+    note,
+    noteStart,
+    amounts,
+    temperatures,
+  }
 }

@@ -23,7 +23,8 @@ function getNote(line, startIndex, endIndex) {
 /**
  * Splits the tokens from `startIndex` to `endIndex` into the name of the food and a note. A name that ends with the
  * unit at `unitIndex` ("garlic cloves") loses that word.
- * @returns {{ name: string, note: string | null, noteStart: number | null }} `noteStart` is a character offset.
+ * @returns {{ name: string, nameTokens: object[], note: string | null, noteStart: number | null }} `noteStart` is a
+ *   character offset.
  */
 export function splitNameAndNote(line, { startIndex, endIndex = line.tokens.length, unitIndex = -1 }) {
   const { tokens } = line
@@ -34,5 +35,10 @@ export function splitNameAndNote(line, { startIndex, endIndex = line.tokens.leng
   const nameEndIndex = unitIndex === noteIndex - 1 && unitIndex > nameIndex ? unitIndex : noteIndex
   const note = endIndex === tokens.length ? getNote(line, noteIndex, endIndex) : null
   const name = getRangeText(line, { startIndex: nameIndex, endIndex: nameEndIndex })
-  return { name, note, noteStart: note ? tokens[noteIndex - 1].end : null }
+  return {
+    name,
+    nameTokens: tokens.slice(nameIndex, nameEndIndex),
+    note,
+    noteStart: note ? tokens[noteIndex - 1].end : null,
+  }
 }

@@ -1,3 +1,4 @@
+import { memoize } from '../../../lib/memoize'
 import { getTerm, isAttached, skipTerm } from '../../text/tokenQueries'
 import { ARTICLES, CARDINAL_VALUES, DENOMINATOR_VALUES, FRACTION_CONNECTORS, ORDINAL_SUFFIXES } from './numberWords'
 import { Fraction } from 'fraction.js'
@@ -11,7 +12,11 @@ const DENOMINATORS = [2, 3, 4, 5, 6, 8, 10, 16, 32]
 const ROUNDED_THIRD = /^\d\.(33|66|67|667|333\d*|666\d*)$/
 const MAX_DECIMAL_PLACES = 6
 
+/** Fractions are immutable and slow to construct, so the common ones are shared. */
+const parseSmallNumber = memoize(text => new Fraction(text))
+
 function parseDecimal(text) {
+  if (SHORT_INTEGER.test(text)) return parseSmallNumber(text)
   if (INTEGER.test(text)) return new Fraction(Number(text))
   if (THOUSANDS_GROUPED.test(text)) return new Fraction(text.replace(',', ''))
   if (!DECIMAL.test(text)) return null
@@ -37,7 +42,7 @@ function parseFractionTerm(token) {
 
 /** Pasted text often loses the space of a mixed number, so "11/2" is 1 1/2. */
 function createFraction(numerator, denominator) {
-  if (numerator < 10 || numerator < denominator) return new Fraction(numerator, denominator)
+  if (numerator < 10 || numerator < denominator) return parseSmallNumber(`${numerator}/${denominator}`)
   const lastDigit = numerator % 10
   const isMixedNumber = lastDigit > 0 && lastDigit < denominator && denominator < 10
   return isMixedNumber ? new Fraction(lastDigit, denominator).add(Math.floor(numerator / 10)) : null
@@ -47,7 +52,7 @@ function createFraction(numerator, denominator) {
 function readNumericFraction(tokens, index) {
   if (tokens[index]?.type !== 'number') return null
   const { normalized } = tokens[index]
-  if (normalized.includes('/')) return { value: new Fraction(normalized), endIndex: index + 1 }
+  if (normalized.includes('/')) return { value: parseSmallNumber(normalized), endIndex: index + 1 }
   if (getTerm(tokens, index + 1) !== '/') return null
   const numerator = parseFractionTerm(tokens[index])
   const denominator = parseFractionTerm(tokens[index + 2])

@@ -1,4 +1,3 @@
-import { tokenizeText } from '../../text/tokenizeText'
 import { readNounPhrase } from '../amounts/readNounPhrase'
 import { getTemperatureScale } from '../units/temperature'
 import { getUnit } from '../units/units'
@@ -36,7 +35,7 @@ export function createStepContext(ingredients, isDrink, yieldCounts = []) {
   const ingredientsByNoun = new Map()
   for (const ingredient of ingredients) {
     if (ingredient.isHeading) continue
-    const nameTokens = tokenizeText(ingredient.name)
+    const { nameTokens } = ingredient
     nameTokens.forEach(token => ingredientTerms.add(token.normalized))
     const { headIndex } = readNounPhrase(nameTokens, 0)
     if (headIndex >= 0) ingredientsByNoun.set(nameTokens[headIndex].lemma, ingredient)

@@ -31,7 +31,7 @@ function locateLines(lines, partIndex, field) {
 function isRecipeResult(line, sectionNames) {
   if (hasPhrase(crossReferenceIndex, line.tokens)) return true
   if (line.quantity !== null && !SUB_RECIPE_UNIT_NAMES.includes(line.unit)) return false
-  const name = listHeadingWords(tokenizeText(line.name)).join(' ')
+  const name = listHeadingWords(line.nameTokens).join(' ')
   return name !== '' && sectionNames.includes(name)
 }
 

@@ -94,7 +94,12 @@ export function findLinePhrases(ingredient, isDrink) {
   const roles = listRoles(tokens, matches)
   const mainIndex = findMainIndex(ingredient, matches, roles)
   const phrases = matches.map((match, index) => ({
-    ...match,
+    food: match.food,
+    startIndex: match.startIndex,
+    endIndex: match.endIndex,
+    isAmbiguous: match.isAmbiguous,
+    excludedIds: match.excludedIds,
+    isGuess: match.isGuess,
     role: index === mainIndex ? 'main' : roles[index],
     isUncertain: match.isGuess || isImitation(tokens, match, matches[index - 1]),
   }))

@@ -2,7 +2,6 @@ import { memoize } from '../../../lib/memoize'
 import { STEP_NAMES_BY_FOOD_ID } from '../../foods/data/stepNames'
 import { getFoodLineage } from '../../foods/foodTable'
 import { parseIngredient } from '../../parsing/ingredients/parseIngredient'
-import { tokenizeText } from '../../text/tokenizeText'
 import { findLinePhrases } from './findLinePhrases'
 import { DESCRIPTOR_WORDS, REMARK_OPENERS } from './lineWords'
 
@@ -18,8 +17,7 @@ const listStepNames = memoize(food =>
   getFoodLineage(food).flatMap(({ id, family }) => (family === food.family && STEP_NAMES_BY_FOOD_ID.get(id)) || []),
 )
 
-function listNameKeywords(name) {
-  const tokens = tokenizeText(name)
+function listNameKeywords(tokens) {
   const remarkIndex = tokens.findIndex(
     (token, index) => REMARK_OPENERS.has(token.lemma) && tokens[index - 1]?.type === 'word',
   )
@@ -27,8 +25,8 @@ function listNameKeywords(name) {
 }
 
 /** Collects the words by which a step can refer to a line that offers `phrases`. */
-function collectWords({ tokens, name }, phrases) {
-  const nameKeywords = listNameKeywords(name)
+function collectWords({ tokens, nameTokens }, phrases) {
+  const nameKeywords = listNameKeywords(nameTokens)
   const headWords = nameKeywords.slice(-1)
   const foodKeywords = []
   for (const { food, startIndex, endIndex } of phrases) {

@@ -87,7 +87,7 @@ export const INSTRUCTION_FILLERS = new Set([
 export const SUBORDINATORS = createWordSet('as when than way')
 
 /** In an instruction, a food directly after one of these goes into the dish. */
-export const OBJECT_MARKERS = createWordSet('with in into on onto over and or plus add use using')
+export const OBJECT_MARKERS = createWordSet('with in into on onto over of and or plus add use using')
 
 /** Each starts a clause of the given type. The foods of a `background` clause are a condition, reason or comparison. */
 export const CLAUSE_OPENERS = {
