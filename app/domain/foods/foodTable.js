@@ -4,7 +4,6 @@ import { splitList } from '../text/wordLists'
 import { buildLexicon } from './buildLexicon'
 import { ENTRIES_BY_FAMILY } from './data'
 import { AISLES_BY_FAMILY, AISLES_BY_FOOD_ID } from './data/aisles'
-import { DIET_TRAITS } from './data/dietTraits'
 import { TAG_BY_FAMILY, TAG_BY_FOOD_ID } from './data/tags'
 import { TRAITS } from './data/traits'
 import { NON_FOOD_PHRASES } from './nonFoodWords'
@@ -65,7 +64,7 @@ function buildTraitPredicate({ families, foods, exceptions }) {
   )
 }
 
-const getTraitPredicate = memoize(traitName => buildTraitPredicate(TRAITS[traitName] ?? DIET_TRAITS[traitName]))
+const getTraitPredicate = memoize(traitName => buildTraitPredicate(TRAITS[traitName]))
 
 /**
  * @param {Food | null | undefined} food

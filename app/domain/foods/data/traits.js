@@ -1,3 +1,5 @@
+import { DIET_TRAITS } from './dietTraits'
+
 const MEATS = 'meat, beef, pork, lamb, poultry, game'
 const ANIMALS = 'beef, pork, lamb, poultry, game, fish, shellfish'
 const ALCOHOLS = 'spirit, liqueur, wine, beer'
@@ -8,6 +10,8 @@ const ALCOHOLS = 'spirit, liqueur, wine, beer'
  * @type {Record<string, { families?: string, foods?: string, exceptions?: string }>}
  */
 export const TRAITS = {
+  ...DIET_TRAITS,
+
   // What a food is
   meat: { families: MEATS },
   animal: { families: ANIMALS },
