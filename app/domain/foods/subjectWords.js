@@ -28,6 +28,8 @@ export const SUBJECT_BY_QUALIFIER = {
   mock: 'vegetarian',
   violife: 'vegan',
   daiya: 'vegan',
+  oatly: 'vegan',
+  alpro: 'vegan',
   'non dairy': 'dairy',
   nondairy: 'dairy',
   dairyfree: 'dairy',

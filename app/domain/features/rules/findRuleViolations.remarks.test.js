@@ -15,9 +15,13 @@ test.each([
   ['vegetarian', '1 lb mushrooms', 'Fry until crisp, like little lardons.'],
   ['tree nuts', '1 cup pumpkin seeds', "Chop them as finely as you'd chop pistachios."],
   ['peanut', '1/2 cup tahini', 'In Indonesia this would be a peanut sauce.'],
+  ['wheat', '2 cups oats', 'Blend the oats to a fine flour. Sift the flour.'],
+  ['wheat', '3 zucchini', 'Spiralize into noodles. Toss the noodles.'],
+  ['milk', '1 cup cashews', 'Blend with water to make a smooth cream.'],
+  ['milk', '1 chicken', 'The skin gets crisper than with butter.'],
   ['vegetarian', '2 cups walnuts', 'Spoon the "meat" into bowls.'],
   ['milk', '1 cup soy milk', 'Let it curdle; this is your buttermilk. Whisk the buttermilk.'],
-])('a step that only talks about %s gives a label check: "%s", "%s"', (subject, ingredient, step) => {
+])('a step that only discusses or imitates %s gives a label check: "%s", "%s"', (subject, ingredient, step) => {
   expect(listSeverities(subject, { ingredients: [ingredient], steps: [step] })).toEqual(['check_label'])
 })
 
@@ -26,8 +30,9 @@ test.each([
   ['no alcohol', 'Once the wine has evaporated, add the rice.'],
   ['tree nuts', 'To a blender add water, the rice, cashews and salt.'],
   ['gluten', 'Serve with rice or any Indian flatbreads.'],
+  ['egg', 'Dip each ball into beaten egg.'],
   ['gluten', 'Line the tins with the pastry.'],
-])('a step adds %s without an instruction of its own: "%s"', (subject, step) => {
+])('a step adds unlisted %s: "%s"', (subject, step) => {
   expect(listSeverities(subject, { ingredients: ['1 cup rice'], steps: [step] })).toEqual(['contains'])
 })
 

@@ -95,6 +95,7 @@ describe('a step', () => {
   test.each([
     ['milk', ['1 cup oat milk'], 'Warm the milk.'],
     ['milk', ['900 ml non-dairy milk'], 'Add 1/2 cup milk.'],
+    ['milk', ['50 g coconut milk powder'], 'Whisk in the milk powder.'],
     ['milk', ['1 can coconut cream'], 'Fold in the whipped cream.'],
     ['vegan', ['1/2 cup vegan butter', '1/2 cup maple syrup'], 'Cream the butter with the syrup.'],
     ['vegan', ['1/2 cup vegan butter', '1 cup sugar'], 'Cream butter and sugar.'],

@@ -16,6 +16,7 @@ test.each([
   ['Chicken, peanut allergy', 'allergy', ['peanut'], null],
   ['Shrimp gives me hives', 'allergy', ['shrimp'], null],
   ["We're vegetarian", 'diet', ['vegetarian'], null],
+  ['been vegan for six years', 'diet', ['vegan'], null],
   ['Sam is a strict vegan', 'diet', ['vegan'], 'Sam'],
   ['My husband has coeliac disease', 'diet', ['gluten-free'], 'Husband'],
   ["I can't have dairy", 'diet', ['dairy-free'], null],

@@ -81,11 +81,19 @@ function selectNamedLines(tokens, match, lines) {
   return partWord ? lines.filter(line => line.keywords.has(partWord) || !line.food?.id.endsWith(' juice')) : lines
 }
 
+/** Whether the words of `match` end a listed name, as "milk powder" ends "coconut milk powder". */
+function isNameEnding(scope, tokens, { startIndex, endIndex, candidates }) {
+  if (endIndex - startIndex === 1) return hasHeadWord(scope, tokens[startIndex].lemma)
+  const phraseTokens = tokens.slice(startIndex, endIndex)
+  return candidates.some(({ nameTokens }) =>
+    phraseTokens.every(({ lemma }, index) => nameTokens.at(index - phraseTokens.length)?.lemma === lemma),
+  )
+}
+
 /** Whether a reference says no more than its line does. "The walnuts" says more than "1 cup nuts". */
 function isImpliedByList(scope, tokens, match) {
   if (scope.linesByLineageId.has(match.food.id) || match.isAmbiguous) return true
-  const isHeadWord = match.endIndex - match.startIndex === 1 && hasHeadWord(scope, tokens[match.startIndex].lemma)
-  return isDefinite(tokens, match) && (isHeadWord || hasListedSource(scope, match.food))
+  return isDefinite(tokens, match) && (isNameEnding(scope, tokens, match) || hasListedSource(scope, match.food))
 }
 
 function classifyListedPhrase({ scope, results }, tokens, phrase) {
@@ -97,13 +105,15 @@ function classifyListedPhrase({ scope, results }, tokens, phrase) {
     !scope.linesByLineageId.has(phrase.food.id)
   )
     return { role: 'result', lines: [] }
-  const isImplied =
-    isImpliedByList(scope, tokens, phrase) && !CONTRAST_WORDS.has(getTerm(tokens, phrase.startIndex - 1))
+  const isContrasted = CONTRAST_WORDS.has(getTerm(tokens, phrase.startIndex - 1))
+  const isImplied = !isContrasted && isImpliedByList(scope, tokens, phrase)
   // With only peanut butter listed, "the butter" is that line, but "grease with butter" adds a food.
   if (!isImplied && phrase.food.family === 'dairy' && !phrase.lines.some(line => line.food?.family === 'dairy')) {
     return { role: 'addition', lines: [] }
   }
-  return { role: phrase.lines.length > 0 ? 'reference' : 'result', isMoreSpecific: !isImplied }
+  // "Top with pepperoni" probably means the listed beef pepperoni.
+  const isUncertain = phrase.isUncertain || (!isImplied && !isContrasted && isNameEnding(scope, tokens, phrase))
+  return { role: phrase.lines.length > 0 ? 'reference' : 'result', isMoreSpecific: !isImplied, isUncertain }
 }
 
 function classifyUnlistedPhrase(context, tokens, phrase) {

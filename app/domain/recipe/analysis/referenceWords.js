@@ -28,6 +28,12 @@ export const CUT_WORDS = createWordSet('steak fillet filet cutlet breast thigh')
 /** The food after one of these is made by the recipe: "to make the pesto". */
 export const RESULT_VERBS = createWordSet('make making form create prepare preparing prep become assemble')
 
+/** A food after one of these may be formed from another. "Into" and "to" need one of FORMING_VERBS before them. */
+export const FORMING_LINKS = createWordSet('make form create into to')
+export const FORMING_VERBS = createWordSet(
+  'blend blitz grind pulse process crush cut slice shave spiralize spiralise shape',
+)
+
 /** Before "your", these give a substitute the name of what it replaces: "this is your buttermilk". */
 export const NAMING_VERBS = createWordSet('is are thats be become becomes as')
 

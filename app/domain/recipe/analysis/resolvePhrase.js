@@ -78,7 +78,8 @@ function findByCoreWords(scope, food, tokens) {
   const lastWord = words.at(-1)
   const lines = getLines(scope.linesByKeyword, lastWord).filter(line => {
     // "Whipped cream" is not the cream cheese.
-    if (food.family === 'dairy' && tokens.length > 1 && line.food && line.food.family !== 'dairy') return false
+    const isOtherFood = food.family === 'dairy' && tokens.length > 1 && line.food && line.food.family !== 'dairy'
+    if (isOtherFood) return tokens.every(token => hasLineWord(line, token.lemma))
     if (tokens.length > 1) return words.every(word => hasLineWord(line, word))
     if (line.food === null || line.headWords.has(lastWord)) return true
     return line.foods.some(listedFood => isShortName(food, listedFood))

@@ -1,16 +1,17 @@
 import { SOURCE_IDS_BY_FOOD_ID } from '../../foods/data/stepNames'
 import { findFoods } from '../../foods/findFoods'
 import { collectSources, isSeparateFood, listFormedNames } from '../../foods/foodSources'
-import { getFood, getFoodByName, getFoodLineage, hasTrait, isKindOf } from '../../foods/foodTable'
+import { getFood, getFoodLineage, hasTrait, isKindOf } from '../../foods/foodTable'
 import { getComposition } from '../../foods/getComposition'
 import { selectPresentFoods } from '../../foods/selectPresentFoods'
 import { INSTRUCTION_VERBS } from '../../text/grammarWords'
 import { tokenizeText } from '../../text/tokenizeText'
-import { getTerm, getTokensBefore, hasLemma } from '../../text/tokenQueries'
-import { CARRIER_WORDS, NAMING_VERBS, RESULT_VERBS, RESULT_WORDS } from './referenceWords'
+import { getTermsBefore, getTokensBefore, hasLemma } from '../../text/tokenQueries'
+import { isImitated, isPrepared, readTitle } from './readTitle'
+import { CARRIER_WORDS, FORMING_LINKS, FORMING_VERBS, RESULT_VERBS, RESULT_WORDS } from './referenceWords'
 import { hasHeadWord } from './resolvePhrase'
 import { getStepLabel } from './sections'
-import { isAccompaniment, isDefinite, isMeatless, isQuoted } from './wordSenses'
+import { isAccompaniment, isDefinite, listPrecedingWords } from './wordSenses'
 
 /**
  * What a recipe makes from its listed lines.
@@ -26,68 +27,6 @@ import { isAccompaniment, isDefinite, isMeatless, isQuoted } from './wordSenses'
 const RESULT_VERB_DISTANCE = 3
 const USUALLY_BOUGHT_FAMILIES = ['pasta', 'sauce', 'spread']
 const DOUGH_FAMILIES = ['bread', 'pastry']
-
-function isPrepared(food) {
-  return food.isDish || hasTrait(food, 'prepared') || (hasTrait(food, 'flavorable') && food.id.includes(' '))
-}
-
-/** In "Cinnamon roll casserole", the rolls are bought. */
-function isBakedIngredient({ food, endIndex }, nextMatch) {
-  return nextMatch?.startIndex === endIndex && hasTrait(food, 'baked') && food.parentId !== null
-}
-
-/** Whether `matches[index]` is a food that the recipe imitates: "mushroom burgers", "tofu feta", "this is your egg". */
-function isImitated(tokens, matches, index) {
-  const [match, previousMatch] = [matches[index], matches[index - 1]]
-  const { food, startIndex } = match
-  if (isMeatless(tokens, match, previousMatch) || isQuoted(tokens, match)) return true
-  if (getTerm(tokens, startIndex - 1) === 'your') return NAMING_VERBS.has(getTerm(tokens, startIndex - 2))
-  const followsPlantProtein = previousMatch?.endIndex === startIndex && previousMatch.food.family === 'plant_protein'
-  return followsPlantProtein && (hasTrait(food, 'protein') || hasTrait(food, 'makeable'))
-}
-
-/** In a title, "Mushroom scallops" and "Chicken scampi" may have only their first food. */
-function isCookingStyle({ food, startIndex }, previousMatch) {
-  if (previousMatch?.endIndex !== startIndex || !hasTrait(food, 'animal')) return false
-  return hasTrait(previousMatch.food, 'meatSubstitute') || hasTrait(previousMatch.food, 'animal')
-}
-
-/** Returns the bacon that a step may call tempeh bacon. */
-function listReplacedFoods({ food }) {
-  const isSubstitute = food.family === 'plant_protein' || food.family === 'plant_dairy'
-  return (isSubstitute && food.id.includes(' ') && getFoodByName(food.id.split(' ').at(-1))) || []
-}
-
-/** "Peanut butter cookies" makes the cookies and not the peanut butter; "Homemade ricotta" makes its only food. */
-function readTitle(title, sources) {
-  const tokens = tokenizeText(title)
-  const { matches, absentRanges } = selectPresentFoods(tokens, findFoods(tokens), 'step')
-  const isMadeProduct = food => isPrepared(food) || (matches.length === 1 && hasTrait(food, 'makeable'))
-  const madeMatches = matches
-    .filter((match, index) => sources.has('flour') || !isBakedIngredient(match, matches[index + 1]))
-    .filter(match => match.food.isDish || (match === matches.at(-1) && isMadeProduct(match.food)))
-  const conjunctionIndex = tokens.findIndex(token => token.lemma === 'with')
-  const headMatch = matches.findLast(match => conjunctionIndex === -1 || match.startIndex < conjunctionIndex)
-  // In "Spaghetti and meatballs", neither is the dish as a whole.
-  const isDish = madeMatches.includes(headMatch) && !['and', '&'].includes(getTerm(tokens, headMatch.startIndex - 1))
-  // A claim covers the whole title: "Dairy-free pasta with cheese".
-  const excludedIds = absentRanges.flatMap(range => range.foodIds ?? [])
-  const isExcluded = food => excludedIds.some(id => getComposition(food.id).contains.has(id))
-  const isMade = (match, index) =>
-    madeMatches.includes(match) ||
-    isCookingStyle(match, matches[index - 1]) ||
-    isExcluded(match.food) ||
-    isImitated(tokens, matches, index)
-  return {
-    dishFoods: isDish ? [headMatch.food] : [],
-    titleFoods: matches
-      .filter(isMade)
-      .map(match => match.food)
-      .concat(matches.flatMap(listReplacedFoods)),
-    titleIngredients: matches.filter((match, index) => !isMade(match, index)).map(match => match.food),
-    titleWords: new Set(tokens.map(token => token.lemma)),
-  }
-}
 
 /** A step can call a cupcake "the cake", but making meatballs does not make the meat. */
 function listResultIds(food) {
@@ -126,8 +65,19 @@ function listStatedResults({ tokens, matches }) {
   return matches.filter(match => isPrepared(match.food) && isStatedResult(match)).map(match => match.food)
 }
 
+/** Whether the sentence turns another food into `match`: "blend to a flour", "cut into noodles", "to make a cream". */
+function isFormed(tokens, match) {
+  const words = listPrecedingWords(tokens, match)
+  const link = words.find(word => FORMING_LINKS.has(word) || word === 'the' || word === 'of' || word === 'sure')
+  if (link === 'into' || link === 'to')
+    return getTermsBefore(tokens, match.startIndex).some(word => FORMING_VERBS.has(word))
+  return FORMING_LINKS.has(link)
+}
+
 function listImitatedFoods({ tokens, matches }) {
-  return matches.filter((match, index) => isImitated(tokens, matches, index)).map(match => match.food)
+  return matches
+    .filter((match, index) => isImitated(tokens, matches, index) || isFormed(tokens, match))
+    .map(match => match.food)
 }
 
 /** @returns {Results} */

@@ -49,7 +49,8 @@ export const PACKAGE_WORDS = createWordSet('bag bottle box can carton container 
 /** Before "like", these make it a comparison rather than an example, as in "a hard cheese like Parmesan". */
 export const LIKENESS_WORDS = createWordSet(`
   just very much bit lot little rather more exactly almost uncannily remarkably surprisingly up act behave work looking
-  tasting flaky creamy smooth crisp crispy crunchy chewy stretchy set melt shred cook bind whip spread it them
+  tasting flaky creamy smooth crisp crispy crunchy chewy stretchy set melt shred cook bind whip spread roll wrap
+  fold it them
 `)
 
 /** Between two "as", these compare nothing: "as well as peanuts". */

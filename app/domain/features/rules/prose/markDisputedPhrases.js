@@ -18,7 +18,9 @@ function isWarnedAgainst(clauses, clause, { startIndex }) {
 /** Whether `mention` is in a comparison or a subordinate clause of `clause`: "as finely as you'd chop pistachios". */
 function isSubordinate({ tokens }, clause, mention) {
   const words = tokens.slice(clause.startIndex, mention.startIndex).map(token => token.normalized)
-  const index = words.findLastIndex(word => SUBORDINATORS.has(word) || word === ',' || word === 'with')
+  // "With" resumes the instruction, except in "crisper than with butter".
+  const resumesInstruction = (word, index) => word === ',' || (word === 'with' && !SUBORDINATORS.has(words[index - 1]))
+  const index = words.findLastIndex((word, wordIndex) => SUBORDINATORS.has(word) || resumesInstruction(word, wordIndex))
   return SUBORDINATORS.has(words[index]) && words[index - 1] !== 'such' && words[index - 1] !== 'well'
 }
 
