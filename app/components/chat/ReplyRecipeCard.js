@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite'
 import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { suggestTags } from '../../domain/features/tags/suggestTags'
 import { parseRecipe } from '../../domain/recipe/parseRecipe'
 import { formatServings } from '../../domain/recipe/servings'
 import { useAction } from '../../hooks/core/useAction'
@@ -19,7 +20,7 @@ import RecipeBody from '../recipe/RecipeBody'
 import RecipeLabels from '../recipe/RecipeLabels'
 import LabelReminder from '../rules/LabelReminder'
 import RuleWarnings from '../rules/RuleWarnings'
-import RegisterTile from '../style/RegisterTile'
+import DishTile from '../style/DishTile'
 
 /** The recipe in a reply. It can be read in place, and becomes a draft only when the cook goes on to save it. */
 function ReplyRecipeCard({ chat, message }) {
@@ -28,6 +29,7 @@ function ReplyRecipeCard({ chat, message }) {
   const openDraft = useOpenDraft()
   const [isExpanded, setIsExpanded] = useState(false)
   const parsedRecipe = useMemo(() => parseRecipe(recipeText), [recipeText])
+  const tags = useMemo(() => suggestTags(parsedRecipe), [parsedRecipe])
   const { displayRecipe, violations } = useRecipeView(parsedRecipe, recipeText.servings)
   const saveRecipe = useAction(async () => openDraft(await chat.getRecipeDraftId(message)))
 
@@ -40,7 +42,7 @@ function ReplyRecipeCard({ chat, message }) {
   return (
     <Card isOutlined role='group' aria-label={`Recipe: ${recipeText.title}`}>
       <View style={styles.header}>
-        <RegisterTile register={recipeText.register} kind={recipeText.kind} />
+        <DishTile register={recipeText.register} kind={recipeText.kind} tags={tags} />
         <Text variant='heading' style={styles.title}>
           {recipeText.title}
         </Text>

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native'
 
 import { radii, sizes } from '../../style/tokens'
-import RegisterTile from '../style/RegisterTile'
+import DishTile from '../style/DishTile'
 import PhotoImage from './PhotoImage'
 
 /** `style` replaces the size and shape of a thumbnail. `iconSize` is for a recipe without a photo. */
@@ -10,13 +10,7 @@ export default function RecipeThumbnail({ recipe, iconSize, style = styles.image
     <PhotoImage
       photoId={recipe.photoId}
       fallback={
-        <RegisterTile
-          register={recipe.register}
-          kind={recipe.kind}
-          tags={recipe.tags}
-          iconSize={iconSize}
-          style={style}
-        />
+        <DishTile register={recipe.register} kind={recipe.kind} tags={recipe.tags} iconSize={iconSize} style={style} />
       }
       enforceEarlyResizing
       style={style}

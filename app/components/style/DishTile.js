@@ -11,7 +11,7 @@ const TINT_ALPHA_HEX = '22'
  * Stands in for the photo of a recipe that has none: the icon of its kind of dish, in the color of its register.
  * `style` replaces the size and shape of a thumbnail.
  */
-export default function RegisterTile({ register, kind, tags = [], iconSize = 28, style = styles.thumbnail }) {
+export default function DishTile({ register, kind, tags = [], iconSize = 28, style = styles.thumbnail }) {
   const { registerColors } = useTheme()
   const { icon, colorKey } = getDishAppearance({ kind, tags })
   const color = registerColors[register ?? colorKey]
