@@ -33,10 +33,6 @@ export class DeletionStore {
     return countVariants(this.database, recipeIds)
   }
 
-  deleteRecipe(recipeId) {
-    return this.deleteRecipes([recipeId])
-  }
-
   deleteRecipes(recipeIds) {
     return this.enqueueTask(async () => {
       await setDeletedAt(this.database, recipeIds, new Date().toISOString())

@@ -14,6 +14,8 @@ export class RecipeSearchStore {
   filter = EMPTY_FILTER
   /** Null until the first page arrives. */
   recipes = null
+  /** The sort of `recipes`. It trails `sort` while a search runs. */
+  loadedSort = null
   /** The query that `recipes` match in place of a typed one that matched nothing, or null. */
   correctedQuery = null
   /** Whether `scope` has no recipes, whatever the filter. */
@@ -61,6 +63,7 @@ export class RecipeSearchStore {
     const unsubscribe = this.database.subscribe(['recipes', 'collectionRecipes', 'cookLog'], reloadRecipes)
     const unsubscribeCollections = this.database.subscribe(['collections'], () => this.clearDeletedCollection())
     const disposeReaction = reaction(() => [this.rules, this.sort], reloadRecipes, { fireImmediately: true })
+    this.clearDeletedCollection().catch(error => runInAction(() => (this.error = error)))
     return () => {
       unsubscribe()
       unsubscribeCollections()
@@ -129,6 +132,7 @@ export class RecipeSearchStore {
 
   async loadRecipes(precedingRecipes, limit) {
     const searchId = ++this.latestSearchId
+    const { sort } = this
     const offset = precedingRecipes.length
     this.hasNextPage = false
     try {
@@ -138,6 +142,7 @@ export class RecipeSearchStore {
       runInAction(() => {
         this.hasNextPage = page.length === limit
         this.recipes = [...precedingRecipes, ...this.reuseLoadedRecipes(page)]
+        this.loadedSort = sort
         this.correctedQuery = correctedQuery
         this.isScopeEmpty = isScopeEmpty
         this.error = null

@@ -1,28 +1,18 @@
-import { FlashList } from '@shopify/flash-list'
 import { StyleSheet, View } from 'react-native'
 
 import { maxWidths, spacing } from '../../style/tokens'
-
-// FlashList would otherwise keep a new first row out of view.
-const SCROLL_ANCHORING = { disabled: true }
+import RecyclingList from './RecyclingList'
 
 function Separator() {
   return <View style={styles.separator} />
 }
 
-/** A FlashList at a readable width, below `children`, which do not scroll. */
+/** A RecyclingList at a readable width, below `children`, which do not scroll. */
 export default function ReadableList({ children, ...listProps }) {
   return (
     <View style={styles.container}>
       <View style={styles.controls}>{children}</View>
-      <FlashList
-        ItemSeparatorComponent={Separator}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        keyboardShouldPersistTaps='handled'
-        keyboardDismissMode='on-drag'
-        contentContainerStyle={styles.list}
-        {...listProps}
-      />
+      <RecyclingList ItemSeparatorComponent={Separator} contentContainerStyle={styles.list} {...listProps} />
     </View>
   )
 }

@@ -1,5 +1,4 @@
 import { useScrollToTop } from '@react-navigation/native'
-import { FlashList } from '@shopify/flash-list'
 import { observer } from 'mobx-react-lite'
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -15,11 +14,9 @@ import FilterChips from './FilterChips'
 import FilterSummary from './FilterSummary'
 import NoMatchState from './NoMatchState'
 import RecipeListItem from './RecipeListItem'
+import RecyclingList from './RecyclingList'
 import SearchField from './SearchField'
 import ViewButtons from './ViewButtons'
-
-// FlashList would otherwise keep a newly saved recipe out of view, above the first row.
-const SCROLL_ANCHORING = { disabled: true }
 
 const HEADING_FORMATTERS = {
   notes: () => 'In the notes or the source',
@@ -47,7 +44,7 @@ function spanHeading(layout, item, index, columnCount) {
  * both cases. `onOpenPantry(query)` adds the ways into "What can I make?".
  */
 function RecipeList({ searchStore, selection, banners, emptyState, onPress, onLongPress, onOpenPantry }) {
-  const { filter, sort, recipes, correctedQuery, isScopeEmpty, error } = searchStore
+  const { filter, loadedSort, recipes, correctedQuery, isScopeEmpty, error } = searchStore
   const columnCount = useColumnCount()
   const { isWide, isShort } = useBreakpoints()
   const [searchFieldKey, setSearchFieldKey] = useState(0)
@@ -57,7 +54,7 @@ function RecipeList({ searchStore, selection, banners, emptyState, onPress, onLo
   useScrollToTop(listRef)
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false })
-  }, [filter, sort])
+  }, [filter, loadedSort])
 
   function clearSearch() {
     setSearchFieldKey(searchFieldKey + 1)
@@ -114,7 +111,7 @@ function RecipeList({ searchStore, selection, banners, emptyState, onPress, onLo
         <ViewButtons />
         {hasInlineChips && <View style={styles.inlineChips}>{chips}</View>}
       </View>
-      <FlashList
+      <RecyclingList
         key={columnCount}
         ref={listRef}
         data={items}
@@ -126,10 +123,6 @@ function RecipeList({ searchStore, selection, banners, emptyState, onPress, onLo
         ListHeaderComponent={header}
         ListEmptyComponent={<NoMatchState query={filter.query} onClear={clearSearch} onOpenPantry={onOpenPantry} />}
         onEndReached={() => searchStore.loadNextPage()}
-        onEndReachedThreshold={1}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        keyboardShouldPersistTaps='handled'
-        keyboardDismissMode='on-drag'
         contentContainerStyle={styles.list}
       />
     </>

@@ -20,7 +20,7 @@ function RecipeListItem({ recipe, searchStore, selection, ...rowProps }) {
         recipe={recipe}
         rules={searchStore.rules}
         isSelected={selection?.isSelected(recipe.id)}
-        caption={COOK_LOG_SORTS.includes(searchStore.sort) && describeCooking()}
+        caption={COOK_LOG_SORTS.includes(searchStore.loadedSort) && describeCooking()}
         {...rowProps}
       />
     </View>

@@ -1,12 +1,13 @@
-import { useEffect, useState } from 'react'
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useState } from 'react'
 
 import { useStores } from '../../context/StoresContext'
 import { RecipeSearchStore } from '../../store/RecipeSearchStore'
 
-/** Returns a RecipeSearchStore that stays current while the calling component is mounted. */
+/** Returns a RecipeSearchStore that stays current while the screen is focused, so that it delays no other screen. */
 export function useRecipeSearch({ meal, scope } = {}) {
   const { database, ruleStore, settingsStore } = useStores()
   const [searchStore] = useState(() => new RecipeSearchStore({ database, ruleStore, settingsStore, meal, scope }))
-  useEffect(() => searchStore.watchRecipes(), [searchStore])
+  useFocusEffect(useCallback(() => searchStore.watchRecipes(), [searchStore]))
   return searchStore
 }

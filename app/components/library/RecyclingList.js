@@ -1,0 +1,20 @@
+import { FlashList } from '@shopify/flash-list'
+
+// FlashList would otherwise keep a new first row out of view, above the old one.
+const SCROLL_ANCHORING = { disabled: true }
+// How far beyond the screen rows are rendered, in points.
+const DRAW_DISTANCE = 250
+
+/** A FlashList beneath a text field. */
+export default function RecyclingList(listProps) {
+  return (
+    <FlashList
+      drawDistance={DRAW_DISTANCE}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onEndReachedThreshold={1}
+      keyboardShouldPersistTaps='handled'
+      keyboardDismissMode='on-drag'
+      {...listProps}
+    />
+  )
+}
