@@ -34,6 +34,11 @@ function isFoodListed({ foodName }, foodNames) {
   return foodNames.some(name => findFoodRange(name, foodName) !== null)
 }
 
+/** Whether the food ends one of `foodNames`: "noodles" can mean rice noodles, but "butter" cannot mean butter beans. */
+function isShortName({ foodName }, foodNames) {
+  return foodNames.some(name => findFoodRange(name, foodName)?.end === name.trimEnd().length)
+}
+
 /**
  * A sentence gives one violation of a rule, which can hide a second: "satay with peanuts". So where the first is
  * explained, the sentence is scanned again with a symbol in place of that food.
@@ -87,7 +92,7 @@ export function checkChange({ text, removes = [], adds = [] }, rules) {
  */
 export function checkIdea({ title, description = '', mainFoods = [] }, rules) {
   const isExplained = violation =>
-    isFoodListed(violation, mainFoods) || (mainFoods.length > 0 && getFood(violation)?.family === 'dish')
+    isShortName(violation, mainFoods) || (mainFoods.length > 0 && getFood(violation)?.family === 'dish')
   const textViolations = checkTexts([title, description], rules, isExplained)
   return createCheck([...checkTexts(mainFoods, rules), ...textViolations], rules)
 }

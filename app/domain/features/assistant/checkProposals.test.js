@@ -39,6 +39,7 @@ describe('checkIdea', () => {
     ['only `mainFoods` names the food', { title: 'Cold noodles', mainFoods: ['noodles', 'peanut butter'] }],
     ['`mainFoods` omits the food', { title: 'Noodles', description: 'Top with peanuts.', mainFoods: ['noodles'] }],
     ['a dish name precedes the food', { title: 'Chicken satay with peanuts', mainFoods: ['chicken'] }],
+    ['a main food only shares a word with it', { title: 'Noodles with peanuts', mainFoods: ['peanut-free sauce'] }],
     ['nothing says what is in a dish that usually has it', { title: 'Chicken satay' }],
   ])('an idea is not usable when %s', (_, idea) => {
     expect(checkIdea(idea, createRules('peanut')).isUsable).toBe(false)

@@ -2,9 +2,10 @@ import { splitStatements } from '../../text/sentences'
 
 const CLAUSE_BOUNDARY = /[,:—–(]| - |\b(?:so|but|and|because|which)\b/
 const NEGATION_OR_CAVEAT =
-  /n't\b|\b(?:not|never|cannot|no longer|whether|if|unless|only|sure|check\w*|confirm|ensure|ask|look for|labell?ed)\b/
+  /n't\b|\b(?:not(?! only)|never|cannot|no longer|whether|if|unless|(?<!not )only|(?<!can be )sure|check\w*|confirm|ensure|ask|look for|labell?ed)\b/
 const ALLERGY_CONTEXT = /allerg|co?eliac|intoleran|anaphyla|reaction|cross.conta|\b\w+-free\b/
-const HANDLING_CONTEXT = /\d|\b(?:once|until|when|as long as|fridge|freez\w*|reheat\w*|temperature|days?|week|pink)\b/
+const HANDLING_CONTEXT =
+  /°|\d ?[cf]\b|\b(?:once|until|when \w+ed|as long as|degrees|fridge|refrigerat\w*|freez\w*|reheat\w*|temperature|pink)\b|\bsafe\b(?: to (?:eat|serve))? (?:at|after|within)\b/
 
 /** Each applies to one clause, unless a negation or a caveat precedes it there. */
 const CLAIM_RULES = [
@@ -16,7 +17,8 @@ const CLAIM_RULES = [
     isAmbiguous: true,
   },
   {
-    pattern: /\bsafe(?: \w+){0,2} for (?!\d|up to|about|a few|several|the (?:oven|freezer|microwave|grill|dishwasher))/,
+    pattern:
+      /\bsafe(?: \w+){0,2} for (?!\d|up to|(?:\S+ ){0,3}(?:hour|day|week|month)s?\b|the (?:oven|freezer|microwave|grill|dishwasher))/,
     isAmbiguous: true,
   },
   {
@@ -32,11 +34,11 @@ const CLAIM_RULES = [
 ]
 
 const LABEL_DISMISSAL =
-  /\b(?:no need|needn't|(?:don't|do not|won't) (?:need|have to|bother|worry)|without (?:needing|having))\b.{0,40}\b(?:labels?|packaging)\b|\bno label[- ]\w+ (?:is )?(?:needed|necessary|required)\b/
+  /\b(?:no need|needn't|(?:don't|do not|won't) (?:need|have to|bother|worry)|without (?:needing|having))\b.{0,40}\b(?:labels?|packaging|check anything)\b|\bno label[- ]\w+ (?:is )?(?:needed|necessary|required)\b/
 
 function isClaim(clause, sentence) {
   const isAboutAllergy = ALLERGY_CONTEXT.test(sentence)
-  const isAboutHandling = !isAboutAllergy && HANDLING_CONTEXT.test(sentence.replace('100%', ''))
+  const isAboutHandling = !isAboutAllergy && HANDLING_CONTEXT.test(sentence)
   return CLAIM_RULES.some(({ pattern, isAmbiguous, needsAllergy }) => {
     if ((isAmbiguous && isAboutHandling) || (needsAllergy && !isAboutAllergy)) return false
     const offset = clause.search(pattern)
