@@ -9,6 +9,7 @@ import { describeViolations, findReplyViolations } from '../domain/features/assi
 import { MAX_MESSAGE_LENGTH } from '../domain/features/assistant/limits'
 import { applyStyle, getStyle } from '../domain/features/assistant/recipeStyle'
 import { listCopiedLines, replacePart } from '../domain/features/assistant/replacePart'
+import { selectDraftRules } from '../domain/features/drafts/reviewDraft'
 import { validateRecipeForm } from '../domain/features/drafts/validateRecipeForm'
 import { EMPTY_STYLE, REGISTER_LABELS } from '../domain/recipe/styles'
 import { UserFacingError } from '../lib/errors'
@@ -114,8 +115,9 @@ export class AssistantStore {
     const { type, message, lineText } = finding
     const context = { recipe: recipeText, finding: { type, message, lineText } }
     const style = getStyle(recipeText)
-    const reply = await this.requestReply({ task: 'fix_finding', style, context, onProgress }, signal)
-    return buildFix(draft, { finding, reply, rules: this.ruleStore.rulesInForce })
+    const rules = selectDraftRules(draft, this.ruleStore)
+    const reply = await this.requestReply({ task: 'fix_finding', style, rules, context, onProgress }, signal)
+    return buildFix(draft, { finding, reply, rules })
   }
 
   /** Needs no consent, since a report goes to the operator and not to the model. */

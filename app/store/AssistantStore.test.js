@@ -239,6 +239,18 @@ describe('requestFix', () => {
     finding = reviewDraftById(draftId).findings[0]
   })
 
+  test("sends a guest's rule that the draft was requested with", async () => {
+    await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame', member: 'Priya', role: 'guest' })
+    const { recipeText } = reviewDraftById(draftId)
+    const id = await stores.draftStore.addDraft({ origin: 'assistant', recipeText, shapedBy: stores.ruleStore.rules })
+    const steps = ['Sift the flour.', 'Beat in the eggs.']
+    const requests = mockAiReplies(stores, { recipe: createRecipeText({ ingredients: INGREDIENTS, steps }) })
+
+    await assistantStore.requestFix({ draftId: id, finding })
+
+    expect(requests[0].rules.map(rule => rule.subject).sort()).toEqual(['peanut', 'sesame'])
+  })
+
   test('changes the lines, and no field that the cook set', async () => {
     const steps = ['Sift the flour.', 'Beat in the eggs.']
     mockAiReplies(stores, { recipe: createRecipeText({ ingredients: INGREDIENTS, steps }) })

@@ -1,3 +1,5 @@
+import { observer } from 'mobx-react-lite'
+import { selectDraftRules } from '../../domain/features/drafts/reviewDraft'
 import { useEffect, useMemo, useState } from 'react'
 
 import { useStores } from '../../context/StoresContext'
@@ -16,8 +18,8 @@ function formatDraft({ changeSummary, labelChecks, safetyNotes }, recipeText) {
 }
 
 /** What `recipeText`, the content of `draft`, changes in its parent variant. A new recipe has no changes. */
-export default function DraftChanges({ draft, recipeText }) {
-  const { assistantStore } = useStores()
+function DraftChanges({ draft, recipeText }) {
+  const { assistantStore, ruleStore } = useStores()
   const handleError = useErrorHandler()
   const { parentVariantId, changeSummary } = draft
   const [parentVariant, setParentVariant] = useState(null)
@@ -30,7 +32,14 @@ export default function DraftChanges({ draft, recipeText }) {
     if (parentVariantId) assistantStore.loadVariant(parentVariantId).then(setParentVariant, handleError)
   }, [assistantStore, parentVariantId, handleError])
 
-  const warnings = <ProseWarnings text={changeSummary} titles={[recipeText.title]} advice={draft} />
+  const warnings = (
+    <ProseWarnings
+      text={changeSummary}
+      titles={[recipeText.title]}
+      advice={draft}
+      rules={selectDraftRules(draft, ruleStore)}
+    />
+  )
   const reportButton = draft.origin === 'assistant' && (
     <ReportButton getReplyText={() => formatDraft(draft, recipeText)} />
   )
@@ -58,3 +67,5 @@ export default function DraftChanges({ draft, recipeText }) {
     </Section>
   )
 }
+
+export default observer(DraftChanges)

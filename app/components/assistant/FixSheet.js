@@ -1,3 +1,4 @@
+import { selectDraftRules } from '../../domain/features/drafts/reviewDraft'
 import { useEffect, useEffectEvent, useState } from 'react'
 
 import { useStores } from '../../context/StoresContext'
@@ -17,7 +18,7 @@ import RecipeChangeList from './RecipeChangeList'
  * would cover the Paywall.
  */
 export default function FixSheet({ draftId, finding, onClose }) {
-  const { assistantStore, draftStore } = useStores()
+  const { assistantStore, draftStore, ruleStore } = useStores()
   const [fix, setFix] = useState(null)
   const request = useRequest(
     async (_, signal, onProgress) => setFix(await assistantStore.requestFix({ draftId, finding, onProgress }, signal)),
@@ -39,7 +40,11 @@ export default function FixSheet({ draftId, finding, onClose }) {
       <Text color={fix ? 'text' : 'textMuted'}>{fix?.summary ?? finding.message}</Text>
       {fix ? (
         <>
-          <ProseWarnings text={fix.summary} advice={fix.draftChanges} />
+          <ProseWarnings
+            text={fix.summary}
+            advice={fix.draftChanges}
+            rules={selectDraftRules(draftStore.getDraft(draftId), ruleStore)}
+          />
           <RecipeChangeList changes={fix.recipeChanges} />
           <ButtonRow>
             <Button variant='secondary' label='Cancel' onPress={onClose} />

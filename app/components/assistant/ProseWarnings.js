@@ -1,7 +1,5 @@
-import { observer } from 'mobx-react-lite'
 import { useMemo } from 'react'
 
-import { useStores } from '../../context/StoresContext'
 import { checkProse, isCertainViolation } from '../../domain/features/assistant/checkProposals'
 import MentionNote from '../rules/MentionNote'
 import RuleWarnings from '../rules/RuleWarnings'
@@ -9,15 +7,14 @@ import RuleWarnings from '../rules/RuleWarnings'
 /**
  * Warns where the assistant's `text` or `advice` recommends a ruled-out food, and notes any other mention in `text`.
  * Advice exists to name such foods, so its mentions get no note.
- * @param {{ text: string, titles?: string[], advice: { labelChecks: string[], safetyNotes: string[] } }} props
+ * @param {{ labelChecks: string[], safetyNotes: string[] }} props.advice
  */
-function ProseWarnings({ text, titles = [], advice: { labelChecks, safetyNotes } }) {
-  const { rulesInForce } = useStores().ruleStore
+export default function ProseWarnings({ text, titles = [], advice: { labelChecks, safetyNotes }, rules }) {
   const adviceText = [...labelChecks, ...safetyNotes].join('\n')
   const titleText = titles.join('\n')
   const [textViolations, adviceViolations] = useMemo(
-    () => [text, adviceText].map(prose => checkProse(prose, titleText.split('\n'), rulesInForce)),
-    [text, adviceText, titleText, rulesInForce],
+    () => [text, adviceText].map(prose => checkProse(prose, titleText.split('\n'), rules)),
+    [text, adviceText, titleText, rules],
   )
   return (
     <>
@@ -26,5 +23,3 @@ function ProseWarnings({ text, titles = [], advice: { labelChecks, safetyNotes }
     </>
   )
 }
-
-export default observer(ProseWarnings)

@@ -1,3 +1,4 @@
+import { useStores } from '../../context/StoresContext'
 import { observer } from 'mobx-react-lite'
 import { StyleSheet, View } from 'react-native'
 
@@ -15,13 +16,14 @@ import SavedRecipeCard from './SavedRecipeCard'
 
 /** A reply and its cards. Each is checked as it renders, so a stored chat follows the current rules. */
 function AssistantMessage({ chat, message, messageSender }) {
+  const { ruleStore } = useStores()
   const changes = chat.changes.filter(change => change.messageId === message.id)
   const titles = [message, { recipe: chat.recipe?.variant.recipeText }].flatMap(listKnownTitles)
 
   return (
     <View style={styles.message}>
       <ReplyBubble text={message.text} />
-      <ProseWarnings text={message.text} titles={titles} advice={message} />
+      <ProseWarnings text={message.text} titles={titles} advice={message} rules={ruleStore.rulesInForce} />
       {message.savedRecipes.map(({ id }) => (
         <SavedRecipeCard key={id} recipeId={id} />
       ))}

@@ -19,7 +19,7 @@ function UserMessage({ chat, message }) {
           {message.text}
         </Text>
       </Card>
-      {listRuleOffers(message, ruleStore.rulesInForce).map(({ key, rule }) => (
+      {listRuleOffers(message, ruleStore).map(({ key, rule }) => (
         <RuleOfferCard key={key} rule={rule} onAnswer={() => chat.closeRuleOffer(message, key)} />
       ))}
     </View>

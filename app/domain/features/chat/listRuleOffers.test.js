@@ -1,7 +1,12 @@
 import { listRuleOffers } from './listRuleOffers'
 
+const GUESTS = [{ id: 'guest-1' }]
+
 function listOfferKeys(text, rules = [], fields = {}) {
-  return listRuleOffers({ text, isTyped: true, answeredHintKeys: [], ...fields }, rules).map(offer => offer.key)
+  return listRuleOffers(
+    { text, isTyped: true, answeredHintKeys: [], ...fields },
+    { rulesInForce: rules, guests: GUESTS },
+  ).map(offer => offer.key)
 }
 
 test.each([
@@ -25,6 +30,12 @@ test.each([
   const rule = { kind: 'allergy', subject: 'peanut', member: 'Sam', endsOn: '2030-01-01' }
 
   expect(listOfferKeys(text, [rule])).toEqual(expected)
+})
+
+test("a guest's rule does not stand in for that of someone else", () => {
+  const rule = { kind: 'allergy', subject: 'peanut', member: 'Priya', personId: 'guest-1' }
+
+  expect(listOfferKeys('Maya is allergic to peanuts', [rule])).toEqual(['Peanut allergy (Maya)'])
 })
 
 test('an answered offer is not made again', () => {
