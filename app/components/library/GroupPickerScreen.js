@@ -72,7 +72,7 @@ export default function GroupPickerScreen({
     <Screen
       isModal
       title={title}
-      footer={<Button label='Done' isBusy={isRunning} onPress={() => runChange(submitAndClose)} />}
+      actions={<Button variant='text' label='Done' isBusy={isRunning} onPress={() => runChange(submitAndClose)} />}
     >
       <ReadableList
         data={isNewName ? [...matchingGroups, NEW_GROUP] : matchingGroups}
