@@ -222,7 +222,7 @@ test.describe('a dinner of two oven dishes', () => {
 
     for (const name of [/step 1 of Apple crumble$/, '3', '0', 'Save']) await pressButton(page, name)
 
-    await expect(page.getByRole('listitem').first()).toContainText('30 min hands-on')
+    await expect(page.getByRole('listitem').filter({ hasText: 'Slice the apples' })).toContainText('30 min hands-on')
   })
 
   test('shows the new serve time when the cook runs late, also after a reload', async ({ page }) => {

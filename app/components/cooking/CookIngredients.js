@@ -56,7 +56,7 @@ export default function CookIngredients({ ingredients, violations, checklist, am
         ) : (
           <View key={index} role='group' aria-label='One of these' style={styles.choice}>
             <Text isBold color='accent'>
-              One of these, not all
+              Use one of these
             </Text>
             {group.map(ingredient => renderIngredient(ingredient))}
           </View>

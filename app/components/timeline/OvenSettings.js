@@ -13,7 +13,7 @@ function OvenSettings() {
   const { settingsStore } = useStores()
   const handleError = useErrorHandler()
   return (
-    <Section title='Your kitchen'>
+    <Section title='Ovens'>
       <SegmentedControl
         label='Ovens'
         options={OPTIONS}
