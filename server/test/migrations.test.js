@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises'
 import { beforeEach, expect, test } from 'vitest'
 import { migrateDatabase } from '../src/database/migrateDatabase.js'
 import { dumpDatabase, prepareDatabase, queryDatabase, TEST_DATABASE_URL } from './support/testDatabase.js'
@@ -9,6 +10,12 @@ beforeEach(async () => {
 })
 
 test('the server refuses to start on an unmigrated database', async () => {
+  await expect(startScopedServer()).rejects.toThrow('DATABASE_URL must name a reachable, migrated database')
+})
+
+test('the server refuses to start on the schema of an earlier release', async () => {
+  await queryDatabase(await readFile(new URL('fixtures/version1.0.sql', import.meta.url), 'utf8'))
+
   await expect(startScopedServer()).rejects.toThrow('DATABASE_URL must name a reachable, migrated database')
 })
 

@@ -1,9 +1,10 @@
 import { Dependencies, Global, Logger, Module } from '@nestjs/common'
 import { ConfigService } from '@nestjs/config'
+import { isTable } from 'drizzle-orm'
 import { drizzle } from 'drizzle-orm/node-postgres'
 import pg from 'pg'
 import { describeDatabaseError } from './databaseErrors.js'
-import { accounts } from './schema.js'
+import * as schema from './schema.js'
 
 /** Injection token of the Drizzle database. */
 export const DATABASE = Symbol('DATABASE')
@@ -46,7 +47,9 @@ export class DatabaseModule {
 
   async onModuleInit() {
     try {
-      await this.database.select().from(accounts).limit(0)
+      // Selecting every column fails on a database that lacks a migration.
+      const tables = Object.values(schema).filter(isTable)
+      for (const table of tables) await this.database.select().from(table).limit(0)
     } catch (cause) {
       throw new Error(`DATABASE_URL must name a reachable, migrated database: ${describeDatabaseError(cause)}`, {
         cause,
