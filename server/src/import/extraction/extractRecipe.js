@@ -15,8 +15,13 @@ import { scanCardNotes, scanOpenGraphImage } from './scanSource.js'
 import { normalizeTerm, TERMS_BY_FIELD, toArray } from './schemaOrg.js'
 import { readVisibleRecipe } from './visibleRecipe.js'
 
+const MICRODATA_RECIPE_TYPE = /(?:itemtype|typeof)\s*=[^<>]{0,300}recipe/i
+
 // In order of cost. Each returns schema.org Recipe nodes, and supplies only the fields that earlier ones left empty.
-const MARKUP_STRATEGIES = [page => findJsonLdRecipes(page.html), page => findMicrodataRecipes(page.loadDocument())]
+const MARKUP_STRATEGIES = [
+  page => findJsonLdRecipes(page.html),
+  page => (MICRODATA_RECIPE_TYPE.test(page.html) ? findMicrodataRecipes(page.loadDocument()) : []),
+]
 const MAX_TEXT_FIELD_LENGTH = 30_000
 
 function isEmpty(value) {

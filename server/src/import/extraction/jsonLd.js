@@ -4,7 +4,8 @@ import { jsonrepair } from 'jsonrepair'
 import { parseJson } from '../parseJson.js'
 import { isRecipeType, toArray } from './schemaOrg.js'
 
-const SCRIPT_ELEMENT = /<script\b[^<>]*?ld(?:\+|&#x2b;|&#43;)json[^<>]*>([^]*?)(?:<\/script|$)/gi
+// The greedy `[^<]*` covers most scripts whole, several times faster than the lazy part would.
+const SCRIPT_ELEMENT = /<script\b[^<>]*?ld(?:\+|&#x2b;|&#43;)json[^<>]*>([^<]*[^]*?)(?:<\/script|$)/gi
 const REFERENCE_PROPERTIES = ['author', 'image', 'recipeIngredient', 'recipeInstructions']
 const CONTROL_CHARACTERS = /[^\P{Cc}\n\r]/gu
 const STRING_OR_TRAILING_COMMA = /"[^"\\]*(?:\\[^][^"\\]*)*"?|,(?=\s*[}\]])/g
