@@ -25,3 +25,9 @@ test('no text with a letter or digit gives an empty recipe', () => {
 test('text past the length limit is refused', () => {
   expect(() => splitRecipeText('a'.repeat(MAX_TEXT_LENGTH + 1))).toThrow(RangeError)
 })
+
+test('keeps a sentence that ends in a link', () => {
+  const text = 'Rice\n1 cup rice\n2 cups water\nBoil the rice.\n\nFreezes well, see https://example.com/freezing'
+  const { parts, authorNotes } = splitRecipeText(text)
+  expect([...parts[0].steps, authorNotes].join('\n')).toContain('Freezes well')
+})

@@ -14,6 +14,7 @@ const CLOSING =
   /^(?:(?:(?:with )?(?:much |lots of |all my )?love(?: you)?|your loving|(?:kind|best|warm) (?:regards|wishes)|regards|cheers|thanks|thank you)(?:,? \p{L}+){0,2}|see (?:you|u)\b.{0,20}|best|enjoy(?: your meal)?|x+)[,!. ]*$/iu
 /** "1:12 Choosing the pork", but not the schedule entry "9:30 am feed the starter". */
 const CHAPTER = /^\d{1,2}:\d\d(?::\d\d)? (?![ap]\.?m\b)/i
+const SENTENCE_PUNCTUATION = /[,.;](?: |$)/
 const FIRST_CHAPTER = /^0?0:00\b/
 
 const promotionIndex = buildPhraseIndex([[PROMOTION_PHRASES]])
@@ -69,7 +70,8 @@ export function removeSignOffs(lines) {
     const isClosing = CLOSING.test(text)
     const isSignature = expectsSignature && ['fragment', 'amount'].includes(line.type) && !line.startsGroup
     expectsSignature = isSignature || (isClosing && /,$|^\S+$/.test(text))
-    const isLinkLabel = line.hasLink && contentType !== 'instruction' && line.marker !== 'number'
+    const isLinkLabel =
+      line.hasLink && !SENTENCE_PUNCTUATION.test(text) && contentType !== 'instruction' && line.marker !== 'number'
     return (
       (isClosing || isSignature || isLinkLabel || GREETING.test(text) || isControl(line)) && !hasRecipeContent(text)
     )
