@@ -4,6 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 
 import saltBoxImage from '../../assets/splash.png'
 import Button from '../components/core/Button'
+import Footer from '../components/core/Footer'
 import Icon from '../components/core/Icon'
 import ListRow from '../components/core/ListRow'
 import Logo from '../components/core/Logo'
@@ -54,7 +55,9 @@ export default function OnboardingScreen({ onChooseRoute }) {
           <LibraryTransferRows onSelect={finish.run} />
         </Section>
       </ScrollBody>
-      <Button label='Get started' onPress={() => finish.run(null)} style={styles.finishButton} />
+      <Footer>
+        <Button label='Get started' onPress={() => finish.run(null)} />
+      </Footer>
     </SafeAreaView>
   )
 }
@@ -64,5 +67,4 @@ const styles = StyleSheet.create({
   introduction: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   image: { width: 112, height: 112 },
   tagline: { textAlign: 'center', paddingHorizontal: spacing.xl },
-  finishButton: { marginHorizontal: spacing.lg, marginVertical: spacing.md },
 })

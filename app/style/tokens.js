@@ -77,12 +77,20 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 }
 
 export const radii = { button: 5, thumbnail: 8, surface: 12, pill: 999 }
 
-export const sizes = { touchTarget: 44, control: 48, cookTouchTarget: 64, tabBar: 64, thumbnail: 52, icon: 22 }
+export const sizes = {
+  touchTarget: 44,
+  control: 48,
+  cookTouchTarget: 64,
+  header: 56,
+  tabBar: 64,
+  thumbnail: 52,
+  icon: 22,
+}
 
 export const breakpoints = { wide: 700, short: 500 }
 
-/** The widest that one column of text, and a layout of several, may grow. */
-export const maxWidths = { readable: 720, columns: 1100 }
+/** The widest that a floating element (sheet, toast, tab bar), one column of text and several columns may grow. */
+export const maxWidths = { floating: 560, readable: 720, columns: 1100 }
 
 export const durations = { fade: 250 }
 

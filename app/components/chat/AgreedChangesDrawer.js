@@ -6,6 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller'
 
 import { createStyles } from '../../style/createStyles'
 import { MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../../style/tokens'
+import { useBreakpoints } from '../../style/useBreakpoints'
 import Button from '../core/Button'
 import Icon from '../core/Icon'
 import RequestStatus from '../core/RequestStatus'
@@ -22,9 +23,11 @@ function AgreedChangesDrawer({ chat, request, isDisabled }) {
   const { pendingChanges, usableChanges } = chat
   const { height: windowHeight } = useWindowDimensions()
   const isKeyboardVisible = useKeyboardState(state => state.isVisible)
-  const [isCollapsed, setIsCollapsed] = useState(false)
+  const { isShort } = useBreakpoints()
+  /** Null until the cook opens or closes the list. */
+  const [isCollapsed, setIsCollapsed] = useState(null)
   const hasChanges = pendingChanges.length > 0
-  const isExpanded = hasChanges && !isCollapsed && !isKeyboardVisible
+  const isExpanded = hasChanges && !(isCollapsed ?? isShort) && !isKeyboardVisible
   const hasError = usableChanges.length > 0 && Boolean(request.error)
 
   function setExpanded(shouldExpand) {

@@ -9,6 +9,7 @@ import { useLeaveConfirmation } from '../../hooks/core/useLeaveConfirmation'
 import { useOpenDraft } from '../../hooks/drafts/useOpenDraft'
 import { createStyles } from '../../style/createStyles'
 import { maxWidths, radii, spacing } from '../../style/tokens'
+import { useBreakpoints } from '../../style/useBreakpoints'
 import Screen from '../core/Screen'
 import CookingForControl from '../people/CookingForControl'
 import StyleBar from '../style/StyleBar'
@@ -26,6 +27,7 @@ import RecipeShortcuts from './RecipeShortcuts'
 function ChatView({ chat, title, actions, bottomInset = 0 }) {
   const styles = useStyles()
   const navigation = useNavigation()
+  const { isShort } = useBreakpoints()
   const handleError = useErrorHandler()
   const openDraft = useOpenDraft()
   const replyRequest = useAiRequest(async (message, signal, onProgress) => {
@@ -75,13 +77,17 @@ function ChatView({ chat, title, actions, bottomInset = 0 }) {
           </MessageList>
         )}
         <TimerBar />
-        <View style={[styles.footer, chat.recipeId && drawerStyle]}>
-          {chat.recipeId ? (
-            <AgreedChangesDrawer chat={chat} request={rebuildRequest} isDisabled={isBusy} />
-          ) : (
-            <CookingForControl />
-          )}
-          <Composer chat={chat} isDisabled={isBusy} onSend={text => sendMessage({ text, isTyped: true })} />
+        <View style={[styles.footer, isShort && styles.shortFooter, chat.recipeId && drawerStyle]}>
+          <View style={[styles.controls, isShort && chat.recipeId && styles.column]}>
+            {chat.recipeId ? (
+              <AgreedChangesDrawer chat={chat} request={rebuildRequest} isDisabled={isBusy} />
+            ) : (
+              <CookingForControl />
+            )}
+          </View>
+          <View style={isShort && styles.column}>
+            <Composer chat={chat} isDisabled={isBusy} onSend={text => sendMessage({ text, isTyped: true })} />
+          </View>
         </View>
       </Screen>
     </KeyboardAvoidingView>
@@ -101,6 +107,9 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
+  shortFooter: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, paddingBottom: spacing.md },
+  controls: { flexShrink: 1 },
+  column: { flex: 1 },
   drawer: {
     gap: spacing.sm,
     borderTopLeftRadius: radii.surface,

@@ -6,8 +6,8 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { createStyles } from '../../style/createStyles'
-import { maxWidths, spacing } from '../../style/tokens'
 import TimerBar from '../timers/TimerBar'
+import Footer from './Footer'
 import Header from './Header'
 import IconButton from './IconButton'
 
@@ -52,10 +52,10 @@ export default function Screen({
         {pinnedContent}
       </Header>
       <View style={[styles.body, sideInsets]}>{children}</View>
-      {timerBar}
+      <View style={sideInsets}>{timerBar}</View>
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomInset }} style={[styles.footer, sideInsets]}>
-          <View style={styles.footerContent}>{footer}</View>
+          <Footer>{footer}</Footer>
         </KeyboardStickyView>
       )}
     </View>
@@ -66,12 +66,4 @@ const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
   footer: { backgroundColor: colors.background },
-  footerContent: {
-    width: '100%',
-    maxWidth: maxWidths.readable,
-    alignSelf: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
 }))

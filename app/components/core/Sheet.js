@@ -5,15 +5,24 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useMountRetry } from '../../hooks/core/useMountRetry'
 import { createStyles } from '../../style/createStyles'
-import { durations, radii, sizes, spacing } from '../../style/tokens'
+import { durations, maxWidths, radii, sizes, spacing } from '../../style/tokens'
 import IconButton from './IconButton'
 import Text from './Text'
 
 const ANIMATION = { duration: durations.fade }
-const MAX_WIDTH = 560
 
-function Backdrop(props) {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.4} accessible={false} />
+function Backdrop({ style, ...backdropProps }) {
+  const styles = useStyles()
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessible={false}
+      style={[style, styles.backdrop]}
+    />
+  )
 }
 
 function Background({ style }) {
@@ -30,7 +39,7 @@ function Handle() {
 export default function Sheet({ title, hasCloseButton = true, onClose, children }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  const marginHorizontal = Math.max(useWindowDimensions().width - MAX_WIDTH, 0) / 2
+  const marginHorizontal = Math.max(useWindowDimensions().width - maxWidths.floating, 0) / 2
   // A BottomSheet that mounts while JavaScript is busy can stay off screen for good, blocking every later sheet:
   // https://github.com/gorhom/react-native-bottom-sheet/issues/2721
   const { mountKey, confirmMount } = useMountRetry()
@@ -75,6 +84,7 @@ export default function Sheet({ title, hasCloseButton = true, onClose, children 
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  backdrop: { backgroundColor: colors.backdrop },
   background: {
     borderTopLeftRadius: radii.surface,
     borderTopRightRadius: radii.surface,

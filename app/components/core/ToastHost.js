@@ -1,18 +1,20 @@
 import { useEffect, useState } from 'react'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast from 'react-native-toast-message'
 
 import { createStyles } from '../../style/createStyles'
-import { radii, sizes, spacing } from '../../style/tokens'
+import { maxWidths, radii, sizes, spacing } from '../../style/tokens'
+import { useBreakpoints } from '../../style/useBreakpoints'
 import Text from './Text'
 import Touchable from './Touchable'
 
 function ToastNotice({ message, action }) {
   const styles = useStyles()
+  const width = Math.min(useWindowDimensions().width - 2 * spacing.lg, maxWidths.floating)
   return (
-    <View role='status' style={styles.toast}>
+    <View role='status' style={[styles.toast, { width }]}>
       <Text color='textInverse' style={styles.message}>
         {message}
       </Text>
@@ -42,13 +44,16 @@ const TOAST_CONFIG = { notice: props => <TimedNotice {...props} /> }
 
 // Clears the tab bar and a footer or composer above it.
 const BOTTOM_OFFSET = sizes.tabBar + sizes.control + 3 * spacing.md
+// In landscape, that offset is the middle of the screen.
+const SHORT_BOTTOM_OFFSET = sizes.cookTouchTarget + spacing.md
 
 /** No toast replaces `pinnedNotice`, a `{ message, action }`: they show above it. */
 export default function ToastHost({ pinnedNotice }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const [pinnedHeight, setPinnedHeight] = useState(0)
-  const bottom = insets.bottom + BOTTOM_OFFSET
+  const { isShort } = useBreakpoints()
+  const bottom = insets.bottom + (isShort ? SHORT_BOTTOM_OFFSET : BOTTOM_OFFSET)
   const pinnedMessage = pinnedNotice?.message
 
   useEffect(() => {
@@ -80,9 +85,8 @@ export default function ToastHost({ pinnedNotice }) {
 const useStyles = createStyles(({ colors, shadows }) => ({
   pinned: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   toast: {
-    alignSelf: 'stretch',
+    alignSelf: 'center',
     flexDirection: 'row',
-    marginHorizontal: spacing.lg,
     borderRadius: radii.surface,
     backgroundColor: colors.text,
     boxShadow: shadows.floating,

@@ -4,6 +4,7 @@ import { Divider } from 'react-native-paper'
 
 import { EFFORT_LABELS, EMPTY_STYLE, REGISTER_LABELS } from '../../domain/recipe/styles'
 import { spacing } from '../../style/tokens'
+import { useBreakpoints } from '../../style/useBreakpoints'
 import Chip from '../core/Chip'
 import Text from '../core/Text'
 import RegisterBadge from './RegisterBadge'
@@ -11,7 +12,8 @@ import StyleChips from './StyleChips'
 
 /** Belongs in a Screen's `pinnedContent`, so that the chosen style and Clear are always in view. */
 export default function StyleBar({ value, onChange, isInitiallyExpanded = false }) {
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded)
+  const { isShort } = useBreakpoints()
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded && !isShort)
   const labels = [REGISTER_LABELS[value.register], EFFORT_LABELS[value.effort]].filter(Boolean)
 
   // A small phone has no room for both the chips and the keyboard.

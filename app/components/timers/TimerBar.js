@@ -10,7 +10,7 @@ import { sortTimersByUrgency } from '../../domain/features/cooking/timerState'
 import { useOpenDish } from '../../hooks/cooking/useOpenDish'
 import { useAction } from '../../hooks/core/useAction'
 import { useReminderGates } from '../../hooks/gates/useReminderGates'
-import { sizes, spacing } from '../../style/tokens'
+import { maxWidths, sizes, spacing } from '../../style/tokens'
 import Notice from '../core/Notice'
 import TimerRow from './TimerRow'
 import TimersSheet from './TimersSheet'
@@ -52,6 +52,13 @@ function TimerBar({ style }) {
 export default observer(TimerBar)
 
 const styles = StyleSheet.create({
-  bar: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  bar: {
+    width: '100%',
+    maxWidth: maxWidths.readable,
+    alignSelf: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
   barAboveTabBar: { paddingBottom: spacing.lg },
 })

@@ -1,20 +1,18 @@
 import { useFocusEffect } from '@react-navigation/native'
-import { FlashList } from '@shopify/flash-list'
 import { observer } from 'mobx-react-lite'
 import { useCallback } from 'react'
-import { StyleSheet, View } from 'react-native'
 
 import Button from '../../components/core/Button'
 import EmptyState from '../../components/core/EmptyState'
 import IconButton from '../../components/core/IconButton'
 import ListRow from '../../components/core/ListRow'
 import Screen from '../../components/core/Screen'
+import ReadableList from '../../components/library/ReadableList'
 import { useStores } from '../../context/StoresContext'
 import { describeChat } from '../../domain/features/chat/describeChat'
 import { useDeleteChat } from '../../hooks/assistant/useDeleteChat'
 import { useAction } from '../../hooks/core/useAction'
 import { useErrorHandler } from '../../hooks/core/useErrorHandler'
-import { spacing } from '../../style/tokens'
 
 function ChatHistoryScreen({ navigation }) {
   const { chatStore } = useStores()
@@ -36,17 +34,15 @@ function ChatHistoryScreen({ navigation }) {
   function renderChat({ item: summary }) {
     const { title, description } = describeChat(summary)
     return (
-      <View style={styles.row}>
-        <ListRow
-          icon={summary.recipeId ? 'book-open-outline' : 'chat-outline'}
-          title={title}
-          description={description}
-          onPress={() => openChat.run(summary)}
-          action={
-            <IconButton icon='trash-can-outline' label={`Delete chat: ${title}`} onPress={() => deleteChat(summary)} />
-          }
-        />
-      </View>
+      <ListRow
+        icon={summary.recipeId ? 'book-open-outline' : 'chat-outline'}
+        title={title}
+        description={description}
+        onPress={() => openChat.run(summary)}
+        action={
+          <IconButton icon='trash-can-outline' label={`Delete chat: ${title}`} onPress={() => deleteChat(summary)} />
+        }
+      />
     )
   }
 
@@ -59,13 +55,11 @@ function ChatHistoryScreen({ navigation }) {
   return (
     <Screen title='Past chats'>
       {chatStore.summaries && (
-        <FlashList
+        <ReadableList
           data={chatStore.summaries}
           keyExtractor={summary => summary.id}
           renderItem={renderChat}
           ListEmptyComponent={emptyState}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.list}
         />
       )}
     </Screen>
@@ -73,8 +67,3 @@ function ChatHistoryScreen({ navigation }) {
 }
 
 export default observer(ChatHistoryScreen)
-
-const styles = StyleSheet.create({
-  list: { padding: spacing.lg },
-  row: { marginBottom: spacing.sm },
-})

@@ -1,11 +1,8 @@
-import { FlashList } from '@shopify/flash-list'
-import { StyleSheet } from 'react-native'
-
 import Screen from '../../components/core/Screen'
 import Text from '../../components/core/Text'
+import ReadableList from '../../components/library/ReadableList'
 import SourceLink from '../../components/recipe/SourceLink'
 import { parseSharedText } from '../../domain/features/import/parseSharedText'
-import { spacing } from '../../style/tokens'
 
 // At most 40 lines, since iOS leaves a very tall text view blank.
 const PARAGRAPH = /(?:.+(?:\r\n?|\n)?){1,40}/g
@@ -15,11 +12,7 @@ function splitParagraphs(text) {
 }
 
 function renderParagraph({ item }) {
-  return (
-    <Text selectable style={styles.paragraph}>
-      {item}
-    </Text>
-  )
+  return <Text selectable>{item}</Text>
 }
 
 export default function SourceTextScreen({ route }) {
@@ -28,17 +21,11 @@ export default function SourceTextScreen({ route }) {
 
   return (
     <Screen title='Original text'>
-      <FlashList
+      <ReadableList
         data={splitParagraphs(text)}
         renderItem={renderParagraph}
         ListHeaderComponent={url && <SourceLink url={url} />}
-        contentContainerStyle={styles.content}
       />
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  content: { padding: spacing.lg },
-  paragraph: { marginTop: spacing.md },
-})
