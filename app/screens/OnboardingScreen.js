@@ -17,10 +17,12 @@ import RuleList from '../components/rules/RuleList'
 import { useStores } from '../context/StoresContext'
 import { useAction } from '../hooks/core/useAction'
 import { spacing } from '../style/tokens'
+import { useBreakpoints } from '../style/useBreakpoints'
 
 /** `onChooseRoute` gets the name of the route to open over the Library, or null. */
 export default function OnboardingScreen({ onChooseRoute }) {
   const { settingsStore } = useStores()
+  const { isShort } = useBreakpoints()
   const finish = useAction(routeName => {
     onChooseRoute(routeName)
     // Storing the default units keeps them when the phone's region changes.
@@ -31,7 +33,7 @@ export default function OnboardingScreen({ onChooseRoute }) {
     <SafeAreaView style={styles.screen}>
       <ScrollBody>
         <View style={styles.introduction}>
-          <Image source={saltBoxImage} alt='' style={styles.image} />
+          {!isShort && <Image source={saltBoxImage} accessibilityLabel='' style={styles.image} />}
           <Logo variant='display' />
           <Text color='textMuted' style={styles.tagline}>
             Keep your recipes, get the amounts right, and never forget an allergy.

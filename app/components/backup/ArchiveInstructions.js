@@ -1,4 +1,6 @@
-import ListRow from '../core/ListRow'
+import { View } from 'react-native'
+
+import Card from '../core/Card'
 import Notice from '../core/Notice'
 import Section from '../core/Section'
 import Text from '../core/Text'
@@ -20,9 +22,16 @@ export default function ArchiveInstructions() {
         Export your recipes from the other app, then choose the file here or share it to Saltbox. Photos, notes, times
         and ratings come too, and categories become collections.
       </Text>
-      {Object.entries(FILE_HINTS).map(([appName, hint]) => (
-        <ListRow key={appName} title={appName} description={hint} />
-      ))}
+      <Card>
+        {Object.entries(FILE_HINTS).map(([appName, hint]) => (
+          <View key={appName} accessible>
+            <Text isBold>{appName}</Text>
+            <Text variant='caption' color='textMuted'>
+              {hint}
+            </Text>
+          </View>
+        ))}
+      </Card>
       <Notice>A recipe that you already have isn’t added twice. It only gains what it lacks.</Notice>
     </Section>
   )

@@ -7,7 +7,7 @@ const ROLE_OPTIONS = Object.entries(ROLE_LABELS).map(([value, label]) => ({ valu
 export default function RoleField({ label, value, onChange }) {
   return (
     <>
-      <Text variant='caption' color='textMuted'>
+      <Text variant='caption' color='textMuted' isBold>
         {label}
       </Text>
       <SegmentedControl label={label} options={ROLE_OPTIONS} value={value} onChange={onChange} />

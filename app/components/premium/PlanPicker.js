@@ -57,7 +57,9 @@ function PlanPicker({ closesOnSignIn = false }) {
           onPress={() => request.start(plan.id)}
         />
       ))}
-      {!billingStore.canPurchase && (
+      {billingStore.canPurchase ? (
+        <Notice>A plan renews automatically until you cancel it in your phone’s subscription settings.</Notice>
+      ) : (
         <Notice>Purchases aren’t available in this version. If your account has Premium, restore it below.</Notice>
       )}
       <RequestStatus request={request} isCancellable={false} message='Checking your subscription…' />

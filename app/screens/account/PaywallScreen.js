@@ -14,7 +14,7 @@ import { useStores } from '../../context/StoresContext'
 const PREMIUM_FEATURES = [
   { icon: 'chat-outline', text: 'Chat about food and drinks, in your style and within your rules' },
   { icon: 'creation-outline', text: 'Rebuild, elevate and fix any recipe' },
-  { icon: 'link-variant', text: 'AI imports from captions and messy pages' },
+  { icon: 'link-variant', text: 'AI imports from photos, captions and messy pages' },
   { icon: 'calendar-text-outline', text: 'A weekly meal planner' },
 ]
 

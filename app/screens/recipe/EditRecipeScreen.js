@@ -34,8 +34,8 @@ function EditRecipeScreen({ navigation, route }) {
   const handleError = useErrorHandler()
   const { isWide } = useBreakpoints()
   const { scrollViewRef, getFieldRef, focusField } = useFieldFocus()
-  // An import shows at once what it lacks; a cook who is still typing sees no error before the first Save.
-  const [showsErrors, setShowsErrors] = useState(draft.origin !== 'editor')
+  // An import shows at once what it lacks; a cook who starts from an empty form sees no error before Save.
+  const [showsErrors, setShowsErrors] = useState(draft.origin !== 'editor' && draft.form.title !== '')
   const errors = showsErrors ? validateRecipeForm(draft.form).errors : {}
   const errorCount = Object.keys(errors).length
   const isNewRecipe = draft.origin === 'editor' && !draft.recipeId
