@@ -3,7 +3,7 @@ import { Database } from './Database'
 import { MIGRATIONS } from './migrations'
 
 // Holds the search index of 10,000 recipes. SQLite allocates it only as pages are read.
-const CACHE_SIZE_KIB = 16_000
+const CACHE_SIZE_KIB = 32_000
 
 /** Configures `connection` and applies the migrations that it lacks, each in its own transaction. */
 export async function openDatabase(connection, { migrations = MIGRATIONS, onListenerError } = {}) {
