@@ -178,7 +178,7 @@ describe('shared photos', () => {
     const { photoIds } = await sharePhotos(2)
 
     expect(await listStoredImports()).toMatchObject([{ photoIds }])
-    expect(stores.services.photoFiles.listPhotoIds()).toEqual(photoIds)
+    expect(await stores.services.photoFiles.listPhotoIds()).toEqual(photoIds)
   })
 
   test('go to an empty draft without the model, with their text as notes', async () => {
@@ -197,7 +197,7 @@ describe('shared photos', () => {
 
     expect(sendRequest.mock.lastCall[0].data.images).toEqual([{ base64: '/9j/' }, { base64: '/9j/' }])
     expect(draft).toMatchObject({ photoIds, form: { title: 'Pancakes' }, source: { isExtractedByModel: true } })
-    expect(stores.services.photoFiles.listPhotoIds()).toEqual(photoIds)
+    expect(await stores.services.photoFiles.listPhotoIds()).toEqual(photoIds)
   })
 
   test('past the limit are all kept, and the model is not asked', async () => {

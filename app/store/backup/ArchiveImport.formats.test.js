@@ -10,7 +10,7 @@ import {
   openFile,
 } from '../../../test/archives'
 import { createTestStores } from '../../../test/testStores'
-import { listDownloads } from '../../database/photoRepository'
+import { listDownloads } from '../../database/photoDownloadRepository'
 
 const LINK = 'https://example.com/soup'
 
