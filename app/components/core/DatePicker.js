@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { Modal, View } from 'react-native'
+import { Modal, useWindowDimensions, View } from 'react-native'
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -19,6 +19,8 @@ const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape']
 export default function DatePicker({ label, value, minDate, onConfirm, onDismiss }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
+  // The key of Calendar, which does not resize after a rotation.
+  const { width } = useWindowDimensions()
   const { locale } = useServices()
   const [selectedDate, setSelectedDate] = useState(value)
   return (
@@ -45,6 +47,7 @@ export default function DatePicker({ label, value, minDate, onConfirm, onDismiss
         <View style={styles.calendar}>
           {/* Mode 'single' does not scroll vertically, so in landscape a month's last weeks could not be reached. */}
           <Calendar
+            key={width}
             mode='multiple'
             locale='en'
             startWeekOnMonday={locale.getFirstWeekday() === 1}

@@ -35,11 +35,10 @@ function Handle() {
   return <View style={styles.handle} />
 }
 
-/** The frame of a component that is opened with useSheet. Dismissing it calls `onClose` with no result. */
-export default function Sheet({ title, hasCloseButton = true, onClose, children }) {
+function SizedSheet({ windowWidth, title, hasCloseButton = true, onClose, children }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  const marginHorizontal = Math.max(useWindowDimensions().width - maxWidths.floating, 0) / 2
+  const marginHorizontal = Math.max(windowWidth - maxWidths.floating, 0) / 2
   // A BottomSheet that mounts while JavaScript is busy can stay off screen for good, blocking every later sheet:
   // https://github.com/gorhom/react-native-bottom-sheet/issues/2721
   const { mountKey, confirmMount } = useMountRetry()
@@ -81,6 +80,13 @@ export default function Sheet({ title, hasCloseButton = true, onClose, children 
       </BottomSheetScrollView>
     </BottomSheet>
   )
+}
+
+/** The frame of a component that is opened with useSheet. Dismissing it calls `onClose` with no result. */
+export default function Sheet(props) {
+  const { width, height } = useWindowDimensions()
+  // After a rotation, an open BottomSheet can stay below the new bottom edge without calling `onClose`.
+  return <SizedSheet key={`${width}x${height}`} windowWidth={width} {...props} />
 }
 
 const useStyles = createStyles(({ colors }) => ({
