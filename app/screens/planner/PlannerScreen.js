@@ -44,7 +44,7 @@ function PlannerScreen() {
   const footer = hasFooter && <AssistantStatus request={assistant.request}>{weekActions}</AssistantStatus>
 
   return (
-    <Screen title={<WeekTitle />} actions={<WeekButtons />} pinnedContent={!isShort && styleBar} footer={footer}>
+    <Screen title={<WeekTitle />} actions={<WeekButtons />} pinnedContent={styleBar} footer={footer}>
       <DayList
         key={weekStart}
         days={plannerStore.days}
@@ -52,8 +52,7 @@ function PlannerScreen() {
         actions={actions}
         assistant={assistant}
       >
-        {/* In landscape, pinned controls would leave room for only one day. */}
-        {isShort && styleBar}
+        {/* In landscape, a footer would leave room for only one day. */}
         {isShort && weekActions}
         {plannerStore.error && <ErrorCard error={plannerStore.error} onRetry={() => plannerStore.loadWeek()} />}
         {!accountStore.isPremium && <Notice icon='star-outline'>Changing the plan needs Premium.</Notice>}

@@ -15,6 +15,7 @@ import { useStores } from '../../context/StoresContext'
 import { useAction } from '../../hooks/core/useAction'
 import { useListChange } from '../../hooks/shopping/useListChange'
 import { maxWidths, spacing } from '../../style/tokens'
+import { useBreakpoints } from '../../style/useBreakpoints'
 
 const TITLE = 'Shopping list'
 
@@ -23,6 +24,7 @@ function ShoppingListScreen({ navigation }) {
   const { sharing } = useServices()
   const openSheet = useSheet()
   const changeList = useListChange()
+  const { isShort } = useBreakpoints()
   const { list } = shoppingStore
   const isEmpty = list.items.length === 0 && list.listedSources.length === 0
   const hasNeededItems = list.items.some(item => item.status === 'needed')
@@ -58,15 +60,15 @@ function ShoppingListScreen({ navigation }) {
   return (
     <Screen title={TITLE} actions={actions}>
       <View style={styles.column}>
-        <AddItemField style={styles.field} />
-        {isEmpty ? (
-          <EmptyList />
-        ) : (
-          <>
-            <ListProgress />
-            <ShoppingItems />
-          </>
-        )}
+        <View style={isShort && styles.row}>
+          <AddItemField style={[styles.field, isShort && styles.cell]} />
+          {!isEmpty && (
+            <View style={isShort && styles.cell}>
+              <ListProgress />
+            </View>
+          )}
+        </View>
+        {isEmpty ? <EmptyList /> : <ShoppingItems />}
       </View>
     </Screen>
   )
@@ -77,4 +79,6 @@ export default observer(ShoppingListScreen)
 const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: maxWidths.readable, alignSelf: 'center' },
   field: { marginHorizontal: spacing.lg, marginTop: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  cell: { flex: 1, marginTop: spacing.xs },
 })
