@@ -18,7 +18,7 @@ test('gives seven nutrients per serving, to two figures', () => {
     'Protein 11 g',
     'Fat 42 g',
     'Carbohydrate 76 g',
-    'Fibre 3 g',
+    'Fiber 3 g',
     'Sugar under 1 g',
     'Sodium 1200 mg',
   ])

@@ -3,7 +3,7 @@ const NUTRIENT_ROWS = [
   { name: 'protein', label: 'Protein', unit: 'g' },
   { name: 'fat', label: 'Fat', unit: 'g' },
   { name: 'carbohydrate', label: 'Carbohydrate', unit: 'g' },
-  { name: 'fiber', label: 'Fibre', unit: 'g' },
+  { name: 'fiber', label: 'Fiber', unit: 'g' },
   { name: 'sugar', label: 'Sugar', unit: 'g' },
   { name: 'sodium', label: 'Sodium', unit: 'mg' },
 ]
