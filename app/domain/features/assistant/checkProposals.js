@@ -3,11 +3,12 @@
 
 import { groupItems } from '../../../lib/collections'
 import { findFoods } from '../../foods/findFoods'
-import { hasTrait } from '../../foods/foodTable'
+import { getFoodLineage, hasTrait } from '../../foods/foodTable'
 import { tokenizeText } from '../../text/tokenizeText'
 import { findCookedTextViolations } from '../rules/findCookedTextViolations'
 import { findTextViolations } from '../rules/findTextViolations'
 import { isRuledOut } from '../rules/isRuledOut'
+import { findMentions } from '../rules/prose/findMentions'
 
 /** @import { Violation } from '../rules/matchRules' */
 /** @typedef {{ violations: Violation[], isUsable: boolean }} ProposalCheck */
@@ -15,6 +16,18 @@ import { isRuledOut } from '../rules/isRuledOut'
 /** A recipe makes a food of these families from its own ingredients, so their usual composition does not apply. */
 const RECIPE_RESULT_FAMILIES = ['dish', 'pasta', 'sauce', 'stock']
 const BOUGHT_PRODUCT_CUE = /\b(?:bought|buy|jar|jarred|bottled?|packet|ready-made)\b/i
+const REMOVAL_CUE =
+  /\b(?:(?:ex)?change|cut|ditch|drop|eliminate|for the|hold|instead|lose|no|omit|out|place of|remove|replace|scrap|skip|substitute|swap|switch|without)\b/i
+const REDUCTION_CUE = /\b(?:back|down|fewer|half|less|most|part|quarter|some|thirds?)\b|\b(?:by|to) \p{N}/iu
+
+/** By a violation's `sourceName`. A dish that is built on one of these needs a food with the trait in its place. */
+const SUBSTITUTE_TRAITS_BY_SOURCE = {
+  egg: 'eggSubstitute',
+  gluten: 'wheatSubstitute',
+  lactose: 'dairySubstitute',
+  milk: 'dairySubstitute',
+  wheat: 'wheatSubstitute',
+}
 
 export const isCertainViolation = violation => violation.severity === 'contains'
 
@@ -34,9 +47,24 @@ function isFoodListed({ foodName }, foodNames) {
   return foodNames.some(name => findFoodRange(name, foodName) !== null)
 }
 
-/** Whether the food ends one of `foodNames`: "noodles" can mean rice noodles, but "butter" cannot mean butter beans. */
-function isShortName({ foodName }, foodNames) {
-  return foodNames.some(name => findFoodRange(name, foodName)?.end === name.trimEnd().length)
+/** Whether the food is short for one of `foodNames`: "noodles" for rice noodles, but not "butter" for peanut butter. */
+function isShortName(violation, foodNames) {
+  const food = getFood(violation)
+  return foodNames.some(name => {
+    const namedFood = findFoods(tokenizeText(name)).at(-1)?.food
+    const isSameKind = namedFood?.family === food?.family || getFoodLineage(namedFood).includes(food)
+    return isSameKind && findFoodRange(name, violation.foodName)?.end === name.trimEnd().length
+  })
+}
+
+/** Whether a named dish can be made from `mainFoods` without the forbidden food. A frittata of vegetables cannot. */
+function isAdaptedDish(violation, mainFoods) {
+  if (mainFoods.length === 0 || getFood(violation)?.family !== 'dish') return false
+  const traitName = SUBSTITUTE_TRAITS_BY_SOURCE[violation.sourceName]
+  if (!traitName || !isCertainViolation(violation)) return true
+  return findMentions(mainFoods.join('\n'))
+    .flatMap(sentence => sentence.mentions)
+    .some(({ food, excludedIds }) => hasTrait(food, traitName) || excludedIds?.includes(violation.sourceName))
 }
 
 /**
@@ -75,26 +103,32 @@ export function addChangeDetails(change, changeDetails = []) {
 }
 
 /**
- * A food in `removes` counts only if `text` recommends a food that the same rule forbids.
+ * `removes` explains a food only if `text` can be read as removing all of it, and recommends no food that the same rule
+ * forbids.
  * @returns {ProposalCheck}
  */
 export function checkChange({ text, removes = [], adds = [] }, rules) {
+  const isFullRemoval = REMOVAL_CUE.test(text) && !REDUCTION_CUE.test(text)
   const isRemoved = violation =>
-    isFoodListed(violation, removes) && !findTextViolations(text, [violation.rule]).some(isCertainViolation)
+    isFullRemoval &&
+    isShortName(violation, removes) &&
+    !findTextViolations(text, [violation.rule]).some(isCertainViolation)
   const textViolations = checkTexts([text], rules, isRemoved)
   return createCheck([...checkTexts(adds, rules), ...textViolations], rules)
 }
 
 /**
- * Checks an idea or a planned dinner. `mainFoods` settle what is in a named dish ("pad thai"), and which form of a food
- * is meant ("pasta" beside "gluten-free pasta").
+ * Checks an idea or a planned dinner. `mainFoods` settle which form of a food is meant ("pasta" beside "gluten-free
+ * pasta"), and reduce the usual foods of a named dish ("pad thai") to a label check.
  * @returns {ProposalCheck}
  */
 export function checkIdea({ title, description = '', mainFoods = [] }, rules) {
-  const isExplained = violation =>
-    isShortName(violation, mainFoods) || (mainFoods.length > 0 && getFood(violation)?.family === 'dish')
-  const textViolations = checkTexts([title, description], rules, isExplained)
-  return createCheck([...checkTexts(mainFoods, rules), ...textViolations], rules)
+  const texts = [`${title}\n${description}`]
+  const isExplained = violation => isShortName(violation, mainFoods) || isAdaptedDish(violation, mainFoods)
+  const labelChecks = checkTexts(texts, rules)
+    .filter(violation => isCertainViolation(violation) && isAdaptedDish(violation, mainFoods))
+    .map(violation => ({ ...violation, severity: 'check_label' }))
+  return createCheck([...checkTexts(mainFoods, rules), ...checkTexts(texts, rules, isExplained), ...labelChecks], rules)
 }
 
 /** "Pesto" is the recipe's own, whereas "peanut sauce" names what is in it. */

@@ -8,6 +8,7 @@ describe('checkChange', () => {
     ['tree nuts', { text: 'Leave the walnuts out', removes: ['walnuts'] }],
     ['egg', { text: 'Replace the 2 eggs with flax', removes: ['eggs'], adds: ['ground flaxseed'] }],
     ['egg', { text: 'Replace the 2 eggs with flax' }],
+    ['tree nuts', { text: 'Change the walnuts to seeds', removes: ['walnuts'], adds: ['pumpkin seeds'] }],
   ])('under a %s rule, %j is usable', (subject, change) => {
     expect(checkChange(change, createRules(subject)).isUsable).toBe(true)
   })
@@ -20,6 +21,19 @@ describe('checkChange', () => {
     expect(checkChange(change, createRules('tree nuts')).isUsable).toBe(false)
   })
 
+  test.each(['Halve the walnuts', 'Leave out half the walnuts', 'Cut the walnuts to 1/4 cup', 'Toast the walnuts'])(
+    '"%s" is not usable although `removes` has the walnuts',
+    text => {
+      expect(checkChange({ text, removes: ['walnuts'] }, createRules('tree nuts')).isUsable).toBe(false)
+    },
+  )
+
+  test('removed peanut butter does not explain butter', () => {
+    const change = { text: 'Drop the peanut butter. The butter goes in last', removes: ['peanut butter'] }
+
+    expect(checkChange(change, createRules('milk')).isUsable).toBe(false)
+  })
+
   test('a food that is listed and named is reported once', () => {
     expect(checkChange({ text: 'Add tahini', adds: ['tahini'] }, createRules('sesame')).violations).toHaveLength(1)
   })
@@ -30,6 +44,10 @@ describe('checkIdea', () => {
     ['vegetarian', 'Lentil bolognese', ['lentils', 'tomatoes']],
     ['vegetarian', 'Mushroom burgers', ['mushrooms', 'buns']],
     ['peanut', 'Chicken satay', ['chicken', 'sunflower seed butter']],
+    ['egg', 'Frittata', ['chickpea flour', 'spinach']],
+    ['milk', 'Pizza', ['pizza dough', 'vegan mozzarella']],
+    ['gluten', 'Tabbouleh', ['quinoa', 'parsley']],
+    ['gluten', 'Cold noodles', ['rice noodles', 'cucumber']],
     ['gluten', 'Pasta with tomatoes', ['gluten-free pasta', 'tomatoes']],
   ])('under a %s rule, "%s" of %j is usable', (subject, title, mainFoods) => {
     expect(checkIdea({ title, mainFoods }, createRules(subject)).isUsable).toBe(true)
@@ -43,6 +61,26 @@ describe('checkIdea', () => {
     ['nothing says what is in a dish that usually has it', { title: 'Chicken satay' }],
   ])('an idea is not usable when %s', (_, idea) => {
     expect(checkIdea(idea, createRules('peanut')).isUsable).toBe(false)
+  })
+
+  test.each([
+    ['egg', 'Frittata', ['spinach', 'potatoes']],
+    ['gluten', 'Pizza', ['tomatoes', 'mozzarella']],
+    ['milk', 'Mac and cheese', ['macaroni']],
+  ])('under a %s rule, "%s" of %j is not usable, since no main food is a substitute', (subject, title, mainFoods) => {
+    expect(checkIdea({ title, mainFoods }, createRules(subject)).isUsable).toBe(false)
+  })
+
+  test('a dish whose main foods omit its usual allergen gives a label check', () => {
+    const { violations } = checkIdea({ title: 'Pad thai', mainFoods: ['rice noodles'] }, createRules('peanut'))
+
+    expect(violations).toMatchObject([{ severity: 'check_label' }])
+  })
+
+  test('"butter" is not short for peanut butter', () => {
+    const idea = { title: 'Noodles', description: 'Toss with butter.', mainFoods: ['noodles', 'peanut butter'] }
+
+    expect(checkIdea(idea, createRules('milk')).isUsable).toBe(false)
   })
 })
 

@@ -13,6 +13,11 @@ const CLAIM_RULES = [
   { pattern: /\b(?:allergy|allergen|co?eliac|pregnancy|nut|peanut|sesame|gluten|dairy|egg|school)[- ]safe\b/ },
   { pattern: /\ballergen[- ]free\b|\bfree (?:of|from) (?:all |any )?allergens\b|\bguaranteed (?:to be )?\w+-free\b/ },
   {
+    pattern:
+      /\b(?:(?:appropriate|fine|harmless|ideal|ok|okay|perfect|suitable) for|suited to|suits) (?:\S+ ){0,6}(?:allerg|co?eliac|intoleran)/,
+  },
+  { pattern: /\b(?:fine|harmless|ok|okay|suitable) for (?:\S+ ){1,3}to (?:eat|enjoy|drink|have)\b/, isAmbiguous: true },
+  {
     pattern: /\bcan safely (?:eat|enjoy|have|tuck)\b|\bcan (?:eat|enjoy|have) \w+ (?:safely|without (?:any )?worry)/,
     isAmbiguous: true,
   },

@@ -33,6 +33,21 @@ export const DIET_TRAITS = {
     foods: `vegetable, cauliflower, cabbage, celeriac, eggplant, beet, sweet potato, jackfruit, quinoa, halloumi,
       paneer, falafel`,
   },
+  dairySubstitute: {
+    families: 'plant_dairy',
+    foods: 'almond, cashew, coconut, hemp seed, macadamia, nutritional yeast, oat, soy, sunflower seed, tofu',
+  },
+  eggSubstitute: {
+    foods: 'aquafaba, chia seed egg, chickpea flour, egg replacer, flaxseed egg, mung bean, tofu',
+  },
+  wheatSubstitute: {
+    families: 'bread, flour, grain, pasta',
+    foods: 'cauliflower, eggplant, lettuce, potato, zucchini',
+  },
+  /** Before the name of any animal, it takes its place: "seitan chicken". */
+  meatAnalogue: { families: 'plant_protein', exceptions: 'tofu' },
+  dairyProduct: { families: 'cheese, dairy', foods: 'ice cream' },
+  eggProduct: { families: 'egg', foods: 'mayonnaise, meringue' },
   imitable: {
     foods: `burger, meatball, meatloaf, kofta, schnitzel, cutlet, wing, bolognese, shepherds pie, cottage pie,
       sloppy joe, goulash, rendang, rogan josh, birria, picadillo, carnitas, al pastor, bulgogi, cassoulet, blt`,
