@@ -72,3 +72,51 @@ test.each([
 ])('for %s, "%s" gives %j', (subject, ingredient, expected) => {
   expect(listSeverities(subject, { ingredients: [ingredient] })).toEqual(expected)
 })
+
+test.each([
+  ['gluten', '2 cups almond flour', 'Roll out on a floured board.', ['check_label']],
+  ['gluten', '2 cups gluten-free flour', 'Dust the counter with flour.', ['check_label']],
+  ['milk', '1/2 cup vegan butter', 'Press into a buttered pan.', ['check_label']],
+  ['gluten', '2 cups almond flour, plus more for dusting', 'Roll out on a floured board.', []],
+  ['gluten', '2 cups almond flour', 'Dust the board with almond flour.', []],
+  ['gluten', '2 cups flour', 'Roll out on a floured board.', ['contains']],
+])('a coating: for %s, "%s" with "%s" gives %j', (subject, ingredient, step, expected) => {
+  expect(listSeverities(subject, { ingredients: [ingredient], steps: [step] })).toEqual(expected)
+})
+
+test.each([
+  ['Serve with salad and toast on the side.', ['contains']],
+  ['Serve with the pecans and toast for dipping.', ['contains']],
+  ['Add the pecans and toast on the side of the grill.', []],
+])('a side dish: for gluten, "%s" gives %j', (step, expected) => {
+  expect(listSeverities('gluten', { ingredients: ['1 cup pecans'], steps: [step] })).toEqual(expected)
+})
+
+test.each([
+  ['milk', '1 cup almond ricotta', ['check_label']],
+  ['milk', '2 tbsp oat butter', ['check_label']],
+  ['milk', '1 cup almond cream', ['check_label']],
+  ['milk', '1 cup Kite Hill ricotta', []],
+  ['milk', '2 tbsp Miyoko’s butter', []],
+  ['egg', '1 cup JUST Egg', ['check_label']],
+  ['egg', '2 tbsp aquafaba mayo', ['check_label']],
+  ['vegetarian', '8 oz seitan chicken', ['check_label']],
+  ['tree nuts', '1 cup almond ricotta', ['contains']],
+  ['milk', '1 almond ricotta cake', ['contains']],
+  ['milk', '2 tbsp garlic butter', ['contains']],
+  ['egg', 'Glaze of just egg', ['contains']],
+  ['shellfish', '1 lb coconut shrimp', ['contains']],
+])('an imitation: for %s, "%s" gives %j', (subject, ingredient, expected) => {
+  expect(listSeverities(subject, { ingredients: [ingredient], steps: [] })).toEqual(expected)
+})
+
+test.each([
+  ['1 tin coconut milk', 'Scoop off the thick cream. Whip the cream.', ['check_label']],
+  ['1 tin coconut milk, cream only', 'Whip.', ['check_label']],
+  ['The cream from 1 tin of coconut milk', 'Whip the cream.', ['check_label']],
+  ['1 tin coconut milk', 'Add the coconut milk and the cream.', ['contains']],
+  ['1 tin coconut milk', 'Stir in 1/2 cup cream.', ['contains']],
+  ['1 tin coconut milk', 'Stir in the heavy cream.', ['contains']],
+])('coconut cream: for milk, "%s" with "%s" gives %j', (ingredient, step, expected) => {
+  expect(listSeverities('milk', { ingredients: [ingredient], steps: [step] })).toEqual(expected)
+})

@@ -79,7 +79,8 @@ export const DESSERTS = [
   { names: 'frosting | icing', contains: 'sugar', mayContain: 'milk, soy' },
   { names: 'buttercream | butter cream', parent: 'frosting', contains: 'butter', mayContain: 'egg' },
   { names: 'ganache', contains: 'chocolate, cream' },
-  { names: 'frangipane | almond cream | creme damande', contains: 'almond, butter, egg', mayContain: 'wheat' },
+  { names: 'almond cream', contains: 'almond', mayContain: 'butter, egg, wheat' },
+  { names: 'frangipane | creme damande', contains: 'almond, butter, egg', mayContain: 'wheat' },
   { names: 'jello | jell o | jelly crystal | jelly cube', contains: 'gelatin' },
   { names: 'mochi | daifuku | dango', contains: 'rice' },
   {

@@ -7,7 +7,15 @@ import { findIngredientFoods } from './findIngredientFoods'
 import { EXAMPLE_WORDS, PLUS_TERMS, REMARK_CLOSERS, REMARK_OPENERS, ROLES_BY_JOINER } from './lineWords'
 import { PART_WORDS } from './referenceWords'
 import { CONTRAST_WORDS } from './senseWords'
-import { applySense, isAlternative, isDefinite, isImitation, isInNote, isPurposeModifier } from './wordSenses'
+import {
+  applySense,
+  isAlternative,
+  isCreamLayer,
+  isDefinite,
+  isImitation,
+  isInNote,
+  isPurposeModifier,
+} from './wordSenses'
 
 const SPOON_UNIT_NAMES = ['teaspoon', 'tablespoon', 'pinch']
 
@@ -93,6 +101,7 @@ export function findLinePhrases(ingredient, isDrink) {
     .concat(listOrdinaryAlternatives(tokens, presentMatches))
   const roles = listRoles(tokens, matches)
   const mainIndex = findMainIndex(ingredient, matches, roles)
+  const hasCoconutMilk = matches.some(match => isKindOf(match.food, 'coconut milk'))
   const phrases = matches.map((match, index) => ({
     food: match.food,
     startIndex: match.startIndex,
@@ -101,7 +110,10 @@ export function findLinePhrases(ingredient, isDrink) {
     excludedIds: match.excludedIds,
     isGuess: match.isGuess,
     role: index === mainIndex ? 'main' : roles[index],
-    isUncertain: match.isGuess || isImitation(tokens, match, matches[index - 1]),
+    isUncertain:
+      match.isGuess ||
+      isImitation(tokens, match, matches[index - 1]) ||
+      (hasCoconutMilk && isCreamLayer(tokens, match)),
   }))
   return { phrases, absentRanges }
 }

@@ -7,9 +7,10 @@ import { compareRanges, getTerm, getTokensAround, hasLemma, isInRange, isPlural 
 import { BY_PRODUCT_WORDS, PART_WORDS, RESULT_WORDS } from './referenceWords'
 import { hasHeadWord, resolvePhrase } from './resolvePhrase'
 import { findTitleKind, getResultCertainty, hasListedComponent, hasListedSource } from './results'
-import { CONTRAST_WORDS, SEASONING_WORDS } from './senseWords'
+import { COATING_WORDS, CONTRAST_WORDS, SEASONING_WORDS } from './senseWords'
 import {
   applySense,
+  isCreamLayer,
   isDefinite,
   isFigurative,
   isImitation,
@@ -96,6 +97,14 @@ function isImpliedByList(scope, tokens, match) {
   return isDefinite(tokens, match) && (isNameEnding(scope, tokens, match) || hasListedSource(scope, match.food))
 }
 
+/** Whether a surface may be coated with the ordinary food, not its listed substitute: "a floured board". */
+function isUnlistedCoating(tokens, phrase) {
+  const isSubstitute = ({ food, excludedIds }) => food.hasNominalParent || excludedIds !== undefined
+  if (!hasTrait(phrase.food, 'panCoating') || isSubstitute(phrase) || !hasLemma(tokens, COATING_WORDS)) return false
+  if (isDefinite(tokens, phrase) && !isAttributive(tokens, phrase)) return false
+  return phrase.candidates.every(line => line.phrases.some(isSubstitute) && !hasLemma(line.tokens, COATING_WORDS))
+}
+
 function classifyListedPhrase({ scope, results }, tokens, phrase) {
   if (!phrase.food) return { role: phrase.lines.length > 0 ? 'reference' : 'mention' }
   // In a recipe for bread, "the bread" is not the bread flour.
@@ -112,13 +121,19 @@ function classifyListedPhrase({ scope, results }, tokens, phrase) {
     return { role: 'addition', lines: [] }
   }
   // "Top with pepperoni" probably means the listed beef pepperoni.
-  const isUncertain = phrase.isUncertain || (!isImplied && !isContrasted && isNameEnding(scope, tokens, phrase))
+  const isUncertain =
+    phrase.isUncertain ||
+    (!isImplied && !isContrasted && isNameEnding(scope, tokens, phrase)) ||
+    isUnlistedCoating(tokens, phrase)
   return { role: phrase.lines.length > 0 ? 'reference' : 'result', isMoreSpecific: !isImplied, isUncertain }
 }
 
 function classifyUnlistedPhrase(context, tokens, phrase) {
   const titleKind = phrase.isAmbiguous && findTitleKind(context, phrase.food)
   if (titleKind) return { role: 'addition', food: titleKind, isUncertain: true }
+  if (context.scope.linesByLineageId.has('coconut milk') && isCreamLayer(tokens, phrase)) {
+    return { role: 'result', isUncertain: true }
+  }
   const certainty = isReadyMade(tokens, phrase) ? null : getResultCertainty(context, tokens, phrase)
   if (certainty === 'certain') return { role: 'result' }
   const isMeasuredIn = phrase.amount !== null && !hasListedComponent(context.scope, phrase.food)

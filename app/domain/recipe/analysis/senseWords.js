@@ -20,6 +20,27 @@ export const IMITATION_SUFFIXES = createWordSet(`
   substitute alternative replacement replacer style flavor flavour flavored flavoured flavoring flavouring seasoning rub
 `)
 
+/** A food with the first trait, directly before one with the second, may imitate it: "almond ricotta". */
+export const IMITATION_TRAIT_PAIRS = [
+  ['dairySubstitute', 'dairyProduct'],
+  ['eggSubstitute', 'eggProduct'],
+  ['meatAnalogue', 'animal'],
+]
+
+/** Vegan products that only letter case tells from ordinary words: "brush with just egg". */
+export const CASE_SENSITIVE_BRANDS = new Set(splitList('JUST Egg, JUST egg, Just Egg, JUST Mayo, Just Mayo'))
+
+/** At the end of a clause, these make the food before them a side dish. */
+export const SIDE_DISH_PHRASES = splitList('on the side, alongside, for dipping, for dunking')
+
+/** Lemmas that show that a fat or a flour coats a surface. */
+export const COATING_WORDS = createWordSet(
+  'board buttered counter dust dusting floured grease greasing surface worktop',
+)
+
+/** After "cream", these make it a part of another food: "coconut milk, cream only". */
+export const LAYER_WORDS = createWordSet('from layer only part')
+
 /** Before a food in a step, these set it apart from a listed substitute: "or use regular milk". */
 export const CONTRAST_WORDS = createWordSet('regular real normal ordinary standard dairy traditional')
 

@@ -1,18 +1,22 @@
 import { SENSES_BY_WORD } from '../../foods/data/stepNames'
 import { getFood, hasTrait, isFoodName, matchFoodName } from '../../foods/foodTable'
+import { buildPhraseIndex } from '../../text/findPhrases'
 import { VERB_PREFIXES } from '../../text/grammarWords'
 import { singularizeWord } from '../../text/inflection'
 import { DETERMINER_WORDS } from '../../text/negationWords'
-import { skipHyphen } from '../../text/phraseIndex'
+import { matchPhrase, skipHyphen } from '../../text/phraseIndex'
 import { getPreviousTerm, getTerm, getTermsBefore, isPlural, isSentenceEnd, skipTerms } from '../../text/tokenQueries'
 import { ALTERNATIVE_FILLERS, DISCARD_WORDS, PURPOSE_DISHES, PURPOSE_WORDS } from './lineWords'
 import {
+  CASE_SENSITIVE_BRANDS,
   COLOR_WORDS,
   CONJUNCTIONS,
   DEFINITE_WORDS,
   FOOD_VERBS,
   HABIT_ADVERBS,
   IMITATION_SUFFIXES,
+  IMITATION_TRAIT_PAIRS,
+  LAYER_WORDS,
   LIKENESS_WORDS,
   NON_COMPARING_WORDS,
   OBJECT_WORDS,
@@ -22,6 +26,7 @@ import {
   READY_MADE_WORDS,
   SERVING_PREPOSITIONS,
   SERVING_VERBS,
+  SIDE_DISH_PHRASES,
   TOOL_NAMES,
   TOPPING_VERBS,
   VERB_HOMONYMS,
@@ -30,6 +35,8 @@ import {
 const MAX_CONTEXT_WORD_COUNT = 4
 /** From the preposition to the last item of "with rice or some warm flatbread". */
 const MAX_ACCOMPANIMENT_DISTANCE = 6
+
+const sideDishIndex = buildPhraseIndex([[SIDE_DISH_PHRASES]])
 
 /** Lists the few words before `match` in its own phrase, nearest first. */
 export function listPrecedingWords(tokens, { startIndex }) {
@@ -59,6 +66,7 @@ export function isVerb(tokens, matches, index) {
   if (endIndex - startIndex > 1 || !opensClause(previousToken)) return false
   const nextWord = getTerm(tokens, endIndex)
   if (VERB_HOMONYMS.has(word)) {
+    if (isSideDish(tokens, matches[index])) return false
     const isListItem =
       nextWord === ',' || nextWord === 'and' || (nextWord === '' && isAccompaniment(tokens, matches[index]))
     return startIndex === 0 || !isListItem
@@ -73,8 +81,16 @@ export function isVerb(tokens, matches, index) {
   return RARE_FOOD_VERBS.has(word) ? OBJECT_WORDS.has(nextWord) : hasObject(tokens, matches[index + 1], endIndex)
 }
 
+/** Finds "and toast on the side", but neither "the sauce on the side" nor "toast on the side of the grill". */
+export function isSideDish(tokens, match) {
+  const suffix = matchPhrase(sideDishIndex, tokens, match.endIndex)
+  if (!suffix || tokens[suffix.endIndex]?.type === 'word') return false
+  return !listPrecedingWords(tokens, match).some(word => DEFINITE_WORDS.has(word))
+}
+
 /** Whether `match` is a separate food to serve the dish with: "serve on toast", but not "serve over the cake". */
 export function isAccompaniment(tokens, match) {
+  if (isSideDish(tokens, match)) return true
   let hasPreposition = false
   for (let index = match.startIndex - 1; index >= 0 && !isSentenceEnd(tokens, index); index--) {
     const word = tokens[index].normalized
@@ -114,9 +130,19 @@ export function isPurposeModifier(tokens, { startIndex, endIndex }, nextMatch) {
 /** Whether the product may lack what its name usually has: "egg substitute", "almond flour crackers". */
 export function isImitation(tokens, { food, startIndex, endIndex }, previousMatch) {
   if (IMITATION_SUFFIXES.has(tokens[skipHyphen(tokens, endIndex)]?.lemma)) return true
-  return (
-    previousMatch?.endIndex === startIndex && previousMatch.food?.family === 'flour' && hasTrait(food, 'flourProduct')
-  )
+  if (CASE_SENSITIVE_BRANDS.has(`${tokens[endIndex - 2]?.text} ${tokens[endIndex - 1].text}`)) return true
+  if (previousMatch?.endIndex !== startIndex) return false
+  if (previousMatch.food?.family === 'flour' && hasTrait(food, 'flourProduct')) return true
+  // In "almond ricotta cake" and the unpunctuated "almonds butter and sugar", both foods are ingredients.
+  if (matchFoodName(tokens, endIndex) || isPlural(tokens[startIndex - 1])) return false
+  return IMITATION_TRAIT_PAIRS.some(([first, second]) => hasTrait(previousMatch.food, first) && hasTrait(food, second))
+}
+
+/** Whether `match` may be the cream that sets on coconut milk. In "and the cream" it is another ingredient. */
+export function isCreamLayer(tokens, match) {
+  if (match.food.id !== 'cream' && match.food.id !== 'whipped cream') return false
+  if (LAYER_WORDS.has(getTerm(tokens, match.endIndex))) return true
+  return listPrecedingWords(tokens, match).includes('the') && !CONJUNCTIONS.has(getTerm(tokens, match.startIndex - 2))
 }
 
 /** Whether `match` is a meat dish that is made from the plant food before it: "lentil bolognese", "tofu steaks". */

@@ -3,7 +3,7 @@ import { HOMONYMS } from '../../../foods/nonFoodWords'
 import { RULE_GROUPS } from '../../../foods/ruleGroups'
 import { selectPresentFoods } from '../../../foods/selectPresentFoods'
 import { SERVING_PREPOSITIONS } from '../../../recipe/analysis/senseWords'
-import { isFigurative, isImitation, isMeatless, isVerb } from '../../../recipe/analysis/wordSenses'
+import { isFigurative, isImitation, isMeatless, isSideDish, isVerb } from '../../../recipe/analysis/wordSenses'
 import { ARTICLES } from '../../../text/grammarWords'
 import { selectNegatedRanges } from '../../../text/negation'
 import { skipHyphen } from '../../../text/phraseIndex'
@@ -31,6 +31,7 @@ const MAX_MODIFIER_COUNT = 8
 /** A homonym is a food after another food or a preposition ("lemon tart", "on toast"), but not in "sweet and tart". */
 function isNonFoodHomonym(tokens, { startIndex, endIndex }, previousMatch) {
   if (endIndex - startIndex > 1 || !HOMONYMS.has(tokens[startIndex].normalized)) return false
+  if (isSideDish(tokens, { startIndex, endIndex })) return false
   return previousMatch?.endIndex !== startIndex && !SERVING_PREPOSITIONS.has(getTerm(tokens, startIndex - 1))
 }
 
