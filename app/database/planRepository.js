@@ -1,10 +1,33 @@
 import { DINNER_TAGS, getSlotMeal, NON_DINNER_TAGS } from '../domain/features/planner/meals'
+import { scanRecipeFoods } from '../domain/features/rules/scanRecipeFoods'
 import { excludeViolations, refreshFoodScan } from './libraryRepository'
 import { deleteRow, insertRows, parseJsonColumns, updateRow } from './rows'
+import { findVariant } from './variantRepository'
 
 /** @import { Meal } from '../domain/features/planner/meals' */
 
 const LEAD_TIME = '(SELECT max(leadTimeMinutes) FROM parts WHERE variantId = currentVariantId)'
+
+/**
+ * Gives leftovers the title and foods of the variant that was cooked. That is the one logged on the day of their source
+ * or the next. Without a log entry it is the current variant, unless that was saved after the day.
+ */
+async function applyCookedVariant(database, dish) {
+  const { variantId } = await database.getFirst(
+    `SELECT coalesce(
+       (SELECT variantId FROM cookLog WHERE recipeId = ?1 AND date BETWEEN ?2 AND date(?2, '+1 day')
+        ORDER BY date, rowid DESC),
+       (SELECT id FROM variants WHERE recipeId = ?1 AND date(createdAt, 'localtime') <= ?2
+        ORDER BY id = ?3 DESC, createdAt DESC, rowid DESC),
+       ?3
+     ) AS variantId`,
+    [dish.recipe.id, dish.cookingSlot.date, dish.recipe.variantId],
+  )
+  const variant = variantId !== dish.recipe.variantId && (await findVariant(database, variantId))
+  if (!variant) return
+  dish.name = variant.recipeText.title
+  dish.recipe = { ...dish.recipe, variantId, foodScan: scanRecipeFoods(variant.parsedRecipe) }
+}
 
 /** Leaves out the dishes of a deleted recipe, and their leftovers. */
 async function listDishes(database, mealIds) {
@@ -26,7 +49,10 @@ async function listDishes(database, mealIds) {
     [JSON.stringify(mealIds)],
   )
   const dishes = rows.map(row => ({ ...parseJsonColumns(row, ['cookingSlot', 'recipe']), isMain: row.isMain === 1 }))
-  for (const dish of dishes) dish.recipe &&= await refreshFoodScan(database, dish.recipe)
+  for (const dish of dishes.filter(({ recipe }) => recipe)) {
+    dish.recipe = await refreshFoodScan(database, dish.recipe)
+    if (dish.sourceDishId !== null) await applyCookedVariant(database, dish)
+  }
   return dishes
 }
 

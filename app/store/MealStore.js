@@ -20,7 +20,7 @@ import { UserFacingError } from '../lib/errors'
  */
 
 /** The tables that a Meal is read from. */
-const MEAL_TABLE_NAMES = ['meals', 'dishes', 'recipes']
+const MEAL_TABLE_NAMES = ['meals', 'dishes', 'recipes', 'cookLog']
 
 /** Reads and changes meals. Screens apply the Premium gate. */
 export class MealStore {

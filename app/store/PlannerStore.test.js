@@ -1,5 +1,7 @@
+import { editRecipe } from '../../test/editRecipe'
 import { inviteGuest, planDinner } from '../../test/meals'
 import { createTestStores, saveRecipe } from '../../test/testStores'
+import { insertCookLogEntry } from '../database/cookLogRepository'
 
 // The week runs from Sunday 7 to Saturday 13 March.
 const WEDNESDAY = '2027-03-10'
@@ -110,6 +112,39 @@ test('leftovers are flagged once their dish moves behind them', async () => {
   await stores.mealStore.moveMeal(getDinner(WEDNESDAY).id, '2027-03-12')
 
   expect(getDinner(THURSDAY).dishes).toMatchObject([{ precedesSource: true }])
+})
+
+describe('leftovers of a recipe whose new variant has no sesame', () => {
+  const removeTahini = () =>
+    editRecipe(stores, recipe, {
+      parts: [{ name: '', leadTimeHours: '', ingredients: '8 oz noodles', steps: 'Boil the noodles.' }],
+    })
+
+  beforeEach(async () => {
+    await planDinner(stores, THURSDAY, { sourceDishId: getDinner(WEDNESDAY).dishes[0].id })
+    await inviteGuest(stores, THURSDAY, { name: 'Priya', subject: 'sesame' })
+  })
+
+  test('are flagged if the old variant was logged as cooked', async () => {
+    const entry = { id: 'entry-1', recipeId: recipe.id, variantId: recipe.variant.id, date: WEDNESDAY }
+    await removeTahini()
+    await insertCookLogEntry(stores.database, entry)
+
+    expect(getDinner(THURSDAY).dishes[0].conflicts).toMatchObject([{ personName: 'Priya' }])
+  })
+
+  test('are flagged if the new variant was saved after the day of cooking', async () => {
+    jest.setSystemTime(new Date(2027, 2, 11, 12))
+    await removeTahini()
+
+    expect(getDinner(THURSDAY).dishes[0].conflicts).toMatchObject([{ personName: 'Priya' }])
+  })
+
+  test('are not flagged if the dish is yet to be cooked', async () => {
+    await removeTahini()
+
+    expect(getDinner(THURSDAY).dishes[0].conflicts).toEqual([])
+  })
 })
 
 describe('with a guest who has a sesame allergy', () => {
