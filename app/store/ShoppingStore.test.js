@@ -109,13 +109,18 @@ test('a deleted recipe is hidden at once and removed when the undo window ends',
   expect(await countRows(stores.database, 'shoppingSources')).toBe(0)
 })
 
-test('salt is a staple until the cook says otherwise, and any product can become one', async () => {
+test('salt is a staple until the cook says otherwise', async () => {
   expect(listNames(list.staples)).toEqual(['Salt'])
 
   await shoppingStore.editItem(findItem(stores, 'Salt'), { stock: 'bought' })
+
+  expect(list.staples).toEqual([])
+})
+
+test('any product can become a staple', async () => {
   await shoppingStore.editItem(findItem(stores, 'Milk'), { stock: 'staple' })
 
-  expect(listNames(list.staples)).toEqual(['Milk'])
+  expect(listNames(list.staples)).toEqual(['Milk', 'Salt'])
 })
 
 test("a product's name and aisle are remembered for another recipe", async () => {

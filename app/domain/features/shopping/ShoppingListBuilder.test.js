@@ -69,6 +69,7 @@ test.each([
   [['8 oz spaghetti', '8 oz dried spaghetti'], 'Spaghetti: 1 lb'],
   [['8 oz broccoli', '8 oz broccoli florets'], 'Broccoli: 1 lb'],
   [['4 oz toasted walnuts', '4 oz walnut halves'], 'Walnuts: 8 oz'],
+  [['1 cup rice', '3 cups cooked rice'], 'Rice: 13 oz'],
   [['1 dozen eggs', '2 large eggs'], 'Eggs: 14'],
   [['1\u00a0JALAPEÑO ', '2 jalapen\u0303os'], 'Jalapeños: 3'],
 ])('%j merge into "%s"', (ingredients, expected) => {
@@ -88,7 +89,7 @@ test.each([
   ['1 tsp grated ginger', '1 tsp ground ginger'],
   ['1 lb beef', '1 lb minced beef'],
   ['1 cup almonds', '1 cup sliced almonds'],
-  ['1 cup rice', '1 cup cooked rice'],
+  ['1 cup rice', '250 g pouch cooked rice'],
   ['1 cup flour', '1 cup gluten-free flour'],
   ['1 cup milk', '1 cup oat milk'],
   ['2 tbsp butter', '2 tbsp Earth Balance butter'],
@@ -273,4 +274,16 @@ test.each([
   [['1/2 cup pesto (from above)'], []],
 ])('%j is bought as %j', (ingredients, expected) => {
   expect(formatItems(buildItems(ingredients))).toEqual(expected)
+})
+
+test.each([
+  ['3 cups cold cooked rice', 'Rice: 6 oz'],
+  ['3 cups day-old rice', 'Rice: 6 oz'],
+  ['8 oz old fashioned oats', 'Old fashioned oats: 8 oz'],
+  ['1 lb cooked pasta', 'Pasta: 7 oz'],
+  ['8 oz rice, cooked', 'Rice: 8 oz'],
+  ['8 oz ready-cooked rice', 'Ready-cooked rice: 8 oz'],
+  ['8 oz cooked chicken', 'Cooked chicken: 8 oz'],
+])('"%s" is bought as "%s"', (ingredient, expected) => {
+  expect(formatItems(buildItems([ingredient]))).toEqual([expected])
 })

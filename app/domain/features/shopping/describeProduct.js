@@ -1,10 +1,12 @@
 import { IMPLIED_WORDS_BY_FAMILY, IMPLIED_WORDS_BY_FOOD_ID, PRODUCT_FAMILIES_BY_WORD } from '../../foods/data/products'
 import { PARTS_BY_FOOD_ID } from '../../foods/data/retailUnits'
+import { FORMS_BY_WORD } from '../../foods/figures/figureWords'
+import { getDryWeightRatio } from '../../foods/figures/foodFigures'
 import { getFood, getInheritedValue, hasTrait } from '../../foods/foodTable'
 import { FRUIT_PARTS } from '../../parsing/amounts/phraseWords'
 import { capitalizeText } from '../../text/strings'
 import { tokenizeText } from '../../text/tokenizeText'
-import { isAttached, isCapitalized } from '../../text/tokenQueries'
+import { hasLemma, isAttached, isCapitalized } from '../../text/tokenQueries'
 import { getProductName } from './getProductName'
 import { getProductKey, listKeyTerms } from './productKey'
 import * as words from './shoppingWords'
@@ -18,6 +20,7 @@ import * as words from './shoppingWords'
  * @property {string[]} terms The lemmas from which `key` is derived.
  * @property {string | null} part What the line uses of it, if not all: "juice", "yolk".
  * @property {number} [partSize] The milliliters or grams of `part` that one item gives.
+ * @property {number | null} [dryWeightRatio] The grams to buy for each gram of the line: 0.36 for cooked rice.
  */
 
 const CAN_COUNT_NOTE = /^\W*\d+ (?:can|jar|tin)s?\b/i
@@ -38,7 +41,7 @@ function isFreshHerb(food, ingredient, terms) {
 }
 
 /** Returns a predicate for the words of a name that make no difference to the purchase. */
-function createFillerTest(food, { quantity, unit }, isCanned) {
+function createFillerTest(food, { quantity, unit }, { isCanned, isHomeCooked }) {
   const family = food?.family
   // A can of diced tomatoes is not a can of whole ones.
   if (isCanned) return term => words.STOP_WORDS.has(term)
@@ -48,6 +51,7 @@ function createFillerTest(food, { quantity, unit }, isCanned) {
   const isCounted = quantity !== null && unit === null
   return term => {
     if (words.STOP_WORDS.has(term) || impliedWords.includes(term)) return true
+    if (isHomeCooked && words.HOME_COOKED_WORDS.has(term)) return true
     if (words.PREPARATION_WORDS.has(term)) return !PRODUCT_FAMILIES_BY_WORD.get(term)?.has(family)
     if (words.PRODUCE_DESCRIPTORS.has(term)) return hasTrait(food, 'soldUngraded')
     if (family === 'herb') return words.HERB_PARTS.has(term) && !food.id.endsWith('leaf')
@@ -117,7 +121,11 @@ export function describeProduct(ingredient) {
   const productName = getProductName(ingredient)
   const nameTokens = tokenizeText(productName)
   const isCanned = isCannedLine(ingredient)
-  const shortName = removeFillers(productName, nameTokens, createFillerTest(food, ingredient, isCanned)) || productName
+  const isSoldCooked = isCanned || hasLemma(ingredient.tokens, words.SOLD_COOKED_WORDS)
+  const dryWeightRatio = isSoldCooked ? null : getDryWeightRatio(ingredient)
+  const isHomeCooked = dryWeightRatio !== null && nameTokens.some(({ lemma }) => FORMS_BY_WORD.get(lemma) === 'cooked')
+  const isFiller = createFillerTest(food, ingredient, { isCanned, isHomeCooked })
+  const shortName = removeFillers(productName, nameTokens, isFiller) || productName
   const tokens = tokenizeText(shortName)
   const terms = listKeyTerms(tokens, food)
   const isFresh = !isCanned && isFreshHerb(food, ingredient, terms)
@@ -130,5 +138,6 @@ export function describeProduct(ingredient) {
     food,
     terms,
     part: findFruitPart(food, ingredient.tokens),
+    dryWeightRatio,
   }
 }

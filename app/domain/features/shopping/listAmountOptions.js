@@ -84,7 +84,7 @@ function findStatedCount({ tokens, amounts }, food) {
  * @returns {AmountOption[]} Empty for a line without an amount.
  */
 export function listAmountOptions(ingredient, product) {
-  const { food, partSize } = product
+  const { food, partSize, dryWeightRatio } = product
   const options = listMeasures(ingredient).map(toStatedOption)
   if (options.length === 0 || !food || options[0].unit?.countType === 'package') return options
 
@@ -98,6 +98,9 @@ export function listAmountOptions(ingredient, product) {
   if (retailCount) return [createOption(retailUnit.name, retailCount)]
 
   const grams = findOptionValue(options, 'mass') ?? estimateGrams(ingredient, options)
+  if (grams && dryWeightRatio && dryWeightRatio < 1) {
+    return [{ ...createOption('mass', grams * dryWeightRatio), system: options[0].system }]
+  }
   if (hasTrait(food, 'liquid')) {
     const gramsPerCup = getGramsPerCup(ingredient)
     return [...options, ...listEstimate('volume', gramsPerCup && (grams / gramsPerCup) * CUP_MILLILITERS)]

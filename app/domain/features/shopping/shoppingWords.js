@@ -26,6 +26,14 @@ export const CAN_WORDS = createWordSet('can canned jar jarred tin tinned')
 
 export const PACKAGED_WORDS = createWordSet('bottle bottled candied carton dried liquid powder preserved')
 
+/** Describe rice or pasta that is bought dry. */
+export const HOME_COOKED_WORDS = createWordSet('boiled cooked day hot leftover old steamed')
+
+/** Lemmas that show that it is bought cooked. */
+export const SOLD_COOKED_WORDS = createWordSet(
+  'frozen microwavable microwave pack package packet pouch pre precooked ready',
+)
+
 /** Change the product even from a note: "peas (frozen)", "butter, unsalted". */
 export const VARIETY_WORDS = createWordSet(`
   and black bone boneless brown canned cooked dairy dark dried free fresh frozen gluten green ground in light on red

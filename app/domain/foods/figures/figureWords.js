@@ -7,7 +7,7 @@ function indexByWord(wordsByKey) {
 /** Keyed by the lemmas that select a table of FIGURE_TABLES_BY_FORM when they precede the name of a food. */
 export const FORMS_BY_WORD = indexByWord({
   canned: 'can canned tin tinned',
-  cooked: 'boiled cooked leftover precooked ready steamed',
+  cooked: 'boiled cooked day leftover precooked ready steamed',
   dried: 'dehydrated dried dry',
   fresh: 'fresh',
   ground: 'ground powdered',

@@ -52,6 +52,20 @@ export function getFoodFigures(describedFood, defaultForm = 'usual') {
   return findFigures(food, 'usual')
 }
 
+/**
+ * Returns the grams of dry grain, pasta or pulse in one gram of it as measured. Absorbed water adds no energy, so this is
+ * the ratio of their calories.
+ * @param {DescribedFood} describedFood
+ * @returns {number | null} Null for any other food, and if the table lacks either form.
+ */
+export function getDryWeightRatio(describedFood) {
+  const { food } = describedFood
+  if (!hasTrait(food, 'swellsWhenCooked')) return null
+  const [figures, dryFigures] = [getFoodFigures(describedFood), findFigures(food, 'usual')]
+  if (!figures || !dryFigures) return null
+  return figures === findFigures(food, 'cooked') ? figures.nutrients[0] / dryFigures.nutrients[0] : 1
+}
+
 /** Returns the figures of a food that is measured by volume. A cup of chicken is cooked meat. */
 export function getVolumeFigures(describedFood) {
   return getFoodFigures(describedFood, hasTrait(describedFood.food, 'meat') ? 'cooked' : 'usual')
