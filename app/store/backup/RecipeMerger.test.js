@@ -14,6 +14,8 @@ import { createTestStores, enableAssistant, saveRecipe } from '../../../test/tes
 import { listMessages } from '../../database/chatRepository'
 import { updateRecipePhotos } from '../../database/photoRepository'
 import { purgeRecipe, updateRecipe } from '../../database/recipeRepository'
+import { listStepEstimates, saveStepEstimate } from '../../database/scheduleRepository'
+import { getStepKey } from '../../domain/features/cooking/listCookSteps'
 
 const ARCHIVE = createMelaRecipe({ categories: ['Brunch'], images: ['stack', 'pan'].map(createBase64Photo) })
 const PHOTOS = ['stack', 'pan'].map(createPhoto)
@@ -134,6 +136,27 @@ describe('a recipe that both phones imported from the same archive', () => {
 
     expect(await listStoredRecipes(source)).toMatchObject([{ title: 'Crêpes', variantSummaries: { length: 3 } }])
     expect(await listStoredRecipes(destination)).toMatchObject([{ title: 'Blini', variantSummaries: { length: 3 } }])
+  })
+
+  test('gains the step estimates of its copy', async () => {
+    const loadStepKey = async (stores, id) => getStepKey((await stores.recipeStore.loadRecipe(id)).variant.id, 0)
+    await saveStepEstimate(source.database, { id: await loadStepKey(source, recipeId), recipeId, minutes: 7 })
+
+    await restoreToDestination()
+
+    const expectedId = await loadStepKey(destination, destinationRecipeId)
+    expect(await listStepEstimates(destination.database)).toEqual([{ id: expectedId, minutes: 7 }])
+  })
+
+  test('is the recipe that a chat card of its copy opens', async () => {
+    await enableAssistant(source)
+    mockAiReplies(source, { savedRecipeIds: [recipeId] })
+    await source.chatStore.askChat.sendMessage({ text: 'Pancakes?', isTyped: true })
+
+    await restoreToDestination()
+
+    const messages = await listMessages(destination.database, source.chatStore.askChat.id)
+    expect(messages.at(-1).savedRecipes).toMatchObject([{ id: destinationRecipeId }])
   })
 
   test('gains the chat of its copy', async () => {
