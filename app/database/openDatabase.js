@@ -17,8 +17,9 @@ export async function openDatabase(connection, { migrations = MIGRATIONS, onList
     throw new UserFacingError('Your recipes were saved by a newer Saltbox. Update the app to open them.')
   }
   for (let index = schemaVersion; index < migrations.length; index++) {
+    const migration = migrations[index]
     await database.runTransaction(async transaction => {
-      await transaction.runScript(migrations[index])
+      await (typeof migration === 'string' ? transaction.runScript(migration) : migration(transaction))
       await transaction.runScript(`PRAGMA user_version = ${index + 1}`)
     })
   }

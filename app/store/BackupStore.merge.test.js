@@ -152,6 +152,6 @@ test('a recipe or item that is on the shopping list under other ids is not doubl
 
   await restoreBackup(stores, BACKUP)
 
-  expect(await listValues('purchases', 'text')).toEqual(['3 cups flour'])
+  expect(await listValues('purchases', 'text')).toEqual(['3 cups flour', '2 leeks'])
   expect(await listValues('typedItems', 'text')).toEqual(['foil'])
 })

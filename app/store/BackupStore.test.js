@@ -50,11 +50,21 @@ describe('a backup restored into an empty app', () => {
         { mealId: 'plan-1', recipeId: 'flatbread', servings: 6 },
         { mealId: 'plan-2', title: 'Lentil soup' },
       ],
-      'data/shoppingSources-1.json': [{ id: 'plan-1', isActive: true }],
-      'data/purchases-1.json': [{ sourceId: 'plan-1', text: '3 cups flour', factor: 1.5, status: 'checked' }],
+      'data/shoppingSources-1.json': [{ recipeId: 'flatbread', servings: 6, isActive: true }],
+      'data/purchases-1.json': [
+        { sourceId: 'flatbread', text: '3 cups flour', factor: 1.5, status: 'checked' },
+        { sourceId: 'flatbread', text: '2 leeks', factor: 1.5, status: 'cleared' },
+      ],
       'data/typedItems-1.json': [{ text: 'Foil', isChecked: false }],
       manifest: { version: 2, photoIds: ['flatbread'] },
     })
+  })
+
+  test('leaves off the shopping list what version 1.0 had cleared', async () => {
+    await restoreBackup(stores, BACKUP)
+
+    expect(stores.shoppingStore.list.itemsToBuy).toMatchObject([{ name: 'Foil' }])
+    expect(stores.shoppingStore.list.hiddenItems).toMatchObject([{ name: 'Leeks' }])
   })
 
   test.each(['recipes', 'variants', 'parts', 'ingredients', 'steps', 'auditFindings'])(

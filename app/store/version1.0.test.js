@@ -143,6 +143,14 @@ describe.each([
     expect(listNames(itemsToBuy)).toEqual(['Eggs', 'Foil', 'Gin', 'Lime cordial', 'Milk'])
     expect(listNames(checkedItems)).toEqual(['Candles', 'Flour'])
   })
+
+  test('the unchecked items of a past dinner', async () => {
+    jest.setSystemTime(new Date('2027-04-01T12:00:00Z'))
+
+    const { itemsToBuy } = (await openFixture()).shoppingStore.list
+
+    expect(itemsToBuy.map(item => item.name).sort()).toEqual(['Eggs', 'Foil', 'Gin', 'Lime cordial', 'Milk'])
+  })
 })
 
 describe('a database from version 1.0 also keeps', () => {

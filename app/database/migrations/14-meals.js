@@ -1,4 +1,8 @@
-export default `
+import { convertVersion1List } from '../../domain/features/backup/convertVersion1List'
+import { toLocalDate } from '../../lib/localDate'
+import { insertRows } from '../rows'
+
+const SCRIPT = `
   CREATE TABLE meals (
     id TEXT PRIMARY KEY,
     date TEXT NOT NULL,
@@ -79,41 +83,35 @@ export default `
   -- Empty until the default aisles are edited.
   CREATE TABLE aisles (id TEXT PRIMARY KEY, name TEXT NOT NULL, position INTEGER NOT NULL);
 
-  INSERT OR IGNORE INTO shoppingSources (id, recipeId, servings)
-    SELECT coalesce(planEntryId, recipeId), iif(planEntryId IS NULL, recipeId, NULL),
-      iif(planEntryId IS NULL, servings, NULL)
-    FROM shoppingLines WHERE recipeId IS NOT NULL ORDER BY rowid;
-  INSERT INTO purchases (id, batchId, sourceId, text, factor, status)
-    SELECT id, 'version1', coalesce(planEntryId, recipeId), text, 1.0 * servings / baseServings, 'checked'
-    FROM shoppingLines WHERE recipeId IS NOT NULL AND isChecked ORDER BY rowid;
-  -- Version 1.0 deleted a cleared line, so an ingredient without a line becomes a cleared purchase. A line may be part
-  -- of its ingredient's text. A source is skipped if one of its lines matches no ingredient, as after an edit.
-  WITH sourceIngredients AS (
-    SELECT sourceId, factor, partId || '/' || ingredients.position AS ingredientId, ingredients.text
-    FROM (
-      SELECT coalesce(planEntryId, recipeId) AS sourceId, recipeId, 1.0 * servings / baseServings AS factor
-      FROM shoppingLines GROUP BY sourceId
-    ) AS sources
-    CROSS JOIN recipes ON recipes.id = sources.recipeId
-    CROSS JOIN parts ON variantId = currentVariantId
-    CROSS JOIN ingredients ON partId = parts.id
-    -- Excludes headings.
-    WHERE ingredients.text NOT LIKE '#%' AND ingredients.text NOT LIKE '%:'
-  ), matches AS (
-    SELECT shoppingLines.id AS lineId, sourceId, ingredientId FROM shoppingLines JOIN sourceIngredients
-      ON sourceId = coalesce(planEntryId, recipeId) AND instr(sourceIngredients.text, shoppingLines.text)
-  )
-  INSERT INTO purchases (id, batchId, sourceId, text, factor, status)
-    SELECT sourceId || '/' || ingredientId, 'version1-cleared', sourceId, text, factor, 'cleared' FROM sourceIngredients
-    WHERE (sourceId, ingredientId) NOT IN (SELECT sourceId, ingredientId FROM matches)
-      AND NOT EXISTS (
-        SELECT 1 FROM shoppingLines
-        WHERE coalesce(planEntryId, recipeId) = sourceId AND id NOT IN (SELECT lineId FROM matches)
-      );
-
   INSERT INTO typedItems (id, text, isChecked)
     SELECT id, text, isChecked FROM shoppingLines WHERE recipeId IS NULL ORDER BY rowid;
 
   DROP TABLE shoppingLines;
   DROP TABLE planEntries;
 `
+
+async function listIngredientTexts(transaction, recipeId) {
+  const rows = await transaction.getAll(
+    `SELECT text FROM ingredients JOIN parts ON parts.id = partId
+     WHERE variantId = (SELECT currentVariantId FROM recipes WHERE id = ?) ORDER BY parts.position, ingredients.position`,
+    [recipeId],
+  )
+  return rows.map(row => row.text)
+}
+
+async function readVersion1List(transaction) {
+  const lines = await transaction.getAll('SELECT * FROM shoppingLines WHERE recipeId IS NOT NULL ORDER BY rowid')
+  const planEntries = await transaction.getAll('SELECT * FROM planEntries')
+  const ingredientsByRecipeId = new Map()
+  for (const recipeId of new Set(lines.map(line => line.recipeId))) {
+    ingredientsByRecipeId.set(recipeId, await listIngredientTexts(transaction, recipeId))
+  }
+  return convertVersion1List(lines, { planEntries, ingredientsByRecipeId, today: toLocalDate(Date.now()) })
+}
+
+export default async function migrateMeals(transaction) {
+  const { shoppingSources, purchases } = await readVersion1List(transaction)
+  await transaction.runScript(SCRIPT)
+  await insertRows(transaction, 'shoppingSources', shoppingSources)
+  await insertRows(transaction, 'purchases', purchases)
+}

@@ -33,3 +33,18 @@ test('a shopping item stays if its line has since been edited in the recipe', as
 
   expect(listNamesToBuy(stores)).toContain('Eggs')
 })
+
+test('the items of a cleared dinner stay on the list', async () => {
+  const stores = await openChangedFixture('DELETE FROM planEntries')
+
+  expect(listNamesToBuy(stores)).toEqual(['Eggs', 'Foil', 'Gin', 'Lime cordial', 'Milk'])
+})
+
+test('the amounts of two past dinners of one recipe add up', async () => {
+  const { shoppingStore } = await openChangedFixture(`
+    UPDATE planEntries SET date = date(date, '-1 month');
+    INSERT INTO shoppingLines SELECT id || '/copy', recipeId, 'other-entry', text, 4, baseServings, 0
+      FROM shoppingLines WHERE planEntryId IS NOT NULL`)
+
+  expect(shoppingStore.list.itemsToBuy.find(item => item.name === 'Eggs').amountText).toBe('6')
+})

@@ -16,7 +16,10 @@ import mealCooking from './15-mealCooking'
 import library from './16-library'
 import recipeViews from './17-recipeViews'
 
-/** SQL scripts in order. `PRAGMA user_version` counts those applied, so append; never edit a released one. */
+/**
+ * SQL scripts, or functions of the transaction, in order. `PRAGMA user_version` counts those applied, so append; never
+ * edit a released one.
+ */
 export const MIGRATIONS = [
   recipes,
   preferences,

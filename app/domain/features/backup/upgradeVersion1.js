@@ -1,8 +1,9 @@
 // All that differs between format 1 and the current format. An upgraded record is validated by the current schema.
 import { z } from 'zod'
 
+import { foldText } from '../../text/foldText'
 import { versionSchema } from './backupFormat'
-import { instantSchema, photoIdSchema } from './sections/fields'
+import { idSchema, instantSchema, lineSchema, photoIdSchema, servingsSchema } from './sections/fields'
 
 /** Format 1 named a recipe's one photo after the recipe, so the recipe id becomes the photo id. */
 export const version1ManifestSchema = versionSchema
@@ -13,9 +14,19 @@ export const version1ManifestSchema = versionSchema
   })
   .transform(({ photoRecipeIds, ...manifest }) => ({ ...manifest, photoIds: photoRecipeIds }))
 
-/** The id that migration 12 gives to the member named on a rule, for an ASCII name. */
-function getMemberId({ member }) {
-  return typeof member === 'string' ? `member:${member.toLowerCase()}` : null
+export const version1LineSchema = z.object({
+  id: idSchema,
+  recipeId: idSchema.nullable(),
+  planEntryId: idSchema.nullable(),
+  text: lineSchema,
+  servings: servingsSchema,
+  baseServings: servingsSchema,
+  isChecked: z.boolean(),
+})
+
+/** Returns the id of the member that a rule of version 1.0 names, or null. */
+export function getMemberId({ member }) {
+  return typeof member === 'string' ? `member:${foldText(member)}` : null
 }
 
 function listMembers(rule) {
@@ -23,7 +34,7 @@ function listMembers(rule) {
   return id ? [{ id, name: rule.member, role: 'member', createdAt: rule.createdAt }] : []
 }
 
-// Plan entries and shopping lines become what migration 14 makes of them.
+// Plan entries become what migration 14 makes of them.
 
 function toDinner({ id, date }) {
   return { id, date, kind: 'dinner', serveTime: null, note: '', guestIds: [] }
@@ -40,17 +51,6 @@ function toDish({ id, recipeId, servings, suggestionTitle }) {
     title: suggestionTitle,
     sourceDishId: null,
   }
-}
-
-function listShoppingSources({ planEntryId, recipeId, servings }) {
-  if (planEntryId) return [{ id: planEntryId, recipeId: null, servings: null, isActive: true }]
-  return recipeId ? [{ id: recipeId, recipeId, servings, isActive: true }] : []
-}
-
-function listPurchases({ id, planEntryId, recipeId, text, servings, baseServings, isChecked }) {
-  if (!recipeId || !isChecked) return []
-  const line = { sourceId: planEntryId ?? recipeId, text, factor: servings / baseServings }
-  return [{ id, batchId: 'version1', ...line, status: 'checked', date: null }]
 }
 
 const FAVORITE_TAGS = ['favorite', 'favourite']
@@ -75,8 +75,6 @@ function upgradeRecipe(recipe, photoIds) {
 const UPGRADES = {
   meals: { sourceName: 'planEntries', upgradeRecord: toDinner },
   dishes: { sourceName: 'planEntries', upgradeRecord: toDish },
-  shoppingSources: { sourceName: 'shoppingLines', upgradeRecord: listShoppingSources },
-  purchases: { sourceName: 'shoppingLines', upgradeRecord: listPurchases },
   typedItems: { sourceName: 'shoppingLines', upgradeRecord: line => (line.recipeId ? [] : line) },
   people: { sourceName: 'rules', upgradeRecord: listMembers },
   rules: { upgradeRecord: rule => ({ ...rule, personId: getMemberId(rule) }) },
