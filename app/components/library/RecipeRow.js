@@ -17,11 +17,14 @@ import RegisterBadge from '../style/RegisterBadge'
 import RecipeMarks from './RecipeMarks'
 
 const CARD_ICON_SIZE = 52
+const SHORT_CARD_ICON_SIZE = 28
 
 function CardPhoto({ recipe }) {
   const styles = useStyles()
-  const aspectRatio = useBreakpoints().isShort ? 9 / 4 : 4 / 3
-  return <RecipeThumbnail recipe={recipe} iconSize={CARD_ICON_SIZE} style={[styles.cardPhoto, { aspectRatio }]} />
+  const { isShort } = useBreakpoints()
+  const aspectRatio = isShort ? 2 : 4 / 3
+  const iconSize = isShort ? SHORT_CARD_ICON_SIZE : CARD_ICON_SIZE
+  return <RecipeThumbnail recipe={recipe} iconSize={iconSize} style={[styles.cardPhoto, { aspectRatio }]} />
 }
 
 /**
