@@ -14,14 +14,15 @@ import NavigationRoot from './app/navigation/NavigationRoot'
 import RecoveryScreen from './app/screens/RecoveryScreen'
 import { FONT_SOURCES } from './app/style/fontSources'
 import { durations } from './app/style/tokens'
-import { useTheme } from './app/style/useTheme'
+import { ThemeContext, useSystemTheme } from './app/style/useTheme'
 
 SplashScreen.preventAutoHideAsync()
 SplashScreen.setOptions({ fade: true, duration: durations.fade })
 
 /** `children` are drawn over every screen, with access to the services and stores. */
 export default function App({ services, children }) {
-  const { colors, paperTheme } = useTheme()
+  const theme = useSystemTheme()
+  const { colors, paperTheme } = theme
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES)
   const { stores, error, retry } = useStoreLoader(services)
   const isReady = Boolean((areFontsLoaded || fontError) && (stores || error))
@@ -41,21 +42,23 @@ export default function App({ services, children }) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <PaperProvider theme={paperTheme}>
-            <StatusBar style='auto' />
-            <ErrorBoundary
-              onError={services.errorReporter.reportError}
-              renderFallback={(renderError, reset) => <RecoveryScreen error={renderError} onRetry={reset} />}
-            >
-              {stores ? (
-                <NavigationRoot services={services} stores={stores}>
-                  {children}
-                </NavigationRoot>
-              ) : (
-                <RecoveryScreen error={error} onRetry={retry} />
-              )}
-            </ErrorBoundary>
-          </PaperProvider>
+          <ThemeContext value={theme}>
+            <PaperProvider theme={paperTheme}>
+              <StatusBar style='auto' />
+              <ErrorBoundary
+                onError={services.errorReporter.reportError}
+                renderFallback={(renderError, reset) => <RecoveryScreen error={renderError} onRetry={reset} />}
+              >
+                {stores ? (
+                  <NavigationRoot services={services} stores={stores}>
+                    {children}
+                  </NavigationRoot>
+                ) : (
+                  <RecoveryScreen error={error} onRetry={retry} />
+                )}
+              </ErrorBoundary>
+            </PaperProvider>
+          </ThemeContext>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns/subDays'
-import { makeAutoObservable, observableRef, observableShallow, runInAction } from 'mobx'
+import { makeAutoObservable, observableShallow, observableStruct, runInAction } from 'mobx'
 
 import { listCookLogEntries, listDinnersSince, updateCookLogEntry } from '../database/cookLogRepository'
 import { listVariantReviews } from '../domain/features/cooking/cookNotes'
@@ -18,7 +18,7 @@ export class CookLogStore {
   offeredEntryId = null
 
   constructor({ database, clockStore }) {
-    makeAutoObservable(this, { loadedDinners: observableRef, entriesByRecipeId: observableShallow })
+    makeAutoObservable(this, { loadedDinners: observableStruct, entriesByRecipeId: observableShallow })
     this.database = database
     this.clockStore = clockStore
     database.subscribe(['cookLog', 'recipes'], () => this.loadDinners())

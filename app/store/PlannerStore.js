@@ -1,4 +1,4 @@
-import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx'
+import { makeAutoObservable, observableRef, observableStruct, reaction, runInAction } from 'mobx'
 
 import { listMealsWithLaterBuilds } from '../database/planRepository'
 import { buildDays, listDishStarts } from '../domain/features/planner/buildDays'
@@ -17,7 +17,7 @@ export class PlannerStore {
   /** `dependencies` also holds those of PlanAssistant. */
   constructor(dependencies) {
     const { database, services, clockStore, cookingStore, mealCookingStore, mealStore, ruleStore } = dependencies
-    makeAutoObservable(this, { week: observableRef, error: observableRef })
+    makeAutoObservable(this, { week: observableStruct, error: observableRef })
     this.database = database
     this.firstWeekday = services.locale.getFirstWeekday()
     this.clockStore = clockStore

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 
 import { describeApproximation } from '../../domain/features/scaling/describeView'
@@ -11,7 +12,7 @@ import LineText from './LineText'
 
 const DEFAULT_FLAG = { icon: 'alert-outline', color: 'error' }
 
-function IngredientRow({ line, flag, recipeId }) {
+const IngredientRow = memo(function IngredientRow({ line, flag, recipeId }) {
   const styles = useStyles()
   const content = (
     <>
@@ -39,7 +40,7 @@ function IngredientRow({ line, flag, recipeId }) {
       )}
     </View>
   )
-}
+})
 
 /**
  * `flaggedIndexes` are the indexes of the `lines` that break a rule, and `getFlag(index)` gives the icon and color of

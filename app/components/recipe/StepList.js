@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 
 import { createStyles } from '../../style/createStyles'
@@ -6,7 +7,7 @@ import Text from '../core/Text'
 import LineHeading from './LineHeading'
 import LineText from './LineText'
 
-export default function StepList({ lines }) {
+function StepList({ lines }) {
   const styles = useStyles()
   const steps = lines.filter(line => !line.isHeading)
   return (
@@ -28,6 +29,8 @@ export default function StepList({ lines }) {
     </View>
   )
 }
+
+export default memo(StepList)
 
 const useStyles = createStyles(({ colors }) => ({
   list: { gap: spacing.md },

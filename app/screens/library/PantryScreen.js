@@ -22,6 +22,9 @@ const INTRODUCTION = {
 }
 const NO_MATCH = { title: 'No recipe uses these', message: 'Add something else that you have.' }
 
+const getRecipeKey = recipe => recipe.id
+const renderMatch = ({ item }) => <PantryMatch recipe={item} />
+
 /** "What can I make?" */
 function PantryScreen() {
   const { pantryStore } = useStores()
@@ -47,8 +50,8 @@ function PantryScreen() {
       <ReadableList
         ref={listRef}
         data={recipes}
-        keyExtractor={recipe => recipe.id}
-        renderItem={({ item }) => <PantryMatch recipe={item} />}
+        keyExtractor={getRecipeKey}
+        renderItem={renderMatch}
         ListHeaderComponent={<PantryChips />}
         ListEmptyComponent={emptyStateProps && <EmptyState icon='fridge-outline' {...emptyStateProps} />}
         onEndReached={() => pantryStore.loadNextPage()}
