@@ -40,30 +40,43 @@ function toRecipeSummary({ minutes, isTimeEstimated, isFavorite, ...row }) {
 }
 
 /**
+ * Adds to each row of a query what a list shows of its recipe. CROSS JOIN makes the query the outer loop, which keeps
+ * its order.
+ * @param {{ sql: string, parameters: *[] }} matchQuery Selects a recipe's `id`. It needs a LIMIT if it has an ORDER BY.
+ */
+export async function selectRecipeSummaries(database, matchQuery) {
+  const rows = await database.getAll(
+    `SELECT matches.*, title, kind, register, effort, tags, photoId, isFavorite, rating, minutes, isTimeEstimated,
+       lineCount, foodScan, lexiconVersion, currentVariantId,
+       (SELECT json_object('cookCount', count(*), 'lastDate', max(date)) FROM cookLog WHERE recipeId = recipes.id)
+         AS cookSummary
+     FROM (${matchQuery.sql}) AS matches CROSS JOIN recipes USING (id)`,
+    matchQuery.parameters,
+  )
+  return Promise.all(rows.map(row => refreshFoodScan(database, toRecipeSummary(row))))
+}
+
+/**
  * Adds to each of `matches` what a list shows of its recipe.
  * @param {{ id: string }[]} matches
  */
 export async function listRecipeSummaries(database, matches) {
-  const rows = await database.getAll(
-    `SELECT title, kind, register, effort, tags, photoId, isFavorite, rating, minutes, isTimeEstimated,
-       lineCount, foodScan, lexiconVersion, currentVariantId, matchIndex,
-       (SELECT json_object('cookCount', count(*), 'lastDate', max(date)) FROM cookLog WHERE recipeId = recipes.id)
-         AS cookSummary
-     FROM (SELECT key AS matchIndex, value AS id FROM json_each(?)) CROSS JOIN recipes USING (id) ORDER BY matchIndex`,
-    [JSON.stringify(matches.map(match => match.id))],
-  )
-  const recipes = rows.map(({ matchIndex, ...row }) => ({ ...toRecipeSummary(row), ...matches[matchIndex] }))
-  return Promise.all(recipes.map(recipe => refreshFoodScan(database, recipe)))
+  const recipes = await selectRecipeSummaries(database, {
+    sql: 'SELECT key AS matchIndex, value AS id FROM json_each(?)',
+    parameters: [JSON.stringify(matches.map(match => match.id))],
+  })
+  return recipes.map(({ matchIndex, ...recipe }) => ({ ...recipe, ...matches[matchIndex] }))
 }
 
 /** @returns {Promise<{ id: string, requirements: string[] }[]>} For every recipe. */
 export async function listRecipeRequirements(database) {
-  // One JSON text crosses into JavaScript several times faster than a row for each recipe.
-  const { items } = await database.getFirst(
-    `SELECT group_concat('{"id":' || json_quote(id) || ',"requirements":' || requirements || '}') AS items
+  // JSON text crosses into JavaScript several times faster than a row for each recipe.
+  const row = await database.getFirst(
+    `SELECT json_group_array(id) AS ids, group_concat(requirements) AS requirementLists
      FROM recipes INDEXED BY recipesForPantry WHERE deletedAt IS NULL`,
   )
-  return JSON.parse(`[${items ?? ''}]`)
+  const requirementLists = JSON.parse(`[${row.requirementLists ?? ''}]`)
+  return JSON.parse(row.ids).map((id, index) => ({ id, requirements: requirementLists[index] }))
 }
 
 export async function countVariants(database, recipeIds) {

@@ -7,7 +7,7 @@ import {
 import { COURSES } from '../domain/features/tags/courses'
 import { capitalizeText } from '../domain/text/strings'
 import { joinConditions, matchColumns, matchPatterns, matchSubstrings } from './conditions'
-import { excludeViolations, listRecipeSummaries } from './libraryRepository'
+import { excludeViolations, selectRecipeSummaries } from './libraryRepository'
 
 /**
  * A LibraryFilter with `rules` in place of `hidesViolations`, and a key of ORDERINGS as `sort`.
@@ -90,29 +90,41 @@ function listFilterConditions({ register, effort, isFavorite, maxMinutes, course
   ].filter(Boolean)
 }
 
-/**
- * @param {Search} search
- * @returns {Promise<{ id: string, matchType: string }[]>} By match type, and within each in the order of `sort`.
- */
-export async function listMatches(database, search, { limit = NO_LIMIT, offset = 0 } = {}) {
+function buildMatchQuery(search, { limit = NO_LIMIT, offset = 0 } = {}) {
   const { join = '', keys } = ORDERINGS[search.sort]
   const { hasWords, condition, rank } = buildQueryMatch(search.query)
   const { sql, parameters } = joinConditions(
     [...listFilterConditions(search), condition, excludeViolations(search.rules)],
     'AND',
   )
-  const rows = await database.getAll(
-    `SELECT id, ${rank.sql} AS matchRank FROM recipes INDEXED BY recipesForLibrary ${join}
-     WHERE deletedAt IS NULL AND ${sql}
-     ORDER BY ${[...(hasWords ? ['matchRank'] : []), ...keys, 'updatedAt DESC', 'id']} LIMIT ? OFFSET ?`,
-    [...rank.parameters, ...parameters, limit, offset],
-  )
-  return rows.map(({ id, matchRank }) => ({ id, matchType: MATCH_TYPES[matchRank] }))
+  return {
+    sql: `SELECT id, ${rank.sql} AS matchRank FROM recipes INDEXED BY recipesForLibrary ${join}
+      WHERE deletedAt IS NULL AND ${sql}
+      ORDER BY ${[...(hasWords ? ['matchRank'] : []), ...keys, 'updatedAt DESC', 'id']} LIMIT ? OFFSET ?`,
+    parameters: [...rank.parameters, ...parameters, limit, offset],
+  }
 }
 
-/** Returns one page of recipe summaries, each with its `matchType`. */
-export async function searchRecipes(database, search, { limit, offset }) {
-  return listRecipeSummaries(database, await listMatches(database, search, { limit, offset }))
+function toMatch({ matchRank, ...row }) {
+  return { ...row, matchType: MATCH_TYPES[matchRank] }
+}
+
+/**
+ * Returns recipe ids by match type, and within each in the order of `sort`.
+ * @param {Search} search
+ * @param {{ limit?: number, offset?: number }} [page]
+ */
+export async function listMatchingIds(database, search, page) {
+  const { sql, parameters } = buildMatchQuery(search, page)
+  // One JSON text crosses into JavaScript several times faster than a row for each recipe.
+  const { ids } = await database.getFirst(`SELECT json_group_array(id) AS ids FROM (${sql})`, parameters)
+  return JSON.parse(ids)
+}
+
+/** Returns one `page` of recipe summaries in the order of listMatchingIds, each with its `matchType`. */
+export async function searchRecipes(database, search, page) {
+  const recipes = await selectRecipeSummaries(database, buildMatchQuery(search, page))
+  return recipes.map(toMatch)
 }
 
 async function listVocabularyTerms(database, patterns, limit = NO_LIMIT) {

@@ -1,7 +1,7 @@
 import { makeAutoObservable, observableRef, reaction, runInAction } from 'mobx'
 
 import { listRecipeRequirements, listRecipeSummaries } from '../database/libraryRepository'
-import { listMatches } from '../database/searchRepository'
+import { listMatchingIds } from '../database/searchRepository'
 import { DEFAULT_SORT, EMPTY_FILTER } from '../domain/features/library/libraryFilter'
 import { Pantry } from '../domain/features/pantry/Pantry'
 import { parseFoodNames, parseProductName } from '../domain/features/pantry/parseFoodNames'
@@ -97,10 +97,10 @@ export class PantryStore {
     let recipes = await this.requirementsPromise
     if (this.foodNames.length === 0) return null
     if (search) {
-      const matchingIds = new Set((await listMatches(database, search)).map(match => match.id))
+      const matchingIds = new Set(await listMatchingIds(database, search))
       recipes = recipes.filter(recipe => matchingIds.has(recipe.id))
     }
-    return listRecipeSummaries(database, pantry.rankRecipes(recipes).slice(0, limit))
+    return listRecipeSummaries(database, pantry.rankRecipes(recipes, limit))
   }
 
   async loadRecipes(limit = PAGE_SIZE) {

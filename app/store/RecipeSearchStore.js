@@ -1,7 +1,7 @@
 import { compareStructural, makeAutoObservable, observableRef, observableStruct, reaction, runInAction } from 'mobx'
 
 import { listCollections } from '../database/collectionRepository'
-import { listMatches, listQueryCorrections, searchRecipes } from '../database/searchRepository'
+import { listMatchingIds, listQueryCorrections, searchRecipes } from '../database/searchRepository'
 import { EMPTY_FILTER } from '../domain/features/library/libraryFilter'
 
 export const PAGE_SIZE = 30
@@ -93,12 +93,8 @@ export class RecipeSearchStore {
   }
 
   /** Resolves to the ids on every page of the list. */
-  async listRecipeIds() {
-    const matches = await listMatches(this.database, {
-      ...this.search,
-      query: this.correctedQuery ?? this.filter.query,
-    })
-    return matches.map(match => match.id)
+  listRecipeIds() {
+    return listMatchingIds(this.database, { ...this.search, query: this.correctedQuery ?? this.filter.query })
   }
 
   async findFirstPage(limit) {
@@ -112,7 +108,7 @@ export class RecipeSearchStore {
       if (correctedPage.length > 0) return { page: correctedPage, correctedQuery }
     }
     const scopeSearch = { ...EMPTY_FILTER, ...this.scope, sort: 'newest', rules: [] }
-    return { page, isScopeEmpty: (await listMatches(database, scopeSearch, { limit: 1 })).length === 0 }
+    return { page, isScopeEmpty: (await listMatchingIds(database, scopeSearch, { limit: 1 })).length === 0 }
   }
 
   async findNextPage(limit, offset) {

@@ -79,16 +79,21 @@ export class Pantry {
   }
 
   /**
-   * Returns the `recipes` that use a named food: those that miss the least first, then those that use the most.
+   * Returns up to `limit` of the `recipes` that use a named food: those that miss the least first, then those that use
+   * the most.
    * @param {{ id: string, requirements: string[] }[]} recipes
    */
-  rankRecipes(recipes) {
+  rankRecipes(recipes, limit) {
+    // Retaining the names of every recipe until the sort would make garbage collection the main cost.
+    const countNames = recipe => {
+      const { ownedNames, missingNames } = this.compareRequirements(recipe.requirements)
+      return { recipe, ownedCount: ownedNames.length, missingCount: missingNames.length }
+    }
     return recipes
-      .map(({ id, requirements }) => Object.assign(this.compareRequirements(requirements), { id }))
-      .filter(match => match.ownedNames.length > 0)
-      .sort(
-        (first, second) =>
-          first.missingNames.length - second.missingNames.length || second.ownedNames.length - first.ownedNames.length,
-      )
+      .map(countNames)
+      .filter(({ ownedCount }) => ownedCount > 0)
+      .sort((first, second) => first.missingCount - second.missingCount || second.ownedCount - first.ownedCount)
+      .slice(0, limit)
+      .map(({ recipe }) => ({ id: recipe.id, ...this.compareRequirements(recipe.requirements) }))
   }
 }
