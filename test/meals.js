@@ -11,7 +11,7 @@ export async function loadDinner({ mealStore }, date) {
 
 /** Creates the guest `name` with one rule, and invites them to the dinner of `date`. */
 export async function inviteGuest({ mealStore, ruleStore }, date, { name, kind = 'allergy', subject }) {
-  await ruleStore.saveConfirmedRule({ kind, subject, member: name, role: 'guest' })
+  await ruleStore.saveConfirmedRules([{ kind, subject, member: name, role: 'guest' }])
   const guest = ruleStore.guests.find(candidate => candidate.name === name)
   await mealStore.updateMeal({ date, kind: 'dinner' }, { guestIds: [guest.id] })
 }

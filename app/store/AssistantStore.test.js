@@ -20,7 +20,7 @@ beforeEach(async () => {
   stores = await createTestStores()
   assistantStore = stores.assistantStore
   await enableAssistant(stores)
-  await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'peanut', member: 'Maya' })
+  await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'peanut', member: 'Maya' }])
 })
 
 function reviewDraftById(draftId) {
@@ -37,7 +37,7 @@ describe('requestReply', () => {
   })
 
   test('sends the rules in force, the style and its avoid-list in one request', async () => {
-    await stores.ruleStore.saveConfirmedRule({ kind: 'diet', subject: 'vegan', endsOn: '2001-01-01' })
+    await stores.ruleStore.saveConfirmedRules([{ kind: 'diet', subject: 'vegan', endsOn: '2001-01-01' }])
     const requests = mockAiReplies(stores, CLEAN_REPLY)
 
     await assistantStore.requestReply(CHAT)
@@ -240,7 +240,7 @@ describe('requestFix', () => {
   })
 
   test("sends a guest's rule that the draft was requested with", async () => {
-    await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame', member: 'Priya', role: 'guest' })
+    await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'sesame', member: 'Priya', role: 'guest' }])
     const { recipeText } = reviewDraftById(draftId)
     const id = await stores.draftStore.addDraft({ origin: 'assistant', recipeText, shapedBy: stores.ruleStore.rules })
     const steps = ['Sift the flour.', 'Beat in the eggs.']

@@ -104,7 +104,7 @@ describe('rules', () => {
     ['is offered if the phone has it for someone else', { ...SESAME_RULE, member: 'Theo' }, true],
     ["is offered if the phone's copy ends", { ...SESAME_RULE, endsOn: '2030-01-01' }, true],
   ])('a rule %s', async (_, storedRule, expectedIsOffered) => {
-    await stores.ruleStore.saveConfirmedRule(storedRule)
+    await stores.ruleStore.saveConfirmedRules([storedRule])
 
     const restore = await openBackup(stores, BACKUP)
 

@@ -84,7 +84,7 @@ describe('a backup restored into an empty app', () => {
   test('has what every feature wrote through its own store', async () => {
     const { chatStore, clockStore, cookingStore, mealStore, ruleStore, shoppingStore } = stores
     await enableAssistant(stores)
-    await ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame', member: 'Maya' })
+    await ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'sesame', member: 'Maya' }])
     const recipe = await saveRecipe(stores)
     await importFile(stores, createPaprikaRecipe({ name: 'Waffles', categories: ['Brunch'], photo_data: PHOTO_BASE64 }))
     mockAiReplies(stores, { suggestedChanges: ['Add lemon zest'] }, { recipe: createRecipeText({ servings: 2.5 }) })
@@ -265,7 +265,7 @@ describe('a restore that cannot finish changes nothing', () => {
 
   test('when its rules would exceed the limit', async () => {
     for (let index = 0; index < 99; index++) {
-      await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'kiwi', member: `Guest ${index}` })
+      await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'kiwi', member: `Guest ${index}` }])
     }
 
     await expect(restoreBackup(stores, BACKUP)).rejects.toThrow(/up to 100 rules/)

@@ -50,7 +50,7 @@ test('a follow-up keeps the subject of the previous question', async () => {
 })
 
 test('a recipe that breaks a rule is not sent', async () => {
-  await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame' })
+  await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'sesame' }])
 
   expect((await listSentRecipes('Noodles')).map(recipe => recipe.title)).not.toContain('Sesame noodles')
 })

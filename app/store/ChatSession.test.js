@@ -167,7 +167,7 @@ describe('agreed changes', () => {
   })
 
   test.each(['suggestedChanges', 'agreedChanges'])('one of %s that breaks a rule twice cannot be used', async field => {
-    await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame' })
+    await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'sesame' }])
     const requests = await sendMessage('Make it nuttier', { [field]: [ADD_SESAME] })
 
     await chat.agreeChange(chat.changes[0].id)
@@ -245,7 +245,7 @@ describe('rebuild', () => {
   test('leaves out a stored change whose listed foods a later rule forbids', async () => {
     const change = { text: 'Add a crunchy topping', removes: [], adds: ['peanuts'] }
     await sendMessage('More crunch', { agreedChanges: [change.text], changeDetails: [change] })
-    await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'peanut' })
+    await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'peanut' }])
     await relaunchApp()
 
     expect(listTexts(chat.usableChanges)).toEqual([ADD_LEMON, ADD_SESAME])
@@ -263,7 +263,7 @@ describe('rebuild', () => {
   })
 
   test('leaves out a change that a later rule forbids', async () => {
-    await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame' })
+    await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'sesame' }])
 
     await chat.rebuildRecipe()
 

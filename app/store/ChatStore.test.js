@@ -104,7 +104,7 @@ describe('the recipe in a reply', () => {
   })
 
   test('is blocked by a rule that was added later', async () => {
-    await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'milk' })
+    await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'milk' }])
 
     await expect(stores.draftStore.saveDraft(await getDraftId())).rejects.toThrow('breaks one of your rules')
   })

@@ -153,7 +153,7 @@ describe('saving a new recipe', () => {
   })
 
   test("the assistant's draft cannot be saved while it breaks a rule", async () => {
-    await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'milk' })
+    await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'milk' }])
     const draftId = await draftStore.addDraft({ origin: 'assistant', recipeText: createRecipeText() })
 
     await expect(draftStore.saveDraft(draftId)).rejects.toThrow('breaks one of your rules')
@@ -162,7 +162,7 @@ describe('saving a new recipe', () => {
   })
 
   test("the assistant's draft for a guest cannot be saved while it breaks that guest's rule", async () => {
-    await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'milk', member: 'Sam', role: 'guest' })
+    await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'milk', member: 'Sam', role: 'guest' }])
     const shapedBy = [...stores.ruleStore.rules]
     const draftId = await draftStore.addDraft({ origin: 'assistant', recipeText: createRecipeText(), shapedBy })
 

@@ -131,7 +131,7 @@ describe('without the model', () => {
   ])('%s sends only the link', async (_, plan, hasConsent) => {
     await signIn(stores, { plan, expiresAt: null })
     await stores.settingsStore.setAiConsent(hasConsent)
-    await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'peanut' })
+    await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'peanut' }])
     sendRequest.mockResolvedValue(createImportResult('markup'))
 
     await importInput(`For Maya ${PAGE_URL}`)
@@ -144,7 +144,7 @@ describe('with the model', () => {
   beforeEach(() => enableAssistant(stores))
 
   test('the request carries every rule in force, and a match causes no retry', async () => {
-    await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'milk', member: 'Maya' })
+    await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'milk', member: 'Maya' }])
     sendRequest.mockResolvedValue(createImportResult('model'))
 
     await importInput(PLAIN_RECIPE)

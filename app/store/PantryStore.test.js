@@ -83,7 +83,7 @@ test('a course narrows the ranking', async () => {
 })
 
 test('rule breakers can be hidden', async () => {
-  await stores.ruleStore.saveConfirmedRule({ kind: 'diet', subject: 'vegetarian' })
+  await stores.ruleStore.saveConfirmedRules([{ kind: 'diet', subject: 'vegetarian' }])
 
   pantryStore.updateFilter({ hidesViolations: true })
 

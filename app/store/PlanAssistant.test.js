@@ -80,8 +80,8 @@ test('a suggested saved recipe is linked at its servings', async () => {
 })
 
 test('each request carries the rules of its own dinners', async () => {
-  await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'peanut' })
-  await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'soy', endsOn: SUNDAY })
+  await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'peanut' }])
+  await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'soy', endsOn: SUNDAY }])
   await inviteGuest(stores, FRIDAY, { name: 'Priya', subject: 'sesame' })
 
   await plannerStore.assistant.fillWeek(SUNDAY)
@@ -115,7 +115,7 @@ test.each([
   ['is a dessert', { title: 'Chocolate cake', ingredients: ['1 cup flour', '1 cup sugar'], steps: ['Mix.'] }],
   ['takes several days', { effort: 'multi_day' }],
 ])('a saved recipe that %s is not offered', async (_, fields) => {
-  await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame' })
+  await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'sesame' }])
   await saveDinner('Fried chicken')
   await saveDinner('House special', fields)
 
@@ -167,7 +167,7 @@ test('a main course is offered ahead of a recipe whose course is unknown', async
 })
 
 test('a suggestion that still breaks a rule after the retry is dropped', async () => {
-  await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'peanut' })
+  await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'peanut' }])
   suggestTitles(['Lentil soup', 'Peanut noodles', 'Leek risotto'])
 
   const emptyCount = await plannerStore.assistant.fillWeek(SUNDAY)
@@ -177,7 +177,7 @@ test('a suggestion that still breaks a rule after the retry is dropped', async (
 })
 
 test('a suggestion whose main foods break a rule is dropped, whatever its title', async () => {
-  await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame' })
+  await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'sesame' }])
   mockReplies(() => ({ planSuggestions: [{ date: FRIDAY, recipeId: null, title: 'Carrots', mainFoods: ['tahini'] }] }))
 
   await expect(plannerStore.assistant.fillWeek(SUNDAY)).rejects.toThrow('broke your rules')
@@ -241,7 +241,7 @@ describe('after Fill week', () => {
   })
 
   test('a swap that breaks a rule keeps the dinner', async () => {
-    await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'peanut' })
+    await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'peanut' }])
 
     await expect(swapFirstDish('Peanut noodles')).rejects.toThrow('broke your rules')
 

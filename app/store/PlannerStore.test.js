@@ -63,7 +63,7 @@ test('the week follows the clock past its last midnight', async () => {
 test('a planned recipe warns only on the dates on which the rule is in force', async () => {
   await planDinner(stores, THURSDAY, { recipeId: recipe.id })
 
-  await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame', endsOn: WEDNESDAY })
+  await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'sesame', endsOn: WEDNESDAY }])
 
   expect(getDinner(WEDNESDAY).dishes[0].violations).toMatchObject([{ severity: 'contains', foodName: 'tahini' }])
   expect(getDinner(THURSDAY).dishes[0].violations).toEqual([])

@@ -49,7 +49,7 @@ test.each([
   ['a known allergen', 'sesame', ['Caesar salad', 'Anchovy toast']],
   ['a typed food', 'romaine', ['Hummus', 'Anchovy toast']],
 ])('recipes that contain %s can be hidden', async (_, subject, expected) => {
-  await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject })
+  await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject }])
 
   expect(await listTitles({ hidesViolations: true })).toEqual(expected)
 })

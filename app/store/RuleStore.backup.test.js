@@ -3,7 +3,7 @@ import { createTestStores } from '../../test/testStores'
 
 async function createStoresWithRule(subject, role) {
   const stores = await createTestStores()
-  await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject, member: 'Sam', role })
+  await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject, member: 'Sam', role }])
   return stores
 }
 

@@ -72,10 +72,6 @@ export class RuleStore {
     return this.rules.filter(rule => rule.personId === personId)
   }
 
-  saveConfirmedRule(rule) {
-    return this.saveConfirmedRules([rule])
-  }
-
   /**
    * Creates `rules`, or replaces those with an `id`, in one transaction. Only the rule confirmation may call this.
    * A rule with a `member` name but no `personId` belongs to the person of that name, who is created with `role` if new.

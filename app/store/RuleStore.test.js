@@ -7,7 +7,7 @@ let stores
 
 beforeEach(async () => {
   stores = await createTestStores()
-  await stores.ruleStore.saveConfirmedRule(TEMPORARY_RULE)
+  await stores.ruleStore.saveConfirmedRules([TEMPORARY_RULE])
 })
 
 afterEach(() => jest.useRealTimers())
@@ -19,7 +19,7 @@ test('a confirmed rule survives a relaunch whole', async () => {
 })
 
 test('changing a rule replaces it', async () => {
-  await stores.ruleStore.saveConfirmedRule({ ...stores.ruleStore.rules[0], endsOn: null })
+  await stores.ruleStore.saveConfirmedRules([{ ...stores.ruleStore.rules[0], endsOn: null }])
 
   expect(stores.ruleStore.rules).toMatchObject([{ subject: 'sesame', endsOn: null }])
 })
@@ -54,7 +54,7 @@ describe('people', () => {
   let guestId
 
   beforeEach(async () => {
-    await stores.ruleStore.saveConfirmedRule({ kind: 'diet', subject: 'vegan', member: 'Sam', role: 'guest' })
+    await stores.ruleStore.saveConfirmedRules([{ kind: 'diet', subject: 'vegan', member: 'Sam', role: 'guest' }])
     guestId = stores.ruleStore.guests[0].id
   })
 
@@ -63,7 +63,7 @@ describe('people', () => {
   })
 
   test('a known name in another case reuses the person', async () => {
-    await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'egg', member: 'maya' })
+    await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'egg', member: 'maya' }])
 
     expect(listSubjects(stores.ruleStore.listPersonRules(stores.ruleStore.members[0].id))).toEqual(['sesame', 'egg'])
   })
@@ -97,7 +97,7 @@ describe('people', () => {
   })
 
   test('allergies precede diets', async () => {
-    await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'egg' })
+    await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'egg' }])
 
     expect(listSubjects(stores.ruleStore.rules)).toEqual(['sesame', 'egg', 'vegan'])
   })

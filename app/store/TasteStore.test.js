@@ -35,7 +35,7 @@ test("the cook's correction outlasts later signals", async () => {
 })
 
 test('learning and removing a taste leave a rule on the same subject in force', async () => {
-  await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'garlic' })
+  await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'garlic' }])
 
   await tasteStore.applySignals([LIKES_GARLIC])
   await tasteStore.removeTaste(tasteId)

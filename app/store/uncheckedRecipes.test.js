@@ -12,7 +12,7 @@ let rules
 beforeEach(async () => {
   stores = await createTestStores()
   recipe = await saveRecipe(stores, { title: 'Nana’s casserole', ingredients: [], steps: [] })
-  await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame' })
+  await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'sesame' }])
   rules = stores.ruleStore.rulesInForce
 })
 

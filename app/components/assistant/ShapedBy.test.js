@@ -11,7 +11,7 @@ let stores
 beforeEach(async () => {
   stores = await createTestStores()
   await enableAssistant(stores)
-  await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame' })
+  await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'sesame' }])
   await stores.tasteStore.applySignals([{ kind: 'dislike', subject: 'dill', weight: 0.5 }])
   mockAiReplies(stores, { recipe: createRecipeText(), usedPreferenceIds: [stores.tasteStore.tastes[0].id] })
   await stores.draftStore.saveDraft(await stores.assistantStore.requestDraft({ task: 'chat', input: 'Pancakes' }))

@@ -12,7 +12,7 @@ async function exportRecipe(buttonNames) {
   })
   const { id } = await saveRecipe(stores, { ingredients: ['3 tbsp tahini'] })
   await stores.photoStore.addPhotos(id, [stores.services.photoFiles.addSourceFile(Uint8Array.of(0xff))])
-  await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame', member: 'Maya', endsOn: null })
+  await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'sesame', member: 'Maya', endsOn: null }])
   const user = await renderApp(stores)
   for (const name of [/^Pancakes/, ...buttonNames]) await user.press(await screen.findByRole('button', { name }))
   await waitFor(() => expect(exportContent).toHaveBeenCalled())

@@ -31,7 +31,7 @@ async function sendMessage(text) {
 }
 
 function addSesameRule() {
-  return act(() => stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame' }))
+  return act(() => stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'sesame' }]))
 }
 
 test('a reply is announced to a screen reader', async () => {

@@ -111,7 +111,7 @@ test("tapping a timer's notification returns to Cook mode", async () => {
 })
 
 test('a broken rule is shown at the start', async () => {
-  await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'milk' })
+  await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'milk' }])
   await openRecipe()
 
   await pressButton('Cook')
@@ -124,7 +124,7 @@ test.each([
   ['a listed ingredient', 'milk', 'Stir in the milk.'],
   ['an unlisted food', 'sesame', 'Serve with tahini.'],
 ])('a later step warns about %s', async (_, subject, stepText) => {
-  await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject })
+  await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject }])
   await openRecipe({ steps: ['Sift the flour.', stepText] })
   await pressButton('Cook')
 

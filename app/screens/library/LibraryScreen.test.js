@@ -13,7 +13,7 @@ beforeEach(async () => {
 })
 
 test('a recipe without lines says that the rules have not checked it', async () => {
-  await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame' })
+  await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'sesame' }])
 
   await renderApp(stores)
 

@@ -60,7 +60,7 @@ test('text typed while an item is being stored stays in the field', async () => 
 })
 
 test('an item warns about a rule that is added later', async () => {
-  await act(() => stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'milk' }))
+  await act(() => stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'milk' }]))
 
   expect(screen.getByText(/^Contains milk/)).toBeOnTheScreen()
 })

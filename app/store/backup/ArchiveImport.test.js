@@ -219,7 +219,7 @@ describe('duplicates', () => {
 
 describe('a recipe that violates a rule', () => {
   async function importUntilConfirmation() {
-    await stores.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame' })
+    await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'sesame' }])
     const hummus = createPaprikaRecipe({ name: 'Hummus', ingredients: '3 tbsp tahini' })
     const session = await openFile(stores, createArchive([hummus, createPaprikaRecipe()]))
     const { archiveImport } = session.contents

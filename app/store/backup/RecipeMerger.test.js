@@ -202,7 +202,7 @@ test('the photo of a format 1 backup replaces a missing cover file', async () =>
 
 test('a rule and a taste that were changed on the phone are named', async () => {
   await restoreBackup(destination, VERSION_1_BACKUP)
-  await destination.ruleStore.saveConfirmedRule({ id: 'rule-1', kind: 'allergy', subject: 'peanut' })
+  await destination.ruleStore.saveConfirmedRules([{ id: 'rule-1', kind: 'allergy', subject: 'peanut' }])
   await destination.database.runStatement("UPDATE preferences SET kind = 'dislike' WHERE id = 'taste-1'")
 
   const { conflictingRules, result } = await runRestore(destination, VERSION_1_BACKUP)

@@ -14,7 +14,7 @@ let sender, receiver
 
 /** Every personal value holds "Maya" or "private". */
 async function savePersonalRecipe({ database, ruleStore, services }) {
-  await ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'private', member: 'Maya' })
+  await ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'private', member: 'Maya' }])
   const createdAt = '2026-03-01T10:00:00.000Z'
   const tagEdits = { added: ['private tag'], removed: [] }
   const variant = createFirstVariant({
@@ -84,7 +84,7 @@ test('photos are encoded again, which removes their location', async () => {
 })
 
 test("opening the file checks it against the receiver's rules and adds nothing", async () => {
-  await receiver.ruleStore.saveConfirmedRule({ kind: 'allergy', subject: 'sesame' })
+  await receiver.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'sesame' }])
 
   const { contents } = await openFile(receiver, { ...(await shareRecipes()), name: 'attachment' })
 
@@ -136,7 +136,7 @@ test.each([
   ['Wash the whisk, given the allergy at home.', { kind: 'allergy', subject: 'kiwi' }],
   ['As you are pregnant, cook the eggs through.', { kind: 'diet', subject: 'pregnancy' }],
 ])('the safety note "%s" is left out, since it reveals a rule', async (note, rule) => {
-  await sender.ruleStore.saveConfirmedRule(rule)
+  await sender.ruleStore.saveConfirmedRules([rule])
   const draftFields = { origin: 'assistant', recipeText: createRecipeText(), safetyNotes: [note, SAFETY_NOTE] }
   const recipeId = await sender.draftStore.saveDraft(sender.draftStore.startDraft(draftFields))
   await importFile(receiver, await shareRecipes({ recipeIds: [recipeId] }))

@@ -15,7 +15,7 @@ import {
 
 /** @import { OvenSetting } from './types' */
 
-export const MAX_SHARED_CELSIUS_DIFFERENCE = 15
+const MAX_SHARED_CELSIUS_DIFFERENCE = 15
 export const BROIL_SETTING = { type: 'broil', celsius: 290 }
 const UNSTATED_SETTING = { type: 'unstated', celsius: 180 }
 
