@@ -3,6 +3,7 @@ import { hasTrait, isKindOf } from '../../foods/foodTable'
 import { isPerServing } from '../../recipe/listMeasures'
 import { listIngredients } from '../../recipe/parts'
 import { splitIngredient } from '../../recipe/splitIngredient'
+import { tokenizeText } from '../../text/tokenizeText'
 import { hasLemma } from '../../text/tokenQueries'
 import { guessCalories } from './guessCalories'
 import { ACCOMPANIMENT_WORDS, DISCARDED_SALT_WORDS, FRYING_WORDS, REMARK_INTRODUCERS } from './nutritionWords'
@@ -37,7 +38,8 @@ function isDiscardedSalt({ food, tokens, sectionWords = [] }) {
 
 function isDeepFryingFat(recipe, { food, tokens }, grams) {
   if (grams < MIN_DEEP_FRYING_GRAMS || !hasTrait(food, 'fryingFat')) return false
-  return hasLemma(tokens, FRYING_WORDS) || recipe.sentences.some(sentence => hasLemma(sentence.tokens, FRYING_WORDS))
+  const tokenLists = [tokens, tokenizeText(recipe.title), ...recipe.sentences.map(sentence => sentence.tokens)]
+  return tokenLists.some(tokenList => hasLemma(tokenList, FRYING_WORDS))
 }
 
 function getEatenGrams(recipe, line, grams) {

@@ -80,3 +80,8 @@ test('a low-sodium product counts half the sodium', () => {
 
   expect(getSodium('4 cups low-sodium chicken broth')).toBe(getSodium('2 cups chicken broth'))
 })
+
+test('counts only the absorbed share of the fat of a confit', () => {
+  const getCalories = title => estimateNutrition(parseTestRecipe({ title, ingredients: ['750 g duck fat'] })).calories
+  expect(getCalories('Duck confit')).toBeCloseTo(getCalories('Pastry') / 10)
+})

@@ -20,7 +20,8 @@ export const DISCARDED_SALT_WORDS = createWordSet('blanching boiling brine brini
 export const REDUCED_SODIUM_CLAIM = /\b(?:less|low|lower|no|reduced) (?:salt|sodium)\b/
 export const SUGAR_FREE_CLAIM = /\b(?:diet|sugar free|zero sugar)\b/
 
-export const FRYING_WORDS = createWordSet('fry fryer frying')
+/** Lemmas of cooking in a bath of fat, most of which is left over. */
+export const FRYING_WORDS = createWordSet('confit fry fryer frying')
 
 /** Lemmas that say that a weight of meat or shellfish includes no bone or shell. */
 export const BONELESS_WORDS = createWordSet(`
