@@ -12,16 +12,24 @@ const IS_STALE = `lexiconVersion < ${LEXICON_VERSION} OR lexiconVersion > ${LEXI
 // The index of a recipe that awaits re-indexing may lack a food, and a photographed card has no lines to check.
 const UNCHECKED_IDS = `SELECT id FROM recipes WHERE ${IS_STALE} UNION ALL SELECT id FROM recipes WHERE lineCount = 0`
 
-/** With any `rules`, also excludes the recipes that are not checked. */
-export function excludeViolations(rules) {
-  const { groups, words } = getRuleFilter(rules)
+/** The part of excludeViolations that reads only indexes. */
+export function excludeFoodGroups(rules) {
   const isUnchecked = {
     sql: rules.length > 0 ? `id IN (${UNCHECKED_IDS})` : 'FALSE',
     parameters: [],
   }
-  return negateCondition(
-    joinConditions([matchSubstrings('foodGroups', groups), matchSubstrings('foodWords', words), isUnchecked], 'OR'),
-  )
+  const { groups } = getRuleFilter(rules)
+  return negateCondition(joinConditions([matchSubstrings('foodGroups', groups), isUnchecked], 'OR'))
+}
+
+/** The part of excludeViolations that reads a recipe's row. It has no parameters if every rule names a group. */
+export function excludeFoodWords(rules) {
+  return negateCondition(matchSubstrings('foodWords', getRuleFilter(rules).words))
+}
+
+/** With any `rules`, also excludes the recipes that are not checked. */
+export function excludeViolations(rules) {
+  return joinConditions([excludeFoodGroups(rules), excludeFoodWords(rules)], 'AND')
 }
 
 /** Replaces the `foodScan` of a recipe that awaits re-indexing with a current one. */

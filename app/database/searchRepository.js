@@ -7,7 +7,7 @@ import {
 import { COURSES } from '../domain/features/tags/courses'
 import { capitalizeText } from '../domain/text/strings'
 import { joinConditions, matchColumns, matchPatterns, matchSubstrings } from './conditions'
-import { excludeViolations, selectRecipeSummaries } from './libraryRepository'
+import { excludeFoodGroups, excludeFoodWords, selectRecipeSummaries } from './libraryRepository'
 
 /**
  * A LibraryFilter with `rules` in place of `hidesViolations`, and a key of ORDERINGS as `sort`.
@@ -90,19 +90,36 @@ function listFilterConditions({ register, effort, isFavorite, maxMinutes, course
   ].filter(Boolean)
 }
 
-function buildMatchQuery(search, { limit = NO_LIMIT, offset = 0 } = {}) {
+function buildCandidateQuery(search) {
   const { join = '', keys } = ORDERINGS[search.sort]
   const { hasWords, condition, rank } = buildQueryMatch(search.query)
   const { sql, parameters } = joinConditions(
-    [...listFilterConditions(search), condition, excludeViolations(search.rules)],
+    [...listFilterConditions(search), condition, excludeFoodGroups(search.rules)],
     'AND',
   )
   return {
     sql: `SELECT id, ${rank.sql} AS matchRank FROM recipes INDEXED BY recipesForLibrary ${join}
       WHERE deletedAt IS NULL AND ${sql}
-      ORDER BY ${[...(hasWords ? ['matchRank'] : []), ...keys, 'updatedAt DESC', 'id']} LIMIT ? OFFSET ?`,
-    parameters: [...rank.parameters, ...parameters, limit, offset],
+      ORDER BY ${[...(hasWords ? ['matchRank'] : []), ...keys, 'updatedAt DESC', 'id']}`,
+    parameters: [...rank.parameters, ...parameters],
   }
+}
+
+/** Tests `condition` after the sort, so only until a page is full. The inner LIMIT keeps SQLite from reordering them. */
+function filterSortedQuery(query, condition) {
+  return {
+    sql: `SELECT * FROM (${query.sql} LIMIT ${NO_LIMIT}) AS candidates
+      WHERE (SELECT ${condition.sql} FROM recipes WHERE id = candidates.id)`,
+    parameters: [...query.parameters, ...condition.parameters],
+  }
+}
+
+function buildMatchQuery(search, { limit = NO_LIMIT, offset = 0 } = {}) {
+  const candidateQuery = buildCandidateQuery(search)
+  const wordCondition = excludeFoodWords(search.rules)
+  const { sql, parameters } =
+    wordCondition.parameters.length > 0 ? filterSortedQuery(candidateQuery, wordCondition) : candidateQuery
+  return { sql: `${sql} LIMIT ? OFFSET ?`, parameters: [...parameters, limit, offset] }
 }
 
 function toMatch({ matchRank, ...row }) {

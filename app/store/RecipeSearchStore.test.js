@@ -93,3 +93,10 @@ test('a food precedes the longer words that start with its name', async () => {
     { title: 'Pear tart', matchType: 'prefix' },
   ])
 })
+
+test('a rule for a single food hides its recipes and keeps the sort', async () => {
+  await stores.ruleStore.saveConfirmedRules([{ kind: 'allergy', subject: 'romaine' }])
+  await stores.settingsStore.updateSettings({ librarySort: 'title' })
+
+  expect(await listTitles({ hidesViolations: true })).toEqual(['Anchovy toast', 'Hummus'])
+})
