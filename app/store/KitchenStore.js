@@ -1,6 +1,6 @@
 import { makeAutoObservable, observableRef, runInAction } from 'mobx'
 
-import { findKitchen, saveKitchen } from '../database/kitchenRepository'
+import { findKitchen, saveKitchen } from '../database/kitchenProfileRepository'
 import { EMPTY_KITCHEN } from '../domain/features/assistant/kitchen'
 
 /** The cook's usual servings and equipment. */

@@ -150,15 +150,15 @@ export class ScheduleStore {
 
   /** A recipe's schedule becomes that of the meal which has it on that day, so that it moves with the meal. */
   async transferToMeal(recipeId, meal) {
-    const source = this.schedulesById.get(recipeId)
-    if (!source) return
-    const target = this.getSchedule(meal.id) ?? createSchedule({ id: meal.id, meal })
+    const recipeSchedule = this.schedulesById.get(recipeId)
+    if (!recipeSchedule) return
+    const mealSchedule = this.getSchedule(meal.id) ?? createSchedule({ id: meal.id, meal })
     await this.saveSchedule(meal.id, {
-      ...target,
-      hasNotifications: source.hasNotifications || target.hasNotifications,
-      hasCalendarEvents: source.hasCalendarEvents || target.hasCalendarEvents,
-      notificationIds: [...target.notificationIds, ...source.notificationIds],
-      calendarEvents: [...target.calendarEvents, ...source.calendarEvents],
+      ...mealSchedule,
+      hasNotifications: recipeSchedule.hasNotifications || mealSchedule.hasNotifications,
+      hasCalendarEvents: recipeSchedule.hasCalendarEvents || mealSchedule.hasCalendarEvents,
+      notificationIds: [...mealSchedule.notificationIds, ...recipeSchedule.notificationIds],
+      calendarEvents: [...mealSchedule.calendarEvents, ...recipeSchedule.calendarEvents],
     })
     await this.removeSchedule(recipeId)
   }

@@ -4,7 +4,7 @@ import { spacing } from '../../style/tokens'
 import Icon from './Icon'
 import Text from './Text'
 
-/** A quiet line of advice with an icon. */
+/** Muted informational text with a leading `icon`. */
 export default function Notice({ icon = 'information-outline', color = 'textMuted', children }) {
   return (
     <View style={styles.notice}>
